@@ -1,0 +1,5 @@
+module.exports = {
+  printWidth: 100,
+  singleQuote: true,
+  plugins: ['prettier-plugin-tailwindcss'],
+};

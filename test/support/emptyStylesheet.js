@@ -1,0 +1,1 @@
+// Jest maps global.css to this empty module.
