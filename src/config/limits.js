@@ -1,0 +1,16 @@
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+// Text files and archives are held in memory while they are read.
+export const MAX_TEXT_FILE_BYTES = 32 * BYTES_PER_MEGABYTE;
+export const MAX_ARCHIVE_BYTES = 150 * BYTES_PER_MEGABYTE;
+export const MAX_ARCHIVE_ENTRY_COUNT = 2000;
+
+export const MAX_REGION_TILE_COUNT = 50_000;
+export const MAX_BOOKMARK_PHOTO_COUNT = 10;
+
+export const MIN_ROUTE_POINT_COUNT = 2;
+export const MAX_SIMPLIFIED_POINT_COUNT = 200;
+
+// Slightly beyond the lowest and highest sea-level pressures on record.
+export const MIN_QNH_HPA = 860;
+export const MAX_QNH_HPA = 1090;

@@ -1,0 +1,20 @@
+import { RADIANS_PER_DEGREE, wrapLongitude } from './angles';
+import { METERS_PER_DEGREE } from './sphere';
+
+/** Returns meters east (`x`) and north (`y`) of origin. Accurate for tens of kilometers. */
+export function projectToPlane(origin, position) {
+  const metersPerLonDegree = METERS_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE);
+  return {
+    x: wrapLongitude(position.lon - origin.lon) * metersPerLonDegree,
+    y: (position.lat - origin.lat) * METERS_PER_DEGREE,
+  };
+}
+
+/** The inverse of `projectToPlane`. */
+export function unprojectFromPlane(origin, { x, y }) {
+  const metersPerLonDegree = METERS_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE);
+  return {
+    lat: origin.lat + y / METERS_PER_DEGREE,
+    lon: wrapLongitude(origin.lon + x / metersPerLonDegree),
+  };
+}

@@ -1,0 +1,91 @@
+import { INITIAL_SOARING_STATE, updateSoaringState } from '../soaring/soaringState';
+import { selectAltitude } from './altimeter';
+import {
+  EMPTY_CHANNELS,
+  expireChannels,
+  MAX_FIX_AGE_MILLIS,
+  updateGpsChannel,
+  updatePressureChannel,
+} from './altitudeChannels';
+import { calculateBarometricAltitude } from './atmosphere';
+import { completeGroundMotion, updateCourse } from './groundMotion';
+
+/** Every instrument value, in SI units. An unknown or expired value is null. */
+export const INITIAL_FLIGHT_STATE = {
+  now: null,
+  // `fix` expires after 5 s. `lastFix` and `courseDeg` do not, so that the map keeps its position.
+  fix: null,
+  lastFix: null,
+  courseDeg: null,
+  pressureHpa: null,
+  pressureSource: null,
+  baroAltM: null,
+  altitudeM: null,
+  altitudeSource: null,
+  varioMs: null,
+  channels: EMPTY_CHANNELS,
+  soaring: INITIAL_SOARING_STATE,
+};
+
+/**
+ * Returns the flight state after one sample. `sample.t` is the device time of the sample:
+ * `{ type: 'fix', t, fix, stream }`, `{ type: 'pressure', t, source, pressureHpa }` with source
+ * 'phone' or 'external', or `{ type: 'tick', t }`, which only expires old values.
+ * instrumentConfig is `{ qnhHpa, hasCurrentQnh }`.
+ */
+export function updateFlightState(flightState, sample, instrumentConfig) {
+  const channels = expireChannels(flightState.channels, sample.t);
+  let { lastFix } = flightState;
+  if (sample.type === 'pressure') {
+    channels[sample.source] = updatePressureChannel(channels[sample.source], sample);
+  }
+  if (sample.type === 'fix') {
+    channels.gps = updateGpsChannel(channels.gps, sample);
+    lastFix = completeGroundMotion(lastFix, sample.fix, MAX_FIX_AGE_MILLIS);
+  }
+
+  const fix = channels.gps === null ? null : lastFix;
+  const pressureSource = ['external', 'phone'].find((source) => channels[source] !== null) ?? null;
+  const pressureHpa = channels[pressureSource]?.pressureHpa ?? null;
+  const { qnhHpa, hasCurrentQnh } = instrumentConfig;
+  const baroAltM = pressureHpa === null ? null : calculateBarometricAltitude(pressureHpa, qnhHpa);
+  const altimeter = selectAltitude({ baroAltM, gpsAltM: fix?.gpsAltM ?? null, hasCurrentQnh });
+  const nextState = {
+    now: sample.t,
+    fix,
+    lastFix,
+    courseDeg: fix === null ? flightState.courseDeg : updateCourse(flightState.courseDeg, fix),
+    pressureHpa,
+    pressureSource,
+    baroAltM,
+    altitudeM: altimeter.altitudeM,
+    altitudeSource: altimeter.altitudeSource,
+    varioMs: channels.external?.varioMs ?? channels.phone?.varioMs ?? channels.gps?.varioMs ?? null,
+    channels,
+    soaring: flightState.soaring,
+  };
+  if (sample.type === 'fix') {
+    nextState.soaring = updateSoaringState(flightState.soaring, nextState);
+  }
+  return nextState;
+}
+
+/** Returns the flight state at a stored track point, with the values that were recorded there. */
+export function replayTrackPoint(flightState, point) {
+  const nextState = {
+    now: point.t,
+    fix: point,
+    lastFix: point,
+    courseDeg: updateCourse(flightState.courseDeg, point),
+    pressureHpa: point.pressureHpa,
+    pressureSource: null,
+    baroAltM: point.baroAltM,
+    altitudeM: point.gpsAltM,
+    altitudeSource: point.gpsAltM === null ? null : 'gps',
+    varioMs: point.varioMs,
+    channels: EMPTY_CHANNELS,
+    soaring: flightState.soaring,
+  };
+  nextState.soaring = updateSoaringState(flightState.soaring, nextState);
+  return nextState;
+}

@@ -1,0 +1,4 @@
+export function clampNumber(value, min, max) {
+  'worklet';
+  return Math.min(Math.max(value, min), max);
+}
