@@ -1,0 +1,18 @@
+import createFlights from './001-createFlights';
+import createRoutes from './002-createRoutes';
+import createImportedFiles from './003-createImportedFiles';
+import createOfflineRegions from './004-createOfflineRegions';
+import createAirspaces from './005-createAirspaces';
+import createBookmarks from './006-createBookmarks';
+import createFlightAnalyses from './007-createFlightAnalyses';
+
+/** Migration N takes the schema to `user_version` N. A released migration is never edited. */
+export const MIGRATIONS = [
+  createFlights,
+  createRoutes,
+  createImportedFiles,
+  createOfflineRegions,
+  createAirspaces,
+  createBookmarks,
+  createFlightAnalyses,
+];

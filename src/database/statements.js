@@ -1,0 +1,29 @@
+// SQLite allows 32,766 variables; smaller statements keep each native call short.
+const MAX_VARIABLE_COUNT = 5000;
+
+/** Inserts objects with multi-row statements. `table` and `columns` must not come from user input. */
+export async function insertRows(connection, table, columns, rows) {
+  const rowPlaceholder = `(${columns.map(() => '?').join(',')})`;
+  const batchSize = Math.floor(MAX_VARIABLE_COUNT / columns.length);
+  for (let startIndex = 0; startIndex < rows.length; startIndex += batchSize) {
+    const batch = rows.slice(startIndex, startIndex + batchSize);
+    const placeholders = batch.map(() => rowPlaceholder).join(',');
+    await connection.runStatement(
+      `INSERT INTO ${table} (${quoteColumns(columns).join(',')}) VALUES ${placeholders}`,
+      batch.flatMap((row) => columns.map((column) => row[column] ?? null)),
+    );
+  }
+}
+
+/** Sets the columns named by the keys of `changes`, which must not come from user input. */
+export function updateRow(connection, table, id, changes) {
+  const assignments = quoteColumns(Object.keys(changes)).map((column) => `${column} = ?`);
+  return connection.runStatement(`UPDATE ${table} SET ${assignments.join(', ')} WHERE id = ?`, [
+    ...Object.values(changes),
+    id,
+  ]);
+}
+
+function quoteColumns(columns) {
+  return columns.map((column) => `"${column}"`);
+}

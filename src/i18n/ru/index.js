@@ -1,0 +1,37 @@
+import airspace from './airspace';
+import altimeter from './altimeter';
+import app from './app';
+import bookmarks from './bookmarks';
+import common from './common';
+import files from './files';
+import flights from './flights';
+import fly from './fly';
+import maps from './maps';
+import meters from './meters';
+import preflight from './preflight';
+import routes from './routes';
+import settings from './settings';
+import soaring from './soaring';
+import units from './units';
+import welcome from './welcome';
+import widgets from './widgets';
+
+export default {
+  airspace,
+  altimeter,
+  app,
+  bookmarks,
+  common,
+  files,
+  flights,
+  fly,
+  maps,
+  meters,
+  preflight,
+  routes,
+  settings,
+  soaring,
+  units,
+  welcome,
+  widgets,
+};

@@ -1,0 +1,42 @@
+import { isAirTransport } from '../../config/transportTypes';
+
+/** Starts and stops the system task that delivers fixes while a flight is recorded. */
+export function createLocationTask({ platform, settings }) {
+  const { appState, location } = platform;
+
+  function waitUntilActive() {
+    if (appState.isActive()) {
+      return Promise.resolve();
+    }
+    return new Promise((resolve) => {
+      const removeListener = appState.addListener((isActive) => {
+        if (isActive) {
+          removeListener();
+          resolve();
+        }
+      });
+    });
+  }
+
+  return {
+    /** Android refuses to start the task unless the app is active, as it is not under a prompt. */
+    waitUntilActive,
+
+    startTask(transport) {
+      const t = settings.getTranslator();
+      return location.startTask({
+        notificationTitle: t('app.recordingNotificationTitle'),
+        notificationBody: t('app.recordingNotificationBody'),
+        isAirborne: isAirTransport(transport),
+      });
+    },
+
+    async stopTask() {
+      if (await location.isTaskRegistered()) {
+        await location.stopTask();
+      }
+    },
+
+    isTaskRegistered: () => location.isTaskRegistered(),
+  };
+}

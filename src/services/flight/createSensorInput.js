@@ -1,0 +1,117 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import { MILLIS_PER_MINUTE, MILLIS_PER_SECOND } from '../../config/units';
+
+// iOS cannot report missing GPS hardware; a search this long is the only sign of it.
+const SEARCH_TIMEOUT_MILLIS = 2 * MILLIS_PER_MINUTE;
+const ACCESS_CHECK_INTERVAL_MILLIS = 5000;
+
+/**
+ * Keeps the right sensors running. While a flight is recorded the instruments read the task instead
+ * of the watcher, so a position on screen is always one that is being stored.
+ * `signal` in the store is 'searching', 'timedOut' (no fix since launch), 'fixed' or 'lost'.
+ */
+export function createSensorInput(dependencies) {
+  const { platform, settings, messages, locationAccess, instruments, recorder, fixProcessor } =
+    dependencies;
+  const { appState, barometer, clock, location } = platform;
+  const store = createStore(() => ({ signal: 'searching' }));
+  const enqueueTask = pLimit(1);
+  let stopWatcher = null;
+  let isBarometerStarted = false;
+  let searchStartedAt = clock.getMonotonicTime();
+
+  function hasLocationAccess() {
+    return locationAccess.store.getState().problem === null;
+  }
+
+  function synchronizeWatcher() {
+    return enqueueTask(async () => {
+      const isRecording = recorder.store.getState().flight !== null;
+      const shouldWatch = appState.isActive() && hasLocationAccess() && !isRecording;
+      if (shouldWatch && stopWatcher === null) {
+        searchStartedAt = clock.getMonotonicTime();
+        fixProcessor.resetStream();
+        stopWatcher = await location.watchFixes(fixProcessor.handleWatcherFix);
+      } else if (!shouldWatch && stopWatcher !== null) {
+        stopWatcher();
+        stopWatcher = null;
+      }
+    }).catch(messages.showError);
+  }
+
+  async function restartLocationUpdates() {
+    await synchronizeWatcher();
+    if (hasLocationAccess()) {
+      await recorder.restartTask().catch(messages.showError);
+    }
+  }
+
+  // iOS asks for the motion permission on subscription, which must not precede the risk notice.
+  function startBarometer({ riskAccepted }) {
+    if (riskAccepted && !isBarometerStarted) {
+      isBarometerStarted = true;
+      barometer.addListener(({ t, pressureHpa }) =>
+        instruments.addSample({ type: 'pressure', source: 'phone', t, pressureHpa }),
+      );
+    }
+  }
+
+  function getSignal({ fix, lastFix }) {
+    if (lastFix !== null) {
+      return fix === null ? 'lost' : 'fixed';
+    }
+    const hasTimedOut = clock.getMonotonicTime() - searchStartedAt > SEARCH_TIMEOUT_MILLIS;
+    return hasTimedOut ? 'timedOut' : 'searching';
+  }
+
+  function updateSignal(flightState) {
+    const signal = getSignal(flightState);
+    if (signal !== store.getState().signal) {
+      store.setState({ signal });
+    }
+  }
+
+  function expireReadings() {
+    instruments.addSample({ type: 'tick', t: clock.getTime() });
+  }
+
+  // Location can be switched off from the system's quick settings without leaving the app.
+  function checkAccessWithoutFix() {
+    if (appState.isActive() && instruments.store.getState().fix === null) {
+      locationAccess.refreshAccess().catch(messages.showError);
+    }
+  }
+
+  async function handleAppStateChange(isActive) {
+    if (isActive) {
+      expireReadings();
+      await locationAccess.refreshAccess().catch(messages.showError);
+    }
+    await restartLocationUpdates();
+  }
+
+  async function startService() {
+    await locationAccess.refreshAccess().catch(messages.showError);
+    instruments.store.subscribe(updateSignal);
+    settings.store.subscribe(startBarometer);
+    appState.addListener(handleAppStateChange);
+    locationAccess.store.subscribe(({ problem }, previous) => {
+      if (problem !== previous.problem) {
+        restartLocationUpdates();
+      }
+    });
+    recorder.store.subscribe(({ flight }, previous) => {
+      if (flight?.id !== previous.flight?.id) {
+        synchronizeWatcher();
+      }
+    });
+    clock.startInterval(expireReadings, MILLIS_PER_SECOND);
+    clock.startInterval(checkAccessWithoutFix, ACCESS_CHECK_INTERVAL_MILLIS);
+    startBarometer(settings.store.getState());
+    expireReadings();
+    await restartLocationUpdates();
+  }
+
+  return { store, startService };
+}

@@ -1,0 +1,55 @@
+import pLimit from 'p-limit';
+import * as v from 'valibot';
+import { createStore } from 'zustand/vanilla';
+
+/**
+ * A store whose fields are kept in key-value storage as `{ version, values }`.
+ * `fields` maps each field name to `{ schema, defaultValue }`, with a valibot schema. A stored field
+ * that fails its schema takes its default, the other fields are kept, and the user is told.
+ */
+export function createPersistedStore({ platform, messages }, { key, version, fields }) {
+  const { keyValueStorage } = platform;
+  const enqueueWrite = pLimit(1);
+  const store = createStore(() =>
+    Object.fromEntries(Object.entries(fields).map(([name, field]) => [name, field.defaultValue])),
+  );
+
+  async function loadValues() {
+    const text = await keyValueStorage.getItem(key);
+    if (text === null) {
+      return;
+    }
+    const storedValues = parseStoredValues(text);
+    const knownEntries = Object.entries(storedValues ?? {}).filter(
+      ([name]) => fields[name]?.schema,
+    );
+    const validEntries = knownEntries.filter(([name, value]) => v.is(fields[name].schema, value));
+    store.setState(Object.fromEntries(validEntries));
+    if (storedValues === null || validEntries.length < knownEntries.length) {
+      messages.showMessage('app.settingsDamaged');
+      await updateValues({});
+    }
+  }
+
+  /** Applies `changes` at once. If they cannot be written, they stay in effect and the user is told. */
+  async function updateValues(changes) {
+    Object.entries(changes).forEach(([name, value]) => v.assert(fields[name].schema, value));
+    store.setState(changes);
+    await enqueueWrite(() =>
+      keyValueStorage.setItem(key, JSON.stringify({ version, values: store.getState() })),
+    ).catch(messages.showError);
+  }
+
+  return { store, loadValues, updateValues };
+}
+
+const ENVELOPE_SCHEMA = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({ version: v.number(), values: v.record(v.string(), v.unknown()) }),
+);
+
+function parseStoredValues(text) {
+  const result = v.safeParse(ENVELOPE_SCHEMA, text);
+  return result.success ? result.output.values : null;
+}

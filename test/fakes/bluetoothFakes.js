@@ -1,0 +1,3 @@
+export function createBluetoothFakes() {
+  return {};
+}

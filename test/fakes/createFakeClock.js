@@ -1,0 +1,52 @@
+export const TEST_START_TIME = Date.UTC(2026, 4, 23, 11, 28);
+
+/** A clock that moves only when a test advances it. */
+export function createFakeClock(startTime = TEST_START_TIME) {
+  const timers = new Set();
+  let monotonicTime = 0;
+  let epochOffset = startTime;
+
+  function addTimer(callback, delayMillis, intervalMillis) {
+    const timer = { callback, dueAt: monotonicTime + delayMillis, intervalMillis };
+    timers.add(timer);
+    return () => {
+      timers.delete(timer);
+    };
+  }
+
+  function findNextTimer(endTime) {
+    return [...timers]
+      .filter((timer) => timer.dueAt <= endTime)
+      .sort((first, second) => first.dueAt - second.dueAt)[0];
+  }
+
+  return {
+    getTime: () => epochOffset + monotonicTime,
+    getMonotonicTime: () => monotonicTime,
+    startTimeout: (callback, delayMillis) => addTimer(callback, delayMillis, null),
+    startInterval: (callback, intervalMillis) => addTimer(callback, intervalMillis, intervalMillis),
+    yieldToEventLoop: () => Promise.resolve(),
+
+    /** Moves time forward and runs each timer that falls due, in order. */
+    advanceTime(durationMillis) {
+      const endTime = monotonicTime + durationMillis;
+      for (let timer = findNextTimer(endTime); timer; timer = findNextTimer(endTime)) {
+        monotonicTime = timer.dueAt;
+        if (timer.intervalMillis === null) {
+          timers.delete(timer);
+        } else {
+          timer.dueAt += timer.intervalMillis;
+        }
+        timer.callback();
+      }
+      monotonicTime = endTime;
+    },
+
+    /** Sets the device time without any time passing. */
+    setTime(time) {
+      epochOffset = time - monotonicTime;
+    },
+
+    endProcess: () => timers.clear(),
+  };
+}

@@ -1,0 +1,51 @@
+import { createBluetoothFakes } from './bluetoothFakes';
+import { createFakeAppState } from './createFakeAppState';
+import { createFakeBarometer } from './createFakeBarometer';
+import { createFakeClock } from './createFakeClock';
+import { createFakeDisk } from './createFakeDisk';
+import { createFakeHaptics } from './createFakeHaptics';
+import { createFakeKeyValueStorage } from './createFakeKeyValueStorage';
+import { createFakeLocation } from './createFakeLocation';
+import { createFakeSqlite } from './createFakeSqlite';
+import { createDisplayFakes } from './displayFakes';
+import { createFileFakes } from './fileFakes';
+import { createPhotoFakes } from './photoFakes';
+import { createTileFakes } from './tileFakes';
+
+/**
+ * An in-memory phone. Each fake has its adapter's methods, then the controls that tests and the
+ * preview use. `endProcess` drops what a phone loses when the app's process ends.
+ */
+export function createFakePlatform({
+  SQL,
+  clock = createFakeClock(),
+  languageCode = 'en',
+  databaseBytes,
+  storedItems,
+  mapComponents = null,
+}) {
+  const disk = createFakeDisk();
+  const appState = createFakeAppState();
+  const platform = {
+    clock,
+    disk,
+    appState,
+    sqlite: createFakeSqlite({ SQL, disk, initialBytes: databaseBytes }),
+    keyValueStorage: createFakeKeyValueStorage({ disk, initialItems: storedItems }),
+    location: createFakeLocation({ appState }),
+    barometer: createFakeBarometer({ appState, clock }),
+    haptics: createFakeHaptics(),
+    locale: { getLanguageCode: () => languageCode },
+    createUuid: () => crypto.randomUUID(),
+    mapComponents,
+  };
+  const fakeFactories = [
+    createDisplayFakes,
+    createBluetoothFakes,
+    createFileFakes,
+    createTileFakes,
+    createPhotoFakes,
+  ];
+  fakeFactories.forEach((createFakes) => Object.assign(platform, createFakes(platform)));
+  return platform;
+}
