@@ -3,6 +3,7 @@ import { createFakeAppState } from './createFakeAppState';
 import { createFakeBarometer } from './createFakeBarometer';
 import { createFakeClock } from './createFakeClock';
 import { createFakeDisk } from './createFakeDisk';
+import { createFakeFileSystem } from './createFakeFileSystem';
 import { createFakeHaptics } from './createFakeHaptics';
 import { createFakeKeyValueStorage } from './createFakeKeyValueStorage';
 import { createFakeLocation } from './createFakeLocation';
@@ -22,6 +23,7 @@ export function createFakePlatform({
   languageCode = 'en',
   databaseBytes,
   storedItems,
+  storedFiles,
   mapComponents = null,
 }) {
   const disk = createFakeDisk();
@@ -32,6 +34,7 @@ export function createFakePlatform({
     appState,
     sqlite: createFakeSqlite({ SQL, disk, initialBytes: databaseBytes }),
     keyValueStorage: createFakeKeyValueStorage({ disk, initialItems: storedItems }),
+    fileSystem: createFakeFileSystem({ disk, clock, initialFiles: storedFiles }),
     location: createFakeLocation({ appState }),
     barometer: createFakeBarometer({ appState, clock }),
     haptics: createFakeHaptics(),
