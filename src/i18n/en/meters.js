@@ -1,1 +1,8 @@
-export default {};
+export default {
+  vario: 'Vario',
+  altitude: 'Altitude',
+  speed: 'Speed',
+  distance: 'Distance',
+  duration: 'Duration',
+  sources: { baro: 'Baro', gps: 'GPS' },
+};

@@ -9,6 +9,7 @@ import fly from './fly';
 import maps from './maps';
 import meters from './meters';
 import preflight from './preflight';
+import recording from './recording';
 import routes from './routes';
 import settings from './settings';
 import soaring from './soaring';
@@ -28,6 +29,7 @@ export default {
   maps,
   meters,
   preflight,
+  recording,
   routes,
   settings,
   soaring,

@@ -1,1 +1,8 @@
-export default {};
+export default {
+  vario: 'Варио',
+  altitude: 'Высота',
+  speed: 'Скорость',
+  distance: 'Пройдено',
+  duration: 'В пути',
+  sources: { baro: 'Баро', gps: 'GPS' },
+};

@@ -14,10 +14,13 @@ function findLocationProblem(access) {
   return access.isPrecise ? null : 'approximate';
 }
 
-/** Tracks the location permission and services. `problem` is 'unknown' until the first check. */
+/** Tracks the location permission and services. */
 export function createLocationAccess({ platform }) {
   const { location } = platform;
-  const store = createStore(() => ({ problem: 'unknown', hasBackgroundPermission: false }));
+  const store = createStore(() => ({
+    problem: 'permissionUndetermined',
+    hasBackgroundPermission: false,
+  }));
 
   async function refreshAccess() {
     const access = await location.getAccess();
@@ -27,20 +30,25 @@ export function createLocationAccess({ platform }) {
     });
   }
 
+  async function requestForegroundPermission() {
+    await location.requestForegroundPermission();
+    await refreshAccess();
+  }
+
   return {
     store,
     refreshAccess,
-
-    async requestForegroundPermission() {
-      await location.requestForegroundPermission();
-      await refreshAccess();
-    },
+    requestForegroundPermission,
 
     async requestBackgroundPermission() {
       await location.requestBackgroundPermission();
       await refreshAccess();
     },
 
-    openSystemSettings: () => platform.appState.openSystemSettings(),
+    /** Shows the permission prompt if it has not been answered yet, or else the system settings. */
+    resolveProblem: () =>
+      store.getState().problem === 'permissionUndetermined'
+        ? requestForegroundPermission()
+        : platform.appState.openSystemSettings(),
   };
 }

@@ -1,0 +1,10 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { COLORS } from '../styles/tokens';
+
+const ICON_SETS = { ionicons: Ionicons, material: MaterialCommunityIcons };
+
+export default function Icon({ name, iconSet = 'ionicons', size = 22, tone = 'foreground' }) {
+  const IconSet = ICON_SETS[iconSet];
+  return <IconSet name={name} size={size} color={COLORS[tone]} aria-hidden />;
+}

@@ -1,0 +1,29 @@
+import Icon from './Icon';
+import SpringPressable from './SpringPressable';
+
+const VARIANTS = {
+  plain: { classes: 'h-11 w-11', tone: 'foreground' },
+  header: { classes: 'h-[46px] w-[46px] bg-control', tone: 'accent' },
+  map: { classes: 'h-[52px] w-[52px] bg-panel', tone: 'foreground' },
+  mapActive: { classes: 'h-[52px] w-[52px] bg-accent', tone: 'onAccent' },
+};
+
+export default function IconButton({
+  icon,
+  iconSet,
+  label,
+  variant = 'plain',
+  tone,
+  ...pressableProps
+}) {
+  const { classes, tone: defaultTone } = VARIANTS[variant];
+  return (
+    <SpringPressable
+      aria-label={label}
+      className={`items-center justify-center rounded-mapButton ${classes}`}
+      {...pressableProps}
+    >
+      <Icon name={icon} iconSet={iconSet} size={24} tone={tone ?? defaultTone} />
+    </SpringPressable>
+  );
+}

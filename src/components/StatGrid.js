@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+import { TABULAR_FIGURES } from '../styles/tokens';
+import AppText from './AppText';
+
+/** Labelled figures, three to a line. Each of `stats` is `{ label, value, unit }`. */
+export default function StatGrid({ stats }) {
+  return (
+    <View className="flex-row flex-wrap gap-y-3">
+      {stats.map(({ label, value, unit = '' }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value} ${unit}`.trim()}
+          className="w-1/3 justify-between pr-1"
+        >
+          <AppText variant="label">{label}</AppText>
+          <View className="flex-row flex-wrap items-baseline gap-x-1">
+            <AppText variant="headline" style={TABULAR_FIGURES}>
+              {value}
+            </AppText>
+            <AppText variant="secondary">{unit}</AppText>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}

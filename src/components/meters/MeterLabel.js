@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+import MeterText from './MeterText';
+import { estimateTextWidth } from './textWidth';
+import { useMeterColors } from './useMeterColors';
+
+export const LABEL_HEIGHT = 14;
+
+const MAX_FONT_SIZE = 11;
+const CAPTION_GAP = 4;
+
+/** A meter's top line: its label, and at the right an optional caption such as the source. */
+export default function MeterLabel({ label, caption = '', width }) {
+  const colors = useMeterColors();
+  const labelText = label.toUpperCase();
+  const fontSize = Math.min(
+    MAX_FONT_SIZE,
+    (width - CAPTION_GAP) / estimateTextWidth(labelText + caption),
+  );
+  return (
+    <View className="flex-row items-center justify-between" style={{ width, height: LABEL_HEIGHT }}>
+      <MeterText fontSize={fontSize} color={colors.muted}>
+        {labelText}
+      </MeterText>
+      <MeterText fontSize={fontSize} color={colors.muted}>
+        {caption}
+      </MeterText>
+    </View>
+  );
+}

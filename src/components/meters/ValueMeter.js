@@ -1,0 +1,32 @@
+import MeterFrame from './MeterFrame';
+import MeterLabel, { LABEL_HEIGHT } from './MeterLabel';
+import MeterValue from './MeterValue';
+
+export const VALUE_METER_MIN_SIZE = { width: 88, height: 52 };
+
+export default function ValueMeter({
+  label,
+  caption,
+  value,
+  unit = '',
+  sizingText,
+  width,
+  height,
+}) {
+  return (
+    <MeterFrame description={`${label}: ${value} ${unit}`.trim()} width={width} height={height}>
+      {(content) => (
+        <>
+          <MeterLabel label={label} caption={caption} width={content.width} />
+          <MeterValue
+            value={value}
+            unit={unit}
+            sizingText={sizingText}
+            width={content.width}
+            height={content.height - LABEL_HEIGHT}
+          />
+        </>
+      )}
+    </MeterFrame>
+  );
+}

@@ -1,0 +1,20 @@
+import { AIRSPACE_METERS } from './airspaceMeters';
+import { FLIGHT_METERS } from './flightMeters';
+import { SOARING_METERS } from './soaringMeters';
+import { TARGET_METERS } from './targetMeters';
+
+/**
+ * Every meter, by type. An entry has:
+ * - `labelKey`, and `nameKey` if the picker needs a longer name;
+ * - `group` in the picker: 'altitude', 'speed', 'soaring', 'navigation' or 'trip';
+ * - `selectValues(readings, { formatter, t })`, which returns the Renderer's props. They should be
+ *   primitives, rounded as displayed, so that the meter renders only when it changes visibly;
+ * - `Renderer`, which also receives `label`, `width` and `height`;
+ * - `minSize`, in points.
+ */
+export const METERS = {
+  ...FLIGHT_METERS,
+  ...TARGET_METERS,
+  ...SOARING_METERS,
+  ...AIRSPACE_METERS,
+};

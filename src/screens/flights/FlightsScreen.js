@@ -1,0 +1,7 @@
+import Header from '../../components/Header';
+import { useTranslator } from '../../hooks/useSettings';
+
+export default function FlightsScreen() {
+  const t = useTranslator();
+  return <Header title={t('app.tabs.Flights')} />;
+}
