@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { createBluetoothAdapters } from './bluetoothAdapters';
 import { createAppState } from './createAppState';
+import { createBackButton } from './createBackButton';
 import { createBarometer } from './createBarometer';
 import { createClock } from './createClock';
 import { createFileSystem } from './createFileSystem';
@@ -32,6 +33,7 @@ export function createNativePlatform() {
     clock,
     fileSystem,
     appState: createAppState(),
+    backButton: createBackButton(),
     sqlite: createSqlite(fileSystem),
     keyValueStorage: {
       getItem: (key) => AsyncStorage.getItem(key),

@@ -1,5 +1,6 @@
 import { createBluetoothFakes } from './bluetoothFakes';
 import { createFakeAppState } from './createFakeAppState';
+import { createFakeBackButton } from './createFakeBackButton';
 import { createFakeBarometer } from './createFakeBarometer';
 import { createFakeClock } from './createFakeClock';
 import { createFakeDisk } from './createFakeDisk';
@@ -32,6 +33,7 @@ export function createFakePlatform({
     clock,
     disk,
     appState,
+    backButton: createFakeBackButton(),
     sqlite: createFakeSqlite({ SQL, disk, initialBytes: databaseBytes }),
     keyValueStorage: createFakeKeyValueStorage({ disk, initialItems: storedItems }),
     fileSystem: createFakeFileSystem({ disk, clock, initialFiles: storedFiles }),
