@@ -5,7 +5,8 @@ import { createStore } from 'zustand/vanilla';
  * recorded flight, so both screens use the same components.
  */
 export function createReadings(services) {
-  const { instruments, recorder, liveTrack, routeGuidance, terrain, airspaceMonitor } = services;
+  const { instruments, recorder, liveTrack, routeGuidance, terrain, airspaceMonitor, compass } =
+    services;
 
   function collectReadings() {
     const flightState = instruments.store.getState();
@@ -20,13 +21,14 @@ export function createReadings(services) {
       },
       target: routeGuidance?.store.getState().target ?? null,
       groundElevationM: terrain?.store.getState().groundElevationM ?? null,
+      deviceHeading: compass?.store.getState().deviceHeading ?? null,
       airspace: airspaceMonitor?.store.getState() ?? null,
     };
   }
 
   const store = createStore(collectReadings);
-  [instruments, recorder, liveTrack, routeGuidance, terrain, airspaceMonitor].forEach((service) =>
-    service?.store.subscribe(() => store.setState(collectReadings(), true)),
+  [instruments, recorder, liveTrack, routeGuidance, terrain, airspaceMonitor, compass].forEach(
+    (service) => service?.store.subscribe(() => store.setState(collectReadings(), true)),
   );
   return { store };
 }

@@ -1,0 +1,13 @@
+module.exports = {
+  entry: [
+    'index.js',
+    '*.config.js',
+    'dev/{index,*.config}.js',
+    'scripts/*.js',
+    'scripts/{nativeChecks,hermesChecks}/*.js',
+    'scripts/engines/hermesGlobals.js',
+    'test/**/*.{test,spec,config}.js',
+    'test/corpus/checkers/*.js',
+    'bench/{suites,workloads}/**/*.js',
+  ],
+};

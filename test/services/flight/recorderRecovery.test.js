@@ -1,0 +1,119 @@
+import { TEST_START_TIME } from '../../fakes/createFakeClock';
+import {
+  flushPromises,
+  killApp,
+  launchHeadless,
+  restartApp,
+} from '../../support/createTestServices';
+import { emitFixesAt, listStoredTimes, startTestRecording } from '../../support/recording';
+
+async function recordThreeSeconds() {
+  const services = await startTestRecording();
+  await emitFixesAt(services, [0, 1, 2]);
+  return services;
+}
+
+describe('after a kill', () => {
+  test('the flight is interrupted and ends at its last point', async () => {
+    const killed = await recordThreeSeconds();
+    killed.platform.clock.advanceTime(600_000);
+
+    const { recorder } = await restartApp(killed);
+
+    expect(recorder.store.getState().interruptedFlight).toMatchObject({
+      state: 'interrupted',
+      endedAt: TEST_START_TIME + 2000,
+      pointCount: 3,
+    });
+  });
+
+  test('Resume appends to the same flight', async () => {
+    const killed = await recordThreeSeconds();
+    const services = await restartApp(killed);
+
+    await services.recorder.resumeFlight(killed.flightId);
+    await emitFixesAt(services, [90, 91]);
+
+    expect(await listStoredTimes(services, killed.flightId)).toEqual([0, 1, 2, 90, 91]);
+  });
+
+  test('Resume shows the stored track', async () => {
+    const killed = await recordThreeSeconds();
+    const { recorder, liveTrack } = await restartApp(killed);
+
+    await recorder.resumeFlight(killed.flightId);
+    await flushPromises();
+
+    expect(liveTrack.store.getState().livePoints).toHaveLength(3);
+  });
+
+  test('Finish keeps the points', async () => {
+    const killed = await recordThreeSeconds();
+    const { recorder, flightRepository } = await restartApp(killed);
+
+    await recorder.finishFlight(killed.flightId);
+
+    expect(await flightRepository.getFlight(killed.flightId)).toMatchObject({
+      state: 'finished',
+      pointCount: 3,
+    });
+  });
+
+  test('deleting the interrupted flight withdraws the offer to resume it', async () => {
+    const killed = await recordThreeSeconds();
+    const { recorder, flightRepository } = await restartApp(killed);
+
+    await flightRepository.deleteFlight(killed.flightId);
+    await flushPromises();
+
+    expect(recorder.store.getState().interruptedFlight).toBeNull();
+  });
+
+  test('the app starts on a full disk and still offers the flight', async () => {
+    const killed = await recordThreeSeconds();
+    killed.platform.disk.setFull(true);
+
+    const { recorder } = await restartApp(killed);
+
+    expect(recorder.store.getState().interruptedFlight.id).toBe(killed.flightId);
+  });
+});
+
+describe('when the task outlives the UI', () => {
+  test('the recording continues if its last fix is under 30 s old', async () => {
+    const killed = await recordThreeSeconds();
+    killed.platform.clock.advanceTime(29_000);
+
+    const { recorder } = await restartApp(killed, { keepsTask: true });
+
+    expect(recorder.store.getState().flight.id).toBe(killed.flightId);
+  });
+
+  test('the recording is interrupted if its last fix is 30 s old', async () => {
+    const killed = await recordThreeSeconds();
+    killed.platform.clock.advanceTime(30_000);
+
+    const { recorder } = await restartApp(killed, { keepsTask: true });
+
+    expect(recorder.store.getState().interruptedFlight.id).toBe(killed.flightId);
+  });
+
+  test('the task appends to the flight', async () => {
+    const { platform, flightId } = await recordThreeSeconds();
+    killApp(platform, { keepsTask: true });
+    const headless = launchHeadless(platform);
+
+    await emitFixesAt(headless, [300, 301]);
+
+    expect(await listStoredTimes(headless, flightId)).toEqual([0, 1, 2, 300, 301]);
+  });
+
+  test('the task stops itself after an hour without a fix', async () => {
+    const { platform } = await recordThreeSeconds();
+    killApp(platform, { keepsTask: true });
+
+    await emitFixesAt(launchHeadless(platform), [3603]);
+
+    expect(await platform.location.isTaskRegistered()).toBe(false);
+  });
+});

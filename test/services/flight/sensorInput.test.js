@@ -1,0 +1,41 @@
+import { createTestServices } from '../../support/createTestServices';
+import { createFix } from '../../support/fixes';
+
+test.each([
+  [{ permission: 'denied' }, 'permissionDenied'],
+  [{ isPrecise: false }, 'approximate'],
+  [{ areServicesEnabled: false }, 'servicesOff'],
+  [{ hasGps: false }, 'noGps'],
+])('access %j is reported as %s on return to the foreground', async (access, expectedProblem) => {
+  const { platform, locationAccess } = await createTestServices();
+  platform.location.setAccess(access);
+
+  await platform.appState.setActive(true);
+
+  expect(locationAccess.store.getState().problem).toBe(expectedProblem);
+});
+
+test('the instruments get fixes without a recording', async () => {
+  const { platform, instruments } = await createTestServices();
+
+  await platform.location.emitFix(createFix({ gpsAltM: 2396 }));
+
+  expect(instruments.store.getState().altitudeM).toBe(2396);
+});
+
+test('the signal is lost 6 s after the last fix', async () => {
+  const { platform, sensorInput } = await createTestServices();
+  await platform.location.emitFix(createFix());
+
+  platform.clock.advanceTime(6000);
+
+  expect(sensorInput.store.getState().signal).toBe('lost');
+});
+
+test('the search times out after two minutes without any fix', async () => {
+  const { platform, sensorInput } = await createTestServices();
+
+  platform.clock.advanceTime(121_000);
+
+  expect(sensorInput.store.getState().signal).toBe('timedOut');
+});
