@@ -1,0 +1,77 @@
+import { RADIANS_PER_DEGREE } from '../geo/angles';
+import { projectToPlane } from '../geo/localPlane';
+import { completeGroundMotion } from '../instruments/groundMotion';
+
+/** Over a longer interval a glider can turn more than 180°, so its turn direction is unknown. */
+export const MAX_TURN_INTERVAL_MILLIS = 8000;
+
+// Three slow circles.
+const HISTORY_MILLIS = 80_000;
+
+// The vario is a fit over 3 s, so it describes the middle of that window.
+const VARIO_LAG_MILLIS = 1500;
+
+/**
+ * Returns the samples of the last 80 s, ending with one for `fix`. A sample has the fix's `t`,
+ * `lat`, `lon`, `gpsAltM` and `headingDeg`, the given `heightM` and `varioMs`, and:
+ * - `position`: `{ x, y }` in meters east and north of the first fix;
+ * - `varioPosition`: the position at which the glider climbed at varioMs;
+ * - `velocity`: `{ x, y }` over the ground in m/s, or null;
+ * - `pathLengthM`: the ground distance since the first fix.
+ */
+export function appendSample(history, { fix, heightM, varioMs }) {
+  const previous = history.at(-1) ?? null;
+  const { speedMs, headingDeg } = completeGroundMotion(previous, fix, MAX_TURN_INTERVAL_MILLIS);
+  const step = projectToPlane(previous ?? fix, fix);
+  const { x, y } = previous?.position ?? { x: 0, y: 0 };
+  const position = { x: x + step.x, y: y + step.y };
+  const sample = {
+    t: fix.t,
+    lat: fix.lat,
+    lon: fix.lon,
+    gpsAltM: fix.gpsAltM,
+    headingDeg,
+    heightM,
+    varioMs,
+    position,
+    varioPosition: findVarioPosition(history, { t: fix.t, position }),
+    velocity: calculateVelocity(speedMs, headingDeg),
+    pathLengthM: (previous?.pathLengthM ?? 0) + Math.hypot(step.x, step.y),
+  };
+  return selectWindow(history.concat(sample), HISTORY_MILLIS);
+}
+
+/** Returns the fewest final samples that span durationMillis, or all of a shorter history. */
+export function selectWindow(history, durationMillis) {
+  const startTime = history.at(-1).t - durationMillis;
+  let index = history.length - 1;
+  while (index > 0 && history[index].t > startTime) {
+    index -= 1;
+  }
+  return history.slice(index);
+}
+
+function calculateVelocity(speedMs, headingDeg) {
+  if (speedMs === null || headingDeg === null) {
+    return null;
+  }
+  const headingRad = headingDeg * RADIANS_PER_DEGREE;
+  return { x: speedMs * Math.sin(headingRad), y: speedMs * Math.cos(headingRad) };
+}
+
+function findVarioPosition(history, current) {
+  // The vario of a sparse track is the slope between two adjacent points.
+  const intervalMillis = current.t - (history.at(-1) ?? current).t;
+  const time = current.t - Math.max(VARIO_LAG_MILLIS, intervalMillis / 2);
+  const index = history.findLastIndex((sample) => sample.t <= time);
+  if (index === -1) {
+    return current.position;
+  }
+  const from = history[index];
+  const to = history[index + 1] ?? current;
+  const fraction = (time - from.t) / (to.t - from.t);
+  return {
+    x: from.position.x + (to.position.x - from.position.x) * fraction,
+    y: from.position.y + (to.position.y - from.position.y) * fraction,
+  };
+}
