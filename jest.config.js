@@ -37,6 +37,7 @@ function createPhoneProject(platform, testDirectories) {
     testMatch: [`${testDirectories}**/*.test.js`],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
+    transform: { '\\.mjs$': 'babel-jest' },
     moduleNameMapper: { '\\.css$': '<rootDir>/test/support/emptyStylesheet.js' },
     transformIgnorePatterns: [
       `/node_modules/(?!${[...REACT_NATIVE_PACKAGES, ...ES_MODULE_PACKAGES].join('|')})`,

@@ -3,6 +3,7 @@ module.exports = {
     'index.js',
     '*.config.js',
     'dev/{index,*.config}.js',
+    'dev/server/serveExport.js',
     'scripts/*.js',
     'scripts/{nativeChecks,hermesChecks}/*.js',
     'scripts/engines/hermesGlobals.js',

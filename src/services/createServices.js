@@ -1,5 +1,6 @@
 import { createDatabase } from '../database/createDatabase';
 import { createEmitter } from '../utils/createEmitter';
+import { memoizeSuccess } from '../utils/memoizeSuccess';
 import { createAirspaceServices } from './airspace/createAirspaceServices';
 import { createAltimeterServices } from './altimeter/createAltimeterServices';
 import { createBookmarkServices } from './bookmarks/createBookmarkServices';
@@ -64,5 +65,6 @@ export function createServices(platform) {
     }
   }
 
-  return { ...services, startServices };
+  // Android can mount the UI again in a process that a recording has kept alive.
+  return { ...services, startServices: memoizeSuccess(startServices) };
 }

@@ -26,7 +26,7 @@ export default function WelcomeScreen() {
         className={`grow justify-center gap-6 py-3 ${isLandscape ? 'flex-row items-center' : 'flex-col'}`}
       >
         <AppIdentity caption={t('welcome.tagline')} />
-        <View className={isLandscape ? 'flex-1' : 'flex-none'}>
+        <View className={isLandscape ? 'flex-1' : ''}>
           <RiskNotice />
         </View>
       </View>

@@ -144,9 +144,9 @@ export function createRecorder(dependencies) {
     }
   }
 
-  async function enqueueRecordingStart(openFlight) {
+  async function enqueueInForeground(task, ...taskArguments) {
     await locationTask.waitUntilActive();
-    return enqueueTask(beginRecording, openFlight);
+    return enqueueTask(task, ...taskArguments);
   }
 
   // The interrupted flight can also be renamed or deleted in the log.
@@ -160,12 +160,17 @@ export function createRecorder(dependencies) {
     store,
     /** Resolves when the points are committed, or queued after a write failure. */
     appendPoints: (points) => enqueueTask(appendPoints, points),
-    /** Decides, when the UI starts, whether a stored recording continues or was interrupted. */
-    recoverFlight: () => enqueueTask(recoverFlight),
+    /**
+     * Decides whether a stored recording continues or was interrupted. It waits for the user to open
+     * the app, because iOS also mounts the UI when it relaunches the app in the background.
+     */
+    recoverFlight: () => enqueueInForeground(recoverFlight),
     /** Resolves with the id of the new flight. */
-    startRecording: () => enqueueRecordingStart(createFlight),
+    startRecording: () => enqueueInForeground(beginRecording, createFlight),
     resumeFlight: (flightId) =>
-      enqueueRecordingStart(() => recordingRepository.reopenFlight(flightId, clock.getTime())),
+      enqueueInForeground(beginRecording, () =>
+        recordingRepository.reopenFlight(flightId, clock.getTime()),
+      ),
     /**
      * Ends a recording or interrupted flight and resolves with its id, or with null if it had no
      * points and was discarded. If it rejects, the flight is still open.

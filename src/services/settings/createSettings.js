@@ -5,6 +5,7 @@ import { UNIT_SYSTEMS } from '../../config/units';
 import { STANDARD_PRESSURE_HPA } from '../../domain/instruments/atmosphere';
 import { getFormatter } from '../../i18n/formatter';
 import { getTranslator, LANGUAGES } from '../../i18n/translator';
+import { memoizeSuccess } from '../../utils/memoizeSuccess';
 import { createPersistedStore } from './createPersistedStore';
 
 function defineFlag(defaultValue) {
@@ -47,20 +48,13 @@ export function createSettings({ platform, messages }) {
       },
     },
   );
-  let loadPromise = null;
 
   return {
     store,
     updateSettings: updateValues,
 
-    /** Reads storage once, whether the UI or the location task asks first. A failed read is retried. */
-    loadSettings() {
-      loadPromise ??= loadValues().catch((error) => {
-        loadPromise = null;
-        throw error;
-      });
-      return loadPromise;
-    },
+    /** Reads storage once, whether the UI or the location task asks first. */
+    loadSettings: memoizeSuccess(loadValues),
 
     getTranslator: () => getTranslator(store.getState().language),
     getFormatter: () => getFormatter(store.getState().language, store.getState().units),

@@ -117,3 +117,17 @@ describe('when the task outlives the UI', () => {
     expect(await platform.location.isTaskRegistered()).toBe(false);
   });
 });
+
+test('a relaunch in the background keeps appending to the flight', async () => {
+  const { platform, flightId } = await recordThreeSeconds();
+  killApp(platform, { keepsTask: true });
+  await platform.appState.setActive(false);
+  platform.clock.advanceTime(120_000);
+  const relaunched = launchHeadless(platform);
+
+  relaunched.startServices();
+  await flushPromises();
+  await emitFixesAt(relaunched, [300]);
+
+  expect(await listStoredTimes(relaunched, flightId)).toEqual([0, 1, 2, 300]);
+});
