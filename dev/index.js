@@ -1,0 +1,28 @@
+import { registerRootComponent } from 'expo';
+import { createPreview } from './createPreview';
+import Desktop from './panel/Desktop';
+import './panel/panel.css';
+import Phone from './Phone';
+
+const MIN_DESKTOP_WIDTH = 900;
+
+// Browser tests define previewOptions before this script runs.
+const isTest = window.previewOptions !== undefined;
+const hasPanel = !isTest && window.frameElement === null;
+
+async function startPhone(options = {}) {
+  const preview = await createPreview(options);
+  preview.setSafeAreaInsets(options.insets);
+  if (!isTest) {
+    preview.snapshots.startAutosave();
+  }
+  registerRootComponent(() => <Phone preview={preview} hasPanel={hasPanel} />);
+  await preview.startPreview();
+  return preview;
+}
+
+if (hasPanel && window.innerWidth >= MIN_DESKTOP_WIDTH) {
+  registerRootComponent(Desktop);
+} else {
+  window.previewPromise = startPhone(window.previewOptions);
+}

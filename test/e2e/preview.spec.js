@@ -1,0 +1,34 @@
+import { expect, test } from './support/fixtures';
+
+async function recordFlight(app, durationS) {
+  await app.openApp();
+  await app.evaluate(({ services }) => services.recorder.startRecording());
+  await app.advanceSimulation(durationS);
+}
+
+function getRecorderState(app) {
+  return app.evaluate(({ services }) => services.recorder.store.getState());
+}
+
+test('the simulated sensors reach the instruments', async ({ app }) => {
+  await app.openApp();
+
+  const truth = await app.advanceSimulation(120);
+
+  const fix = await app.evaluate(({ services }) => services.instruments.store.getState().fix);
+  expect(fix).toMatchObject({
+    lat: expect.closeTo(truth.lat, 4),
+    lon: expect.closeTo(truth.lon, 4),
+  });
+});
+
+for (const action of ['restartApp', 'reloadPage']) {
+  test(`the fake phone keeps its database after ${action}`, async ({ app }) => {
+    await recordFlight(app, 60);
+    const { id, pointCount } = (await getRecorderState(app)).flight;
+
+    await app[action]();
+
+    expect((await getRecorderState(app)).interruptedFlight).toMatchObject({ id, pointCount });
+  });
+}

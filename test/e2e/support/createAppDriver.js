@@ -1,0 +1,108 @@
+import { getTranslator } from '../../../src/i18n/translator';
+import { TEST_START_TIME } from '../../fakes/createFakeClock';
+import { createTouch } from './createTouch';
+import { installRenderBatching } from './installRenderBatching';
+
+const RETURNING_USER_SETTINGS = {
+  riskAccepted: true,
+  batteryWarningAccepted: true,
+  gestureHintDismissed: true,
+};
+
+function createPreviewOptions({ isFirstLaunch = false, settings, access, conditions, ...options }) {
+  return {
+    startTime: TEST_START_TIME,
+    settings: isFirstLaunch ? settings : { ...RETURNING_USER_SETTINGS, ...settings },
+    access: isFirstLaunch ? access : { permission: 'granted', ...access },
+    conditions: { speed: 0, ...conditions },
+    isTest: true,
+    ...options,
+  };
+}
+
+/** Operates the preview in `page`. defaultOptions apply to each `openApp` call. */
+export async function createAppDriver({ page, pageWatcher, defaultOptions }) {
+  let previewHandle = null;
+
+  /** Runs pageFunction(preview, argument) in the page; see dev/createPreview.js. */
+  const evaluate = (pageFunction, argument) => previewHandle.evaluate(pageFunction, argument);
+
+  async function connectToPreview() {
+    if (!(await page.evaluate(() => 'previewPromise' in window))) {
+      const bundleUrl = await page.locator('script[src]').last().getAttribute('src');
+      const response = await page.request.get(bundleUrl);
+      const cause = response.ok() ? pageWatcher.listProblems().join('\n') : await response.text();
+      throw new Error(`The preview bundle did not run: ${cause.slice(0, 2000)}`);
+    }
+    previewHandle = await page.evaluateHandle(() => window.previewPromise);
+    pageWatcher.allowOrigin(await evaluate(({ tileHostUrl }) => tileHostUrl));
+  }
+
+  return {
+    evaluate,
+    touch: await createTouch(page),
+    allowConsoleMessage: pageWatcher.allowMessage,
+
+    /** Opens the app, once per test, with the simulation paused before its first sample. */
+    async openApp(options) {
+      await page.addInitScript(installRenderBatching);
+      await page.addInitScript(
+        (previewOptions) => Object.assign(window, { previewOptions }),
+        createPreviewOptions({ ...defaultOptions, ...options }),
+      );
+      await page.goto('/');
+      await connectToPreview();
+    },
+
+    /** Simulates durationS, renders once, and resolves with the simulator's ground truth. */
+    advanceSimulation: (durationS) =>
+      evaluate(async ({ simulation }, seconds) => {
+        await window.batchRenders(() => simulation.advanceTime(seconds));
+        return simulation.getTruth();
+      }, durationS),
+
+    setConditions: (changes) =>
+      evaluate(({ conditions }, values) => Object.assign(conditions, values), changes),
+    setBackground: (isInBackground) =>
+      evaluate(({ platform }, isActive) => platform.appState.setActive(isActive), !isInBackground),
+    killApp: (options) => evaluate(({ killApp }, values) => killApp(values), options),
+    restartApp: (options) => evaluate(({ restartApp }, values) => restartApp(values), options),
+
+    async reloadPage() {
+      await evaluate(({ snapshots }) => snapshots.saveSnapshot());
+      await page.reload();
+      await connectToPreview();
+    },
+
+    /** `name` is the tab's route name, whatever the language. */
+    async openTab(name) {
+      const language = await evaluate(
+        ({ services }) => services.settings.store.getState().language,
+      );
+      await page
+        .getByRole('tab')
+        .getByText(getTranslator(language)(`app.tabs.${name}`), { exact: true })
+        .tap();
+    },
+
+    /** Resolves when the visible map, if there is one, is at rest with all its tiles drawn. */
+    waitForMap: () =>
+      evaluate(async (preview) => {
+        // A camera stop or a new layer takes effect a frame after it is requested.
+        let idleFrameCount = 0;
+        while (idleFrameCount < 5) {
+          await new Promise(requestAnimationFrame);
+          const { map } = preview;
+          idleFrameCount = !map || (map.loaded() && !map.isMoving()) ? idleFrameCount + 1 : 0;
+        }
+      }),
+
+    /** Resolves with the viewport point at which the visible map shows `{ lat, lon }`. */
+    getMapPoint: (position) =>
+      evaluate(({ map }, { lat, lon }) => {
+        const { left, top } = map.getContainer().getBoundingClientRect();
+        const { x, y } = map.project([lon, lat]);
+        return { x: left + x, y: top + y };
+      }, position),
+  };
+}

@@ -1,0 +1,14 @@
+import { defineConfig } from '@playwright/test';
+import { DEVICES } from '../../dev/devices';
+import { LANGUAGES } from '../../src/i18n/translator';
+import { createBaseConfig } from '../e2e/support/createBaseConfig';
+
+export default defineConfig({
+  ...createBaseConfig(),
+  projects: Object.entries(DEVICES).flatMap(([deviceName, device]) =>
+    LANGUAGES.map((language) => ({
+      name: `${deviceName}-${language}`,
+      use: { ...device, language, deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
+    })),
+  ),
+});
