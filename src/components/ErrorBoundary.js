@@ -2,7 +2,10 @@ import { Component } from 'react';
 import { useTranslator } from '../hooks/useSettings';
 import ErrorState from './ErrorState';
 
-/** Contains a render error. Services run outside React, so a recording is not affected by it. */
+/**
+ * Contains a render error. Services run outside React, so a recording is not affected by it.
+ * It shows `renderFallback(clearError)`, or else a failure screen with fallbackActions.
+ */
 export default class ErrorBoundary extends Component {
   state = { error: null };
 
@@ -10,13 +13,19 @@ export default class ErrorBoundary extends Component {
     return { error };
   }
 
+  clearError = () => this.setState({ error: null });
+
   render() {
+    const { children, fallbackActions, renderFallback } = this.props;
     if (this.state.error === null) {
-      return this.props.children;
+      return children;
+    }
+    if (renderFallback) {
+      return renderFallback(this.clearError);
     }
     return (
-      <RenderFailure error={this.state.error} onRetry={() => this.setState({ error: null })}>
-        {this.props.fallbackActions}
+      <RenderFailure error={this.state.error} onRetry={this.clearError}>
+        {fallbackActions}
       </RenderFailure>
     );
   }
