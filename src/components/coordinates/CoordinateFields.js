@@ -1,0 +1,56 @@
+import { useRef } from 'react';
+import { View } from 'react-native';
+import { useFormatter, useTranslator } from '../../hooks/useSettings';
+import AppText from '../AppText';
+import Icon from '../Icon';
+import TextField from '../TextField';
+
+/** Latitude and longitude inputs, and the position as it was read. See `useCoordinateFields`. */
+export default function CoordinateFields({ fields, autoFocus = false }) {
+  const t = useTranslator();
+  const { formatCoordinates } = useFormatter();
+  const longitudeRef = useRef(null);
+  return (
+    <View className="gap-3">
+      <CoordinateField
+        fields={fields}
+        axis="lat"
+        autoFocus={autoFocus}
+        returnKeyType="next"
+        onSubmitEditing={() => longitudeRef.current.focus()}
+      />
+      <CoordinateField fields={fields} axis="lon" returnKeyType="done" ref={longitudeRef} />
+      {fields.position === null ? (
+        <AppText variant="secondary">{t('routes.coordinates.hint')}</AppText>
+      ) : (
+        <View className="flex-row items-center gap-1.5">
+          <Icon name="checkmark-circle" size={16} tone="success" />
+          <AppText variant="secondary" className="flex-1">
+            {formatCoordinates(fields.position)}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+function CoordinateField({ fields, axis, ...inputProps }) {
+  const t = useTranslator();
+  const { text, errorCode } = fields[axis];
+  const axisTexts = t(`routes.coordinates.${axis}`);
+  return (
+    <TextField
+      label={axisTexts.label}
+      value={text}
+      error={errorCode && t(`routes.coordinates.errors.${errorCode}`, axisTexts)}
+      // A numeric keypad has no letters, quotes or space. On Android this type is the full keyboard.
+      keyboardType="numbers-and-punctuation"
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+      onChangeText={(nextText) => fields.changeText(axis, nextText)}
+      onBlur={fields.finishTyping}
+      {...inputProps}
+    />
+  );
+}

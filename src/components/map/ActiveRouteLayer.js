@@ -1,0 +1,62 @@
+import { memo, useMemo } from 'react';
+import { buildLineCoordinates } from '../../domain/geo/lineCoordinates';
+import { useMapComponents } from '../../hooks/useMapComponents';
+import { useReadings } from '../../hooks/useReadings';
+import { useRouteGuidance } from '../../hooks/useRoutes';
+import Icon from '../Icon';
+import PointBadge from '../routes/PointBadge';
+import RouteLineLayer from './RouteLineLayer';
+
+const NO_POINTS = [];
+const ROUTE_WIDTH = 2.5;
+const ACTIVE_LEG_WIDTH = 5;
+const PASSED_OPACITY = 0.35;
+
+/** The active route, faded where it has been flown. A fix sends only the active leg to the map. */
+export default memo(function ActiveRouteLayer() {
+  const points = useRouteGuidance(({ activeRoute }) => activeRoute?.points ?? NO_POINTS);
+  const targetIndex = useRouteGuidance((state) => state.targetIndex);
+  const [passedPoints, remainingPoints] = useMemo(
+    () => [points.slice(0, targetIndex), points.slice(Math.max(0, targetIndex - 1))],
+    [points, targetIndex],
+  );
+  return (
+    <>
+      <RouteLineLayer
+        id="route-passed"
+        points={passedPoints}
+        width={ROUTE_WIDTH}
+        opacity={PASSED_OPACITY}
+      />
+      <RouteLineLayer id="route-remaining" points={remainingPoints} width={ROUTE_WIDTH} />
+      <ActiveLeg previousPoint={passedPoints.at(-1)} />
+    </>
+  );
+});
+
+/** The line to the target: from the pilot, or before the first fix from the previous route point. */
+function ActiveLeg({ previousPoint }) {
+  const { MarkerView } = useMapComponents();
+  const target = useRouteGuidance((state) => state.target);
+  const position = useReadings(({ flightState }) => target && flightState.lastFix);
+  if (target === null) {
+    return null;
+  }
+  const isGoTo = target.pointNumber === null;
+  const start = position ?? (isGoTo ? null : previousPoint);
+  const legPoints = start ? [start, target] : [target];
+  return (
+    <>
+      <RouteLineLayer id="route-active-leg" points={legPoints} width={ACTIVE_LEG_WIDTH} />
+      <MarkerView
+        coordinate={buildLineCoordinates(legPoints).at(-1)}
+        allowOverlap
+        pointerEvents="none"
+      >
+        <PointBadge variant="map">
+          {isGoTo ? <Icon name="flag" size={14} tone="white" /> : target.pointNumber}
+        </PointBadge>
+      </MarkerView>
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { calculatePathLength } from '../../domain/geo/sphere';
+import { useRouteGuidance } from '../../hooks/useRoutes';
+import { useFormatter, useTranslator } from '../../hooks/useSettings';
+import Card from '../Card';
+import ListRow from '../ListRow';
+import StatGrid from '../StatGrid';
+import { formatTimeToTarget } from './formatTimeToTarget';
+import { getPointName } from './getPointName';
+import PointBadge from './PointBadge';
+
+/** The current target with its live figures, or the finished state of the route. */
+export default function TargetCard() {
+  const t = useTranslator();
+  const formatter = useFormatter();
+  const target = useRouteGuidance((state) => state.target);
+  if (target === null) {
+    return (
+      <Card>
+        <ListRow
+          icon="flag"
+          tone="success"
+          title={t('routes.guidance.finished')}
+          subtitle={t('routes.guidance.finishedMessage')}
+        />
+      </Card>
+    );
+  }
+
+  const stats = [
+    { label: t('routes.guidance.distance'), ...formatter.formatDistance(target.distanceM) },
+    { label: t('routes.meters.time'), ...formatTimeToTarget(target, formatter) },
+    { label: t('routes.guidance.bearing'), value: formatter.formatBearing(target.bearingDeg) },
+  ];
+  return (
+    <Card>
+      {target.pointNumber === null ? (
+        <ListRow icon="flag" title={target.name} subtitle={formatter.formatCoordinates(target)} />
+      ) : (
+        <RoutePointRow target={target} />
+      )}
+      <View className="p-3.5">
+        <StatGrid stats={stats} />
+      </View>
+    </Card>
+  );
+}
+
+function RoutePointRow({ target }) {
+  const t = useTranslator();
+  const { formatDistance } = useFormatter();
+  const points = useRouteGuidance(({ activeRoute }) => activeRoute?.points);
+  const { pointNumber, distanceM } = target;
+  const laterLegsM = useMemo(
+    () => calculatePathLength(points.slice(pointNumber - 1)),
+    [points, pointNumber],
+  );
+  const progress = t('routes.guidance.progress', { number: pointNumber, total: points.length });
+  const remainder =
+    distanceM === null
+      ? t('routes.guidance.noFix')
+      : t('routes.guidance.toFinish', { distance: formatDistance(distanceM + laterLegsM).text });
+  return (
+    <ListRow
+      leading={<PointBadge variant="map">{pointNumber}</PointBadge>}
+      title={getPointName(target, pointNumber, t)}
+      subtitle={`${progress} · ${remainder}`}
+    />
+  );
+}

@@ -1,0 +1,109 @@
+import { MIN_ROUTE_POINT_COUNT } from '../config/limits';
+import { calculatePathLength } from '../domain/geo/sphere';
+import { buildThumbnailPath } from '../domain/track/thumbnail';
+import { insertRows, updateRow } from './statements';
+
+const POINT_COLUMNS = ['id', 'routeId', 'order', 'name', 'lat', 'lon', 'altM'];
+const CLEAR_ACTIVE_SQL = 'UPDATE routes SET isActive = 0 WHERE isActive = 1';
+
+/** Returns the columns that let the list show a route without loading its points. */
+function summarizePoints(points) {
+  if (points.length < MIN_ROUTE_POINT_COUNT) {
+    throw new Error(`points.length ${points.length} is below the minimum ${MIN_ROUTE_POINT_COUNT}`);
+  }
+  return {
+    pointCount: points.length,
+    distanceM: calculatePathLength(points),
+    thumbnailPath: buildThumbnailPath(points),
+  };
+}
+
+function convertRow(row) {
+  return { ...row, isActive: row.isActive === 1 };
+}
+
+/** Routes and their points, which are `{ name, lat, lon, altM }`; name and altM are optional. */
+export function createRouteRepository({ platform, database, dataChanges }) {
+  function insertPoints(connection, routeId, points) {
+    const rows = points.map((point, order) => ({
+      ...point,
+      id: platform.createUuid(),
+      routeId,
+      order,
+      name: point.name ?? '',
+    }));
+    return insertRows(connection, 'routePoints', POINT_COLUMNS, rows);
+  }
+
+  async function selectRoute(condition, parameters) {
+    const [row] = await database.selectRows(`SELECT * FROM routes WHERE ${condition}`, parameters);
+    if (!row) {
+      return null;
+    }
+    const points = await database.selectRows(
+      'SELECT name, lat, lon, altM FROM routePoints WHERE routeId = ? ORDER BY "order"',
+      [row.id],
+    );
+    return { ...convertRow(row), points };
+  }
+
+  async function changeRoutes(task) {
+    await database.runTransaction(task);
+    dataChanges.emitEvent('routes');
+  }
+
+  return {
+    /** Resolves with the routes without their points: the active one, then the newest first. */
+    async listRoutes() {
+      const rows = await database.selectRows(
+        'SELECT * FROM routes ORDER BY isActive DESC, createdAt DESC, rowid DESC',
+      );
+      return rows.map(convertRow);
+    },
+
+    getRoute: (routeId) => selectRoute('id = ?', [routeId]),
+    getActiveRoute: () => selectRoute('isActive = 1'),
+
+    /** Resolves with the id of the new route. */
+    async createRoute({ name, points }) {
+      const id = platform.createUuid();
+      const row = { id, name, createdAt: platform.clock.getTime(), ...summarizePoints(points) };
+      await changeRoutes(async (connection) => {
+        await insertRows(connection, 'routes', Object.keys(row), [row]);
+        await insertPoints(connection, id, points);
+      });
+      return id;
+    },
+
+    /** Replaces the name and the points, and resets the progress. */
+    updateRoute: (routeId, { name, points }) =>
+      changeRoutes(async (connection) => {
+        const changes = { name, targetIndex: 0, ...summarizePoints(points) };
+        await updateRow(connection, 'routes', routeId, changes);
+        await connection.runStatement('DELETE FROM routePoints WHERE routeId = ?', [routeId]);
+        await insertPoints(connection, routeId, points);
+      }),
+
+    renameRoute: (routeId, name) =>
+      changeRoutes((connection) => updateRow(connection, 'routes', routeId, { name })),
+
+    deleteRoute: (routeId) =>
+      changeRoutes((connection) =>
+        connection.runStatement('DELETE FROM routes WHERE id = ?', [routeId]),
+      ),
+
+    /** Makes the route the only active one, and resets its progress. */
+    setActiveRoute: (routeId) =>
+      changeRoutes(async (connection) => {
+        await connection.runStatement(CLEAR_ACTIVE_SQL, []);
+        await updateRow(connection, 'routes', routeId, { isActive: 1, targetIndex: 0 });
+      }),
+
+    clearActiveRoute: () =>
+      changeRoutes((connection) => connection.runStatement(CLEAR_ACTIVE_SQL, [])),
+
+    /** Reports no change: only guidance reads the progress, and it already has this value. */
+    saveTargetIndex: (routeId, targetIndex) =>
+      updateRow(database, 'routes', routeId, { targetIndex }),
+  };
+}
