@@ -20,6 +20,7 @@ export function createReadings(services) {
         maxSpeedMs: flight.maxSpeedMs,
       },
       target: routeGuidance?.store.getState().target ?? null,
+      isRouteFinished: routeGuidance?.store.getState().isFinished ?? false,
       groundElevationM: terrain?.store.getState().groundElevationM ?? null,
       deviceHeading: compass?.store.getState().deviceHeading ?? null,
       airspace: airspaceMonitor?.store.getState() ?? null,
