@@ -1,4 +1,4 @@
-import { selectWindow } from './sampleHistory';
+import { calculateHeightChange, selectWindow } from './sampleHistory';
 
 export const MAX_GLIDE_RATIO = 200;
 
@@ -14,10 +14,11 @@ export function calculateGlideRatio(history, glideStartTime) {
   // A window that begins with a dropout would describe another part of the flight.
   const minTime = Math.max(glideStartTime, last.t - 2 * WINDOW_MILLIS);
   const first = selectWindow(history, WINDOW_MILLIS).find((sample) => sample.t >= minTime);
-  if (last.t - first.t < MIN_SPAN_MILLIS || first.heightM === null || last.heightM === null) {
+  const heightChangeM = calculateHeightChange(first, last);
+  if (last.t - first.t < MIN_SPAN_MILLIS || heightChangeM === null) {
     return null;
   }
   const distanceM = last.pathLengthM - first.pathLengthM;
-  const heightLossM = first.heightM - last.heightM;
+  const heightLossM = -heightChangeM;
   return heightLossM > distanceM / MAX_GLIDE_RATIO ? distanceM / heightLossM : null;
 }

@@ -15,7 +15,7 @@ const VARIO_LAG_MILLIS = 1500;
  * Returns the samples of the last 80 s, ending with one for `fix`. A sample has the fix's `t`,
  * `lat`, `lon`, `gpsAltM` and `headingDeg`, the given `heightM` and `varioMs`, and:
  * - `position`: `{ x, y }` in meters east and north of the first fix;
- * - `varioPosition`: the position at which the glider climbed at varioMs;
+ * - `varioPosition`: the `{ t, x, y }` at which the glider climbed at varioMs;
  * - `velocity`: `{ x, y }` over the ground in m/s, or null;
  * - `pathLengthM`: the ground distance since the first fix.
  */
@@ -51,6 +51,11 @@ export function selectWindow(history, durationMillis) {
   return history.slice(index);
 }
 
+/** Returns the meters gained between two samples, or null if one of them has no altitude. */
+export function calculateHeightChange(first, last) {
+  return first.heightM === null || last.heightM === null ? null : last.heightM - first.heightM;
+}
+
 function calculateVelocity(speedMs, headingDeg) {
   if (speedMs === null || headingDeg === null) {
     return null;
@@ -65,12 +70,13 @@ function findVarioPosition(history, current) {
   const time = current.t - Math.max(VARIO_LAG_MILLIS, intervalMillis / 2);
   const index = history.findLastIndex((sample) => sample.t <= time);
   if (index === -1) {
-    return current.position;
+    return { t: current.t, ...current.position };
   }
   const from = history[index];
   const to = history[index + 1] ?? current;
   const fraction = (time - from.t) / (to.t - from.t);
   return {
+    t: time,
     x: from.position.x + (to.position.x - from.position.x) * fraction,
     y: from.position.y + (to.position.y - from.position.y) * fraction,
   };

@@ -1,0 +1,66 @@
+import { extent } from 'd3-array';
+import { MILLIS_PER_MINUTE, MILLIS_PER_SECOND } from '../../config/units';
+import { calculateClimbRate } from './averageClimb';
+import { selectWindow } from './sampleHistory';
+
+// Nobody on foot sustains either speed. The vertical one detects a launch into strong wind.
+const MIN_FLYING_SPEED_MS = 4.5;
+const MIN_FLYING_VERTICAL_SPEED_MS = 0.6;
+const MOTION_WINDOW_MILLIS = 8000;
+
+// Longer than the motion window, so that one jump of the position or altitude is no takeoff.
+const TAKEOFF_CONFIRMATION_MILLIS = 15_000;
+
+// Low speed alone would mistake ridge soaring into wind for a landing.
+const MAX_LANDED_SPEED_MS = 2.5;
+const MAX_LANDED_HEIGHT_RANGE_M = 5;
+const LANDING_WINDOW_MILLIS = 30_000;
+
+/** `changedAt` is the time of the last takeoff or landing, which precedes its detection. */
+export const INITIAL_FLIGHT_PHASE = { isAirborne: false, changedAt: null, motionStartTime: null };
+
+export function updateFlightPhase(phase, history) {
+  if (phase.isAirborne) {
+    const landingTime = findLandingTime(history);
+    return landingTime === null ? phase : { ...INITIAL_FLIGHT_PHASE, changedAt: landingTime };
+  }
+  const { t } = history.at(-1);
+  const motionStartTime = hasFlyingMotion(history) ? (phase.motionStartTime ?? t) : null;
+  if (motionStartTime !== null && t - motionStartTime >= TAKEOFF_CONFIRMATION_MILLIS) {
+    return { isAirborne: true, changedAt: motionStartTime, motionStartTime: null };
+  }
+  return { ...phase, motionStartTime };
+}
+
+function calculateMeanSpeed(first, last) {
+  return ((last.pathLengthM - first.pathLengthM) * MILLIS_PER_SECOND) / (last.t - first.t);
+}
+
+function hasFlyingMotion(history) {
+  const first = selectWindow(history, MOTION_WINDOW_MILLIS)[0];
+  const last = history.at(-1);
+  return (
+    first !== last &&
+    (calculateMeanSpeed(first, last) >= MIN_FLYING_SPEED_MS ||
+      Math.abs(calculateClimbRate(first, last) ?? 0) >= MIN_FLYING_VERTICAL_SPEED_MS)
+  );
+}
+
+function findLandingTime(history) {
+  const window = selectWindow(history, LANDING_WINDOW_MILLIS);
+  const first = window[0];
+  const last = window.at(-1);
+  const isSlow =
+    last.t - first.t >= LANDING_WINDOW_MILLIS &&
+    calculateMeanSpeed(first, last) < MAX_LANDED_SPEED_MS;
+  if (!isSlow) {
+    return null;
+  }
+  const [minHeightM = 0, maxHeightM = 0] = extent(window, (sample) => sample.heightM);
+  // A dropout in flight can end at the height at which it began, but hardly at the same position.
+  const maxDistanceM = (MAX_LANDED_SPEED_MS * MILLIS_PER_MINUTE) / MILLIS_PER_SECOND;
+  const isAtRest =
+    maxHeightM - minHeightM < MAX_LANDED_HEIGHT_RANGE_M &&
+    last.pathLengthM - first.pathLengthM < maxDistanceM;
+  return isAtRest ? first.t : null;
+}

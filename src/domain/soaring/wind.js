@@ -1,0 +1,55 @@
+import { deviation, mean } from 'd3-array';
+import { MILLIS_PER_HOUR } from '../../config/units';
+import { normalizeBearing, RADIANS_PER_DEGREE } from '../geo/angles';
+import { isFullCircle } from './circling';
+import { fitPlane } from './planeFit';
+
+// XCSoar's limits.
+const MAX_WIND_AGE_MILLIS = MILLIS_PER_HOUR;
+const MAX_WIND_SPEED_MS = 30;
+
+// The fit assumes a steady airspeed, which wingovers and spiral entries do not have.
+const MIN_AIRSPEED_MS = 4;
+const MAX_AIRSPEED_VARIATION = 0.2;
+
+/**
+ * Returns `{ fromDeg, speedMs, velocity, airspeedMs, measuredAt }`, or null. Once `turn` is a full
+ * circle, each sample gives a new estimate; otherwise `wind` is kept for an hour.
+ */
+export function updateWind(wind, history, turn) {
+  const { t } = history.at(-1);
+  const circle = isFullCircle(turn) ? fitVelocityCircle(history, turn.startSample.t) : null;
+  if (circle === null) {
+    return wind !== null && t - wind.measuredAt < MAX_WIND_AGE_MILLIS ? wind : null;
+  }
+  const { center: velocity, airspeedMs } = circle;
+  return {
+    fromDeg: normalizeBearing(Math.atan2(-velocity.x, -velocity.y) / RADIANS_PER_DEGREE),
+    speedMs: Math.hypot(velocity.x, velocity.y),
+    velocity,
+    airspeedMs,
+    measuredAt: t,
+  };
+}
+
+/**
+ * Ground velocities v lie on a circle whose center is the wind w and whose radius is the airspeed.
+ * On that circle |v|² = 2 w·v + constant, so the slope of |v|² gives the wind.
+ */
+function fitVelocityCircle(history, turnStartTime) {
+  const observations = history
+    .filter(({ t, velocity }) => t > turnStartTime && velocity !== null)
+    .map(({ velocity: { x, y } }) => ({ x, y, value: x * x + y * y, weight: 1 }));
+  const plane = fitPlane(observations);
+  if (plane === null) {
+    return null;
+  }
+  const center = { x: plane.slopeX / 2, y: plane.slopeY / 2 };
+  const airspeedsMs = observations.map(({ x, y }) => Math.hypot(x - center.x, y - center.y));
+  const airspeedMs = mean(airspeedsMs);
+  const isPlausible =
+    airspeedMs >= MIN_AIRSPEED_MS &&
+    deviation(airspeedsMs) <= MAX_AIRSPEED_VARIATION * airspeedMs &&
+    Math.hypot(center.x, center.y) < MAX_WIND_SPEED_MS;
+  return isPlausible ? { center, airspeedMs } : null;
+}
