@@ -1,7 +1,6 @@
 export default {
   pointName: 'Point %{number}',
   pointCount: { one: '%{count} point', other: '%{count} points' },
-  defaultName: 'Route %{number}',
   active: 'Active',
   setActive: 'Set active',
   clearActive: 'Clear active',
@@ -19,13 +18,12 @@ export default {
     deleteMessage: '“%{name}” will be deleted. This cannot be undone.',
   },
   editor: {
-    map: 'Route map',
+    title: 'Route',
+    marker: 'Point %{number} on the map',
     undo: 'Undo',
     addByCoordinates: 'Add by coordinates',
     rename: 'Rename route',
     reverse: 'Reverse direction',
-    closeLoop: 'Return to start',
-    closeLoopHint: 'Adds a last leg back to point 1',
     showAll: 'Show whole route',
     start: 'Start',
     faiTriangle: 'FAI triangle',
@@ -39,8 +37,10 @@ export default {
   },
   point: {
     name: 'Name (optional)',
-    elevation: 'Elevation %{elevation}',
-    insertAfter: 'Insert after',
+    edit: 'Edit name and coordinates',
+    insertAfter: 'Insert a point after',
+    returnHere: 'Return here',
+    returnHereHint: 'Adds a last leg back to this point',
     delete: 'Delete point',
   },
   coordinates: {
