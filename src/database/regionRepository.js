@@ -1,0 +1,29 @@
+import { insertRows, updateRow } from './statements';
+
+function convertToRegion({ bboxJson, zoomRangesJson, ...columns }) {
+  return { ...columns, bbox: JSON.parse(bboxJson), zoomRanges: JSON.parse(zoomRangesJson) };
+}
+
+export function createRegionRepository({ database }) {
+  return {
+    /** Resolves with the regions in the order of their creation. */
+    async listRegions() {
+      const rows = await database.selectRows('SELECT * FROM offlineRegions ORDER BY rowid');
+      return rows.map(convertToRegion);
+    },
+
+    insertRegion({ bbox, zoomRanges, ...columns }) {
+      const row = {
+        ...columns,
+        bboxJson: JSON.stringify(bbox),
+        zoomRangesJson: JSON.stringify(zoomRanges),
+      };
+      return insertRows(database, 'offlineRegions', Object.keys(row), [row]);
+    },
+
+    updateRegion: (regionId, changes) => updateRow(database, 'offlineRegions', regionId, changes),
+
+    deleteRegion: (regionId) =>
+      database.runStatement('DELETE FROM offlineRegions WHERE id = ?', [regionId]),
+  };
+}

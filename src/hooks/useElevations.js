@@ -1,0 +1,27 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '../context/ServicesContext';
+
+/**
+ * Returns the ground elevation in meters under each position, with null where no terrain is saved.
+ * Returns null while loading. `positions` must keep its identity between renders.
+ */
+export function useElevations(positions) {
+  const { regionCatalog, terrain } = useServices();
+  const tileRevision = useStore(regionCatalog.store, (state) => state.tileRevision);
+  const [result, setResult] = useState(null);
+
+  // This is not a query, because a query key would serialize every position on each render.
+  useEffect(() => {
+    let isCurrent = true;
+    terrain
+      .loadElevations(positions)
+      .catch(() => positions.map(() => null))
+      .then((elevationsM) => isCurrent && setResult({ positions, elevationsM }));
+    return () => {
+      isCurrent = false;
+    };
+  }, [terrain, positions, tileRevision]);
+
+  return result?.positions === positions ? result.elevationsM : null;
+}

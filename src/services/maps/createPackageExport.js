@@ -1,0 +1,62 @@
+import {
+  createPackageSchema,
+  insertMetadata,
+  insertTiles,
+  TILE_BATCH_SIZE,
+} from '../../database/mbtilesQueries';
+import { RESERVED_BYTES } from '../../domain/tiles/regionPlan';
+import { detectImageFormat } from '../../domain/tiles/tileImage';
+import { buildMbtilesMetadata } from '../../formats/mbtiles/mbtilesMetadata';
+
+/** Exports regions as MBTiles packages. */
+export function createPackageExport({ platform, regionCatalog, tileFiles }) {
+  const { fileSystem, sqliteFiles } = platform;
+
+  async function writePackage(connection, region, reportProgress) {
+    let writtenTileCount = 0;
+    let imageFormat = null;
+
+    async function writeLayer(layer, packageLayer) {
+      const batch = [];
+      async function flushBatch() {
+        writtenTileCount += batch.length;
+        await insertTiles(connection, packageLayer, batch.splice(0));
+        await reportProgress(Math.min(writtenTileCount / region.savedTileCount, 1));
+      }
+      await tileFiles.visitTiles(region.id, layer, async (tile, tileUri) => {
+        const bytes = await fileSystem.readBytes(tileUri);
+        imageFormat ??= detectImageFormat(bytes);
+        batch.push({ ...tile, bytes });
+        if (batch.length === TILE_BATCH_SIZE) {
+          await flushBatch();
+        }
+      });
+      await flushBatch();
+    }
+
+    await createPackageSchema(connection);
+    await writeLayer('map', 'map');
+    // A region without a map has its terrain in the standard table, where other programs find it.
+    await writeLayer('terrain', region.sourceId === null ? 'map' : 'terrain');
+    await insertMetadata(connection, buildMbtilesMetadata(region, imageFormat));
+  }
+
+  return {
+    /** Writes the region's tiles and terrain to fileUri. A failure leaves no file. */
+    async exportPackage({ regionId, fileUri, reportProgress }) {
+      const region = regionCatalog.getRegion(regionId);
+      if (region.bytes + RESERVED_BYTES > (await fileSystem.getFreeBytes())) {
+        throw new Error(`Not enough space for a package of ${region.bytes} bytes`);
+      }
+      const temporaryUri = tileFiles.createTemporaryUri();
+      try {
+        const connection = await sqliteFiles.openConnection(temporaryUri);
+        await writePackage(connection, region, reportProgress).finally(connection.closeConnection);
+        await fileSystem.deleteEntry(fileUri);
+        await fileSystem.moveFile(temporaryUri, fileUri);
+      } finally {
+        await fileSystem.deleteEntry(temporaryUri);
+      }
+    },
+  };
+}

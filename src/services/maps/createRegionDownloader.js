@@ -1,0 +1,128 @@
+import { range } from 'd3-array';
+import { ELEVATION_SOURCE } from '../../config/mapSources';
+import { iterateTiles, overlapsTile } from '../../domain/tiles/tileGrid';
+import { buildTileUrl } from '../../domain/tiles/urlTemplate';
+import { createTileFetcher } from './createTileFetcher';
+
+// Android's HTTP client runs at most five requests per host.
+const CONCURRENT_REQUEST_COUNT = 4;
+const TILES_PER_STORAGE_CHECK = 100;
+
+/** Saves the tiles that a region lacks. Its files are the only record of what is already saved. */
+export function createRegionDownloader({ platform, tileFiles, regionCatalog, mapSources }) {
+  const { appState, fileSystem } = platform;
+  const tileFetcher = createTileFetcher({ platform, tileFiles });
+
+  async function saveTile({ region, layer, urlTemplate, reusableRegions }, tile, signal) {
+    const tileUri = tileFiles.getTileUri(region.id, layer, tile);
+    const fileInfo = await fileSystem.getFileInfo(tileUri);
+    if (fileInfo !== null) {
+      return { byteCount: fileInfo.size };
+    }
+    const overlappingRegions = reusableRegions.filter(({ bbox }) => overlapsTile(bbox, tile));
+    const savedUri = await tileFiles.findTileUri(overlappingRegions, layer, tile);
+    const copyResult = savedUri && (await tileFetcher.copyTile(savedUri, tileUri));
+    if (copyResult && !copyResult.failure) {
+      return copyResult;
+    }
+    return tileFetcher.fetchTile({ url: buildTileUrl(urlTemplate, tile), tileUri, signal });
+  }
+
+  /** Resolves with the reason why the layer is incomplete, or null. */
+  async function downloadLayer(job) {
+    const { region, zooms, totals, signal } = job;
+    // The workers share one lazy iterator, so memory does not grow with the region.
+    const tiles = iterateTiles(region.bbox, zooms);
+    const controller = new AbortController();
+    let stopReason = null;
+    let hasMissingTiles = false;
+
+    function stopWorkers(reason) {
+      stopReason ??= reason;
+      controller.abort();
+    }
+
+    async function runWorker() {
+      for (const tile of tiles) {
+        if (signal.aborted || stopReason !== null) {
+          return;
+        }
+        const { failure, byteCount } = await saveTile(job, tile, controller.signal);
+        if (failure === 'missingTiles') {
+          hasMissingTiles = true;
+        } else if (failure) {
+          stopWorkers(failure);
+        } else {
+          totals.savedTileCount += 1;
+          totals.bytes += byteCount;
+        }
+        const isCheckDue = totals.savedTileCount % TILES_PER_STORAGE_CHECK === 0;
+        if (isCheckDue && (await tileFetcher.isStorageShort())) {
+          stopWorkers('storageFull');
+        }
+        await tileFiles.yieldIfBusy();
+      }
+    }
+
+    signal.addEventListener('abort', () => stopWorkers('aborted'));
+    await Promise.all(
+      range(CONCURRENT_REQUEST_COUNT).map(() =>
+        runWorker().catch(() => stopWorkers('writeFailed')),
+      ),
+    );
+    return stopReason ?? (hasMissingTiles ? 'missingTiles' : null);
+  }
+
+  function downloadMap(job, source) {
+    const { zoomRanges, sourceId } = job.region;
+    // A chart expires, so an earlier download of it is never reused.
+    const canReuseTiles = source.category !== 'aeronautical';
+    return downloadLayer({
+      ...job,
+      layer: 'map',
+      urlTemplate: source.urlTemplate,
+      zooms: zoomRanges.flatMap(({ minZoom, maxZoom }) => range(minZoom, maxZoom + 1)),
+      reusableRegions: job.otherDownloads.filter(
+        (other) => canReuseTiles && other.sourceId === sourceId,
+      ),
+    });
+  }
+
+  /** A fault of the terrain host is no stop reason: the region then finishes without all terrain. */
+  async function downloadTerrain(job) {
+    const { terrainZoom } = job.region;
+    const stopReason = await downloadLayer({
+      ...job,
+      layer: 'terrain',
+      urlTemplate: ELEVATION_SOURCE.urlTemplate,
+      zooms: terrainZoom === null ? [] : [terrainZoom],
+      reusableRegions: job.otherDownloads,
+    });
+    // In the background it is the system that cuts the connection.
+    const isSuspended = stopReason === 'unreachable' && !appState.isActive();
+    return isSuspended || stopReason === 'storageFull' ? stopReason : null;
+  }
+
+  return {
+    /**
+     * Resolves with the reason why the download stopped, or null when it is finished; the result is
+     * meaningless once `signal` has aborted. Counts each tile in `totals`, `{ savedTileCount, bytes }`.
+     */
+    async downloadTiles({ region, totals, signal }) {
+      const source = mapSources.getSource(region.sourceId);
+      if (source.urlTemplate === null) {
+        return 'sourceDeleted';
+      }
+      const otherDownloads = regionCatalog
+        .listRegions()
+        .filter(({ id, origin }) => id !== region.id && origin === 'download');
+      const job = { region, totals, signal, otherDownloads };
+
+      const mapStopReason = await downloadMap(job, source);
+      if (mapStopReason !== null && mapStopReason !== 'missingTiles') {
+        return mapStopReason;
+      }
+      return (await downloadTerrain(job)) ?? mapStopReason;
+    },
+  };
+}

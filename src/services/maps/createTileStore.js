@@ -1,0 +1,131 @@
+import { DEFAULT_MAP_SOURCE_ID } from '../../config/mapSources';
+import { containsBbox, padBbox } from '../../domain/tiles/bbox';
+import {
+  findRefusal,
+  fitSelection,
+  getDefaultZooms,
+  planRegion,
+} from '../../domain/tiles/regionPlan';
+import { isRegionActive } from './createRegionCatalog';
+import { measureSavedFractions } from './measureSavedFractions';
+
+// Keeps an area around the pilot covered after the walk to the launch.
+const AREA_MARGIN_M = 2000;
+
+/** The operations on offline regions. A selection is `{ sourceId, bbox, minZoom, maxZoom }`. */
+export function createTileStore(services) {
+  const { platform, messages, connectivity, downloadQueue, mapSources, regionCatalog, tileFiles } =
+    services;
+  const { clock, fileSystem } = platform;
+
+  /** Returns the selection's plan, with `tileCount` and `bytes`; null outside the source's bounds. */
+  function estimateRegion(selection) {
+    return planRegion(mapSources.getSource(selection.sourceId), selection);
+  }
+
+  /** Queues a named selection and resolves with its id. A refusal shows its cause and gives null. */
+  async function downloadRegion({ name, ...selection }) {
+    const source = mapSources.getSource(selection.sourceId);
+    const plan = estimateRegion(selection);
+    const freeBytes = await fileSystem.getFreeBytes();
+    const refusal = findRefusal(plan, { ...connectivity.store.getState(), freeBytes });
+    if (refusal !== null) {
+      messages.showMessage(`maps.refusals.${refusal}`);
+      return null;
+    }
+    const { mapBytes, terrainBytes, ...plannedFields } = plan;
+    const id = platform.createUuid();
+    await regionCatalog.addRegion({
+      ...plannedFields,
+      id,
+      name,
+      origin: 'download',
+      createdAt: clock.getTime(),
+      sourceId: source.id,
+      sourceName: source.name,
+      attribution: source.attribution,
+      tileSize: source.tileSize,
+      savedTileCount: 0,
+      bytes: 0,
+      state: 'queued',
+      stopReason: null,
+    });
+    await downloadQueue.enqueueRegion(id);
+    return id;
+  }
+
+  /** Selects bbox in the Fly screen's source, or in the default one if that cannot supply it. */
+  async function selectArea(bbox) {
+    const { selectedSource } = mapSources.store.getState();
+    const canSupplyArea =
+      selectedSource.urlTemplate !== null && containsBbox(selectedSource.bounds, bbox);
+    const source = canSupplyArea ? selectedSource : mapSources.getSource(DEFAULT_MAP_SOURCE_ID);
+    const selection = {
+      sourceId: source.id,
+      bbox: padBbox(bbox, AREA_MARGIN_M),
+      ...getDefaultZooms(source),
+    };
+    return fitSelection(source, selection, await fileSystem.getFreeBytes()) ?? selection;
+  }
+
+  function findIncompleteDownload(sourceId, bbox) {
+    return regionCatalog
+      .listRegions()
+      .filter((region) => region.origin === 'download' && region.sourceId === sourceId)
+      .findLast(
+        (region) => region.savedTileCount < region.tileCount && containsBbox(region.bbox, bbox),
+      );
+  }
+
+  return {
+    estimateRegion,
+    downloadRegion,
+    pauseDownload: (regionId) => downloadQueue.pauseRegion(regionId, 'user'),
+
+    /** Continues a paused or failed region, or completes the terrain of a finished one. */
+    resumeDownload: downloadQueue.enqueueRegion,
+
+    /** Stops the region's download, if it has one, and deletes the region with its tiles. */
+    async cancelDownload(regionId) {
+      await downloadQueue.pauseRegion(regionId, 'user');
+      await regionCatalog.deleteRegion(regionId);
+    },
+
+    /** Resolves with the bytes of the source's saved tile `{ z, x, y }`, or null. */
+    async readTile(sourceId, tile) {
+      const regions = regionCatalog.listRegions().filter((region) => region.sourceId === sourceId);
+      const tileUri = await tileFiles.findTileUri(regions, 'map', tile);
+      return tileUri && fileSystem.readBytes(tileUri);
+    },
+
+    /**
+     * Resolves with `{ mapFraction, terrainFraction, missingBytes, isDownloading }` for bbox.
+     * Regions of every source count, because maps draw them all.
+     */
+    async measureCoverage(bbox) {
+      const { mapFraction, terrainFraction } = await measureSavedFractions(services, bbox);
+      const selection = await selectArea(bbox);
+      const plan = estimateRegion(selection);
+      const region = findIncompleteDownload(selection.sourceId, bbox);
+      return {
+        mapFraction,
+        terrainFraction,
+        missingBytes:
+          plan &&
+          Math.round(plan.mapBytes * (1 - mapFraction) + plan.terrainBytes * (1 - terrainFraction)),
+        isDownloading: region !== undefined && isRegionActive(region),
+      };
+    },
+
+    /** Like `downloadRegion`, choosing the source and zooms. It continues a download that has bbox. */
+    async downloadArea({ name, bbox }) {
+      const selection = await selectArea(bbox);
+      const region = findIncompleteDownload(selection.sourceId, bbox);
+      if (region === undefined || !connectivity.store.getState().isConnected) {
+        return downloadRegion({ name, ...selection });
+      }
+      await downloadQueue.enqueueRegion(region.id);
+      return region.id;
+    },
+  };
+}
