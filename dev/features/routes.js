@@ -1,1 +1,11 @@
-export default {};
+import { SAMPLE_ROUTES } from '../../test/fixtures/sampleRoutes';
+
+export default {
+  async loadSampleData({ routeGuidance, routeRepository }) {
+    const { activeRoute, ...otherRoutes } = SAMPLE_ROUTES;
+    for (const route of Object.values(otherRoutes)) {
+      await routeRepository.createRoute(route);
+    }
+    await routeGuidance.activateRoute(await routeRepository.createRoute(activeRoute));
+  },
+};

@@ -1,0 +1,38 @@
+import { calculateBearing, calculateDestination, calculateDistance } from '../geo/sphere';
+
+// Each function returns a new array that shares the unchanged points, which keeps undo cheap.
+
+export function createRoutePoint({ name = '', lat, lon }) {
+  return { name, lat, lon, altM: null };
+}
+
+export function isSamePosition(first, second) {
+  return first.lat === second.lat && first.lon === second.lon;
+}
+
+export function insertPoint(points, index, point) {
+  return [...points.slice(0, index), point, ...points.slice(index)];
+}
+
+/** Inserts a point halfway between the points at `index` and `index + 1`. */
+export function splitLeg(points, index) {
+  const [start, end] = points.slice(index, index + 2);
+  const halfDistanceM = calculateDistance(start, end) / 2;
+  const midpoint = calculateDestination(start, calculateBearing(start, end), halfDistanceM);
+  return insertPoint(points, index + 1, createRoutePoint(midpoint));
+}
+
+export function deletePoint(points, index) {
+  return [...points.slice(0, index), ...points.slice(index + 1)];
+}
+
+/** Applies `changes` to one point. A moved point loses its altM, which belonged to the old position. */
+export function updatePoint(points, index, changes) {
+  const point = { ...points[index], ...changes };
+  const altM = isSamePosition(point, points[index]) ? point.altM : null;
+  return insertPoint(deletePoint(points, index), index, { ...point, altM });
+}
+
+export function reorderPoint(points, fromIndex, toIndex) {
+  return insertPoint(deletePoint(points, fromIndex), toIndex, points[fromIndex]);
+}
