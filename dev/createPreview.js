@@ -4,6 +4,7 @@ import { createPreviewPlatform } from './createPreviewPlatform';
 import { createSimulation } from './createSimulation';
 import { createSnapshots } from './createSnapshots';
 import { FEATURES } from './features';
+import { enableLocalImages } from './localImages';
 import { mapComponents } from './map/mapComponents';
 import { mountedMaps } from './map/mapContext';
 import { registerTileProtocol } from './map/tileProtocol';
@@ -36,6 +37,7 @@ export async function createPreview(options) {
     await feature.extendPlatform?.(platform, { ...context, savedState: snapshot?.features[name] });
   }
   registerTileProtocol(platform);
+  enableLocalImages(platform);
 
   const simulation = createSimulation(platform, conditions);
   const { scenario = 'flight', simulator } = options;
@@ -93,7 +95,7 @@ export async function createPreview(options) {
     loadSampleData,
     killApp: terminateApp,
 
-    /** Kills the app and opens it again. The location task survives if the app was already killed with it. */
+    /** Kills the app and opens it again. By default only an already headless task survives. */
     async restartApp({ keepsTask = store.getState().services === null } = {}) {
       await terminateApp({ keepsTask });
       await launchApp();

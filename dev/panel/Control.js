@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
 
+const REFRESH_INTERVAL_MILLIS = 500;
+
 /**
  * One panel entry. Its functions receive the preview and can be asynchronous.
  * - Button: `{ label, runAction(preview) }`
@@ -12,8 +14,12 @@ export default function Control({ control, preview }) {
   const [isBusy, setIsBusy] = useState(false);
 
   useEffect(() => {
-    Promise.resolve(getValue?.(preview)).then(setShownValue);
-  });
+    // The app changes the fakes too, and they have no change events.
+    const refreshValue = () => Promise.resolve(getValue?.(preview)).then(setShownValue);
+    const timer = setInterval(refreshValue, REFRESH_INTERVAL_MILLIS);
+    refreshValue();
+    return () => clearInterval(timer);
+  }, [getValue, preview]);
 
   async function applyChange(changeState) {
     setIsBusy(true);

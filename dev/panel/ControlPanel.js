@@ -1,9 +1,6 @@
-import { useEffect, useReducer } from 'react';
 import { FEATURES } from '../features';
 import Control from './Control';
 import { CORE_CONTROLS } from './coreControls';
-
-const REFRESH_INTERVAL_MILLIS = 500;
 
 const SECTIONS = [
   ...Object.entries(CORE_CONTROLS),
@@ -11,14 +8,6 @@ const SECTIONS = [
 ].filter(([, controls]) => controls.length > 0);
 
 export default function ControlPanel({ preview, children }) {
-  const [, refreshPanel] = useReducer((renderCount) => renderCount + 1, 0);
-
-  // The app changes the fakes too, and they have no change events.
-  useEffect(() => {
-    const timer = setInterval(refreshPanel, REFRESH_INTERVAL_MILLIS);
-    return () => clearInterval(timer);
-  }, []);
-
   return (
     <aside className="preview-panel">
       <h1>Ridgewing preview</h1>

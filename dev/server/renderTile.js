@@ -69,11 +69,6 @@ function calculateBaseColor(pixel) {
   return color;
 }
 
-/** Tints the summits, like a map of thermals. */
-function calculateOverlayColor({ elevationM }) {
-  return [240, 90, 40, clampNumber((elevationM - 1950) / 2, 0, 150)];
-}
-
 function calculateTerrariumColor({ elevationM }) {
   const value = Math.round(elevationM) + TERRARIUM_OFFSET_M;
   return [value >> 8, value & 0xff, 0, 255];
@@ -81,7 +76,6 @@ function calculateTerrariumColor({ elevationM }) {
 
 const COLOR_FUNCTIONS = {
   base: calculateBaseColor,
-  overlay: calculateOverlayColor,
   elevation: calculateTerrariumColor,
 };
 

@@ -4,7 +4,7 @@ const { startTileHost } = require('./startTileHost');
 
 /** Builds the static preview and serves it, together with the tiles, on `port`. */
 async function serveExport(port) {
-  const exitCode = await runExpo(['export', '--no-minify', '--platform', 'web']);
+  const exitCode = await runExpo(['export', '--platform', 'web']);
   if (exitCode !== 0) {
     process.exit(exitCode);
   }

@@ -4,7 +4,7 @@ const serveStatic = require('serve-static');
 const { openSampleData } = require('./openSampleData');
 const { renderTile } = require('./renderTile');
 
-const TILE_PATH_PATTERN = /^\/tiles\/(base|overlay|elevation)\/(\d+)\/(\d+)\/(\d+)$/;
+const TILE_PATH_PATTERN = /^\/tiles\/(base|elevation)\/(\d+)\/(\d+)\/(\d+)$/;
 const MAX_CACHED_TILE_COUNT = 3000;
 
 /**
