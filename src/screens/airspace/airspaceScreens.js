@@ -1,1 +1,7 @@
-export const AIRSPACE_SCREENS = [];
+import AirspaceMapScreen from './AirspaceMapScreen';
+import AirspaceScreen from './AirspaceScreen';
+
+export const AIRSPACE_SCREENS = [
+  { name: 'Airspace', component: AirspaceScreen },
+  { name: 'AirspaceMap', component: AirspaceMapScreen, hasMap: true },
+];

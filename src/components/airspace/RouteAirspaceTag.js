@@ -1,0 +1,62 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { Pressable } from 'react-native';
+import { listRouteCrossings } from '../../domain/airspace/routeCrossings';
+import { useAirspaceLibrary, useAirspaceSetting } from '../../hooks/useAirspace';
+import { useFormatter, useTranslator } from '../../hooks/useSettings';
+import Tag from '../Tag';
+import AirspaceCard from './AirspaceCard';
+import AirspaceListSheet from './AirspaceListSheet';
+
+/** Counts the airspaces that the route through `points` crosses, and lists them when pressed. */
+export default function RouteAirspaceTag({ points }) {
+  const t = useTranslator();
+  const { formatDistance } = useFormatter();
+  const { index } = useAirspaceLibrary();
+  const mutedCategories = useAirspaceSetting('mutedCategories');
+  const [isOpen, setIsOpen] = useState(false);
+  const deferredPoints = useDeferredValue(points);
+  const crossings = useMemo(
+    () => listRouteCrossings(index, deferredPoints),
+    [index, deferredPoints],
+  );
+  if (crossings.length === 0) {
+    return null;
+  }
+
+  function renderCard({ airspace, entryDistanceM, lengthM }) {
+    const values = {
+      length: formatDistance(lengthM).text,
+      distance: formatDistance(entryDistanceM).text,
+    };
+    const text =
+      entryDistanceM === 0
+        ? t('airspace.route.fromStart', values)
+        : t('airspace.route.crossing', values);
+    return <AirspaceCard airspace={airspace} note={{ icon: 'navigate-outline', text }} />;
+  }
+
+  const canWarn = crossings.some(({ airspace }) => !mutedCategories.includes(airspace.category));
+  return (
+    <>
+      <Pressable
+        role="button"
+        className="-my-2.5 min-h-[44px] justify-center active:opacity-70"
+        onPress={() => setIsOpen(true)}
+      >
+        <Tag
+          tone={canWarn ? 'warning' : 'mutedForeground'}
+          label={t('airspace.count', { count: crossings.length })}
+        />
+      </Pressable>
+      {isOpen && (
+        <AirspaceListSheet
+          title={t('airspace.route.title')}
+          message={t('airspace.route.message')}
+          items={crossings}
+          renderCard={renderCard}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { MILLIS_PER_SECOND } from '../../config/units';
+import { VERTICAL_WEIGHT } from '../../domain/airspace/proximity';
+import { getShortName, joinDetails } from './airspaceText';
+
+function getTitle({ level, horizontalM, verticalM, direction }, { formatter, t }) {
+  if (level !== 'near') {
+    return t(`airspace.warning.${level}`);
+  }
+  return verticalM * VERTICAL_WEIGHT > horizontalM
+    ? t(`airspace.warning.${direction}`, { distance: formatter.formatAltitude(verticalM).text })
+    : t('airspace.warning.beside', { distance: formatter.formatDistance(horizontalM).text });
+}
+
+/** Returns the banner's `{ title, message }`. Without a fix the distances are stale and left out. */
+export function describeWarning(warning, hasFix, { formatter, t }) {
+  const { airspace, level, entryTimeS, uncertainty, toleranceM } = warning;
+  const identity = [getShortName(airspace, t), t(`airspace.categories.${airspace.category}`)];
+  if (!hasFix) {
+    return { title: t('airspace.warning.noFix'), message: joinDetails(identity) };
+  }
+  const hasEntryTime = level === 'near' && entryTimeS >= 1;
+  return {
+    title: getTitle(warning, { formatter, t }),
+    message: joinDetails([
+      ...identity,
+      hasEntryTime &&
+        t('airspace.warning.entryTime', {
+          time: formatter.formatDuration(entryTimeS * MILLIS_PER_SECOND).text,
+        }),
+      uncertainty !== null && t(`airspace.warning.uncertain.${uncertainty}`),
+      toleranceM > 0 &&
+        Math.abs(warning.gapM) <= Math.max(toleranceM, warning.verticalM) &&
+        t('airspace.warning.byGps'),
+      airspace.isIncomplete && t('airspace.warning.incomplete'),
+    ]),
+  };
+}

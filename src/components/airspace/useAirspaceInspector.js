@@ -1,0 +1,40 @@
+import { useCallback, useState } from 'react';
+import { useServices } from '../../context/ServicesContext';
+import { useTranslator } from '../../hooks/useSettings';
+import AirspaceListSheet from './AirspaceListSheet';
+
+/**
+ * `inspectPosition({ lat, lon })` opens airspaceSheet, an element to render, with every airspace
+ * stacked there. A tap where none is drawn opens nothing.
+ */
+export function useAirspaceInspector() {
+  const t = useTranslator();
+  const { airspaceLibrary, airspaceMonitor, airspaceSettings } = useServices();
+  const [items, setItems] = useState(null);
+
+  const inspectPosition = useCallback(
+    (position) => {
+      const { hiddenCategories, maxFloorM } = airspaceSettings.store.getState();
+      const { warnings } = airspaceMonitor.store.getState();
+      const isDrawn = (airspace) =>
+        warnings.some((warning) => warning.airspace === airspace) ||
+        (!hiddenCategories.includes(airspace.category) &&
+          airspace.floorLimit.altitudeM <= (maxFloorM ?? Infinity));
+      const airspaces = airspaceLibrary.store.getState().index.listStacked(position);
+      if (airspaces.some(isDrawn)) {
+        setItems(airspaces.map((airspace) => ({ airspace })));
+      }
+    },
+    [airspaceLibrary, airspaceMonitor, airspaceSettings],
+  );
+
+  const airspaceSheet = items && (
+    <AirspaceListSheet
+      title={t('airspace.inspector.title')}
+      message={t('airspace.inspector.message', { count: items.length })}
+      items={items}
+      onClose={() => setItems(null)}
+    />
+  );
+  return { inspectPosition, airspaceSheet };
+}

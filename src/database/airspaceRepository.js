@@ -1,0 +1,53 @@
+import { insertRows } from './statements';
+
+const FILE_COLUMNS = ['id', 'fileName', 'importedAt'];
+const AIRSPACE_COLUMNS = [
+  'id',
+  'fileId',
+  'lineNumber',
+  'cls',
+  'type',
+  'name',
+  'floor',
+  'ceiling',
+  'frequency',
+  'station',
+  'isIncomplete',
+  'polygonJson',
+];
+
+// Converting a country takes long, so the caller does it in batches and outside the transaction.
+export function convertToRow({ polygon, isIncomplete, ...fields }) {
+  return { ...fields, isIncomplete: Number(isIncomplete), polygonJson: JSON.stringify(polygon) };
+}
+
+export function convertFromRow({ polygonJson, isIncomplete, ...fields }) {
+  return { ...fields, isIncomplete: isIncomplete === 1, polygon: JSON.parse(polygonJson) };
+}
+
+export function createAirspaceRepository({ database }) {
+  return {
+    listFiles: () => database.selectRows('SELECT * FROM airspaceFiles ORDER BY fileName'),
+
+    listRows: (fileId) =>
+      database.selectRows('SELECT * FROM airspaces WHERE fileId = ? ORDER BY rowid', [fileId]),
+
+    /** Stores `file` instead of any file of the same name; resolves with whether there was one. */
+    replaceFile: (file, rows) =>
+      database.runTransaction(async (connection) => {
+        const previousFiles = await connection.selectRows(
+          'SELECT id FROM airspaceFiles WHERE fileName = ?',
+          [file.fileName],
+        );
+        await connection.runStatement('DELETE FROM airspaceFiles WHERE fileName = ?', [
+          file.fileName,
+        ]);
+        await insertRows(connection, 'airspaceFiles', FILE_COLUMNS, [file]);
+        await insertRows(connection, 'airspaces', AIRSPACE_COLUMNS, rows);
+        return previousFiles.length > 0;
+      }),
+
+    deleteFile: (fileId) =>
+      database.runStatement('DELETE FROM airspaceFiles WHERE id = ?', [fileId]),
+  };
+}

@@ -1,0 +1,82 @@
+import { METERS_PER_DEGREE } from '../geo/sphere';
+import { createOrigin, isNearBounds } from './bounds';
+import { isSurrounded } from './isSurrounded';
+import { containsPosition, findClosestPoint } from './outline';
+
+export const MAX_SEARCH_RADIUS_M = 20_000;
+
+const COVERAGE_RADIUS_M = 10_000;
+const REGION_RADIUS_M = 100_000;
+const REGION_CELL_DEG = 1;
+const LOCAL_CELL_DEG = 0.04;
+const MAX_CACHED_CELL_COUNT = 2000;
+
+/** Returns a function of a position that calls `calculateValue` once per grid cell, with its center. */
+function memoizeByCell(cellDeg, calculateValue) {
+  const columnCount = 360 / cellDeg + 1;
+  const values = new Map();
+  return ({ lat, lon }) => {
+    const row = Math.round(lat / cellDeg);
+    const column = Math.round(lon / cellDeg);
+    const key = row * columnCount + column;
+    if (!values.has(key)) {
+      if (values.size >= MAX_CACHED_CELL_COUNT) {
+        values.clear();
+      }
+      values.set(key, calculateValue(createOrigin({ lat: row * cellDeg, lon: column * cellDeg })));
+    }
+    return values.get(key);
+  };
+}
+
+/** Keeps the airspaces that can be within radiusM of any point of the cell around `center`. */
+function filterForCell(airspaces, center, cellDeg, radiusM) {
+  const reachM = radiusM + cellDeg * METERS_PER_DEGREE;
+  return airspaces.filter(({ outline }) => isNearBounds(outline.bounds, center, reachM));
+}
+
+/**
+ * Finds prepared airspaces by position. Its two grids fill on first use, so it costs nothing to build,
+ * and a query does not slow down with the number of countries loaded.
+ */
+export function createAirspaceIndex(airspaces) {
+  const listInRegion = memoizeByCell(REGION_CELL_DEG, (center) =>
+    filterForCell(airspaces, center, REGION_CELL_DEG, REGION_RADIUS_M),
+  );
+  const listCandidates = memoizeByCell(LOCAL_CELL_DEG, (center) =>
+    filterForCell(listInRegion(center), center, LOCAL_CELL_DEG, MAX_SEARCH_RADIUS_M),
+  );
+
+  function isWithinRadius({ outline }, origin, radiusM) {
+    return (
+      isNearBounds(outline.bounds, origin, radiusM) &&
+      (containsPosition(outline, origin) || findClosestPoint(outline, origin).distanceM <= radiusM)
+    );
+  }
+
+  return {
+    airspaces,
+
+    /** Returns at least every airspace within MAX_SEARCH_RADIUS_M of a position. */
+    listCandidates,
+
+    /** Returns the airspaces over a position, from the lowest floor up. */
+    listStacked: (position) =>
+      listCandidates(position)
+        .filter(({ outline }) => containsPosition(outline, position))
+        .sort((first, second) => first.floorLimit.altitudeM - second.floorLimit.altitudeM),
+
+    /**
+     * A file does not say which area it describes, and its bounding box reaches far into other
+     * countries. A position is covered if an airspace is close to it, or there is one on every side.
+     */
+    isCovered: memoizeByCell(
+      LOCAL_CELL_DEG,
+      (center) =>
+        isSurrounded(listInRegion(center), center, REGION_RADIUS_M) ||
+        listCandidates(center).some((airspace) =>
+          isWithinRadius(airspace, center, COVERAGE_RADIUS_M),
+        ),
+    ),
+  };
+}

@@ -1,0 +1,104 @@
+import { MAX_SEARCH_RADIUS_M } from './airspaceIndex';
+import { createOrigin, isNearBounds } from './bounds';
+import { APPROACH_SEPARATION_M, createEncounter } from './encounter';
+import { listSamplesTo } from './flightSamples';
+import { createPilot } from './proximity';
+
+const VERDICT_ORDER = ['inside', 'uncertain', 'clear'];
+
+function compareResults(first, second) {
+  return (
+    VERDICT_ORDER.indexOf(first.verdict) - VERDICT_ORDER.indexOf(second.verdict) ||
+    first.time - second.time
+  );
+}
+
+function selectFlightVerdict(encounters, coveredFraction) {
+  const worstVerdict = encounters[0]?.verdict ?? 'clear';
+  if (worstVerdict !== 'clear' || coveredFraction === 1) {
+    return worstVerdict;
+  }
+  return coveredFraction === 0 ? 'noData' : 'partialData';
+}
+
+/**
+ * Checks a recorded flight against the airspaces outside mutedCategories. The caller passes the track
+ * in order, a batch of points at a time: first to `prepareBatch`, then its result to `checkBatch`.
+ */
+export function createFlightCheck({ index, mutedCategories }) {
+  const encounters = new Map();
+  let lastSample = null;
+  let sampleCount = 0;
+  let coveredCount = 0;
+
+  function getEncounter(airspace) {
+    if (!encounters.has(airspace)) {
+      encounters.set(airspace, createEncounter(airspace));
+    }
+    return encounters.get(airspace);
+  }
+
+  return {
+    /** The batch's terrainPositions are those whose elevation `checkBatch` needs. */
+    prepareBatch(points) {
+      const samples = points.flatMap((point) => {
+        const pointSamples = listSamplesTo(lastSample, point);
+        lastSample = pointSamples[pointSamples.length - 1];
+        return pointSamples;
+      });
+      const origin = createOrigin(samples[0].point);
+      const radiusM = lastSample.pathM - samples[0].pathM + APPROACH_SEPARATION_M;
+      const candidates =
+        radiusM <= MAX_SEARCH_RADIUS_M ? index.listCandidates(origin) : index.airspaces;
+      const airspaces = candidates.filter(
+        (airspace) =>
+          isNearBounds(airspace.outline.bounds, origin, radiusM) &&
+          !mutedCategories.includes(airspace.category) &&
+          getEncounter(airspace).needsSample(lastSample.pathM),
+      );
+      const needsTerrain = airspaces.some((airspace) => airspace.needsTerrain);
+      return {
+        samples,
+        airspaces,
+        terrainPositions: needsTerrain ? samples.map(({ point }) => point) : [],
+      };
+    },
+
+    /** A generator for `runSteps`. */
+    *checkBatch({ samples, airspaces }, elevationsM) {
+      const batchEncounters = airspaces.map(getEncounter);
+      for (let sampleIndex = 0; sampleIndex < samples.length; sampleIndex += 1) {
+        const sample = samples[sampleIndex];
+        const { point, pathM } = sample;
+        // A track does not store whether its QNH was current, so sea-level limits use GPS altitude.
+        const altitudes = { fix: point, altitudeM: point.gpsAltM, pressureHpa: point.pressureHpa };
+        const pilot = createPilot(altitudes, () => elevationsM[sampleIndex]);
+        for (const encounter of batchEncounters) {
+          if (encounter.needsSample(pathM)) {
+            encounter.addSample(sample, pilot);
+          }
+        }
+        coveredCount += index.isCovered(point) ? 1 : 0;
+        yield;
+      }
+      sampleCount += samples.length;
+    },
+
+    /**
+     * Returns `{ verdict, coveredFraction, encounters }`, the worst encounter first. The verdict is
+     * 'inside', 'uncertain', 'noData', 'partialData', or 'clear' only if data covers the whole flight.
+     */
+    getResult() {
+      const results = [...encounters.values()]
+        .map((encounter) => encounter.getResult())
+        .filter(Boolean)
+        .sort(compareResults);
+      const coveredFraction = sampleCount === 0 ? 0 : coveredCount / sampleCount;
+      return {
+        verdict: selectFlightVerdict(results, coveredFraction),
+        coveredFraction,
+        encounters: results,
+      };
+    },
+  };
+}

@@ -1,0 +1,135 @@
+import { wrapLongitude } from '../geo/angles';
+import { buildLineCoordinates } from '../geo/lineCoordinates';
+import { METERS_PER_DEGREE } from '../geo/sphere';
+import { alignLongitude, calculateBounds, measureSquaredGap, mergeBounds } from './bounds';
+import { subdivideLongEdges } from './subdivideLongEdges';
+
+// Edges are grouped under common bounds, so that a measurement skips most of a long border.
+const EDGES_PER_GROUP = 8;
+
+/** Returns `{ ring, bounds, edgeGroups }` for a `[lat, lon]` polygon. `ring` is closed, in `[lon, lat]`. */
+export function createOutline(polygon) {
+  const vertices = [...polygon, polygon[0]].map((vertex) => ({ lat: vertex[0], lon: vertex[1] }));
+  const ring = buildLineCoordinates(subdivideLongEdges(vertices));
+  const edgeGroups = [];
+  for (let startIndex = 0; startIndex < ring.length - 1; startIndex += EDGES_PER_GROUP) {
+    const coordinates = ring.slice(startIndex, startIndex + EDGES_PER_GROUP + 1);
+    edgeGroups.push({ coordinates, bounds: calculateBounds(coordinates) });
+  }
+  return { ring, edgeGroups, bounds: mergeBounds(edgeGroups.map((group) => group.bounds)) };
+}
+
+/** Uses the winding number, so that an area where the outline overlaps itself counts as inside. */
+export function containsPosition({ bounds, edgeGroups }, position) {
+  const { lat } = position;
+  const lon = alignLongitude(bounds, position.lon);
+  if (measureSquaredGap(bounds, lat, lon, 1) > 0) {
+    return false;
+  }
+  let windingNumber = 0;
+  for (let groupIndex = 0; groupIndex < edgeGroups.length; groupIndex += 1) {
+    const { coordinates, bounds: groupBounds } = edgeGroups[groupIndex];
+    if (lat < groupBounds.south || lat > groupBounds.north || lon > groupBounds.east) {
+      continue;
+    }
+    for (let index = 1; index < coordinates.length; index += 1) {
+      const start = coordinates[index - 1];
+      const end = coordinates[index];
+      const isEndNorth = end[1] > lat;
+      const isStartNorth = start[1] > lat;
+      if (
+        isStartNorth !== isEndNorth &&
+        lon < start[0] + ((end[0] - start[0]) * (lat - start[1])) / (end[1] - start[1])
+      ) {
+        windingNumber += isEndNorth ? 1 : -1;
+      }
+    }
+  }
+  return windingNumber !== 0;
+}
+
+/** Returns the point of the outline that is closest to `origin`, as `{ lat, lon, distanceM }`. */
+export function findClosestPoint({ bounds, edgeGroups }, origin) {
+  const { lat, lonScale } = origin;
+  const lon = alignLongitude(bounds, origin.lon);
+  let minSquare = Infinity;
+  let closestX = 0;
+  let closestY = 0;
+  for (let groupIndex = 0; groupIndex < edgeGroups.length; groupIndex += 1) {
+    const { coordinates, bounds: groupBounds } = edgeGroups[groupIndex];
+    if (measureSquaredGap(groupBounds, lat, lon, lonScale) >= minSquare) {
+      continue;
+    }
+    let startX = (coordinates[0][0] - lon) * lonScale;
+    let startY = coordinates[0][1] - lat;
+    for (let index = 1; index < coordinates.length; index += 1) {
+      const edgeX = (coordinates[index][0] - lon) * lonScale - startX;
+      const edgeY = coordinates[index][1] - lat - startY;
+      const projection = -(startX * edgeX + startY * edgeY);
+      const edgeSquare = edgeX * edgeX + edgeY * edgeY;
+      let fraction = 0;
+      if (projection > 0) {
+        fraction = projection < edgeSquare ? projection / edgeSquare : 1;
+      }
+      const x = startX + edgeX * fraction;
+      const y = startY + edgeY * fraction;
+      if (x * x + y * y < minSquare) {
+        minSquare = x * x + y * y;
+        closestX = x;
+        closestY = y;
+      }
+      startX += edgeX;
+      startY += edgeY;
+    }
+  }
+  return {
+    lat: lat + closestY,
+    lon: wrapLongitude(lon + closestX / lonScale),
+    distanceM: Math.sqrt(minSquare) * METERS_PER_DEGREE,
+  };
+}
+
+/** Linear in degrees, which is accurate over a few kilometers. */
+export function interpolatePosition(from, to, fraction) {
+  return {
+    lat: from.lat + (to.lat - from.lat) * fraction,
+    lon: wrapLongitude(from.lon + wrapLongitude(to.lon - from.lon) * fraction),
+  };
+}
+
+function listCrossingFractions({ bounds, edgeGroups }, from, to) {
+  const lon = alignLongitude(bounds, from.lon);
+  const pathX = wrapLongitude(to.lon - from.lon);
+  const pathY = to.lat - from.lat;
+  const pathSquare = pathX * pathX + pathY * pathY;
+  const fractions = [];
+  for (const { coordinates, bounds: groupBounds } of edgeGroups) {
+    if (measureSquaredGap(groupBounds, from.lat, lon, 1) > pathSquare) {
+      continue;
+    }
+    for (let index = 1; index < coordinates.length; index += 1) {
+      const startX = coordinates[index - 1][0] - lon;
+      const startY = coordinates[index - 1][1] - from.lat;
+      const endX = coordinates[index][0] - lon;
+      const endY = coordinates[index][1] - from.lat;
+      const startSide = pathX * startY - pathY * startX;
+      const endSide = pathX * endY - pathY * endX;
+      const fraction = (startX * endY - startY * endX) / (endSide - startSide);
+      if (startSide * endSide <= 0 && fraction > 0 && fraction < 1) {
+        fractions.push(fraction);
+      }
+    }
+  }
+  return fractions.sort((first, second) => first - second);
+}
+
+/** Returns the parts of a segment that are inside, in order, as `{ start, end }` fractions of its length. */
+export function listInsideIntervals(outline, from, to) {
+  const fractions = listCrossingFractions(outline, from, to);
+  fractions.push(1);
+  return fractions
+    .map((end, index) => ({ start: index === 0 ? 0 : fractions[index - 1], end }))
+    .filter(({ start, end }) =>
+      containsPosition(outline, interpolatePosition(from, to, (start + end) / 2)),
+    );
+}

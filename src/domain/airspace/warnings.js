@@ -1,0 +1,71 @@
+import { predictEntryTime } from './entryPrediction';
+
+/** From the least severe. 'possiblyInside' is within the outline, with a limit that cannot be checked. */
+export const WARNING_LEVELS = ['near', 'possiblyInside', 'inside'];
+
+const HORIZONTAL_MARGIN_M = 500;
+const VERTICAL_MARGIN_M = 100;
+
+// Hysteresis: a warning has wider margins once it is on, and a level outlasts its cause. "Near"
+// lasts longer than a thermal circle, so that it does not come and go with each turn.
+const ACTIVE_MARGIN_RATIO = 1.2;
+const HOLD_MILLIS = { near: 30_000, possiblyInside: 3000, inside: 3000 };
+
+/** A null level has the severity -1. */
+export function getSeverity(level) {
+  return WARNING_LEVELS.indexOf(level);
+}
+
+function classifyProximity(proximity, entryTimeS, marginRatio) {
+  const { horizontalM, verticalM, separationM, toleranceM, uncertainty } = proximity;
+  if (separationM === 0) {
+    return uncertainty === null ? 'inside' : 'possiblyInside';
+  }
+  const isWithinMargins =
+    horizontalM <= HORIZONTAL_MARGIN_M * marginRatio &&
+    verticalM <= VERTICAL_MARGIN_M * marginRatio + toleranceM;
+  return isWithinMargins || entryTimeS !== null ? 'near' : null;
+}
+
+function updateWarning(previous, proximity, entryTimeS, now) {
+  const level = classifyProximity(proximity, entryTimeS, previous ? ACTIVE_MARGIN_RATIO : 1);
+  const isHeld =
+    previous !== undefined &&
+    getSeverity(level) < getSeverity(previous.level) &&
+    Math.abs(now - previous.confirmedAt) < HOLD_MILLIS[previous.level];
+  if (isHeld) {
+    return { ...proximity, entryTimeS, level: previous.level, confirmedAt: previous.confirmedAt };
+  }
+  return level && { ...proximity, entryTimeS, level, confirmedAt: now };
+}
+
+function compareUrgency(first, second) {
+  return (
+    getSeverity(second.level) - getSeverity(first.level) ||
+    (first.entryTimeS ?? Number.MAX_VALUE) - (second.entryTimeS ?? Number.MAX_VALUE) ||
+    first.separationM - second.separationM
+  );
+}
+
+/**
+ * Returns the warnings at time `now`, the most urgent first. A warning is a proximity with `level`
+ * and entryTimeS, which is null unless entry is predicted within 60 s.
+ */
+export function updateWarnings(warnings, { proximities, pilot, paths, now }) {
+  return proximities
+    .map((proximity) => {
+      const previous = warnings.find((warning) => warning.airspace === proximity.airspace);
+      return updateWarning(previous, proximity, predictEntryTime(proximity, pilot, paths), now);
+    })
+    .filter(Boolean)
+    .sort(compareUrgency);
+}
+
+/** An acknowledgement `{ level, expiresAt }` covers its own level and those below it, never one above. */
+export function isAcknowledged(warning, acknowledgement, now) {
+  return (
+    acknowledgement !== undefined &&
+    now < acknowledgement.expiresAt &&
+    getSeverity(warning.level) <= getSeverity(acknowledgement.level)
+  );
+}

@@ -1,0 +1,67 @@
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import ErrorState from '../../components/ErrorState';
+import Header from '../../components/Header';
+import IconButton from '../../components/IconButton';
+import ScrollContent from '../../components/ScrollContent';
+import SkeletonList from '../../components/SkeletonList';
+import { useServices } from '../../context/ServicesContext';
+import { useAirspaceLibrary } from '../../hooks/useAirspace';
+import { useTranslator } from '../../hooks/useSettings';
+import CategorySections from './CategorySections';
+import FileSection from './FileSection';
+
+function AirspaceContent({ onImport }) {
+  const t = useTranslator();
+  const { airspaceLibrary } = useServices();
+  const { status, error, files, index } = useAirspaceLibrary();
+  if (status === 'loading') {
+    return <SkeletonList />;
+  }
+  if (status === 'failed') {
+    return (
+      <ErrorState
+        title={t('app.loadFailedTitle')}
+        message={t('airspace.loadFailed')}
+        error={error}
+        onRetry={airspaceLibrary.loadFiles}
+      />
+    );
+  }
+  if (files.length === 0) {
+    return (
+      <EmptyState
+        icon="layers-outline"
+        title={t('airspace.emptyTitle')}
+        message={t('airspace.emptyMessage')}
+      >
+        <Button label={t('airspace.importFile')} onPress={onImport} />
+      </EmptyState>
+    );
+  }
+  return (
+    <ScrollContent>
+      <FileSection files={files} />
+      <CategorySections airspaces={index.airspaces} />
+    </ScrollContent>
+  );
+}
+
+export default function AirspaceScreen() {
+  const t = useTranslator();
+  const { fileImport } = useServices();
+  const importFile = () => fileImport.pickAndImportFile('airspace');
+  return (
+    <>
+      <Header title={t('airspace.title')} hasBackButton>
+        <IconButton
+          variant="header"
+          icon="download-outline"
+          label={t('common.importFile')}
+          onPress={importFile}
+        />
+      </Header>
+      <AirspaceContent onImport={importFile} />
+    </>
+  );
+}

@@ -1,0 +1,113 @@
+import { rollup } from 'd3-array';
+import { useMemo } from 'react';
+import { Pressable, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import SectionLabel from '../../components/SectionLabel';
+import SwitchIndicator from '../../components/SwitchIndicator';
+import { isAirTransport } from '../../config/transportTypes';
+import { useServices } from '../../context/ServicesContext';
+import { AIRSPACE_CATEGORIES } from '../../domain/airspace/airspaceClasses';
+import { useAirspaceSetting } from '../../hooks/useAirspace';
+import { useSetting, useTranslator } from '../../hooks/useSettings';
+import { AIRSPACE_COLORS, getTintBackground } from '../../styles/airspaceColors';
+import CeilingFilterCard from './CeilingFilterCard';
+
+/** The category's outline and band as the map draws them. */
+function CategorySwatch({ category }) {
+  const color = AIRSPACE_COLORS[category].line;
+  return (
+    <View
+      className="h-7 w-7 overflow-hidden rounded-lg border-[3px] bg-mapBackground"
+      style={{ borderColor: color }}
+    >
+      <View className="flex-1" style={{ backgroundColor: getTintBackground(color) }} />
+    </View>
+  );
+}
+
+function SwitchCell({ label, value, onChange }) {
+  return (
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      className="w-[60px] items-center justify-center self-stretch active:opacity-70"
+      onPress={() => onChange(!value)}
+    >
+      <SwitchIndicator value={value} />
+    </Pressable>
+  );
+}
+
+function CategoryRow({ category, count }) {
+  const t = useTranslator();
+  const { airspaceSettings } = useServices();
+  const isVisible = !useAirspaceSetting('hiddenCategories').includes(category);
+  const isWarning = !useAirspaceSetting('mutedCategories').includes(category);
+  const name = t(`airspace.categories.${category}`);
+  return (
+    <View className="min-h-[58px] flex-row items-center pl-3.5 pr-1">
+      <CategorySwatch category={category} />
+      <View className="flex-1 gap-0.5 py-2 pl-3">
+        <AppText variant="rowTitle">{name}</AppText>
+        <AppText variant="secondary">{t('airspace.count', { count })}</AppText>
+      </View>
+      <SwitchCell
+        label={t('airspace.classes.showLabel', { name })}
+        value={isVisible}
+        onChange={(value) => airspaceSettings.setCategoryVisible(category, value)}
+      />
+      <SwitchCell
+        label={t('airspace.classes.warnLabel', { name })}
+        value={isWarning}
+        onChange={(value) => airspaceSettings.setCategoryWarning(category, value)}
+      />
+    </View>
+  );
+}
+
+/** The drawing and warning switches of each category that occurs in `airspaces`. */
+export default function CategorySections({ airspaces }) {
+  const t = useTranslator();
+  const hasWarnings = isAirTransport(useSetting('transport'));
+  const counts = useMemo(
+    () =>
+      rollup(
+        airspaces,
+        (group) => group.length,
+        (airspace) => airspace.category,
+      ),
+    [airspaces],
+  );
+  return (
+    <>
+      <View className="flex-row items-end pr-1">
+        <View className="flex-1">
+          <SectionLabel>{t('airspace.classes.title')}</SectionLabel>
+        </View>
+        {[t('airspace.classes.show'), t('airspace.classes.warn')].map((title) => (
+          <AppText
+            key={title}
+            aria-hidden
+            variant="label"
+            maxFontSizeMultiplier={1}
+            className="w-[60px] text-center"
+          >
+            {title}
+          </AppText>
+        ))}
+      </View>
+      <Card>
+        {AIRSPACE_CATEGORIES.filter((category) => counts.has(category)).map((category) => (
+          <CategoryRow key={category} category={category} count={counts.get(category)} />
+        ))}
+      </Card>
+      <AppText variant="secondary" className="px-1">
+        {hasWarnings ? t('airspace.classes.note') : t('airspace.classes.surfaceNote')}
+      </AppText>
+      <SectionLabel>{t('airspace.filter.section')}</SectionLabel>
+      <CeilingFilterCard />
+    </>
+  );
+}

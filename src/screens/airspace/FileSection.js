@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import AirspaceListSheet from '../../components/airspace/AirspaceListSheet';
+import { joinDetails } from '../../components/airspace/airspaceText';
+import Card from '../../components/Card';
+import Icon from '../../components/Icon';
+import ListRow from '../../components/ListRow';
+import ActionSheet from '../../components/overlays/ActionSheet';
+import ConfirmDialog from '../../components/overlays/ConfirmDialog';
+import SectionLabel from '../../components/SectionLabel';
+import { useServices } from '../../context/ServicesContext';
+import { useFormatter, useTranslator } from '../../hooks/useSettings';
+
+function listIncompleteItems(file) {
+  return file.airspaces
+    .filter((airspace) => airspace.isIncomplete)
+    .map((airspace) => ({ airspace }));
+}
+
+function FileRow({ file }) {
+  const t = useTranslator();
+  const formatter = useFormatter();
+  const navigation = useNavigation();
+  const { airspaceLibrary, messages } = useServices();
+  const [overlay, setOverlay] = useState(null);
+  const closeOverlay = () => setOverlay(null);
+  const incompleteItems = listIncompleteItems(file);
+  const incompleteText =
+    incompleteItems.length > 0 &&
+    t('airspace.files.incompleteCount', { count: incompleteItems.length });
+
+  async function deleteFile() {
+    await airspaceLibrary.deleteFile(file.id);
+    messages.showMessage('airspace.files.deleted');
+  }
+
+  const actions = [
+    {
+      icon: 'map-outline',
+      title: t('airspace.files.showOnMap'),
+      onPress: () => navigation.navigate('AirspaceMap', { fileName: file.fileName }),
+    },
+    incompleteText && {
+      icon: 'alert-circle-outline',
+      tone: 'warning',
+      title: t('airspace.files.incompleteTitle'),
+      onPress: () => setOverlay('incomplete'),
+    },
+    {
+      icon: 'trash-outline',
+      tone: 'danger',
+      title: t('common.delete'),
+      onPress: () => setOverlay('delete'),
+    },
+  ].filter(Boolean);
+
+  const countText = joinDetails([
+    t('airspace.count', { count: file.airspaces.length }),
+    incompleteText,
+  ]);
+  const dateText = t('airspace.files.importedOn', { date: formatter.formatDate(file.importedAt) });
+  return (
+    <>
+      <ListRow
+        icon="layers-outline"
+        title={file.fileName}
+        subtitle={`${countText}\n${dateText}`}
+        trailing={<Icon name="ellipsis-horizontal" tone="mutedForeground" />}
+        onPress={() => setOverlay('actions')}
+      />
+      {overlay === 'actions' && (
+        <ActionSheet title={file.fileName} actions={actions} onClose={closeOverlay} />
+      )}
+      {overlay === 'incomplete' && (
+        <AirspaceListSheet
+          title={t('airspace.files.incompleteTitle')}
+          message={t('airspace.files.incompleteMessage')}
+          items={incompleteItems}
+          onClose={closeOverlay}
+        />
+      )}
+      {overlay === 'delete' && (
+        <ConfirmDialog
+          title={t('airspace.files.deleteTitle')}
+          message={t('airspace.files.deleteMessage', { fileName: file.fileName })}
+          onConfirm={deleteFile}
+          onClose={closeOverlay}
+        />
+      )}
+    </>
+  );
+}
+
+export default function FileSection({ files }) {
+  const t = useTranslator();
+  return (
+    <>
+      <SectionLabel>{t('airspace.files.title')}</SectionLabel>
+      <Card>
+        {files.map((file) => (
+          <FileRow key={file.id} file={file} />
+        ))}
+      </Card>
+    </>
+  );
+}

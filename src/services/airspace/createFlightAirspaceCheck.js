@@ -1,0 +1,33 @@
+import { createFlightCheck } from '../../domain/airspace/flightCheck';
+import { runStepsInSlices } from '../../utils/runSteps';
+
+const POINTS_PER_BATCH = 600;
+
+export function createFlightAirspaceCheck({
+  platform,
+  terrain,
+  airspaceLibrary,
+  airspaceSettings,
+}) {
+  const { clock } = platform;
+  return {
+    /** Resolves with the result of `createFlightCheck`, or with null once `signal` is aborted. */
+    async checkFlight(points, signal) {
+      const { index } = await airspaceLibrary.getLoadedState();
+      const { mutedCategories } = airspaceSettings.store.getState();
+      const flightCheck = createFlightCheck({ index, mutedCategories });
+      for (let startIndex = 0; startIndex < points.length; startIndex += POINTS_PER_BATCH) {
+        await clock.yieldToEventLoop();
+        if (signal?.aborted) {
+          return null;
+        }
+        const batch = flightCheck.prepareBatch(
+          points.slice(startIndex, startIndex + POINTS_PER_BATCH),
+        );
+        const elevationsM = await terrain.loadElevations(batch.terrainPositions);
+        await runStepsInSlices(flightCheck.checkBatch(batch, elevationsM), clock);
+      }
+      return flightCheck.getResult();
+    },
+  };
+}
