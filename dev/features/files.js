@@ -1,1 +1,75 @@
-export default {};
+import { joinUri } from '../../src/utils/joinUri';
+
+/** Opens the browser's file dialog, and resolves with `{ name, content }` for each chosen file. */
+async function chooseFiles() {
+  const input = Object.assign(document.createElement('input'), { type: 'file', multiple: true });
+  await new Promise((resolve) => {
+    ['change', 'cancel'].forEach((type) => input.addEventListener(type, resolve));
+    input.click();
+  });
+  return Promise.all(
+    [...input.files].map(async (file) => ({ name: file.name, content: await file.arrayBuffer() })),
+  );
+}
+
+function downloadFile({ fileName, bytes }) {
+  const href = URL.createObjectURL(new Blob([bytes], { type: 'application/octet-stream' }));
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  URL.revokeObjectURL(href);
+}
+
+export default {
+  /** The picker is the browser's file dialog, and a shared or mailed file is downloaded. */
+  extendPlatform({ incomingFiles, sharing, sharedStorage }, { options }) {
+    const { pickFiles } = incomingFiles;
+    incomingFiles.pickFiles = async () => {
+      const presetFiles = await pickFiles();
+      if (presetFiles.length > 0) {
+        return presetFiles;
+      }
+      incomingFiles.setPickedFiles(await chooseFiles());
+      return pickFiles();
+    };
+
+    for (const methodName of ['shareFile', 'composeMail']) {
+      const sendFile = sharing[methodName];
+      sharing[methodName] = async (request) => {
+        await sendFile(request);
+        downloadFile(sharing.listSentItems().at(-1));
+      };
+    }
+
+    if (options.androidDirectory) {
+      sharedStorage.emulateAndroid(options.androidDirectory);
+    }
+  },
+
+  controls: [
+    {
+      label: 'Open a file from another app',
+      async runAction({ platform }) {
+        (await chooseFiles()).forEach(platform.incomingFiles.openFile);
+      },
+    },
+    {
+      label: 'Copy files into the shared directory',
+      async runAction({ platform: { fileSystem, appState } }) {
+        for (const { name, content } of await chooseFiles()) {
+          fileSystem.putFile(joinUri(fileSystem.documentDirectoryUri, name), content);
+        }
+        // The app scans the directory when it returns to the foreground.
+        await appState.setActive(false);
+        appState.setActive(true);
+      },
+    },
+    {
+      label: 'Download the shared directory',
+      async runAction({ platform: { fileSystem } }) {
+        const entries = await fileSystem.listDirectory(fileSystem.documentDirectoryUri);
+        for (const { name, uri } of entries.filter((entry) => !entry.isDirectory)) {
+          downloadFile({ fileName: name, bytes: fileSystem.getFileBytes(uri) });
+        }
+      },
+    },
+  ],
+};

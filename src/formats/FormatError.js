@@ -1,4 +1,7 @@
-/** Unreadable input. The user sees the translation `files.errors.<code>`, filled with `values`. */
+/**
+ * Input that cannot be read, or output that could not be read back. The user sees the translation
+ * `files.errors.<code>`, filled with `values`; a code that contains a dot is a complete key.
+ */
 export class FormatError extends Error {
   constructor(code, message, values = {}) {
     super(message);

@@ -1,40 +1,80 @@
 import IGCParser from 'igc-parser';
+import { MILLIS_PER_DAY, MILLIS_PER_HOUR } from '../../config/units';
 import { calculatePressure } from '../../domain/instruments/atmosphere';
 import { createTrackPoint } from '../../domain/track/trackPoint';
 import { FormatError } from '../FormatError';
 
+const DATE_HEADER_PATTERN = /^[ \t]*H[FOP]DTE *(?:DATE)? *:? *(?=\d{6})/im;
+const FIX_RECORD_PATTERN = /^[ \t]*B\d{13}[NS]\d{8}[EW]/im;
+const FIX_RECORD_START_PATTERN = /^[ \t]*B\d/gim;
+const SITE_HEADER_PATTERN = /^[ \t]*H[FOP]SIT[^:\r\n]*:(.*)$/im;
+const UNKNOWN_SITE_PATTERN = /^(|\?+|-+|none|nil|nkn|unknown|not set)$/i;
+
+export function isIgc(text) {
+  return DATE_HEADER_PATTERN.test(text) || FIX_RECORD_PATTERN.test(text);
+}
+
 /**
- * Returns `{ points }` in file order, without damaged records. `baroAltM` is the pressure altitude,
- * which IGC refers to 1013.25 hPa.
+ * Returns `{ name, points, skippedPointCount }`: the launch site or null, and the undamaged records
+ * in file order. `baroAltM` is the pressure altitude, which IGC refers to 1013.25 hPa.
  */
 export function parseIgc(text) {
-  const points = readFixes(text).filter(isFixInRange).map(convertFix);
+  const fixes = readFixes(text);
+  const points = convertFixes(fixes.filter(hasPosition)).filter(hasPlausibleTime);
   if (points.length === 0) {
     throw new FormatError('invalidIgc', 'The IGC text has no readable B record');
   }
-  return { points };
+  const site = SITE_HEADER_PATTERN.exec(text)?.[1].trim() ?? '';
+  return {
+    name: UNKNOWN_SITE_PATTERN.test(site) ? null : site,
+    points,
+    skippedPointCount: text.match(FIX_RECORD_START_PATTERN).length - points.length,
+  };
 }
 
+/** igc-parser needs an A record, upper case, LF line ends and the date header without spaces. */
 function readFixes(text) {
+  const records = text
+    .toUpperCase()
+    .replace(/\r(?!\n)/g, '\n')
+    .replace(DATE_HEADER_PATTERN, 'HFDTE');
   try {
-    // igc-parser splits lines only at LF.
-    return IGCParser.parse(text.replace(/\r(?!\n)/g, '\n'), { lenient: true }).fixes;
+    return IGCParser.parse(`AXXX000\n${records}`, { lenient: true }).fixes;
   } catch (error) {
     throw new FormatError('invalidIgc', error.message);
   }
 }
 
-function isFixInRange({ timestamp, latitude, longitude }) {
-  return Number.isFinite(timestamp) && Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180;
+/** A recorder that has no fix yet writes zeros. */
+function hasPosition({ timestamp, latitude, longitude, valid }) {
+  const isPlaceholder = !valid && latitude === 0 && longitude === 0;
+  const isInRange = Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180;
+  return Number.isFinite(timestamp) && isInRange && !isPlaceholder;
 }
 
-function convertFix({ timestamp, latitude, longitude, valid, gpsAltitude, pressureAltitude }) {
-  return createTrackPoint(
-    // The validity flag V marks a two-dimensional fix, whose GPS altitude is not a measurement.
-    { t: timestamp, lat: latitude, lon: longitude, gpsAltM: valid ? gpsAltitude : null },
-    {
-      baroAltM: pressureAltitude,
-      pressureHpa: pressureAltitude === null ? null : calculatePressure(pressureAltitude),
-    },
-  );
+/**
+ * A record has no date, so it takes the day that puts it nearest to the record before. igc-parser
+ * only ever adds days: one wrong time would move the rest of the flight to the next day.
+ */
+function convertFixes(fixes) {
+  let t = fixes[0]?.timestamp;
+  return fixes.map(({ timestamp, latitude, longitude, valid, gpsAltitude, pressureAltitude }) => {
+    t = timestamp - Math.round((timestamp - t) / MILLIS_PER_DAY) * MILLIS_PER_DAY;
+    return createTrackPoint(
+      // The validity flag V marks a two-dimensional fix, whose GPS altitude is not a measurement.
+      { t, lat: latitude, lon: longitude, gpsAltM: valid ? gpsAltitude : null },
+      {
+        baroAltM: pressureAltitude,
+        pressureHpa: pressureAltitude === null ? null : calculatePressure(pressureAltitude),
+      },
+    );
+  });
+}
+
+/** False for a single record that is hours away from two neighbors that agree with each other. */
+function hasPlausibleTime(point, index, points) {
+  const isNear = (first, second) => Math.abs(first.t - second.t) < MILLIS_PER_HOUR;
+  const previous = points[index - 1];
+  const next = points[index + 1];
+  return !previous || !next || isNear(previous, point) || !isNear(previous, next);
 }

@@ -1,0 +1,138 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useServices } from '../../context/ServicesContext';
+import { useTranslator } from '../../hooks/useSettings';
+import { describeFileError } from '../../services/files/describeFileError';
+import AppText from '../AppText';
+import Banner from '../Banner';
+import Button from '../Button';
+import ButtonRow from '../ButtonRow';
+import Card from '../Card';
+import Icon from '../Icon';
+import ListRow from '../ListRow';
+import BottomSheet from '../overlays/BottomSheet';
+import FileProgressBar from './FileProgressBar';
+
+const FORMAT_ICONS = {
+  gpx: 'navigate-outline',
+  kml: 'earth-outline',
+  igc: 'document-text-outline',
+  zip: 'images-outline',
+  mbtiles: 'map-outline',
+};
+
+/**
+ * Exports by share sheet, mail or into the shared directory. `fileName` is user text without an
+ * extension. Each of `formats` is `{ extension, title, subtitle, writeFile(fileUri, reportProgress) }`.
+ */
+export default function ExportSheet({ title, fileName, formats, onClose }) {
+  const t = useTranslator();
+  const { fileExport } = useServices();
+  const [formatIndex, setFormatIndex] = useState(0);
+  const [fraction, setFraction] = useState(null);
+  const exporting = useMutation({
+    mutationFn(target) {
+      setFraction(null);
+      const format = formats[formatIndex];
+      return fileExport.exportFile({ target, name: fileName, format, onProgress: setFraction });
+    },
+    meta: { showsOwnError: true },
+  });
+  const cause = exporting.isError ? describeFileError(exporting.error) : null;
+
+  function startExport(target) {
+    exporting.mutate(target, { onSuccess: (isExported) => isExported && onClose() });
+  }
+
+  return (
+    <BottomSheet
+      title={title}
+      onClose={onClose}
+      footer={
+        exporting.isPending ? (
+          <ExportProgress fraction={fraction} />
+        ) : (
+          <TargetButtons onSelect={startExport} />
+        )
+      }
+    >
+      {cause && (
+        <Banner
+          tone="danger"
+          title={t('files.export.failed')}
+          message={t(cause.key, cause.values)}
+        />
+      )}
+      <View role="radiogroup" aria-label={t('files.export.format')}>
+        <Card>
+          {formats.map((format, index) => (
+            <FormatRow
+              key={format.extension}
+              format={format}
+              isSelected={index === formatIndex}
+              disabled={exporting.isPending}
+              onPress={() => setFormatIndex(index)}
+            />
+          ))}
+        </Card>
+      </View>
+    </BottomSheet>
+  );
+}
+
+function FormatRow({ format, isSelected, ...rowProps }) {
+  return (
+    <ListRow
+      {...rowProps}
+      role="radio"
+      aria-checked={isSelected}
+      icon={FORMAT_ICONS[format.extension]}
+      tone={isSelected ? 'accent' : 'mutedForeground'}
+      title={format.title}
+      subtitle={format.subtitle}
+      trailing={
+        <Icon
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          size={24}
+          tone={isSelected ? 'accent' : 'mutedForeground'}
+        />
+      }
+    />
+  );
+}
+
+function TargetButtons({ onSelect }) {
+  const t = useTranslator();
+  return (
+    <View className="gap-2">
+      <ButtonRow>
+        <Button
+          isCompact
+          variant="secondary"
+          icon="mail-outline"
+          label={t('files.export.mail')}
+          onPress={() => onSelect('mail')}
+        />
+        <Button
+          isCompact
+          variant="secondary"
+          icon="folder-outline"
+          label={t('files.export.save')}
+          onPress={() => onSelect('save')}
+        />
+      </ButtonRow>
+      <Button icon="share-outline" label={t('common.share')} onPress={() => onSelect('share')} />
+    </View>
+  );
+}
+
+function ExportProgress({ fraction }) {
+  const t = useTranslator();
+  return (
+    <View className="min-h-[104px] justify-center gap-3 px-1">
+      <AppText variant="rowTitle">{t('files.export.preparing')}</AppText>
+      <FileProgressBar label={t('files.export.preparing')} fraction={fraction} />
+    </View>
+  );
+}

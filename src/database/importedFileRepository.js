@@ -1,0 +1,29 @@
+// An import that is interrupted is repeated, but a file that crashes the app must not do so forever.
+const MAX_ATTEMPT_COUNT = 3;
+
+export function createImportedFileRepository({ database }) {
+  return {
+    /** Resolves with the Set of fingerprints that a scan skips. */
+    async listKnownFingerprints() {
+      const rows = await database.selectRows(
+        'SELECT fingerprint FROM importedFiles WHERE isFinished OR attemptCount >= ?',
+        [MAX_ATTEMPT_COUNT],
+      );
+      return new Set(rows.map((row) => row.fingerprint));
+    },
+
+    recordAttempt: (fingerprint) =>
+      database.runStatement(
+        `INSERT INTO importedFiles (fingerprint, attemptCount) VALUES (?, 1)
+         ON CONFLICT (fingerprint) DO UPDATE SET attemptCount = attemptCount + 1`,
+        [fingerprint],
+      ),
+
+    markFinished: (fingerprint) =>
+      database.runStatement(
+        `INSERT INTO importedFiles (fingerprint, isFinished) VALUES (?, 1)
+         ON CONFLICT (fingerprint) DO UPDATE SET isFinished = 1`,
+        [fingerprint],
+      ),
+  };
+}

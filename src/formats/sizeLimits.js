@@ -1,0 +1,35 @@
+import {
+  BYTES_PER_MEGABYTE,
+  MAX_ARCHIVE_BYTES,
+  MAX_ARCHIVE_ENTRY_COUNT,
+  MAX_TEXT_FILE_BYTES,
+} from '../config/limits';
+import { FormatError } from './FormatError';
+
+// Imports and exports share these checks, so the app never writes a file that it would refuse.
+
+function assertSize(code, byteCount, maxByteCount) {
+  if (byteCount > maxByteCount) {
+    throw new FormatError(code, `byteCount ${byteCount} exceeds the limit ${maxByteCount}`, {
+      limitMb: maxByteCount / BYTES_PER_MEGABYTE,
+    });
+  }
+}
+
+export function assertTextSize(byteCount) {
+  assertSize('textTooLarge', byteCount, MAX_TEXT_FILE_BYTES);
+}
+
+export function assertArchiveSize(byteCount) {
+  assertSize('archiveTooLarge', byteCount, MAX_ARCHIVE_BYTES);
+}
+
+export function assertArchiveEntryCount(entryCount) {
+  if (entryCount > MAX_ARCHIVE_ENTRY_COUNT) {
+    throw new FormatError(
+      'tooManyEntries',
+      `entryCount ${entryCount} exceeds the limit ${MAX_ARCHIVE_ENTRY_COUNT}`,
+      { limit: MAX_ARCHIVE_ENTRY_COUNT },
+    );
+  }
+}

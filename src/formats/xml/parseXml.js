@@ -1,0 +1,102 @@
+import { XMLParser } from 'fast-xml-parser';
+import { FormatError } from '../FormatError';
+
+const ATTRIBUTES_KEY = ':@';
+const TEXT_KEY = '#text';
+
+const convertToLowerCase = (name) => name.toLowerCase();
+
+// With preserveOrder, an element is `{ [tagName]: childElements, ':@': attributes }`.
+const parser = new XMLParser({
+  preserveOrder: true,
+  ignoreAttributes: false,
+  attributeNamePrefix: '',
+  removeNSPrefix: true,
+  transformTagName: convertToLowerCase,
+  transformAttributeName: convertToLowerCase,
+  // Keeps names such as 007 as text.
+  parseTagValue: false,
+  // Also decodes numeric character references.
+  htmlEntities: true,
+  // Building a path string for every element would take a third of the time.
+  jPath: false,
+});
+
+/** Returns the root element's lower-case name without its prefix, or null if text is not XML. */
+export function findRootName(text) {
+  if (!/^\s*</.test(text)) {
+    return null;
+  }
+  for (const [, name] of text.matchAll(/<!--[^]*?(?:-->|$)|<(?:[\w.-]+:)?([\w.-]+)/g)) {
+    if (name !== undefined) {
+      return name.toLowerCase();
+    }
+  }
+  return null;
+}
+
+/** Returns the children of the root element. All tag and attribute names are in lower case. */
+export function parseXmlDocument(text, rootName) {
+  if (findRootName(text) !== rootName) {
+    throw new FormatError('unknownFormat', `The root element is not ${rootName}`);
+  }
+  // The parser accepts truncated XML, and XMLValidator would add half the parse time.
+  const tagName = `(?:[\\w.-]+:)?${rootName}`;
+  if (!new RegExp(`</${tagName}\\s*>|<${tagName}(?:\\s[^<>]*)?/>`, 'i').test(getTail(text))) {
+    throw new FormatError('truncated', `The ${rootName} element is not closed`);
+  }
+  return parseElements(text).flatMap((element) => element[rootName] ?? []);
+}
+
+// Leaves room for comments and signatures after the root element.
+const TAIL_LENGTH = 65_536;
+
+function getTail(text) {
+  return text.trimEnd().slice(-TAIL_LENGTH);
+}
+
+function parseElements(text) {
+  try {
+    return parser.parse(text);
+  } catch (error) {
+    throw new FormatError('invalidXml', error.message);
+  }
+}
+
+/** Returns the children of the first of `elements` with tagName, or none. */
+export function findChildren(elements, tagName) {
+  return elements.find((element) => tagName in element)?.[tagName] ?? [];
+}
+
+export function filterElements(elements, tagName) {
+  return elements.filter((element) => tagName in element);
+}
+
+/** Returns the children of each element with tagName, at any depth, in document order. */
+export function collectDescendants(elements, tagName) {
+  return elements.flatMap((element) => {
+    if (tagName in element) {
+      return [element[tagName]];
+    }
+    return collectDescendants(Object.values(element).find(Array.isArray) ?? [], tagName);
+  });
+}
+
+export function getAttribute(element, name) {
+  return element[ATTRIBUTES_KEY]?.[name] ?? '';
+}
+
+/** Returns the trimmed text and CDATA among `elements`. */
+export function joinText(elements) {
+  return elements.reduce((text, element) => text + (element[TEXT_KEY] ?? ''), '').trim();
+}
+
+/** Returns the text of the first of `elements` with tagName, or an empty string. */
+export function findText(elements, tagName) {
+  return joinText(findChildren(elements, tagName));
+}
+
+/** Replaces the entities and character references in text that has no markup. */
+export function decodeEntities(text) {
+  return findText(parseElements(`<text>${text.replaceAll('<', '&lt;')}</text>`), 'text');
+}

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlatList, View } from 'react-native';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import IconTile from '../../components/IconTile';
+import AppDialog from '../../components/overlays/AppDialog';
+import BottomSheet from '../../components/overlays/BottomSheet';
+import AppText from '../../components/AppText';
+import { CONTENT_STYLE } from '../../components/ScrollContent';
+import { useServices } from '../../context/ServicesContext';
+import { useTranslator } from '../../hooks/useSettings';
+import ImportResultText from './ImportResultText';
+
+const SUCCESS_ICON = { name: 'checkmark-circle-outline', tone: 'success' };
+const FAILURE_ICON = { name: 'alert-circle-outline', tone: 'danger' };
+
+export default function ImportReport({ results }) {
+  const { closeDialog } = useServices().importDialogs;
+  return results.length === 1 ? (
+    <SingleReport result={results[0]} onClose={closeDialog} />
+  ) : (
+    <BatchReport results={results} onClose={closeDialog} />
+  );
+}
+
+function SingleReport({ result, onClose }) {
+  const t = useTranslator();
+  const navigation = useNavigation();
+  const icon = result.failure ? FAILURE_ICON : SUCCESS_ICON;
+
+  function showResult() {
+    const { name, params } = result.report.destination;
+    onClose();
+    navigation.navigate(name, params, { pop: true });
+  }
+
+  return (
+    <AppDialog
+      icon={icon.name}
+      tone={icon.tone}
+      title={result.failure ? t('files.report.failed') : t('files.report.imported')}
+      onClose={onClose}
+      actions={
+        result.failure
+          ? [{ label: t('common.ok'), onPress: onClose }]
+          : [
+              { label: t('common.done'), variant: 'secondary', onPress: onClose },
+              { label: t('files.report.show'), onPress: showResult },
+            ]
+      }
+    >
+      <ImportResultText result={result} />
+    </AppDialog>
+  );
+}
+
+function BatchReport({ results, onClose }) {
+  const t = useTranslator();
+  const failures = results.filter((result) => result.failure);
+  const successes = results.filter((result) => result.report);
+  return (
+    <BottomSheet
+      title={t('files.report.batch', { doneCount: successes.length, totalCount: results.length })}
+      isScrollable={false}
+      onClose={onClose}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
+    >
+      <FlatList
+        data={[...failures, ...successes]}
+        contentContainerStyle={CONTENT_STYLE}
+        renderItem={({ item }) => (
+          <Card>
+            <View className="flex-row gap-3 p-3.5">
+              <IconTile {...(item.failure ? FAILURE_ICON : SUCCESS_ICON)} />
+              <View className="flex-1 gap-1">
+                {item.failure && <AppText variant="rowTitle">{t('files.report.failed')}</AppText>}
+                <ImportResultText result={item} />
+              </View>
+            </View>
+          </Card>
+        )}
+      />
+    </BottomSheet>
+  );
+}

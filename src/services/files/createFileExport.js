@@ -1,0 +1,84 @@
+import { EXPORT_FILE_TYPES } from '../../config/fileTypes';
+import { assertArchiveSize, assertTextSize } from '../../formats/sizeLimits';
+import { sanitizeBaseName } from '../../utils/fileNames';
+import { joinUri } from '../../utils/joinUri';
+import { createProgressReporter } from './createProgressReporter';
+
+const DEFAULT_BASE_NAME = 'Ridgewing';
+
+// A map package is limited by its tile count, which a saved region cannot exceed.
+const SIZE_ASSERTIONS = {
+  gpx: assertTextSize,
+  kml: assertTextSize,
+  igc: assertTextSize,
+  zip: assertArchiveSize,
+};
+
+export function createFileExport({ platform, messages, sharedDirectory }) {
+  const { clock, fileSystem, sharing } = platform;
+  const exportsDirectoryUri = joinUri(fileSystem.cacheDirectoryUri, 'exports/');
+
+  /** Resolves with the URI of the file, which has its own directory because names can repeat. */
+  async function writeTemporaryFile({ fileName, format, onProgress, workDirectoryUri }) {
+    const fileUri = joinUri(workDirectoryUri, fileName);
+    await fileSystem.createDirectory(workDirectoryUri);
+    await format.writeFile(fileUri, createProgressReporter(clock, onProgress));
+    SIZE_ASSERTIONS[format.extension]?.((await fileSystem.getFileInfo(fileUri)).size);
+    return fileUri;
+  }
+
+  async function sendFile({ target, name, baseName, ...request }) {
+    const { extension } = request.format;
+    const uri = await writeTemporaryFile({ ...request, fileName: `${baseName}.${extension}` });
+    // A line break in a subject could start another mail header.
+    const title = name.replace(/\s+/g, ' ').trim();
+    if (target === 'mail' && (await sharing.isMailAvailable())) {
+      await sharing.composeMail({ subject: title, attachmentUri: uri });
+    } else {
+      // The share sheet also lists mail apps other than the system's.
+      await sharing.shareFile({ uri, title, ...EXPORT_FILE_TYPES[extension] });
+    }
+    return true;
+  }
+
+  async function saveFile({ baseName, ...request }) {
+    const directoryUri =
+      (await sharedDirectory.findDirectoryUri()) ?? (await sharedDirectory.pickDirectory());
+    if (directoryUri === null) {
+      return false;
+    }
+    const { extension } = request.format;
+    const fileName = await sharedDirectory.findUnusedFileName(directoryUri, baseName, extension);
+    await sharedDirectory.saveFile(
+      await writeTemporaryFile({ ...request, fileName }),
+      directoryUri,
+    );
+    await fileSystem.deleteEntry(request.workDirectoryUri);
+    messages.showMessage('files.export.saved', { fileName });
+    return true;
+  }
+
+  return {
+    /** Another app can read a shared file at any later time, so it is kept until the next launch. */
+    startService: () => fileSystem.deleteEntry(exportsDirectoryUri),
+
+    /**
+     * `target` is 'share', 'mail' or 'save', `name` is user text without an extension, and `format`
+     * is `{ extension, writeFile(fileUri, reportProgress) }`. Resolves with false if the user
+     * cancels the choice of a directory.
+     */
+    async exportFile({ target, name, format, onProgress = () => {} }) {
+      const workDirectoryUri = joinUri(exportsDirectoryUri, `${platform.createUuid()}/`);
+      const baseName = sanitizeBaseName(name) || DEFAULT_BASE_NAME;
+      const request = { baseName, format, onProgress, workDirectoryUri };
+      try {
+        return await (target === 'save'
+          ? saveFile(request)
+          : sendFile({ ...request, target, name }));
+      } catch (error) {
+        await fileSystem.deleteEntry(workDirectoryUri);
+        throw error;
+      }
+    },
+  };
+}
