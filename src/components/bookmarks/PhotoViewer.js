@@ -1,0 +1,66 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '../../hooks/useBackButton';
+import { useTranslator } from '../../hooks/useSettings';
+import { TABULAR_FIGURES } from '../../styles/tokens';
+import { clampNumber } from '../../utils/clampNumber';
+import AppText from '../AppText';
+import IconButton from '../IconButton';
+import OverlayPortal from '../overlays/OverlayPortal';
+import ZoomablePhoto from './ZoomablePhoto';
+
+export default function PhotoViewer({ photoNames, initialIndex, onClose }) {
+  const t = useTranslator();
+  const insets = useSafeAreaInsets();
+  const [index, setIndex] = useState(initialIndex);
+  const lastIndex = photoNames.length - 1;
+  const label = t('bookmarks.photos.position', { number: index + 1, total: photoNames.length });
+  const moveIndex = (step) => setIndex(clampNumber(index + step, 0, lastIndex));
+  useBackButton(onClose);
+
+  return (
+    <OverlayPortal>
+      <StatusBar style="light" />
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={t('bookmarks.photos.title')}
+        className="flex-1 overflow-hidden bg-black"
+      >
+        <ZoomablePhoto
+          key={index}
+          photoName={photoNames[index]}
+          label={label}
+          onSwipe={moveIndex}
+        />
+        <View className="absolute m-3" style={{ top: insets.top, left: insets.left }}>
+          <IconButton variant="map" icon="close" label={t('common.close')} onPress={onClose} />
+        </View>
+        {lastIndex > 0 && (
+          <View
+            className="absolute mb-3 flex-row items-center self-center rounded-full bg-panel px-1"
+            style={{ bottom: insets.bottom }}
+          >
+            <IconButton
+              icon="chevron-back"
+              label={t('bookmarks.photos.previous')}
+              disabled={index === 0}
+              onPress={() => moveIndex(-1)}
+            />
+            <AppText variant="rowTitle" style={TABULAR_FIGURES} className="px-2">
+              {index + 1} / {photoNames.length}
+            </AppText>
+            <IconButton
+              icon="chevron-forward"
+              label={t('bookmarks.photos.next')}
+              disabled={index === lastIndex}
+              onPress={() => moveIndex(1)}
+            />
+          </View>
+        )}
+      </View>
+    </OverlayPortal>
+  );
+}

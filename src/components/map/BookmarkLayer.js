@@ -1,0 +1,92 @@
+import { least } from 'd3-array';
+import { memo, useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { View } from 'react-native';
+import { sortBookmarks } from '../../domain/bookmarks/bookmarkList';
+import { buildFeatureCollection, buildPointFeature } from '../../domain/geo/geoJson';
+import { calculateDistance } from '../../domain/geo/sphere';
+import { useCoarsePosition, useVisibleBookmarks } from '../../hooks/useBookmarks';
+import { useMapComponents } from '../../hooks/useMapComponents';
+import { COLORS } from '../../styles/tokens';
+import AppText from '../AppText';
+import { LAYER_ANCHORS } from './mapStyle';
+
+// A label is a native view, because text in a map layer needs glyphs from the network.
+const MAX_LABEL_COUNT = 8;
+const LABEL_ANCHOR = { x: 0.5, y: 0 };
+const HITBOX = { width: 44, height: 44 };
+const CIRCLE_STYLE = {
+  circleRadius: ['interpolate', ['linear'], ['zoom'], 6, 3, 11, 7],
+  circleColor: COLORS.accent,
+  circleStrokeColor: COLORS.panel,
+  circleStrokeWidth: ['interpolate', ['linear'], ['zoom'], 6, 1, 11, 2.5],
+};
+
+/** The bookmarks of the visible sets, with names on those nearest to the pilot. */
+export default function BookmarkLayer({ onSelect }) {
+  const { data: bookmarks } = useVisibleBookmarks();
+  // A new onSelect must not render the source again, which would serialize every bookmark.
+  const onSelectRef = useRef(onSelect);
+  useLayoutEffect(() => {
+    onSelectRef.current = onSelect;
+  });
+  const selectBookmark = useCallback((bookmarkId) => onSelectRef.current(bookmarkId), []);
+
+  if (!bookmarks?.length) {
+    return null;
+  }
+  return (
+    <>
+      <BookmarkCircles bookmarks={bookmarks} onSelect={selectBookmark} />
+      <NearestLabels bookmarks={bookmarks} />
+    </>
+  );
+}
+
+const BookmarkCircles = memo(function BookmarkCircles({ bookmarks, onSelect }) {
+  const { CircleLayer, ShapeSource } = useMapComponents();
+  const shape = buildFeatureCollection(
+    bookmarks.map((bookmark) => buildPointFeature(bookmark, { bookmarkId: bookmark.id })),
+  );
+
+  function selectNearestFeature({ features, coordinates: { latitude, longitude } }) {
+    const nearestFeature = least(features, ({ geometry }) => {
+      const [lon, lat] = geometry.coordinates;
+      return calculateDistance({ lat, lon }, { lat: latitude, lon: longitude });
+    });
+    onSelect(nearestFeature.properties.bookmarkId);
+  }
+
+  return (
+    <ShapeSource id="bookmarks" shape={shape} hitbox={HITBOX} onPress={selectNearestFeature}>
+      <CircleLayer
+        id="bookmark-circles"
+        belowLayerID={LAYER_ANCHORS.markers}
+        style={CIRCLE_STYLE}
+      />
+    </ShapeSource>
+  );
+});
+
+const NearestLabels = memo(function NearestLabels({ bookmarks }) {
+  const { MarkerView } = useMapComponents();
+  const position = useCoarsePosition();
+  const nearestBookmarks = useMemo(
+    () =>
+      (position === null ? bookmarks : sortBookmarks(bookmarks, position)).slice(
+        0,
+        MAX_LABEL_COUNT,
+      ),
+    [bookmarks, position],
+  );
+  return nearestBookmarks.map(({ id, name, lat, lon }) => (
+    <MarkerView key={id} coordinate={[lon, lat]} anchor={LABEL_ANCHOR} pointerEvents="none">
+      <View pointerEvents="none" className="pt-3">
+        <View className="max-w-[140px] rounded-lg bg-panel px-1.5 py-0.5">
+          <AppText variant="tag" numberOfLines={1} allowFontScaling={false}>
+            {name}
+          </AppText>
+        </View>
+      </View>
+    </MarkerView>
+  ));
+});

@@ -1,0 +1,151 @@
+import { findUniqueName } from '../utils/findUniqueName';
+import { insertRows, updateRow } from './statements';
+
+const BOOKMARK_COLUMNS = [
+  'id',
+  'setId',
+  'name',
+  'description',
+  'lat',
+  'lon',
+  'altM',
+  'photoNamesJson',
+  'createdAt',
+];
+
+const SELECT_SETS = `
+  SELECT id, name, isVisible,
+    (SELECT count(*) FROM bookmarks WHERE setId = bookmarkSets.id) AS bookmarkCount,
+    (SELECT photoNamesJson ->> 0 FROM bookmarks
+      WHERE setId = bookmarkSets.id AND photoNamesJson != '[]' ORDER BY rowid LIMIT 1) AS coverPhotoName
+  FROM bookmarkSets`;
+
+function convertSetRow(row) {
+  return { ...row, isVisible: row.isVisible === 1 };
+}
+
+function convertBookmarkRow({ photoNamesJson, ...row }) {
+  return { ...row, photoNames: JSON.parse(photoNamesJson) };
+}
+
+function convertToRow({ photoNames, ...bookmark }) {
+  return { ...bookmark, photoNamesJson: JSON.stringify(photoNames) };
+}
+
+export function createBookmarkRepository({ database, dataChanges, platform }) {
+  async function changeData(task) {
+    const result = await database.runTransaction(task);
+    dataChanges.emitEvent('bookmarks');
+    return result;
+  }
+
+  async function insertBookmarks(connection, setId, bookmarks) {
+    const createdAt = platform.clock.getTime();
+    const rows = bookmarks.map((bookmark) =>
+      convertToRow({ ...bookmark, id: platform.createUuid(), setId, createdAt }),
+    );
+    await insertRows(connection, 'bookmarks', BOOKMARK_COLUMNS, rows);
+    return rows.map((row) => row.id);
+  }
+
+  async function findUnusedSetName(connection, setId, name) {
+    const rows = await connection.selectRows('SELECT name FROM bookmarkSets WHERE id != ?', [
+      setId,
+    ]);
+    return findUniqueName(name, (candidate) => rows.some((row) => row.name === candidate));
+  }
+
+  return {
+    async listSets() {
+      const rows = await database.selectRows(`${SELECT_SETS} ORDER BY createdAt DESC, rowid DESC`);
+      return rows.map(convertSetRow);
+    },
+
+    async getSet(setId) {
+      const rows = await database.selectRows(`${SELECT_SETS} WHERE id = ?`, [setId]);
+      return rows.map(convertSetRow)[0] ?? null;
+    },
+
+    /**
+     * Adds `bookmarks` to a set and shows it. Unless setId exists, the set is created, and a name in
+     * use gets " (2)", " (3)" and so on. Resolves with `{ setId, name, bookmarkIds }`.
+     */
+    addToSet: ({ setId = platform.createUuid(), name, bookmarks = [] }) =>
+      changeData(async (connection) => {
+        const unusedName = await findUnusedSetName(connection, setId, name);
+        await connection.runStatement(
+          `INSERT INTO bookmarkSets (id, name, createdAt) VALUES (?, ?, ?)
+           ON CONFLICT (id) DO UPDATE SET isVisible = 1`,
+          [setId, unusedName, platform.clock.getTime()],
+        );
+        const bookmarkIds = await insertBookmarks(connection, setId, bookmarks);
+        return { setId, name: unusedName, bookmarkIds };
+      }),
+
+    renameSet: (setId, name) =>
+      changeData(async (connection) => {
+        const changes = { name: await findUnusedSetName(connection, setId, name) };
+        await updateRow(connection, 'bookmarkSets', setId, changes);
+      }),
+
+    setSetVisibility: (setId, isVisible) =>
+      changeData((connection) =>
+        updateRow(connection, 'bookmarkSets', setId, { isVisible: Number(isVisible) }),
+      ),
+
+    deleteSet: (setId) =>
+      changeData((connection) =>
+        connection.runStatement('DELETE FROM bookmarkSets WHERE id = ?', [setId]),
+      ),
+
+    /** In the order in which they were added. */
+    async listBookmarks(setId) {
+      const rows = await database.selectRows(
+        'SELECT * FROM bookmarks WHERE setId = ? ORDER BY rowid',
+        [setId],
+      );
+      return rows.map(convertBookmarkRow);
+    },
+
+    /** Resolves with only what the map needs: `{ id, name, lat, lon }`. */
+    listVisibleBookmarks: () =>
+      database.selectRows(
+        `SELECT id, name, lat, lon FROM bookmarks
+         WHERE setId IN (SELECT id FROM bookmarkSets WHERE isVisible)`,
+      ),
+
+    /** Resolves with the bookmark and its `setName`, or with null. */
+    async getBookmark(bookmarkId) {
+      const rows = await database.selectRows(
+        `SELECT bookmarks.*, bookmarkSets.name AS setName
+         FROM bookmarks JOIN bookmarkSets ON bookmarkSets.id = setId WHERE bookmarks.id = ?`,
+        [bookmarkId],
+      );
+      return rows.map(convertBookmarkRow)[0] ?? null;
+    },
+
+    async createBookmark(bookmark) {
+      const [bookmarkId] = await changeData((connection) =>
+        insertBookmarks(connection, bookmark.setId, [bookmark]),
+      );
+      return bookmarkId;
+    },
+
+    updateBookmark: (bookmarkId, bookmark) =>
+      changeData((connection) =>
+        updateRow(connection, 'bookmarks', bookmarkId, convertToRow(bookmark)),
+      ),
+
+    deleteBookmark: (bookmarkId) =>
+      changeData((connection) =>
+        connection.runStatement('DELETE FROM bookmarks WHERE id = ?', [bookmarkId]),
+      ),
+
+    async listUsedPhotoNames() {
+      const rows = await database.selectRows(
+        'SELECT value FROM bookmarks, json_each(photoNamesJson)',
+      );
+      return new Set(rows.map((row) => row.value));
+    },
+  };
+}

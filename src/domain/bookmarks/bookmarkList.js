@@ -1,0 +1,30 @@
+import { sort } from 'd3-array';
+import { calculateDistance } from '../geo/sphere';
+
+/** Returns a copy with the nearest to `position` first, or ordered by name if that is null. */
+export function sortBookmarks(bookmarks, position) {
+  return sort(bookmarks, (bookmark) =>
+    position === null ? normalizeText(bookmark.name) : calculateDistance(position, bookmark),
+  );
+}
+
+/** Returns `search(query)`: the bookmarks that have each of its words in their name or description. */
+export function createBookmarkSearch(bookmarks) {
+  let texts = null;
+  return (query) => {
+    const words = normalizeText(query).split(/\s+/).filter(Boolean);
+    if (words.length === 0) {
+      return bookmarks;
+    }
+    texts ??= bookmarks.map(({ name, description }) => normalizeText(`${name} ${description}`));
+    return bookmarks.filter((_, index) => words.every((word) => texts[index].includes(word)));
+  };
+}
+
+/** Drops case and accents, so that "kossen" finds Kössen. */
+function normalizeText(text) {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036F]/g, '')
+    .toLowerCase();
+}

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useServices } from '../context/ServicesContext';
+
+/** Returns the function that bookmarks the current position at once, without a form. */
+export function useBookmarkHere() {
+  const navigation = useNavigation();
+  const { bookmarks, messages } = useServices();
+  const bookmarking = useMutation({
+    mutationFn: bookmarks.bookmarkCurrentPosition,
+    onSuccess(bookmark) {
+      if (bookmark === null) {
+        messages.showMessage('bookmarks.noFixToBookmark');
+        return;
+      }
+      const openForm = () =>
+        navigation.navigate('BookmarkEditor', { bookmarkId: bookmark.bookmarkId });
+      messages.showMessage(
+        'bookmarks.bookmarkedHere',
+        {},
+        { labelKey: 'common.edit', onPress: openForm },
+      );
+    },
+  });
+  return () => bookmarking.mutate();
+}

@@ -1,0 +1,139 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import { useCoordinateFields } from '../../components/coordinates/useCoordinateFields';
+import Header from '../../components/Header';
+import UnsavedChangesGuard from '../../components/overlays/UnsavedChangesGuard';
+import QueryContent from '../../components/QueryContent';
+import ScrollContent from '../../components/ScrollContent';
+import TextField from '../../components/TextField';
+import { useServices } from '../../context/ServicesContext';
+import { useBookmark } from '../../hooks/useBookmarks';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { useTranslator } from '../../hooks/useSettings';
+import PhotoSection from './PhotoSection';
+import PositionSection from './PositionSection';
+import ScreenFooter from './ScreenFooter';
+import SetSection from './SetSection';
+import { usePhotoDraft } from './usePhotoDraft';
+
+const DESCRIPTION_STYLE = { minHeight: 96 };
+
+/** Edits the bookmark `bookmarkId`, or creates one in the set `setId`. */
+export default function BookmarkEditorScreen({ route }) {
+  const { bookmarkId, setId } = route.params;
+  const t = useTranslator();
+  return (
+    <>
+      <Header
+        title={bookmarkId ? t('bookmarks.form.editTitle') : t('bookmarks.form.newTitle')}
+        hasBackButton
+      />
+      {bookmarkId ? (
+        <StoredBookmarkForm bookmarkId={bookmarkId} />
+      ) : (
+        <NewBookmarkForm setId={setId} />
+      )}
+    </>
+  );
+}
+
+function StoredBookmarkForm({ bookmarkId }) {
+  return (
+    <QueryContent query={useBookmark(bookmarkId)}>
+      {(bookmark) =>
+        bookmark && (
+          <BookmarkForm key={bookmark.id} bookmark={bookmark} initialPosition={bookmark} />
+        )
+      }
+    </QueryContent>
+  );
+}
+
+function NewBookmarkForm({ setId }) {
+  const { instruments } = useServices();
+  const [initialFix] = useState(() => instruments.store.getState().fix);
+  const bookmark = { setId, name: '', description: '', photoNames: [] };
+  return <BookmarkForm bookmark={bookmark} initialPosition={initialFix} />;
+}
+
+function BookmarkForm({ bookmark, initialPosition }) {
+  const t = useTranslator();
+  const navigation = useNavigation();
+  const isLandscape = useIsLandscape();
+  const { bookmarks, messages } = useServices();
+  const [name, setName] = useState(bookmark.name);
+  const [description, setDescription] = useState(bookmark.description);
+  const [setId, setSetId] = useState(bookmark.setId);
+  const photos = usePhotoDraft(bookmark.photoNames);
+  const coordinates = useCoordinateFields(initialPosition);
+  const saving = useMutation({
+    mutationFn: () =>
+      bookmarks.saveBookmark({
+        bookmarkId: bookmark.id,
+        setId,
+        name,
+        description,
+        photoNames: photos.photoNames,
+        ...coordinates.position,
+      }),
+    onSuccess: () => messages.showMessage('bookmarks.form.saved'),
+  });
+  // An effect, because the guard must have rendered as inactive before the screen is left.
+  useEffect(() => {
+    if (saving.isSuccess) {
+      navigation.goBack();
+    }
+  }, [saving.isSuccess, navigation]);
+
+  const hasName = name.trim() !== '';
+  const hasChanges =
+    name !== bookmark.name ||
+    description !== bookmark.description ||
+    setId !== bookmark.setId ||
+    photos.hasChanges ||
+    coordinates.hasChanges;
+  const saveButton = (
+    <Button
+      label={t('common.save')}
+      disabled={!hasName || coordinates.position === null || photos.pendingSource !== null}
+      isBusy={saving.isPending || saving.isSuccess}
+      onPress={() => saving.mutate()}
+    />
+  );
+
+  return (
+    <>
+      <ScrollContent>
+        <Card>
+          <View className="gap-3 p-3.5">
+            <TextField
+              label={t('common.name')}
+              value={name}
+              error={hasChanges && !hasName ? t('common.nameRequired') : null}
+              onChangeText={setName}
+            />
+            <TextField
+              multiline
+              label={t('bookmarks.form.description')}
+              placeholder={t('bookmarks.form.descriptionPlaceholder')}
+              value={description}
+              contentStyle={DESCRIPTION_STYLE}
+              onChangeText={setDescription}
+            />
+          </View>
+        </Card>
+        <PhotoSection photos={photos} />
+        <PositionSection fields={coordinates} />
+        <SetSection setId={setId} onChange={setSetId} />
+        {/* In landscape the keyboard leaves no room for a fixed footer. */}
+        {isLandscape && saveButton}
+      </ScrollContent>
+      {!isLandscape && <ScreenFooter>{saveButton}</ScreenFooter>}
+      <UnsavedChangesGuard hasChanges={hasChanges && !saving.isSuccess} />
+    </>
+  );
+}

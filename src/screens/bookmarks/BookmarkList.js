@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { FlatList, Pressable, View } from 'react-native';
+import { Searchbar } from 'react-native-paper';
+import AppText from '../../components/AppText';
+import PhotoThumbnail from '../../components/bookmarks/PhotoThumbnail';
+import Card from '../../components/Card';
+import Icon from '../../components/Icon';
+import { CONTENT_STYLE } from '../../components/ScrollContent';
+import SectionLabel from '../../components/SectionLabel';
+import { createBookmarkSearch, sortBookmarks } from '../../domain/bookmarks/bookmarkList';
+import { calculateDistance } from '../../domain/geo/sphere';
+import { useCoarsePosition } from '../../hooks/useBookmarks';
+import { useReadings } from '../../hooks/useReadings';
+import { useFormatter, useTranslator } from '../../hooks/useSettings';
+import { COLORS, TABULAR_FIGURES } from '../../styles/tokens';
+
+const SEARCH_BAR_STYLE = { backgroundColor: COLORS.control };
+const SEARCH_INPUT_STYLE = { minHeight: 48 };
+
+// In screen heights. Every mounted row updates its distance on each fix.
+const WINDOW_SIZE = 5;
+
+const renderBookmark = ({ item }) => <BookmarkCard bookmark={item} />;
+
+export default function BookmarkList({ bookmarks }) {
+  const t = useTranslator();
+  const { formatCount } = useFormatter();
+  const position = useCoarsePosition();
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const searchBookmarks = useMemo(() => createBookmarkSearch(bookmarks), [bookmarks]);
+  const matches = useMemo(
+    () => sortBookmarks(searchBookmarks(deferredQuery), position),
+    [searchBookmarks, deferredQuery, position],
+  );
+  const orderText = position === null ? t('bookmarks.list.byName') : t('bookmarks.list.byDistance');
+
+  return (
+    <FlatList
+      data={matches}
+      renderItem={renderBookmark}
+      windowSize={WINDOW_SIZE}
+      contentContainerStyle={CONTENT_STYLE}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={
+        <View className="gap-1.5">
+          <Searchbar
+            value={query}
+            placeholder={t('bookmarks.list.search')}
+            aria-label={t('bookmarks.list.search')}
+            searchAccessibilityLabel={t('bookmarks.list.search')}
+            clearAccessibilityLabel={t('bookmarks.list.clearSearch')}
+            autoCorrect={false}
+            style={SEARCH_BAR_STYLE}
+            inputStyle={SEARCH_INPUT_STYLE}
+            onChangeText={setQuery}
+          />
+          {matches.length > 0 && (
+            <SectionLabel>{`${orderText} · ${formatCount(matches.length)}`}</SectionLabel>
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        <View className="items-center gap-2 px-5 py-8">
+          <Icon name="search-outline" size={36} tone="mutedForeground" />
+          <AppText variant="heading">{t('bookmarks.list.noMatchTitle')}</AppText>
+          <AppText tone="mutedForeground" className="text-center">
+            {t('bookmarks.list.noMatchMessage')}
+          </AppText>
+        </View>
+      }
+    />
+  );
+}
+
+const BookmarkCard = memo(function BookmarkCard({ bookmark }) {
+  const { id, name, description, altM, photoNames } = bookmark;
+  const navigation = useNavigation();
+  const { formatAltitude, formatCoordinates } = useFormatter();
+  return (
+    <Card>
+      <Pressable
+        role="button"
+        className="flex-row items-center gap-3.5 p-3 active:bg-control"
+        onPress={() => navigation.navigate('BookmarkDetail', { bookmarkId: id })}
+      >
+        <PhotoThumbnail photoName={photoNames[0]} icon="location-outline" />
+        <View className="flex-1 gap-0.5">
+          <AppText variant="rowTitle" numberOfLines={2}>
+            {name}
+          </AppText>
+          <AppText variant="secondary" numberOfLines={1}>
+            {description || formatCoordinates(bookmark)}
+          </AppText>
+          <View className="flex-row flex-wrap gap-x-4 pt-1.5">
+            <DistanceFigure bookmark={bookmark} />
+            {altM !== null && <Figure icon="triangle-outline" text={formatAltitude(altM).text} />}
+            {photoNames.length > 1 && <Figure icon="images-outline" text={photoNames.length} />}
+          </View>
+        </View>
+      </Pressable>
+    </Card>
+  );
+});
+
+function DistanceFigure({ bookmark }) {
+  const { formatDistance } = useFormatter();
+  const text = useReadings(
+    ({ flightState: { fix } }) => formatDistance(fix && calculateDistance(fix, bookmark)).text,
+  );
+  return <Figure icon="navigate-outline" text={text} />;
+}
+
+function Figure({ icon, text }) {
+  return (
+    <View className="flex-row items-center gap-1">
+      <Icon name={icon} size={15} tone="mutedForeground" />
+      <AppText variant="chip" style={TABULAR_FIGURES}>
+        {text}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { MAX_BOOKMARK_PHOTO_COUNT } from '../../config/limits';
+import { useServices } from '../../context/ServicesContext';
+
+/** The photos of a form. When it unmounts, the files that were added but not saved are deleted. */
+export function usePhotoDraft(initialPhotoNames) {
+  const { messages, photoStore } = useServices();
+  const [draft] = useState(photoStore.createPhotoDraft);
+  const [photoNames, setPhotoNames] = useState(initialPhotoNames);
+  const adding = useMutation({
+    mutationFn: (source) => draft.addPhotos(source, MAX_BOOKMARK_PHOTO_COUNT - photoNames.length),
+    onSuccess: (result) => setPhotoNames((names) => [...names, ...result.photoNames]),
+  });
+  useEffect(
+    () => () => {
+      draft.releasePhotos().catch(messages.showError);
+    },
+    [draft, messages],
+  );
+
+  return {
+    photoNames,
+    hasChanges: photoNames.join() !== initialPhotoNames.join(),
+    pendingSource: adding.isPending ? adding.variables : null,
+    problem: adding.data?.problem ?? null,
+    addPhotos: adding.mutate,
+    removePhoto: (photoName) =>
+      setPhotoNames((names) => names.filter((name) => name !== photoName)),
+  };
+}

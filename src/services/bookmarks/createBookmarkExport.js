@@ -1,0 +1,55 @@
+import { buildWaypointsGpx } from '../../formats/gpx/buildGpx';
+import {
+  assertArchiveEntryCount,
+  assertArchiveSize,
+  assertTextSize,
+} from '../../formats/sizeLimits';
+import { buildArchive } from '../../formats/zip/buildArchive';
+
+const GPX_ENTRY_NAME = 'bookmarks.gpx';
+
+function getPhotoEntryName(photoName) {
+  return `photos/${photoName}`;
+}
+
+export function createBookmarkExport({ platform, bookmarkRepository, photoStore }) {
+  const { fileSystem } = platform;
+
+  async function readSet(setId) {
+    const { name } = await bookmarkRepository.getSet(setId);
+    return { name, bookmarks: await bookmarkRepository.listBookmarks(setId) };
+  }
+
+  return {
+    /** Writes the waypoints without their photos, for instruments that cannot open an archive. */
+    async writeSetGpx(setId, fileUri) {
+      const { name, bookmarks } = await readSet(setId);
+      const waypoints = bookmarks.map((bookmark) => ({ ...bookmark, links: [] }));
+      await fileSystem.writeText(fileUri, buildWaypointsGpx(name, waypoints));
+    },
+
+    /** Writes a zip of one GPX file, whose waypoints link to the photos beside it. */
+    async writeSetArchive(setId, fileUri, reportProgress) {
+      const { name, bookmarks } = await readSet(setId);
+      const photoNames = bookmarks.flatMap((bookmark) => bookmark.photoNames);
+      assertArchiveEntryCount(photoNames.length + 1);
+
+      const waypoints = bookmarks.map((bookmark) => ({
+        ...bookmark,
+        links: bookmark.photoNames.map(getPhotoEntryName),
+      }));
+      const gpxBytes = new TextEncoder().encode(buildWaypointsGpx(name, waypoints));
+      assertTextSize(gpxBytes.length);
+
+      const entries = [{ name: GPX_ENTRY_NAME, bytes: gpxBytes }];
+      let byteCount = gpxBytes.length;
+      for (const photoName of photoNames) {
+        const bytes = await fileSystem.readBytes(photoStore.getPhotoUri(photoName));
+        byteCount += bytes.length;
+        assertArchiveSize(byteCount);
+        entries.push({ name: getPhotoEntryName(photoName), bytes });
+      }
+      await fileSystem.writeBytes(fileUri, await buildArchive(entries, reportProgress));
+    },
+  };
+}

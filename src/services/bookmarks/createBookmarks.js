@@ -1,0 +1,69 @@
+import { MAX_BOOKMARK_PHOTO_COUNT } from '../../config/limits';
+import { calculateDistance } from '../../domain/geo/sphere';
+
+// The set that collects the bookmarks made on the Fly screen, whatever the user renames it to.
+const QUICK_SET_ID = '00000000-0000-4000-8000-000000000000';
+
+// An imported elevation no longer applies once its bookmark has moved farther than this.
+const MAX_ELEVATION_OFFSET_M = 30;
+
+/** The edits that involve more than the database. */
+export function createBookmarks({ bookmarkRepository, photoStore, instruments, settings }) {
+  return {
+    /** Creates a bookmark, or with bookmarkId replaces its fields. Resolves with its id. */
+    async saveBookmark({ bookmarkId, setId, name, description, lat, lon, photoNames }) {
+      if (photoNames.length > MAX_BOOKMARK_PHOTO_COUNT) {
+        throw new RangeError(
+          `photoNames.length ${photoNames.length} exceeds the limit ${MAX_BOOKMARK_PHOTO_COUNT}`,
+        );
+      }
+      const fields = {
+        setId,
+        name: name.trim(),
+        description: description.trim(),
+        lat,
+        lon,
+        photoNames,
+      };
+      if (!bookmarkId) {
+        return bookmarkRepository.createBookmark(fields);
+      }
+      const previous = await bookmarkRepository.getBookmark(bookmarkId);
+      const hasMoved = calculateDistance(previous, fields) > MAX_ELEVATION_OFFSET_M;
+      await bookmarkRepository.updateBookmark(bookmarkId, {
+        ...fields,
+        altM: hasMoved ? null : previous.altM,
+      });
+      await photoStore.deleteUnusedPhotos(previous.photoNames);
+      return bookmarkId;
+    },
+
+    /** Resolves with `{ bookmarkId, name }`, or with null without a current fix. */
+    async bookmarkCurrentPosition() {
+      const { fix } = instruments.store.getState();
+      if (fix === null) {
+        return null;
+      }
+      const name = settings.getFormatter().formatDateTime(fix.t);
+      // The fix's altitude is the pilot's, not the ground's, so it must not become the elevation.
+      const { bookmarkIds } = await bookmarkRepository.addToSet({
+        setId: QUICK_SET_ID,
+        name: settings.getTranslator()('bookmarks.quickSetName'),
+        bookmarks: [{ name, description: '', lat: fix.lat, lon: fix.lon, photoNames: [] }],
+      });
+      return { bookmarkId: bookmarkIds[0], name };
+    },
+
+    async deleteBookmark(bookmarkId) {
+      const { photoNames } = await bookmarkRepository.getBookmark(bookmarkId);
+      await bookmarkRepository.deleteBookmark(bookmarkId);
+      await photoStore.deleteUnusedPhotos(photoNames);
+    },
+
+    async deleteSet(setId) {
+      const bookmarks = await bookmarkRepository.listBookmarks(setId);
+      await bookmarkRepository.deleteSet(setId);
+      await photoStore.deleteUnusedPhotos(bookmarks.flatMap((bookmark) => bookmark.photoNames));
+    },
+  };
+}
