@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { createFileSystem } from '../../src/platform/createFileSystem';
 import { joinUri } from '../../src/utils/joinUri';
 import { createFakeClock } from '../fakes/createFakeClock';
@@ -117,4 +118,17 @@ describe.each([
   test('accepts deleting an absent entry', async () => {
     await expect(fileSystem.deleteEntry(getUri('absent'))).resolves.toBeUndefined();
   });
+});
+
+test('removes the partial file of a failed write', async () => {
+  const fileSystem = createFileSystem();
+  const uri = joinUri(fileSystem.cacheDirectoryUri, 'partial.txt');
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
+    new File(uri).create();
+    throw new Error('ENOSPC');
+  });
+
+  await expect(fileSystem.writeText(uri, 'text')).rejects.toThrow('ENOSPC');
+
+  expect(await fileSystem.getFileInfo(uri)).toBeNull();
 });
