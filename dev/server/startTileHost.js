@@ -51,6 +51,9 @@ async function startTileHost({ port = 0, staticDirectory } = {}) {
       response.end(JSON.stringify(sampleData.fileNames));
     } else if (sampleName) {
       response.end(sampleData.readFile(sampleName));
+    } else if (request.url === '/favicon.ico') {
+      // Chromium logs a missing icon as a console error.
+      response.writeHead(204).end();
     } else if (serveStaticFile) {
       serveStaticFile(request, response, sendNotFound);
     } else {

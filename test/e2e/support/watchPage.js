@@ -18,7 +18,7 @@ export function watchPage(page) {
 
   page.on('console', (message) => {
     if (['error', 'warning'].includes(message.type())) {
-      messages.push(`Console ${message.type()}: ${message.text()}`);
+      messages.push(`Console ${message.type()}: ${message.text()} (${message.location().url})`);
     }
   });
   page.on('pageerror', (error) => messages.push(`Page error: ${error.stack || error.message}`));
