@@ -21,6 +21,8 @@ async function compileForHermes(entryCode) {
     target: 'es2020',
     mainFields: ['react-native', 'browser', 'main'],
     conditions: ['react-native'],
+    // A benchmark's peer imports it; the import throws unless the workload defines `require`.
+    external: ['node:fs'],
     define: { 'process.env.NODE_ENV': '"production"' },
   });
   const presetOptions = { enableBabelRuntime: false, disableImportExportTransform: true };
