@@ -10,6 +10,8 @@ export default {
   deleted: 'Route deleted',
   list: {
     newRoute: 'New route',
+    planRoute: 'Plan a route',
+    importRoute: 'Import a route',
     open: 'Open',
     actions: 'Actions for %{name}',
     emptyTitle: 'No routes yet',

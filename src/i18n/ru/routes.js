@@ -15,6 +15,8 @@ export default {
   deleted: 'Маршрут удалён',
   list: {
     newRoute: 'Новый маршрут',
+    planRoute: 'Построить маршрут',
+    importRoute: 'Импортировать маршрут',
     open: 'Открыть',
     actions: 'Действия: %{name}',
     emptyTitle: 'Маршрутов пока нет',

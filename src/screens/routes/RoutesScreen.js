@@ -1,7 +1,50 @@
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
 import Header from '../../components/Header';
+import IconButton from '../../components/IconButton';
+import QueryContent from '../../components/QueryContent';
+import { useServices } from '../../context/ServicesContext';
+import { useRouteList } from '../../hooks/useRoutes';
 import { useTranslator } from '../../hooks/useSettings';
+import RouteList from './RouteList';
 
-export default function RoutesScreen() {
+export default function RoutesScreen({ navigation }) {
   const t = useTranslator();
-  return <Header title={t('app.tabs.Routes')} />;
+  const { fileImport } = useServices();
+  const query = useRouteList();
+  const createRoute = () => navigation.navigate('RouteEditor');
+  const importFile = () => fileImport.pickAndImportFile('route');
+
+  const emptyState = (
+    <EmptyState
+      icon="flag"
+      title={t('routes.list.emptyTitle')}
+      message={t('routes.list.emptyMessage')}
+    >
+      <Button label={t('routes.list.planRoute')} onPress={createRoute} />
+      <Button label={t('routes.list.importRoute')} variant="text" onPress={importFile} />
+    </EmptyState>
+  );
+
+  return (
+    <>
+      <Header title={t('app.tabs.Routes')}>
+        <IconButton
+          icon="download-outline"
+          variant="header"
+          label={t('common.importFile')}
+          onPress={importFile}
+        />
+        <IconButton
+          icon="add"
+          variant="header"
+          label={t('routes.list.newRoute')}
+          onPress={createRoute}
+        />
+      </Header>
+      <QueryContent query={query}>
+        {(routes) => (routes.length === 0 ? emptyState : <RouteList routes={routes} />)}
+      </QueryContent>
+    </>
+  );
 }

@@ -1,1 +1,3 @@
-export const ROUTE_SCREENS = [];
+import RouteEditorScreen from './RouteEditorScreen';
+
+export const ROUTE_SCREENS = [{ name: 'RouteEditor', component: RouteEditorScreen, hasMap: true }];

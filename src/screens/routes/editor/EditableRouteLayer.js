@@ -1,0 +1,92 @@
+import { useMemo, useState } from 'react';
+import { createStore, useStore } from 'zustand';
+import RouteLineLayer from '../../../components/map/RouteLineLayer';
+import { calculateAngleDifference } from '../../../domain/geo/angles';
+import { selectMarkerIndexes } from '../../../domain/route/markerSelection';
+import { offsetPosition } from '../../../domain/route/screenProjection';
+import PointMarker from './PointMarker';
+
+const NO_POINTS = [];
+const DIMMED_OPACITY = 0.35;
+
+/**
+ * The draft's line and markers. A drag goes through dragStore, so that each move renders one marker
+ * and two legs, however long the route is.
+ */
+export default function EditableRouteLayer({
+  draft,
+  viewport,
+  getZoom,
+  onOpenPoint,
+  onTouchChange,
+}) {
+  const { route, selectedIndex } = draft;
+  const [dragStore] = useState(() => createStore(() => ({ drag: null })));
+  const markerIndexes = useMemo(
+    () => (viewport ? selectMarkerIndexes(route.points, selectedIndex, viewport) : []),
+    [route.points, selectedIndex, viewport],
+  );
+
+  function handleTouchChange(isTouched) {
+    dragStore.setState({ drag: null });
+    onTouchChange(isTouched);
+  }
+
+  function renderMarker(index) {
+    const point = route.points[index];
+    const getDragPosition = (offset) => offsetPosition(point, offset, getZoom());
+    return (
+      <DraggableMarker
+        key={index}
+        index={index}
+        point={point}
+        centerLon={viewport.center.lon}
+        dragStore={dragStore}
+        isSelected={index === selectedIndex}
+        onPress={() => onOpenPoint(index)}
+        onTouchChange={handleTouchChange}
+        onDrag={(offset) =>
+          dragStore.setState({ drag: { index, position: getDragPosition(offset) } })
+        }
+        onDrop={(offset) => draft.updatePoint(index, getDragPosition(offset))}
+      />
+    );
+  }
+
+  return (
+    <>
+      <DraftLines points={route.points} dragStore={dragStore} />
+      {markerIndexes.map(renderMarker)}
+    </>
+  );
+}
+
+function DraftLines({ points, dragStore }) {
+  const { drag } = useStore(dragStore);
+  const draggedLegPoints = drag
+    ? [points[drag.index - 1], drag.position, points[drag.index + 1]].filter(Boolean)
+    : NO_POINTS;
+  return (
+    <>
+      <RouteLineLayer id="draft" points={points} opacity={drag ? DIMMED_OPACITY : 1} />
+      <RouteLineLayer id="draft-drag" points={draggedLegPoints} />
+    </>
+  );
+}
+
+function DraggableMarker({ index, point, centerLon, dragStore, isSelected, ...markerProps }) {
+  const dragPosition = useStore(dragStore, ({ drag }) =>
+    drag?.index === index ? drag.position : null,
+  );
+  const { lat, lon } = dragPosition ?? point;
+  // Next to the antimeridian, the marker belongs on the copy of the world that is in view.
+  const nearestLon = centerLon + calculateAngleDifference(centerLon, lon);
+  return (
+    <PointMarker
+      coordinate={[nearestLon, lat]}
+      pointNumber={index + 1}
+      isSelected={isSelected || dragPosition !== null}
+      {...markerProps}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { memo, useDeferredValue, useMemo } from 'react';
+import { Pressable, View } from 'react-native';
+import RouteAirspaceTag from '../../../components/airspace/RouteAirspaceTag';
+import AppText from '../../../components/AppText';
+import IconButton from '../../../components/IconButton';
+import Tag from '../../../components/Tag';
+import { MIN_ROUTE_POINT_COUNT } from '../../../config/limits';
+import { calculatePathLength } from '../../../domain/geo/sphere';
+import { isFaiTriangleRoute } from '../../../domain/scoring/routeShape';
+import { useFormatter, useTranslator } from '../../../hooks/useSettings';
+
+export default function EditorHeader({ route, isComplete, onRename, onExport, onOpenMenu }) {
+  const t = useTranslator();
+  const { formatDistance } = useFormatter();
+  const { name, points } = route;
+  const distanceM = useMemo(() => calculatePathLength(points), [points]);
+  // Scoring and the airspace check take longer than a frame, so they follow after an edit is drawn.
+  const deferredPoints = useDeferredValue(points);
+  return (
+    <View>
+      <View className="-mr-2.5 flex-row items-center">
+        <Pressable
+          role="button"
+          accessibilityHint={t('routes.editor.rename')}
+          className="min-h-11 flex-1 justify-center active:opacity-60"
+          onPress={onRename}
+        >
+          <AppText variant="title" numberOfLines={1}>
+            {name}
+          </AppText>
+        </Pressable>
+        <IconButton
+          icon="share-outline"
+          tone="accent"
+          label={t('common.export')}
+          disabled={!isComplete}
+          onPress={onExport}
+        />
+        <IconButton
+          icon="ellipsis-horizontal"
+          tone="mutedForeground"
+          label={t('common.moreActions')}
+          onPress={onOpenMenu}
+        />
+      </View>
+      <View className="min-h-6 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <AppText tone="mutedForeground">
+          {t('routes.pointCount', { count: points.length })}
+          {isComplete && ` · ${formatDistance(distanceM).text}`}
+        </AppText>
+        <RouteTags points={deferredPoints} />
+      </View>
+    </View>
+  );
+}
+
+const RouteTags = memo(function RouteTags({ points }) {
+  const t = useTranslator();
+  if (points.length < MIN_ROUTE_POINT_COUNT) {
+    return null;
+  }
+  return (
+    <>
+      {isFaiTriangleRoute(points) && <Tag label={t('routes.editor.faiTriangle')} />}
+      <RouteAirspaceTag points={points} />
+    </>
+  );
+});

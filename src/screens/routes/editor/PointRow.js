@@ -1,0 +1,49 @@
+import { memo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
+import { getPointName } from '../../../components/routes/getPointName';
+import PointBadge from '../../../components/routes/PointBadge';
+import { calculateDistance } from '../../../domain/geo/sphere';
+import { useFormatter, useTranslator } from '../../../hooks/useSettings';
+import { usePointElevation } from './usePointElevation';
+
+// On a narrower device the coordinates need the whole second line.
+const MIN_REGULAR_WIDTH = 370;
+
+/** A point's number, name, position and elevation, and the length of the leg that ends at it. */
+export default memo(function PointRow({ point, previousPoint, pointNumber, isSelected }) {
+  const t = useTranslator();
+  const { formatAltitude, formatCoordinates, formatDistance } = useFormatter();
+  const { width, height, fontScale } = useWindowDimensions();
+  const isNarrow = Math.min(width, height) / fontScale < MIN_REGULAR_WIDTH;
+  const elevationM = usePointElevation(point);
+  const legLabel = (
+    <AppText variant="secondary" className="shrink-0">
+      {previousPoint
+        ? formatDistance(calculateDistance(previousPoint, point)).text
+        : t('routes.editor.start')}
+    </AppText>
+  );
+  return (
+    <View className="flex-1 flex-row items-center gap-3 px-5">
+      <PointBadge variant={isSelected ? 'listSelected' : 'list'}>{pointNumber}</PointBadge>
+      <View className="flex-1">
+        <View className="flex-row items-baseline gap-1.5">
+          <AppText variant="rowTitle" numberOfLines={1} className="shrink">
+            {getPointName(point, pointNumber, t)}
+          </AppText>
+          <AppText variant="secondary" className="shrink-0 grow">
+            {elevationM === null ? '' : formatAltitude(elevationM).text}
+          </AppText>
+          {isNarrow && legLabel}
+        </View>
+        <AppText variant="secondary" numberOfLines={1}>
+          {formatCoordinates(point)}
+        </AppText>
+      </View>
+      {!isNarrow && legLabel}
+      <Icon name="reorder-two-outline" tone="mutedForeground" />
+    </View>
+  );
+});

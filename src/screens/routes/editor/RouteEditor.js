@@ -1,0 +1,130 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
+import IconButton from '../../../components/IconButton';
+import MapPanelLayout from '../../../components/map/MapPanelLayout';
+import UnsavedChangesGuard from '../../../components/overlays/UnsavedChangesGuard';
+import { MIN_ROUTE_POINT_COUNT } from '../../../config/limits';
+import { calculateBoundingBox } from '../../../domain/geo/lineCoordinates';
+import { padBbox } from '../../../domain/tiles/bbox';
+import { useTranslator } from '../../../hooks/useSettings';
+import EditorHeader from './EditorHeader';
+import EditorMap from './EditorMap';
+import EditorOverlay from './EditorOverlay';
+import PointList from './PointList';
+import { useRouteDraft } from './useRouteDraft';
+import { useRouteSaving } from './useRouteSaving';
+
+// Keeps some surroundings in view around a single point.
+const BBOX_MARGIN_M = 800;
+
+function getBoundingBox(points) {
+  return points.length === 0 ? undefined : padBbox(calculateBoundingBox(points), BBOX_MARGIN_M);
+}
+
+/** Edits a copy of initialRoute, which is `{ name, points }` and has an id if it is stored. */
+export default function RouteEditor({ initialRoute }) {
+  const draft = useRouteDraft(initialRoute);
+  const { hasChanges, ...savingState } = useRouteSaving(initialRoute, draft.route);
+  const [overlayName, setOverlayName] = useState(null);
+  // The map keeps this box in view until the user moves it.
+  const [bbox, setBbox] = useState(() => getBoundingBox(initialRoute.points));
+  const isComplete = draft.route.points.length >= MIN_ROUTE_POINT_COUNT;
+
+  function openPoint(index) {
+    draft.selectPoint(index);
+    setOverlayName('pointMenu');
+  }
+
+  return (
+    <>
+      <MapPanelLayout
+        maxHeight="54%"
+        isScrollable={false}
+        renderMap={(insets) => (
+          <EditorMap
+            draft={draft}
+            insets={insets}
+            bbox={bbox}
+            onOpenPoint={openPoint}
+            onCameraGesture={() => setBbox(undefined)}
+          />
+        )}
+        toolbar={<EditorToolbar draft={draft} onAddPoint={() => setOverlayName('addPoint')} />}
+        header={
+          <EditorHeader
+            route={draft.route}
+            isComplete={isComplete}
+            onRename={() => setOverlayName('rename')}
+            onExport={() => setOverlayName('export')}
+            onOpenMenu={() => setOverlayName('routeMenu')}
+          />
+        }
+        footer={<EditorFooter isComplete={isComplete} {...savingState} />}
+      >
+        <PointList draft={draft} onOpenPoint={openPoint} />
+      </MapPanelLayout>
+      <EditorOverlay
+        name={overlayName}
+        draft={draft}
+        onChange={setOverlayName}
+        onShowPoints={(points) => setBbox(getBoundingBox(points))}
+      />
+      <UnsavedChangesGuard hasChanges={hasChanges} />
+    </>
+  );
+}
+
+function EditorToolbar({ draft, onAddPoint }) {
+  const t = useTranslator();
+  const navigation = useNavigation();
+  return (
+    <>
+      <IconButton
+        icon="arrow-back"
+        variant="map"
+        label={t('common.back')}
+        onPress={() => navigation.goBack()}
+      />
+      <View className="flex-row gap-2">
+        <IconButton
+          icon="arrow-undo-outline"
+          variant="map"
+          label={t('routes.editor.undo')}
+          disabled={!draft.canUndo}
+          onPress={draft.undoEdit}
+        />
+        <IconButton
+          icon="keypad-outline"
+          variant="map"
+          label={t('routes.editor.addByCoordinates')}
+          onPress={onAddPoint}
+        />
+      </View>
+    </>
+  );
+}
+
+function EditorFooter({ isComplete, isActive, saving, activation }) {
+  const t = useTranslator();
+  return (
+    <ButtonRow>
+      <Button
+        label={t(isActive ? 'routes.clearActive' : 'routes.setActive')}
+        icon={isActive ? 'close' : 'navigate-outline'}
+        variant="secondary"
+        disabled={saving.isPending || (!isComplete && !isActive)}
+        isBusy={activation.isPending}
+        onPress={() => activation.mutate()}
+      />
+      <Button
+        label={t('common.save')}
+        disabled={activation.isPending || !isComplete}
+        isBusy={saving.isPending}
+        onPress={() => saving.mutate()}
+      />
+    </ButtonRow>
+  );
+}
