@@ -1,3 +1,6 @@
-export function createDisplayAdapters() {
-  return {};
+import { createDisplay } from './createDisplay';
+import { createHeading } from './createHeading';
+
+export function createDisplayAdapters({ clock }) {
+  return { display: createDisplay(), heading: createHeading(clock) };
 }

@@ -3,6 +3,7 @@ export default {
   stop: 'Stop',
   resume: 'Resume',
   finish: 'Finish',
+  notNow: 'Not now',
   allow: 'Allow',
   settings: 'Settings',
   batteryTitle: 'Recording drains the battery',
@@ -57,6 +58,8 @@ export default {
       title: 'The phone’s clock changed',
       message: 'Recording continues. This flight’s times may be off.',
     },
+    takeoff: { title: 'You have taken off', message: 'This flight is not being recorded.' },
+    landing: { title: 'Landed?', message: 'Recording runs until you stop it.' },
     interrupted: {
       title: 'Recording was interrupted',
       message: 'The track is saved up to %{time}.',

@@ -3,6 +3,7 @@ export default {
   stop: 'Стоп',
   resume: 'Продолжить',
   finish: 'Завершить',
+  notNow: 'Не сейчас',
   allow: 'Разрешить',
   settings: 'Настройки',
   batteryTitle: 'Запись разряжает батарею',
@@ -53,6 +54,8 @@ export default {
       title: 'Часы телефона переведены',
       message: 'Запись идёт. Время в этом полёте может быть неточным.',
     },
+    takeoff: { title: 'Вы в воздухе', message: 'Полёт не записывается.' },
+    landing: { title: 'Приземлились?', message: 'Запись всё ещё идёт.' },
     interrupted: { title: 'Запись была прервана', message: 'Последняя точка трека: %{time}.' },
   },
 };

@@ -1,3 +1,7 @@
-export function createDisplayServices() {
-  return {};
+import { createCompass } from './createCompass';
+import { createFlyDisplay } from './createFlyDisplay';
+
+export function createDisplayServices(services) {
+  const flyDisplay = createFlyDisplay(services);
+  return { flyDisplay, compass: createCompass({ ...services, flyDisplay }) };
 }

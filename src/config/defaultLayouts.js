@@ -1,0 +1,33 @@
+/**
+ * The meters of each default layout; `buildDefaultWidgets` sizes them for the screen.
+ * In portrait, `bottom` is above the target row, which on a short screen takes its first meter instead.
+ * A tablet adds the `wide` meters. `fallbacks` take the place of a target meter that has no target.
+ */
+export const DEFAULT_LAYOUTS = {
+  airPortrait: {
+    top: ['vario', 'altitude'],
+    bottom: ['speed', 'glide', 'wind'],
+    wide: { top: ['elevationGraph'], bottom: ['climbLimit'] },
+    fallbacks: { target: ['glide', 'wind', 'distance', 'duration', 'aboveGround'] },
+    hasThermalAssistant: true,
+  },
+  airLandscape: {
+    left: ['vario', 'altitude', 'elevationGraph'],
+    right: ['speed', 'glide', 'targetDistance', 'wind'],
+    fallbacks: { targetDistance: ['distance'] },
+    hasThermalAssistant: true,
+  },
+  surfacePortrait: {
+    top: ['speed', 'compass'],
+    bottom: ['altitude', 'maxSpeed', 'clock'],
+    wide: { top: ['elevationGraph'], bottom: [] },
+    fallbacks: { target: ['distance', 'duration'] },
+    hasThermalAssistant: false,
+  },
+  surfaceLandscape: {
+    left: ['speed', 'compass', 'elevationGraph'],
+    right: ['altitude', 'distance', 'targetDistance', 'duration'],
+    fallbacks: { targetDistance: ['maxSpeed'] },
+    hasThermalAssistant: false,
+  },
+};

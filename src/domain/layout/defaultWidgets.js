@@ -1,0 +1,107 @@
+import { DEFAULT_LAYOUTS } from '../../config/defaultLayouts';
+import { clampNumber } from '../../utils/clampNumber';
+import {
+  calculateColumnHeight,
+  calculateControlRects,
+  CREDITS_ROW_HEIGHT,
+  MIN_BAR_WIDTH,
+} from './flyFrame';
+import { getBottom, getRight, insetRect, sliceColumn } from './rects';
+
+const MIN_WIDE_AREA_WIDTH = 600;
+const MIN_ROW_HEIGHT = 52;
+const MIN_METER_WIDTH = 88;
+const SCALE_SIZE = { width: 104, height: 32 };
+const MIN_THERMAL_SIDE = 104;
+const MAX_THERMAL_SIDE = 260;
+const SHORT_BANNER_HEIGHT = 72;
+
+function buildRow(types, rect, gap) {
+  return types.map((type, index) => ({ type, rect: sliceColumn(rect, index, types.length, gap) }));
+}
+
+function buildColumn(types, rect, gap, maxHeight) {
+  const height = Math.min((rect.height + gap) / types.length - gap, maxHeight);
+  return types.map((type, index) => ({
+    type,
+    rect: { ...rect, y: rect.y + index * (height + gap), height },
+  }));
+}
+
+function buildBottomRows(types, { meterArea, gap }, maxTotalHeight) {
+  const preferredHeight = clampNumber(meterArea.height * 0.126, MIN_ROW_HEIGHT, 104);
+  const fittingHeight = Math.floor(Math.min(preferredHeight, maxTotalHeight / 2 - gap));
+  const height = Math.max(fittingHeight, MIN_ROW_HEIGHT);
+  const lastRow = { ...meterArea, y: getBottom(meterArea) - height, height };
+  if (fittingHeight < MIN_ROW_HEIGHT) {
+    return [
+      { type: types[0], rect: { ...lastRow, width: MIN_METER_WIDTH } },
+      { type: 'target', rect: insetRect(lastRow, { left: MIN_METER_WIDTH + gap }) },
+    ];
+  }
+  return [
+    ...buildRow(types, { ...lastRow, y: lastRow.y - height - gap }, gap),
+    { type: 'target', rect: lastRow },
+  ];
+}
+
+function buildPortraitWidgets({ top, bottom, wide }, frame) {
+  const { meterArea, gap } = frame;
+  const isWide = meterArea.width >= MIN_WIDE_AREA_WIDTH;
+  const topHeight = Math.round(clampNumber(meterArea.height * 0.165, 64, 136));
+  const minMapHeight = calculateColumnHeight(4, gap) + CREDITS_ROW_HEIGHT;
+  const bottomRows = buildBottomRows(
+    isWide ? [...bottom, ...wide.bottom] : bottom,
+    frame,
+    meterArea.height - topHeight - gap - minMapHeight,
+  );
+  const scaleY = bottomRows[0].rect.y - gap - CREDITS_ROW_HEIGHT - SCALE_SIZE.height;
+  return [
+    ...buildRow(isWide ? [...top, ...wide.top] : top, { ...meterArea, height: topHeight }, gap),
+    ...bottomRows,
+    { type: 'scale', rect: { x: meterArea.x, y: scaleY, ...SCALE_SIZE } },
+  ];
+}
+
+function buildLandscapeWidgets({ left, right }, { meterArea, gap }) {
+  const maxTotalWidth = meterArea.width - MIN_BAR_WIDTH - 2 * gap;
+  const totalWidth = Math.floor(Math.min(meterArea.width * 0.43, 440, maxTotalWidth));
+  const leftWidth = Math.round(totalWidth * 0.575);
+  const rightWidth = totalWidth - leftWidth;
+  const leftRect = insetRect(
+    { ...meterArea, width: leftWidth },
+    { bottom: SCALE_SIZE.height + gap },
+  );
+  const rightRect = { ...meterArea, x: getRight(meterArea) - rightWidth, width: rightWidth };
+  return [
+    ...buildColumn(left, leftRect, gap, 136),
+    ...buildColumn(right, rightRect, gap, 104),
+    { type: 'scale', rect: { x: meterArea.x, y: getBottom(leftRect) + gap, ...SCALE_SIZE } },
+  ];
+}
+
+/** The assistant is left of the position, and below a one-line banner if the screen has the height. */
+function buildThermalWidget(widgets, frame) {
+  const rects = widgets.map((widget) => widget.rect);
+  const { banners, credits, position } = calculateControlRects(frame, rects);
+  const bottom = frame.isLandscape ? credits.y : credits.y - SCALE_SIZE.height;
+  const fittingSide = Math.min(position.x - credits.x, bottom - banners.y - SHORT_BANNER_HEIGHT);
+  const side = clampNumber(fittingSide - frame.gap, MIN_THERMAL_SIDE, MAX_THERMAL_SIDE);
+  return { type: 'thermal', rect: { x: credits.x, y: bottom - side, width: side, height: side } };
+}
+
+/** Returns the widgets `{ id, type, fallbackTypes, rect }` of a default layout, sized for `frame`. */
+export function buildDefaultWidgets(layoutKey, frame) {
+  const layout = DEFAULT_LAYOUTS[layoutKey];
+  const buildWidgets = frame.isLandscape ? buildLandscapeWidgets : buildPortraitWidgets;
+  const widgets = buildWidgets(layout, frame);
+  if (layout.hasThermalAssistant) {
+    widgets.push(buildThermalWidget(widgets, frame));
+  }
+  return widgets.map(({ type, rect }) => ({
+    id: type,
+    type,
+    fallbackTypes: layout.fallbacks[type],
+    rect,
+  }));
+}

@@ -1,0 +1,178 @@
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import { calculateAngleDifference, normalizeBearing } from '../../domain/geo/angles';
+import { selectMapHeading } from '../../domain/instruments/heading';
+import { isAirTransport } from '../../config/transportTypes';
+import { clampNumber } from '../../utils/clampNumber';
+
+const CRUISE_ZOOM = 12;
+const THERMAL_ZOOM = 15;
+const MIN_ZOOM = 2;
+const MAX_ZOOM = 18;
+
+// Much shorter than the second between fixes, so that the map is idle most of the time.
+const ANIMATION_MILLIS = 350;
+
+// Android reports no camera change when a gesture ends, so following resumes after this pause.
+const GESTURE_TIMEOUT_MILLIS = 700;
+const MIN_ZOOM_CHANGE = 0.0001;
+const MIN_HEADING_CHANGE_DEG = 0.01;
+
+/**
+ * Decides where the Fly screen's map looks. Its store holds `isFollowing` and what the map last
+ * reported: `center`, `zoomLevel` and `headingDeg`.
+ */
+export function createFlyCamera({ clock, settingsStore, readingsStore }) {
+  const store = createStore(() => ({
+    isFollowing: true,
+    center: null,
+    zoomLevel: null,
+    headingDeg: 0,
+  }));
+  // A view is the pilot's choice of zoom and heading; a null heading is automatic. A thermal has its
+  // own view, so that the map returns to the cruise view afterwards.
+  const cruiseView = { zoomLevel: null, headingDeg: null };
+  let view = cruiseView;
+  let connection = null;
+  let lastTarget = null;
+  let lastGestureAt = -Infinity;
+  let wasGestureActive = false;
+  let wasAutorotating = settingsStore.getState().autorotate;
+
+  function selectView({ lastFix, soaring }, { thermalZoom, transport }) {
+    if (lastFix === null) {
+      return;
+    }
+    cruiseView.zoomLevel ??= CRUISE_ZOOM;
+    if (!soaring.isCircling || !thermalZoom || !isAirTransport(transport)) {
+      view = cruiseView;
+    } else if (view === cruiseView) {
+      view = { zoomLevel: Math.max(THERMAL_ZOOM, cruiseView.zoomLevel), headingDeg: 0 };
+    }
+  }
+
+  function calculateTarget() {
+    const readings = readingsStore.getState();
+    const settings = settingsStore.getState();
+    const { isFollowing } = store.getState();
+    if (settings.autorotate !== wasAutorotating) {
+      wasAutorotating = settings.autorotate;
+      cruiseView.headingDeg = null;
+    }
+    if (isFollowing) {
+      selectView(readings.flightState, settings);
+    }
+    const automaticDeg = settings.autorotate ? selectMapHeading(readings, settings.compass) : 0;
+    return {
+      position: isFollowing ? readings.flightState.lastFix : null,
+      zoomLevel: view.zoomLevel,
+      headingDeg: view.headingDeg ?? Math.round(automaticDeg),
+    };
+  }
+
+  function moveCamera(durationMillis = ANIMATION_MILLIS) {
+    lastTarget = calculateTarget();
+    const { position, zoomLevel, headingDeg } = lastTarget;
+    const shownDeg = store.getState().headingDeg;
+    // A stop cancels the animation before it, and on iOS resets an omitted padding, so it is complete.
+    connection?.setCamera({
+      ...(position && { centerCoordinate: [position.lon, position.lat] }),
+      ...(zoomLevel !== null && { zoomLevel }),
+      heading: shownDeg + calculateAngleDifference(shownDeg, headingDeg),
+      padding: connection.padding,
+      animationMode: durationMillis > 0 ? 'easeTo' : 'none',
+      animationDuration: durationMillis,
+    });
+  }
+
+  function updateCamera() {
+    const isGestureActive = clock.getMonotonicTime() - lastGestureAt < GESTURE_TIMEOUT_MILLIS;
+    if (!isGestureActive && !shallow(calculateTarget(), lastTarget)) {
+      moveCamera();
+    }
+  }
+
+  function applyGesture(camera, isMultiTouch) {
+    const previous = store.getState();
+    const turnDeg = Math.abs(calculateAngleDifference(previous.headingDeg, camera.headingDeg));
+    const isZoomed = Math.abs(camera.zoomLevel - previous.zoomLevel) > MIN_ZOOM_CHANGE;
+    // A gesture's first event can contain the rest of an autorotation that it interrupted.
+    const isTurned = wasGestureActive && turnDeg > MIN_HEADING_CHANGE_DEG;
+    if (isZoomed) {
+      view.zoomLevel = camera.zoomLevel;
+    }
+    if (isTurned) {
+      view.headingDeg = camera.headingDeg;
+    }
+    if (!isMultiTouch && !isZoomed && !isTurned && !shallow(camera.center, previous.center)) {
+      store.setState({ isFollowing: false });
+    }
+    lastGestureAt = clock.getMonotonicTime();
+    lastTarget = null;
+  }
+
+  return {
+    store,
+
+    /** Moves the map through setCamera until the returned function is called. */
+    connectMap({ setCamera, padding }) {
+      connection = { setCamera, padding };
+      moveCamera(0);
+      const unsubscribers = [readingsStore, settingsStore].map((source) =>
+        source.subscribe(updateCamera),
+      );
+      return () => {
+        connection = null;
+        unsubscribers.forEach((unsubscribe) => unsubscribe());
+      };
+    },
+
+    /** A stop sent before the map was mounted is lost. */
+    handleMapLoad: () => moveCamera(0),
+
+    /** Takes Mapbox's `onCameraChanged` event. A pan switches to Free; a pinch or twist does not. */
+    handleCameraChange({ properties, gestures }, isMultiTouch) {
+      const [lon, lat] = properties.center;
+      const camera = {
+        center: { lat, lon },
+        zoomLevel: properties.zoom,
+        headingDeg: properties.heading,
+      };
+      if (gestures.isGestureActive) {
+        applyGesture(camera, isMultiTouch);
+      }
+      wasGestureActive = gestures.isGestureActive;
+      store.setState(camera);
+    },
+
+    toggleFollowing() {
+      const isFollowing = !store.getState().isFollowing;
+      if (isFollowing && settingsStore.getState().autorotate) {
+        cruiseView.headingDeg = null;
+      }
+      store.setState({ isFollowing });
+      moveCamera();
+    },
+
+    changeZoom(stepCount) {
+      const zoomLevel = view.zoomLevel ?? store.getState().zoomLevel ?? CRUISE_ZOOM;
+      view.zoomLevel = clampNumber(zoomLevel + stepCount, MIN_ZOOM, MAX_ZOOM);
+      moveCamera();
+    },
+
+    rotateMap(turnDeg) {
+      view.headingDeg = normalizeBearing(
+        (view.headingDeg ?? store.getState().headingDeg) + turnDeg,
+      );
+      store.setState({ isFollowing: false });
+      moveCamera(0);
+    },
+
+    /** Holds north up. If north is already held, autorotation resumes. */
+    resetNorth() {
+      const isNorthHeld = view.headingDeg === 0;
+      view.headingDeg = settingsStore.getState().autorotate && !isNorthHeld ? 0 : null;
+      moveCamera();
+    },
+  };
+}
