@@ -1,1 +1,128 @@
-export const SOARING_METERS = {};
+import { MILLIS_PER_MINUTE } from '../../config/units';
+import { calculatePlaneBearing } from '../../domain/soaring/planeBearing';
+import {
+  calculateArrivalHeight,
+  calculateRequiredGlideRatio,
+  SAFETY_HEIGHT_M,
+} from '../../domain/soaring/finalGlide';
+import { INITIAL_SOARING_STATE } from '../../domain/soaring/soaringState';
+import ThermalMeter from './ThermalMeter';
+import ValueMeter, { VALUE_METER_MIN_SIZE } from './ValueMeter';
+import WindMeter from './WindMeter';
+
+const SOARING_METER = { group: 'soaring', Renderer: ValueMeter, minSize: VALUE_METER_MIN_SIZE };
+const WITH_SIGN = { showPlusSign: true };
+const MAX_FRACTIONAL_GLIDE_RATIO = 19.95;
+
+export const SOARING_METERS = {
+  thermal: {
+    ...SOARING_METER,
+    labelKey: 'soaring.meters.thermal',
+    nameKey: 'soaring.meters.thermalName',
+    Renderer: ThermalMeter,
+    minSize: { width: 104, height: 104 },
+    isVisible: ({ flightState }) => selectCurrentSoaring(flightState).isCircling,
+    selectValues: selectThermalValues,
+  },
+  wind: {
+    ...SOARING_METER,
+    labelKey: 'soaring.meters.wind',
+    Renderer: WindMeter,
+    selectValues: selectWindValues,
+  },
+  averageClimb: {
+    ...SOARING_METER,
+    labelKey: 'soaring.meters.averageClimb',
+    nameKey: 'soaring.meters.averageClimbName',
+    selectValues: ({ flightState }, { formatter }) => ({
+      ...formatter.formatVario(selectCurrentSoaring(flightState).averageClimbMs),
+      sizingText: '+0.0',
+    }),
+  },
+  thermalGain: {
+    ...SOARING_METER,
+    labelKey: 'soaring.meters.thermalGain',
+    nameKey: 'soaring.meters.thermalGainName',
+    selectValues: ({ flightState }, { formatter }) =>
+      formatHeightChange(selectCurrentSoaring(flightState).thermalGainM, formatter),
+  },
+  glide: {
+    ...SOARING_METER,
+    labelKey: 'soaring.meters.glide',
+    nameKey: 'soaring.meters.glideName',
+    selectValues: ({ flightState }, { formatter }) =>
+      formatGlideRatio(selectCurrentSoaring(flightState).glideRatio, formatter),
+  },
+  requiredGlide: {
+    ...SOARING_METER,
+    labelKey: 'soaring.meters.requiredGlide',
+    nameKey: 'soaring.meters.requiredGlideName',
+    selectValues: ({ flightState, target }, { formatter }) => ({
+      ...formatGlideRatio(calculateRequiredGlideRatio(flightState, target), formatter),
+      caption: target === null ? '' : formatter.formatAltitude(SAFETY_HEIGHT_M, WITH_SIGN).text,
+    }),
+  },
+  arrivalHeight: {
+    ...SOARING_METER,
+    labelKey: 'soaring.meters.arrivalHeight',
+    nameKey: 'soaring.meters.arrivalHeightName',
+    selectValues: ({ flightState, target }, { formatter }) =>
+      formatHeightChange(calculateArrivalHeight(flightState, target), formatter),
+  },
+};
+
+/** Every soaring value is unknown once the fix has expired. */
+function selectCurrentSoaring({ fix, soaring }) {
+  return fix === null ? INITIAL_SOARING_STATE : soaring;
+}
+
+function formatHeightChange(heightM, formatter) {
+  return { ...formatter.formatAltitude(heightM, WITH_SIGN), sizingText: '+000' };
+}
+
+function formatGlideRatio(glideRatio, formatter) {
+  const decimalCount = glideRatio < MAX_FRACTIONAL_GLIDE_RATIO ? 1 : 0;
+  return {
+    value: formatter.formatNumber(glideRatio, decimalCount),
+    unit: ':1',
+    sizingText: '00.0',
+  };
+}
+
+/** The caption is the direction of a fresh estimate, and the age of an older one. */
+function selectWindValues({ flightState }, { formatter, t }) {
+  const { wind } = selectCurrentSoaring(flightState);
+  const { value, unit, text: speed } = formatter.formatSpeed(wind?.speedMs);
+  if (wind === null) {
+    return { value, unit, toDeg: null, description: speed };
+  }
+  const direction = formatter.formatBearing(wind.fromDeg);
+  const ageMillis = flightState.fix.t - wind.measuredAt;
+  return {
+    value,
+    unit,
+    toDeg: Math.round(wind.fromDeg) + 180,
+    caption: ageMillis < MILLIS_PER_MINUTE ? direction : formatter.formatDuration(ageMillis).text,
+    description: t('soaring.meters.windDescription', { speed, direction }),
+  };
+}
+
+function selectThermalValues({ flightState }, { formatter, t }) {
+  const { thermalGainM, thermalTrail, thermalCore: core } = selectCurrentSoaring(flightState);
+  const gain = formatHeightChange(thermalGainM, formatter).text;
+  const description =
+    core === null
+      ? gain
+      : t('soaring.meters.thermalDescription', {
+          gain,
+          distance: formatter.formatDistance(Math.hypot(core.x, core.y)).text,
+          direction: formatter.formatBearing(calculatePlaneBearing(core)),
+        });
+  return {
+    caption: thermalTrail === null ? '' : gain,
+    description,
+    trail: thermalTrail,
+    core,
+    courseDeg: thermalTrail === null ? 0 : (flightState.courseDeg ?? 0),
+  };
+}

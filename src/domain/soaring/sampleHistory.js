@@ -1,4 +1,3 @@
-import { RADIANS_PER_DEGREE } from '../geo/angles';
 import { projectToPlane } from '../geo/localPlane';
 import { completeGroundMotion } from '../instruments/groundMotion';
 
@@ -13,10 +12,9 @@ const VARIO_LAG_MILLIS = 1500;
 
 /**
  * Returns the samples of the last 80 s, ending with one for `fix`. A sample has the fix's `t`,
- * `lat`, `lon`, `gpsAltM` and `headingDeg`, the given `heightM` and `varioMs`, and:
+ * `lat`, `lon`, `gpsAltM`, `speedMs` and `headingDeg`, the given `heightM` and `varioMs`, and:
  * - `position`: `{ x, y }` in meters east and north of the first fix;
  * - `varioPosition`: the `{ t, x, y }` at which the glider climbed at varioMs;
- * - `velocity`: `{ x, y }` over the ground in m/s, or null;
  * - `pathLengthM`: the ground distance since the first fix.
  */
 export function appendSample(history, { fix, heightM, varioMs }) {
@@ -30,12 +28,13 @@ export function appendSample(history, { fix, heightM, varioMs }) {
     lat: fix.lat,
     lon: fix.lon,
     gpsAltM: fix.gpsAltM,
-    headingDeg,
+    speedMs,
+    // A repeated position has no heading, but does not interrupt a turn.
+    headingDeg: headingDeg ?? previous?.headingDeg ?? null,
     heightM,
     varioMs,
     position,
     varioPosition: findVarioPosition(history, { t: fix.t, position }),
-    velocity: calculateVelocity(speedMs, headingDeg),
     pathLengthM: (previous?.pathLengthM ?? 0) + Math.hypot(step.x, step.y),
   };
   return selectWindow(history.concat(sample), HISTORY_MILLIS);
@@ -54,14 +53,6 @@ export function selectWindow(history, durationMillis) {
 /** Returns the meters gained between two samples, or null if one of them has no altitude. */
 export function calculateHeightChange(first, last) {
   return first.heightM === null || last.heightM === null ? null : last.heightM - first.heightM;
-}
-
-function calculateVelocity(speedMs, headingDeg) {
-  if (speedMs === null || headingDeg === null) {
-    return null;
-  }
-  const headingRad = headingDeg * RADIANS_PER_DEGREE;
-  return { x: speedMs * Math.sin(headingRad), y: speedMs * Math.cos(headingRad) };
 }
 
 function findVarioPosition(history, current) {

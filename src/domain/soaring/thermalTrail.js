@@ -1,6 +1,10 @@
+import { extent, max, mean } from 'd3-array';
 import { MILLIS_PER_SECOND } from '../../config/units';
 
 export const TRAIL_DURATION_S = 60;
+
+// The radius of a paraglider's circle, so that the scale rarely changes while it is centering.
+const MIN_FRAME_RADIUS_M = 45;
 
 const CALM_VELOCITY = { x: 0, y: 0 };
 
@@ -23,4 +27,15 @@ export function buildThermalTrail(history, wind, circlingStartTime) {
         ageS,
       };
     });
+}
+
+/** Returns a circle, `{ center, radiusM }`, that contains the trail and the glider. */
+export function frameThermalTrail(trail) {
+  const positions = [...trail, { x: 0, y: 0 }];
+  const center = {
+    x: mean(extent(positions, ({ x }) => x)),
+    y: mean(extent(positions, ({ y }) => y)),
+  };
+  const radiusM = max(positions, ({ x, y }) => Math.hypot(x - center.x, y - center.y));
+  return { center, radiusM: Math.max(radiusM, MIN_FRAME_RADIUS_M) };
 }

@@ -1,7 +1,9 @@
 import { deviation, mean } from 'd3-array';
 import { MILLIS_PER_HOUR } from '../../config/units';
-import { normalizeBearing, RADIANS_PER_DEGREE } from '../geo/angles';
+import { clampNumber } from '../../utils/clampNumber';
+import { RADIANS_PER_DEGREE } from '../geo/angles';
 import { isFullCircle } from './circling';
+import { calculatePlaneBearing } from './planeBearing';
 import { fitPlane } from './planeFit';
 
 // XCSoar's limits.
@@ -24,7 +26,7 @@ export function updateWind(wind, history, turn) {
   }
   const { center: velocity, airspeedMs } = circle;
   return {
-    fromDeg: normalizeBearing(Math.atan2(-velocity.x, -velocity.y) / RADIANS_PER_DEGREE),
+    fromDeg: calculatePlaneBearing({ x: -velocity.x, y: -velocity.y }),
     speedMs: Math.hypot(velocity.x, velocity.y),
     velocity,
     airspeedMs,
@@ -37,19 +39,33 @@ export function updateWind(wind, history, turn) {
  * On that circle |v|² = 2 w·v + constant, so the slope of |v|² gives the wind.
  */
 function fitVelocityCircle(history, turnStartTime) {
-  const observations = history
-    .filter(({ t, velocity }) => t > turnStartTime && velocity !== null)
-    .map(({ velocity: { x, y } }) => ({ x, y, value: x * x + y * y, weight: 1 }));
+  const velocities = listGroundVelocities(history.filter(({ t }) => t > turnStartTime));
+  const observations = velocities.map(({ x, y }) => ({ x, y, value: x * x + y * y, weight: 1 }));
   const plane = fitPlane(observations);
   if (plane === null) {
     return null;
   }
   const center = { x: plane.slopeX / 2, y: plane.slopeY / 2 };
-  const airspeedsMs = observations.map(({ x, y }) => Math.hypot(x - center.x, y - center.y));
+  const airspeedsMs = velocities.map(({ x, y }) => Math.hypot(x - center.x, y - center.y));
   const airspeedMs = mean(airspeedsMs);
   const isPlausible =
     airspeedMs >= MIN_AIRSPEED_MS &&
     deviation(airspeedsMs) <= MAX_AIRSPEED_VARIATION * airspeedMs &&
     Math.hypot(center.x, center.y) < MAX_WIND_SPEED_MS;
   return isPlausible ? { center, airspeedMs } : null;
+}
+
+/** Each speed is the median of three, because some loggers repeat a position and later skip one. */
+function listGroundVelocities(samples) {
+  return samples.map(({ speedMs, headingDeg }, index) => {
+    const previousMs = samples[index - 1]?.speedMs ?? speedMs;
+    const nextMs = samples[index + 1]?.speedMs ?? speedMs;
+    const medianMs = clampNumber(
+      speedMs,
+      Math.min(previousMs, nextMs),
+      Math.max(previousMs, nextMs),
+    );
+    const headingRad = headingDeg * RADIANS_PER_DEGREE;
+    return { x: medianMs * Math.sin(headingRad), y: medianMs * Math.cos(headingRad) };
+  });
 }

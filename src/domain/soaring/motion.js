@@ -1,0 +1,36 @@
+import { INITIAL_CIRCLING, updateCircling } from './circling';
+import { updateContinuousHeight } from './continuousHeight';
+import { INITIAL_FLIGHT_PHASE, updateFlightPhase } from './flightPhase';
+import { appendSample } from './sampleHistory';
+
+// Two location streams overlap when a recording starts. A longer step back is another timeline.
+const MAX_OVERLAP_MILLIS = 5000;
+
+/** The recent samples, and whether they show flight and circling. */
+export const INITIAL_MOTION = {
+  height: null,
+  history: [],
+  phase: INITIAL_FLIGHT_PHASE,
+  circling: INITIAL_CIRCLING,
+  isCircling: false,
+};
+
+/** `reading` is `{ fix, varioMs, pressureHpa, pressureSource }`, as in the flight state. */
+export function updateMotion(motion, reading) {
+  const elapsedMillis = reading.fix.t - (motion.history.at(-1)?.t ?? -Infinity);
+  if (elapsedMillis < -MAX_OVERLAP_MILLIS) {
+    return applyReading(INITIAL_MOTION, reading);
+  }
+  return elapsedMillis > 0 ? applyReading(motion, reading) : motion;
+}
+
+function applyReading(motion, reading) {
+  const { fix, varioMs } = reading;
+  const height = updateContinuousHeight(motion.height, reading);
+  const heightM = height?.t === fix.t ? height.heightM : null;
+  const history = appendSample(motion.history, { fix, heightM, varioMs });
+  const phase = updateFlightPhase(motion.phase, history);
+  const circling = updateCircling(motion.circling, history);
+  const isCircling = phase.isAirborne && circling.startSample !== null;
+  return { height, history, phase, circling, isCircling };
+}

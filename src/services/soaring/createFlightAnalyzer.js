@@ -1,0 +1,60 @@
+import pLimit from 'p-limit';
+import { analyzeFlightInSteps } from '../../domain/soaring/flightAnalysis';
+import { runStepsInSlices } from '../../utils/runSteps';
+
+// The instruments and the map load first.
+const STARTUP_DELAY_MILLIS = 5000;
+
+/** Analyzes each finished air flight once, newest first. It starts no work during a recording. */
+export function createFlightAnalyzer(dependencies) {
+  const { platform, messages, dataChanges, recorder, flightRepository, flightAnalysisRepository } =
+    dependencies;
+  const enqueueTask = pLimit(1);
+  // A failed flight must not block the others. It is tried again at the next launch.
+  const failedFlightIds = new Set();
+
+  async function analyzeFlight(flightId) {
+    try {
+      const points = await flightRepository.listTrackPoints(flightId);
+      const analysis = await runStepsInSlices(analyzeFlightInSteps(points), platform.clock);
+      await flightAnalysisRepository.saveAnalysis(flightId, analysis);
+    } catch (error) {
+      failedFlightIds.add(flightId);
+      messages.showError(error);
+    }
+  }
+
+  async function analyzePendingFlights() {
+    while (recorder.store.getState().flight === null) {
+      const ids = await flightAnalysisRepository.listUnanalyzedFlightIds(failedFlightIds.size + 1);
+      const flightId = ids.find((id) => !failedFlightIds.has(id));
+      if (flightId === undefined) {
+        return;
+      }
+      await platform.clock.yieldToEventLoop();
+      await analyzeFlight(flightId);
+    }
+  }
+
+  function requestAnalysis() {
+    if (enqueueTask.pendingCount === 0) {
+      enqueueTask(analyzePendingFlights).catch(messages.showError);
+    }
+  }
+
+  return {
+    startService() {
+      platform.clock.startTimeout(requestAnalysis, STARTUP_DELAY_MILLIS);
+      dataChanges.addListener((entity) => {
+        if (entity === 'flights') {
+          requestAnalysis();
+        }
+      });
+      recorder.store.subscribe(({ flight }, previous) => {
+        if (flight === null && previous.flight !== null) {
+          requestAnalysis();
+        }
+      });
+    },
+  };
+}
