@@ -1,15 +1,31 @@
 import { View } from 'react-native';
+import { useLayoutSize } from '../hooks/useLayoutSize';
 import AppText from './AppText';
-import Button from './Button';
 import Icon from './Icon';
+import SpringPressable from './SpringPressable';
 
 const TONES = {
-  info: { classes: 'bg-panel', textTone: 'foreground', iconTone: 'accent', button: 'secondary' },
-  warning: { classes: 'bg-warning', textTone: 'onAccent', iconTone: 'onAccent', button: 'dark' },
-  danger: { classes: 'bg-danger', textTone: 'onAccent', iconTone: 'onAccent', button: 'dark' },
+  info: { surface: 'bg-card', textTone: 'foreground', iconTone: 'accent', button: 'bg-outline' },
+  warning: {
+    surface: 'bg-warning',
+    textTone: 'onAccent',
+    iconTone: 'onAccent',
+    button: 'bg-panel',
+  },
+  danger: { surface: 'bg-danger', textTone: 'onAccent', iconTone: 'onAccent', button: 'bg-panel' },
 };
 
-/** A non-modal notice. Each of `actions` is the props of a Button; they wrap below a long text. */
+// A narrower banner gives the icon's space to the text, and has a smaller title.
+const MIN_FULL_WIDTH = 290;
+
+// Larger system text would make a banner cover the map.
+const MAX_FONT_SCALE = 1.15;
+const SHARED_ROW_STYLE = { flexGrow: 1 };
+
+/**
+ * A non-modal notice. Each of `actions` is `{ label, icon, disabled, onPress }`; one is beside the text,
+ * and several are below it.
+ */
 export default function Banner({
   tone = 'warning',
   icon = 'warning',
@@ -17,32 +33,41 @@ export default function Banner({
   message,
   actions = [],
 }) {
-  const { classes, textTone, iconTone, button } = TONES[tone];
-  return (
-    <View
-      role="alert"
-      className={`flex-row flex-wrap items-center justify-end gap-2 rounded-meter px-3 py-2 ${classes}`}
+  const { surface, textTone, iconTone, button } = TONES[tone];
+  const [size, handleLayout] = useLayoutSize();
+  const isNarrow = size !== null && size.width < MIN_FULL_WIDTH;
+  const isInline = actions.length <= 1;
+  const textProps = { tone: textTone, maxFontSizeMultiplier: MAX_FONT_SCALE };
+  const buttons = actions.map(({ label, icon: actionIcon, ...pressableProps }) => (
+    <SpringPressable
+      key={label}
+      style={isInline ? null : SHARED_ROW_STYLE}
+      className={`h-[52px] min-w-[56px] flex-row items-center justify-center gap-1.5 rounded-full px-3 ${button}`}
+      {...pressableProps}
     >
-      <View className="min-h-[40px] min-w-[180px] flex-1 flex-row items-center gap-3">
-        <Icon name={icon} size={26} tone={iconTone} />
+      {actionIcon && <Icon name={actionIcon} size={18} />}
+      <AppText variant="chip" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {label}
+      </AppText>
+    </SpringPressable>
+  ));
+  return (
+    <View role="alert" className={`gap-1 rounded-meter p-2 ${surface}`} onLayout={handleLayout}>
+      <View className="min-h-[40px] flex-row items-center gap-2 pl-1">
+        {!isNarrow && <Icon name={icon} size={24} tone={iconTone} />}
         <View className="flex-1">
-          <AppText variant="button" tone={textTone}>
+          <AppText variant={isNarrow ? 'chip' : 'button'} {...textProps}>
             {title}
           </AppText>
           {Boolean(message) && (
-            <AppText variant="secondary" tone={textTone}>
+            <AppText variant={isNarrow ? 'secondary' : 'tag'} {...textProps}>
               {message}
             </AppText>
           )}
         </View>
+        {isInline && buttons}
       </View>
-      {actions.length > 0 && (
-        <View className="max-w-full flex-row flex-wrap justify-end gap-2">
-          {actions.map((action) => (
-            <Button key={action.label} variant={button} {...action} />
-          ))}
-        </View>
-      )}
+      {!isInline && <View className="flex-row flex-wrap gap-1.5">{buttons}</View>}
     </View>
   );
 }

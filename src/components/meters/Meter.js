@@ -1,12 +1,14 @@
 import { memo } from 'react';
 import { useReadings } from '../../hooks/useReadings';
-import { useFormatter, useTranslator } from '../../hooks/useSettings';
+import { useFormatter, useSetting, useTranslator } from '../../hooks/useSettings';
 import { METERS } from './meterTable';
 
-export default memo(function Meter({ type, width, height }) {
+/** A live meter of `width` and `height`. Another prop, such as `label`, replaces the table's value. */
+export default memo(function Meter({ type, ...rendererProps }) {
   const t = useTranslator();
   const formatter = useFormatter();
+  const compassMode = useSetting('compass');
   const { labelKey, selectValues, Renderer } = METERS[type];
-  const values = useReadings((readings) => selectValues(readings, { formatter, t }));
-  return <Renderer label={t(labelKey)} width={width} height={height} {...values} />;
+  const values = useReadings((readings) => selectValues(readings, { formatter, t, compassMode }));
+  return <Renderer label={t(labelKey)} {...values} {...rendererProps} />;
 });

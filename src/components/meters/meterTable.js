@@ -7,10 +7,11 @@ import { TARGET_METERS } from './targetMeters';
  * Every meter, by type. An entry has:
  * - `labelKey`, and `nameKey` if the picker needs a longer name;
  * - `group` in the picker: 'altitude', 'speed', 'soaring', 'navigation' or 'trip';
- * - `selectValues(readings, { formatter, t })`, which returns the Renderer's props. They should be
- *   primitives, rounded as displayed, so that the meter renders only when it changes visibly;
+ * - `selectValues(readings, { formatter, t, compassMode })`, which returns the Renderer's props. They
+ *   should be primitives, rounded as displayed, so that the meter renders only when it changes visibly;
  * - `Renderer`, which also receives `label`, `width` and `height`;
- * - `minSize`, in points.
+ * - `minSize`, in points;
+ * - `isVisible(readings)`, if the meter appears only in some phases of a flight.
  */
 export const METERS = {
   ...FLIGHT_METERS,

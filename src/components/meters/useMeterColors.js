@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { useSetting } from '../../hooks/useSettings';
 import { COLORS } from '../../styles/tokens';
 
@@ -6,14 +7,23 @@ const DARK_COLORS = {
   foreground: COLORS.foreground,
   muted: COLORS.mutedForeground,
   control: COLORS.control,
+  accent: COLORS.accent,
 };
 const SUNLIGHT_COLORS = {
   background: COLORS.white,
   foreground: COLORS.black,
   muted: COLORS.sunlightMutedForeground,
   control: COLORS.sunlightControl,
+  accent: COLORS.black,
 };
 
+/** For meters on a dark sheet, where the panel color would hide their outline. */
+export const CARD_COLORS = { ...DARK_COLORS, background: COLORS.card };
+
+/** Colors that replace those of the "Sunlight meters" setting. */
+export const MeterColorsContext = createContext(null);
+
 export function useMeterColors() {
-  return useSetting('sunlightMeters') ? SUNLIGHT_COLORS : DARK_COLORS;
+  const settingColors = useSetting('sunlightMeters') ? SUNLIGHT_COLORS : DARK_COLORS;
+  return useContext(MeterColorsContext) ?? settingColors;
 }

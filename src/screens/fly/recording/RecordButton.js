@@ -1,50 +1,39 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
-import NameDialog from '../../../components/overlays/NameDialog';
 import SpringPressable from '../../../components/SpringPressable';
-import { useServices } from '../../../context/ServicesContext';
-import { useCanRecord, useFinishFlight, useIsRecording } from '../../../hooks/useRecording';
+import { useCanRecord, useIsRecording } from '../../../hooks/useRecording';
 import { useTranslator } from '../../../hooks/useSettings';
 import { useRecordingStart } from './useRecordingStart';
+import { useRecordingStop } from './useRecordingStop';
 
-export default function RecordButton({ style }) {
+// A narrower button has its symbol above the label.
+const MIN_ROW_WIDTH = 104;
+
+export default function RecordButton({ width }) {
   const t = useTranslator();
-  const { recorder } = useServices();
   const isRecording = useIsRecording();
   const canRecord = useCanRecord();
-  const finishFlight = useFinishFlight();
   const { requestRecording, batteryDialog } = useRecordingStart();
-  const [flightToSave, setFlightToSave] = useState(null);
+  const { requestStop, nameDialog } = useRecordingStop();
   const label = t(isRecording ? 'recording.stop' : 'recording.record');
+  const isRow = width >= MIN_ROW_WIDTH;
 
+  // The backing keeps a disabled, translucent button legible on the map.
   return (
-    <>
+    <View className="rounded-full bg-control" style={{ width }}>
       <SpringPressable
         aria-label={label}
         disabled={!isRecording && !canRecord}
-        style={style}
-        className="h-[52px] flex-row items-center justify-center gap-2 rounded-full bg-panel"
-        onPress={
-          isRecording ? () => setFlightToSave(recorder.store.getState().flight) : requestRecording
-        }
+        className={`h-[52px] items-center justify-center rounded-full bg-panel ${isRow ? 'flex-row gap-2' : 'gap-0.5'}`}
+        onPress={isRecording ? requestStop : requestRecording}
       >
         <View className={`h-4 w-4 bg-danger ${isRecording ? 'rounded' : 'rounded-full'}`} />
-        <AppText variant="button" maxFontSizeMultiplier={1}>
+        <AppText variant={isRow ? 'button' : 'tag'} maxFontSizeMultiplier={1}>
           {label}
         </AppText>
       </SpringPressable>
       {batteryDialog}
-      {flightToSave && (
-        <NameDialog
-          title={t('recording.stopTitle')}
-          message={t('recording.stopMessage')}
-          initialName={flightToSave.name}
-          cancelLabel={t('recording.keepRecording')}
-          onSave={(name) => finishFlight(flightToSave.id, name)}
-          onClose={() => setFlightToSave(null)}
-        />
-      )}
-    </>
+      {nameDialog}
+    </View>
   );
 }

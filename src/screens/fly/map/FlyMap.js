@@ -1,0 +1,85 @@
+import { useEffect, useMemo, useRef } from 'react';
+import { useStore } from 'zustand';
+import { useAirspaceInspector } from '../../../components/airspace/useAirspaceInspector';
+import ActiveRouteLayer from '../../../components/map/ActiveRouteLayer';
+import AirspaceLayer from '../../../components/map/AirspaceLayer';
+import BaseMap from '../../../components/map/BaseMap';
+import BookmarkLayer from '../../../components/map/BookmarkLayer';
+import LiveTrackLayer from '../../../components/map/LiveTrackLayer';
+import PositionLayer from '../../../components/map/PositionLayer';
+import { calculateInsets, getCenter, insetRect } from '../../../domain/layout/rects';
+import PartBoundary from '../PartBoundary';
+import { useIsFlyVisible } from '../useFlyStores';
+
+// BaseMap keeps the credits this far from their insets; here they align with the meters.
+const CREDITS_OUTSET = { left: -8, right: -8 };
+
+/** Returns the camera padding that puts the map's center at `point`. Android takes only integers. */
+function calculatePadding(point, { width, height }) {
+  const offsetX = Math.round(2 * point.x - width);
+  const offsetY = Math.round(2 * point.y - height);
+  return {
+    paddingLeft: Math.max(offsetX, 0),
+    paddingRight: Math.max(-offsetX, 0),
+    paddingTop: Math.max(offsetY, 0),
+    paddingBottom: Math.max(-offsetY, 0),
+  };
+}
+
+/** The map and its layers. While isHeld, neither fingers nor fixes move it. */
+export default function FlyMap({ camera, layout, isHeld, isMultiTouch, onLongPress, onOpenSheet }) {
+  const cameraRef = useRef(null);
+  const isVisible = useIsFlyVisible();
+  const isFollowing = useStore(camera.store, (state) => state.isFollowing);
+  const { inspectPosition, airspaceSheet } = useAirspaceInspector();
+  const { size } = layout.frame;
+  const { position, credits } = layout.controlRects;
+  const gestureSettings = useMemo(() => ({ pinchPanEnabled: !isFollowing }), [isFollowing]);
+
+  useEffect(() => {
+    if (!isVisible || isHeld) {
+      return undefined;
+    }
+    return camera.connectMap({
+      setCamera: (stop) => cameraRef.current?.setCamera(stop),
+      padding: calculatePadding(getCenter(position), size),
+    });
+  }, [camera, isVisible, isHeld, position, size]);
+
+  return (
+    <>
+      <BaseMap
+        cameraRef={cameraRef}
+        insets={calculateInsets(insetRect(position, { top: -40, right: -80, left: -80 }), size)}
+        creditInsets={calculateInsets(insetRect(credits, CREDITS_OUTSET), size)}
+        scrollEnabled={!isHeld}
+        zoomEnabled={!isHeld}
+        rotateEnabled={!isHeld}
+        gestureSettings={gestureSettings}
+        onCameraChanged={(event) => camera.handleCameraChange(event, isMultiTouch())}
+        onDidFinishLoadingStyle={camera.handleMapLoad}
+        onPress={({ geometry: { coordinates } }) =>
+          inspectPosition({ lat: coordinates[1], lon: coordinates[0] })
+        }
+        onLongPress={onLongPress}
+      >
+        <PartBoundary>
+          <AirspaceLayer />
+        </PartBoundary>
+        <PartBoundary>
+          <BookmarkLayer onSelect={(bookmarkId) => onOpenSheet({ name: 'bookmark', bookmarkId })} />
+        </PartBoundary>
+        <PartBoundary>
+          <ActiveRouteLayer />
+        </PartBoundary>
+        <PartBoundary>
+          <LiveTrackLayer />
+        </PartBoundary>
+        <PartBoundary>
+          <PositionLayer />
+        </PartBoundary>
+      </BaseMap>
+      {airspaceSheet}
+    </>
+  );
+}

@@ -1,0 +1,118 @@
+import { expect, test } from './support/fixtures';
+
+const CIRCLING_TIME_S = 130;
+const WARNING_TIME_S = 400;
+const GLIDING_TIME_S = 520;
+
+function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+async function chooseMenuAction({ page, t }, name) {
+  await getButton(page, t('fly.menu.title')).tap();
+  await page
+    .getByRole('dialog')
+    .getByText(t(`fly.menu.${name}`))
+    .tap();
+}
+
+test('a recorded flight along a route', async ({ app, page, t, captureScreen }) => {
+  await app.openApp({ sampleData: ['routes', 'airspace', 'altimeter', 'bookmarks'] });
+  await getButton(page, t('recording.record')).tap();
+  await expect(getButton(page, t('recording.stop'))).toBeVisible();
+
+  await app.advanceSimulation(CIRCLING_TIME_S);
+  await captureScreen('fly-thermal');
+
+  await app.advanceSimulation(WARNING_TIME_S - CIRCLING_TIME_S);
+  await chooseMenuAction({ page, t }, 'sunlightMeters');
+  await captureScreen('fly-sunlight-warning');
+
+  await app.advanceSimulation(GLIDING_TIME_S - WARNING_TIME_S);
+  await chooseMenuAction({ page, t }, 'darkMeters');
+  await captureScreen('fly-glide');
+
+  await page.getByRole('switch', { name: t('fly.fullscreen') }).tap();
+  await captureScreen('fly-fullscreen');
+});
+
+test('the menu, ruler, rotation and touch lock', async ({ app, page, t, captureScreen }) => {
+  await app.openApp({ settings: { gestureHintDismissed: false } });
+  await captureScreen('fly-hint-no-fix');
+  await getButton(page, t('fly.hint.dismiss')).tap();
+
+  await app.advanceSimulation(45);
+  await captureScreen('fly-takeoff');
+  await page
+    .getByRole('alert')
+    .getByRole('button', { name: t('recording.record') })
+    .tap();
+
+  await getButton(page, t('fly.menu.title')).tap();
+  await captureScreen('fly-menu');
+  await page.getByText(t('fly.menu.ruler')).tap();
+  await captureScreen('fly-ruler');
+  await getButton(page, t('fly.closeRuler')).tap();
+
+  const { x, y } = await getButton(page, t('fly.resetNorth')).boundingBox();
+  await app.touch.holdFingers([{ x: x + 26, y: y + 26 }], { holdMillis: 0 });
+  await app.touch.moveFingers([{ x, y: y + 150 }]);
+  await captureScreen('fly-rotation');
+  await app.touch.releaseFingers();
+
+  await chooseMenuAction({ page, t }, 'lockTouch');
+  await captureScreen('fly-touch-lock');
+});
+
+test('the widget editor', async ({ app, page, t, captureScreen }) => {
+  await app.openApp({ sampleData: ['routes'] });
+  await getButton(page, t('recording.record')).tap();
+  await app.advanceSimulation(CIRCLING_TIME_S);
+
+  await chooseMenuAction({ page, t }, 'editLayout');
+  await getButton(page, t('meters.names.vario')).tap();
+  await captureScreen('fly-editor');
+
+  await getButton(page, t('widgets.addMeter')).tap();
+  await captureScreen('fly-picker');
+  await getButton(page, t('meters.clock')).scrollIntoViewIfNeeded();
+  await captureScreen('fly-picker-end');
+
+  await getButton(page, t('meters.clock')).tap();
+  await captureScreen('fly-editor-added');
+});
+
+test('several banners at once', async ({ app, page, t, captureScreen }) => {
+  await app.openApp({ sampleData: ['airspace'] });
+  await getButton(page, t('recording.record')).tap();
+  await app.advanceSimulation(WARNING_TIME_S - 5);
+  await app.evaluate(({ platform }) => platform.disk.setFull(true));
+  await app.advanceSimulation(2);
+  await app.setConditions({ hasSignal: false });
+  await app.advanceSimulation(7);
+  await captureScreen('fly-banners');
+
+  await getButton(page, t('fly.moreNotices', { count: 2 }))
+    .or(getButton(page, t('fly.moreNotices', { count: 1 })))
+    .tap();
+  await captureScreen('fly-notices');
+
+  await app.evaluate(({ platform }) => platform.disk.setFull(false));
+  await app.restartApp();
+  await captureScreen('fly-interrupted');
+});
+
+test('location denied', async ({ app, captureScreen }) => {
+  await app.openApp({ access: { permission: 'denied' } });
+  await captureScreen('fly-denied');
+});
+
+test('a bike ride without a map token', async ({ app, page, t, captureScreen }) => {
+  await app.openApp({
+    settings: { transport: 'bike', units: 'imperial' },
+    conditions: { hasMapToken: false },
+  });
+  await getButton(page, t('recording.record')).tap();
+  await app.advanceSimulation(45);
+  await captureScreen('fly-ground-no-map');
+});
