@@ -9,6 +9,7 @@ module.exports = {
     'scripts/engines/hermesGlobals.js',
     'test/**/*.{test,spec,config}.js',
     'test/corpus/checkers/*.js',
+    'test/gpsbabel/*.js',
     'bench/{suites,workloads}/**/*.js',
   ],
 };

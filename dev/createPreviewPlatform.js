@@ -1,5 +1,6 @@
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
+import { isStorageFullError } from '../src/utils/isStorageFullError';
 import { createFakeClock } from '../test/fakes/createFakeClock';
 import { createFakePlatform } from '../test/fakes/createFakePlatform';
 
@@ -33,6 +34,13 @@ function wrapSqlite(sqlite, conditions) {
   };
 }
 
+/** A full disk is always switched on deliberately here, so it is not worth a console error. */
+function logError(error) {
+  if (!isStorageFullError(error)) {
+    console.error(error);
+  }
+}
+
 /** Returns the fake phone, restored from `snapshot` if there is one. */
 export async function createPreviewPlatform({ options, conditions, snapshot }) {
   // An accelerated simulation runs ahead of the real time, and the clock must not go back.
@@ -48,6 +56,7 @@ export async function createPreviewPlatform({ options, conditions, snapshot }) {
     storedItems: snapshot?.storedItems ?? options.storedItems,
   });
   platform.sqlite = wrapSqlite(platform.sqlite, conditions);
+  platform.logger = { logError };
   platform.location.setAccess(
     snapshot?.access ?? { permission: 'undetermined', ...options.access },
   );

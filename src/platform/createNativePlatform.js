@@ -43,6 +43,7 @@ export function createNativePlatform() {
     barometer: createBarometer(clock),
     haptics: createHaptics(),
     locale: { getLanguageCode: () => getLocales()[0].languageCode },
+    logger: { logError: (error) => console.error(error) },
     createUuid: randomUUID,
     mapComponents: createMapComponents(),
   };

@@ -7,7 +7,7 @@ export function getErrorKey(error) {
 }
 
 /** The snackbar's message, held as a translation key so that it follows the language. */
-export function createMessages() {
+export function createMessages(platform) {
   const store = createStore(() => ({ message: null }));
   let messageCount = 0;
 
@@ -20,7 +20,10 @@ export function createMessages() {
   return {
     store,
     showMessage,
-    showError: (error) => showMessage(getErrorKey(error)),
+    showError(error) {
+      platform.logger.logError(error);
+      showMessage(getErrorKey(error));
+    },
     dismissMessage: () => store.setState({ message: null }),
   };
 }

@@ -36,7 +36,7 @@ const SERVICE_FACTORIES = [
  * the UI calls `startServices` first.
  */
 export function createServices(platform) {
-  const messages = createMessages();
+  const messages = createMessages(platform);
   const services = {
     platform,
     messages,

@@ -8,6 +8,7 @@ import { createFakeFileSystem } from './createFakeFileSystem';
 import { createFakeHaptics } from './createFakeHaptics';
 import { createFakeKeyValueStorage } from './createFakeKeyValueStorage';
 import { createFakeLocation } from './createFakeLocation';
+import { createFakeLogger } from './createFakeLogger';
 import { createFakeSqlite } from './createFakeSqlite';
 import { createDisplayFakes } from './displayFakes';
 import { createFileFakes } from './fileFakes';
@@ -41,6 +42,7 @@ export function createFakePlatform({
     barometer: createFakeBarometer({ appState, clock }),
     haptics: createFakeHaptics(),
     locale: { getLanguageCode: () => languageCode },
+    logger: createFakeLogger(),
     createUuid: () => crypto.randomUUID(),
     mapComponents,
   };

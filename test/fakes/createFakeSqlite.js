@@ -30,7 +30,7 @@ export function createSqlJsConnection(database, disk) {
 export function createFakeSqlite({ SQL, disk, initialBytes }) {
   let database = new SQL.Database(initialBytes);
 
-  /** sql.js reopens the database to export it, which rolls back an open transaction. */
+  /** sql.js reopens the database to export it, which resets the connection's settings. */
   function exportBytes() {
     const [[foreignKeys]] = database.exec('PRAGMA foreign_keys')[0].values;
     const bytes = database.export();
@@ -43,6 +43,8 @@ export function createFakeSqlite({ SQL, disk, initialBytes }) {
 
     exportBytes,
     endProcess() {
+      // The savepoint opens a transaction if there is none, so that ROLLBACK always succeeds.
+      database.exec('SAVEPOINT processEnd; ROLLBACK');
       database = new SQL.Database(exportBytes());
     },
   };

@@ -4,13 +4,16 @@ import { calculateBearing, calculateDistance } from '../geo/sphere';
 // Below this speed the receiver's course is noise.
 const MIN_COURSE_SPEED_MS = 1;
 
+// Over a shorter interval, position noise would read as a high speed.
+const MIN_INTERVAL_MILLIS = 400;
+
 /** Derives a missing speedMs or headingDeg from previousFix, if that is at most maxGapMillis older. */
 export function completeGroundMotion(previousFix, fix, maxGapMillis) {
   if (previousFix === null || (fix.speedMs !== null && fix.headingDeg !== null)) {
     return fix;
   }
   const intervalMillis = fix.t - previousFix.t;
-  if (intervalMillis <= 0 || intervalMillis > maxGapMillis) {
+  if (intervalMillis < MIN_INTERVAL_MILLIS || intervalMillis > maxGapMillis) {
     return fix;
   }
   const distanceM = calculateDistance(previousFix, fix);

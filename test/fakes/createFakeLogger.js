@@ -1,0 +1,10 @@
+export function createFakeLogger() {
+  const errors = [];
+  return {
+    logError(error) {
+      errors.push(error);
+    },
+
+    getErrors: () => errors,
+  };
+}
