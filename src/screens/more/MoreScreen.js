@@ -1,7 +1,55 @@
+import Card from '../../components/Card';
 import Header from '../../components/Header';
+import ListRow from '../../components/ListRow';
+import ScrollContent from '../../components/ScrollContent';
+import SectionLabel from '../../components/SectionLabel';
 import { useTranslator } from '../../hooks/useSettings';
 
-export default function MoreScreen() {
+export default function MoreScreen({ navigation }) {
   const t = useTranslator();
-  return <Header title={t('app.tabs.More')} />;
+  return (
+    <>
+      <Header title={t('app.tabs.More')} />
+      <ScrollContent>
+        <Card>
+          <ListRow
+            icon="checkmark-done"
+            title={t('settings.more.preflight')}
+            subtitle={t('settings.more.preflightHint')}
+            onPress={() => navigation.navigate('Preflight')}
+          />
+        </Card>
+        <SectionLabel>{t('settings.more.dataSection')}</SectionLabel>
+        <Card>
+          <ListRow
+            icon="layers-outline"
+            title={t('airspace.title')}
+            subtitle={t('settings.more.airspaceHint')}
+            onPress={() => navigation.navigate('Airspace')}
+          />
+          <ListRow
+            icon="bookmark-outline"
+            title={t('bookmarks.title')}
+            subtitle={t('settings.more.bookmarksHint')}
+            onPress={() => navigation.navigate('BookmarkSets')}
+          />
+        </Card>
+        <SectionLabel>{t('settings.more.appSection')}</SectionLabel>
+        <Card>
+          <ListRow
+            icon="settings-outline"
+            title={t('settings.title')}
+            subtitle={t('settings.more.settingsHint')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+          <ListRow
+            icon="information-circle-outline"
+            title={t('settings.about.title')}
+            subtitle={t('settings.more.aboutHint')}
+            onPress={() => navigation.navigate('About')}
+          />
+        </Card>
+      </ScrollContent>
+    </>
+  );
 }
