@@ -1,25 +1,32 @@
-import { MAP_SOURCES } from '../src/config/mapSources';
+import { ELEVATION_SOURCE, MAP_SOURCES } from '../src/config/mapSources';
 
 // The static export is served by the tile host itself.
 export const TILE_HOST_URL = process.env.EXPO_PUBLIC_TILE_HOST_URL ?? window.location.origin;
 
-const SOURCE_PATTERNS = Object.values(MAP_SOURCES).map((source) => {
+const SOURCE_PATTERNS = [...MAP_SOURCES, ELEVATION_SOURCE].map((source) => {
   const pattern = source.urlTemplate
     .replace(/[.?+]/g, '\\$&')
-    .replace(/\{([xyz])\}/g, '(?<$1>\\d+)')
-    .replace(/\{\w+\}/g, '.*');
-  return { source, pattern: new RegExp(`^${pattern}$`) };
+    .replace(/\{([xyz])\}/g, '(?<$1>\\d+)');
+  return {
+    kind: source === ELEVATION_SOURCE ? 'elevation' : 'base',
+    pattern: new RegExp(`^${pattern}$`),
+  };
 });
 
+const CUSTOM_SOURCE_PATTERN = {
+  kind: 'base',
+  pattern: /\/(?<z>\d+)\/(?<x>\d+)\/(?<y>\d+)(?![\d/])/,
+};
+
 function parseTileUrl(url) {
-  const match = SOURCE_PATTERNS.find(({ pattern }) => pattern.test(url));
+  const match = [...SOURCE_PATTERNS, CUSTOM_SOURCE_PATTERN].find(({ pattern }) =>
+    pattern.test(url),
+  );
   if (!match) {
-    throw new Error(`url ${url} matches no template in MAP_SOURCES`);
+    throw new Error(`url ${url} is of no built-in source and has no /Z/X/Y path`);
   }
-  const { kind = 'base', scheme } = match.source;
-  const { groups } = url.match(match.pattern);
-  const [z, x, y] = [groups.z, groups.x, groups.y].map(Number);
-  return { kind, z, x, y: scheme === 'tms' ? 2 ** z - 1 - y : y };
+  const { z, x, y } = url.match(match.pattern).groups;
+  return { kind: match.kind, z: Number(z), x: Number(x), y: Number(y) };
 }
 
 async function cropAncestorTile(blob, ancestorZoom, { kind, z, x, y }) {
@@ -34,15 +41,15 @@ async function cropAncestorTile(blob, ancestorZoom, { kind, z, x, y }) {
   return canvas.convertToBlob();
 }
 
-/** Resolves with the local tile host's `{ bytes, contentType }` for a map source's tile URL. */
-export async function fetchTile(url, { signal } = {}) {
+/** Resolves with the bytes of the local tile host's image for a map source's tile URL. */
+export async function fetchTile(url, signal) {
   const tile = parseTileUrl(url);
   const { kind, z, x, y } = tile;
   const response = await fetch(`${TILE_HOST_URL}/tiles/${kind}/${z}/${x}/${y}`, { signal });
   const zoom = Number(response.headers.get('Tile-Zoom'));
   const body = await response.blob();
   const blob = zoom === z ? body : await cropAncestorTile(body, zoom, tile);
-  return { bytes: new Uint8Array(await blob.arrayBuffer()), contentType: blob.type };
+  return new Uint8Array(await blob.arrayBuffer());
 }
 
 /** Resolves with the names of the files in SAMPLE_DATA_DIRECTORY; empty when it is not set. */

@@ -1,27 +1,21 @@
 import { addProtocol } from 'maplibre-gl';
-import { fetchTile } from '../tileHost';
+import { detectImageFormat } from '../../src/domain/tiles/tileImage';
 import { mountedMaps } from './mapContext';
 
 const PROTOCOL = 'tile';
 
 export const TILE_URL_PREFIX = `${PROTOCOL}://`;
 
-/** Resolves with null for a missing file, and for a remote tile while the phone is offline. */
-async function readTileBytes({ fileSystem, network }, url, signal) {
+/** Resolves with null for a missing file, and for a remote tile that the fake host does not deliver. */
+async function readTileBytes({ fileSystem, tileHost }, url, signal) {
   if (url.startsWith('file://')) {
-    try {
-      return await fileSystem.readBytes(url);
-    } catch {
-      return null;
-    }
+    return fileSystem.getFileBytes(url);
   }
-  if ((await network?.isConnected()) === false) {
-    return null;
-  }
-  return (await fetchTile(url, { signal })).bytes;
+  const response = await tileHost.requestTile(url, signal).catch(() => null);
+  return response?.status === 200 && detectImageFormat(response.bytes) ? response.bytes : null;
 }
 
-/** Makes every map read its raster tiles from the fake file system or the local tile host. */
+/** Makes every map read its raster tiles from the fake file system or the fake tile host. */
 export function registerTileProtocol(platform) {
   addProtocol(PROTOCOL, async (request, { signal }) => {
     const url = request.url.slice(TILE_URL_PREFIX.length);

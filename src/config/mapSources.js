@@ -417,7 +417,6 @@ export const MAP_SOURCES = [
 
 /** Terrarium tiles: PNG images whose colors encode the elevation above sea level. */
 export const ELEVATION_SOURCE = {
-  kind: 'elevation',
   name: 'Terrain Tiles (Mapzen)',
   urlTemplate: 'https://s3.amazonaws.com/elevation-tiles-prod/terrarium/{z}/{x}/{y}.png',
   typicalTileKb: 100,

@@ -1,14 +1,14 @@
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 import { useServices } from '../context/ServicesContext';
+import { useTileRevision } from './useRegions';
 
 /**
  * Returns the ground elevation in meters under each position, with null where no terrain is saved.
  * Returns null while loading. `positions` must keep its identity between renders.
  */
 export function useElevations(positions) {
-  const { regionCatalog, terrain } = useServices();
-  const tileRevision = useStore(regionCatalog.store, (state) => state.tileRevision);
+  const { terrain } = useServices();
+  const tileRevision = useTileRevision();
   const [result, setResult] = useState(null);
 
   // This is not a query, because a query key would serialize every position on each render.

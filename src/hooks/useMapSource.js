@@ -1,5 +1,14 @@
-import { DEFAULT_MAP_SOURCE_ID, MAP_SOURCES } from '../config/mapSources';
+import { useStore } from 'zustand';
+import { useServices } from '../context/ServicesContext';
 
-export function useMapSource(sourceId = DEFAULT_MAP_SOURCE_ID) {
-  return MAP_SOURCES.find((source) => source.id === sourceId);
+export function useMapSources() {
+  return useStore(useServices().mapSources.store, (state) => state.sources);
+}
+
+/** Returns the source with sourceId, or else the one that the user has selected. */
+export function useMapSource(sourceId) {
+  return useStore(
+    useServices().mapSources.store,
+    ({ sources, selectedSource }) => sources.find(({ id }) => id === sourceId) ?? selectedSource,
+  );
 }

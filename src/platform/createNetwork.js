@@ -21,7 +21,8 @@ export function createNetwork() {
   return {
     async isConnected() {
       configureOnce();
-      return isStateConnected(await NetInfo.fetch());
+      // `fetch` would answer from a cache.
+      return isStateConnected(await NetInfo.refresh());
     },
 
     /** Calls `listener(isConnected)` with the current state and after each change of the link. */

@@ -17,6 +17,7 @@ export function createFakeNetwork() {
       isConnected = nextIsConnected;
       await Promise.all([...listeners].map((listener) => listener(isConnected)));
     },
+    exportState: () => ({ isConnected }),
     endProcess: () => listeners.clear(),
   };
 }

@@ -15,7 +15,7 @@ export function createFakeSqliteFiles({ disk, fileSystem }) {
       return {
         ...createSqlJsConnection(database, disk),
         async closeConnection() {
-          const bytes = database.export();
+          const bytes = isNew && database.export();
           database.close();
           if (isNew) {
             await fileSystem.writeBytes(fileUri, bytes);

@@ -78,7 +78,11 @@ export function createFakeTileHost({ clock, network }) {
     setFault(fault, isAffected = () => true) {
       selectFault = (url) => (isAffected(url) ? fault : null);
     },
-    getFault: (url) => selectFault(url),
+
+    /** `selector(url)` returns the fault of each request. */
+    setFaultSelector(selector) {
+      selectFault = selector;
+    },
 
     /** `loader(url, signal)` returns the bytes of a tile. */
     setTileLoader(loader) {

@@ -1,22 +1,45 @@
 import { memo } from 'react';
+import { useServices } from '../../context/ServicesContext';
+import { buildTileLayers } from '../../domain/tiles/tileLayers';
 import { useMapComponents } from '../../hooks/useMapComponents';
 import { useMapSource } from '../../hooks/useMapSource';
+import { useDrawnRegions, useIsConnected, useTileRevision } from '../../hooks/useRegions';
 import { LAYER_ANCHORS } from './mapStyle';
 
+const VISIBLE_STYLE = { visibility: 'visible' };
+const HIDDEN_STYLE = { visibility: 'none' };
+
+/** The saved and online tiles of a map. sourceId replaces the user's choice of source. */
 export default memo(function TileLayer({ sourceId }) {
   const { RasterLayer, RasterSource } = useMapComponents();
+  const { getUrlTemplate } = useServices().tileFiles;
   const source = useMapSource(sourceId);
-  // Mapbox applies a source's properties only at creation, so each source has its own key and id.
-  return (
-    <RasterSource
-      key={source.id}
-      id={source.id}
-      tileUrlTemplates={[source.urlTemplate]}
-      tileSize={source.tileSize}
-      minZoomLevel={source.minZoom}
-      maxZoomLevel={source.maxZoom}
-    >
-      <RasterLayer id={`${source.id}-layer`} belowLayerID={LAYER_ANCHORS.onlineTiles} />
-    </RasterSource>
-  );
+  const regions = useDrawnRegions(sourceId);
+  const tileRevision = useTileRevision();
+  const isConnected = useIsConnected();
+
+  return buildTileLayers({ source, regions, getUrlTemplate }).map((layer, index) => {
+    // Mapbox applies a source's properties only at creation and stacks layers in the order of their
+    // creation, so all get new ids together. A change of the network only hides layers.
+    const id = `tiles-${source.id}-${tileRevision}-${index}`;
+    return (
+      <RasterSource
+        key={id}
+        id={id}
+        tileUrlTemplates={[layer.urlTemplate]}
+        tms={layer.isTms}
+        tileSize={layer.tileSize}
+        minZoomLevel={layer.minZoom}
+        maxZoomLevel={layer.maxZoom}
+        sourceBounds={layer.bbox}
+      >
+        <RasterLayer
+          id={`${id}-layer`}
+          belowLayerID={LAYER_ANCHORS.tiles}
+          maxZoomLevel={layer.maxCameraZoom}
+          style={layer.isOnline && !isConnected ? HIDDEN_STYLE : VISIBLE_STYLE}
+        />
+      </RasterSource>
+    );
+  });
 });

@@ -5,8 +5,7 @@ import { COLORS } from '../../styles/tokens';
  * `belowLayerID`, because a layer that mounts late would otherwise cover all others.
  */
 export const LAYER_ANCHORS = {
-  onlineTiles: 'anchor-online-tiles',
-  savedTiles: 'anchor-saved-tiles',
+  tiles: 'anchor-tiles',
   areas: 'anchor-areas',
   route: 'anchor-route',
   trackCasing: 'anchor-track-casing',

@@ -2,6 +2,8 @@ import * as v from 'valibot';
 import { MAX_TILE_ZOOM } from './tileGrid';
 import { findTemplateProblem, normalizeUrlTemplate } from './urlTemplate';
 
+export const TILE_SIZES = [256, 512];
+
 const ZOOM_SCHEMA = v.pipe(
   v.union([v.string(), v.number()]),
   v.transform(String),
@@ -24,7 +26,7 @@ export const CUSTOM_SOURCE_SCHEMA = v.pipe(
       ),
     ),
     attribution: v.pipe(v.string(), v.trim()),
-    tileSize: v.picklist([256, 512]),
+    tileSize: v.picklist(TILE_SIZES),
     minZoom: ZOOM_SCHEMA,
     maxZoom: ZOOM_SCHEMA,
   }),

@@ -11,9 +11,19 @@ export const RESERVED_BYTES = 100 * BYTES_PER_MEGABYTE;
 /** Best first. Zoom 12 matches the 30 m source data; below zoom 10 a pixel would hide a ridge. */
 export const TERRAIN_ZOOMS = [12, 11, 10];
 
+/** These zooms show a whole day's flight as well as its villages. */
+export const DEFAULT_ZOOMS = { minZoom: 8, maxZoom: 13 };
+
 const MAX_TERRAIN_TILE_COUNT = 1500;
 const MAX_OVERVIEW_TILES_PER_ZOOM = 16;
 const BYTES_PER_KILOBYTE = 1024;
+
+export function clampZooms(source, { minZoom, maxZoom }) {
+  return {
+    minZoom: clampNumber(minZoom, source.minZoom, source.maxZoom),
+    maxZoom: clampNumber(maxZoom, source.minZoom, source.maxZoom),
+  };
+}
 
 /** Adds the zooms below minZoom that cost only a few tiles, so that zooming out keeps the map. */
 function planZoomRanges(source, bbox, minZoom, maxZoom) {
@@ -41,8 +51,7 @@ export function planRegion(source, selection) {
   if (bbox === null) {
     return null;
   }
-  const minZoom = clampNumber(selection.minZoom, source.minZoom, source.maxZoom);
-  const maxZoom = clampNumber(selection.maxZoom, source.minZoom, source.maxZoom);
+  const { minZoom, maxZoom } = clampZooms(source, selection);
   const zoomRanges = planZoomRanges(source, bbox, minZoom, maxZoom);
   const terrainZoom =
     TERRAIN_ZOOMS.find((zoom) => countTilesAtZoom(bbox, zoom) <= MAX_TERRAIN_TILE_COUNT) ?? null;
@@ -87,12 +96,4 @@ export function fitSelection(source, selection, freeBytes) {
     }
   }
   return null;
-}
-
-/** Returns the source's zooms nearest to 8–13, which show a day's flight as well as its villages. */
-export function getDefaultZooms(source) {
-  return {
-    minZoom: clampNumber(8, source.minZoom, source.maxZoom),
-    maxZoom: clampNumber(13, source.minZoom, source.maxZoom),
-  };
 }

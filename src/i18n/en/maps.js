@@ -1,6 +1,7 @@
 export default {
   flySource: 'Map on the Fly screen',
   addRegion: 'Save a region',
+  newRegion: 'New region',
   importPackage: 'Import a map package',
   emptyTitle: 'No saved maps yet',
   emptyMessage:
@@ -60,7 +61,13 @@ export default {
     accept: 'Switch',
     dismiss: 'Not now',
   },
-  stats: { tiles: 'Tiles', size: 'Size', freeSpace: 'Free space', zoom: 'Zoom' },
+  stats: {
+    overMillion: '1M+',
+    tiles: 'Tiles',
+    size: 'Size',
+    freeSpace: 'Free space',
+    zoom: 'Zoom',
+  },
   savedOn: 'Saved on %{date}',
   selection: {
     download: 'Download',
@@ -70,7 +77,6 @@ export default {
     minZoom: 'Lowest zoom',
     maxZoom: 'Highest zoom',
     useZoom: 'Use zoom %{zooms}',
-    tileLimit: 'A region can have up to %{limit} tiles.',
     noTerrain: 'This area is too large for terrain, so there will be no height above ground.',
     moveFrame: 'Selected area: %{size}',
     corners: {

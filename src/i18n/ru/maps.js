@@ -1,6 +1,7 @@
 export default {
   flySource: 'Карта на экране полёта',
   addRegion: 'Сохранить район',
+  newRegion: 'Новый район',
   importPackage: 'Импортировать пакет карт',
   emptyTitle: 'Сохранённых карт пока нет',
   emptyMessage: 'В горах нет связи. Пока есть интернет, сохраните район полётов вместе с рельефом.',
@@ -64,7 +65,13 @@ export default {
     accept: 'Переключить',
     dismiss: 'Не сейчас',
   },
-  stats: { tiles: 'Тайлы', size: 'Размер', freeSpace: 'Свободно', zoom: 'Масштаб' },
+  stats: {
+    overMillion: '1 млн+',
+    tiles: 'Тайлы',
+    size: 'Размер',
+    freeSpace: 'Свободно',
+    zoom: 'Масштаб',
+  },
   savedOn: 'Сохранён %{date}',
   selection: {
     download: 'Загрузить',
@@ -73,8 +80,7 @@ export default {
     myPosition: 'Показать, где я',
     minZoom: 'Наименьший масштаб',
     maxZoom: 'Наибольший масштаб',
-    useZoom: 'Выбрать масштаб %{zooms}',
-    tileLimit: 'В районе может быть до %{limit} тайлов.',
+    useZoom: 'Масштаб %{zooms}',
     noTerrain: 'Область слишком велика для рельефа, поэтому высоты над землёй не будет.',
     moveFrame: 'Выбранная область: %{size}',
     corners: {

@@ -1,7 +1,105 @@
+import { useQuery } from '@tanstack/react-query';
+import { sum } from 'd3-array';
+import { useState } from 'react';
+import { SectionList } from 'react-native';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
 import Header from '../../components/Header';
-import { useTranslator } from '../../hooks/useSettings';
+import IconButton from '../../components/IconButton';
+import QueryContent from '../../components/QueryContent';
+import { CONTENT_STYLE } from '../../components/ScrollContent';
+import SectionLabel from '../../components/SectionLabel';
+import { useServices } from '../../context/ServicesContext';
+import { useRegions } from '../../hooks/useRegions';
+import { useFormatter, useTranslator } from '../../hooks/useSettings';
+import MapsListHeader from './MapsListHeader';
+import RegionCard from './RegionCard';
+import RegionDialogs from './RegionDialogs';
 
-export default function MapsScreen() {
+/** Downloads are in the order of the queue, and saved regions newest first. */
+function groupRegions(regions, t, { formatFileSize }) {
+  const savedRegions = regions.filter(({ state }) => state === 'done').reverse();
+  const size = formatFileSize(sum(savedRegions, ({ bytes }) => bytes)).text;
+  return [
+    {
+      key: 'unfinished',
+      title: t('maps.sections.unfinished'),
+      data: regions.filter(({ state }) => state !== 'done'),
+    },
+    { key: 'saved', title: t('maps.sections.saved', { size }), data: savedRegions },
+  ].filter(({ data }) => data.length > 0);
+}
+
+export default function MapsScreen({ navigation }) {
   const t = useTranslator();
-  return <Header title={t('app.tabs.Maps')} />;
+  const formatter = useFormatter();
+  const { fileImport, regionCatalog } = useServices();
+  const regions = useRegions();
+  const loading = useQuery({
+    queryKey: ['regionCatalog'],
+    queryFn: () => regionCatalog.loadRegions().then(() => true),
+  });
+  const [dialog, setDialog] = useState(null);
+  const dialogRegion = regions.find(({ id }) => id === dialog?.regionId);
+
+  const openSelection = () => navigation.navigate('RegionSelection');
+  const importPackage = () => fileImport.pickAndImportFile('region');
+
+  return (
+    <>
+      <Header title={t('app.tabs.Maps')}>
+        <IconButton
+          variant="header"
+          icon="download-outline"
+          label={t('maps.importPackage')}
+          onPress={importPackage}
+        />
+        <IconButton
+          variant="header"
+          icon="add"
+          label={t('maps.newRegion')}
+          onPress={openSelection}
+        />
+      </Header>
+      <QueryContent query={loading}>
+        {() => (
+          <SectionList
+            sections={groupRegions(regions, t, formatter)}
+            keyExtractor={(region) => region.id}
+            contentContainerStyle={CONTENT_STYLE}
+            stickySectionHeadersEnabled={false}
+            ListHeaderComponent={MapsListHeader}
+            renderSectionHeader={({ section }) => <SectionLabel>{section.title}</SectionLabel>}
+            renderItem={({ item: region }) => (
+              <RegionCard
+                region={region}
+                onOpenDialog={(name) => setDialog({ regionId: region.id, name })}
+              />
+            )}
+            ListEmptyComponent={
+              <EmptyState
+                icon="map-outline"
+                title={t('maps.emptyTitle')}
+                message={t('maps.emptyMessage')}
+              >
+                <Button
+                  icon="cloud-download-outline"
+                  label={t('maps.addRegion')}
+                  onPress={openSelection}
+                />
+                <Button variant="text" label={t('common.importFile')} onPress={importPackage} />
+              </EmptyState>
+            }
+          />
+        )}
+      </QueryContent>
+      {dialogRegion && (
+        <RegionDialogs
+          region={dialogRegion}
+          dialogName={dialog.name}
+          onChange={(name) => setDialog({ ...dialog, name })}
+        />
+      )}
+    </>
+  );
 }

@@ -1,13 +1,24 @@
 import { createStore } from 'zustand/vanilla';
 
-/** Its store holds `isConnected`, and notifies on every change of the link, such as to Wi-Fi. */
+/**
+ * Its store holds `isConnected`. It notifies whenever a failed request is worth repeating: after any
+ * change of the link, and on each return to the foreground.
+ */
 export function createConnectivity({ platform }) {
+  const { appState, network } = platform;
   const store = createStore(() => ({ isConnected: true }));
+
+  async function refreshState() {
+    store.setState({ isConnected: await network.isConnected() });
+  }
+
   return {
     store,
     async startService() {
-      platform.network.addListener((isConnected) => store.setState({ isConnected }));
-      store.setState({ isConnected: await platform.network.isConnected() });
+      network.addListener((isConnected) => store.setState({ isConnected }));
+      // iOS reports no change that happens in the background.
+      appState.addListener((isActive) => isActive && refreshState());
+      await refreshState();
     },
   };
 }

@@ -115,7 +115,6 @@ export function createDownloadQueue(services) {
 
     startService() {
       connectivity.store.subscribe(handleConnectivityChange);
-      platform.appState.addListener((isActive) => isActive && resumeNetworkPauses());
       resumeNetworkPauses();
     },
   };

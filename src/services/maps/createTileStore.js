@@ -1,13 +1,14 @@
 import { DEFAULT_MAP_SOURCE_ID } from '../../config/mapSources';
 import { containsBbox, padBbox } from '../../domain/tiles/bbox';
 import {
+  clampZooms,
+  DEFAULT_ZOOMS,
   findRefusal,
   fitSelection,
-  getDefaultZooms,
   planRegion,
 } from '../../domain/tiles/regionPlan';
 import { isRegionActive } from './createRegionCatalog';
-import { measureSavedFractions } from './measureSavedFractions';
+import { measureSavedFractions, MIN_NAVIGATION_ZOOM } from './measureSavedFractions';
 
 // Keeps an area around the pilot covered after the walk to the launch.
 const AREA_MARGIN_M = 2000;
@@ -58,22 +59,29 @@ export function createTileStore(services) {
   async function selectArea(bbox) {
     const { selectedSource } = mapSources.store.getState();
     const canSupplyArea =
-      selectedSource.urlTemplate !== null && containsBbox(selectedSource.bounds, bbox);
+      selectedSource.urlTemplate !== null &&
+      selectedSource.maxZoom >= MIN_NAVIGATION_ZOOM &&
+      containsBbox(selectedSource.bounds, bbox);
     const source = canSupplyArea ? selectedSource : mapSources.getSource(DEFAULT_MAP_SOURCE_ID);
     const selection = {
       sourceId: source.id,
       bbox: padBbox(bbox, AREA_MARGIN_M),
-      ...getDefaultZooms(source),
+      ...clampZooms(source, DEFAULT_ZOOMS),
     };
     return fitSelection(source, selection, await fileSystem.getFreeBytes()) ?? selection;
   }
 
-  function findIncompleteDownload(sourceId, bbox) {
+  /** Returns a download that will cover bbox once it is complete, or undefined. */
+  function findIncompleteDownload({ sourceId, maxZoom }, bbox) {
     return regionCatalog
       .listRegions()
-      .filter((region) => region.origin === 'download' && region.sourceId === sourceId)
       .findLast(
-        (region) => region.savedTileCount < region.tileCount && containsBbox(region.bbox, bbox),
+        (region) =>
+          region.origin === 'download' &&
+          region.sourceId === sourceId &&
+          region.savedTileCount < region.tileCount &&
+          region.maxZoom >= Math.min(maxZoom, MIN_NAVIGATION_ZOOM) &&
+          containsBbox(region.bbox, bbox),
       );
   }
 
@@ -106,7 +114,7 @@ export function createTileStore(services) {
       const { mapFraction, terrainFraction } = await measureSavedFractions(services, bbox);
       const selection = await selectArea(bbox);
       const plan = estimateRegion(selection);
-      const region = findIncompleteDownload(selection.sourceId, bbox);
+      const region = findIncompleteDownload(selection, bbox);
       return {
         mapFraction,
         terrainFraction,
@@ -120,7 +128,7 @@ export function createTileStore(services) {
     /** Like `downloadRegion`, choosing the source and zooms. It continues a download that has bbox. */
     async downloadArea({ name, bbox }) {
       const selection = await selectArea(bbox);
-      const region = findIncompleteDownload(selection.sourceId, bbox);
+      const region = findIncompleteDownload(selection, bbox);
       if (region === undefined || !connectivity.store.getState().isConnected) {
         return downloadRegion({ name, ...selection });
       }

@@ -4,7 +4,7 @@ import { locateTile } from '../../domain/tiles/tileGrid';
 const GRID_SIDE_COUNT = 32;
 
 // A coarser map shows no villages or landing fields.
-const MIN_NAVIGATION_ZOOM = 11;
+export const MIN_NAVIGATION_ZOOM = 11;
 
 /** Returns the zoom whose tile shows that the region has a usable map at a position, or null. */
 function getRequiredMapZoom(region) {
