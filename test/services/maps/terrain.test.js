@@ -1,0 +1,162 @@
+import { CANNED_ELEVATION_M, isTerrainUrl } from '../../fakes/createFakeTileHost';
+import {
+  createTestServices,
+  flushPromises,
+  killApp,
+  launchHeadless,
+} from '../../support/createTestServices';
+import { createFix, LAUNCH_POSITION } from '../../support/fixes';
+import { downloadTestRegion, runForDuration } from '../../support/regions';
+
+const OUTSIDE_POSITION = { lat: 46, lon: 11 };
+
+let services;
+
+const getGroundElevation = () => services.readings.store.getState().groundElevationM;
+
+function addFix(position = LAUNCH_POSITION) {
+  services.platform.clock.advanceTime(1000);
+  const t = services.platform.clock.getTime();
+  services.instruments.addSample({
+    type: 'fix',
+    t,
+    fix: createFix({ ...position, t }),
+    stream: 'task',
+  });
+}
+
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+test('gives an elevation inside a region and null outside it', async () => {
+  await downloadTestRegion(services);
+
+  expect(await services.terrain.loadElevations([LAUNCH_POSITION, OUTSIDE_POSITION])).toEqual([
+    CANNED_ELEVATION_M,
+    null,
+  ]);
+});
+
+test('gives elevations on both sides of 180°', async () => {
+  await downloadTestRegion(services, { bbox: [179.95, -16.9, -179.95, -16.85] });
+
+  const positions = [179.99, -179.99].map((lon) => ({ lat: -16.87, lon }));
+
+  expect(await services.terrain.loadElevations(positions)).toEqual([
+    CANNED_ELEVATION_M,
+    CANNED_ELEVATION_M,
+  ]);
+});
+
+test('gives null for a damaged tile', async () => {
+  await downloadTestRegion(services);
+  const { fileSystem } = services.platform;
+  fileSystem.listFileUris().forEach((uri) => fileSystem.putFile(uri, 'damaged'));
+
+  expect(await services.terrain.loadElevations([LAUNCH_POSITION])).toEqual([null]);
+});
+
+test('reads each tile once for many positions in it', async () => {
+  await downloadTestRegion(services);
+  const readBytes = jest.spyOn(services.platform.fileSystem, 'readBytes');
+
+  await services.terrain.loadElevations(Array(100).fill(LAUNCH_POSITION));
+
+  expect(readBytes).toHaveBeenCalledTimes(1);
+});
+
+test('keeps only the most recently used tiles decoded', async () => {
+  await downloadTestRegion(services, { bbox: [8, 47.3, 12, 47.31], maxZoom: 8 });
+  const positions = Array.from({ length: 40 }, (_, index) => ({
+    lat: 47.305,
+    lon: 8.05 + index / 10,
+  }));
+
+  await services.terrain.loadElevations(positions);
+
+  expect(positions.filter((position) => services.terrain.getElevation(position) !== null)).toEqual(
+    positions.slice(-24),
+  );
+});
+
+describe('the ground under the pilot', () => {
+  async function flyOverSavedTerrain(position) {
+    const regionId = await downloadTestRegion(services);
+    addFix(position);
+    await flushPromises();
+    return regionId;
+  }
+
+  test('has the elevation of the saved terrain', async () => {
+    await flyOverSavedTerrain();
+
+    expect(getGroundElevation()).toBe(CANNED_ELEVATION_M);
+  });
+
+  test('is not read from storage while the sample is processed', async () => {
+    await downloadTestRegion(services);
+    const readBytes = jest.spyOn(services.platform.fileSystem, 'readBytes');
+
+    addFix();
+
+    expect(readBytes).not.toHaveBeenCalled();
+  });
+
+  test('has no gap where two tiles meet at 11.4258° E', async () => {
+    await flyOverSavedTerrain({ lat: 47.305, lon: 11.4257 });
+
+    addFix({ lat: 47.305, lon: 11.4259 });
+
+    expect(getGroundElevation()).toBe(CANNED_ELEVATION_M);
+  });
+
+  test('is unknown from the first fix outside the region', async () => {
+    await flyOverSavedTerrain();
+
+    addFix(OUTSIDE_POSITION);
+
+    expect(getGroundElevation()).toBeNull();
+  });
+
+  test('is unknown once the fix has expired', async () => {
+    await flyOverSavedTerrain();
+
+    services.instruments.addSample({ type: 'tick', t: services.platform.clock.getTime() + 6000 });
+
+    expect(getGroundElevation()).toBeNull();
+  });
+
+  test('is unknown once the region is deleted', async () => {
+    const regionId = await flyOverSavedTerrain();
+
+    await services.tileStore.cancelDownload(regionId);
+
+    expect(getGroundElevation()).toBeNull();
+  });
+
+  test('becomes known when missing terrain is downloaded later', async () => {
+    services.platform.tileHost.setFault(500, isTerrainUrl);
+    const regionId = await downloadTestRegion(services);
+    await runForDuration(services, 10_000);
+    addFix();
+    await flushPromises();
+    services.platform.tileHost.setFault(null);
+
+    await services.tileStore.resumeDownload(regionId);
+    await flushPromises();
+
+    expect(getGroundElevation()).toBe(CANNED_ELEVATION_M);
+  });
+
+  test('is known in a location task without the UI', async () => {
+    await downloadTestRegion(services);
+    killApp(services.platform);
+    services = launchHeadless(services.platform);
+
+    addFix();
+    await flushPromises();
+
+    expect(getGroundElevation()).toBe(CANNED_ELEVATION_M);
+  });
+});
