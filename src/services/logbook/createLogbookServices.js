@@ -1,3 +1,5 @@
-export function createLogbookServices() {
-  return {};
+import { createFlightImport } from './createFlightImport';
+
+export function createLogbookServices(services) {
+  return { flightImport: createFlightImport(services) };
 }

@@ -1,0 +1,93 @@
+import { pairs } from 'd3-array';
+import { calculateBearing } from '../geo/sphere';
+import { appendVarioSample, calculateVerticalSpeed } from '../instruments/vario';
+import { createTrackPoint } from '../track/trackPoint';
+import { calculateLocalMedian } from './outliers';
+import {
+  calculateIntervalS,
+  calculateStepSpeed,
+  hasSamePosition,
+  MAX_GLIDER_VERTICAL_SPEED_MS,
+} from './pointSteps';
+
+// A speed may differ from the median of five steps by this much, plus the acceleration over its step.
+const SPEED_TOLERANCE_MS = 3;
+const ACCELERATION_TOLERANCE_MS2 = 1;
+const MEDIAN_RADIUS = 2;
+
+// IGC rounds positions to 1.9 m, which is 7 km/h over one second. Such short steps are averaged.
+const MAX_AVERAGED_SPAN_S = 4;
+
+/** A logger that skips a position and catches up later shows twice the speed for one step. */
+function replaceSpeedSpikes(speedsMs, positions) {
+  return speedsMs.map((speedMs, index) => {
+    const intervalS = calculateIntervalS(positions[index], positions[index + 1]);
+    const toleranceMs = SPEED_TOLERANCE_MS + ACCELERATION_TOLERANCE_MS2 * intervalS;
+    const isNear = (otherMs) => Math.abs(speedMs - otherMs) <= toleranceMs;
+    // With both neighbors near, the median is near too, and need not be calculated.
+    if (isNear(speedsMs[index - 1]) && isNear(speedsMs[index + 1])) {
+      return speedMs;
+    }
+    const medianMs = calculateLocalMedian(speedsMs, index, MEDIAN_RADIUS);
+    return isNear(medianMs) ? speedMs : medianMs;
+  });
+}
+
+/** Returns the speed from each of `positions` to the next. */
+function listStepSpeeds(positions) {
+  const speedsMs = replaceSpeedSpikes(pairs(positions, calculateStepSpeed), positions);
+  return speedsMs.map((speedMs, index) => {
+    const first = positions[index - 1];
+    const last = positions[index + 2];
+    const isDense = first && last && calculateIntervalS(first, last) <= MAX_AVERAGED_SPAN_S;
+    return isDense ? (speedsMs[index - 1] + speedMs + speedsMs[index + 1]) / 3 : speedMs;
+  });
+}
+
+/** Returns the vertical speed at each point from one altitude `field`, or null where it is unknown. */
+function listVarios(points, field) {
+  let window = [];
+  let previousStepMs = 0;
+  return points.map((point) => {
+    if (point[field] === null) {
+      return null;
+    }
+    const sample = { t: point.t, altitudeM: point[field] };
+    const previous = window[window.length - 1];
+    const stepMs = previous
+      ? (sample.altitudeM - previous.altitudeM) / calculateIntervalS(previous, sample)
+      : 0;
+    // A receiver corrects its altitude in one step, which is no climb.
+    const isCorrection = Math.abs(stepMs - previousStepMs) > MAX_GLIDER_VERTICAL_SPEED_MS;
+    previousStepMs = stepMs;
+    window = appendVarioSample(isCorrection ? [] : window, sample, Infinity);
+    return calculateVerticalSpeed(window);
+  });
+}
+
+/**
+ * Returns the points of `cleanTrack` with each missing speedMs, headingDeg and varioMs derived.
+ * Points that repeat a position share the step to the next different one.
+ */
+export function deriveMotion(points) {
+  const positions = points.filter(
+    (point, index) => index === 0 || !hasSamePosition(points[index - 1], point),
+  );
+  const speedsMs = listStepSpeeds(positions);
+  const headingsDeg = pairs(positions, calculateBearing);
+  const pressureVariosMs = listVarios(points, 'baroAltM');
+  const gpsVariosMs = listVarios(points, 'gpsAltM');
+
+  let stepIndex = 0;
+  return points.map((point, index) => {
+    if (point.t > positions[stepIndex + 1]?.t) {
+      stepIndex += 1;
+    }
+    const derivedPoint = createTrackPoint(point, point);
+    // After the last step the position no longer changes.
+    derivedPoint.speedMs ??= speedsMs[stepIndex] ?? 0;
+    derivedPoint.headingDeg ??= headingsDeg[stepIndex] ?? null;
+    derivedPoint.varioMs ??= pressureVariosMs[index] ?? gpsVariosMs[index];
+    return derivedPoint;
+  });
+}
