@@ -46,9 +46,13 @@ export function createLocationAccess({ platform }) {
     },
 
     /** Shows the permission prompt if it has not been answered yet, or else the system settings. */
-    resolveProblem: () =>
-      store.getState().problem === 'permissionUndetermined'
-        ? requestForegroundPermission()
-        : platform.appState.openSystemSettings(),
+    resolveProblem() {
+      const { problem } = store.getState();
+      if (problem === 'permissionUndetermined') {
+        return requestForegroundPermission();
+      }
+      const isDeviceSetting = problem === 'servicesOff' || problem === 'noGps';
+      return platform.appState.openSystemSettings(isDeviceSetting ? 'location' : 'app');
+    },
   };
 }
