@@ -1,16 +1,5 @@
 import { joinUri } from '../../src/utils/joinUri';
-
-/** Opens the browser's file dialog, and resolves with `{ name, content }` for each chosen file. */
-async function chooseFiles() {
-  const input = Object.assign(document.createElement('input'), { type: 'file', multiple: true });
-  await new Promise((resolve) => {
-    ['change', 'cancel'].forEach((type) => input.addEventListener(type, resolve));
-    input.click();
-  });
-  return Promise.all(
-    [...input.files].map(async (file) => ({ name: file.name, content: await file.arrayBuffer() })),
-  );
-}
+import { chooseFiles } from '../chooseFiles';
 
 function downloadFile({ fileName, bytes }) {
   const href = URL.createObjectURL(new Blob([bytes], { type: 'application/octet-stream' }));

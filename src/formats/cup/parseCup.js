@@ -16,7 +16,7 @@ const COLUMNS = {
 // A latitude field, whose group is the delimiter after it. Spreadsheets also write ; and tabs.
 const LATITUDE_FIELD_PATTERN = /\b\d{3,4}[.,]\d+ *[NS] *"? *([,;\t|])/i;
 const HEADER_FIELD_PATTERN = /\bcountry *"? *([,;\t|]) *"? *lat(?:itude)?\b/i;
-const ANGLE_PATTERN = /^(\d{0,3})(\d\d(?:[.,]\d+)?) *([NSEW])$/i;
+const ANGLE_PATTERN = /^(\d{1,3})(\d\d(?:[.,]\d+)?) *([NSEW])$/i;
 const ELEVATION_PATTERN = /^([+-]?\d+(?:[.,]\d*)?) *(m|ft?)?$/i;
 const TASK_SECTION_PATTERN = /^[ "]*-+ *related tasks/im;
 const COMMENT_LINE_PATTERN = /^[ \t]*[*#].*$/gm;
@@ -111,11 +111,14 @@ function convertRecord({ name, code, lat, lon, elevation, frequency, description
     lon: parseAngle(lon, 'EW', 180),
     name: name || code || null,
     altM: parseElevation(elevation),
-    description: [description, parseNumber(frequency) > 0 && `${frequency} MHz`]
-      .filter(Boolean)
-      .join('\n'),
+    description: [description, formatFrequency(frequency)].filter(Boolean).join('\n'),
     links: [],
   };
+}
+
+/** Lists write 000.000 for a field without a radio. */
+function formatFrequency(text) {
+  return /[1-9]/.test(text) ? text.replace(/ *(MHz)?$/i, ' MHz') : '';
 }
 
 function parseNumber(text) {

@@ -14,7 +14,8 @@ const MAX_TUPLE_LENGTH = 3;
 
 /**
  * Returns the same shape as `parseGpx`. A LineString is a route, a gx:Track a track and a Point a
- * waypoint; polygons and overlays are ignored.
+ * waypoint; polygons and overlays are ignored. The later tracks of a gx:MultiTrack have
+ * `isContinuation`.
  */
 export function parseKml(text) {
   const elements = parseXmlDocument(text, 'kml');
@@ -22,9 +23,9 @@ export function parseKml(text) {
 
   function readGeometries(tagName, readGeometry) {
     return placemarks.flatMap((placemark) =>
-      collectGeometries(placemark, tagName).map((geometry) => ({
+      collectGeometries(placemark, tagName).map((geometry, index) => ({
         name: findText(placemark, 'name') || null,
-        ...readGeometry(geometry, placemark),
+        ...readGeometry(geometry, { placemark, index }),
       })),
     );
   }
@@ -90,7 +91,7 @@ function readCoordinates(geometry) {
   });
 }
 
-function readWaypoint(geometry, placemark) {
+function readWaypoint(geometry, { placemark }) {
   const [point] = readCoordinates(geometry);
   return { ...point, ...parseDescription(findText(placemark, 'description')) };
 }
@@ -110,7 +111,7 @@ function readRoute(geometry, waypointsByPosition) {
   return { points };
 }
 
-function readTrack(geometry) {
+function readTrack(geometry, { index: trackIndex }) {
   const altitudeMode = readAltitudeMode(geometry);
   const times = filterElements(geometry, 'when').map(({ when }) => parseTime(joinText(when)));
   const tuples = filterElements(geometry, 'coord').map(({ coord }) => joinText(coord));
@@ -127,5 +128,6 @@ function readTrack(geometry) {
     throw createPositionError(tuples.find(Boolean));
   }
   // An empty gx:coord is KML's notation for a time without a position.
-  return { points, skippedPointCount: tuples.filter(Boolean).length - points.length };
+  const skippedPointCount = tuples.filter(Boolean).length - points.length;
+  return { points, skippedPointCount, isContinuation: trackIndex > 0 };
 }

@@ -3,6 +3,7 @@ import { FormatError } from '../FormatError';
 
 const ATTRIBUTES_KEY = ':@';
 const TEXT_KEY = '#text';
+const END_MARKER = 'end-of-root';
 
 const convertToLowerCase = (name) => name.toLowerCase();
 
@@ -18,7 +19,7 @@ const parser = new XMLParser({
   parseTagValue: false,
   // Also decodes numeric character references.
   htmlEntities: true,
-  // Building a path string for every element would take a third of the time.
+  // Saves building a path string for every element.
   jPath: false,
 });
 
@@ -35,24 +36,30 @@ export function findRootName(text) {
   return null;
 }
 
-/** Returns the children of the root element. All tag and attribute names are in lower case. */
+/**
+ * Returns the children of the root element, with all tag and attribute names in lower case. The parser
+ * accepts truncated and unbalanced XML, and XMLValidator would add half the parse time, so both
+ * faults are detected here.
+ */
 export function parseXmlDocument(text, rootName) {
   if (findRootName(text) !== rootName) {
     throw new FormatError('unknownFormat', `The root element is not ${rootName}`);
   }
-  // The parser accepts truncated XML, and XMLValidator would add half the parse time.
   const tagName = `(?:[\\w.-]+:)?${rootName}`;
-  if (!new RegExp(`</${tagName}\\s*>|<${tagName}(?:\\s[^<>]*)?/>`, 'i').test(getTail(text))) {
+  const closingTag = [...text.matchAll(new RegExp(`</${tagName}\\s*>`, 'gi'))].at(-1);
+  if (closingTag === undefined) {
+    if (new RegExp(`<${tagName}(?:\\s[^<>]*)?/>`, 'i').test(text)) {
+      return [];
+    }
     throw new FormatError('truncated', `The ${rootName} element is not closed`);
   }
-  return parseElements(text).flatMap((element) => element[rootName] ?? []);
-}
-
-// Leaves room for comments and signatures after the root element.
-const TAIL_LENGTH = 65_536;
-
-function getTail(text) {
-  return text.trimEnd().slice(-TAIL_LENGTH);
+  // The marker ends up directly in the root only if the tags before it are balanced.
+  const markedText = `${text.slice(0, closingTag.index)}<${END_MARKER}/>${closingTag[0]}`;
+  const children = parseElements(markedText).flatMap((element) => element[rootName] ?? []);
+  if (!children.pop()?.[END_MARKER]) {
+    throw new FormatError('invalidXml', `The tags inside ${rootName} are not balanced`);
+  }
+  return children;
 }
 
 function parseElements(text) {

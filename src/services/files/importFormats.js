@@ -13,11 +13,26 @@ import { planGeoImport } from './planGeoImport';
 
 const EMPTY_DOCUMENT = { name: null, routes: [], tracks: [], waypoints: [] };
 
+/** A recording with pauses is one flight. */
+function joinTrackSegments(segments) {
+  const tracks = [];
+  for (const { isContinuation, ...segment } of segments) {
+    if (isContinuation) {
+      const track = tracks.at(-1);
+      track.points = track.points.concat(segment.points);
+      track.skippedPointCount += segment.skippedPointCount;
+    } else {
+      tracks.push(segment);
+    }
+  }
+  return tracks;
+}
+
 /** A LineString can be a whole track, whereas every point of a GPX route was placed on purpose. */
 function readKmlDocument(text) {
   const document = parseKml(text);
   const routes = document.routes.map((route) => ({ ...route, allowsThinning: true }));
-  return { ...document, routes };
+  return { ...document, routes, tracks: joinTrackSegments(document.tracks) };
 }
 
 const XML_READERS = new Map([
@@ -101,8 +116,9 @@ const BINARY_FORMATS = [
 const TEXT_FORMATS = [
   { isMatch: isGeoXml, planImport: planXmlImport },
   { isMatch: isIgc, planImport: planIgcImport },
-  { isMatch: isCup, planImport: planCupImport },
   { isMatch: isOpenAir, planImport: planOpenAirImport },
+  // CUP has no signature but its coordinates, so it comes last.
+  { isMatch: isCup, planImport: planCupImport },
 ];
 
 const MAX_SIGNATURE_LENGTH = Math.max(...BINARY_FORMATS.map(({ signature }) => signature.length));

@@ -66,3 +66,35 @@ test.each([
 ])('rejects %s', (_, text) => {
   expect(() => parseIgc(text)).toThrow(expect.objectContaining({ code: 'invalidIgc' }));
 });
+
+test.each([
+  ['no A record', ['HFDTE230526', FIX_LINE]],
+  ['spaces in the date header', ['AXXX000', 'HFDTEDATE: 230526, 01', FIX_LINE]],
+  ['lower-case records', ['axxx000', 'hfdte230526', FIX_LINE.toLowerCase()]],
+])('gives the same points with %s', (_, lines) => {
+  expect(parseIgc(lines.join('\n')).points).toEqual(parseRecords(FIX_LINE));
+});
+
+test('keeps the date after a single record with a wrong time', () => {
+  const lines = ['112800', '030000', '112802'].map((time) => FIX_LINE.replace('112800', time));
+
+  expect(parseRecords(...lines).map(({ t }) => t)).toEqual([
+    Date.UTC(2026, 4, 23, 11, 28, 0),
+    Date.UTC(2026, 4, 23, 11, 28, 2),
+  ]);
+});
+
+test('counts the records from before the first fix as skipped', () => {
+  const text = [...HEADER_LINES, 'B1127590000000N00000000EV0100000000', FIX_LINE].join('\n');
+
+  expect(parseIgc(text).skippedPointCount).toBe(1);
+});
+
+test.each([
+  ['Emberger Alm', 'Emberger Alm'],
+  [' None', null],
+])('reads the site "%s" as the name %s', (site, expected) => {
+  expect(parseIgc([...HEADER_LINES, `HOSITSite:${site}`, FIX_LINE].join('\r\n')).name).toBe(
+    expected,
+  );
+});

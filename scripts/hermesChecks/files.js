@@ -1,0 +1,34 @@
+import { createBookmarkSearch } from '../../src/domain/bookmarks/bookmarkList';
+import { parseCup } from '../../src/formats/cup/parseCup';
+import { buildFlightGpx, buildRouteGpx } from '../../src/formats/gpx/buildGpx';
+import { parseGpx } from '../../src/formats/gpx/parseGpx';
+import { buildFlightIgc } from '../../src/formats/igc/buildIgc';
+import { parseIgc } from '../../src/formats/igc/parseIgc';
+import { buildFlightKml, buildRouteKml } from '../../src/formats/kml/buildKml';
+import { parseKml } from '../../src/formats/kml/parseKml';
+import { buildArchive } from '../../src/formats/zip/buildArchive';
+import { openArchive } from '../../src/formats/zip/openArchive';
+import { sanitizeBaseName } from '../../src/utils/fileNames';
+
+const NAME = 'Kössen <Юца> & 🪂 \u0001\uD800';
+const CUP_TEXT = 'name,lat,lon,elev\n"Kössen, Nord",4737.800N,01225.800E,4921ft';
+
+export async function runCheck(fixtures) {
+  const readText = (fileName) => new TextDecoder().decode(fixtures[fileName]);
+  const gpxNames = Object.keys(fixtures).filter((fileName) => fileName.endsWith('.gpx'));
+  const route = { ...parseKml(readText('spaces-in-tuples.kml')).routes[0], name: NAME };
+  const { points } = parseIgc(readText('midnight-rollover.igc'));
+  const flight = { name: NAME };
+  const gpxBytes = new TextEncoder().encode(buildRouteGpx(route));
+  const archive = await openArchive(await buildArchive([{ name: 'a.gpx', bytes: gpxBytes }]));
+  return {
+    gpxDocuments: gpxNames.map((fileName) => parseGpx(readText(fileName))),
+    archivedRoute: parseGpx(await archive.readText('a.gpx')),
+    kmlRoute: parseKml(buildRouteKml(route)),
+    gpxFlight: parseGpx(await buildFlightGpx(flight, points)),
+    kmlFlight: parseKml(await buildFlightKml(flight, points)),
+    igcText: await buildFlightIgc(flight, points),
+    cupMatches: createBookmarkSearch(parseCup(CUP_TEXT).waypoints)('kossen'),
+    baseName: sanitizeBaseName(NAME),
+  };
+}

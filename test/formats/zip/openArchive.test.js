@@ -1,0 +1,32 @@
+import { createLinkResolver } from '../../../src/formats/zip/createLinkResolver';
+import { openArchive } from '../../../src/formats/zip/openArchive';
+import { createZipBytes } from '../../fixtures/geoFiles';
+
+const CENTRAL_HEADER_SIGNATURE = 'PK\x01\x02';
+const UNCOMPRESSED_SIZE_OFFSET = 24;
+
+test('stops inflating a text at 32 MB although its header declares 10 bytes', async () => {
+  const bytes = Buffer.from(
+    await createZipBytes({ 'doc.kml': new Uint8Array(33 * 2 ** 20) }, 'DEFLATE'),
+  );
+  bytes.writeUInt32LE(10, bytes.lastIndexOf(CENTRAL_HEADER_SIGNATURE) + UNCOMPRESSED_SIZE_OFFSET);
+  const archive = await openArchive(bytes);
+
+  await expect(archive.readText('doc.kml')).rejects.toMatchObject({ code: 'textTooLarge' });
+});
+
+test('omits the resource files that macOS adds', async () => {
+  const archive = await openArchive(await createZipBytes({ 'a.gpx': '', '__MACOSX/._a.gpx': '' }));
+
+  expect(archive.entryNames).toEqual(['a.gpx']);
+});
+
+test.each([
+  ['photos/a.jpg', ['Set/photos/a.jpg'], 'Set/photos/a.jpg'],
+  ['.\\Photos\\A.JPG', ['photos/a.jpg'], 'photos/a.jpg'],
+  ['my%20field.jpg', ['my field.jpg'], 'my field.jpg'],
+  ['100%.jpg', ['other.jpg'], null],
+  ['a.jpg', ['north/a.jpg', 'south/a.jpg'], null],
+])('resolves the link %s among %j to %s', (link, entryNames, expected) => {
+  expect(createLinkResolver(entryNames)(link)).toBe(expected);
+});

@@ -1,0 +1,137 @@
+import documentPickerModule from 'expo-document-picker/build/ExpoDocumentPicker';
+import { Directory } from 'expo-file-system';
+import mailModule from 'expo-mail-composer/build/ExpoMailComposer';
+import sharingModule from 'expo-sharing/build/SharingNativeModule';
+import { Linking, Platform, Share } from 'react-native';
+import { createFileSystem } from '../../src/platform/createFileSystem';
+import { createFileAdapters } from '../../src/platform/fileAdapters';
+
+jest.mock('expo-document-picker/build/ExpoDocumentPicker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-mail-composer/build/ExpoMailComposer', () => ({
+  composeAsync: jest.fn(),
+  isAvailableAsync: async () => false,
+}));
+jest.mock('expo-sharing/build/SharingNativeModule', () => ({ shareAsync: jest.fn() }));
+
+const fileSystem = createFileSystem();
+const { incomingFiles, sharedStorage, sharing } = createFileAdapters({ fileSystem });
+
+describe('incomingFiles', () => {
+  test('offers every file type and takes a copy', async () => {
+    documentPickerModule.getDocumentAsync.mockResolvedValue({
+      canceled: false,
+      assets: [{ name: 'Loop.gpx', uri: 'file:///cache/1.gpx' }],
+    });
+
+    const files = await incomingFiles.pickFiles();
+
+    expect(documentPickerModule.getDocumentAsync).toHaveBeenLastCalledWith(
+      expect.objectContaining({ type: ['*/*'], copyToCacheDirectory: true }),
+    );
+    expect(files).toEqual([{ name: 'Loop.gpx', uri: 'file:///cache/1.gpx', access: 'temporary' }]);
+  });
+
+  test('returns no files for a cancelled picker', async () => {
+    documentPickerModule.getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+    expect(await incomingFiles.pickFiles()).toEqual([]);
+  });
+
+  test.each([null, 'ridgewing://open', 'exp+ridgewing://expo-development-client'])(
+    'ignores the launch URL %s',
+    async (url) => {
+      Linking.getInitialURL.mockResolvedValue(url);
+
+      expect(await incomingFiles.getLaunchFile()).toBeNull();
+    },
+  );
+
+  test.each(
+    Platform.select({
+      ios: [
+        [`${fileSystem.documentDirectoryUri}Inbox/My%20loop.gpx`, { access: 'temporary' }],
+        ['file:///mock/iCloud/My%20loop.gpx', { access: 'scoped', size: 6 }],
+      ],
+      android: [['content://downloads/My%20loop.gpx', { access: 'copyable' }]],
+    }),
+  )('describes the opened file %s as %j', async (uri, expected) => {
+    await fileSystem.writeText('file:///mock/iCloud/My%20loop.gpx', '<gpx/>');
+    const listener = jest.fn();
+    incomingFiles.addListener(listener);
+    const [, emitUrlEvent] = Linking.addEventListener.mock.lastCall;
+
+    emitUrlEvent({ url: uri });
+
+    expect(listener).toHaveBeenCalledWith({ name: 'My loop.gpx', uri, ...expected });
+  });
+});
+
+describe('sharedStorage', () => {
+  test('is fixed only on iOS', () => {
+    expect(sharedStorage.fixedDirectoryUri).toBe(
+      Platform.select({ ios: fileSystem.documentDirectoryUri, android: null }),
+    );
+  });
+
+  test('names a picked directory without its volume', async () => {
+    const uri = 'content://com.android.externalstorage.documents/tree/primary%3AFlying/';
+    jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(new Directory(uri));
+
+    expect(await sharedStorage.pickDirectory()).toEqual({ name: 'Flying', uri });
+  });
+
+  test('returns null for a cancelled directory picker, which rejects', async () => {
+    jest.spyOn(Directory, 'pickDirectoryAsync').mockRejectedValue({ code: 'ERR_PICKER_CANCELLED' });
+
+    expect(await sharedStorage.pickDirectory()).toBeNull();
+  });
+
+  test('copies a file into a directory under its own name', async () => {
+    const fileUri = `${fileSystem.cacheDirectoryUri}Loop.gpx`;
+    await fileSystem.writeText(fileUri, '<gpx/>');
+
+    await sharedStorage.copyIntoDirectory(fileUri, fileSystem.documentDirectoryUri);
+
+    expect(
+      await fileSystem.getFileInfo(`${fileSystem.documentDirectoryUri}Loop.gpx`),
+    ).toMatchObject({ size: 6 });
+  });
+});
+
+describe('sharing', () => {
+  test('declares the type of a file for both systems', async () => {
+    await sharing.shareFile({
+      uri: 'file:///a.gpx',
+      mimeType: 'application/gpx+xml',
+      uti: 'com.topografix.gpx',
+      title: 'A',
+    });
+
+    expect(sharingModule.shareAsync).toHaveBeenCalledWith('file:///a.gpx', {
+      mimeType: 'application/gpx+xml',
+      UTI: 'com.topografix.gpx',
+      dialogTitle: 'A',
+    });
+  });
+
+  test('shares text as a message', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+
+    await sharing.shareText('Landed');
+
+    expect(share).toHaveBeenCalledWith({ message: 'Landed' });
+  });
+
+  test('reports that there is no mail account', async () => {
+    expect(await sharing.isMailAvailable()).toBe(false);
+  });
+
+  test('attaches a file to a mail', async () => {
+    await sharing.composeMail({ subject: 'Loop', attachmentUri: 'file:///a.gpx' });
+
+    expect(mailModule.composeAsync).toHaveBeenCalledWith({
+      subject: 'Loop',
+      attachments: ['file:///a.gpx'],
+    });
+  });
+});

@@ -1,0 +1,64 @@
+import { openFromOtherApp } from '../e2e/support/fileActions';
+import { buildRouteElement, buildTrackElement, ROUTE_GPX, wrapGpx } from '../fixtures/geoFiles';
+import { test } from './support/fixtures';
+
+const TASKS_GPX = wrapGpx(
+  buildRouteElement('Karwendel loop') +
+    buildRouteElement('Achensee and back', 47.7) +
+    buildRouteElement('Inn valley', 47.3),
+);
+
+test('import dialogs', async ({ app, page, t, captureScreen }) => {
+  const tapButton = (key) =>
+    page
+      .getByRole('dialog')
+      .getByRole('button', { name: t(key) })
+      .tap();
+  await app.openApp();
+  await app.openTab('Routes');
+
+  await openFromOtherApp(app, { name: 'Club tasks 2026.gpx', content: TASKS_GPX });
+  await captureScreen('files-import-items');
+  await page.getByRole('button', { name: 'Karwendel loop' }).tap();
+  await captureScreen('files-import-report');
+  await tapButton('common.done');
+
+  const damagedTrack = buildTrackElement(400)
+    .replace('lat="47"', 'lat=""')
+    .replace('Zigzag', 'K\uFFFDssen');
+  await openFromOtherApp(app, { name: '2026-05-20 track.gpx', content: wrapGpx(damagedTrack) });
+  await captureScreen('files-import-kind');
+  await tapButton('files.choice.kinds.route.subtitle');
+  await captureScreen('files-import-notes');
+  await tapButton('common.done');
+
+  await openFromOtherApp(app, { name: 'Briefing.pdf', content: '%PDF-1.7' });
+  await captureScreen('files-import-failed');
+  await tapButton('common.ok');
+
+  await app.evaluate(({ platform, services }, content) => {
+    platform.incomingFiles.setPickedFiles([
+      { name: 'loop.gpx', content },
+      { name: 'task-3.gpx', content: content.slice(0, 80) },
+      { name: 'Fields.cup', content: 'Fiesch,,CH,4630.750N,00807.500E\nUlrichen,,CH,46N,8E' },
+    ]);
+    return services.fileImport.pickAndImportFile('route');
+  }, ROUTE_GPX);
+  await captureScreen('files-import-batch');
+
+  await app.evaluate(({ services }) =>
+    services.importDialogs.showDialog({
+      type: 'progress',
+      fileName: 'Karwendel.mbtiles',
+      fileNumber: 2,
+      fileCount: 5,
+      fraction: 0.6,
+    }),
+  );
+  await captureScreen('files-import-progress');
+  await app.evaluate(async ({ services }) => {
+    await services.recorder.startRecording();
+    services.importDialogs.revealDialogs();
+  });
+  await captureScreen('files-import-progress-in-flight');
+});

@@ -1,0 +1,239 @@
+import {
+  buildRouteElement,
+  buildTrackElement,
+  buildWaypointElement,
+  createZipBytes,
+  ROUTE_GPX,
+  wrapGpx,
+  wrapKml,
+} from '../../fixtures/geoFiles';
+import { createTestServices, restartApp } from '../../support/createTestServices';
+import {
+  answerNextQuestion,
+  closeReport,
+  importPickedFile,
+  listRouteNames,
+  readCaseText,
+} from '../../support/files';
+
+const TWO_ROUTES_GPX = wrapGpx(buildRouteElement('North') + buildRouteElement('South'));
+const WAYPOINT_ELEMENTS = buildWaypointElement('A') + buildWaypointElement('B');
+
+let services;
+
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+async function importRoute(content, fileName) {
+  const { report } = await importPickedFile(services, 'route', content, fileName);
+  return services.routeRepository.getRoute(report.destination.params.routeId);
+}
+
+describe('format detection', () => {
+  test.each([
+    ['GPX', ROUTE_GPX, 'RouteEditor'],
+    ['KML', readCaseText('spaces-in-tuples.kml'), 'RouteEditor'],
+    ['IGC', readCaseText('midnight-rollover.igc'), 'FlightDetail'],
+    ['CUP', 'Fiesch,,CH,4630.750N,00807.500E,1049m', 'BookmarkSet'],
+    ['OpenAir', readCaseText('limits-above-ground.txt'), 'Airspace'],
+    [
+      'OpenAir that quotes a CUP position',
+      `* 4630.750N,00807.500E\n${readCaseText('limits-above-ground.txt')}`,
+      'Airspace',
+    ],
+  ])('recognizes %s whatever its name and the requested kind', async (_, content, expected) => {
+    const { report } = await importPickedFile(services, 'region', content, 'map.mbtiles');
+
+    expect(report.destination.name).toBe(expected);
+  });
+
+  test('reads the KML inside a KMZ', async () => {
+    const bytes = await createZipBytes(
+      { 'doc.kml': readCaseText('spaces-in-tuples.kml') },
+      'DEFLATE',
+    );
+
+    expect((await importRoute(bytes)).name).toBe('Leg');
+  });
+});
+
+describe('routes', () => {
+  test.each([
+    ['a route before a track', buildTrackElement(5) + buildRouteElement('R'), 3],
+    ['a track before waypoints', WAYPOINT_ELEMENTS + buildTrackElement(5), 5],
+    ['a track before an empty route', `<rte/>${buildTrackElement(5)}`, 5],
+    ['the waypoints if there is no line', WAYPOINT_ELEMENTS, 2],
+  ])('takes %s', async (_, content, expectedPointCount) => {
+    expect((await importRoute(wrapGpx(content))).points).toHaveLength(expectedPointCount);
+  });
+
+  test('thins a long track to at most 200 points and keeps its end', async () => {
+    const { points } = await importRoute(wrapGpx(buildTrackElement(301)));
+
+    expect(points.length).toBeLessThanOrEqual(200);
+    expect(points.at(-1)).toMatchObject({ lat: 47, lon: 11.3 });
+  });
+
+  test.each([
+    [200, 200],
+    [201, 2],
+  ])('imports a straight LineString of %i points with %i', async (pointCount, expected) => {
+    const tuples = Array.from({ length: pointCount }, (_, index) => `11,${47 + index / 1000}`);
+    const line = `<LineString><coordinates>${tuples.join(' ')}</coordinates></LineString>`;
+
+    expect((await importRoute(wrapKml(`<Placemark>${line}</Placemark>`))).points).toHaveLength(
+      expected,
+    );
+  });
+
+  test('joins the parts of a gx:MultiTrack', async () => {
+    const track = '<gx:Track><gx:coord>11 47</gx:coord><gx:coord>11 48</gx:coord></gx:Track>';
+
+    const route = await importRoute(
+      wrapKml(`<Placemark><gx:MultiTrack>${track}${track}</gx:MultiTrack></Placemark>`),
+    );
+
+    expect(route.points).toHaveLength(4);
+  });
+
+  test('never thins a GPX route', async () => {
+    const route = await importRoute(
+      wrapGpx(`<rte>${'<rtept lat="47" lon="11"/>'.repeat(250)}</rte>`),
+    );
+
+    expect(route.points).toHaveLength(250);
+  });
+
+  test('names an unnamed route after its file', async () => {
+    expect((await importRoute(readCaseText('antimeridian-route.gpx'), 'Fiji 1.5.gpx')).name).toBe(
+      'Fiji 1.5',
+    );
+  });
+
+  test('imports a file in a legacy encoding and says to save it as UTF-8', async () => {
+    const bytes = Buffer.from(wrapGpx(buildRouteElement('Kössen')), 'latin1');
+
+    const { report } = await importPickedFile(services, 'route', bytes);
+
+    expect(report.details).toEqual([{ key: 'files.notes.unreadableLetters' }]);
+  });
+});
+
+describe('questions', () => {
+  test.each([
+    [[1], ['South']],
+    [
+      [0, 1],
+      ['North', 'South'],
+    ],
+    [[], []],
+  ])('imports the routes at the chosen indexes %j', async (indexes, expected) => {
+    answerNextQuestion(services, indexes);
+
+    await importPickedFile(services, 'route', TWO_ROUTES_GPX);
+
+    expect(await listRouteNames(services)).toEqual(expected);
+  });
+
+  test.each([
+    ['a timed track', buildTrackElement(5), ['flight', 'route']],
+    ['waypoints', WAYPOINT_ELEMENTS, ['bookmarks', 'route']],
+  ])('asks what %s from another app should become', async (_, content, kinds) => {
+    const question = answerNextQuestion(services, null);
+
+    await services.platform.incomingFiles.openFile({ name: 'a.gpx', content: wrapGpx(content) });
+
+    expect(await question).toMatchObject({ type: 'kind', kinds });
+  });
+
+  test.each([
+    ['with', wrapGpx(buildTrackElement(5)), 'FlightDetail'],
+    ['without', wrapGpx(buildTrackElement(5).replace(/<time>.*?<\/time>/g, '')), 'RouteEditor'],
+  ])('does not ask about a requested flight %s times', async (_, content, expected) => {
+    const { report } = await importPickedFile(services, 'flight', content);
+
+    expect(report.destination.name).toBe(expected);
+  });
+});
+
+describe('failures', () => {
+  test.each([
+    ['an empty file', '', 'empty'],
+    ['a letter', 'Dear pilot,', 'unknownFormat'],
+    ['a web page', '<!DOCTYPE html><html></html>', 'unknownFormat'],
+    ['a truncated file', ROUTE_GPX.slice(0, -20), 'truncated'],
+    ['a file without points', '<gpx/>', 'noPoints'],
+  ])('names the cause for %s', async (_, content, code) => {
+    const { failure } = await importPickedFile(services, 'route', content);
+
+    expect(failure.key).toBe(`files.errors.${code}`);
+  });
+
+  test('names the limit for a text file above 32 MB', async () => {
+    const { failure } = await importPickedFile(services, 'route', new Uint8Array(32 * 2 ** 20 + 1));
+
+    expect(failure).toEqual({ key: 'files.errors.textTooLarge', values: { limitMb: 32 } });
+  });
+
+  test('stores nothing if a later route of the file is invalid', async () => {
+    await importPickedFile(
+      services,
+      'route',
+      wrapGpx(buildRouteElement('A') + buildRouteElement('B', 95)),
+    );
+
+    expect(await listRouteNames(services)).toEqual([]);
+  });
+
+  test('reports a full disk', async () => {
+    services.platform.disk.setFull(true);
+
+    expect((await importPickedFile(services, 'route', ROUTE_GPX)).failure.key).toBe(
+      'app.storageFull',
+    );
+  });
+
+  test('continues a batch after a bad file', async () => {
+    services.platform.incomingFiles.setPickedFiles([
+      { name: 'bad.gpx', content: '' },
+      { name: 'good.gpx', content: ROUTE_GPX },
+    ]);
+
+    await services.fileImport.pickAndImportFile('route');
+
+    expect(closeReport(services)).toMatchObject([
+      { name: 'bad.gpx', failure: {} },
+      { name: 'good.gpx', report: {} },
+    ]);
+  });
+
+  test.each([ROUTE_GPX, ''])('leaves no copy of picked file %#', async (content) => {
+    await importPickedFile(services, 'route', content);
+
+    expect(services.platform.fileSystem.listFileUris()).toEqual([]);
+  });
+});
+
+describe('sources', () => {
+  test('shows nothing if the picker is cancelled', async () => {
+    await services.fileImport.pickAndImportFile('route');
+
+    expect(services.importDialogs.store.getState().dialog).toBeNull();
+  });
+
+  test.each(['copyable', 'scoped'])('imports a %s file from another app', async (access) => {
+    await services.platform.incomingFiles.openFile({ name: '1042', content: ROUTE_GPX, access });
+
+    expect(await listRouteNames(services)).toEqual(['Karwendel loop']);
+  });
+
+  test('imports the file that launched the app once', async () => {
+    services.platform.incomingFiles.setLaunchFile({ name: 'a.gpx', content: ROUTE_GPX });
+
+    const restarted = await restartApp(services);
+    await restarted.fileImport.scanSharedDirectory();
+
+    expect(await listRouteNames(restarted)).toEqual(['Karwendel loop']);
+  });
+});
