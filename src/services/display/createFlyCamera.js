@@ -22,7 +22,12 @@ const MIN_HEADING_CHANGE_DEG = 0.01;
  * Decides where the Fly screen's map looks. Its store holds `isFollowing` and what the map last
  * reported: `center`, `zoomLevel` and `headingDeg`.
  */
-export function createFlyCamera({ clock, settingsStore, readingsStore }) {
+export function createFlyCamera({
+  clock,
+  settingsStore,
+  readingsStore,
+  animationMillis = ANIMATION_MILLIS,
+}) {
   const store = createStore(() => ({
     isFollowing: true,
     center: null,
@@ -70,7 +75,7 @@ export function createFlyCamera({ clock, settingsStore, readingsStore }) {
     };
   }
 
-  function moveCamera(durationMillis = ANIMATION_MILLIS) {
+  function moveCamera(durationMillis = animationMillis) {
     lastTarget = calculateTarget();
     const { position, zoomLevel, headingDeg } = lastTarget;
     const shownDeg = store.getState().headingDeg;
