@@ -1,1 +1,112 @@
-export default {};
+export default {
+  title: 'External altimeter',
+  pressure: 'Pressure',
+  vario: 'Vario',
+  battery: 'Battery',
+  statuses: {
+    unpaired: 'Not paired',
+    connecting: 'Connecting',
+    connected: 'Connected',
+    disconnected: 'No signal',
+  },
+  introTitle: 'Fly with a Bluetooth vario',
+  introMessage:
+    'Its pressure replaces the phone’s barometer. Switch it on and keep it near the phone.',
+  search: 'Find my vario',
+  searchAgain: 'Search again',
+  searching: 'Searching…',
+  chooseMessage: 'Tap it when it appears below. Ridgewing works out how to read it.',
+  chooseTitle: 'Choose your vario',
+  nothingFoundTitle: 'No devices found',
+  nothingFoundMessage:
+    'Switch the vario off and on, and check that its Bluetooth is on and no other app is using it.',
+  devicesSection: 'Nearby devices',
+  strongSignal: 'Strong signal',
+  weakSignal: 'Weak signal',
+  pairing: 'Connecting and waiting for pressure…',
+  paired: '%{name} is paired',
+  pairingFailures: {
+    unsupported: 'This is not a vario that Ridgewing can read.',
+    silent: 'It connected but sent no pressure. Set its output to LK8EX1, then tap to try again.',
+    unreachable: 'Could not connect. Move closer, then tap to try again.',
+  },
+  problems: {
+    off: { title: 'Bluetooth is off', message: 'Turn it on, and Ridgewing continues by itself.' },
+    denied: {
+      title: 'Bluetooth access is off',
+      message:
+        'In the phone’s settings, allow Ridgewing to use Bluetooth (“Nearby devices”) and precise location.',
+    },
+    unsupported: {
+      title: 'No Bluetooth LE',
+      message: 'This device cannot connect to a vario. Its own barometer or GPS is used instead.',
+    },
+    locationOff: {
+      title: 'Location services are off',
+      message: 'The phone needs them to find Bluetooth devices.',
+    },
+    scanFailed: {
+      title: 'The search did not start',
+      message: 'Wait half a minute, or switch Bluetooth off and on.',
+    },
+  },
+  reconnecting: 'Switch the vario on and keep it nearby. Ridgewing reconnects by itself.',
+  fallbacks: {
+    phone: 'Until then, the phone’s barometer is used.',
+    gps: 'Until then, the vario and altitude come from GPS.',
+  },
+  forget: 'Forget this device',
+  forgetTitle: 'Forget %{name}?',
+  forgetMessage: 'Ridgewing disconnects from it and goes back to the phone’s own sensors.',
+  forgetConfirm: 'Forget',
+  help: {
+    title: 'Good to know',
+    devicesTitle: 'Which varios work',
+    devicesMessage:
+      'Bluetooth LE models from XC Tracer, BlueFly, SkyBean, Stodeus, Syride, FlyBeeper, and others that send LK8EX1 or LXWP0.',
+    stodeusTitle: 'Connect soon after switching on',
+    stodeusMessage: 'A Stodeus vario turns its Bluetooth off if nothing connects in five minutes.',
+    soundTitle: 'The vario does the beeping',
+    soundMessage: 'Ridgewing itself makes no sound.',
+  },
+  qnh: {
+    title: 'QNH',
+    summaries: {
+      unset: 'Not set',
+      expired: '%{pressure} · over 12 hours old',
+      current: '%{pressure} · set at %{time}',
+    },
+    states: { unset: 'Not set', expired: 'Expired', current: 'Set at %{time}' },
+    explanations: {
+      unset: 'The altimeter shows GPS altitude until you set today’s sea-level pressure.',
+      expired: 'It is over 12 hours old, so the altimeter shows GPS altitude.',
+      current: 'It is valid for 12 hours, and never expires during a recording.',
+    },
+    seaLevelPressure: 'Sea-level pressure',
+    baroAltitude: 'Baro',
+    gpsAltitude: 'GPS',
+    methodLabel: 'How to set QNH',
+    methods: { gps: 'From GPS', elevation: 'Elevation', qnh: 'Type QNH' },
+    gpsTitle: 'GPS altitude: %{altitude}',
+    gpsMessage: 'One tap matches the altimeter to it. Do this on the ground, before launch.',
+    setFromGps: 'Set from GPS',
+    elevationLabel: 'Elevation here, %{unit}',
+    elevationHint: 'From the sign at launch or a map. This is the most exact way.',
+    qnhLabel: 'QNH, %{unit}',
+    qnhHint: 'From a weather report or an airfield. Inches (29.92) work too.',
+    set: 'Set QNH',
+    saved: 'QNH set to %{pressure}',
+    noBarometerTitle: 'No air pressure reading',
+    noBarometerMessage:
+      'This phone has no barometer, or Ridgewing may not use its motion sensors. Altitude comes from GPS.',
+    noFixTitle: 'No GPS altitude yet',
+    noFixMessage: 'Wait under open sky with location on, or enter the elevation.',
+    enterElevation: 'Enter the elevation',
+    errors: {
+      notNumber: 'Enter a number.',
+      qnhOutOfRange: 'QNH must be between %{min} and %{max}.',
+      elevationOutOfRange: 'Elevation must be between %{min} and %{max}.',
+      pressureMismatch: 'That does not fit the air pressure here. Check the number and its unit.',
+    },
+  },
+};

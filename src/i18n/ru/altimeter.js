@@ -1,1 +1,112 @@
-export default {};
+export default {
+  title: 'Внешний высотомер',
+  pressure: 'Давление',
+  vario: 'Варио',
+  battery: 'Заряд',
+  statuses: {
+    unpaired: 'Не выбран',
+    connecting: 'Поиск',
+    connected: 'На связи',
+    disconnected: 'Нет связи',
+  },
+  introTitle: 'Подключите варио по Bluetooth',
+  introMessage: 'Он заменит барометр телефона. Включите его и держите рядом с телефоном.',
+  search: 'Найти варио',
+  searchAgain: 'Искать снова',
+  searching: 'Идёт поиск…',
+  chooseMessage: 'Нажмите на него в списке ниже. Формат данных Ridgewing определит сам.',
+  chooseTitle: 'Выберите свой варио',
+  nothingFoundTitle: 'Устройства не найдены',
+  nothingFoundMessage:
+    'Выключите и включите варио. Проверьте, что в нём включён Bluetooth и он не занят другим приложением.',
+  devicesSection: 'Устройства рядом',
+  strongSignal: 'Сильный сигнал',
+  weakSignal: 'Слабый сигнал',
+  pairing: 'Подключаемся и ждём давление…',
+  paired: '%{name} подключён',
+  pairingFailures: {
+    unsupported: 'Ridgewing не умеет читать данные этого устройства.',
+    silent:
+      'Связь есть, но давление не приходит. Выберите в варио формат LK8EX1 и нажмите ещё раз.',
+    unreachable: 'Не удалось подключиться. Поднесите ближе и нажмите ещё раз.',
+  },
+  problems: {
+    off: { title: 'Bluetooth выключен', message: 'Включите его, и Ridgewing продолжит сам.' },
+    denied: {
+      title: 'Нет доступа к Bluetooth',
+      message:
+        'В настройках телефона разрешите Ridgewing Bluetooth («Устройства поблизости») и точную геопозицию.',
+    },
+    unsupported: {
+      title: 'Нет Bluetooth LE',
+      message: 'К этому устройству нельзя подключить варио. Работает его барометр или GPS.',
+    },
+    locationOff: {
+      title: 'Геолокация выключена',
+      message: 'Без неё телефон не ищет устройства Bluetooth.',
+    },
+    scanFailed: {
+      title: 'Поиск не запустился',
+      message: 'Подождите полминуты или выключите и включите Bluetooth.',
+    },
+  },
+  reconnecting: 'Включите варио и держите его рядом. Ridgewing подключится сам.',
+  fallbacks: {
+    phone: 'Пока работает барометр телефона.',
+    gps: 'Пока варио и высота считаются по GPS.',
+  },
+  forget: 'Забыть устройство',
+  forgetTitle: 'Забыть %{name}?',
+  forgetMessage: 'Ridgewing отключится от него и вернётся к датчикам телефона.',
+  forgetConfirm: 'Забыть',
+  help: {
+    title: 'Полезно знать',
+    devicesTitle: 'Какие варио подходят',
+    devicesMessage:
+      'Модели с Bluetooth LE от XC Tracer, BlueFly, SkyBean, Stodeus, Syride, FlyBeeper и другие с форматом LK8EX1 или LXWP0.',
+    stodeusTitle: 'Подключайте сразу после включения',
+    stodeusMessage: 'Варио Stodeus выключает Bluetooth, если за пять минут никто не подключился.',
+    soundTitle: 'Пищит сам варио',
+    soundMessage: 'Ridgewing звуков не издаёт.',
+  },
+  qnh: {
+    title: 'QNH',
+    summaries: {
+      unset: 'Не задано',
+      expired: '%{pressure} · старше 12 часов',
+      current: '%{pressure} · задано в %{time}',
+    },
+    states: { unset: 'Не задано', expired: 'Устарело', current: 'Задано в %{time}' },
+    explanations: {
+      unset: 'Пока не задано сегодняшнее давление, высотомер показывает высоту по GPS.',
+      expired: 'Прошло больше 12 часов, поэтому высотомер показывает высоту по GPS.',
+      current: 'Действует 12 часов и не сбрасывается во время записи.',
+    },
+    seaLevelPressure: 'Давление на уровне моря',
+    baroAltitude: 'Баро',
+    gpsAltitude: 'GPS',
+    methodLabel: 'Как задать',
+    methods: { gps: 'По GPS', elevation: 'По высоте', qnh: 'Вручную' },
+    gpsTitle: 'Высота по GPS: %{altitude}',
+    gpsMessage: 'Одно нажатие выставит по ней высотомер. Делайте это на земле, перед стартом.',
+    setFromGps: 'Задать по GPS',
+    elevationLabel: 'Высота этого места, %{unit}',
+    elevationHint: 'С таблички на старте или с карты. Это самый точный способ.',
+    qnhLabel: 'QNH, %{unit}',
+    qnhHint: 'Из метеосводки или с аэродрома. Можно и в дюймах (29,92).',
+    set: 'Задать QNH',
+    saved: 'Задано QNH %{pressure}',
+    noBarometerTitle: 'Нет данных о давлении',
+    noBarometerMessage:
+      'В телефоне нет барометра или у Ridgewing нет доступа к датчикам движения. Высота берётся из GPS.',
+    noFixTitle: 'Высоты по GPS пока нет',
+    noFixMessage: 'Подождите под открытым небом с включённой геопозицией или введите высоту.',
+    enterElevation: 'Ввести высоту',
+    errors: {
+      notNumber: 'Введите число.',
+      qnhOutOfRange: 'QNH должно быть от %{min} до %{max}.',
+      elevationOutOfRange: 'Высота должна быть от %{min} до %{max}.',
+      pressureMismatch: 'Это не сходится с давлением. Проверьте число и единицы.',
+    },
+  },
+};

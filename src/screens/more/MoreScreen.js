@@ -14,7 +14,7 @@ export default function MoreScreen({ navigation }) {
         <Card>
           <ListRow
             icon="checkmark-done"
-            title={t('settings.more.preflight')}
+            title={t('preflight.title')}
             subtitle={t('settings.more.preflightHint')}
             onPress={() => navigation.navigate('Preflight')}
           />
@@ -34,7 +34,7 @@ export default function MoreScreen({ navigation }) {
             onPress={() => navigation.navigate('BookmarkSets')}
           />
         </Card>
-        <SectionLabel>{t('settings.more.appSection')}</SectionLabel>
+        <SectionLabel>{t('settings.sections.app')}</SectionLabel>
         <Card>
           <ListRow
             icon="settings-outline"

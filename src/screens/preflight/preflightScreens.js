@@ -1,1 +1,3 @@
-export const PREFLIGHT_SCREENS = [];
+import PreflightScreen from './PreflightScreen';
+
+export const PREFLIGHT_SCREENS = [{ name: 'Preflight', component: PreflightScreen }];

@@ -1,0 +1,58 @@
+import { pairs, range } from 'd3-array';
+import { calculateBoundingBox } from '../geo/lineCoordinates';
+import {
+  calculateBearing,
+  calculateDestination,
+  calculateDistance,
+  calculatePathLength,
+} from '../geo/sphere';
+import { padBbox } from '../tiles/bbox';
+
+export const PREFLIGHT_MARGIN_M = 15_000;
+
+const MAX_CENTER_DRIFT_M = 1000;
+const MIN_SAMPLE_SPACING_M = 5000;
+const MAX_PATH_SAMPLE_COUNT = 100;
+const RING_BEARINGS_DEG = range(0, 360, 45);
+
+/** Returns evenly spaced positions along the path, however many points it has, and its end. */
+function samplePath(points) {
+  const spacingM = Math.max(
+    MIN_SAMPLE_SPACING_M,
+    calculatePathLength(points) / MAX_PATH_SAMPLE_COUNT,
+  );
+  const positions = [];
+  let offsetM = 0;
+  for (const [from, to] of pairs(points)) {
+    const lengthM = calculateDistance(from, to);
+    for (; offsetM < lengthM; offsetM += spacingM) {
+      positions.push(calculateDestination(from, calculateBearing(from, to), offsetM));
+    }
+    offsetM -= lengthM;
+  }
+  return [...positions, points.at(-1)];
+}
+
+/**
+ * Returns the area within 15 km of a route's points or of a single position, as the `bbox` that maps
+ * must cover and the `positions` at which airspace data must exist.
+ */
+export function createPreflightArea(points) {
+  return {
+    bbox: padBbox(calculateBoundingBox(points), PREFLIGHT_MARGIN_M),
+    positions: samplePath(points).flatMap((center) => [
+      center,
+      ...RING_BEARINGS_DEG.map((bearingDeg) =>
+        calculateDestination(center, bearingDeg, PREFLIGHT_MARGIN_M),
+      ),
+    ]),
+  };
+}
+
+/** Keeps `center` until the fix is over 1 km from it, so that each fix does not restart the checks. */
+export function updateAreaCenter(center, fix) {
+  if (fix === null || (center !== null && calculateDistance(center, fix) <= MAX_CENTER_DRIFT_M)) {
+    return center;
+  }
+  return { lat: fix.lat, lon: fix.lon };
+}

@@ -1,0 +1,41 @@
+import { ActivityIndicator } from 'react-native';
+import ListRow from '../../../components/ListRow';
+import { useTranslator } from '../../../hooks/useSettings';
+import { COLORS } from '../../../styles/tokens';
+
+// Typical of a device within a few meters, which tells the pilot's own vario from others at launch.
+const MIN_STRONG_RSSI_DBM = -70;
+
+/** A discovered device. `pairing` is the mutation that takes a device and resolves with its failure. */
+export default function DeviceRow({ device, pairing }) {
+  const t = useTranslator();
+  const isSelected = pairing.variables?.id === device.id;
+
+  function describeState() {
+    if (isSelected && pairing.isPending) {
+      return {
+        subtitle: t('altimeter.pairing'),
+        trailing: <ActivityIndicator color={COLORS.accent} />,
+      };
+    }
+    if (isSelected && pairing.data) {
+      return {
+        icon: 'alert-circle-outline',
+        tone: 'warning',
+        subtitle: t(`altimeter.pairingFailures.${pairing.data}`),
+      };
+    }
+    const isStrong = device.rssiDbm >= MIN_STRONG_RSSI_DBM;
+    return { subtitle: isStrong ? t('altimeter.strongSignal') : t('altimeter.weakSignal') };
+  }
+
+  return (
+    <ListRow
+      icon="radio-outline"
+      title={device.name}
+      disabled={pairing.isPending}
+      onPress={() => pairing.mutate(device)}
+      {...describeState()}
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import SectionLabel from '../../../components/SectionLabel';
+import { useServices } from '../../../context/ServicesContext';
+import { useTranslator } from '../../../hooks/useSettings';
+import NoticeCard from '../NoticeCard';
+import BluetoothProblemCard from './BluetoothProblemCard';
+import DeviceRow from './DeviceRow';
+
+export default function DeviceSearch() {
+  const t = useTranslator();
+  const { altimeterScanner, externalAltimeter, messages } = useServices();
+  const { status, problem, devices } = useStore(altimeterScanner.store);
+  const scanning = useMutation({ mutationFn: altimeterScanner.startScan });
+  const pairing = useMutation({
+    mutationFn(device) {
+      // Many Android phones fail to connect while they scan.
+      altimeterScanner.finishScan();
+      return externalAltimeter.pairDevice(device);
+    },
+    onSuccess(failure, { name }) {
+      if (failure === null) {
+        messages.showMessage('altimeter.paired', { name });
+      }
+    },
+  });
+  useEffect(() => altimeterScanner.resetScan, [altimeterScanner]);
+
+  function startScan() {
+    pairing.reset();
+    scanning.mutate();
+  }
+
+  if (status === 'blocked') {
+    return <BluetoothProblemCard problem={problem} onRetry={startScan} />;
+  }
+  if (status === 'idle') {
+    return (
+      <NoticeCard
+        icon="bluetooth"
+        title={t('altimeter.introTitle')}
+        message={t('altimeter.introMessage')}
+      >
+        <Button label={t('altimeter.search')} icon="search" onPress={startScan} />
+      </NoticeCard>
+    );
+  }
+  return (
+    <>
+      <ScanStatusCard
+        isScanning={status === 'scanning'}
+        hasDevices={devices.length > 0}
+        isPairing={pairing.isPending}
+        onRetry={startScan}
+      />
+      {devices.length > 0 && (
+        <>
+          <SectionLabel>{t('altimeter.devicesSection')}</SectionLabel>
+          <Card>
+            {devices.map((device) => (
+              <DeviceRow key={device.id} device={device} pairing={pairing} />
+            ))}
+          </Card>
+        </>
+      )}
+    </>
+  );
+}
+
+function ScanStatusCard({ isScanning, hasDevices, isPairing, onRetry }) {
+  const t = useTranslator();
+  if (!isScanning && !hasDevices) {
+    return (
+      <NoticeCard
+        icon="search"
+        tone="warning"
+        title={t('altimeter.nothingFoundTitle')}
+        message={t('altimeter.nothingFoundMessage')}
+      >
+        <Button label={t('altimeter.searchAgain')} onPress={onRetry} />
+      </NoticeCard>
+    );
+  }
+  // The card keeps its height when the scan ends, so that the rows below it do not move.
+  return (
+    <NoticeCard
+      icon="bluetooth"
+      title={t('altimeter.chooseTitle')}
+      message={t('altimeter.chooseMessage')}
+    >
+      <Button
+        label={isScanning ? t('altimeter.searching') : t('altimeter.searchAgain')}
+        variant="secondary"
+        isBusy={isScanning}
+        disabled={isPairing}
+        onPress={onRetry}
+      />
+    </NoticeCard>
+  );
+}

@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import StatGrid from '../../../components/StatGrid';
+import Tag from '../../../components/Tag';
+import { useQnh } from '../../../hooks/useAltimeter';
+import { useReadings } from '../../../hooks/useReadings';
+import { useFormatter, useTranslator } from '../../../hooks/useSettings';
+import PressureValue from '../PressureValue';
+
+export default function QnhStatusCard() {
+  const t = useTranslator();
+  const { formatAltitude, formatPressure, formatTime } = useFormatter();
+  const { qnhHpa, qnhSetAt, state } = useQnh();
+  const { baroAltM, gpsAltM, pressureHpa } = useReadings(({ flightState }) => ({
+    baroAltM: flightState.baroAltM,
+    gpsAltM: flightState.fix?.gpsAltM,
+    pressureHpa: flightState.pressureHpa,
+  }));
+  return (
+    <Card>
+      <View className="gap-1 p-3.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <PressureValue pressure={formatPressure(qnhHpa)} />
+          <Tag
+            label={t(`altimeter.qnh.states.${state}`, { time: formatTime(qnhSetAt) })}
+            tone={state === 'current' ? 'success' : 'warning'}
+          />
+        </View>
+        <AppText variant="secondary">{t(`altimeter.qnh.explanations.${state}`)}</AppText>
+      </View>
+      <View className="p-3.5">
+        <StatGrid
+          stats={[
+            { label: t('altimeter.qnh.baroAltitude'), ...formatAltitude(baroAltM) },
+            { label: t('altimeter.qnh.gpsAltitude'), ...formatAltitude(gpsAltM) },
+            { label: t('altimeter.pressure'), ...formatPressure(pressureHpa) },
+          ]}
+        />
+      </View>
+    </Card>
+  );
+}

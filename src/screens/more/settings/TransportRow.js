@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import ListRow from '../../../components/ListRow';
+import { TRANSPORT_TYPES } from '../../../config/transportTypes';
+import { useServices } from '../../../context/ServicesContext';
+import { useSetting, useTranslator } from '../../../hooks/useSettings';
+import TransportSheet from './TransportSheet';
+
+export default function TransportRow() {
+  const t = useTranslator();
+  const { settings } = useServices();
+  const selectedTransport = useSetting('transport');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function selectTransport(transport) {
+    setIsSheetOpen(false);
+    settings.updateSettings({ transport });
+  }
+
+  return (
+    <>
+      <ListRow
+        icon={TRANSPORT_TYPES[selectedTransport].icon}
+        iconSet="material"
+        title={t('settings.transport')}
+        subtitle={t(`settings.transports.${selectedTransport}`)}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <TransportSheet
+          selectedTransport={selectedTransport}
+          onSelect={selectTransport}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
