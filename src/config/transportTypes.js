@@ -15,3 +15,5 @@ export const TRANSPORT_TYPES = {
 export function isAirTransport(transport) {
   return TRANSPORT_TYPES[transport].isAir;
 }
+
+export const AIR_TRANSPORTS = Object.keys(TRANSPORT_TYPES).filter(isAirTransport);

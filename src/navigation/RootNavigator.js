@@ -16,7 +16,7 @@ const Stack = createStackNavigator();
 
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
-// Each entry is `{ name, component, hasMap }`.
+// Each entry is `{ name, component, hasMap, getId }`.
 const DETAIL_SCREENS = [
   ...ROUTE_SCREENS,
   ...FLIGHT_SCREENS,
@@ -27,12 +27,13 @@ const DETAIL_SCREENS = [
   ...PREFLIGHT_SCREENS,
 ];
 
-function renderScreen({ name, component, hasMap = false }) {
+function renderScreen({ name, component, hasMap = false, getId }) {
   return (
     <Stack.Screen
       key={name}
       name={name}
       component={component}
+      getId={getId}
       // The swipe back would take over drags that start near the map's left edge.
       options={hasMap ? { gestureEnabled: false } : undefined}
       layout={({ children }) => <ScreenFrame hasMap={hasMap}>{children}</ScreenFrame>}
