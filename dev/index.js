@@ -3,6 +3,7 @@ import { createPreview } from './createPreview';
 import Desktop from './panel/Desktop';
 import './panel/panel.css';
 import Phone from './Phone';
+import { suppressGhostClicks } from './suppressGhostClicks';
 
 const MIN_DESKTOP_WIDTH = 900;
 
@@ -11,6 +12,7 @@ const isTest = window.previewOptions !== undefined;
 const hasPanel = !isTest && window.frameElement === null;
 
 async function startPhone(options = {}) {
+  suppressGhostClicks();
   const preview = await createPreview(options);
   preview.setSafeAreaInsets(options.insets);
   if (!isTest) {
