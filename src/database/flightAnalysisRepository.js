@@ -18,12 +18,16 @@ export function createFlightAnalysisRepository({ database, dataChanges }) {
       return { ...columns, ...JSON.parse(detailsJson) };
     },
 
-    /** Returns the ids of at most maxCount finished air flights without an analysis, newest first. */
-    async listUnanalyzedFlightIds(maxCount) {
+    /**
+     * Returns the ids of at most maxCount finished air flights without an analysis, newest first.
+     * None is pending during a recording, which needs the battery.
+     */
+    async listPendingFlightIds(maxCount) {
       const rows = await database.selectRows(
         `SELECT id FROM flights
          WHERE state = 'finished' AND transport IN (${AIR_TRANSPORTS.map(() => '?').join(',')})
            AND NOT EXISTS (SELECT 1 FROM flightAnalyses WHERE flightId = flights.id)
+           AND NOT EXISTS (SELECT 1 FROM flights WHERE state = 'recording')
          ORDER BY startedAt DESC LIMIT ?`,
         [...AIR_TRANSPORTS, maxCount],
       );

@@ -10,7 +10,8 @@ export function createCell(vertices) {
   let maxX = -Infinity;
   let minY = Infinity;
   let maxY = -Infinity;
-  for (const { x, y } of vertices) {
+  for (let index = 0; index < vertices.length; index += 1) {
+    const { x, y } = vertices[index];
     minX = x < minX ? x : minX;
     maxX = x > maxX ? x : maxX;
     minY = y < minY ? y : minY;
@@ -22,7 +23,7 @@ export function createCell(vertices) {
     y: (minY + maxY) / 2,
     radiusM,
     isLeaf: radiusM < MAX_LEAF_RADIUS_M,
-    splitAxis: maxX - minX > maxY - minY ? 'x' : 'y',
+    isWide: maxX - minX > maxY - minY,
     firstIndex: vertices[0].index,
     lastIndex: vertices[vertices.length - 1].index,
     vertices,
@@ -33,11 +34,13 @@ export function createCell(vertices) {
 /** Returns the two halves of a cell that is not a leaf. A search builds only the cells it visits. */
 export function splitCell(cell) {
   if (cell.children === null) {
-    const { splitAxis } = cell;
+    const { x, y, isWide, vertices } = cell;
     const lowerVertices = [];
     const upperVertices = [];
-    for (const vertex of cell.vertices) {
-      (vertex[splitAxis] < cell[splitAxis] ? lowerVertices : upperVertices).push(vertex);
+    for (let index = 0; index < vertices.length; index += 1) {
+      const vertex = vertices[index];
+      const isLower = isWide ? vertex.x < x : vertex.y < y;
+      (isLower ? lowerVertices : upperVertices).push(vertex);
     }
     cell.children = [createCell(lowerVertices), createCell(upperVertices)];
   }

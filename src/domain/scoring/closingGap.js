@@ -1,15 +1,17 @@
 import { splitCell } from './cellTree';
 import { measureDistance } from './scoringPlane';
 
+const MAX_RECENT_SEARCH_COUNT = 256;
+
 /**
  * Returns `findClosing(maxStartIndex, minFinishIndex, widerClosing)`, which finds the closest pair
  * of a vertex up to maxStartIndex and one from minFinishIndex on, as `{ start, finish, gapM }`.
- * widerClosing is the result for index ranges that include these. A search stops at the first gap
- * under negligibleGapM.
+ * widerClosing is the result for index ranges that include these; if its pair is in range, it is
+ * the answer. A search stops at the first gap under negligibleGapM.
  */
 export function createClosingFinder(rootCell, negligibleGapM) {
   const { vertices } = rootCell;
-  const closings = new Map();
+  const recentSearches = [];
 
   function searchClosing(maxStartIndex, minFinishIndex) {
     let best = createClosing(vertices[maxStartIndex], vertices[minFinishIndex]);
@@ -46,14 +48,24 @@ export function createClosingFinder(rootCell, negligibleGapM) {
     if (maxStartIndex >= minFinishIndex) {
       return createClosing(vertices[maxStartIndex], vertices[maxStartIndex]);
     }
-    if (widerClosing.start.index <= maxStartIndex && widerClosing.finish.index >= minFinishIndex) {
+    const isInRange = ({ start, finish }) =>
+      start.index <= maxStartIndex && finish.index >= minFinishIndex;
+    if (isInRange(widerClosing)) {
       return widerClosing;
     }
-    const key = maxStartIndex * vertices.length + minFinishIndex;
-    if (!closings.has(key)) {
-      closings.set(key, searchClosing(maxStartIndex, minFinishIndex));
+    const widerSearch = recentSearches.find(
+      (search) =>
+        search.maxStartIndex >= maxStartIndex &&
+        search.minFinishIndex <= minFinishIndex &&
+        isInRange(search.closing),
+    );
+    if (widerSearch) {
+      return widerSearch.closing;
     }
-    return closings.get(key);
+    const closing = searchClosing(maxStartIndex, minFinishIndex);
+    recentSearches.unshift({ maxStartIndex, minFinishIndex, closing });
+    recentSearches.splice(MAX_RECENT_SEARCH_COUNT);
+    return closing;
   };
 }
 

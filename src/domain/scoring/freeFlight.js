@@ -37,7 +37,7 @@ export function* searchFreeFlight(vertices, knownCourse) {
     const course = createCourse(yield* findLongestCourse(ends));
     best = course.scoreM > best.scoreM ? course : best;
 
-    const boundsM = yield* calculateUpperBounds(ends, Float64Array.from(slacksByIndex.values()));
+    const boundsM = yield* calculateUpperBounds(ends, [...slacksByIndex.values()]);
     const cutoffBoundM = sort(boundsM, descending)[MAX_END_COUNT] ?? 0;
     const minBoundM = Math.max(best.scoreM * SEARCH_TOLERANCE, cutoffBoundM);
     const indexes = new Set(

@@ -18,7 +18,7 @@ const MIN_TURN_ANGLE_DEG = 60;
 // The time in which a pilot who reverses or shifts the circle completes the next one.
 const CIRCLE_TIMEOUT_MILLIS = 40_000;
 
-const NO_TURN = { rateDegS: 0, direction: 0, angleDeg: 0, startSample: null };
+const NO_TURN = { rateDegS: 0, direction: 0, angleDeg: 0, startSample: null, endSample: null };
 
 /**
  * `turn` is the current turn in one direction. `startSample` and `endSample` are the first and the
@@ -40,7 +40,7 @@ export function updateCircling(circling, history) {
   const turn = updateTurn(circling.turn, history.at(-2), sample);
   if (isFullCircle(turn)) {
     const startSample = circling.startSample ?? turn.startSample;
-    return { turn, startSample, endSample: sample, lastTurnTime: sample.t };
+    return { turn, startSample, endSample: turn.endSample, lastTurnTime: sample.t };
   }
   const { startSample, endSample } = circling;
   const lastTurnTime = turn.angleDeg >= MIN_TURN_ANGLE_DEG ? sample.t : circling.lastTurnTime;
@@ -58,10 +58,8 @@ function updateTurn(turn, previous, sample) {
     return NO_TURN;
   }
   const intervalS = (sample.t - previous.t) / MILLIS_PER_SECOND;
-  const hasHeadings = previous.headingDeg !== null && sample.headingDeg !== null;
-  const stepDeg = hasHeadings
-    ? calculateAngleDifference(previous.headingDeg, sample.headingDeg)
-    : 0;
+  const hasCourses = previous.courseDeg !== null && sample.courseDeg !== null;
+  const stepDeg = hasCourses ? calculateAngleDifference(previous.courseDeg, sample.courseDeg) : 0;
   const stepRateDegS = clampNumber(stepDeg / intervalS, -MAX_TURN_RATE_DEG_S, MAX_TURN_RATE_DEG_S);
   const weight = 1 - (1 - SMOOTHING_WEIGHT) ** intervalS;
   const rateDegS = turn.rateDegS + weight * (stepRateDegS - turn.rateDegS);
@@ -72,5 +70,7 @@ function updateTurn(turn, previous, sample) {
     direction,
     angleDeg: (isSameTurn ? turn.angleDeg : 0) + direction * stepDeg,
     startSample: isSameTurn ? turn.startSample : previous,
+    // The smoothed rate decays for a few seconds after the turn has ended.
+    endSample: direction * stepRateDegS >= MIN_TURN_RATE_DEG_S ? sample : turn.endSample,
   };
 }

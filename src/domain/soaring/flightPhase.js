@@ -16,6 +16,10 @@ const MAX_LANDED_SPEED_MS = 2.5;
 const MAX_LANDED_HEIGHT_RANGE_M = 5;
 const LANDING_WINDOW_MILLIS = 30_000;
 
+// A dropout in flight can end at the height at which it began, but hardly at the same position.
+const MAX_LANDED_DISTANCE_M = 150;
+const MIN_DROPOUT_MILLIS = MILLIS_PER_MINUTE;
+
 /** `changedAt` is the time of the last takeoff or landing, which precedes its detection. */
 export const INITIAL_FLIGHT_PHASE = { isAirborne: false, changedAt: null, motionStartTime: null };
 
@@ -57,10 +61,13 @@ function findLandingTime(history) {
     return null;
   }
   const [minHeightM = 0, maxHeightM = 0] = extent(window, (sample) => sample.heightM);
-  // A dropout in flight can end at the height at which it began, but hardly at the same position.
-  const maxDistanceM = (MAX_LANDED_SPEED_MS * MILLIS_PER_MINUTE) / MILLIS_PER_SECOND;
   const isAtRest =
     maxHeightM - minHeightM < MAX_LANDED_HEIGHT_RANGE_M &&
-    last.pathLengthM - first.pathLengthM < maxDistanceM;
-  return isAtRest ? first.t : null;
+    last.pathLengthM - first.pathLengthM < MAX_LANDED_DISTANCE_M;
+  if (!isAtRest) {
+    return null;
+  }
+  // After a landing during a dropout, the flight ends at its last known position.
+  const followsDropout = history[1].t - history[0].t >= MIN_DROPOUT_MILLIS;
+  return followsDropout ? history[0].t : first.t;
 }

@@ -30,7 +30,9 @@ function applyReading(motion, reading) {
   const heightM = height?.t === fix.t ? height.heightM : null;
   const history = appendSample(motion.history, { fix, heightM, varioMs });
   const phase = updateFlightPhase(motion.phase, history);
-  const circling = updateCircling(motion.circling, history);
+  // On the ground the course is mostly noise, which would add up to circles.
+  const canCircle = phase.isAirborne || phase.motionStartTime !== null;
+  const circling = canCircle ? updateCircling(motion.circling, history) : INITIAL_CIRCLING;
   const isCircling = phase.isAirborne && circling.startSample !== null;
   return { height, history, phase, circling, isCircling };
 }

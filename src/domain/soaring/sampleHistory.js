@@ -1,5 +1,5 @@
 import { projectToPlane } from '../geo/localPlane';
-import { completeGroundMotion } from '../instruments/groundMotion';
+import { completeGroundMotion, updateCourse } from '../instruments/groundMotion';
 
 /** Over a longer interval a glider can turn more than 180°, so its turn direction is unknown. */
 export const MAX_TURN_INTERVAL_MILLIS = 8000;
@@ -12,14 +12,15 @@ const VARIO_LAG_MILLIS = 1500;
 
 /**
  * Returns the samples of the last 80 s, ending with one for `fix`. A sample has the fix's `t`,
- * `lat`, `lon`, `gpsAltM`, `speedMs` and `headingDeg`, the given `heightM` and `varioMs`, and:
+ * `lat`, `lon`, `gpsAltM` and `speedMs`, the given `heightM` and `varioMs`, and:
+ * - `courseDeg`: the course over ground, which is held at low speed;
  * - `position`: `{ x, y }` in meters east and north of the first fix;
  * - `varioPosition`: the `{ t, x, y }` at which the glider climbed at varioMs;
  * - `pathLengthM`: the ground distance since the first fix.
  */
 export function appendSample(history, { fix, heightM, varioMs }) {
   const previous = history.at(-1) ?? null;
-  const { speedMs, headingDeg } = completeGroundMotion(previous, fix, MAX_TURN_INTERVAL_MILLIS);
+  const completedFix = completeGroundMotion(previous, fix, MAX_TURN_INTERVAL_MILLIS);
   const step = projectToPlane(previous ?? fix, fix);
   const { x, y } = previous?.position ?? { x: 0, y: 0 };
   const position = { x: x + step.x, y: y + step.y };
@@ -28,9 +29,8 @@ export function appendSample(history, { fix, heightM, varioMs }) {
     lat: fix.lat,
     lon: fix.lon,
     gpsAltM: fix.gpsAltM,
-    speedMs,
-    // A repeated position has no heading, but does not interrupt a turn.
-    headingDeg: headingDeg ?? previous?.headingDeg ?? null,
+    speedMs: completedFix.speedMs,
+    courseDeg: updateCourse(previous?.courseDeg ?? null, completedFix),
     heightM,
     varioMs,
     position,

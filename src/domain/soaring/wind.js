@@ -14,6 +14,12 @@ const MAX_WIND_SPEED_MS = 30;
 const MIN_AIRSPEED_MS = 4;
 const MAX_AIRSPEED_VARIATION = 0.2;
 
+// Velocities all around a circle have their mean near its center; those on a short arc do not.
+const MAX_MEAN_OFFSET_RATIO = 0.5;
+
+// Over a longer span, a median would flatten the real change of speed around the circle.
+const MAX_MEDIAN_SPAN_MILLIS = 3000;
+
 /**
  * Returns `{ fromDeg, speedMs, velocity, airspeedMs, measuredAt }`, or null. Once `turn` is a full
  * circle, each sample gives a new estimate; otherwise `wind` is kept for an hour.
@@ -51,21 +57,25 @@ function fitVelocityCircle(history, turnStartTime) {
   const isPlausible =
     airspeedMs >= MIN_AIRSPEED_MS &&
     deviation(airspeedsMs) <= MAX_AIRSPEED_VARIATION * airspeedMs &&
+    Math.hypot(plane.meanX - center.x, plane.meanY - center.y) <=
+      MAX_MEAN_OFFSET_RATIO * airspeedMs &&
     Math.hypot(center.x, center.y) < MAX_WIND_SPEED_MS;
   return isPlausible ? { center, airspeedMs } : null;
 }
 
-/** Each speed is the median of three, because some loggers repeat a position and later skip one. */
 function listGroundVelocities(samples) {
-  return samples.map(({ speedMs, headingDeg }, index) => {
-    const previousMs = samples[index - 1]?.speedMs ?? speedMs;
-    const nextMs = samples[index + 1]?.speedMs ?? speedMs;
-    const medianMs = clampNumber(
-      speedMs,
-      Math.min(previousMs, nextMs),
-      Math.max(previousMs, nextMs),
-    );
-    const headingRad = headingDeg * RADIANS_PER_DEGREE;
-    return { x: medianMs * Math.sin(headingRad), y: medianMs * Math.cos(headingRad) };
+  return samples.map((sample, index) => {
+    const speedMs = filterSpeed(samples[index - 1] ?? sample, sample, samples[index + 1] ?? sample);
+    const courseRad = sample.courseDeg * RADIANS_PER_DEGREE;
+    return { x: speedMs * Math.sin(courseRad), y: speedMs * Math.cos(courseRad) };
   });
+}
+
+/** Returns the median of three speeds, because some loggers repeat a position and later skip one. */
+function filterSpeed(previous, { speedMs }, next) {
+  if (next.t - previous.t > MAX_MEDIAN_SPAN_MILLIS) {
+    return speedMs;
+  }
+  const minSpeedMs = Math.min(previous.speedMs, next.speedMs);
+  return clampNumber(speedMs, minSpeedMs, Math.max(previous.speedMs, next.speedMs));
 }

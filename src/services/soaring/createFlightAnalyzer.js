@@ -7,7 +7,7 @@ const STARTUP_DELAY_MILLIS = 5000;
 
 /** Analyzes each finished air flight once, newest first. It starts no work during a recording. */
 export function createFlightAnalyzer(dependencies) {
-  const { platform, messages, dataChanges, recorder, flightRepository, flightAnalysisRepository } =
+  const { platform, messages, dataChanges, flightRepository, flightAnalysisRepository } =
     dependencies;
   const enqueueTask = pLimit(1);
   // A failed flight must not block the others. It is tried again at the next launch.
@@ -24,15 +24,17 @@ export function createFlightAnalyzer(dependencies) {
     }
   }
 
+  async function findNextFlightId() {
+    const ids = await flightAnalysisRepository.listPendingFlightIds(failedFlightIds.size + 1);
+    return ids.find((id) => !failedFlightIds.has(id)) ?? null;
+  }
+
   async function analyzePendingFlights() {
-    while (recorder.store.getState().flight === null) {
-      const ids = await flightAnalysisRepository.listUnanalyzedFlightIds(failedFlightIds.size + 1);
-      const flightId = ids.find((id) => !failedFlightIds.has(id));
-      if (flightId === undefined) {
-        return;
-      }
-      await platform.clock.yieldToEventLoop();
+    let flightId = await findNextFlightId();
+    while (flightId !== null) {
       await analyzeFlight(flightId);
+      await platform.clock.yieldToEventLoop();
+      flightId = await findNextFlightId();
     }
   }
 
@@ -47,11 +49,6 @@ export function createFlightAnalyzer(dependencies) {
       platform.clock.startTimeout(requestAnalysis, STARTUP_DELAY_MILLIS);
       dataChanges.addListener((entity) => {
         if (entity === 'flights') {
-          requestAnalysis();
-        }
-      });
-      recorder.store.subscribe(({ flight }, previous) => {
-        if (flight === null && previous.flight !== null) {
           requestAnalysis();
         }
       });

@@ -1,0 +1,75 @@
+import assert from 'node:assert/strict';
+import {
+  INITIAL_FLIGHT_STATE,
+  updateFlightState,
+} from '../../../src/domain/instruments/flightState';
+import { parseIgc } from '../../../src/formats/igc/parseIgc';
+import { assertClose } from '../assertions';
+
+// These logs continue on the ground. The others end about when the glider lands.
+const LANDING_FILE_PATTERN = /syride|austria|italy|usa/;
+
+// Where the logged position leaves the launch after the hike. Every other log starts at its launch.
+const LAUNCH_TIMES = {
+  'igc/flymaster-annecy-hike-and-fly-8h.igc': Date.parse('2019-06-08T10:45:20Z'),
+};
+const TIME_TOLERANCE_MILLIS = 60_000;
+const ALTITUDE_TOLERANCE_M = 15;
+
+export function acceptsEntry({ file }) {
+  return file.startsWith('igc/');
+}
+
+export function checkEntry({ file, text }) {
+  const { points } = parseIgc(text);
+  const { takeoffs, landings } = findPhaseChanges(points);
+  const launchTime = LAUNCH_TIMES[file] ?? points[0].t;
+  const fieldAltitudeM = getAltitude(points.at(-1));
+  const minLandingCount = LANDING_FILE_PATTERN.test(file) ? 1 : 0;
+
+  assert.equal(takeoffs.length, 1, `${takeoffs.length} takeoffs, expected 1`);
+  assertClose('takeoff time', takeoffs[0].t, launchTime, TIME_TOLERANCE_MILLIS);
+  assert.ok(
+    [minLandingCount, 1].includes(landings.length),
+    `${landings.length} landings, expected 1`,
+  );
+  for (const landing of landings) {
+    assertClose('landing altitude', getAltitude(landing), fieldAltitudeM, ALTITUDE_TOLERANCE_M);
+  }
+}
+
+function getAltitude({ baroAltM, gpsAltM }) {
+  return baroAltM ?? gpsAltM;
+}
+
+/** Feeds the points to the live instruments, and returns those of the takeoffs and landings. */
+function findPhaseChanges(points) {
+  const takeoffs = [];
+  const landings = [];
+  let flightState = INITIAL_FLIGHT_STATE;
+  for (const fix of points) {
+    const wasAirborne = flightState.soaring.isAirborne;
+    flightState = applyPoint(flightState, fix);
+    const { motion, ...values } = flightState.soaring;
+    assert.ok(hasOnlyFiniteNumbers(values), `a soaring value is not finite at t ${fix.t}`);
+    if (values.isAirborne !== wasAirborne) {
+      (wasAirborne ? landings : takeoffs).push(points.find(({ t }) => t >= motion.phase.changedAt));
+    }
+  }
+  return { takeoffs, landings };
+}
+
+function applyPoint(flightState, fix) {
+  const config = { qnhHpa: 1013.25, hasCurrentQnh: false };
+  const { t, pressureHpa } = fix;
+  return [
+    { type: 'pressure', source: 'phone', t, pressureHpa },
+    { type: 'fix', stream: 'task', t, fix },
+  ].reduce((state, sample) => updateFlightState(state, sample, config), flightState);
+}
+
+function hasOnlyFiniteNumbers(value) {
+  return typeof value === 'number'
+    ? Number.isFinite(value)
+    : Object.values(value ?? {}).every(hasOnlyFiniteNumbers);
+}

@@ -1,0 +1,23 @@
+import { INITIAL_FLIGHT_STATE, replayTrackPoint } from '../../src/domain/instruments/flightState';
+import { simulateManeuvers } from '../simulator/simulateManeuvers';
+
+/** Returns the soaring state after each of `points`. */
+export function replaySoaringStates(points) {
+  let flightState = INITIAL_FLIGHT_STATE;
+  return points.map((point) => {
+    flightState = replayTrackPoint(flightState, point);
+    return flightState.soaring;
+  });
+}
+
+/** Returns the soaring state at the end of `simulateManeuvers`. */
+export function flyManeuvers(maneuvers, wind) {
+  return replaySoaringStates(simulateManeuvers(maneuvers, wind)).at(-1);
+}
+
+/** Returns what a logger with this interval stores of 1 Hz points: no speed and no heading. */
+export function downsamplePoints(points, intervalS) {
+  return points
+    .filter((_point, index) => index % intervalS === 0)
+    .map((point) => ({ ...point, speedMs: null, headingDeg: null }));
+}
