@@ -1,4 +1,4 @@
-import { isAirTransport, TRANSPORT_TYPES } from '../config/transportTypes';
+import { AIR_TRANSPORTS } from '../config/transportTypes';
 import { createMatchCriteria, isSameFlight } from '../domain/logbook/flightMatch';
 import { buildThumbnailPath } from '../domain/track/thumbnail';
 import { summarizeTrack } from '../domain/track/trackSummary';
@@ -7,7 +7,6 @@ import { insertTrackPoints, selectSurroundingPoints, selectTrackPoints } from '.
 
 const PAGE_SIZE = 20;
 const FIRST_CURSOR = { startedAt: Number.MAX_SAFE_INTEGER, id: '' };
-const AIR_TRANSPORTS = Object.keys(TRANSPORT_TYPES).filter(isAirTransport);
 const ANALYZED_FLIGHTS = 'flights LEFT JOIN flightAnalyses ON flightId = id';
 
 /** Reads and edits the flight log. `recordingRepository` writes the flight in progress. */

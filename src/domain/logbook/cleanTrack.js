@@ -7,7 +7,6 @@ import {
   calculateStepSpeed,
   groupRepeatedPoints,
   hasSamePosition,
-  MAX_GLIDER_VERTICAL_SPEED_MS,
 } from './pointSteps';
 
 // Thins a faster logger to about 1 Hz, but keeps every point of a 1 Hz logger with jitter.
@@ -31,7 +30,8 @@ const POSITION_RULE = {
   maxStep: 400,
 };
 
-const MAX_VERTICAL_SPEED_MS = 150;
+// In m/s, like the position limits. A spiral dive reaches 20 m/s, and a free fall 60 m/s.
+const ALTITUDE_LIMITS = { minJump: 50, maxStep: 150 };
 
 function excludePoints(points, excludedPoints) {
   const excludedSet = new Set(excludedPoints);
@@ -62,8 +62,7 @@ function findInvalidAltitudes(points, field) {
       const to = toGroup[0];
       return Math.abs(to[field] - from[field]) / calculateIntervalS(from, to);
     },
-    minJump: MAX_GLIDER_VERTICAL_SPEED_MS,
-    maxStep: MAX_VERTICAL_SPEED_MS,
+    ...ALTITUDE_LIMITS,
   });
   return new Set([...knownPoints.filter((point) => !isInRange(point)), ...spikeGroups.flat()]);
 }

@@ -3,12 +3,7 @@ import { calculateBearing } from '../geo/sphere';
 import { appendVarioSample, calculateVerticalSpeed } from '../instruments/vario';
 import { createTrackPoint } from '../track/trackPoint';
 import { calculateLocalMedian } from './outliers';
-import {
-  calculateIntervalS,
-  calculateStepSpeed,
-  hasSamePosition,
-  MAX_GLIDER_VERTICAL_SPEED_MS,
-} from './pointSteps';
+import { calculateIntervalS, calculateStepSpeed, hasSamePosition } from './pointSteps';
 
 // A speed may differ from the median of five steps by this much, plus the acceleration over its step.
 const SPEED_TOLERANCE_MS = 3;
@@ -17,6 +12,9 @@ const MEDIAN_RADIUS = 2;
 
 // IGC rounds positions to 1.9 m, which is 7 km/h over one second. Such short steps are averaged.
 const MAX_AVERAGED_SPAN_S = 4;
+
+// A larger change from one step to the next is a receiver correcting its altitude, and no climb.
+const MAX_VARIO_CHANGE_MS = 15;
 
 /** A logger that skips a position and catches up later shows twice the speed for one step. */
 function replaceSpeedSpikes(speedsMs, positions) {
@@ -57,8 +55,7 @@ function listVarios(points, field) {
     const stepMs = previous
       ? (sample.altitudeM - previous.altitudeM) / calculateIntervalS(previous, sample)
       : 0;
-    // A receiver corrects its altitude in one step, which is no climb.
-    const isCorrection = Math.abs(stepMs - previousStepMs) > MAX_GLIDER_VERTICAL_SPEED_MS;
+    const isCorrection = Math.abs(stepMs - previousStepMs) > MAX_VARIO_CHANGE_MS;
     previousStepMs = stepMs;
     window = appendVarioSample(isCorrection ? [] : window, sample, Infinity);
     return calculateVerticalSpeed(window);

@@ -1,9 +1,6 @@
 import { MILLIS_PER_SECOND } from '../../config/units';
 import { calculateDistance } from '../geo/sphere';
 
-/** A spiral dive reaches 20 m/s. */
-export const MAX_GLIDER_VERTICAL_SPEED_MS = 25;
-
 export function calculateIntervalS(from, to) {
   return (to.t - from.t) / MILLIS_PER_SECOND;
 }

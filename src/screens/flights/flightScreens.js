@@ -1,1 +1,7 @@
-export const FLIGHT_SCREENS = [];
+import FlightDetailScreen from './FlightDetailScreen';
+import PlayerScreen from './PlayerScreen';
+
+export const FLIGHT_SCREENS = [
+  { name: 'FlightDetail', component: FlightDetailScreen, hasMap: true },
+  { name: 'Player', component: PlayerScreen, hasMap: true },
+];

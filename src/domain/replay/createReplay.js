@@ -1,0 +1,89 @@
+import { cumsum, median, pairs } from 'd3-array';
+import { calculateAngleDifference, normalizeBearing } from '../geo/angles';
+import { calculateDistance } from '../geo/sphere';
+import { INITIAL_FLIGHT_STATE } from '../instruments/flightState';
+import { updateCourse } from '../instruments/groundMotion';
+import { buildChunkedTrack, MAX_CHUNK_POINT_COUNT } from '../track/chunkedTrack';
+import { findPointIndex, interpolatePosition } from '../track/trackInterpolation';
+import { createStateLookup } from './createStateLookup';
+
+// The trail is 20 to 25 minutes at 1 Hz, so a seek sends a bounded number of points to the map.
+const TRAIL_CHUNK_COUNT = 4;
+
+// Consecutive chunks share one point.
+const CHUNK_STEP_COUNT = MAX_CHUNK_POINT_COUNT - 1;
+
+// An interval is a gap in the recording if it exceeds both this time and this many usual intervals.
+const MIN_GAP_MILLIS = 30_000;
+const MIN_GAP_INTERVAL_COUNT = 3;
+
+function listRunningMaxSpeeds(points) {
+  let maxSpeedMs = null;
+  return points.map(({ speedMs }) => {
+    maxSpeedMs = speedMs === null ? maxSpeedMs : Math.max(maxSpeedMs ?? 0, speedMs);
+    return maxSpeedMs;
+  });
+}
+
+/** Moves the position and course towards nextPoint. The meters keep the recorded values. */
+function interpolateFlightState(flightState, nextPoint, time) {
+  const { fix, courseDeg } = flightState;
+  const fraction = (time - fix.t) / (nextPoint.t - fix.t);
+  const turnDeg = calculateAngleDifference(courseDeg, updateCourse(courseDeg, nextPoint));
+  return {
+    ...flightState,
+    now: time,
+    lastFix: { ...nextPoint, ...interpolatePosition([fix, nextPoint], time) },
+    courseDeg: courseDeg === null ? null : normalizeBearing(courseDeg + turnDeg * fraction),
+  };
+}
+
+/** Gives the readings at any time of a recorded track, at a cost independent of its length. */
+export function createReplay(points) {
+  const stateLookup = createStateLookup(points);
+  const { chunks } = buildChunkedTrack(points);
+  const distancesM = cumsum([0, ...pairs(points, calculateDistance)]);
+  const maxSpeedsMs = listRunningMaxSpeeds(points);
+  const usualIntervalMillis = median(pairs(points, (from, to) => to.t - from.t)) ?? 0;
+  const gapMillis = Math.max(MIN_GAP_MILLIS, MIN_GAP_INTERVAL_COUNT * usualIntervalMillis);
+
+  function calculateFlightState(index, time) {
+    const flightState = stateLookup.getFlightState(index);
+    const point = points[index];
+    const nextPoint = points[index + 1];
+    if (!nextPoint || time <= point.t) {
+      return flightState;
+    }
+    if (nextPoint.t - point.t <= gapMillis) {
+      return interpolateFlightState(flightState, nextPoint, time);
+    }
+    return { ...INITIAL_FLIGHT_STATE, now: time, lastFix: point, courseDeg: flightState.courseDeg };
+  }
+
+  function selectTrail(index, position) {
+    const chunkCount = Math.min(Math.floor(index / CHUNK_STEP_COUNT), chunks.length);
+    return {
+      chunks: chunks.slice(Math.max(0, chunkCount - TRAIL_CHUNK_COUNT), chunkCount),
+      livePoints: points.slice(chunkCount * CHUNK_STEP_COUNT, index + 1).concat(position),
+    };
+  }
+
+  return {
+    buildCheckpoints: stateLookup.buildCheckpoints,
+
+    /** Returns `{ flightState, track, trip }`, as in the live readings. */
+    getReadings(time) {
+      const index = findPointIndex(points, time);
+      const flightState = calculateFlightState(index, time);
+      return {
+        flightState,
+        track: selectTrail(index, flightState.lastFix),
+        trip: {
+          durationMillis: time - points[0].t,
+          distanceM: distancesM[index],
+          maxSpeedMs: maxSpeedsMs[index],
+        },
+      };
+    },
+  };
+}

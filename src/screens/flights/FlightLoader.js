@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import Header from '../../components/Header';
+import QueryContent from '../../components/QueryContent';
+import { useTranslator } from '../../hooks/useSettings';
+
+const FILL_STYLE = { flex: 1 };
+
+/** Shows `children(data)` on a map screen, or else the loading, failed or deleted state of `query`. */
+export default function FlightLoader({ query, children }) {
+  const t = useTranslator();
+  const navigation = useNavigation();
+  if (query.data) {
+    return children(query.data);
+  }
+  return (
+    <SafeAreaView style={FILL_STYLE}>
+      <Header title={t('app.tabs.Flights')} hasBackButton />
+      <QueryContent query={query}>
+        {() => (
+          <EmptyState title={t('flights.detail.missing')}>
+            <Button label={t('common.close')} onPress={() => navigation.goBack()} />
+          </EmptyState>
+        )}
+      </QueryContent>
+    </SafeAreaView>
+  );
+}

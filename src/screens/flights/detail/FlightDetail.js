@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { createStore } from 'zustand';
+import FlightAirspaceCheck from '../../../components/airspace/FlightAirspaceCheck';
+import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
+import IconButton from '../../../components/IconButton';
+import MapPanelLayout from '../../../components/map/MapPanelLayout';
+import ThermalListRow from '../../../components/soaring/ThermalListRow';
+import { useFlightAnalysis } from '../../../hooks/useFlightAnalysis';
+import { useFlightStatus, useTrackPoints } from '../../../hooks/useFlights';
+import { useTranslator } from '../../../hooks/useSettings';
+import FlightGraph from './FlightGraph';
+import { FlightSubtitle, FlightTitle } from './FlightHeader';
+import FlightMap from './FlightMap';
+import FlightOverlay from './FlightOverlay';
+import FlightStats from './FlightStats';
+import { InterruptedActions, RecordingActions } from './OpenFlightActions';
+import { useTrackActions } from './useTrackActions';
+
+function FinishedActions({ trackActions }) {
+  return (
+    <ButtonRow>
+      {trackActions.map(({ icon, label, isAvailable, isBusy, onPress }, index) => (
+        <Button
+          key={label}
+          label={label}
+          icon={index === 0 ? icon : undefined}
+          variant={index === 0 ? 'primary' : 'secondary'}
+          disabled={!isAvailable}
+          isBusy={isBusy}
+          onPress={onPress}
+        />
+      ))}
+    </ButtonRow>
+  );
+}
+
+const FOOTERS = {
+  finished: FinishedActions,
+  interrupted: InterruptedActions,
+  recording: RecordingActions,
+};
+
+export default function FlightDetail({ flight }) {
+  const t = useTranslator();
+  const navigation = useNavigation();
+  const status = useFlightStatus(flight);
+  const pointsQuery = useTrackPoints(flight);
+  const analysis = useFlightAnalysis(flight.id).data;
+  const [overlayName, setOverlayName] = useState(null);
+  // A store, so that scrubbing renders only the graph's cursor and the map's marker.
+  const [cursorStore] = useState(() => createStore(() => ({ time: null })));
+
+  const openPlayer = (startTime) =>
+    navigation.navigate('Player', { flightId: flight.id, startTime });
+  const trackActions = useTrackActions({
+    flight,
+    onOpenPlayer: openPlayer,
+    onExport: () => setOverlayName('export'),
+  });
+  const Footer = FOOTERS[status];
+
+  return (
+    <>
+      <MapPanelLayout
+        maxHeight="68%"
+        renderMap={(insets) => (
+          <FlightMap
+            pointsQuery={pointsQuery}
+            analysis={analysis}
+            cursorStore={cursorStore}
+            insets={insets}
+          />
+        )}
+        toolbar={
+          <IconButton
+            icon="arrow-back"
+            variant="map"
+            label={t('common.back')}
+            onPress={() => navigation.goBack()}
+          />
+        }
+        header={<FlightTitle flight={flight} onOpenMenu={() => setOverlayName('menu')} />}
+        footer={<Footer flight={flight} trackActions={trackActions} />}
+      >
+        <FlightSubtitle flight={flight} status={status} analysis={analysis} />
+        <FlightStats flight={flight} analysis={analysis} />
+        <FlightGraph flight={flight} pointsQuery={pointsQuery} cursorStore={cursorStore} />
+        <View className="-mx-3.5 -my-2">
+          {pointsQuery.data?.length > 0 && (
+            <FlightAirspaceCheck
+              flight={flight}
+              points={pointsQuery.data}
+              onOpenPlayer={openPlayer}
+            />
+          )}
+          <ThermalListRow analysis={analysis} onOpenPlayer={openPlayer} />
+        </View>
+      </MapPanelLayout>
+      {overlayName !== null && (
+        <FlightOverlay
+          name={overlayName}
+          flight={flight}
+          status={status}
+          trackActions={trackActions}
+          onOpen={setOverlayName}
+        />
+      )}
+    </>
+  );
+}

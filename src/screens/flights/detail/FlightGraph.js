@@ -1,0 +1,81 @@
+import { useCallback } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import ElevationGraph from '../../../components/graph/ElevationGraph';
+import GraphSlider from '../../../components/graph/GraphSlider';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { useTranslator } from '../../../hooks/useSettings';
+
+const GRAPH_HEIGHT = 132;
+
+function CursorSlider({ cursorStore, ...sliderProps }) {
+  const t = useTranslator();
+  const time = useStore(cursorStore, (cursor) => cursor.time);
+  const moveCursor = useCallback(
+    (newTime) => cursorStore.setState({ time: newTime }),
+    [cursorStore],
+  );
+  return (
+    <GraphSlider
+      {...sliderProps}
+      hasReadout
+      label={t('flights.detail.graph')}
+      time={time}
+      onChange={moveCursor}
+    />
+  );
+}
+
+/** Returns the key of the text that replaces the graph, or null if there is a graph. */
+function getNoticeKey(flight, { isError, isPending, data: points }) {
+  if (isError) {
+    return 'flights.detail.trackFailed';
+  }
+  if (isPending) {
+    return 'common.loading';
+  }
+  if (points.length === 0) {
+    return 'flights.detail.noPoints';
+  }
+  return flight.maxAltM === null ? 'flights.detail.noAltitude' : null;
+}
+
+export default function FlightGraph({ flight, pointsQuery, cursorStore }) {
+  const t = useTranslator();
+  const [size, handleLayout] = useLayoutSize();
+  const noticeKey = getNoticeKey(flight, pointsQuery);
+  const points = pointsQuery.data;
+  return (
+    <Card>
+      <View
+        className="m-1.5 items-center justify-center gap-2"
+        style={{ height: GRAPH_HEIGHT }}
+        onLayout={handleLayout}
+      >
+        {noticeKey !== null && <AppText variant="secondary">{t(noticeKey)}</AppText>}
+        {pointsQuery.isError && (
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('common.retry')}
+            onPress={() => pointsQuery.refetch()}
+          />
+        )}
+        {noticeKey === null && size && (
+          <ElevationGraph
+            hasAxes
+            points={points}
+            width={size.width}
+            height={GRAPH_HEIGHT}
+            renderOverlay={(scales) => (
+              <CursorSlider scales={scales} points={points} cursorStore={cursorStore} />
+            )}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { useStore } from 'zustand';
+import Icon from '../../../components/Icon';
+import ScoreLayer from '../../../components/map/ScoreLayer';
+import TrackLayer from '../../../components/map/TrackLayer';
+import { calculateBoundingBox } from '../../../domain/geo/lineCoordinates';
+import { interpolatePosition } from '../../../domain/track/trackInterpolation';
+import { COLORS } from '../../../styles/tokens';
+import FlightTrackMap from '../FlightTrackMap';
+import PointMarkerLayer from '../PointMarkerLayer';
+
+function CursorLayer({ points, cursorStore }) {
+  const time = useStore(cursorStore, (cursor) => cursor.time);
+  return (
+    time !== null && <PointMarkerLayer type="cursor" position={interpolatePosition(points, time)} />
+  );
+}
+
+function TrackMap({ points, analysis, cursorStore, insets }) {
+  const bbox = useMemo(() => calculateBoundingBox(points), [points]);
+  return (
+    <FlightTrackMap points={points} bbox={bbox} insets={insets}>
+      <ScoreLayer analysis={analysis} />
+      <TrackLayer id="flight-track" points={points} />
+      <CursorLayer points={points} cursorStore={cursorStore} />
+    </FlightTrackMap>
+  );
+}
+
+/** The map is mounted only with the track, so that it loads no tiles of another area first. */
+export default function FlightMap({ pointsQuery, insets, ...layerProps }) {
+  if (pointsQuery.data?.length > 0) {
+    return <TrackMap points={pointsQuery.data} insets={insets} {...layerProps} />;
+  }
+  return (
+    <View className="flex-1 items-center justify-center bg-mapBackground">
+      {pointsQuery.isPending ? (
+        <ActivityIndicator size="large" color={COLORS.outline} />
+      ) : (
+        <Icon name="map-outline" size={40} tone="outline" />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import Icon from '../../../components/Icon';
+import PathThumbnail from '../../../components/PathThumbnail';
+import Tag from '../../../components/Tag';
+import { isAirTransport, TRANSPORT_TYPES } from '../../../config/transportTypes';
+import { getDurationMillis } from '../../../domain/logbook/flightTimes';
+import { useFlightStatus, useLiveFlight } from '../../../hooks/useFlights';
+import { useFormatter, useTranslator } from '../../../hooks/useSettings';
+import FlightStatusTag from '../FlightStatusTag';
+
+const FAI_TYPES = ['fai', 'closedFai'];
+
+function FlightFigure({ icon, label, text }) {
+  return (
+    <View className="flex-row items-center gap-1">
+      <Icon name={icon} size={15} tone="mutedForeground" />
+      <AppText variant="chip" aria-label={`${label}: ${text}`}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+export default memo(function FlightCard({ flight: storedFlight }) {
+  const t = useTranslator();
+  const { formatAltitude, formatDay, formatDistance, formatDuration, formatTime } = useFormatter();
+  const navigation = useNavigation();
+  const flight = useLiveFlight(storedFlight);
+  const status = useFlightStatus(flight);
+  const transportIcon = TRANSPORT_TYPES[flight.transport].icon;
+  return (
+    <Card>
+      <Pressable
+        role="button"
+        className="flex-row items-center gap-3 p-3 active:bg-control"
+        onPress={() => navigation.navigate('FlightDetail', { flightId: flight.id })}
+      >
+        <View className="items-center justify-center">
+          <PathThumbnail path={flight.thumbnailPath} />
+          {flight.thumbnailPath === '' && (
+            <View className="absolute">
+              <Icon name={transportIcon} iconSet="material" size={32} tone="accent" />
+            </View>
+          )}
+        </View>
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
+            <AppText variant="rowTitle" numberOfLines={2} className="shrink">
+              {flight.name}
+            </AppText>
+            <FlightStatusTag status={status} />
+            {FAI_TYPES.includes(flight.xcType) && <Tag label={t('flights.tags.fai')} />}
+          </View>
+          <View className="flex-row items-center gap-1.5">
+            {!isAirTransport(flight.transport) && (
+              <Icon name={transportIcon} iconSet="material" size={15} tone="mutedForeground" />
+            )}
+            <AppText variant="secondary" className="shrink">
+              {formatDay(flight.startedAt)} · {formatTime(flight.startedAt)}
+            </AppText>
+          </View>
+          <View className="max-w-[300px] flex-row flex-wrap justify-between gap-x-2 gap-y-0.5 pt-1.5">
+            <FlightFigure
+              icon="time-outline"
+              label={t('flights.stats.duration')}
+              text={formatDuration(getDurationMillis(flight)).text}
+            />
+            <FlightFigure
+              icon="swap-horizontal"
+              label={t('flights.stats.distance')}
+              text={formatDistance(flight.distanceM).text}
+            />
+            <FlightFigure
+              icon="arrow-up"
+              label={t('flights.stats.maxAltitude')}
+              text={formatAltitude(flight.maxAltM).text}
+            />
+          </View>
+        </View>
+      </Pressable>
+    </Card>
+  );
+});

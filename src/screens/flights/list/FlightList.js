@@ -1,0 +1,43 @@
+import { useMemo } from 'react';
+import { FlatList, View } from 'react-native';
+import { CONTENT_STYLE } from '../../../components/ScrollContent';
+import SectionLabel from '../../../components/SectionLabel';
+import { buildLogbookRows } from '../../../domain/logbook/logbookRows';
+import { useFormatter } from '../../../hooks/useSettings';
+import FlightCard from './FlightCard';
+import YearTotals from './YearTotals';
+
+// In screen heights: two above and two below the visible one are rendered.
+const WINDOW_SIZE = 5;
+
+function MonthLabel({ time }) {
+  return <SectionLabel>{useFormatter().formatMonth(time)}</SectionLabel>;
+}
+
+function renderRow({ item, index }) {
+  if (item.type === 'flight') {
+    return <FlightCard flight={item.flight} />;
+  }
+  if (item.type === 'month') {
+    return <MonthLabel time={item.time} />;
+  }
+  return (
+    <View className={index === 0 ? '' : 'pt-5'}>
+      <YearTotals time={item.time} />
+    </View>
+  );
+}
+
+export default function FlightList({ flights, onEndReached }) {
+  const rows = useMemo(() => buildLogbookRows(flights), [flights]);
+  return (
+    <FlatList
+      data={rows}
+      renderItem={renderRow}
+      contentContainerStyle={CONTENT_STYLE}
+      windowSize={WINDOW_SIZE}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { sum } from 'd3-array';
+import { View } from 'react-native';
+import Meter from '../../../components/meters/Meter';
+import { METERS } from '../../../components/meters/meterTable';
+import { isAirTransport } from '../../../config/transportTypes';
+import { useReadings } from '../../../hooks/useReadings';
+
+export const METER_GAP = 8;
+
+const MAX_WIDTH = 480;
+const THERMAL_METER_SIZE = 116;
+
+// A lower map shows only the first row, so that the meters do not cover the track.
+const MIN_FULL_HEIGHT = 330;
+
+// `widthShares` has the types of a row's meters as keys.
+const AIR_ROWS = [
+  { height: 76, widthShares: { vario: 0.41, altitude: 0.32, speed: 0.27 } },
+  {
+    height: 56,
+    widthShares: { aboveGround: 0.41, wind: 0.32, glide: 0.27 },
+  },
+];
+const GROUND_ROWS = [{ height: 76, widthShares: { speed: 0.32, altitude: 0.34, distance: 0.34 } }];
+
+/** Returns the `rows` of meters that fit above a map of freeHeight, and the `height` that they cover. */
+export function selectMeterLayout(transport, freeHeight) {
+  const allRows = isAirTransport(transport) ? AIR_ROWS : GROUND_ROWS;
+  const rows = freeHeight >= MIN_FULL_HEIGHT ? allRows : [{ ...allRows[0], height: 58 }];
+  return { rows, height: sum(rows, (row) => row.height + METER_GAP) };
+}
+
+function ThermalAssistant() {
+  const isVisible = useReadings(METERS.thermal.isVisible);
+  return (
+    isVisible && <Meter type="thermal" width={THERMAL_METER_SIZE} height={THERMAL_METER_SIZE} />
+  );
+}
+
+/** The Fly screen's meters, showing the readings of the surrounding ReadingsContext. */
+export default function PlayerMeters({ rows, width }) {
+  return (
+    <View style={{ gap: METER_GAP }}>
+      {rows.map(({ height, widthShares }) => {
+        const types = Object.keys(widthShares);
+        const rowWidth = Math.min(width, MAX_WIDTH) - (types.length - 1) * METER_GAP;
+        return (
+          <View key={types[0]} className="flex-row" style={{ gap: METER_GAP }}>
+            {types.map((type) => (
+              <Meter key={type} type={type} width={rowWidth * widthShares[type]} height={height} />
+            ))}
+          </View>
+        );
+      })}
+      {rows === AIR_ROWS && <ThermalAssistant />}
+    </View>
+  );
+}
