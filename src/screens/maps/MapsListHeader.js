@@ -42,11 +42,9 @@ export default function MapsListHeader() {
             current: selectedSource.name,
           })}
           actions={[
-            { label: t('maps.offer.dismiss'), isCompact: true, onPress: mapSources.dismissOffer },
+            { label: t('maps.offer.dismiss'), onPress: mapSources.dismissOffer },
             {
               label: t('maps.offer.accept'),
-              isCompact: true,
-              variant: 'primary',
               onPress: () => mapSources.selectSource(offeredRegion.sourceId),
             },
           ]}

@@ -18,16 +18,15 @@ import RegionDialogs from './RegionDialogs';
 
 /** Downloads are in the order of the queue, and saved regions newest first. */
 function groupRegions(regions, t, { formatFileSize }) {
-  const savedRegions = regions.filter(({ state }) => state === 'done').reverse();
-  const size = formatFileSize(sum(savedRegions, ({ bytes }) => bytes)).text;
+  const filterByState = (...states) => regions.filter(({ state }) => states.includes(state));
+  const size = formatFileSize(sum(filterByState('done'), ({ bytes }) => bytes)).text;
   return [
-    {
-      key: 'unfinished',
-      title: t('maps.sections.unfinished'),
-      data: regions.filter(({ state }) => state !== 'done'),
-    },
-    { key: 'saved', title: t('maps.sections.saved', { size }), data: savedRegions },
-  ].filter(({ data }) => data.length > 0);
+    { key: 'downloading', data: filterByState('queued', 'downloading', 'paused') },
+    { key: 'failed', data: filterByState('failed') },
+    { key: 'saved', data: filterByState('done').reverse() },
+  ]
+    .filter(({ data }) => data.length > 0)
+    .map((section) => ({ ...section, title: t(`maps.sections.${section.key}`, { size }) }));
 }
 
 export default function MapsScreen({ navigation }) {

@@ -5,14 +5,14 @@ import IconButton from '../../components/IconButton';
 import BaseMap from '../../components/map/BaseMap';
 import MapPanelLayout from '../../components/map/MapPanelLayout';
 import StatGrid from '../../components/StatGrid';
-import { formatZoomRange } from '../../domain/tiles/zoomLevels';
+import { measureBbox } from '../../domain/tiles/bbox';
 import { useRegions } from '../../hooks/useRegions';
 import { useFormatter, useTranslator } from '../../hooks/useSettings';
 import RegionControls from './RegionControls';
 import RegionDialogs from './RegionDialogs';
 import RegionOutlineLayer from './RegionOutlineLayer';
 import RegionStatus from './RegionStatus';
-import { formatBboxSize, joinDetails } from './regionText';
+import { joinDetails } from './regionText';
 
 /** Shows the outline of `params.regionId` among the other regions, on the region's own map. */
 export default function RegionDetailScreen({ navigation, route }) {
@@ -30,13 +30,11 @@ export default function RegionDetailScreen({ navigation, route }) {
     return null;
   }
 
+  const { widthM, heightM } = measureBbox(region.bbox);
   const stats = [
-    { label: t('maps.stats.zoom'), value: formatZoomRange(region) },
+    { label: t('maps.stats.width'), ...formatter.formatDistance(widthM) },
+    { label: t('maps.stats.height'), ...formatter.formatDistance(heightM) },
     { label: t('maps.stats.tiles'), value: formatter.formatCount(region.tileCount) },
-    {
-      label: t('maps.stats.size'),
-      ...formatter.formatFileSize(region.state === 'downloading' ? null : region.bytes),
-    },
   ];
   return (
     <>
@@ -67,15 +65,14 @@ export default function RegionDetailScreen({ navigation, route }) {
           <AppText variant="rowTitle">
             {joinDetails([
               region.sourceName !== region.name && region.sourceName,
-              formatBboxSize(region.bbox, formatter),
+              formatter.formatDate(region.createdAt),
             ])}
           </AppText>
           <RegionStatus region={region} />
         </View>
-        <StatGrid stats={stats} />
-        <AppText variant="secondary" className="pb-2">
-          {t('maps.savedOn', { date: formatter.formatDate(region.createdAt) })}
-        </AppText>
+        <View className="pb-2">
+          <StatGrid stats={stats} />
+        </View>
       </MapPanelLayout>
       <RegionDialogs region={region} dialogName={dialogName} onChange={setDialogName} />
     </>

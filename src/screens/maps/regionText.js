@@ -2,7 +2,7 @@ import { measureBbox } from '../../domain/tiles/bbox';
 import { formatZoomRange } from '../../domain/tiles/zoomLevels';
 
 export function joinDetails(details) {
-  return details.filter(Boolean).join(' · ');
+  return details.filter(Boolean).join('\u00A0· ');
 }
 
 /** A region finishes only with a complete map, so any tile that it then lacks is terrain. */

@@ -19,7 +19,7 @@ function describeSavedTiles(regions) {
  * The saved regions, held in memory because maps and terrain read them synchronously.
  * `tileRevision` in its store increases whenever the set of saved tiles has changed.
  */
-export function createRegionCatalog({ database, dataChanges, messages, tileFiles }) {
+export function createRegionCatalog({ platform, database, dataChanges, messages, tileFiles }) {
   const repository = createRegionRepository({ database });
   const store = createStore(() => ({ regions: [], tileRevision: 0 }));
 
@@ -46,7 +46,7 @@ export function createRegionCatalog({ database, dataChanges, messages, tileFiles
    * the next launch finds the region unfinished, and resuming counts its files again.
    */
   function storeCheckpoint(regionId, changes) {
-    return repository.updateRegion(regionId, changes).catch(() => {});
+    return repository.updateRegion(regionId, changes).catch(platform.logger.logError);
   }
 
   function updateDownloadState(regionId, changes) {

@@ -10,20 +10,27 @@ const TILES_PER_STORAGE_CHECK = 100;
 
 /** Saves the tiles that a region lacks. Its files are the only record of what is already saved. */
 export function createRegionDownloader({ platform, tileFiles, regionCatalog, mapSources }) {
-  const { appState, fileSystem } = platform;
+  const { appState, fileSystem, logger } = platform;
   const tileFetcher = createTileFetcher({ platform, tileFiles });
 
   async function saveTile({ region, layer, urlTemplate, reusableRegions }, tile, signal) {
     const tileUri = tileFiles.getTileUri(region.id, layer, tile);
     const fileInfo = await fileSystem.getFileInfo(tileUri);
-    if (fileInfo !== null) {
+    if (fileInfo?.size > 0) {
       return { byteCount: fileInfo.size };
+    }
+    if (fileInfo !== null) {
+      // A power loss can leave a moved file without its content.
+      await fileSystem.deleteEntry(tileUri);
     }
     const overlappingRegions = reusableRegions.filter(({ bbox }) => overlapsTile(bbox, tile));
     const savedUri = await tileFiles.findTileUri(overlappingRegions, layer, tile);
     const copyResult = savedUri && (await tileFetcher.copyTile(savedUri, tileUri));
     if (copyResult && !copyResult.failure) {
       return copyResult;
+    }
+    if (urlTemplate === null) {
+      return { failure: 'sourceDeleted' };
     }
     return tileFetcher.fetchTile({ url: buildTileUrl(urlTemplate, tile), tileUri, signal });
   }
@@ -64,17 +71,21 @@ export function createRegionDownloader({ platform, tileFiles, regionCatalog, map
       }
     }
 
+    function handleWorkerError(error) {
+      logger.logError(error);
+      stopWorkers('writeFailed');
+    }
+
     signal.addEventListener('abort', () => stopWorkers('aborted'));
     await Promise.all(
-      range(CONCURRENT_REQUEST_COUNT).map(() =>
-        runWorker().catch(() => stopWorkers('writeFailed')),
-      ),
+      range(CONCURRENT_REQUEST_COUNT).map(() => runWorker().catch(handleWorkerError)),
     );
     return stopReason ?? (hasMissingTiles ? 'missingTiles' : null);
   }
 
-  function downloadMap(job, source) {
+  function downloadMap(job) {
     const { zoomRanges, sourceId } = job.region;
+    const source = mapSources.getSource(sourceId);
     // A chart expires, so an earlier download of it is never reused.
     const canReuseTiles = source.category !== 'aeronautical';
     return downloadLayer({
@@ -109,16 +120,12 @@ export function createRegionDownloader({ platform, tileFiles, regionCatalog, map
      * meaningless once `signal` has aborted. Counts each tile in `totals`, `{ savedTileCount, bytes }`.
      */
     async downloadTiles({ region, totals, signal }) {
-      const source = mapSources.getSource(region.sourceId);
-      if (source.urlTemplate === null) {
-        return 'sourceDeleted';
-      }
       const otherDownloads = regionCatalog
         .listRegions()
         .filter(({ id, origin }) => id !== region.id && origin === 'download');
       const job = { region, totals, signal, otherDownloads };
 
-      const mapStopReason = await downloadMap(job, source);
+      const mapStopReason = await downloadMap(job);
       if (mapStopReason !== null && mapStopReason !== 'missingTiles') {
         return mapStopReason;
       }

@@ -73,7 +73,7 @@ export function createTerrain({ platform, instruments, regionCatalog, tileFiles 
     // If the regions cannot be read, the elevation stays unknown and the next fix tries again.
     loadElevations([fix, ...listGridPositions(surroundings, 2)]).then(
       publishGroundElevation,
-      () => {},
+      platform.logger.logError,
     );
   }
 

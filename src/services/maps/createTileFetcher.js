@@ -17,7 +17,7 @@ const RETRY_DELAYS_MILLIS = {
 
 /** Saves single tiles. A result is `{ byteCount }`, or `{ failure }` with a region's stop reason. */
 export function createTileFetcher({ platform, tileFiles }) {
-  const { clock, downloads, fileSystem } = platform;
+  const { clock, downloads, fileSystem, logger } = platform;
   let responseCount = 0;
 
   /** Resolves after delayMillis, or as soon as `signal` aborts. */
@@ -37,6 +37,12 @@ export function createTileFetcher({ platform, tileFiles }) {
     return (await fileSystem.getFreeBytes()) < RESERVED_BYTES;
   }
 
+  async function describeError(error, defaultFailure) {
+    // iOS translates its error messages, so the free space is checked too.
+    const isFull = isStorageFullError(error) || (await isStorageShort());
+    return { failure: isFull ? 'storageFull' : defaultFailure };
+  }
+
   async function moveIfImage(temporaryUri, tileUri) {
     const bytes = await fileSystem.readBytes(temporaryUri);
     if (detectImageFormat(bytes) === null) {
@@ -47,13 +53,12 @@ export function createTileFetcher({ platform, tileFiles }) {
     return { byteCount: bytes.length };
   }
 
-  /** Runs transferFile(temporaryUri), turns its rejection into a failure, and cleans up after one. */
+  /** Runs transferFile(temporaryUri), and deletes that file unless it has become a tile. */
   async function runTransfer(transferFile) {
     const temporaryUri = tileFiles.createTemporaryUri();
-    const result = await transferFile(temporaryUri).catch(async (error) => {
-      // iOS translates its error messages, so the free space is checked too.
-      const isFull = isStorageFullError(error) || (await isStorageShort());
-      return { failure: isFull ? 'storageFull' : 'unreachable' };
+    const result = await transferFile(temporaryUri).catch((error) => {
+      logger.logError(error);
+      return describeError(error, 'writeFailed');
     });
     if (result.failure) {
       await fileSystem.deleteEntry(temporaryUri);
@@ -62,13 +67,19 @@ export function createTileFetcher({ platform, tileFiles }) {
   }
 
   function requestTile({ url, tileUri, signal }) {
-    return runTransfer(async (fileUri) => {
-      const { status } = await downloads.downloadFile({ url, fileUri, signal });
+    function handleResponse({ status }, fileUri) {
       responseCount += 1;
       return status === HTTP_OK
         ? moveIfImage(fileUri, tileUri)
         : { failure: FAILURES_BY_STATUS[status] ?? 'refused' };
-    });
+    }
+
+    return runTransfer((fileUri) =>
+      downloads.downloadFile({ url, fileUri, signal }).then(
+        (response) => handleResponse(response, fileUri),
+        (error) => describeError(error, 'unreachable'),
+      ),
+    );
   }
 
   return {

@@ -55,6 +55,14 @@ export function createTileStore(services) {
     return id;
   }
 
+  /** Continues a paused or failed region, or completes the terrain of a finished one. */
+  async function resumeDownload(regionId) {
+    if (!connectivity.store.getState().isConnected) {
+      messages.showMessage('maps.waitingForNetwork');
+    }
+    await downloadQueue.enqueueRegion(regionId);
+  }
+
   /** Selects bbox in the Fly screen's source, or in the default one if that cannot supply it. */
   async function selectArea(bbox) {
     const { selectedSource } = mapSources.store.getState();
@@ -89,9 +97,7 @@ export function createTileStore(services) {
     estimateRegion,
     downloadRegion,
     pauseDownload: (regionId) => downloadQueue.pauseRegion(regionId, 'user'),
-
-    /** Continues a paused or failed region, or completes the terrain of a finished one. */
-    resumeDownload: downloadQueue.enqueueRegion,
+    resumeDownload,
 
     /** Stops the region's download, if it has one, and deletes the region with its tiles. */
     async cancelDownload(regionId) {
@@ -129,10 +135,10 @@ export function createTileStore(services) {
     async downloadArea({ name, bbox }) {
       const selection = await selectArea(bbox);
       const region = findIncompleteDownload(selection, bbox);
-      if (region === undefined || !connectivity.store.getState().isConnected) {
+      if (region === undefined) {
         return downloadRegion({ name, ...selection });
       }
-      await downloadQueue.enqueueRegion(region.id);
+      await resumeDownload(region.id);
       return region.id;
     },
   };

@@ -104,6 +104,15 @@ describe('network loss', () => {
     );
   });
 
+  test('is explained when the user resumes', async () => {
+    const regionId = await downloadWithFault('slow', undefined, 4000);
+    await platform.network.setConnected(false);
+
+    await services.tileStore.resumeDownload(regionId);
+
+    expect(services.messages.store.getState().message.key).toBe('maps.waitingForNetwork');
+  });
+
   test('does not end a pause by the user', async () => {
     const regionId = await downloadWithFault('slow', undefined, 4000);
     await services.tileStore.pauseDownload(regionId);

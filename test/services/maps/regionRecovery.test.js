@@ -71,6 +71,19 @@ describe('a kill during a download', () => {
     expect(services.platform.downloads.takeRequestedUrls()).toHaveLength(TOTAL_TILE_COUNT - 12);
   });
 
+  test('with a power loss is resumed by replacing the empty files', async () => {
+    const { services, regionId } = await killDuringDownload();
+    const { fileSystem } = services.platform;
+    const [tileUri] = fileSystem.listFileUris();
+    const expectedBytes = fileSystem.getFileBytes(tileUri);
+    fileSystem.putFile(tileUri, '');
+
+    await services.tileStore.resumeDownload(regionId);
+    await runForDuration(services, 30_000);
+
+    expect(fileSystem.getFileBytes(tileUri)).toEqual(expectedBytes);
+  });
+
   test('at any write ends with the same files as an undisturbed download', async () => {
     const servicesList = await killAtEveryWrite((services) =>
       downloadTestRegion(services, SMALL_SELECTION),
