@@ -1,5 +1,6 @@
 import { insertRows } from './statements';
 
+const PAGE_SIZE = 100;
 const FILE_COLUMNS = ['id', 'fileName', 'importedAt'];
 const AIRSPACE_COLUMNS = [
   'id',
@@ -21,7 +22,7 @@ export function convertToRow({ polygon, isIncomplete, ...fields }) {
   return { ...fields, isIncomplete: Number(isIncomplete), polygonJson: JSON.stringify(polygon) };
 }
 
-export function convertFromRow({ polygonJson, isIncomplete, ...fields }) {
+export function convertFromRow({ rowid, polygonJson, isIncomplete, ...fields }) {
   return { ...fields, isIncomplete: isIncomplete === 1, polygon: JSON.parse(polygonJson) };
 }
 
@@ -29,8 +30,19 @@ export function createAirspaceRepository({ database }) {
   return {
     listFiles: () => database.selectRows('SELECT * FROM airspaceFiles ORDER BY fileName'),
 
-    listRows: (fileId) =>
-      database.selectRows('SELECT * FROM airspaces WHERE fileId = ? ORDER BY rowid', [fileId]),
+    /** Reads in pages, so that startup and the recorder never wait for a whole country. */
+    async listRows(fileId) {
+      const rows = [];
+      let page;
+      do {
+        page = await database.selectRows(
+          'SELECT rowid, * FROM airspaces WHERE fileId = ? AND rowid > ? ORDER BY rowid LIMIT ?',
+          [fileId, rows.at(-1)?.rowid ?? 0, PAGE_SIZE],
+        );
+        rows.push(...page);
+      } while (page.length === PAGE_SIZE);
+      return rows;
+    },
 
     /** Stores `file` instead of any file of the same name; resolves with whether there was one. */
     replaceFile: (file, rows) =>

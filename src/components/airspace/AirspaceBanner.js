@@ -18,10 +18,14 @@ function WarningBanner({ airspaceId, level, title, message, otherCount }) {
     if (!isChoosing) {
       return undefined;
     }
-    return platform.clock.startTimeout(
-      () => airspaceMonitor.acknowledgeWarning({ airspaceId, level }, 'short'),
-      CHOICE_TIMEOUT_MILLIS,
-    );
+    const acknowledgeBriefly = () =>
+      airspaceMonitor.acknowledgeWarning({ airspaceId, level }, 'short');
+    const cancelTimeout = platform.clock.startTimeout(acknowledgeBriefly, CHOICE_TIMEOUT_MILLIS);
+    // The OK also counts if another warning replaces this one first.
+    return () => {
+      cancelTimeout();
+      acknowledgeBriefly();
+    };
   }, [isChoosing, airspaceId, level, airspaceMonitor, platform]);
 
   const durationActions = ['day', 'short'].map((duration) => ({
@@ -61,7 +65,7 @@ export default function AirspaceBanner() {
           },
     ),
   );
-  // The key discards a pending choice, which must not apply to another airspace or a higher level.
+  // The key keeps a pending choice from applying to another airspace or a higher level.
   return (
     bannerProps && (
       <WarningBanner key={`${bannerProps.airspaceId}/${bannerProps.level}`} {...bannerProps} />

@@ -13,12 +13,13 @@ function getTitle({ level, horizontalM, verticalM, direction }, { formatter, t }
 
 /** Returns the banner's `{ title, message }`. Without a fix the distances are stale and left out. */
 export function describeWarning(warning, hasFix, { formatter, t }) {
-  const { airspace, level, entryTimeS, uncertainty, toleranceM } = warning;
+  const { airspace, level, entryTimeS, uncertainty, gapM, toleranceM } = warning;
   const identity = [getShortName(airspace, t), t(`airspace.categories.${airspace.category}`)];
   if (!hasFix) {
     return { title: t('airspace.warning.noFix'), message: joinDetails(identity) };
   }
   const hasEntryTime = level === 'near' && entryTimeS >= 1;
+  const dependsOnGpsLevel = toleranceM > 0 && gapM > -toleranceM;
   return {
     title: getTitle(warning, { formatter, t }),
     message: joinDetails([
@@ -28,9 +29,7 @@ export function describeWarning(warning, hasFix, { formatter, t }) {
           time: formatter.formatDuration(entryTimeS * MILLIS_PER_SECOND).text,
         }),
       uncertainty !== null && t(`airspace.warning.uncertain.${uncertainty}`),
-      toleranceM > 0 &&
-        Math.abs(warning.gapM) <= Math.max(toleranceM, warning.verticalM) &&
-        t('airspace.warning.byGps'),
+      dependsOnGpsLevel && t('airspace.warning.byGps'),
       airspace.isIncomplete && t('airspace.warning.incomplete'),
     ]),
   };

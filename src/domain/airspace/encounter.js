@@ -1,5 +1,6 @@
 import { measureBoundsDistance } from './bounds';
 import { canBeWithin } from './nearbyAirspaces';
+import { findClosestPoint } from './outline';
 import { measureProximity } from './proximity';
 
 /** An airspace was approached within this separation: 2 km beside it, or 400 m below or above. */
@@ -24,7 +25,8 @@ export function createEncounter(airspace) {
   let insideMillis = 0;
   let nextPathM = 0;
 
-  function recordInside({ boundaryDistanceM, gapM }, time) {
+  function recordInside({ gapM }, pilot, time) {
+    const boundaryDistanceM = findClosestPoint(airspace.outline, pilot.origin).distanceM;
     inside ??= { time, depthM: 0, isDepthVertical: false };
     // The depth is the shortest way out.
     const depthM = Math.min(boundaryDistanceM, -gapM);
@@ -61,7 +63,7 @@ export function createEncounter(airspace) {
       if (uncertainty !== null) {
         uncertain ??= { time, uncertainty };
       } else if (proximity.separationM === 0) {
-        recordInside(proximity, time);
+        recordInside(proximity, pilot, time);
       }
     },
 

@@ -81,19 +81,21 @@ export function measureVertical(airspace, pilot, position) {
  * Returns where an airspace is relative to the pilot:
  * - horizontalM and verticalM, each 0 within the airspace's extent, and separationM, which ranks both;
  * - `direction`, 'above' or 'below' the pilot, if verticalM is positive;
- * - boundaryDistanceM and the signed gapM, which also tell the depth inside;
+ * - gapM to the closer limit, negative between the limits;
  * - toleranceM of gapM, and `uncertainty`: 'altitude' or 'terrain' if that is unknown and decisive.
  */
 export function measureProximity(airspace, pilot) {
-  const closestPoint = findClosestPoint(airspace.outline, pilot.origin);
-  const isWithinOutline = containsPosition(airspace.outline, pilot.origin);
+  const { origin } = pilot;
+  const closestPoint = containsPosition(airspace.outline, origin)
+    ? null
+    : findClosestPoint(airspace.outline, origin);
   // A limit above ground follows the terrain under the airspace, not the valley beside it.
   const { gapM, direction, toleranceM, uncertainty } = measureVertical(
     airspace,
     pilot,
-    isWithinOutline ? pilot.origin : closestPoint,
+    closestPoint ?? origin,
   );
-  const horizontalM = isWithinOutline ? 0 : closestPoint.distanceM;
+  const horizontalM = closestPoint?.distanceM ?? 0;
   const verticalM = Math.max(gapM, 0);
   return {
     airspace,
@@ -101,7 +103,6 @@ export function measureProximity(airspace, pilot) {
     verticalM,
     separationM: Math.hypot(horizontalM, verticalM * VERTICAL_WEIGHT),
     direction,
-    boundaryDistanceM: closestPoint.distanceM,
     gapM,
     toleranceM,
     uncertainty,

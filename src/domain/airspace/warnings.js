@@ -29,8 +29,11 @@ function classifyProximity(proximity, entryTimeS, marginRatio) {
 
 function updateWarning(previous, proximity, entryTimeS, now) {
   const level = classifyProximity(proximity, entryTimeS, previous ? ACTIVE_MARGIN_RATIO : 1);
+  // A warning that only a missing altitude or terrain tile caused ends as soon as that is known.
+  const isResolved = Boolean(previous?.uncertainty) && proximity.uncertainty === null;
   const isHeld =
     previous !== undefined &&
+    !isResolved &&
     getSeverity(level) < getSeverity(previous.level) &&
     Math.abs(now - previous.confirmedAt) < HOLD_MILLIS[previous.level];
   if (isHeld) {

@@ -35,7 +35,7 @@ export default function AirspaceMapScreen({ navigation, route }) {
   }
 
   return (
-    <View className="flex-1">
+    <View testID="airspace-map" className="flex-1">
       <BaseMap bbox={bbox} insets={{ ...insets, top: top + MAP_BUTTON_SIZE }} onPress={handlePress}>
         <AirspaceLayer />
         <PositionLayer />

@@ -7,6 +7,13 @@ import { getSeverity, isAcknowledged } from '../../domain/airspace/warnings';
 
 const SHORT_ACKNOWLEDGEMENT_MILLIS = 5 * MILLIS_PER_MINUTE;
 
+function calculateExpiryTime(now, duration) {
+  const shortExpiryTime = now + SHORT_ACKNOWLEDGEMENT_MILLIS;
+  return duration === 'day'
+    ? Math.max(dayjs(now).endOf('day').valueOf(), shortExpiryTime)
+    : shortExpiryTime;
+}
+
 function isNewOrEscalated(alert, previousAlerts) {
   const previous = previousAlerts.find(({ airspace }) => airspace === alert.airspace);
   return getSeverity(alert.level) > getSeverity(previous?.level);
@@ -70,18 +77,21 @@ export function createAirspaceMonitor(dependencies) {
       refreshState();
     },
 
-    /** Silences `level` and the levels below it for one airspace. `duration` is 'short' or 'day'. */
-    acknowledgeWarning({ airspaceId, level }, duration) {
+    /**
+     * Silences `level` and the levels below it for one airspace, unless they are silent for longer
+     * already. `duration` is 'short' or 'day'.
+     */
+    async acknowledgeWarning({ airspaceId, level }, duration) {
       const now = clock.getTime();
-      const minExpiresAt = now + SHORT_ACKNOWLEDGEMENT_MILLIS;
-      const expiresAt =
-        duration === 'day'
-          ? Math.max(dayjs(now).endOf('day').valueOf(), minExpiresAt)
-          : minExpiresAt;
-      const currentEntries = Object.entries(
-        airspaceSettings.store.getState().acknowledgements,
-      ).filter(([, acknowledgement]) => acknowledgement.expiresAt > now);
-      return airspaceSettings.setAcknowledgements({
+      const expiresAt = calculateExpiryTime(now, duration);
+      const { acknowledgements } = airspaceSettings.store.getState();
+      if (isAcknowledged({ level }, acknowledgements[airspaceId], expiresAt)) {
+        return;
+      }
+      const currentEntries = Object.entries(acknowledgements).filter(
+        ([, acknowledgement]) => acknowledgement.expiresAt > now,
+      );
+      await airspaceSettings.setAcknowledgements({
         ...Object.fromEntries(currentEntries),
         [airspaceId]: { level, expiresAt },
       });

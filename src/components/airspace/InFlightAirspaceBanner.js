@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useServices } from '../../context/ServicesContext';
+import { useIsRecording } from '../../hooks/useRecording';
+import { SCREEN_MARGIN } from '../../styles/tokens';
+import AirspaceBanner from './AirspaceBanner';
+
+// Leaves a screen's header or map toolbar, and so its Back button, uncovered.
+const TOP_OFFSET = 72;
+
+/** Shows warnings over a screen other than Fly, which the pilot has opened during a flight. */
+export default function InFlightAirspaceBanner() {
+  const insets = useSafeAreaInsets();
+  const isRecording = useIsRecording();
+  const isAirborne = useStore(useServices().instruments.store, ({ soaring }) => soaring.isAirborne);
+  if (!isRecording && !isAirborne) {
+    return null;
+  }
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute items-center"
+      style={{
+        top: insets.top + TOP_OFFSET,
+        left: insets.left + SCREEN_MARGIN,
+        right: insets.right + SCREEN_MARGIN,
+      }}
+    >
+      <View className="w-full max-w-[420px]">
+        <AirspaceBanner />
+      </View>
+    </View>
+  );
+}

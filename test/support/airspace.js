@@ -1,0 +1,50 @@
+import { DEFAULT_MUTED_CATEGORIES } from '../../src/domain/airspace/airspaceClasses';
+import { createAirspaceIndex } from '../../src/domain/airspace/airspaceIndex';
+import {
+  INITIAL_AIRSPACE_STATE,
+  updateAirspaceState,
+} from '../../src/domain/airspace/airspaceState';
+import { prepareAirspace } from '../../src/domain/airspace/prepareAirspace';
+import { unprojectFromPlane } from '../../src/domain/geo/localPlane';
+import { parseOpenAir } from '../../src/formats/openair/parseOpenAir';
+import { createFix, LAUNCH_POSITION } from './fixes';
+
+/** Returns the position `x` meters east and `y` meters north of the launch. */
+export function createPosition(x, y = 0) {
+  return unprojectFromPlane(LAUNCH_POSITION, { x, y });
+}
+
+/** Returns the OpenAir text of a rectangle. By default it extends 10 km east of the launch. */
+export function buildBoxText(options = {}) {
+  const { cls = 'D', name = 'BOX', floor = 'GND', ceiling = 'UNL' } = options;
+  const { westM = 0, eastM = westM + 10_000, southM = -5000, northM = southM + 10_000 } = options;
+  const corners = [
+    createPosition(westM, southM),
+    createPosition(westM, northM),
+    createPosition(eastM, northM),
+    createPosition(eastM, southM),
+  ];
+  const pointLines = corners.map(({ lat, lon }) => `DP ${lat.toFixed(7)} N ${lon.toFixed(7)} E\n`);
+  return `AC ${cls}\nAN ${name}\nAL ${floor}\nAH ${ceiling}\n${pointLines.join('')}`;
+}
+
+export function createIndex(text) {
+  return createAirspaceIndex(parseOpenAir(text).airspaces.map(prepareAirspace));
+}
+
+/** Returns the airspace state of a pilot who hovers at `x`, `y` among rectangles; see `buildBoxText`. */
+export function calculateHoverState(boxes, pilotOptions) {
+  const { x = 5000, y = 0, gpsAltM = 2000, altitudeM = gpsAltM } = pilotOptions;
+  const { pressureHpa = null, target = null, getElevation = () => null } = pilotOptions;
+  const fix = createFix({ ...createPosition(x, y), gpsAltM, speedMs: 0 });
+  return updateAirspaceState(
+    INITIAL_AIRSPACE_STATE,
+    { now: fix.t, fix, altitudeM, pressureHpa, varioMs: 0 },
+    {
+      index: createIndex(boxes.map(buildBoxText).join('')),
+      mutedCategories: DEFAULT_MUTED_CATEGORIES,
+      target,
+      getElevation,
+    },
+  );
+}
