@@ -8,7 +8,7 @@ export const LIBRARY_CREDITS = [
   { name: 'React Native Paper', license: 'MIT' },
   { name: 'Reanimated, Gesture Handler, SVG', license: 'MIT' },
   { name: 'NativeWind, Tailwind CSS', license: 'MIT' },
-  { name: 'react-native-ble-plx', license: 'MIT' },
+  { name: 'react-native-ble-plx', license: 'Apache 2.0' },
   { name: 'TanStack Query, Zustand, Valibot', license: 'MIT' },
   { name: 'Day.js, i18n-js', license: 'MIT' },
   { name: 'fast-xml-parser, igc-parser, JSZip, Papa Parse, UPNG.js', license: 'MIT' },

@@ -1,4 +1,3 @@
-import { median } from 'd3-array';
 import { createLineAssembler } from './createLineAssembler';
 import { parsePressureSentence } from './parsePressureSentence';
 import { createPressureReading } from './pressureReading';
@@ -38,9 +37,11 @@ function createSpikeFilter() {
       return reading;
     }
     pressuresHpa = [...pressuresHpa, reading.pressureHpa].slice(-MEDIAN_WINDOW_SIZE);
-    return pressuresHpa.length < MEDIAN_WINDOW_SIZE
-      ? null
-      : { ...reading, pressureHpa: median(pressuresHpa) };
+    if (pressuresHpa.length < MEDIAN_WINDOW_SIZE) {
+      return null;
+    }
+    const [, pressureHpa] = [...pressuresHpa].sort((first, second) => first - second);
+    return { ...reading, pressureHpa };
   };
 }
 

@@ -40,15 +40,15 @@ export function createAltimeterScanner({ platform, bluetoothAccess }) {
     }
   }
 
-  /** The state is 'unknown' while iOS shows its prompt; the scan then starts with the next state. */
-  function scanIfAvailable() {
-    const { bluetoothState } = bluetoothAccess.store.getState();
-    if (store.getState().status === 'idle' || bluetoothState === 'unknown') {
+  /** Runs after each reading of the Bluetooth state, which is 'unknown' while iOS shows its prompt. */
+  function synchronizeScan({ bluetoothState }) {
+    const { status } = store.getState();
+    if (status === 'idle' || bluetoothState === 'unknown') {
       return;
     }
     if (bluetoothState !== 'on') {
       setStatus('blocked', bluetoothState);
-    } else if (stopFunctions.length === 0) {
+    } else if (status !== 'finished' && stopFunctions.length === 0 && appState.isActive()) {
       store.setState({ status: 'scanning', problem: null, devices: [] });
       stopFunctions = [
         bluetooth.startScan({
@@ -71,18 +71,13 @@ export function createAltimeterScanner({ platform, bluetoothAccess }) {
       store.setState({ devices: [] });
       if (await bluetooth.requestScanPermission()) {
         await bluetoothAccess.watchState();
-        scanIfAvailable();
       } else {
         setStatus('blocked', 'denied');
       }
     },
 
     startService() {
-      bluetoothAccess.store.subscribe(({ bluetoothState }, previous) => {
-        if (bluetoothState !== previous.bluetoothState) {
-          scanIfAvailable();
-        }
-      });
+      bluetoothAccess.store.subscribe(synchronizeScan);
     },
   };
 }

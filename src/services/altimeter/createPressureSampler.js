@@ -1,9 +1,31 @@
 // Just under 200 ms, so that jitter does not change the number of readings in a batch.
-const MIN_BATCH_MILLIS = 180;
-const STALL_FACTOR = 2.5;
-// The batch that ends with the first delayed packet, and the one with the rest of the backlog.
-const STALE_BATCH_COUNT = 2;
+const MIN_BATCH_MILLIS = 190;
 const MAX_CLOCK_STEP_MILLIS = 50;
+
+const STALL_FACTOR = 2.5;
+const RECENT_BATCH_COUNT = 8;
+// The batch that ends with the first delayed packet, and the one with the rest of the backlog.
+const BACKLOG_BATCH_COUNT = 2;
+
+function createBatch(startTime) {
+  return { startTime, pressureSumHpa: 0, readingCount: 0 };
+}
+
+/**
+ * Returns `isBacklog(durationMillis)`, to call for each batch. Packets carry no time, so those that
+ * were queued in the device before the first batch, or behind a blocked thread, would bend the slope.
+ */
+function createBacklogDetector() {
+  let recentDurationsMillis = [];
+  let batchCountSinceStall = 0;
+
+  return function isBacklog(durationMillis) {
+    const isStall = durationMillis > Math.max(...recentDurationsMillis) * STALL_FACTOR;
+    recentDurationsMillis = [...recentDurationsMillis, durationMillis].slice(-RECENT_BATCH_COUNT);
+    batchCountSinceStall = isStall ? 0 : batchCountSinceStall + 1;
+    return batchCountSinceStall < BACKLOG_BATCH_COUNT;
+  };
+}
 
 /**
  * Averages an altimeter's readings into about five instrument samples a second, whatever its rate.
@@ -11,8 +33,8 @@ const MAX_CLOCK_STEP_MILLIS = 50;
  */
 export function createPressureSampler({ platform, instruments }) {
   const { clock } = platform;
-  let batch = createBatch(-Infinity, Infinity);
-  let staleBatchCount = 0;
+  let batch = createBatch(-Infinity);
+  let isBacklog = createBacklogDetector();
   let clockOffsetMillis = clock.getTime() - clock.getMonotonicTime();
 
   function addSample(pressureHpa) {
@@ -46,27 +68,17 @@ export function createPressureSampler({ platform, instruments }) {
       if (durationMillis < MIN_BATCH_MILLIS) {
         return;
       }
-      // Packets carry no time, so those that were queued behind a blocked thread cannot be used.
-      if (durationMillis > batch.previousDurationMillis * STALL_FACTOR) {
-        staleBatchCount = STALE_BATCH_COUNT;
-      }
-      if (staleBatchCount > 0) {
-        staleBatchCount -= 1;
-      } else {
+      if (!isBacklog(durationMillis)) {
         publishBatch(now);
       }
-      batch = createBatch(now, durationMillis);
+      batch = createBatch(now);
     },
 
-    /** Makes the instruments fall back, and starts a new vario window with the next packet. */
+    /** Makes the instruments fall back, and starts a new vario window with the next packets. */
     resetSource() {
-      batch = createBatch(-Infinity, Infinity);
-      staleBatchCount = 0;
+      batch = createBatch(-Infinity);
+      isBacklog = createBacklogDetector();
       addSample(null);
     },
   };
-}
-
-function createBatch(startTime, previousDurationMillis) {
-  return { startTime, previousDurationMillis, pressureSumHpa: 0, readingCount: 0 };
 }

@@ -14,7 +14,10 @@ export default function DeviceSearch() {
   const t = useTranslator();
   const { altimeterScanner, externalAltimeter, messages } = useServices();
   const { status, problem, devices } = useStore(altimeterScanner.store);
-  const scanning = useMutation({ mutationFn: altimeterScanner.startScan });
+  const scanning = useMutation({
+    mutationFn: altimeterScanner.startScan,
+    onError: altimeterScanner.resetScan,
+  });
   const pairing = useMutation({
     mutationFn(device) {
       // Many Android phones fail to connect while they scan.

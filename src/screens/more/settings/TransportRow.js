@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import ListRow from '../../../components/ListRow';
+import TransportSheet from '../../../components/TransportSheet';
 import { TRANSPORT_TYPES } from '../../../config/transportTypes';
 import { useServices } from '../../../context/ServicesContext';
 import { useSetting, useTranslator } from '../../../hooks/useSettings';
-import TransportSheet from './TransportSheet';
 
 export default function TransportRow() {
   const t = useTranslator();
@@ -28,6 +28,7 @@ export default function TransportRow() {
       {isSheetOpen && (
         <TransportSheet
           selectedTransport={selectedTransport}
+          hint={t('settings.surfaceTransportHint')}
           onSelect={selectTransport}
           onClose={() => setIsSheetOpen(false)}
         />

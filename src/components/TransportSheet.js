@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import AppText from '../../../components/AppText';
-import Icon from '../../../components/Icon';
-import BottomSheet from '../../../components/overlays/BottomSheet';
-import SectionLabel from '../../../components/SectionLabel';
-import SpringPressable from '../../../components/SpringPressable';
-import { isAirTransport, TRANSPORT_TYPES } from '../../../config/transportTypes';
-import { useTranslator } from '../../../hooks/useSettings';
+import AppText from './AppText';
+import Icon from './Icon';
+import BottomSheet from './overlays/BottomSheet';
+import SectionLabel from './SectionLabel';
+import SpringPressable from './SpringPressable';
+import { isAirTransport, TRANSPORT_TYPES } from '../config/transportTypes';
+import { useTranslator } from '../hooks/useSettings';
 
 const AIR_TRANSPORTS = Object.keys(TRANSPORT_TYPES).filter(isAirTransport);
 const SURFACE_TRANSPORTS = Object.keys(TRANSPORT_TYPES).filter((name) => !isAirTransport(name));
@@ -13,7 +13,8 @@ const SURFACE_TRANSPORTS = Object.keys(TRANSPORT_TYPES).filter((name) => !isAirT
 // A name is one word, which larger system text would break in the middle.
 const MAX_FONT_SCALE = 1.1;
 
-export default function TransportSheet({ onClose, ...gridProps }) {
+/** Picks one of the ten transport types. gridProps are `selectedTransport` and `onSelect(transport)`. */
+export default function TransportSheet({ hint, onClose, ...gridProps }) {
   const t = useTranslator();
   return (
     <BottomSheet title={t('settings.transport')} onClose={onClose}>
@@ -23,9 +24,11 @@ export default function TransportSheet({ onClose, ...gridProps }) {
         <SectionLabel>{t('settings.transportGroups.surface')}</SectionLabel>
         <TransportGrid transports={SURFACE_TRANSPORTS} flexBasis="45%" {...gridProps} />
       </View>
-      <AppText variant="secondary" className="px-1">
-        {t('settings.surfaceTransportHint')}
-      </AppText>
+      {Boolean(hint) && (
+        <AppText variant="secondary" className="px-1">
+          {hint}
+        </AppText>
+      )}
     </BottomSheet>
   );
 }
