@@ -23,7 +23,7 @@ export default function Ornaments({
           data-testid="map-logo"
           style={{ ...PLACEHOLDER_STYLE, width: 85, height: 21, ...logoPosition }}
         >
-          map logo
+          MapLibre
         </div>
       )}
       {attributionEnabled && (

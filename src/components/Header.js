@@ -4,8 +4,11 @@ import { useTranslator } from '../hooks/useSettings';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
+// A longer title, such as a name that the user typed, is set smaller.
+const MAX_LARGE_TITLE_LENGTH = 16;
+
 /** A screen's title row. `children` are its actions: IconButtons of variant "header". */
-export default function Header({ title, hasBackButton = false, children }) {
+export default function Header({ title = '', hasBackButton = false, children }) {
   const t = useTranslator();
   const navigation = useNavigation();
   return (
@@ -19,7 +22,12 @@ export default function Header({ title, hasBackButton = false, children }) {
           />
         </View>
       )}
-      <AppText role="heading" variant="title" numberOfLines={2} className="flex-1 pl-1">
+      <AppText
+        role="heading"
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+        numberOfLines={2}
+        className="flex-1 pl-1"
+      >
         {title}
       </AppText>
       {children}
