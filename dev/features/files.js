@@ -9,7 +9,7 @@ function downloadFile({ fileName, bytes }) {
 
 export default {
   /** The picker is the browser's file dialog, and a shared or mailed file is downloaded. */
-  extendPlatform({ incomingFiles, sharing, sharedStorage }, { options }) {
+  extendPlatform({ incomingFiles, sharing }) {
     const { pickFiles } = incomingFiles;
     incomingFiles.pickFiles = async () => {
       const presetFiles = await pickFiles();
@@ -26,10 +26,6 @@ export default {
         await sendFile(request);
         downloadFile(sharing.listSentItems().at(-1));
       };
-    }
-
-    if (options.androidDirectory) {
-      sharedStorage.emulateAndroid(options.androidDirectory);
     }
   },
 

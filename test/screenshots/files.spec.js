@@ -47,8 +47,7 @@ test('import dialogs', async ({ app, page, t, captureScreen }) => {
   await captureScreen('files-import-batch');
 
   await app.evaluate(({ services }) =>
-    services.importDialogs.showDialog({
-      type: 'progress',
+    services.importDialogs.showProgress({
       fileName: 'Karwendel.mbtiles',
       fileNumber: 2,
       fileCount: 5,
@@ -56,9 +55,25 @@ test('import dialogs', async ({ app, page, t, captureScreen }) => {
     }),
   );
   await captureScreen('files-import-progress');
-  await app.evaluate(async ({ services }) => {
-    await services.recorder.startRecording();
-    services.importDialogs.revealDialogs();
-  });
-  await captureScreen('files-import-progress-in-flight');
+});
+
+test('the shared directory on Android', async ({ app, page, t, captureScreen }) => {
+  const settingsRow = page.getByRole('button', { name: t('settings.title') });
+  const directoryRow = page.getByRole('button', { name: t('files.sharedDirectory.title') });
+  await app.openApp();
+  await app.evaluate(({ platform }) =>
+    platform.sharedStorage.emulateAndroid({ name: 'Flying', uri: 'content://storage/Flying/' }),
+  );
+  await app.openTab('More');
+  await settingsRow.tap();
+  await directoryRow.scrollIntoViewIfNeeded();
+  await captureScreen('files-directory-not-chosen');
+  await directoryRow.tap();
+  await captureScreen('files-directory-chosen');
+
+  await page.getByRole('button', { name: t('common.back'), exact: true }).tap();
+  await app.evaluate(({ platform }) => platform.sharedStorage.revokeAccess());
+  await settingsRow.tap();
+  await directoryRow.scrollIntoViewIfNeeded();
+  await captureScreen('files-directory-unavailable');
 });

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { UNIT_SIZES } from '../../config/units';
+import { sanitizeAltitude } from '../../domain/geo/sanitizeAltitude';
 import { FormatError } from '../FormatError';
 
 // A file without a header has the columns in their original order.
@@ -146,5 +147,5 @@ function parseElevation(text) {
     return null;
   }
   const [, value, unit = 'm'] = match;
-  return parseNumber(value) * (unit.toLowerCase() === 'm' ? 1 : UNIT_SIZES.ft);
+  return sanitizeAltitude(parseNumber(value) * (unit.toLowerCase() === 'm' ? 1 : UNIT_SIZES.ft));
 }

@@ -5,7 +5,7 @@ import {
   getAttribute,
   parseXmlDocument,
 } from '../xml/parseXml';
-import { createPositionError, parseDecimal, parsePosition, parseTime } from '../xml/xmlValues';
+import { createPositionError, parseAltitude, parsePosition, parseTime } from '../xml/xmlValues';
 
 /**
  * Reads GPX 1.0 and 1.1 as `{ name, routes, tracks, waypoints }`. An absent name, altitude or time is
@@ -40,7 +40,7 @@ function readNamedPoint(element, children) {
   if (position === null) {
     throw createPointError(element);
   }
-  return { ...position, name: findName(children), altM: parseDecimal(findText(children, 'ele')) };
+  return { ...position, name: findName(children), altM: parseAltitude(findText(children, 'ele')) };
 }
 
 function readRoute({ rte }) {
@@ -80,6 +80,6 @@ function readTrackPoint(element) {
     t: parseTime(findText(element.trkpt, 'time')),
     lat: position.lat,
     lon: position.lon,
-    gpsAltM: parseDecimal(findText(element.trkpt, 'ele')),
+    gpsAltM: parseAltitude(findText(element.trkpt, 'ele')),
   };
 }

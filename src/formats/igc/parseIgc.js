@@ -1,5 +1,6 @@
 import IGCParser from 'igc-parser';
 import { MILLIS_PER_DAY, MILLIS_PER_HOUR } from '../../config/units';
+import { sanitizeAltitude } from '../../domain/geo/sanitizeAltitude';
 import { calculatePressure } from '../../domain/instruments/atmosphere';
 import { createTrackPoint } from '../../domain/track/trackPoint';
 import { FormatError } from '../FormatError';
@@ -60,13 +61,11 @@ function convertFixes(fixes) {
   let t = fixes[0]?.timestamp;
   return fixes.map(({ timestamp, latitude, longitude, valid, gpsAltitude, pressureAltitude }) => {
     t = timestamp - Math.round((timestamp - t) / MILLIS_PER_DAY) * MILLIS_PER_DAY;
+    const baroAltM = sanitizeAltitude(pressureAltitude);
     return createTrackPoint(
       // The validity flag V marks a two-dimensional fix, whose GPS altitude is not a measurement.
-      { t, lat: latitude, lon: longitude, gpsAltM: valid ? gpsAltitude : null },
-      {
-        baroAltM: pressureAltitude,
-        pressureHpa: pressureAltitude === null ? null : calculatePressure(pressureAltitude),
-      },
+      { t, lat: latitude, lon: longitude, gpsAltM: valid ? sanitizeAltitude(gpsAltitude) : null },
+      { baroAltM, pressureHpa: baroAltM === null ? null : calculatePressure(baroAltM) },
     );
   });
 }

@@ -7,7 +7,7 @@ import {
   joinText,
   parseXmlDocument,
 } from '../xml/parseXml';
-import { createPositionError, parseDecimal, parsePosition, parseTime } from '../xml/xmlValues';
+import { createPositionError, parseAltitude, parsePosition, parseTime } from '../xml/xmlValues';
 import { parseDescription } from './parseDescription';
 
 const MAX_TUPLE_LENGTH = 3;
@@ -58,8 +58,8 @@ function readAltitudeMode(geometry) {
 }
 
 /** Returns meters above sea level, or null. A point clamped to the ground has 0 as a placeholder. */
-function parseAltitude(text, altitudeMode) {
-  const altM = parseDecimal(text);
+function parseSeaLevelAltitude(text, altitudeMode) {
+  const altM = parseAltitude(text);
   const isPlaceholder = altM === 0 && altitudeMode !== 'absolute';
   return isPlaceholder || altitudeMode.startsWith('relative') ? null : altM;
 }
@@ -68,7 +68,7 @@ function parseAltitude(text, altitudeMode) {
 function parseTuple(values, altitudeMode) {
   const [lonText, latText = '', altitudeText = ''] = values;
   const position = values.length <= MAX_TUPLE_LENGTH ? parsePosition(latText, lonText) : null;
-  return position && { ...position, altM: parseAltitude(altitudeText, altitudeMode) };
+  return position && { ...position, altM: parseSeaLevelAltitude(altitudeText, altitudeMode) };
 }
 
 /** Splits at white space, except beside a comma: many programs write "10.1, 46.1, 900". */

@@ -1,4 +1,5 @@
 import { MILLIS_PER_MINUTE, MILLIS_PER_SECOND } from '../../config/units';
+import { sanitizeAltitude } from '../../domain/geo/sanitizeAltitude';
 import { FormatError } from '../FormatError';
 
 // Seven decimals are about a centimeter.
@@ -10,7 +11,7 @@ const TIME_PATTERN =
   /^(\d{4})-(\d\d?)-(\d\d?)[T ](\d\d?):(\d\d)(?::(\d\d(?:[.,]\d+)?))?\s*(?:Z|UTC|([+-])(\d\d):?(\d\d)?)?$/i;
 
 /** Returns the number in trimmed text, with a decimal point or comma, or null. */
-export function parseDecimal(text) {
+function parseDecimal(text) {
   const value = Number(text.replace(',', '.'));
   return text !== '' && Number.isFinite(value) ? value : null;
 }
@@ -21,6 +22,11 @@ export function parsePosition(latText, lonText) {
   const lon = parseDecimal(lonText);
   const isValid = lat !== null && lon !== null && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
   return isValid ? { lat, lon } : null;
+}
+
+/** Returns meters, or null. */
+export function parseAltitude(text) {
+  return sanitizeAltitude(parseDecimal(text));
 }
 
 export function createPositionError(sourceText) {

@@ -2,7 +2,7 @@ export default {
   progress: {
     title: 'Importing…',
     position: 'File %{fileNumber} of %{fileCount}',
-    hide: 'Back to the instruments',
+    hide: 'Hide',
   },
   choice: {
     kindTitle: 'Import as',
@@ -18,7 +18,7 @@ export default {
   report: {
     imported: 'Import finished',
     failed: 'Could not read file',
-    batch: 'Imported %{doneCount} of %{totalCount}',
+    batch: 'Finished: %{doneCount} of %{totalCount}',
     show: 'Show',
   },
   notes: {

@@ -2,7 +2,7 @@ export default {
   progress: {
     title: 'Импорт…',
     position: 'Файл %{fileNumber} из %{fileCount}',
-    hide: 'Вернуться к приборам',
+    hide: 'Скрыть',
   },
   choice: {
     kindTitle: 'Импортировать как',
@@ -23,7 +23,7 @@ export default {
   report: {
     imported: 'Импорт завершён',
     failed: 'Не удалось прочитать файл',
-    batch: 'Импортировано %{doneCount} из %{totalCount}',
+    batch: 'Готово: %{doneCount} из %{totalCount}',
     show: 'Показать',
   },
   notes: {

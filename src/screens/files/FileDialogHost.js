@@ -14,10 +14,10 @@ const DIALOG_COMPONENTS = {
 
 /** Shows the import's dialog above whichever screen is open. */
 export default function FileDialogHost() {
-  const { dialog, isHidden, isInFlight } = useStore(useServices().importDialogs.store);
-  if (dialog === null || isHidden) {
+  const { dialog, isHidden, isProgressHidden } = useStore(useServices().importDialogs.store);
+  if (dialog === null || isHidden || (dialog.type === 'progress' && isProgressHidden)) {
     return null;
   }
   const Dialog = DIALOG_COMPONENTS[dialog.type];
-  return <Dialog {...dialog} isInFlight={isInFlight} />;
+  return <Dialog {...dialog} />;
 }

@@ -5,27 +5,17 @@ import AppDialog from '../../components/overlays/AppDialog';
 import { useServices } from '../../context/ServicesContext';
 import { useTranslator } from '../../hooks/useSettings';
 
-export default function ImportProgressDialog({
-  fileName,
-  fileNumber,
-  fileCount,
-  fraction,
-  isInFlight,
-}) {
+export default function ImportProgressDialog({ fileName, fileNumber, fileCount, fraction }) {
   const t = useTranslator();
   const { importDialogs } = useServices();
-  // A pilot who starts an import in flight must be able to get back to the instruments.
+  // A whole logbook takes minutes, which must not keep a pilot from the instruments.
   const hideAction = {
     label: t('files.progress.hide'),
     variant: 'secondary',
-    onPress: importDialogs.hideDialogs,
+    onPress: importDialogs.hideProgress,
   };
   return (
-    <AppDialog
-      icon="download-outline"
-      title={t('files.progress.title')}
-      actions={isInFlight ? [hideAction] : undefined}
-    >
+    <AppDialog icon="download-outline" title={t('files.progress.title')} actions={[hideAction]}>
       <View className="gap-2.5 pb-1">
         <AppText variant="rowTitle" numberOfLines={2}>
           {fileName}

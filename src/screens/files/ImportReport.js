@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { FlatList, View } from 'react-native';
+import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import IconTile from '../../components/IconTile';
 import AppDialog from '../../components/overlays/AppDialog';
 import BottomSheet from '../../components/overlays/BottomSheet';
-import AppText from '../../components/AppText';
 import { CONTENT_STYLE } from '../../components/ScrollContent';
 import { useServices } from '../../context/ServicesContext';
 import { useTranslator } from '../../hooks/useSettings';
@@ -31,7 +31,9 @@ function SingleReport({ result, onClose }) {
   function showResult() {
     const { name, params } = result.report.destination;
     onClose();
-    navigation.navigate(name, params, { pop: true });
+    // A new screen, because an open one of the same name can hold unsaved edits.
+    const createAction = name === 'Tabs' ? StackActions.popTo : StackActions.push;
+    navigation.dispatch(createAction(name, params));
   }
 
   return (

@@ -53,7 +53,7 @@ export function createFileImport(services) {
     const fileName = file.name;
     const fileUri = joinUri(importsDirectoryUri, platform.createUuid());
     const showProgress = (fraction) =>
-      importDialogs.showDialog({ type: 'progress', fileName, fraction, ...batchPosition });
+      importDialogs.showProgress({ fileName, fraction, ...batchPosition });
     const reportProgress = createProgressReporter(clock, showProgress);
     const results = [];
     try {
@@ -72,7 +72,7 @@ export function createFileImport(services) {
     return results;
   }
 
-  /** A file of the shared directory is read once, unless its import fails for a passing reason. */
+  /** A file of the shared directory is read once, unless its import fails with a transient error. */
   async function importSharedFile(file, batchPosition) {
     await importedFileRepository.recordAttempt(file.fingerprint);
     const results = await importFile(file, null, batchPosition);
@@ -95,7 +95,7 @@ export function createFileImport(services) {
         }
       }
     } finally {
-      importDialogs.showDialog(results.length > 0 ? { type: 'report', results } : null);
+      importDialogs.showReport(results);
     }
   }
 

@@ -6,7 +6,12 @@ import { createEmitter } from '../../utils/createEmitter';
  * it never covers the instruments, until the flight ends or the pilot asks for a file.
  */
 export function createImportDialogs({ recorder, instruments }) {
-  const store = createStore(() => ({ dialog: null, isInFlight: false, isHidden: false }));
+  const store = createStore(() => ({
+    dialog: null,
+    isInFlight: false,
+    isHidden: false,
+    isProgressHidden: false,
+  }));
   const landingEvents = createEmitter();
 
   function updateFlightStatus() {
@@ -25,10 +30,17 @@ export function createImportDialogs({ recorder, instruments }) {
   return {
     store,
     addLandingListener: landingEvents.addListener,
-    showDialog: (dialog) => store.setState({ dialog }),
+    showProgress: (progress) => store.setState({ dialog: { type: 'progress', ...progress } }),
+    showReport(results) {
+      const dialog = results.length > 0 ? { type: 'report', results } : null;
+      store.setState({ dialog, isProgressHidden: false });
+    },
     closeDialog: () => store.setState({ dialog: null }),
-    revealDialogs: () => store.setState({ isHidden: false }),
-    hideDialogs: () => store.setState(({ isInFlight }) => ({ isHidden: isInFlight })),
+    revealDialogs: () => store.setState({ isHidden: false, isProgressHidden: false }),
+
+    /** The import continues. On the ground its questions and its report still appear. */
+    hideProgress: () =>
+      store.setState(({ isInFlight }) => ({ isHidden: isInFlight, isProgressHidden: true })),
 
     /** Resolves with the value that the dialog passes to `onAnswer`, and restores the one before. */
     askQuestion(dialog) {

@@ -19,8 +19,8 @@ test('reads every field of a waypoint', () => {
   });
 });
 
-test('reads an empty elevation as unknown, not as 0', () => {
-  expect(parseWaypoint('<ele/>').altM).toBeNull();
+test.each(['', '-32768', '1e25'])('reads the elevation "%s" as unknown', (elevation) => {
+  expect(parseWaypoint(`<ele>${elevation}</ele>`).altM).toBeNull();
 });
 
 test('keeps names that look like numbers or booleans as text', () => {

@@ -32,8 +32,8 @@ test('advances the date at UTC midnight', () => {
   expect(points.at(-1).t).toBe(Date.UTC(2024, 0, 1, 0, 0, 1));
 });
 
-test('reads a pressure altitude of 00000 as unknown', () => {
-  const [point] = parseRecords('B1128004718300N01122620EA0000001130');
+test.each(['00000', '99999', '-9999'])('reads a pressure altitude of %s as unknown', (altitude) => {
+  const [point] = parseRecords(`B1128004718300N01122620EA${altitude}01130`);
 
   expect(point).toMatchObject({ baroAltM: null, pressureHpa: null });
 });

@@ -147,6 +147,19 @@ describe('in flight', () => {
     });
   });
 
+  test('holds back the report after the pilot has hidden the progress', async () => {
+    await services.recorder.startRecording();
+    const importing = services.platform.incomingFiles.openFile({
+      name: 'a.gpx',
+      content: ROUTE_GPX,
+    });
+
+    services.importDialogs.hideProgress();
+    await importing;
+
+    expect(services.importDialogs.store.getState().isHidden).toBe(true);
+  });
+
   test('shows the dialogs of a file that the pilot picks', async () => {
     await services.recorder.startRecording();
 
