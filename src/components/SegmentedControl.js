@@ -13,7 +13,7 @@ export default function SegmentedControl({ label, options, value, onChange }) {
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className={`min-h-[44px] shrink grow items-center justify-center rounded-[13px] px-1.5 active:opacity-70 ${isSelected ? 'bg-accent' : 'bg-control'}`}
+            className={`min-h-[44px] min-w-[22%] shrink grow items-center justify-center rounded-[13px] px-1.5 active:opacity-70 ${isSelected ? 'bg-accent' : 'bg-control'}`}
           >
             <AppText
               variant="chip"

@@ -17,9 +17,17 @@ const PORTRAIT_STYLE = { width: '100%', maxWidth: MAX_CONTENT_WIDTH, maxHeight: 
 
 /**
  * A modal sheet, open while it is mounted; in landscape a side panel. `footer` stays below the
- * content. Pass `isScrollable={false}` when the content is a list that scrolls by itself.
+ * content. Pass `isScrollable={false}` when the content is a list that scrolls by itself, and
+ * `hasScrim={false}` when the instruments behind the sheet must stay readable.
  */
-export default function BottomSheet({ title, footer, isScrollable = true, onClose, children }) {
+export default function BottomSheet({
+  title,
+  footer,
+  isScrollable = true,
+  hasScrim = true,
+  onClose,
+  children,
+}) {
   const t = useTranslator();
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
@@ -48,7 +56,11 @@ export default function BottomSheet({ title, footer, isScrollable = true, onClos
       <View
         className={`flex-1 justify-end overflow-hidden ${isLandscape ? 'items-end' : 'items-center'}`}
       >
-        <Pressable aria-hidden className="absolute inset-0 bg-scrim" onPress={onClose} />
+        <Pressable
+          aria-hidden
+          className={`absolute inset-0 ${hasScrim ? 'bg-scrim' : ''}`}
+          onPress={onClose}
+        />
         <Animated.View style={[isLandscape ? landscapeStyle : PORTRAIT_STYLE, slideStyle]}>
           <View
             role="dialog"
