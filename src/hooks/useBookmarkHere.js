@@ -8,13 +8,12 @@ export function useBookmarkHere() {
   const { bookmarks, messages } = useServices();
   const bookmarking = useMutation({
     mutationFn: bookmarks.bookmarkCurrentPosition,
-    onSuccess(bookmark) {
-      if (bookmark === null) {
+    onSuccess(bookmarkId) {
+      if (bookmarkId === null) {
         messages.showMessage('bookmarks.noFixToBookmark');
         return;
       }
-      const openForm = () =>
-        navigation.navigate('BookmarkEditor', { bookmarkId: bookmark.bookmarkId });
+      const openForm = () => navigation.navigate('BookmarkEditor', { bookmarkId });
       messages.showMessage(
         'bookmarks.bookmarkedHere',
         {},

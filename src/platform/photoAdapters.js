@@ -53,7 +53,7 @@ export function createPhotoAdapters({ fileSystem }) {
         image = await renderDownscaledImage(context, maxSidePixels);
         return (await image.saveAsync({ format: SaveFormat.JPEG, compress: quality })).uri;
       } finally {
-        // A decoded photo takes about 50 MB that the garbage collector cannot see.
+        // A decoded photo holds about 50 MB of native memory.
         image?.release();
         context.release();
       }

@@ -32,6 +32,7 @@ export default function BookmarkSheet({ bookmarkId, onClose }) {
   return (
     <BottomSheet
       title={bookmark.name}
+      hasScrim={false}
       onClose={onClose}
       footer={
         <ButtonRow>

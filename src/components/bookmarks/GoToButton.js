@@ -1,15 +1,15 @@
 import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import { useTranslator } from '../../hooks/useSettings';
+import { isGoToDestination } from '../../services/bookmarks/createBookmarks';
 import Button from '../Button';
 
 /** Makes the bookmark the Fly screen's target and calls onStart, or cancels that again. */
 export default function GoToButton({ bookmark, onStart }) {
   const t = useTranslator();
   const { messages, routeGuidance } = useServices();
-  const isTarget = useStore(
-    routeGuidance.store,
-    ({ destination }) => destination?.lat === bookmark.lat && destination.lon === bookmark.lon,
+  const isTarget = useStore(routeGuidance.store, ({ destination }) =>
+    isGoToDestination(bookmark, destination),
   );
 
   function startGoTo() {

@@ -81,7 +81,7 @@ const NearestLabels = memo(function NearestLabels({ bookmarks }) {
   return nearestBookmarks.map(({ id, name, lat, lon }) => (
     <MarkerView key={id} coordinate={[lon, lat]} anchor={LABEL_ANCHOR} pointerEvents="none">
       <View pointerEvents="none" className="pt-3">
-        <View className="max-w-[140px] rounded-lg bg-panel px-1.5 py-0.5">
+        <View className="max-w-[140px] rounded-lg bg-panel/80 px-1.5 py-0.5">
           <AppText variant="tag" numberOfLines={1} allowFontScaling={false}>
             {name}
           </AppText>

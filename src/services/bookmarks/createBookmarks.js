@@ -7,8 +7,30 @@ const QUICK_SET_ID = '00000000-0000-4000-8000-000000000000';
 // An imported elevation no longer applies once its bookmark has moved farther than this.
 const MAX_ELEVATION_OFFSET_M = 30;
 
+export function isGoToDestination({ lat, lon }, destination) {
+  return destination?.lat === lat && destination.lon === lon;
+}
+
 /** The edits that involve more than the database. */
-export function createBookmarks({ bookmarkRepository, photoStore, instruments, settings }) {
+export function createBookmarks({
+  bookmarkRepository,
+  photoStore,
+  instruments,
+  routeGuidance,
+  settings,
+}) {
+  const isTarget = (bookmark) =>
+    isGoToDestination(bookmark, routeGuidance.store.getState().destination);
+
+  async function releaseBookmarks(deletedBookmarks) {
+    if (deletedBookmarks.some(isTarget)) {
+      await routeGuidance.cancelGoTo();
+    }
+    await photoStore.deleteUnusedPhotos(
+      deletedBookmarks.flatMap((bookmark) => bookmark.photoNames),
+    );
+  }
+
   return {
     /** Creates a bookmark, or with bookmarkId replaces its fields. Resolves with its id. */
     async saveBookmark({ bookmarkId, setId, name, description, lat, lon, photoNames }) {
@@ -30,15 +52,16 @@ export function createBookmarks({ bookmarkRepository, photoStore, instruments, s
       }
       const previous = await bookmarkRepository.getBookmark(bookmarkId);
       const hasMoved = calculateDistance(previous, fields) > MAX_ELEVATION_OFFSET_M;
-      await bookmarkRepository.updateBookmark(bookmarkId, {
-        ...fields,
-        altM: hasMoved ? null : previous.altM,
-      });
+      const bookmark = { ...fields, altM: hasMoved ? null : previous.altM };
+      await bookmarkRepository.updateBookmark(bookmarkId, bookmark);
+      if (isTarget(previous)) {
+        await routeGuidance.goToPlace(bookmark);
+      }
       await photoStore.deleteUnusedPhotos(previous.photoNames);
       return bookmarkId;
     },
 
-    /** Resolves with `{ bookmarkId, name }`, or with null without a current fix. */
+    /** Resolves with the id of the bookmark, or with null without a current fix. */
     async bookmarkCurrentPosition() {
       const { fix } = instruments.store.getState();
       if (fix === null) {
@@ -51,19 +74,19 @@ export function createBookmarks({ bookmarkRepository, photoStore, instruments, s
         name: settings.getTranslator()('bookmarks.quickSetName'),
         bookmarks: [{ name, description: '', lat: fix.lat, lon: fix.lon, photoNames: [] }],
       });
-      return { bookmarkId: bookmarkIds[0], name };
+      return bookmarkIds[0];
     },
 
     async deleteBookmark(bookmarkId) {
-      const { photoNames } = await bookmarkRepository.getBookmark(bookmarkId);
+      const bookmark = await bookmarkRepository.getBookmark(bookmarkId);
       await bookmarkRepository.deleteBookmark(bookmarkId);
-      await photoStore.deleteUnusedPhotos(photoNames);
+      await releaseBookmarks([bookmark]);
     },
 
     async deleteSet(setId) {
       const bookmarks = await bookmarkRepository.listBookmarks(setId);
       await bookmarkRepository.deleteSet(setId);
-      await photoStore.deleteUnusedPhotos(bookmarks.flatMap((bookmark) => bookmark.photoNames));
+      await releaseBookmarks(bookmarks);
     },
   };
 }

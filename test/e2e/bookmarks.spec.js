@@ -1,0 +1,199 @@
+import { createBookmarkActions, createPhotoFile } from './support/bookmarkActions';
+import { createAppDriver } from './support/createAppDriver';
+import { chooseFilesWith, downloadFileWith } from './support/fileActions';
+import { expect, test } from './support/fixtures';
+import { watchPage } from './support/watchPage';
+
+const PHOTO_FILES = [
+  createPhotoFile('launch.png', [200, 60, 40], 2000, 1000),
+  createPhotoFile('field.png', [40, 160, 60]),
+];
+const LANDING_FIELD = { lat: 47.288, lon: 11.392 };
+
+/** A second phone: its own browser context, with its own storage. */
+async function openSecondApp({ browser, baseURL, t }) {
+  const page = await (await browser.newContext()).newPage();
+  const pageWatcher = watchPage(page);
+  pageWatcher.allowOrigin(baseURL);
+  await page.routeWebSocket(/./, () => {});
+  const app = await createAppDriver({ page, pageWatcher, defaultOptions: { language: 'en' } });
+  await app.openApp();
+  return { app, page, t };
+}
+
+/** Resolves with every set and its bookmarks, each photo as its bytes. */
+function readSets(app) {
+  return app.evaluate(async ({ services: { bookmarkRepository, photoStore }, platform }) => {
+    const readPhoto = (name) =>
+      platform.fileSystem.getFileBytes(photoStore.getPhotoUri(name)).join();
+    const readSet = async ({ id, name: setName }) => ({
+      setName,
+      bookmarks: (await bookmarkRepository.listBookmarks(id)).map(
+        ({ name, description, lat, lon, photoNames }) => ({
+          name,
+          description,
+          lat,
+          lon,
+          photos: photoNames.map(readPhoto),
+        }),
+      ),
+    });
+    return Promise.all((await bookmarkRepository.listSets()).map(readSet));
+  });
+}
+
+function countFiles(app) {
+  return app.evaluate(({ platform }) => platform.fileSystem.listFileUris().length);
+}
+
+function countDrawnBookmarks(app) {
+  return app.evaluate(
+    async ({ map }) => (await map?.getSource('bookmarks')?.getData())?.features.length ?? 0,
+  );
+}
+
+function getTargetName(app) {
+  return app.evaluate(({ services }) => services.readings.store.getState().target?.name ?? null);
+}
+
+test('acceptance 12: a set with 2 photos arrives unchanged on another device', async ({
+  app,
+  page,
+  t,
+  browser,
+  baseURL,
+}) => {
+  const setName = 'Кавказ <2026> & 🏔';
+  const bookmarkName = 'Юца "южный" </name> 🪂';
+  const sender = createBookmarkActions({ app, page, t });
+  await app.openApp();
+  await sender.openBookmarks();
+  await sender.getButton('bookmarks.sets.createFirst').tap();
+  await sender.getField('common.name').fill(setName);
+  await sender.getButton('common.save').tap();
+  await sender.getButton('bookmarks.list.addFirst').tap();
+  await sender.getField('common.name').fill(bookmarkName);
+  await sender.getField('bookmarks.form.description').fill('Ветер < 6 м/с\n]]> &amp;');
+  await sender.getField('routes.coordinates.lat.label').fill('43.9612, 43.0123');
+  await chooseFilesWith(sender.getButton('bookmarks.photos.sources.library'), PHOTO_FILES);
+  await expect(page.getByText('Photos · 2 of 10')).toBeVisible();
+  await sender.getButton('common.save').tap();
+  await sender.getButton('common.moreActions').tap();
+  await sender.getButton('bookmarks.share.title').tap();
+  const sharedFile = await downloadFileWith(sender.getButton('common.share'));
+
+  const secondApp = await openSecondApp({ browser, baseURL, t });
+  const receiver = createBookmarkActions(secondApp);
+  await receiver.openBookmarks();
+  await chooseFilesWith(receiver.getButton('bookmarks.sets.importFirst'), [sharedFile]);
+  await receiver.getButton('files.report.show').tap();
+  await receiver.getRow(bookmarkName).tap();
+
+  const firstPhoto = receiver.getRow('Photo 1 of 2').locator('img');
+  await expect(firstPhoto).toHaveJSProperty('naturalWidth', 1600);
+  const receivedSets = await readSets(secondApp.app);
+  expect(receivedSets).toMatchObject([
+    { setName, bookmarks: [{ name: bookmarkName, lat: 43.9612, lon: 43.0123 }] },
+  ]);
+  expect(receivedSets).toEqual(await readSets(app));
+  await secondApp.page.context().close();
+});
+
+test('discarding a form deletes its new photo', async ({ app, page, t }) => {
+  const { getButton, openBookmarks } = createBookmarkActions({ app, page, t });
+  await app.openApp({ sampleData: ['bookmarks'] });
+  const initialFileCount = await countFiles(app);
+  await openBookmarks('House thermals', 'New bookmark');
+  await getButton('bookmarks.photos.sources.camera').tap();
+  await expect(page.getByText('Photos · 1 of 10')).toBeVisible();
+
+  await getButton('common.back').tap();
+  await getButton('common.discard').tap();
+
+  await expect.poll(() => countFiles(app)).toBe(initialFileCount);
+});
+
+test('an edited bookmark shows its new name and position', async ({ app, page, t }) => {
+  const { getButton, getField, openBookmarks } = createBookmarkActions({ app, page, t });
+  await app.openApp({ sampleData: ['bookmarks'] });
+  await openBookmarks('House thermals', 'Quarry');
+  await getButton('common.edit').tap();
+
+  await getField('common.name').fill('Old quarry');
+  await getButton('bookmarks.position.pick').tap();
+  await expect(page.getByRole('dialog').locator('canvas')).toBeVisible();
+  await app.waitForMap();
+  await app.touch.tap(await app.getMapPoint({ lat: 47.3555, lon: 11.4955 }));
+  await expect(page.getByRole('dialog')).toContainText('47.355');
+  await getButton('bookmarks.position.confirm').tap();
+  await getButton('common.save').tap();
+
+  await expect(page.getByRole('heading', { name: 'Old quarry' })).toBeVisible();
+  await expect(page.getByText(/47\.355\d+°.N, 11\.495\d+°.E/).last()).toBeVisible();
+});
+
+test('hiding a set takes its bookmarks off the Fly map', async ({ app, page, t }) => {
+  const { getButton, openBookmarks } = createBookmarkActions({ app, page, t });
+  await app.openApp({ sampleData: ['bookmarks'] });
+  await expect.poll(() => countDrawnBookmarks(app)).toBe(9);
+  await openBookmarks();
+
+  await page.getByRole('switch', { name: 'Karwendel launches' }).tap();
+  await getButton('common.back').tap();
+  await app.openTab('Fly');
+
+  await expect.poll(() => countDrawnBookmarks(app)).toBe(5);
+});
+
+test('a bookmark tapped on Fly becomes the target until that is cancelled', async ({
+  app,
+  page,
+  t,
+}) => {
+  const { getButton } = createBookmarkActions({ app, page, t });
+  await app.openApp({ sampleData: ['bookmarks'], scenario: 'standing' });
+  await app.advanceSimulation(3);
+  await app.waitForMap();
+
+  await app.touch.tap(await app.getMapPoint(LANDING_FIELD));
+  await getButton('bookmarks.goTo').tap();
+  await expect.poll(() => getTargetName(app)).toBe('Club landing field');
+  await app.touch.tap(await app.getMapPoint(LANDING_FIELD));
+  await getButton('bookmarks.cancelGoTo').tap();
+
+  await expect.poll(() => getTargetName(app)).toBeNull();
+});
+
+test('one action on Fly bookmarks the current position', async ({ app, page, t }) => {
+  const { getButton, getRow } = createBookmarkActions({ app, page, t });
+  await app.openApp();
+  await app.advanceSimulation(3);
+
+  await getButton('fly.menu.title').tap();
+  await getRow('Bookmark here').tap();
+
+  await expect(page.getByText('Position bookmarked')).toBeVisible();
+  await expect.poll(() => countDrawnBookmarks(app)).toBe(1);
+});
+
+test('5,000 bookmarks mount only a few labels and rows', async ({ app, page, t }) => {
+  await app.openApp();
+  await app.advanceSimulation(3);
+
+  await app.evaluate(({ services }) => {
+    const bookmarks = Array.from({ length: 5000 }, (_, index) => ({
+      name: `Field ${index}`,
+      description: '',
+      lat: 46.5 + (index % 100) / 50,
+      lon: 10 + index / 2000,
+      photoNames: [],
+    }));
+    return services.bookmarkRepository.addToSet({ name: 'All fields', bookmarks });
+  });
+
+  await expect.poll(() => countDrawnBookmarks(app)).toBe(5000);
+  await expect(page.getByText(/^Field \d+$/)).toHaveCount(8);
+  await createBookmarkActions({ app, page, t }).openBookmarks('All fields');
+  await expect(page.getByText('Nearest first · 5,000')).toBeVisible();
+  expect(await page.getByRole('button', { name: /^Field \d+/ }).count()).toBeLessThan(50);
+});
