@@ -5,6 +5,7 @@ import { expect, test } from './support/fixtures';
 import {
   downloadRegion,
   dragZoomThumb,
+  importPackage,
   moveMap,
   openRegionSelection,
   setConnected,
@@ -44,16 +45,6 @@ async function openAppAtLaunch(app) {
 async function restartAtLaunch(app) {
   await app.restartApp();
   await app.advanceSimulation(2);
-}
-
-async function importPackage({ app, page }, bytes) {
-  await app.evaluate(
-    ({ platform }, content) =>
-      platform.incomingFiles.setPickedFiles([{ name: 'Tirol.mbtiles', content }]),
-    [...bytes],
-  );
-  await app.openTab('Maps');
-  await page.getByRole('button', { name: 'Import a map package' }).tap();
 }
 
 function tapDialogButton(page, name) {
@@ -172,13 +163,13 @@ test.describe('the Fly screen', () => {
     ['where its highest zoom has a hole', 12],
     ['below its lowest zoom', 4],
   ]) {
-    test(`shows an imported package ${situation}`, async ({ app, page }) => {
+    test(`shows an imported package ${situation}`, async ({ app, page, t }) => {
       // The center of the tile 8/136/89, far from the package's only tile of zoom 12.
       const position = { lat: 47.517, lon: 11.953 };
       await app.openApp({ scenario: 'none' });
       await setConnected(app, false);
       await importPackage(
-        { app, page },
+        { app, page, t },
         await buildMbtiles({ rows: [createTileRow(8, 136, 166), createTileRow(12, 2176, 2656)] }),
       );
       await tapDialogButton(page, 'Done');
@@ -250,7 +241,7 @@ test('a custom source that is added during a selection becomes its source', asyn
   await expect(page.getByRole('button', { name: 'Club map Your own source' })).toBeVisible();
 });
 
-test('a region that was exported and deleted imports again', async ({ app, page }) => {
+test('a region that was exported and deleted imports again', async ({ app, page, t }) => {
   const openMenu = () => page.getByRole('button', { name: 'More actions for Seegrube' }).tap();
   const readSharedBytes = () =>
     app.evaluate(({ platform }) => [...(platform.sharing.listSentItems()[0]?.bytes ?? [])]);
@@ -272,7 +263,7 @@ test('a region that was exported and deleted imports again', async ({ app, page 
   await tapDialogButton(page, 'Delete');
   await expect(page.getByText('No saved maps yet')).toBeVisible();
 
-  await importPackage({ app, page }, await readSharedBytes());
+  await importPackage({ app, page, t }, await readSharedBytes());
   await tapDialogButton(page, 'Done');
 
   await expect(
@@ -280,10 +271,13 @@ test('a region that was exported and deleted imports again', async ({ app, page 
   ).toBeVisible();
 });
 
-test('a vector package is refused with its cause', async ({ app, page }) => {
+test('a vector package is refused with its cause', async ({ app, page, t }) => {
   await app.openApp({ scenario: 'none' });
 
-  await importPackage({ app, page }, await buildMbtiles({ metadata: { format: 'pbf' }, rows: [] }));
+  await importPackage(
+    { app, page, t },
+    await buildMbtiles({ metadata: { format: 'pbf' }, rows: [] }),
+  );
 
   await expect(page.getByRole('dialog', { name: 'Could not read file' })).toContainText(
     'This is a vector map',

@@ -1,11 +1,14 @@
 import {
   downloadRegion,
   dragZoomThumb,
+  importPackage,
   moveMap,
   openRegionSelection,
   setConnected,
   setHostFault,
 } from '../e2e/support/regions';
+import { createTerrainTile } from '../fakes/tileImages';
+import { buildMbtiles, createTileRow } from '../support/mbtiles';
 import { expect, test } from './support/fixtures';
 
 const ACHENSEE_BBOX = [11.69, 47.42, 11.8, 47.5];
@@ -151,4 +154,51 @@ test('region selection', async ({ app, page, t, captureScreen }) => {
   await app.evaluate(({ platform }) => platform.disk.setFreeBytes(120 * 1024 * 1024));
   await expect(page.getByText(t('maps.refusals.storageShort'))).toBeVisible();
   await captureScreen('maps-selection-storage');
+});
+
+test('region selection of an area too large for terrain', async ({
+  app,
+  page,
+  t,
+  captureScreen,
+}) => {
+  await app.openApp({ scenario: 'none' });
+  await openRegionSelection({ app, page, t });
+  await dragZoomThumb({ app, page }, t('maps.selection.maxZoom'), 9);
+  await moveMap(app, { zoom: 2 });
+  await captureScreen('maps-selection-no-terrain');
+});
+
+test('region selection without a map token', async ({ app, page, t, captureScreen }) => {
+  await app.openApp({ scenario: 'none', conditions: { hasMapToken: false } });
+  await app.openTab('Maps');
+  await page.getByRole('button', { name: t('maps.newRegion') }).tap();
+  await captureScreen('maps-selection-no-token');
+});
+
+test('packages', async ({ app, page, t, captureScreen }) => {
+  const terrainRow = createTileRow(
+    10,
+    544,
+    665,
+    createTerrainTile(() => 600),
+  );
+  await app.openApp({ scenario: 'none' });
+  await importPackage(
+    { app, page, t },
+    await buildMbtiles({ metadata: { format: 'pbf' }, rows: [] }),
+  );
+  await expect(page.getByText(t('maps.errors.vectorPackage'))).toBeVisible();
+  await captureScreen('maps-import-refused');
+
+  await page.getByRole('button', { name: t('common.ok'), exact: true }).tap();
+  await importPackage(
+    { app, page, t },
+    await buildMbtiles({ metadata: { encoding: 'terrarium' }, rows: [terrainRow] }),
+  );
+  await expect(page.getByText(t('maps.terrainImported', { name: 'Tirol' }))).toBeVisible();
+  await captureScreen('maps-import-report');
+
+  await page.getByRole('button', { name: t('common.done') }).tap();
+  await captureScreen('maps-terrain-only');
 });

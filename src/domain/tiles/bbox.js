@@ -45,10 +45,12 @@ export function clipBbox(bbox, bounds) {
 }
 
 export function containsPosition(bbox, { lat, lon }) {
+  if (lat < bbox[1] || lat > bbox[3]) {
+    return false;
+  }
   const wrappedLon = wrapLongitude(lon);
   return splitAtAntimeridian(bbox).some(
-    ([west, south, east, north]) =>
-      wrappedLon >= west && wrappedLon <= east && lat >= south && lat <= north,
+    ([west, , east]) => wrappedLon >= west && wrappedLon <= east,
   );
 }
 

@@ -1,4 +1,4 @@
-import { WORLD_BOUNDS } from '../../config/mapSources';
+import { ELEVATION_SOURCE, WORLD_BOUNDS } from '../../config/mapSources';
 import { clipBbox, getBboxCenter, splitAtAntimeridian } from '../../domain/tiles/bbox';
 import { FormatError } from '../FormatError';
 import { parseDescription } from '../kml/parseDescription';
@@ -37,6 +37,7 @@ export function parseMbtilesMetadata(metadata) {
 export function buildMbtilesMetadata(region, imageFormat) {
   const { bbox, sourceId, zoomRanges } = region;
   const center = getBboxCenter(bbox);
+  const hasTerrainTable = sourceId !== null && region.terrainZoom !== null;
   // Standard bounds cannot cross the antimeridian.
   const crossesAntimeridian = splitAtAntimeridian(bbox).length > 1;
   return {
@@ -48,6 +49,9 @@ export function buildMbtilesMetadata(region, imageFormat) {
     center: [center.lon, center.lat, region.minZoom].join(),
     minzoom: zoomRanges[0]?.minZoom ?? region.minZoom,
     maxzoom: region.maxZoom,
+    ...(hasTerrainTable && {
+      description: `Table ridgewing_terrain: ${ELEVATION_SOURCE.attribution}`,
+    }),
     ridgewing_bounds: bbox.join(),
     ...(sourceId === null ? { encoding: 'terrarium' } : { ridgewing_source: sourceId }),
   };

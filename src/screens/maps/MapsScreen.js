@@ -41,6 +41,11 @@ export default function MapsScreen({ navigation }) {
   const [dialog, setDialog] = useState(null);
   const dialogRegion = regions.find(({ id }) => id === dialog?.regionId);
 
+  // A long deletion reports its end late, when the dialog of another region may be open.
+  function changeDialog(name) {
+    setDialog((current) => (current.regionId === dialog.regionId ? { ...current, name } : current));
+  }
+
   const openSelection = () => navigation.navigate('RegionSelection');
   const importPackage = () => fileImport.pickAndImportFile('region');
 
@@ -93,11 +98,7 @@ export default function MapsScreen({ navigation }) {
         )}
       </QueryContent>
       {dialogRegion && (
-        <RegionDialogs
-          region={dialogRegion}
-          dialogName={dialog.name}
-          onChange={(name) => setDialog({ ...dialog, name })}
-        />
+        <RegionDialogs region={dialogRegion} dialogName={dialog.name} onChange={changeDialog} />
       )}
     </>
   );

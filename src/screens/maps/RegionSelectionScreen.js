@@ -50,7 +50,7 @@ export default function RegionSelectionScreen({ navigation, route }) {
   return (
     <>
       <MapPanelLayout
-        maxHeight="56%"
+        maxHeight="57%"
         renderMap={(insets) => (
           <SelectionMap
             insets={insets}

@@ -1,20 +1,22 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { memo } from 'react';
 import { View } from 'react-native';
 import Icon from '../../components/Icon';
 import { useServices } from '../../context/ServicesContext';
-import { calculateThumbnailLayout } from '../../domain/tiles/thumbnailLayout';
+import { chooseThumbnailTile } from '../../domain/tiles/chooseThumbnailTile';
 
-/** The region's outline over its saved tiles. A change of `revision` looks for the tiles again. */
+// Larger than the thumbnail, which crops it, so that the tile's labels stay legible.
+const IMAGE_STYLE = { position: 'absolute', width: 160, height: 160 };
+
+/** One of the region's saved tiles. A change of `revision` looks for the tile again. */
 export default memo(function RegionThumbnail({ region, size, revision }) {
   const { tileFiles } = useServices();
-  const { tiles, outline } = calculateThumbnailLayout(region, size);
-  const { data: tileUris = [] } = useQuery({
+  const tile = chooseThumbnailTile(region);
+  const { data: tileUri } = useQuery({
     queryKey: ['regions', 'thumbnail', region.id, revision],
-    queryFn: () =>
-      Promise.all(tiles.map(({ tile }) => tileFiles.findTileUri([region], 'map', tile))),
-    placeholderData: (previousUris) => previousUris,
+    queryFn: () => tile && tileFiles.findTileUri([region], 'map', tile),
+    placeholderData: keepPreviousData,
   });
 
   return (
@@ -23,23 +25,8 @@ export default memo(function RegionThumbnail({ region, size, revision }) {
       className="items-center justify-center overflow-hidden rounded-2xl bg-control"
       style={{ width: size, height: size }}
     >
-      <Icon
-        name={region.sourceId === null ? 'terrain' : 'map-outline'}
-        iconSet="material"
-        tone="mutedForeground"
-      />
-      {tiles.map(
-        ({ box }, index) =>
-          tileUris[index] && (
-            <Image
-              key={index}
-              source={{ uri: tileUris[index] }}
-              cachePolicy="memory"
-              style={{ position: 'absolute', ...box }}
-            />
-          ),
-      )}
-      <View className="absolute rounded-lg border-2 border-accent" style={outline} />
+      <Icon name={tile ? 'map-outline' : 'terrain'} iconSet="material" tone="mutedForeground" />
+      {tileUri && <Image source={{ uri: tileUri }} cachePolicy="memory" style={IMAGE_STYLE} />}
     </View>
   );
 });

@@ -62,6 +62,16 @@ export async function openRegionSelection({ app, page, t }) {
   await app.waitForMap();
 }
 
+export async function importPackage({ app, page, t }, bytes) {
+  await app.evaluate(
+    ({ platform }, content) =>
+      platform.incomingFiles.setPickedFiles([{ name: 'Tirol.mbtiles', content }]),
+    [...bytes],
+  );
+  await app.openTab('Maps');
+  await page.getByRole('button', { name: t('maps.importPackage') }).tap();
+}
+
 /** Drags the thumb with `label` to `zoom`. The two thumbs must be on different zooms. */
 export async function dragZoomThumb({ app, page }, label, zoom) {
   async function readThumb(thumb) {
