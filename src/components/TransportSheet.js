@@ -4,10 +4,9 @@ import Icon from './Icon';
 import BottomSheet from './overlays/BottomSheet';
 import SectionLabel from './SectionLabel';
 import SpringPressable from './SpringPressable';
-import { isAirTransport, TRANSPORT_TYPES } from '../config/transportTypes';
+import { AIR_TRANSPORTS, isAirTransport, TRANSPORT_TYPES } from '../config/transportTypes';
 import { useTranslator } from '../hooks/useSettings';
 
-const AIR_TRANSPORTS = Object.keys(TRANSPORT_TYPES).filter(isAirTransport);
 const SURFACE_TRANSPORTS = Object.keys(TRANSPORT_TYPES).filter((name) => !isAirTransport(name));
 
 // A name is one word, which larger system text would break in the middle.
@@ -49,8 +48,8 @@ function TransportGrid({ transports, flexBasis, selectedTransport, onSelect }) {
             onPress={() => onSelect(transport)}
           >
             <Icon
-              name={TRANSPORT_TYPES[transport].icon}
-              iconSet="material"
+              name={transport}
+              iconSet="transport"
               size={30}
               tone={isSelected ? 'onAccent' : 'accent'}
             />

@@ -5,7 +5,7 @@ import { expect, test as screenshotTest } from './support/fixtures';
 
 const test = screenshotTest.extend(SETTINGS_FIXTURES);
 
-test('More and Settings', async ({ app, page, more, captureScreen }) => {
+test('More and Settings', async ({ app, t, more, captureScreen }) => {
   await app.openApp({ settings: { qnhHpa: 1028.6, qnhSetAt: TEST_START_TIME } });
   await more.pairAltimeter();
   await more.openScreen();
@@ -14,10 +14,7 @@ test('More and Settings', async ({ app, page, more, captureScreen }) => {
   await more.openScreen('settings.title');
   await captureScreen('settings');
 
-  await page
-    .getByRole('button')
-    .filter({ hasText: /Paraglider|Параплан/ })
-    .tap();
+  await more.getRow(t('settings.transport')).tap();
   await captureScreen('settings-transport');
   await more.getButton('common.close').tap();
 
@@ -32,6 +29,10 @@ test('About', async ({ app, t, more, captureScreen }) => {
 
   await more.getRow(t('settings.about.mapSources')).tap();
   await captureScreen('about-map-sources');
+  await more.getButton('common.close').tap();
+
+  await more.getRow(t('settings.about.terrain')).tap();
+  await captureScreen('about-terrain');
   await more.getButton('common.close').tap();
 
   await more.getRow(t('settings.about.libraries')).tap();
@@ -71,7 +72,7 @@ test('altimeter search', async ({ app, more, captureScreen }) => {
   await captureScreen('altimeter-unpaired');
 
   await more.getButton('altimeter.search').tap();
-  await expect(more.getButton('altimeter.searching')).toBeVisible();
+  await expect(more.getHeading('altimeter.chooseTitle')).toBeVisible();
   await app.advanceSimulation(13);
   await captureScreen('altimeter-nothing-found');
 

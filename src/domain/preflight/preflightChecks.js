@@ -1,7 +1,6 @@
 import { BYTES_PER_MEGABYTE } from '../../config/limits';
 import { MILLIS_PER_DAY } from '../../config/units';
 import { isFixAccurate } from '../track/loggingRules';
-import { PREFLIGHT_MARGIN_M } from './preflightArea';
 
 // One AIRAC cycle, the period in which airspace changes are published.
 const MAX_AIRSPACE_AGE_DAYS = 28;
@@ -41,7 +40,7 @@ function checkMeasurement(measurement, checkData) {
 function checkMap({ mapFraction, terrainFraction, missingBytes, isDownloading }, isOnline) {
   const isMapSaved = mapFraction === 1;
   if (isMapSaved && terrainFraction === 1) {
-    return reportReady('mapSaved', { distanceM: PREFLIGHT_MARGIN_M });
+    return reportReady('mapSaved');
   }
   if (isDownloading) {
     return reportPending('mapDownloading');

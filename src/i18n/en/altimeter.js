@@ -85,6 +85,7 @@ export default {
     seaLevelPressure: 'Sea-level pressure',
     baroAltitude: 'Baro',
     gpsAltitude: 'GPS',
+    terrainAltitude: 'Terrain',
     methodLabel: 'How to set QNH',
     methods: { gps: 'From GPS', elevation: 'Elevation', qnh: 'Type QNH' },
     gpsTitle: 'GPS altitude: %{altitude}',
@@ -98,7 +99,7 @@ export default {
     saved: 'QNH set to %{pressure}',
     noBarometerTitle: 'No air pressure reading',
     noBarometerMessage:
-      'This phone has no barometer, or Ridgewing may not use its motion sensors. Altitude comes from GPS.',
+      'This phone has no barometer, or access to its motion sensors is off. Altitude comes from GPS.',
     noFixTitle: 'No GPS altitude yet',
     noFixMessage: 'Wait under open sky with location on, or enter the elevation.',
     enterElevation: 'Enter the elevation',

@@ -85,6 +85,7 @@ export default {
     seaLevelPressure: 'Давление на уровне моря',
     baroAltitude: 'Баро',
     gpsAltitude: 'GPS',
+    terrainAltitude: 'Рельеф',
     methodLabel: 'Как задать',
     methods: { gps: 'По GPS', elevation: 'По высоте', qnh: 'Вручную' },
     gpsTitle: 'Высота по GPS: %{altitude}',

@@ -1,3 +1,4 @@
+import { groups } from 'd3-array';
 import { useState } from 'react';
 import { View } from 'react-native';
 import appConfig from '../../../app.json';
@@ -14,15 +15,22 @@ import { ELEVATION_SOURCE } from '../../config/mapSources';
 import { useMapSources } from '../../hooks/useMapSource';
 import { useTranslator } from '../../hooks/useSettings';
 
+const TERRAIN_CREDITS = [{ title: ELEVATION_SOURCE.name, subtitle: ELEVATION_SOURCE.attribution }];
+
+/** Sources with the same attribution and license share one entry. */
+function listMapCredits(sources, t) {
+  const describeCredit = ({ attribution, license }) =>
+    license ? `${attribution}\n${t(`maps.licenses.${license}`)}` : attribution;
+  return groups(sources, describeCredit).map(([subtitle, members]) => ({
+    title: members.map(({ name }) => name).join(', '),
+    subtitle,
+  }));
+}
+
 export default function AboutScreen() {
   const t = useTranslator();
-  const mapCredits = useMapSources().map(({ id, name, attribution, license }) => ({
-    id,
-    title: name,
-    subtitle: license ? `${attribution}\n${t(`maps.licenses.${license}`)}` : attribution,
-  }));
+  const mapCredits = listMapCredits(useMapSources(), t);
   const libraryCredits = LIBRARY_CREDITS.map(({ name, license }) => ({
-    id: name,
     title: name,
     subtitle: license,
   }));
@@ -42,11 +50,12 @@ export default function AboutScreen() {
             subtitle={t('settings.about.mapSourcesHint')}
             credits={mapCredits}
           />
-          <ListRow
+          <CreditListRow
             icon="image-filter-hdr"
             iconSet="material"
             title={t('settings.about.terrain')}
-            subtitle={ELEVATION_SOURCE.attribution}
+            subtitle={ELEVATION_SOURCE.name}
+            credits={TERRAIN_CREDITS}
           />
           <ListRow icon="globe-outline" title="Mapbox" subtitle={t('settings.about.mapbox')} />
           <ListRow icon="text-outline" title={t('settings.about.font')} subtitle={FONT_CREDIT} />
@@ -62,7 +71,7 @@ export default function AboutScreen() {
   );
 }
 
-/** A row that opens `credits`, each `{ id, title, subtitle }`, in a sheet. */
+/** A row that opens `credits`, each `{ title, subtitle }`, in a sheet. */
 function CreditListRow({ credits, ...rowProps }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
@@ -71,8 +80,8 @@ function CreditListRow({ credits, ...rowProps }) {
       {isSheetOpen && (
         <BottomSheet title={rowProps.title} onClose={() => setIsSheetOpen(false)}>
           <Card>
-            {credits.map(({ id, title, subtitle }) => (
-              <ListRow key={id} title={title} subtitle={subtitle} />
+            {credits.map(({ title, subtitle }) => (
+              <ListRow key={title + subtitle} title={title} subtitle={subtitle} />
             ))}
           </Card>
         </BottomSheet>

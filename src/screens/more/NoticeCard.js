@@ -4,7 +4,7 @@ import Card from '../../components/Card';
 import IconTile from '../../components/IconTile';
 
 /** Explains a state. `children` are the buttons for the next step. */
-export default function NoticeCard({ icon, tone, title, message, trailing, children }) {
+export default function NoticeCard({ icon, tone, title, message, children }) {
   return (
     <Card>
       <View className="gap-3 p-3.5">
@@ -13,7 +13,6 @@ export default function NoticeCard({ icon, tone, title, message, trailing, child
           <AppText role="heading" variant="heading" className="flex-1">
             {title}
           </AppText>
-          {trailing}
         </View>
         <AppText tone="mutedForeground">{message}</AppText>
         {children}

@@ -1,13 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { View } from 'react-native';
-import { useStore } from 'zustand';
+import { useWindowDimensions, View } from 'react-native';
 import Button from '../../components/Button';
-import FileProgressBar from '../../components/files/FileProgressBar';
 import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
-import { useServices } from '../../context/ServicesContext';
-import { useRegions } from '../../hooks/useRegions';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useFormatter, useTranslator } from '../../hooks/useSettings';
+import DownloadProgress from './DownloadProgress';
 
 const ICONS = {
   map: 'map-outline',
@@ -20,13 +18,22 @@ const ICONS = {
   storage: 'server-outline',
 };
 
+// Row widths at the default text size. Below the first, a button takes the icon's space; below the
+// second, it moves under the text.
+const MIN_ICON_ROW_WIDTH = 310;
+const MIN_INLINE_ROW_WIDTH = 260;
+
+const BUTTON_STYLE = { minWidth: 84 };
 const TONES = { problem: 'warning', pending: 'mutedForeground', ready: 'accent' };
+const STATUS_ICONS = {
+  ready: { name: 'checkmark-circle', tone: 'success' },
+  pending: { name: 'time-outline', tone: 'mutedForeground' },
+};
 
 function describeCheck({ reason, values }, t, formatter) {
   return t(`preflight.reasons.${reason}`, {
     percent: values.percent,
     size: formatter.formatFileSize(values.byteCount).text,
-    distance: formatter.formatDistance(values.distanceM).text,
     accuracy: formatter.formatAltitude(values.accuracyM).text,
     pressure: formatter.formatPressure(values.pressureHpa).text,
     time: formatter.formatTime(values.time),
@@ -42,48 +49,38 @@ export default function CheckRow({ check, onRunAction }) {
   const formatter = useFormatter();
   const running = useMutation({ mutationFn: async () => onRunAction() });
   const title = t(`preflight.checks.${check.id}`);
+  const [size, handleLayout] = useLayoutSize();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const rowWidth = (size?.width ?? windowWidth) / fontScale;
 
-  function renderTrailing() {
-    if (check.status === 'ready') {
-      return <Icon name="checkmark-circle" size={24} tone="success" />;
-    }
-    if (check.status === 'pending') {
-      return <Icon name="time-outline" size={24} tone="mutedForeground" />;
-    }
-    return (
-      <Button
-        label={t(`preflight.actions.${check.action}`)}
-        isCompact
-        disabled={running.isPending}
-        onPress={() => running.mutate()}
-      />
-    );
-  }
+  const button = check.action && (
+    <Button
+      label={t(`preflight.actions.${check.action}`)}
+      isCompact
+      style={BUTTON_STYLE}
+      disabled={running.isPending}
+      onPress={() => running.mutate()}
+    />
+  );
+  const hasInlineButton = button !== null && rowWidth >= MIN_INLINE_ROW_WIDTH;
+  const hasIcon = !hasInlineButton || rowWidth >= MIN_ICON_ROW_WIDTH;
+  const statusIcon = button === null && <Icon size={24} {...STATUS_ICONS[check.status]} />;
 
   return (
-    <View role="group" aria-label={`${title}: ${t(`preflight.sections.${check.status}`)}`}>
+    <View
+      role="group"
+      aria-label={`${title}: ${t(`preflight.sections.${check.status}`)}`}
+      onLayout={handleLayout}
+    >
       <ListRow
-        icon={ICONS[check.id]}
+        icon={hasIcon ? ICONS[check.id] : null}
         tone={TONES[check.status]}
         title={title}
         subtitle={describeCheck(check, t, formatter)}
-        trailing={renderTrailing()}
+        trailing={hasInlineButton ? button : statusIcon}
       />
+      {button !== null && !hasInlineButton && <View className="px-3.5 pb-3">{button}</View>}
       {check.reason === 'mapDownloading' && <DownloadProgress label={title} />}
-    </View>
-  );
-}
-
-/** The progress of the running download; an earlier one may precede the area's own. */
-function DownloadProgress({ label }) {
-  const progress = useStore(useServices().downloadQueue.store, (state) => state.progress);
-  const region = useRegions().find(({ id }) => id === progress?.regionId);
-  return (
-    <View className="px-3.5 pb-3.5">
-      <FileProgressBar
-        label={label}
-        fraction={region ? progress.savedTileCount / region.tileCount : 0}
-      />
     </View>
   );
 }

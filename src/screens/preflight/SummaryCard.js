@@ -3,12 +3,15 @@ import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
-import BaseMap from '../../components/map/BaseMap';
+import BaseMap, { CREDITS_HEIGHT } from '../../components/map/BaseMap';
 import PositionLayer from '../../components/map/PositionLayer';
 import RouteLineLayer from '../../components/map/RouteLineLayer';
 import { calculateBoundingBox } from '../../domain/geo/lineCoordinates';
 import { PREFLIGHT_MARGIN_M } from '../../domain/preflight/preflightArea';
 import { useFormatter, useTranslator } from '../../hooks/useSettings';
+
+const CREDIT_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+const MAP_INSETS = { ...CREDIT_INSETS, bottom: CREDITS_HEIGHT / 2 };
 
 export default function SummaryCard({ area, problemCount, pendingCount }) {
   const t = useTranslator();
@@ -53,9 +56,11 @@ export default function SummaryCard({ area, problemCount, pendingCount }) {
 
 const AreaMap = memo(function AreaMap({ area: { route, bbox } }) {
   return (
-    <View className="h-[170px]">
+    <View className="h-[180px]">
       <BaseMap
         bbox={route === null ? bbox : calculateBoundingBox(route.points)}
+        insets={MAP_INSETS}
+        creditInsets={CREDIT_INSETS}
         scrollEnabled={false}
         zoomEnabled={false}
         // Android cannot clip a SurfaceView to the card's corners or scroll it smoothly.

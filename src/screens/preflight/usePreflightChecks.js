@@ -8,16 +8,16 @@ import { useReadings } from '../../hooks/useReadings';
 import { useFreeBytes, useIsConnected } from '../../hooks/useRegions';
 import { useSetting } from '../../hooks/useSettings';
 
-/** Measures `input` again after each change of `entity`. Returns null without an input. */
-function useCoverage(entity, input, measureCoverage) {
+/** Runs queryFn again when the area or `entity` changes. Returns null without an area. */
+function useCoverage(entity, area, queryFn) {
   const { data, isError } = useQuery({
-    queryKey: [entity, 'coverage', input],
-    queryFn: () => measureCoverage(input),
-    enabled: input !== undefined,
+    queryKey: [entity, 'coverage', area?.bbox, area?.route?.distanceM],
+    queryFn,
+    enabled: area !== null,
     // A cached result could show a deleted map as ready until the new one arrives.
     gcTime: 0,
   });
-  return input === undefined ? null : { data, isError };
+  return area && { data, isError };
 }
 
 /** Returns the live result of `evaluatePreflight` for `area`, which may be null. */
@@ -28,8 +28,10 @@ export function usePreflightChecks(area) {
     now: platform.clock.getTime(),
     isAir: isAirTransport(useSetting('transport')),
     isOnline: useIsConnected(),
-    mapCoverage: useCoverage('regions', area?.bbox, tileStore.measureCoverage),
-    airspaceCoverage: useCoverage('airspaces', area?.positions, airspaceLibrary.measureCoverage),
+    mapCoverage: useCoverage('regions', area, () => tileStore.measureCoverage(area.bbox)),
+    airspaceCoverage: useCoverage('airspaces', area, () =>
+      airspaceLibrary.measureCoverage(area.positions),
+    ),
     locationProblem: problem,
     hasBackgroundPermission,
     fix: useReadings(({ flightState }) => flightState.fix),

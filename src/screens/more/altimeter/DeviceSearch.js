@@ -1,11 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { ActivityIndicator, View } from 'react-native';
 import { useStore } from 'zustand';
+import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import SectionLabel from '../../../components/SectionLabel';
 import { useServices } from '../../../context/ServicesContext';
 import { useTranslator } from '../../../hooks/useSettings';
+import { COLORS } from '../../../styles/tokens';
 import NoticeCard from '../NoticeCard';
 import BluetoothProblemCard from './BluetoothProblemCard';
 import DeviceRow from './DeviceRow';
@@ -94,13 +97,19 @@ function ScanStatusCard({ isScanning, hasDevices, isPairing, onRetry }) {
       title={t('altimeter.chooseTitle')}
       message={t('altimeter.chooseMessage')}
     >
-      <Button
-        label={isScanning ? t('altimeter.searching') : t('altimeter.searchAgain')}
-        variant="secondary"
-        isBusy={isScanning}
-        disabled={isPairing}
-        onPress={onRetry}
-      />
+      {isScanning ? (
+        <View role="status" className="min-h-[52px] flex-row items-center justify-center gap-3">
+          <ActivityIndicator color={COLORS.accent} />
+          <AppText variant="rowTitle">{t('altimeter.searching')}</AppText>
+        </View>
+      ) : (
+        <Button
+          label={t('altimeter.searchAgain')}
+          variant="secondary"
+          disabled={isPairing}
+          onPress={onRetry}
+        />
+      )}
     </NoticeCard>
   );
 }

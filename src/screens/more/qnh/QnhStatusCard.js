@@ -12,16 +12,16 @@ export default function QnhStatusCard() {
   const t = useTranslator();
   const { formatAltitude, formatPressure, formatTime } = useFormatter();
   const { qnhHpa, qnhSetAt, state } = useQnh();
-  const { baroAltM, gpsAltM, pressureHpa } = useReadings(({ flightState }) => ({
+  const { baroAltM, gpsAltM, terrainAltM } = useReadings(({ flightState, groundElevationM }) => ({
     baroAltM: flightState.baroAltM,
     gpsAltM: flightState.fix?.gpsAltM,
-    pressureHpa: flightState.pressureHpa,
+    terrainAltM: groundElevationM,
   }));
   return (
     <Card>
       <View className="gap-1 p-3.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <PressureValue pressure={formatPressure(qnhHpa)} />
+          <PressureValue pressure={formatPressure(qnhHpa, state === 'unset' ? 2 : 1)} />
           <Tag
             label={t(`altimeter.qnh.states.${state}`, { time: formatTime(qnhSetAt) })}
             tone={state === 'current' ? 'success' : 'warning'}
@@ -34,7 +34,7 @@ export default function QnhStatusCard() {
           stats={[
             { label: t('altimeter.qnh.baroAltitude'), ...formatAltitude(baroAltM) },
             { label: t('altimeter.qnh.gpsAltitude'), ...formatAltitude(gpsAltM) },
-            { label: t('altimeter.pressure'), ...formatPressure(pressureHpa) },
+            { label: t('altimeter.qnh.terrainAltitude'), ...formatAltitude(terrainAltM) },
           ]}
         />
       </View>

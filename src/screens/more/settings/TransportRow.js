@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import ListRow from '../../../components/ListRow';
 import TransportSheet from '../../../components/TransportSheet';
-import { TRANSPORT_TYPES } from '../../../config/transportTypes';
 import { useServices } from '../../../context/ServicesContext';
 import { useSetting, useTranslator } from '../../../hooks/useSettings';
 
@@ -19,8 +18,8 @@ export default function TransportRow() {
   return (
     <>
       <ListRow
-        icon={TRANSPORT_TYPES[selectedTransport].icon}
-        iconSet="material"
+        icon={selectedTransport}
+        iconSet="transport"
         title={t('settings.transport')}
         subtitle={t(`settings.transports.${selectedTransport}`)}
         onPress={() => setIsSheetOpen(true)}
