@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useFormatter, useTranslator } from '../../hooks/useSettings';
 import AppText from '../AppText';
@@ -38,18 +38,28 @@ function CoordinateField({ fields, axis, ...inputProps }) {
   const t = useTranslator();
   const { text, errorCode } = fields[axis];
   const axisTexts = t(`routes.coordinates.${axis}`);
+  const [isFocused, setIsFocused] = useState(false);
+  // A lone sign or letter is the start of a coordinate, not yet an error.
+  const isIncomplete = isFocused && text.trim().length === 1;
+
+  function handleBlur() {
+    setIsFocused(false);
+    fields.finishTyping();
+  }
+
   return (
     <TextField
       label={axisTexts.label}
       value={text}
-      error={errorCode && t(`routes.coordinates.errors.${errorCode}`, axisTexts)}
+      error={errorCode && !isIncomplete && t(`routes.coordinates.errors.${errorCode}`, axisTexts)}
       // A numeric keypad has no letters, quotes or space. On Android this type is the full keyboard.
       keyboardType="numbers-and-punctuation"
       autoCapitalize="characters"
       autoComplete="off"
       autoCorrect={false}
       onChangeText={(nextText) => fields.changeText(axis, nextText)}
-      onBlur={fields.finishTyping}
+      onFocus={() => setIsFocused(true)}
+      onBlur={handleBlur}
       {...inputProps}
     />
   );

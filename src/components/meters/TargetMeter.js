@@ -15,7 +15,7 @@ const ARROW_PATH = 'M12 1L19.5 20L12 16L4.5 20Z';
 const SYMBOL_GAP = 10;
 const COLUMN_GAP = 4;
 const LABEL_FONT_SIZE = 11;
-const MIN_COLUMN_WIDTH = 76;
+const MIN_COLUMN_WIDTH = 70;
 const MAX_STATUS_HEIGHT = 24;
 
 // Relative widths of the distance, time and arrival columns; the first one also holds the name.

@@ -33,7 +33,7 @@ function GoToSheet({ routeName, onClose }) {
   }
 
   return (
-    <BottomSheet title={t('routes.guidance.goTo')} onClose={onClose}>
+    <BottomSheet title={t('routes.guidance.goTo')} hasScrim={false} onClose={onClose}>
       <TargetCard />
       {routeName !== null && (
         <AppText variant="secondary" className="px-1">
@@ -55,7 +55,7 @@ function NoRouteSheet({ onClose }) {
   }
 
   return (
-    <BottomSheet title={t('routes.guidance.noRoute')} onClose={onClose}>
+    <BottomSheet title={t('routes.guidance.noRoute')} hasScrim={false} onClose={onClose}>
       <AppText tone="mutedForeground" className="px-1 pb-1">
         {t('routes.guidance.noRouteMessage')}
       </AppText>
@@ -78,7 +78,7 @@ function ActiveRouteSheet({ routeName, onClose }) {
 
   return (
     <>
-      <BottomSheet title={routeName} onClose={onClose}>
+      <BottomSheet title={routeName} hasScrim={false} onClose={onClose}>
         <TargetCard />
         <ButtonRow>
           <Button

@@ -6,6 +6,8 @@ const MAX_MARKER_COUNT = 40;
 
 // In screen points. Markers that are closer would hide each other's number.
 const MIN_SPACING = 24;
+// A route with more points than markers has wide numbers, and its line must show between them.
+const LONG_ROUTE_MIN_SPACING = 72;
 const SPACING_GROWTH_FACTOR = 1.5;
 
 /** Takes indexes in order while they keep `spacing`, and stops once there are too many. */
@@ -39,7 +41,7 @@ export function selectMarkerIndexes(points, selectedIndex, viewport) {
       Math.abs(screenPoints[index].x) <= viewport.width / 2 &&
       Math.abs(screenPoints[index].y) <= viewport.height / 2,
   );
-  let spacing = MIN_SPACING;
+  let spacing = points.length > MAX_MARKER_COUNT ? LONG_ROUTE_MIN_SPACING : MIN_SPACING;
   let markerIndexes;
   do {
     markerIndexes = selectSpacedIndexes(screenPoints, visibleIndexes, spacing);

@@ -3,7 +3,7 @@ import { getWorldSize, projectToScreen } from './screenProjection';
 import { findNearestSegmentPoint } from './segment';
 
 // In screen points.
-const POINT_HIT_RADIUS = 16;
+const POINT_HIT_RADIUS = 22;
 const LEG_HIT_RADIUS = 12;
 
 const TAP_POINT = { x: 0, y: 0 };

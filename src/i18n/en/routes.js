@@ -48,7 +48,7 @@ export default {
   coordinates: {
     lat: { label: 'Latitude', limit: '90', letters: 'N or S', example: '47.305 or 47 18 18 N' },
     lon: { label: 'Longitude', limit: '180', letters: 'E or W', example: '11.377 or 11 22 37 E' },
-    hint: 'Type 47.305, 47 18.3 N or 47°18′18″ N, or paste both coordinates into one field.',
+    hint: 'For example 47.305 or 47°18′18″ N. You can paste both coordinates into one field.',
     errors: {
       notation: 'Write it like %{example}.',
       range: '%{label} must be between −%{limit}° and %{limit}°.',

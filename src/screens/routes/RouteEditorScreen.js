@@ -11,7 +11,7 @@ const FILL_STYLE = { flex: 1 };
 
 export default function RouteEditorScreen({ route: { params } }) {
   const routeId = params?.routeId;
-  return routeId ? <StoredRouteEditor key={routeId} routeId={routeId} /> : <NewRouteEditor />;
+  return routeId ? <StoredRouteEditor routeId={routeId} /> : <NewRouteEditor />;
 }
 
 function NewRouteEditor() {

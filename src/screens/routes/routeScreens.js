@@ -1,3 +1,11 @@
 import RouteEditorScreen from './RouteEditorScreen';
 
-export const ROUTE_SCREENS = [{ name: 'RouteEditor', component: RouteEditorScreen, hasMap: true }];
+export const ROUTE_SCREENS = [
+  {
+    name: 'RouteEditor',
+    component: RouteEditorScreen,
+    hasMap: true,
+    // An imported route opens above an editor with unsaved changes instead of replacing its route.
+    getId: ({ params }) => params?.routeId,
+  },
+];

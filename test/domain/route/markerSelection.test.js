@@ -15,7 +15,9 @@ test('gives no marker to a point outside the viewport', () => {
 });
 
 test('limits a route of 5,000 points to 40 markers', () => {
-  const indexes = selectMarkerIndexes(createLongRoute(5000).points, null, VIEWPORT);
+  const tabletViewport = { ...VIEWPORT, zoom: 11, width: 1600, height: 1200 };
+
+  const indexes = selectMarkerIndexes(createLongRoute(5000).points, null, tabletViewport);
 
   expect(indexes.length).toBeLessThanOrEqual(40);
 });

@@ -8,10 +8,12 @@ import { MIN_ROUTE_POINT_COUNT } from '../../../config/limits';
 import { calculatePathLength } from '../../../domain/geo/sphere';
 import { isFaiTriangleRoute } from '../../../domain/scoring/routeShape';
 import { useFormatter, useTranslator } from '../../../hooks/useSettings';
+import { useIsNarrowPanel } from './useIsNarrowPanel';
 
 export default function EditorHeader({ route, isComplete, onRename, onExport, onOpenMenu }) {
   const t = useTranslator();
   const { formatDistance } = useFormatter();
+  const isNarrow = useIsNarrowPanel();
   const { name, points } = route;
   const distanceM = useMemo(() => calculatePathLength(points), [points]);
   // Scoring and the airspace check take longer than a frame, so they follow after an edit is drawn.
@@ -25,7 +27,7 @@ export default function EditorHeader({ route, isComplete, onRename, onExport, on
           className="min-h-11 flex-1 justify-center active:opacity-60"
           onPress={onRename}
         >
-          <AppText variant="title" numberOfLines={1}>
+          <AppText variant={isNarrow ? 'heading' : 'title'} numberOfLines={1}>
             {name}
           </AppText>
         </Pressable>
@@ -44,7 +46,7 @@ export default function EditorHeader({ route, isComplete, onRename, onExport, on
         />
       </View>
       <View className="min-h-6 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <AppText tone="mutedForeground">
+        <AppText variant={isNarrow ? 'secondary' : 'body'} tone="mutedForeground">
           {t('routes.pointCount', { count: points.length })}
           {isComplete && ` · ${formatDistance(distanceM).text}`}
         </AppText>

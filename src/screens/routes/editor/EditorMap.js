@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import AirspaceLayer from '../../../components/map/AirspaceLayer';
-import BaseMap from '../../../components/map/BaseMap';
+import BaseMap, { CREDITS_HEIGHT } from '../../../components/map/BaseMap';
 import PositionLayer from '../../../components/map/PositionLayer';
 import { useServices } from '../../../context/ServicesContext';
 import { wrapLongitude } from '../../../domain/geo/angles';
@@ -12,7 +12,14 @@ import { useMarkerViewport } from './useMarkerViewport';
  * A tap opens the point under it, or else inserts a point on the leg under it, or else appends one.
  * onCameraGesture is called when the user moves the map.
  */
-export default function EditorMap({ draft, insets, bbox, onOpenPoint, onCameraGesture }) {
+export default function EditorMap({
+  draft,
+  insets,
+  bbox,
+  cameraRef,
+  onOpenPoint,
+  onCameraGesture,
+}) {
   const { haptics } = useServices().platform;
   const { viewport, getZoom, handleCameraChange } = useMarkerViewport();
   const [isMarkerTouched, setIsMarkerTouched] = useState(false);
@@ -39,8 +46,11 @@ export default function EditorMap({ draft, insets, bbox, onOpenPoint, onCameraGe
   return (
     <BaseMap
       testID="route-map"
-      insets={insets}
+      // The fitted route's lowest marker must not cover the credits.
+      insets={{ ...insets, bottom: insets.bottom + CREDITS_HEIGHT / 2 }}
+      creditInsets={insets}
       bbox={bbox}
+      cameraRef={cameraRef}
       // On iOS the map's pan recognizer would take over a drag that starts on a marker.
       scrollEnabled={!isMarkerTouched}
       onPress={handlePress}

@@ -27,7 +27,7 @@ export default function EditorOverlay({ name, draft, onChange, onShowPoints }) {
 
   function listRouteActions() {
     const actions = [
-      { icon: 'pencil-outline', title: t('common.rename'), onPress: () => onChange('rename') },
+      { icon: 'create-outline', title: t('common.rename'), onPress: () => onChange('rename') },
       route.points.length >= MIN_ROUTE_POINT_COUNT && {
         icon: 'swap-horizontal-outline',
         title: t('routes.editor.reverse'),

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import PointBadge from '../../../components/routes/PointBadge';
 import { useMapComponents } from '../../../hooks/useMapComponents';
 import { useTranslator } from '../../../hooks/useSettings';
@@ -8,7 +8,8 @@ const MIN_DRAG_DISTANCE = 6;
 
 /**
  * A numbered point that can be tapped or dragged. It uses the responder system inside a MarkerView,
- * because a PointAnnotation drags only after a long press. onDrag receives the finger's offset.
+ * because a PointAnnotation drags only after a long press. onDrag and onDrop receive the finger's
+ * offset in screen points.
  */
 export default function PointMarker({
   coordinate,
@@ -21,51 +22,50 @@ export default function PointMarker({
 }) {
   const t = useTranslator();
   const { MarkerView } = useMapComponents();
-  const touchRef = useRef(null);
+  const touchRef = useRef({ isDragging: false });
 
   function getOffset({ nativeEvent: { pageX, pageY } }) {
     return { x: pageX - touchRef.current.pageX, y: pageY - touchRef.current.pageY };
   }
 
-  function handleGrant({ nativeEvent: { pageX, pageY } }) {
+  /** Leaves the touch to the Pressable until it has become a drag. */
+  function handleTouchStart({ nativeEvent: { pageX, pageY } }) {
     touchRef.current = { pageX, pageY, isDragging: false };
     onTouchChange(true);
+    return false;
   }
 
-  function handleMove(event) {
-    const offset = getOffset(event);
-    touchRef.current.isDragging ||= Math.hypot(offset.x, offset.y) >= MIN_DRAG_DISTANCE;
-    if (touchRef.current.isDragging) {
-      onDrag(offset);
-    }
+  function detectDrag(event) {
+    const { x, y } = getOffset(event);
+    touchRef.current.isDragging = Math.hypot(x, y) >= MIN_DRAG_DISTANCE;
+    return touchRef.current.isDragging;
   }
 
-  function handleRelease(event) {
+  function handleDrop(event) {
     onTouchChange(false);
-    if (touchRef.current.isDragging) {
-      onDrop(getOffset(event));
-    } else {
-      onPress();
-    }
+    onDrop(getOffset(event));
   }
 
   return (
-    <MarkerView coordinate={coordinate} isSelected={isSelected} allowOverlap stopGesturePropagation>
+    <MarkerView coordinate={coordinate} allowOverlap stopGesturePropagation>
       <View
-        accessible
-        role="button"
-        aria-label={t('routes.editor.marker', { number: pointNumber })}
         collapsable={false}
-        className="h-11 min-w-11 items-center justify-center rounded-full"
-        onAccessibilityTap={onPress}
-        onStartShouldSetResponder={() => true}
+        onStartShouldSetResponderCapture={handleTouchStart}
+        onMoveShouldSetResponderCapture={detectDrag}
         onResponderTerminationRequest={() => false}
-        onResponderGrant={handleGrant}
-        onResponderMove={handleMove}
-        onResponderRelease={handleRelease}
+        onResponderMove={(event) => onDrag(getOffset(event))}
+        onResponderRelease={handleDrop}
         onResponderTerminate={() => onTouchChange(false)}
       >
-        <PointBadge variant={isSelected ? 'mapSelected' : 'map'}>{pointNumber}</PointBadge>
+        <Pressable
+          role="button"
+          aria-label={t('routes.editor.marker', { number: pointNumber })}
+          className="h-11 min-w-11 items-center justify-center active:opacity-70"
+          onPress={() => !touchRef.current.isDragging && onPress()}
+          onPressOut={() => !touchRef.current.isDragging && onTouchChange(false)}
+        >
+          <PointBadge variant={isSelected ? 'mapSelected' : 'map'}>{pointNumber}</PointBadge>
+        </Pressable>
       </View>
     </MarkerView>
   );

@@ -1,22 +1,19 @@
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import { getPointName } from '../../../components/routes/getPointName';
 import PointBadge from '../../../components/routes/PointBadge';
 import { calculateDistance } from '../../../domain/geo/sphere';
 import { useFormatter, useTranslator } from '../../../hooks/useSettings';
+import { useIsNarrowPanel } from './useIsNarrowPanel';
 import { usePointElevation } from './usePointElevation';
-
-// On a narrower device the coordinates need the whole second line.
-const MIN_REGULAR_WIDTH = 370;
 
 /** A point's number, name, position and elevation, and the length of the leg that ends at it. */
 export default memo(function PointRow({ point, previousPoint, pointNumber, isSelected }) {
   const t = useTranslator();
   const { formatAltitude, formatCoordinates, formatDistance } = useFormatter();
-  const { width, height, fontScale } = useWindowDimensions();
-  const isNarrow = Math.min(width, height) / fontScale < MIN_REGULAR_WIDTH;
+  const isNarrow = useIsNarrowPanel();
   const elevationM = usePointElevation(point);
   const legLabel = (
     <AppText variant="secondary" className="shrink-0">

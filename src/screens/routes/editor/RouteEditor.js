@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
@@ -14,11 +14,14 @@ import EditorHeader from './EditorHeader';
 import EditorMap from './EditorMap';
 import EditorOverlay from './EditorOverlay';
 import PointList from './PointList';
+import { useIsNarrowPanel } from './useIsNarrowPanel';
 import { useRouteDraft } from './useRouteDraft';
 import { useRouteSaving } from './useRouteSaving';
 
 // Keeps some surroundings in view around a single point.
 const BBOX_MARGIN_M = 800;
+
+const CAMERA_ANIMATION = { animationMode: 'easeTo', animationDuration: 300 };
 
 function getBoundingBox(points) {
   return points.length === 0 ? undefined : padBbox(calculateBoundingBox(points), BBOX_MARGIN_M);
@@ -31,11 +34,20 @@ export default function RouteEditor({ initialRoute }) {
   const [overlayName, setOverlayName] = useState(null);
   // The map keeps this box in view until the user moves it.
   const [bbox, setBbox] = useState(() => getBoundingBox(initialRoute.points));
+  const cameraRef = useRef(null);
   const isComplete = draft.route.points.length >= MIN_ROUTE_POINT_COUNT;
 
   function openPoint(index) {
     draft.selectPoint(index);
     setOverlayName('pointMenu');
+  }
+
+  function openPointFromList(index) {
+    const { lat, lon } = draft.route.points[index];
+    if (!bbox) {
+      cameraRef.current?.setCamera({ centerCoordinate: [lon, lat], ...CAMERA_ANIMATION });
+    }
+    openPoint(index);
   }
 
   return (
@@ -48,6 +60,7 @@ export default function RouteEditor({ initialRoute }) {
             draft={draft}
             insets={insets}
             bbox={bbox}
+            cameraRef={cameraRef}
             onOpenPoint={openPoint}
             onCameraGesture={() => setBbox(undefined)}
           />
@@ -64,7 +77,7 @@ export default function RouteEditor({ initialRoute }) {
         }
         footer={<EditorFooter isComplete={isComplete} {...savingState} />}
       >
-        <PointList draft={draft} onOpenPoint={openPoint} />
+        <PointList draft={draft} onOpenPoint={openPointFromList} />
       </MapPanelLayout>
       <EditorOverlay
         name={overlayName}
@@ -109,6 +122,7 @@ function EditorToolbar({ draft, onAddPoint }) {
 
 function EditorFooter({ isComplete, isActive, saving, activation }) {
   const t = useTranslator();
+  const isNarrow = useIsNarrowPanel();
   return (
     <ButtonRow>
       <Button
@@ -116,12 +130,14 @@ function EditorFooter({ isComplete, isActive, saving, activation }) {
         icon={isActive ? 'close' : 'navigate-outline'}
         variant="secondary"
         disabled={saving.isPending || (!isComplete && !isActive)}
+        isCompact={isNarrow}
         isBusy={activation.isPending}
         onPress={() => activation.mutate()}
       />
       <Button
         label={t('common.save')}
         disabled={activation.isPending || !isComplete}
+        isCompact={isNarrow}
         isBusy={saving.isPending}
         onPress={() => saving.mutate()}
       />

@@ -1,0 +1,86 @@
+import { expect } from './fixtures';
+
+/** Locators and steps of the route screens, for the `{ app, page, t }` fixtures of a test. */
+export function createRouteActions({ app, page, t }) {
+  const getButton = (key, values) =>
+    page.getByRole('button', { name: t(key, values), exact: true });
+  const getMarker = (number) => getButton('routes.editor.marker', { number });
+  const getDialogButton = (key) =>
+    page
+      .getByRole('dialog')
+      .last()
+      .getByRole('button', { name: t(key) });
+
+  async function waitForEditor() {
+    await expect(page.getByTestId('route-map').locator('canvas')).toBeVisible();
+    await app.waitForMap();
+  }
+
+  async function openNewRoute() {
+    await app.openTab('Routes');
+    await getButton('routes.list.newRoute').tap();
+    await waitForEditor();
+  }
+
+  const targetMeter = page.getByRole('group', {
+    name: new RegExp(`^${t('routes.meters.target')}:`),
+  });
+  const distanceMeter = page.getByRole('group', { name: `${t('routes.meters.distance')}:` });
+
+  return {
+    targetMeter,
+    openControlSheet: () => app.touch.tap(targetMeter.or(distanceMeter).first()),
+    openNewRoute,
+    getButton,
+    getDialogButton,
+    getMarker,
+    getCoordinateField: (axis) => page.getByLabel(t(`routes.coordinates.${axis}.label`)),
+
+    storeRoute: (route) =>
+      app.evaluate(({ services }, values) => services.routeRepository.createRoute(values), route),
+
+    /** Resolves with the points of the first route in the list. */
+    getStoredPoints: () =>
+      app.evaluate(async ({ services: { routeRepository } }) => {
+        const [{ id }] = await routeRepository.listRoutes();
+        return (await routeRepository.getRoute(id)).points;
+      }),
+
+    async openCoordinateForm() {
+      await openNewRoute();
+      await getButton('routes.editor.addByCoordinates').tap();
+    },
+
+    async chooseListAction(name, actionKey) {
+      await getButton('routes.list.actions', { name }).tap();
+      await getDialogButton(actionKey).tap();
+    },
+
+    /** Taps the map, and waits until the route has pointCount points. */
+    async addPointAt(screenPoint, pointCount) {
+      await app.touch.tap(screenPoint);
+      await expect(getMarker(pointCount)).toBeVisible();
+    },
+
+    /** Resolves with the viewport point of a row's drag handle. */
+    async getRowHandle(pointName) {
+      const row = page
+        .getByRole('button')
+        .filter({ has: page.getByText(pointName, { exact: true }) });
+      const { x, y, width, height } = await row.boundingBox();
+      return { x: x + width - 30, y: y + height / 2 };
+    },
+
+    async openRoute(name) {
+      await app.openTab('Routes');
+      await page.getByText(name, { exact: true }).tap();
+      await waitForEditor();
+    },
+
+    async saveRoute() {
+      await expect(page.getByRole('dialog')).toBeHidden();
+      await getButton('common.save').tap();
+      await expect(page.getByTestId('route-map')).toBeHidden();
+    },
+  };
+}
