@@ -17,6 +17,7 @@ const TONES = {
 
 // A narrower banner gives the icon's space to the text, and has a smaller title.
 const MIN_FULL_WIDTH = 290;
+const MAX_SHORT_LABEL_LENGTH = 3;
 
 // Larger system text would make a banner cover the map.
 const MAX_FONT_SCALE = 1.15;
@@ -37,6 +38,9 @@ export default function Banner({
   const [size, handleLayout] = useLayoutSize();
   const isNarrow = size !== null && size.width < MIN_FULL_WIDTH;
   const isInline = actions.length <= 1;
+  const hasLargeLabels =
+    (!isNarrow && !isInline) ||
+    actions.every(({ label }) => label.length <= MAX_SHORT_LABEL_LENGTH);
   const textProps = { tone: textTone, maxFontSizeMultiplier: MAX_FONT_SCALE };
   const buttons = actions.map(({ label, icon: actionIcon, ...pressableProps }) => (
     <SpringPressable
@@ -46,14 +50,14 @@ export default function Banner({
       {...pressableProps}
     >
       {actionIcon && <Icon name={actionIcon} size={18} />}
-      <AppText variant="chip" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText variant={hasLargeLabels ? 'button' : 'chip'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </AppText>
     </SpringPressable>
   ));
   return (
     <View role="alert" className={`gap-1 rounded-meter p-2 ${surface}`} onLayout={handleLayout}>
-      <View className="min-h-[40px] flex-row items-center gap-2 pl-1">
+      <View className="flex-row items-center gap-2 pl-1">
         {!isNarrow && <Icon name={icon} size={24} tone={iconTone} />}
         <View className="flex-1">
           <AppText variant={isNarrow ? 'chip' : 'button'} {...textProps}>

@@ -7,8 +7,10 @@ export const DEFAULT_LAYOUTS = {
   airPortrait: {
     top: ['vario', 'altitude'],
     bottom: ['speed', 'glide', 'wind'],
-    wide: { top: ['elevationGraph'], bottom: ['climbLimit'] },
-    fallbacks: { target: ['glide', 'wind', 'distance', 'duration', 'aboveGround'] },
+    wide: { top: ['elevationGraph'], bottom: ['aboveGround'] },
+    fallbacks: {
+      target: ['glide', 'wind', 'distance', 'duration', 'aboveGround', 'clock', 'maxSpeed'],
+    },
     hasThermalAssistant: true,
   },
   airLandscape: {
@@ -18,8 +20,8 @@ export const DEFAULT_LAYOUTS = {
     hasThermalAssistant: true,
   },
   surfacePortrait: {
-    top: ['speed', 'compass'],
-    bottom: ['altitude', 'maxSpeed', 'clock'],
+    top: ['speed', 'altitude'],
+    bottom: ['compass', 'maxSpeed', 'clock'],
     wide: { top: ['elevationGraph'], bottom: [] },
     fallbacks: { target: ['distance', 'duration'] },
     hasThermalAssistant: false,

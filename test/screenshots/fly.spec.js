@@ -17,7 +17,7 @@ async function chooseMenuAction({ page, t }, name) {
 }
 
 test('a recorded flight along a route', async ({ app, page, t, captureScreen }) => {
-  await app.openApp({ sampleData: ['routes', 'airspace', 'altimeter', 'bookmarks'] });
+  await app.openApp({ sampleData: ['maps', 'routes', 'airspace', 'altimeter', 'bookmarks'] });
   await getButton(page, t('recording.record')).tap();
   await expect(getButton(page, t('recording.stop'))).toBeVisible();
 
@@ -41,7 +41,7 @@ test('the menu, ruler, rotation and touch lock', async ({ app, page, t, captureS
   await captureScreen('fly-hint-no-fix');
   await getButton(page, t('fly.hint.dismiss')).tap();
 
-  await app.advanceSimulation(45);
+  await app.advanceSimulation(55);
   await captureScreen('fly-takeoff');
   await page
     .getByRole('alert')
@@ -115,4 +115,16 @@ test('a bike ride without a map token', async ({ app, page, t, captureScreen }) 
   await getButton(page, t('recording.record')).tap();
   await app.advanceSimulation(45);
   await captureScreen('fly-ground-no-map');
+});
+
+test.describe('the smallest phone in landscape', () => {
+  test.use({ viewport: { width: 568, height: 320 }, insets: {} });
+
+  test('with banners', async ({ app, captureScreen }) => {
+    await app.openApp({ sampleData: ['routes', 'airspace', 'altimeter'] });
+    await app.advanceSimulation(55);
+    await captureScreen('fly-smallest-takeoff');
+    await app.advanceSimulation(WARNING_TIME_S - 55);
+    await captureScreen('fly-smallest-warning');
+  });
 });

@@ -10,6 +10,8 @@ const METER_TYPES = [
 ];
 const SIZE = { width: 2200, height: 1100 };
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+// The target meter may shorten a point's name, which follows its number.
+const ROUTE_POINT_PATTERN = /^\d+ · /;
 const COLUMN_COUNT = 4;
 const CELL_SIZE = { width: 528, height: 132 };
 
@@ -28,7 +30,7 @@ function buildSheetLayout() {
 
 function listClippedTexts(page) {
   return page
-    .locator('[role=group] [dir=auto]')
+    .locator('[role=group] [dir=auto]', { hasNotText: ROUTE_POINT_PATTERN })
     .evaluateAll((elements) =>
       elements
         .filter((element) => element.scrollWidth > element.clientWidth)
@@ -52,7 +54,7 @@ for (const [units, sunlightMeters] of [
     const values = { airLandscape: buildSheetLayout() };
     await app.openApp({
       settings: { units, sunlightMeters, fullscreen: true },
-      sampleData: ['routes', 'airspace'],
+      sampleData: ['maps', 'routes', 'airspace'],
       storedItems: { widgetLayouts: JSON.stringify({ version: 1, values }) },
       conditions: { hasMapToken: false },
     });

@@ -21,7 +21,7 @@ const CARDINAL_TICKS_PATH = buildTicksPath(90, 38, 47);
 /** The card turns so that the heading is at the top. A meter too small for it shows only the digits. */
 export default function CompassMeter({ headingDeg, ...meterProps }) {
   const colors = useMeterColors();
-  if (meterProps.height < DIAL_METER_MIN_SIZE.height) {
+  if (Math.min(meterProps.width, meterProps.height) < DIAL_METER_MIN_SIZE.height) {
     return <ValueMeter {...meterProps} />;
   }
   return (

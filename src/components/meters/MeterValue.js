@@ -1,3 +1,4 @@
+import { max } from 'd3-array';
 import { View } from 'react-native';
 import { UNKNOWN_VALUE } from '../../i18n/numberFormat';
 import { FONTS } from '../../styles/tokens';
@@ -7,12 +8,37 @@ import { estimateTextWidth } from './textWidth';
 import { useMeterColors } from './useMeterColors';
 
 const UNIT_GAP = 3;
-const UNIT_STYLE = { fontFamily: FONTS.semibold, marginLeft: UNIT_GAP };
-
+const UNIT_STYLE = { fontFamily: FONTS.semibold };
 const MIN_UNIT_FONT_SIZE = 9;
 
-// The most that a long unit such as ft/min takes from the digits.
+// Up to this size, digits grow into the empty space that their line has above them.
+const SMALL_FONT_SIZE = 28;
+
+// The most that a unit takes from the digits. A longer one, such as ft/min, is written as a fraction.
 const UNIT_WIDTH_FRACTION = 0.26;
+const MAX_SHORT_UNIT_LENGTH = 4;
+
+function calculateTypography({ value, unit, sizingText, width, height }) {
+  const valueWidthEm = Math.max(estimateTextWidth(value), estimateTextWidth(sizingText));
+  const maxFontSize = Math.max(height / LINE_HEIGHT_EM, Math.min(height, SMALL_FONT_SIZE));
+  const spareWidth = width - UNIT_GAP - valueWidthEm * maxFontSize;
+  const maxUnitWidth = Math.max(spareWidth, width * UNIT_WIDTH_FRACTION);
+  const maxUnitFontSize = clampNumber(
+    height * 0.3,
+    MIN_UNIT_FONT_SIZE,
+    Math.max(13, height * 0.18),
+  );
+
+  const isFraction =
+    unit.length > MAX_SHORT_UNIT_LENGTH && estimateTextWidth(unit) * maxUnitFontSize > maxUnitWidth;
+  const unitLines = isFraction ? unit.split('/') : [unit];
+  const unitWidthEm = max(unitLines, estimateTextWidth);
+  const unitFontSize = clampNumber(maxUnitWidth / unitWidthEm, MIN_UNIT_FONT_SIZE, maxUnitFontSize);
+
+  const valueWidth = width - UNIT_GAP - unitWidthEm * unitFontSize;
+  const fontSize = Math.floor(clampNumber(valueWidth / valueWidthEm, 1, maxFontSize));
+  return { fontSize, unitFontSize, unitLines };
+}
 
 /**
  * A value and its unit, as large as fits `width` and `height`. The size also fits `sizingText`, so
@@ -20,27 +46,39 @@ const UNIT_WIDTH_FRACTION = 0.26;
  */
 export default function MeterValue({ value, unit = '', sizingText = '', color, width, height }) {
   const colors = useMeterColors();
-  const unitWidthEm = estimateTextWidth(unit);
-  const valueWidthEm = Math.max(estimateTextWidth(value), estimateTextWidth(sizingText));
-  const maxFontSize = height / LINE_HEIGHT_EM;
-  const spareWidth = width - UNIT_GAP - valueWidthEm * maxFontSize;
-  const maxUnitWidth = Math.max(spareWidth, width * UNIT_WIDTH_FRACTION);
-  const unitFontSize = clampNumber(
-    Math.min(height * 0.3, maxUnitWidth / unitWidthEm),
-    MIN_UNIT_FONT_SIZE,
-    Math.max(13, height * 0.18),
-  );
-  const valueWidth = width - UNIT_GAP - unitWidthEm * unitFontSize;
-  const fontSize = Math.max(1, Math.floor(Math.min(maxFontSize, valueWidth / valueWidthEm)));
-  const valueColor = value === UNKNOWN_VALUE ? colors.muted : (color ?? colors.foreground);
+  const typography = calculateTypography({ value, unit, sizingText, width, height });
+  const isUnknown = value === UNKNOWN_VALUE;
+  const fontSize = isUnknown ? Math.min(typography.fontSize, SMALL_FONT_SIZE) : typography.fontSize;
+  const [numerator, denominator] = typography.unitLines.map((line) => (
+    <MeterText
+      key={line}
+      fontSize={typography.unitFontSize}
+      color={colors.muted}
+      style={UNIT_STYLE}
+    >
+      {line}
+    </MeterText>
+  ));
   return (
-    <View className="flex-row items-baseline">
-      <MeterText fontSize={fontSize} color={valueColor}>
+    <View
+      className={`flex-row ${denominator ? 'items-center' : 'items-baseline'}`}
+      style={{ gap: UNIT_GAP, marginTop: Math.min(0, height - fontSize * LINE_HEIGHT_EM) }}
+    >
+      <MeterText
+        fontSize={fontSize}
+        color={isUnknown ? colors.muted : (color ?? colors.foreground)}
+      >
         {value}
       </MeterText>
-      <MeterText fontSize={unitFontSize} color={colors.muted} style={UNIT_STYLE}>
-        {unit}
-      </MeterText>
+      {denominator ? (
+        <View className="items-center">
+          {numerator}
+          <View className="h-px self-stretch" style={{ backgroundColor: colors.muted }} />
+          {denominator}
+        </View>
+      ) : (
+        numerator
+      )}
     </View>
   );
 }

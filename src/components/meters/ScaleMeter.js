@@ -20,7 +20,8 @@ export default function ScaleMeter({ label, metersPerPoint, width, height }) {
   const units = UNIT_SYSTEMS[useSetting('units')];
   const colors = useContext(MeterColorsContext) ?? MAP_COLORS;
   const margin = clampNumber(height / 8, 4, 12);
-  const bar = metersPerPoint && calculateScaleBar(metersPerPoint, width - 2 * margin, units);
+  const maxLength = width - 2 * margin;
+  const bar = metersPerPoint && calculateScaleBar(metersPerPoint, maxLength, units);
 
   function formatBar({ count, unit }) {
     const decimalCount = Math.max(0, -Math.floor(Math.log10(count)));
@@ -29,7 +30,8 @@ export default function ScaleMeter({ label, metersPerPoint, width, height }) {
 
   const text = bar ? formatBar(bar) : UNKNOWN_VALUE;
   const tickTop = height - margin - END_TICK_HEIGHT;
-  const barPath = bar && `M${margin} ${tickTop}v${END_TICK_HEIGHT}h${bar.length}V${tickTop}`;
+  const barLength = bar ? bar.length : maxLength;
+  const barPath = `M${margin} ${tickTop}v${END_TICK_HEIGHT}h${barLength}V${tickTop}`;
   const haloProps = { stroke: colors.background, strokeLinejoin: 'round', strokeLinecap: 'round' };
   const textProps = {
     x: margin,
@@ -40,8 +42,8 @@ export default function ScaleMeter({ label, metersPerPoint, width, height }) {
   return (
     <View accessible role="group" aria-label={`${label}: ${text}`}>
       <Svg width={width} height={height}>
-        {bar && <Path d={barPath} fill="none" strokeWidth={5} {...haloProps} />}
-        {bar && <Path d={barPath} fill="none" strokeWidth={2} stroke={colors.foreground} />}
+        <Path d={barPath} fill="none" strokeWidth={5} {...haloProps} />
+        <Path d={barPath} fill="none" strokeWidth={2} stroke={colors.foreground} />
         <Text {...textProps} {...haloProps} strokeWidth={3.5}>
           {text}
         </Text>

@@ -90,7 +90,7 @@ export const FLIGHT_METERS = {
   },
   compass: {
     Renderer: CompassMeter,
-    minSize: { width: 96, height: 52 },
+    minSize: VALUE_METER_MIN_SIZE,
     labelKey: 'meters.compass',
     group: 'speed',
     selectValues(readings, { formatter, t, compassMode }) {

@@ -8,19 +8,30 @@ import {
 } from './flyFrame';
 import { getBottom, getRight, insetRect, sliceColumn } from './rects';
 
+// Each length is a fraction of the meter area, within limits in points.
+const TOP_ROW_HEIGHT = { fraction: 0.165, min: 64, max: 136 };
+const ROW_HEIGHT = { fraction: 0.126, min: 52, max: 104 };
+const COLUMNS_WIDTH = { fraction: 0.43, min: 210, max: 440 };
+
+const LEFT_COLUMN_FRACTION = 0.575;
+const MAX_HEIGHT_TO_WIDTH_RATIO = 0.55;
 const MIN_WIDE_AREA_WIDTH = 600;
-const MIN_ROW_HEIGHT = 52;
 const MIN_METER_WIDTH = 88;
 const SCALE_SIZE = { width: 104, height: 32 };
 const MIN_THERMAL_SIDE = 104;
 const MAX_THERMAL_SIDE = 260;
 const SHORT_BANNER_HEIGHT = 72;
 
+function scaleLength(areaLength, { fraction, min, max }) {
+  return Math.round(clampNumber(areaLength * fraction, min, max));
+}
+
 function buildRow(types, rect, gap) {
   return types.map((type, index) => ({ type, rect: sliceColumn(rect, index, types.length, gap) }));
 }
 
-function buildColumn(types, rect, gap, maxHeight) {
+function buildColumn(types, rect, gap) {
+  const maxHeight = Math.max(ROW_HEIGHT.min, rect.width * MAX_HEIGHT_TO_WIDTH_RATIO);
   const height = Math.min((rect.height + gap) / types.length - gap, maxHeight);
   return types.map((type, index) => ({
     type,
@@ -29,11 +40,11 @@ function buildColumn(types, rect, gap, maxHeight) {
 }
 
 function buildBottomRows(types, { meterArea, gap }, maxTotalHeight) {
-  const preferredHeight = clampNumber(meterArea.height * 0.126, MIN_ROW_HEIGHT, 104);
+  const preferredHeight = scaleLength(meterArea.height, ROW_HEIGHT);
   const fittingHeight = Math.floor(Math.min(preferredHeight, maxTotalHeight / 2 - gap));
-  const height = Math.max(fittingHeight, MIN_ROW_HEIGHT);
+  const height = Math.max(fittingHeight, ROW_HEIGHT.min);
   const lastRow = { ...meterArea, y: getBottom(meterArea) - height, height };
-  if (fittingHeight < MIN_ROW_HEIGHT) {
+  if (fittingHeight < ROW_HEIGHT.min) {
     return [
       { type: types[0], rect: { ...lastRow, width: MIN_METER_WIDTH } },
       { type: 'target', rect: insetRect(lastRow, { left: MIN_METER_WIDTH + gap }) },
@@ -48,7 +59,7 @@ function buildBottomRows(types, { meterArea, gap }, maxTotalHeight) {
 function buildPortraitWidgets({ top, bottom, wide }, frame) {
   const { meterArea, gap } = frame;
   const isWide = meterArea.width >= MIN_WIDE_AREA_WIDTH;
-  const topHeight = Math.round(clampNumber(meterArea.height * 0.165, 64, 136));
+  const topHeight = scaleLength(meterArea.height, TOP_ROW_HEIGHT);
   const minMapHeight = calculateColumnHeight(4, gap) + CREDITS_ROW_HEIGHT;
   const bottomRows = buildBottomRows(
     isWide ? [...bottom, ...wide.bottom] : bottom,
@@ -65,7 +76,7 @@ function buildPortraitWidgets({ top, bottom, wide }, frame) {
 
 function buildLandscapeWidgets({ left, right }, { meterArea, gap }) {
   const maxTotalWidth = meterArea.width - MIN_BAR_WIDTH - 2 * gap;
-  const totalWidth = Math.floor(Math.min(meterArea.width * 0.43, 440, maxTotalWidth));
+  const totalWidth = Math.min(scaleLength(meterArea.width, COLUMNS_WIDTH), maxTotalWidth);
   const leftWidth = Math.round(totalWidth * 0.575);
   const rightWidth = totalWidth - leftWidth;
   const leftRect = insetRect(
@@ -74,8 +85,8 @@ function buildLandscapeWidgets({ left, right }, { meterArea, gap }) {
   );
   const rightRect = { ...meterArea, x: getRight(meterArea) - rightWidth, width: rightWidth };
   return [
-    ...buildColumn(left, leftRect, gap, 136),
-    ...buildColumn(right, rightRect, gap, 104),
+    ...buildColumn(left, leftRect, gap),
+    ...buildColumn(right, rightRect, gap),
     { type: 'scale', rect: { x: meterArea.x, y: getBottom(leftRect) + gap, ...SCALE_SIZE } },
   ];
 }

@@ -58,7 +58,7 @@ export default {
       title: 'The phone’s clock changed',
       message: 'Recording continues. This flight’s times may be off.',
     },
-    takeoff: { title: 'You have taken off', message: 'This flight is not being recorded.' },
+    takeoff: { title: 'Recording is off', message: 'You seem to have taken off.' },
     landing: { title: 'Landed?', message: 'Recording runs until you stop it.' },
     interrupted: {
       title: 'Recording was interrupted',

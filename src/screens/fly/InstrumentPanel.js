@@ -49,8 +49,13 @@ export default function InstrumentPanel({ size, camera }) {
       {isFocused && (
         <StatusBar hidden={isFullscreen} style={mode === 'editor' ? 'light' : 'dark'} />
       )}
+      {/* On Android, gestures pass through a transparent view such as the touch lock. */}
       <GestureDetector gesture={ruler.gesture}>
-        <View collapsable={false} className="flex-1">
+        <View
+          collapsable={false}
+          pointerEvents={mode === 'locked' ? 'none' : 'auto'}
+          className="flex-1"
+        >
           <PartBoundary>
             <FlyMap
               camera={camera}

@@ -1,17 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { useServices } from '../../context/ServicesContext';
 import { calculateMetersPerPoint } from '../../domain/map/mapScale';
 import { createFlyCamera } from '../../services/display/createFlyCamera';
 
-// The scale changes with every fix's latitude. Rounding keeps that from redrawing the scale meter.
+// The camera changes with every fix. Rounding keeps that from redrawing the meters that depend on it.
 const SCALE_DIGIT_COUNT = 3;
+const HEADING_STEP_DEG = 5;
 
-function selectMetersPerPoint({ center, zoomLevel }) {
-  return (
-    center && Number(calculateMetersPerPoint(center.lat, zoomLevel).toPrecision(SCALE_DIGIT_COUNT))
-  );
+function selectMapReadings({ center, zoomLevel, headingDeg }) {
+  const metersPerPoint = center && calculateMetersPerPoint(center.lat, zoomLevel);
+  return {
+    metersPerPoint: metersPerPoint && Number(metersPerPoint.toPrecision(SCALE_DIGIT_COUNT)),
+    mapHeadingDeg: Math.round(headingDeg / HEADING_STEP_DEG) * HEADING_STEP_DEG,
+  };
 }
 
 export function useIsFlyVisible() {
@@ -19,8 +23,8 @@ export function useIsFlyVisible() {
 }
 
 /**
- * Returns the screen's camera, and its own copy of the readings with the map's scale added. The copy
- * stands still while the screen is hidden, and with it every meter and map layer.
+ * Returns the screen's camera, and its own copy of the readings with the map's scale and heading.
+ * The copy stands still while the screen is hidden, and with it every meter and map layer.
  */
 export function useFlyStores() {
   const { platform, settings, readings, flyDisplay } = useServices();
@@ -51,10 +55,10 @@ export function useFlyStores() {
 
   useEffect(
     () =>
-      camera.store.subscribe((cameraState) => {
-        const metersPerPoint = selectMetersPerPoint(cameraState);
-        if (metersPerPoint !== readingsStore.getState().metersPerPoint) {
-          readingsStore.setState({ metersPerPoint });
+      camera.store.subscribe((cameraState, previous) => {
+        const mapReadings = selectMapReadings(cameraState);
+        if (!shallow(mapReadings, selectMapReadings(previous))) {
+          readingsStore.setState(mapReadings);
         }
       }),
     [camera, readingsStore],

@@ -15,7 +15,8 @@ import GestureHint from './GestureHint';
 import NoticeBanner from './NoticeBanner';
 import { useNotices } from './useNotices';
 
-const TWO_BANNERS_HEIGHT = 220;
+// With its message and a row of buttons.
+const FULL_BANNER_HEIGHT = 112;
 
 /** Identifies the airspace warning that AirspaceBanner shows, or returns null without one. */
 function selectWarningKey({ airspace }) {
@@ -34,7 +35,7 @@ export default function BannerStack({ rect, mode }) {
   const warningKey = useReadings(selectWarningKey);
   const hasWarning = useIsFocused() && warningKey !== null;
   const isHintDismissed = useSetting('gestureHintDismissed');
-  const bannerCount = rect.height >= TWO_BANNERS_HEIGHT ? 2 : 1;
+  const bannerCount = rect.height >= 2 * FULL_BANNER_HEIGHT ? 2 : 1;
   const noticeCount = hasWarning ? bannerCount - 1 : bannerCount;
   const showsNotices = (mode === 'normal' || mode === 'locked') && notices.length > 0;
   const showsHint = mode === 'normal' && !isHintDismissed && !hasWarning && !showsNotices;
@@ -49,7 +50,11 @@ export default function BannerStack({ rect, mode }) {
       {showsNotices && (
         <View pointerEvents={mode === 'locked' ? 'box-only' : 'box-none'} className="gap-1.5">
           {notices.slice(0, noticeCount).map((notice) => (
-            <NoticeBanner key={notice.name} {...notice} />
+            <NoticeBanner
+              key={notice.name}
+              {...notice}
+              hasMessage={rect.height >= FULL_BANNER_HEIGHT}
+            />
           ))}
           {notices.length > noticeCount && <MoreNotices notices={notices.slice(noticeCount)} />}
         </View>
@@ -86,7 +91,7 @@ function MoreNotices({ notices }) {
       <Pressable
         role="button"
         aria-label={t('fly.moreNotices', { count: notices.length })}
-        className="h-[52px] self-start active:opacity-70"
+        className="h-[52px] self-end active:opacity-70"
         onPress={() => setIsOpen(true)}
       >
         <Chip text={`+${notices.length}`}>
@@ -94,7 +99,7 @@ function MoreNotices({ notices }) {
         </Chip>
       </Pressable>
       {isOpen && (
-        <BottomSheet title={t('fly.notices')} onClose={() => setIsOpen(false)}>
+        <BottomSheet title={t('fly.notices')} hasScrim={false} onClose={() => setIsOpen(false)}>
           {notices.map(({ actions, ...notice }) => (
             <NoticeBanner key={notice.name} {...notice} actions={actions?.map(addSheetClosing)} />
           ))}

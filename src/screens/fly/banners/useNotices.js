@@ -9,7 +9,7 @@ export function useNotices(recordingActions) {
   return [
     useWriteFailureNotice(),
     useLocationNotice(),
-    // PHASE
+    useFlightPhaseNotice(recordingActions),
     useInterruptionNotice(),
     useClockNotice(),
   ].filter((notice) => notice !== null);

@@ -25,14 +25,15 @@ export default function FlyControls({ camera, layout, isLocked, onLock, onUnlock
   if (isLocked) {
     return (
       <>
-        {compassButton}
+        <View pointerEvents="none" className="absolute inset-0">
+          {compassButton}
+        </View>
         <TouchLock rect={buttonBar} gap={gap} onUnlock={onUnlock} />
       </>
     );
   }
   return (
     <>
-      {compassButton}
       <View
         pointerEvents="box-none"
         className="justify-end"
@@ -78,6 +79,7 @@ export default function FlyControls({ camera, layout, isLocked, onLock, onUnlock
           onPress={camera.toggleFollowing}
         />
       </View>
+      {compassButton}
     </>
   );
 }

@@ -44,7 +44,7 @@ export default function FlyMenu({ onEnterMode, onOpenSheet, onClose }) {
   ];
 
   return (
-    <BottomSheet title={t('fly.menu.title')} onClose={onClose}>
+    <BottomSheet title={t('fly.menu.title')} hasScrim={false} onClose={onClose}>
       <View className="flex-row flex-wrap gap-2">
         {actions.map(({ name, icon, iconSet, disabled, onPress }) => (
           <SpringPressable

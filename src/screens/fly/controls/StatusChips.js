@@ -9,10 +9,13 @@ import Chip from './Chip';
 
 const MAX_GOOD_ACCURACY_M = 20;
 
+// A narrower row omits the word before the recording time.
+const MIN_FULL_ROW_WIDTH = 320;
+
 export default function StatusChips({ rect }) {
   return (
     <View pointerEvents="none" className="flex-row gap-1" style={getRectStyle(rect)}>
-      <RecordingChip isCompact={rect.width < 300} />
+      <RecordingChip isCompact={rect.width < MIN_FULL_ROW_WIDTH} />
       <GpsChip />
       <BluetoothChip />
     </View>
@@ -65,12 +68,7 @@ function GpsChip() {
 
 function BluetoothChip() {
   const t = useTranslator();
-  const { externalAltimeter } = useServices();
-  return externalAltimeter ? <BluetoothStatus t={t} store={externalAltimeter.store} /> : null;
-}
-
-function BluetoothStatus({ t, store }) {
-  const status = useStore(store, (state) => state.status);
+  const status = useStore(useServices().externalAltimeter.store, (state) => state.status);
   if (status === 'unpaired') {
     return null;
   }

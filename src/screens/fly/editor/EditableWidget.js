@@ -33,6 +33,7 @@ export default function EditableWidget({
     frame,
   );
   const liveRect = useSharedValue(rect);
+  const touchOrigin = useSharedValue({ x: 0, y: 0 });
   const [draggedRect, setDraggedRect] = useState(null);
   const positionStyle = useAnimatedStyle(() => getRectStyle(liveRect.get()));
   useEffect(() => liveRect.set(rect), [liveRect, rect]);
@@ -53,12 +54,18 @@ export default function EditableWidget({
   function createDrag(corner) {
     return Gesture.Pan()
       .minDistance(MIN_DRAG_DISTANCE)
-      .onBegin(() => scheduleOnRN(onSelect))
-      .onUpdate((event) => {
+      .onBegin(({ absoluteX, absoluteY }) => {
+        touchOrigin.set({ x: absoluteX, y: absoluteY });
+        scheduleOnRN(onSelect);
+      })
+      .onUpdate(({ absoluteX, absoluteY }) => {
+        // The event's own translation omits the movement before the gesture activated.
+        const { x, y } = touchOrigin.get();
+        const drag = { translationX: absoluteX - x, translationY: absoluteY - y };
         const nextRect =
           corner === null
-            ? moveRect(rect, event, guides)
-            : resizeRect(rect, event, { corner, minSize, guides });
+            ? moveRect(rect, drag, guides)
+            : resizeRect(rect, drag, { corner, minSize, guides });
         if (!areRectsEqual(nextRect, liveRect.get())) {
           liveRect.set(nextRect);
           scheduleOnRN(handleSnap, nextRect);

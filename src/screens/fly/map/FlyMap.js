@@ -14,6 +14,9 @@ import { useIsFlyVisible } from '../useFlyStores';
 // BaseMap keeps the credits this far from their insets; here they align with the meters.
 const CREDITS_OUTSET = { left: -8, right: -8 };
 
+// In a build without a map, its notice takes this area around the position.
+const NOTICE_OUTSET = { top: -40, right: -70, bottom: -40, left: -100 };
+
 /** Returns the camera padding that puts the map's center at `point`. Android takes only integers. */
 function calculatePadding(point, { width, height }) {
   const offsetX = Math.round(2 * point.x - width);
@@ -50,7 +53,7 @@ export default function FlyMap({ camera, layout, isHeld, isMultiTouch, onLongPre
     <>
       <BaseMap
         cameraRef={cameraRef}
-        insets={calculateInsets(insetRect(position, { top: -40, right: -80, left: -80 }), size)}
+        insets={calculateInsets(insetRect(position, NOTICE_OUTSET), size)}
         creditInsets={calculateInsets(insetRect(credits, CREDITS_OUTSET), size)}
         scrollEnabled={!isHeld}
         zoomEnabled={!isHeld}

@@ -13,69 +13,76 @@ function listPoints(touches) {
   return touches.map(({ x, y }) => ({ x, y }));
 }
 
+function hasDrifted(startPoints, points) {
+  'worklet';
+  return startPoints.some(
+    ({ x, y }, index) => Math.hypot(points[index].x - x, points[index].y - y) > MAX_DRIFT_DISTANCE,
+  );
+}
+
 /**
  * A manual gesture, because LongPress cancels when the fingers move after it activates, and on iOS
- * Pan's activateAfterLongPress ignores minPointers. isMeasuring is a shared value.
+ * Pan's activateAfterLongPress ignores minPointers. The shared value holdPoints is null unless two
+ * fingers are at rest. The UI thread sets it, so a busy JavaScript thread cannot take a pinch for a hold.
  */
-function createRulerGesture(isMeasuring) {
+function createRulerGesture(holdPoints, isMeasuring) {
   const endsStore = createStore(() => ({ ends: null }));
   const holdEvents = createEmitter();
   let isMultiTouch = false;
-  let startPoints = [];
   let timerId = null;
 
-  function endHold() {
-    clearTimeout(timerId);
-    startPoints = [];
-    isMeasuring.set(false);
+  function setEnds(ends) {
+    endsStore.setState({ ends });
   }
 
   function startMeasuring() {
-    isMeasuring.set(true);
-    endsStore.setState({ ends: startPoints });
-    holdEvents.emitEvent();
-  }
-
-  function handleTouchesDown(points) {
-    endHold();
-    isMultiTouch = points.length > 1;
-    if (points.length === 2) {
-      startPoints = points;
-      timerId = setTimeout(startMeasuring, HOLD_MILLIS);
+    const ends = holdPoints.get();
+    if (ends !== null) {
+      isMeasuring.set(true);
+      setEnds(ends);
+      holdEvents.emitEvent();
     }
   }
 
-  function handleTouchesMove(points) {
-    if (points.length !== startPoints.length) {
-      return;
-    }
-    const hasDrifted = startPoints.some(
-      ({ x, y }, index) =>
-        Math.hypot(points[index].x - x, points[index].y - y) > MAX_DRIFT_DISTANCE,
-    );
-    if (isMeasuring.get()) {
-      endsStore.setState({ ends: points });
-    } else if (hasDrifted) {
-      endHold();
-    }
+  function restartHoldTimer(touchCount) {
+    isMultiTouch = touchCount > 1;
+    clearTimeout(timerId);
+    timerId = setTimeout(startMeasuring, HOLD_MILLIS);
+  }
+
+  function endHold() {
+    'worklet';
+    holdPoints.set(null);
+    isMeasuring.set(false);
   }
 
   const gesture = Gesture.Manual()
-    .onTouchesDown((event) => scheduleOnRN(handleTouchesDown, listPoints(event.allTouches)))
-    .onTouchesMove((event, stateManager) => {
+    .onTouchesDown(({ allTouches }) => {
+      endHold();
+      if (allTouches.length === 2) {
+        holdPoints.set(listPoints(allTouches));
+      }
+      scheduleOnRN(restartHoldTimer, allTouches.length);
+    })
+    .onTouchesMove(({ allTouches }, stateManager) => {
+      if (holdPoints.get() === null || allTouches.length !== 2) {
+        return;
+      }
       if (isMeasuring.get()) {
         stateManager.activate();
+        scheduleOnRN(setEnds, listPoints(allTouches));
+      } else if (hasDrifted(holdPoints.get(), allTouches)) {
+        endHold();
       }
-      scheduleOnRN(handleTouchesMove, listPoints(event.allTouches));
     })
     .onTouchesUp((event, stateManager) => {
-      scheduleOnRN(endHold);
+      endHold();
       // Ending instead would count as a recognition on iOS, and take a tap away from the map.
       if (event.numberOfTouches === 0) {
         stateManager.fail();
       }
     })
-    .onTouchesCancelled(() => scheduleOnRN(endHold));
+    .onTouchesCancelled(endHold);
 
   return { gesture, endsStore, holdEvents, isMultiTouch: () => isMultiTouch };
 }
@@ -85,8 +92,9 @@ function createRulerGesture(isMeasuring) {
  * lifts. `isMultiTouch()` tells whether the latest touch sequence had more than one finger.
  */
 export function useRulerGesture(onHold) {
+  const holdPoints = useSharedValue(null);
   const isMeasuring = useSharedValue(false);
-  const [ruler] = useState(() => createRulerGesture(isMeasuring));
+  const [ruler] = useState(() => createRulerGesture(holdPoints, isMeasuring));
   const handleHold = useEffectEvent(onHold);
   useEffect(() => ruler.holdEvents.addListener(() => handleHold()), [ruler]);
   return ruler;
