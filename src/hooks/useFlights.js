@@ -1,7 +1,9 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import { useStore } from 'zustand';
 import { useServices } from '../context/ServicesContext';
+
+const LIST_KEY = ['flights', 'list'];
 
 function selectFlights({ pages }) {
   return pages.flatMap((page) => page.flights);
@@ -11,7 +13,7 @@ function selectFlights({ pages }) {
 export function useFlightList() {
   const { flightRepository } = useServices();
   return useInfiniteQuery({
-    queryKey: ['flights', 'list'],
+    queryKey: LIST_KEY,
     queryFn: ({ pageParam }) => flightRepository.listFlightPage(pageParam),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
@@ -32,9 +34,15 @@ export function useYearTotals(yearStartTime) {
 /** The query's data is null if the flight has been deleted. */
 export function useFlight(flightId) {
   const { flightRepository } = useServices();
+  const queryClient = useQueryClient();
   return useQuery({
     queryKey: ['flights', 'detail', flightId],
     queryFn: () => flightRepository.getFlight(flightId),
+    // The list's row gives the summary in the first frame, even while the database is busy.
+    placeholderData: () =>
+      selectFlights(queryClient.getQueryData(LIST_KEY) ?? { pages: [] }).find(
+        (flight) => flight.id === flightId && flight.state === 'finished',
+      ),
     // A recording grows without a data change event, so a cached row could be out of date.
     gcTime: 0,
   });

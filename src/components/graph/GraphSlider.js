@@ -10,7 +10,7 @@ import AppText from '../AppText';
 const THUMB_SIZE = 20;
 const DRAG_THRESHOLD = 4;
 const SCROLL_THRESHOLD = 12;
-const READOUT_MARGIN = 14;
+const READOUT_MARGIN = 6;
 
 // A screen reader crosses the flight in 50 steps.
 const STEP_FRACTIONS = { increment: 0.02, decrement: -0.02 };
@@ -83,14 +83,18 @@ export default function GraphSlider({
 }
 
 function Cursor({ timeScale, altitudeScale, position, readout }) {
-  const [left, right] = timeScale.range();
+  const [, right] = timeScale.range();
   const [bottom] = altitudeScale.range();
   const x = timeScale(position.t);
   const y = position.gpsAltM === null ? bottom / 2 : altitudeScale(position.gpsAltM);
-  const readoutStyle =
-    x < (left + right) / 2
-      ? { left: x + READOUT_MARGIN }
-      : { left: 0, width: x - READOUT_MARGIN, alignItems: 'flex-end' };
+  // The readout takes the corner beside the line that has the most space and is away from the thumb.
+  const readoutStyle = {
+    height: bottom,
+    justifyContent: y < bottom / 2 ? 'flex-end' : 'flex-start',
+    ...(x < right / 2
+      ? { left: x + READOUT_MARGIN, right: 0, alignItems: 'flex-start' }
+      : { left: 0, width: x - READOUT_MARGIN, alignItems: 'flex-end' }),
+  };
   return (
     <View pointerEvents="none" style={StyleSheet.absoluteFill}>
       <View className="absolute w-0.5 bg-white" style={{ left: x - 1, height: bottom }} />
@@ -99,7 +103,7 @@ function Cursor({ timeScale, altitudeScale, position, readout }) {
         style={{ left: x - THUMB_SIZE / 2, top: y - THUMB_SIZE / 2 }}
       />
       {readout !== null && (
-        <View className="absolute justify-end pb-1" style={[readoutStyle, { height: bottom }]}>
+        <View className="absolute py-1" style={readoutStyle}>
           <View className="rounded-lg bg-canvas px-2 py-1">
             <AppText variant="tag" maxFontSizeMultiplier={1}>
               {readout}

@@ -1,4 +1,5 @@
 import { MILLIS_PER_DAY, MILLIS_PER_HOUR } from '../../config/units';
+import { sanitizeAltitude } from '../geo/sanitizeAltitude';
 import { sortByTime } from '../track/loggingRules';
 import { createTrackPoint } from '../track/trackPoint';
 import { findOutliers } from './outliers';
@@ -11,10 +12,6 @@ import {
 
 // Thins a faster logger to about 1 Hz, but keeps every point of a 1 Hz logger with jitter.
 const MIN_INTERVAL_MILLIS = 850;
-
-// Below the Dead Sea's shore, and above the sailplane record.
-const MIN_ALTITUDE_M = -1000;
-const MAX_ALTITUDE_M = 25_000;
 
 // A logger whose clock is not set yet writes dates such as 1970.
 const TIME_RULE = {
@@ -50,7 +47,7 @@ function removeRepeatedTimes(sortedPoints) {
 
 /** Returns the set of points whose `field`, an altitude, is out of range or a spike. */
 function findInvalidAltitudes(points, field) {
-  const isInRange = (point) => point[field] >= MIN_ALTITUDE_M && point[field] <= MAX_ALTITUDE_M;
+  const isInRange = (point) => sanitizeAltitude(point[field]) !== null;
   const knownPoints = points.filter((point) => Number.isFinite(point[field]));
   const groups = groupRepeatedPoints(
     knownPoints.filter(isInRange),

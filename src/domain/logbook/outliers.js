@@ -1,4 +1,5 @@
-import { maxIndex, median, pairs } from 'd3-array';
+import { maxIndex, pairs } from 'd3-array';
+import { calculateMedian } from '../../utils/calculateMedian';
 
 // A jump exceeds the median of the steps around it by this factor, so that a jet is no outlier.
 const JUMP_FACTOR = 3;
@@ -9,7 +10,7 @@ const MAX_OUTLIER_RUN_LENGTH = 60;
 
 /** Returns the median of the values within `radius` indexes of `index`. */
 export function calculateLocalMedian(values, index, radius) {
-  return median(values.slice(Math.max(0, index - radius), index + radius + 1));
+  return calculateMedian(values.slice(Math.max(0, index - radius), index + radius + 1));
 }
 
 /** Returns `{ startIndex, endIndex }`, both inclusive, of each run of items without a jump. */

@@ -1,4 +1,5 @@
-import { cumsum, median, pairs } from 'd3-array';
+import { cumsum, pairs } from 'd3-array';
+import { calculateMedian } from '../../utils/calculateMedian';
 import { calculateAngleDifference, normalizeBearing } from '../geo/angles';
 import { calculateDistance } from '../geo/sphere';
 import { INITIAL_FLIGHT_STATE } from '../instruments/flightState';
@@ -16,6 +17,14 @@ const CHUNK_STEP_COUNT = MAX_CHUNK_POINT_COUNT - 1;
 // An interval is a gap in the recording if it exceeds both this time and this many usual intervals.
 const MIN_GAP_MILLIS = 30_000;
 const MIN_GAP_INTERVAL_COUNT = 3;
+const NEIGHBOR_COUNT = 10;
+
+function isGapAfter(points, index) {
+  const intervalMillis = points[index + 1].t - points[index].t;
+  const neighbors = points.slice(Math.max(0, index - NEIGHBOR_COUNT), index + NEIGHBOR_COUNT);
+  const usualMillis = calculateMedian(pairs(neighbors, (from, to) => to.t - from.t));
+  return intervalMillis > Math.max(MIN_GAP_MILLIS, MIN_GAP_INTERVAL_COUNT * usualMillis);
+}
 
 function listRunningMaxSpeeds(points) {
   let maxSpeedMs = null;
@@ -44,8 +53,6 @@ export function createReplay(points) {
   const { chunks } = buildChunkedTrack(points);
   const distancesM = cumsum([0, ...pairs(points, calculateDistance)]);
   const maxSpeedsMs = listRunningMaxSpeeds(points);
-  const usualIntervalMillis = median(pairs(points, (from, to) => to.t - from.t)) ?? 0;
-  const gapMillis = Math.max(MIN_GAP_MILLIS, MIN_GAP_INTERVAL_COUNT * usualIntervalMillis);
 
   function calculateFlightState(index, time) {
     const flightState = stateLookup.getFlightState(index);
@@ -54,7 +61,7 @@ export function createReplay(points) {
     if (!nextPoint || time <= point.t) {
       return flightState;
     }
-    if (nextPoint.t - point.t <= gapMillis) {
+    if (!isGapAfter(points, index)) {
       return interpolateFlightState(flightState, nextPoint, time);
     }
     return { ...INITIAL_FLIGHT_STATE, now: time, lastFix: point, courseDeg: flightState.courseDeg };

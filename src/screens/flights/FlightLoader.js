@@ -1,4 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -12,11 +14,19 @@ const FILL_STYLE = { flex: 1 };
 export default function FlightLoader({ query, children }) {
   const t = useTranslator();
   const navigation = useNavigation();
-  if (query.data) {
-    return children(query.data);
+  const isFocused = useIsFocused();
+  // After Delete, the screen keeps its flight while it slides away.
+  const [data, setData] = useState(query.data);
+  if (query.data !== data && (query.data || isFocused)) {
+    setData(query.data);
+  }
+
+  if (data) {
+    return children(data);
   }
   return (
     <SafeAreaView style={FILL_STYLE}>
+      <StatusBar style="light" />
       <Header title={t('app.tabs.Flights')} hasBackButton />
       <QueryContent query={query}>
         {() => (

@@ -11,9 +11,12 @@ const UNRECORDED_READINGS = {
   airspace: null,
 };
 
+// Faster numbers cannot be read, and the meters are the most expensive part of a frame.
+const METER_INTERVAL_MILLIS = 150;
+
 /**
  * Plays the ordered `points` of one flight. Its `store` holds `time`, `speedFactor` and `isPlaying`;
- * readingsStore replaces the live readings for meters and map layers.
+ * readingsStore replaces the live readings for the map, and meterStore does so for the meters.
  */
 export function createPlayer({ points, initialTime, speedFactor, clock, terrain }) {
   const startTime = points[0].t;
@@ -26,6 +29,8 @@ export function createPlayer({ points, initialTime, speedFactor, clock, terrain 
     isPlaying: true,
   }));
   const readingsStore = createStore(calculateReadings);
+  const meterStore = createStore(() => readingsStore.getState());
+  let meterAgeMillis = 0;
   let isOpen = false;
   let isScrubbing = false;
   let isLoadingTerrain = false;
@@ -70,15 +75,36 @@ export function createPlayer({ points, initialTime, speedFactor, clock, terrain 
     }
   }
 
-  function seekTo(requestedTime) {
+  function moveTo(requestedTime) {
     const time = clampTime(requestedTime);
     store.setState(({ isPlaying }) => ({ time, isPlaying: isPlaying && time < endTime }));
     updateReadings();
   }
 
+  function isAdvancing() {
+    return store.getState().isPlaying && !isScrubbing;
+  }
+
+  function updateMeters() {
+    meterAgeMillis = 0;
+    meterStore.setState(readingsStore.getState());
+  }
+
+  function seekTo(time) {
+    moveTo(time);
+    updateMeters();
+  }
+
+  readingsStore.subscribe(() => {
+    if (!isAdvancing()) {
+      updateMeters();
+    }
+  });
+
   return {
     store,
     readingsStore,
+    meterStore,
     startTime,
     endTime,
     seekTo,
@@ -96,9 +122,14 @@ export function createPlayer({ points, initialTime, speedFactor, clock, terrain 
 
     /** Plays elapsedMillis of real time. */
     advanceTime(elapsedMillis) {
+      if (!isAdvancing()) {
+        return;
+      }
       const state = store.getState();
-      if (state.isPlaying && !isScrubbing) {
-        seekTo(state.time + elapsedMillis * state.speedFactor);
+      moveTo(state.time + elapsedMillis * state.speedFactor);
+      meterAgeMillis += elapsedMillis;
+      if (meterAgeMillis >= METER_INTERVAL_MILLIS) {
+        updateMeters();
       }
     },
 
@@ -106,9 +137,7 @@ export function createPlayer({ points, initialTime, speedFactor, clock, terrain 
     togglePlayback() {
       const { time, isPlaying } = store.getState();
       store.setState({ isPlaying: !isPlaying });
-      if (time === endTime) {
-        seekTo(startTime);
-      }
+      seekTo(time === endTime ? startTime : time);
     },
 
     /** Playback waits while a finger holds the slider. */

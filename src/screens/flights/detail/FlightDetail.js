@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { createStore } from 'zustand';
 import FlightAirspaceCheck from '../../../components/airspace/FlightAirspaceCheck';
-import Button from '../../../components/Button';
-import ButtonRow from '../../../components/ButtonRow';
+import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
 import MapPanelLayout from '../../../components/map/MapPanelLayout';
 import ThermalListRow from '../../../components/soaring/ThermalListRow';
 import { useFlightAnalysis } from '../../../hooks/useFlightAnalysis';
 import { useFlightStatus, useTrackPoints } from '../../../hooks/useFlights';
 import { useTranslator } from '../../../hooks/useSettings';
+import FinishedActions from './FinishedActions';
 import FlightGraph from './FlightGraph';
 import { FlightSubtitle, FlightTitle } from './FlightHeader';
 import FlightMap from './FlightMap';
@@ -18,24 +18,6 @@ import FlightOverlay from './FlightOverlay';
 import FlightStats from './FlightStats';
 import { InterruptedActions, RecordingActions } from './OpenFlightActions';
 import { useTrackActions } from './useTrackActions';
-
-function FinishedActions({ trackActions }) {
-  return (
-    <ButtonRow>
-      {trackActions.map(({ icon, label, isAvailable, isBusy, onPress }, index) => (
-        <Button
-          key={label}
-          label={label}
-          icon={index === 0 ? icon : undefined}
-          variant={index === 0 ? 'primary' : 'secondary'}
-          disabled={!isAvailable}
-          isBusy={isBusy}
-          onPress={onPress}
-        />
-      ))}
-    </ButtonRow>
-  );
-}
 
 const FOOTERS = {
   finished: FinishedActions,
@@ -86,6 +68,11 @@ export default function FlightDetail({ flight }) {
         footer={<Footer flight={flight} trackActions={trackActions} />}
       >
         <FlightSubtitle flight={flight} status={status} analysis={analysis} />
+        {status !== 'finished' && (
+          <AppText variant="secondary" tone="foreground">
+            {t(`flights.detail.${status}`)}
+          </AppText>
+        )}
         <FlightStats flight={flight} analysis={analysis} />
         <FlightGraph flight={flight} pointsQuery={pointsQuery} cursorStore={cursorStore} />
         <View className="-mx-3.5 -my-2">

@@ -6,7 +6,7 @@ import ScoreLayer from '../../../components/map/ScoreLayer';
 import TrackLayer from '../../../components/map/TrackLayer';
 import { calculateBoundingBox } from '../../../domain/geo/lineCoordinates';
 import { interpolatePosition } from '../../../domain/track/trackInterpolation';
-import { COLORS } from '../../../styles/tokens';
+import { COLORS, MAP_BUTTON_SIZE } from '../../../styles/tokens';
 import FlightTrackMap from '../FlightTrackMap';
 import PointMarkerLayer from '../PointMarkerLayer';
 
@@ -19,8 +19,10 @@ function CursorLayer({ points, cursorStore }) {
 
 function TrackMap({ points, analysis, cursorStore, insets }) {
   const bbox = useMemo(() => calculateBoundingBox(points), [points]);
+  // The toolbar has only the back button, so the margin around the track may reach into its row.
+  const fittingInsets = { ...insets, top: insets.top - MAP_BUTTON_SIZE / 2 };
   return (
-    <FlightTrackMap points={points} bbox={bbox} insets={insets}>
+    <FlightTrackMap points={points} bbox={bbox} insets={fittingInsets}>
       <ScoreLayer analysis={analysis} />
       <TrackLayer id="flight-track" points={points} />
       <CursorLayer points={points} cursorStore={cursorStore} />

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import ActionSheet from '../../../components/overlays/ActionSheet';
 import ConfirmDialog from '../../../components/overlays/ConfirmDialog';
 import NameDialog from '../../../components/overlays/NameDialog';
-import { TRANSPORT_TYPES } from '../../../config/transportTypes';
+import TransportSheet from '../../../components/TransportSheet';
 import { useServices } from '../../../context/ServicesContext';
 import { useTranslator } from '../../../hooks/useSettings';
 import FlightExportSheet from './FlightExportSheet';
-import TransportSheet from './TransportSheet';
 
 /** The flight being recorded belongs to the recorder: it is named on Stop, and cannot be deleted. */
 function FlightMenu({ flight, status, trackActions, onOpen, onClose }) {
@@ -14,9 +13,9 @@ function FlightMenu({ flight, status, trackActions, onOpen, onClose }) {
   const editActions = [
     { icon: 'pencil-outline', title: t('common.rename'), onPress: () => onOpen('rename') },
     {
-      icon: TRANSPORT_TYPES[flight.transport].icon,
-      iconSet: 'material',
-      title: t('flights.detail.transport'),
+      icon: flight.transport,
+      iconSet: 'transport',
+      title: t('settings.transport'),
       subtitle: t(`settings.transports.${flight.transport}`),
       onPress: () => onOpen('transport'),
     },
@@ -53,6 +52,22 @@ function RenameDialog({ flight, onClose }) {
   );
 }
 
+/** A file does not name its transport, and a recording may have started with the wrong setting. */
+function FlightTransportSheet({ flight, onClose }) {
+  const { flightRepository, messages } = useServices();
+  function changeTransport(transport) {
+    onClose();
+    flightRepository.changeTransport(flight.id, transport).catch(messages.showError);
+  }
+  return (
+    <TransportSheet
+      selectedTransport={flight.transport}
+      onSelect={changeTransport}
+      onClose={onClose}
+    />
+  );
+}
+
 function DeleteDialog({ flight, onClose }) {
   const t = useTranslator();
   const navigation = useNavigation();
@@ -75,7 +90,7 @@ function DeleteDialog({ flight, onClose }) {
 const OVERLAYS = {
   menu: FlightMenu,
   rename: RenameDialog,
-  transport: TransportSheet,
+  transport: FlightTransportSheet,
   delete: DeleteDialog,
   export: FlightExportSheet,
 };

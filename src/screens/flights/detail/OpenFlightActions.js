@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { View } from 'react-native';
-import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import { useServices } from '../../../context/ServicesContext';
-import { getEndTime } from '../../../domain/logbook/flightTimes';
 import { useCanRecord, useFinishFlight, useIsRecording } from '../../../hooks/useRecording';
-import { useFormatter, useTranslator } from '../../../hooks/useSettings';
+import { useTranslator } from '../../../hooks/useSettings';
 
 function useOpenFly() {
   const navigation = useNavigation();
@@ -16,18 +13,12 @@ function useOpenFly() {
 
 export function RecordingActions() {
   const t = useTranslator();
-  return (
-    <View className="gap-2">
-      <AppText variant="secondary">{t('flights.detail.recording')}</AppText>
-      <Button label={t('flights.list.goToFly')} onPress={useOpenFly()} />
-    </View>
-  );
+  return <Button label={t('flights.list.goToFly')} onPress={useOpenFly()} />;
 }
 
 /** Resume is offered only when it can work: with GPS, and while no other flight is being recorded. */
 export function InterruptedActions({ flight }) {
   const t = useTranslator();
-  const { formatTime } = useFormatter();
   const { recorder } = useServices();
   const finishFlight = useFinishFlight();
   const canRecord = useCanRecord();
@@ -38,25 +29,20 @@ export function InterruptedActions({ flight }) {
   });
   const finishing = useMutation({ mutationFn: () => finishFlight(flight.id) });
   return (
-    <View className="gap-2">
-      <AppText variant="secondary">
-        {t('flights.detail.interrupted', { time: formatTime(getEndTime(flight)) })}
-      </AppText>
-      <ButtonRow>
-        {canRecord && !isRecording && (
-          <Button
-            variant="secondary"
-            label={t('recording.resume')}
-            isBusy={resuming.isPending}
-            onPress={() => resuming.mutate()}
-          />
-        )}
+    <ButtonRow>
+      {canRecord && !isRecording && (
         <Button
-          label={t('recording.finish')}
-          isBusy={finishing.isPending}
-          onPress={() => finishing.mutate()}
+          variant="secondary"
+          label={t('recording.resume')}
+          isBusy={resuming.isPending}
+          onPress={() => resuming.mutate()}
         />
-      </ButtonRow>
-    </View>
+      )}
+      <Button
+        label={t('recording.finish')}
+        isBusy={finishing.isPending}
+        onPress={() => finishing.mutate()}
+      />
+    </ButtonRow>
   );
 }

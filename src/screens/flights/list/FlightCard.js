@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import PathThumbnail from '../../../components/PathThumbnail';
 import Tag from '../../../components/Tag';
-import { isAirTransport, TRANSPORT_TYPES } from '../../../config/transportTypes';
+import { isAirTransport } from '../../../config/transportTypes';
 import { getDurationMillis } from '../../../domain/logbook/flightTimes';
 import { useFlightStatus, useLiveFlight } from '../../../hooks/useFlights';
 import { useFormatter, useTranslator } from '../../../hooks/useSettings';
@@ -14,10 +14,14 @@ import FlightStatusTag from '../FlightStatusTag';
 
 const FAI_TYPES = ['fai', 'closedFai'];
 
+// On a narrower screen the three figures share a line only without their icons.
+const MIN_ICON_WINDOW_WIDTH = 375;
+
 function FlightFigure({ icon, label, text }) {
+  const hasIcon = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
   return (
     <View className="flex-row items-center gap-1">
-      <Icon name={icon} size={15} tone="mutedForeground" />
+      {hasIcon && <Icon name={icon} size={15} tone="mutedForeground" />}
       <AppText variant="chip" aria-label={`${label}: ${text}`}>
         {text}
       </AppText>
@@ -31,7 +35,6 @@ export default memo(function FlightCard({ flight: storedFlight }) {
   const navigation = useNavigation();
   const flight = useLiveFlight(storedFlight);
   const status = useFlightStatus(flight);
-  const transportIcon = TRANSPORT_TYPES[flight.transport].icon;
   return (
     <Card>
       <Pressable
@@ -43,7 +46,7 @@ export default memo(function FlightCard({ flight: storedFlight }) {
           <PathThumbnail path={flight.thumbnailPath} />
           {flight.thumbnailPath === '' && (
             <View className="absolute">
-              <Icon name={transportIcon} iconSet="material" size={32} tone="accent" />
+              <Icon name={flight.transport} iconSet="transport" size={32} tone="accent" />
             </View>
           )}
         </View>
@@ -57,7 +60,7 @@ export default memo(function FlightCard({ flight: storedFlight }) {
           </View>
           <View className="flex-row items-center gap-1.5">
             {!isAirTransport(flight.transport) && (
-              <Icon name={transportIcon} iconSet="material" size={15} tone="mutedForeground" />
+              <Icon name={flight.transport} iconSet="transport" size={15} tone="mutedForeground" />
             )}
             <AppText variant="secondary" className="shrink">
               {formatDay(flight.startedAt)} · {formatTime(flight.startedAt)}

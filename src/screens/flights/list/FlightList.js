@@ -7,8 +7,8 @@ import { useFormatter } from '../../../hooks/useSettings';
 import FlightCard from './FlightCard';
 import YearTotals from './YearTotals';
 
-// In screen heights: two above and two below the visible one are rendered.
-const WINDOW_SIZE = 5;
+// The rendered rows, in screen heights. The default of 21 would load and render over 100 flights.
+const WINDOW_SIZE = 4;
 
 function MonthLabel({ time }) {
   return <SectionLabel>{useFormatter().formatMonth(time)}</SectionLabel>;

@@ -29,7 +29,7 @@ export default function YearTotals({ time }) {
         ]
       : [
           createCountStat('flights.list.flightUnit', totals.airFlightCount),
-          { label: t('flights.stats.airtime'), ...formatDuration(totals.airtimeMillis) },
+          { label: t('flights.list.airtime'), ...formatDuration(totals.airtimeMillis) },
           { label: t('flights.list.bestXc'), ...formatDistance(totals.maxXcDistanceM) },
         ];
   return (

@@ -49,7 +49,13 @@ export default function Player({ flight, points, startTime }) {
       <MapPanelLayout
         isScrollable={false}
         renderMap={(insets) => (
-          <PlayerMap camera={camera} points={points} transport={flight.transport} insets={insets} />
+          <PlayerMap
+            meterStore={player.meterStore}
+            camera={camera}
+            points={points}
+            transport={flight.transport}
+            insets={insets}
+          />
         )}
         toolbar={<PlayerToolbar name={flight.name} camera={camera} />}
         header={<PlayerClock player={player} />}

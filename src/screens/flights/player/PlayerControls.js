@@ -15,7 +15,7 @@ export function PlayerClock({ player }) {
   const { formatElapsedTime, formatTimeWithSeconds } = useFormatter();
   const time = useStore(player.store, (state) => state.time);
   return (
-    <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+    <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 pt-1.5">
       <AppText variant="headline" style={TABULAR_FIGURES}>
         {formatTimeWithSeconds(time)}
       </AppText>

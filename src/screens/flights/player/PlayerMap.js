@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import LiveTrackLayer from '../../../components/map/LiveTrackLayer';
 import { getDefaultCamera } from '../../../components/map/mapCamera';
 import PositionLayer from '../../../components/map/PositionLayer';
+import { ReadingsContext } from '../../../context/ReadingsContext';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import FlightTrackMap from '../FlightTrackMap';
 import PlayerMeters, { METER_GAP, selectMeterLayout } from './PlayerMeters';
@@ -49,7 +50,7 @@ function FollowingMap({ camera, points, insets }) {
   );
 }
 
-function MapWithMeters({ transport, size, insets, ...mapProps }) {
+function MapWithMeters({ meterStore, transport, size, insets, ...mapProps }) {
   const { rows, height } = selectMeterLayout(transport, size.height - insets.top - insets.bottom);
   return (
     <>
@@ -59,10 +60,12 @@ function MapWithMeters({ transport, size, insets, ...mapProps }) {
         className="absolute"
         style={{ top: insets.top + METER_GAP, left: insets.left + METER_MARGIN }}
       >
-        <PlayerMeters
-          rows={rows}
-          width={size.width - insets.left - insets.right - 2 * METER_MARGIN}
-        />
+        <ReadingsContext value={meterStore}>
+          <PlayerMeters
+            rows={rows}
+            width={size.width - insets.left - insets.right - 2 * METER_MARGIN}
+          />
+        </ReadingsContext>
       </View>
     </>
   );

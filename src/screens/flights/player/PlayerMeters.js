@@ -10,23 +10,25 @@ export const METER_GAP = 8;
 const MAX_WIDTH = 480;
 const THERMAL_METER_SIZE = 116;
 
-// A lower map shows only the first row, so that the meters do not cover the track.
-const MIN_FULL_HEIGHT = 330;
+// On a low map the meters shrink, and then lose their second row, so that the track stays visible.
+const MIN_FULL_SIZE_HEIGHT = 380;
+const MIN_TWO_ROW_HEIGHT = 290;
+const COMPACT_ROW_HEIGHT = 56;
 
 // `widthShares` has the types of a row's meters as keys.
 const AIR_ROWS = [
   { height: 76, widthShares: { vario: 0.41, altitude: 0.32, speed: 0.27 } },
-  {
-    height: 56,
-    widthShares: { aboveGround: 0.41, wind: 0.32, glide: 0.27 },
-  },
+  { height: 56, widthShares: { aboveGround: 0.41, wind: 0.32, glide: 0.27 } },
 ];
-const GROUND_ROWS = [{ height: 76, widthShares: { speed: 0.32, altitude: 0.34, distance: 0.34 } }];
+const GROUND_ROWS = [{ height: 76, widthShares: { speed: 0.3, altitude: 0.36, distance: 0.34 } }];
 
 /** Returns the `rows` of meters that fit above a map of freeHeight, and the `height` that they cover. */
 export function selectMeterLayout(transport, freeHeight) {
   const allRows = isAirTransport(transport) ? AIR_ROWS : GROUND_ROWS;
-  const rows = freeHeight >= MIN_FULL_HEIGHT ? allRows : [{ ...allRows[0], height: 58 }];
+  const maxRowHeight = freeHeight >= MIN_FULL_SIZE_HEIGHT ? Infinity : COMPACT_ROW_HEIGHT;
+  const rows = allRows
+    .slice(0, freeHeight >= MIN_TWO_ROW_HEIGHT ? 2 : 1)
+    .map((row) => ({ ...row, height: Math.min(row.height, maxRowHeight) }));
   return { rows, height: sum(rows, (row) => row.height + METER_GAP) };
 }
 
@@ -52,7 +54,7 @@ export default function PlayerMeters({ rows, width }) {
           </View>
         );
       })}
-      {rows === AIR_ROWS && <ThermalAssistant />}
+      {rows.length > 1 && <ThermalAssistant />}
     </View>
   );
 }
