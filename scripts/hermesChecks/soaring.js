@@ -8,7 +8,7 @@ export function runCheck() {
   const { points } = simulateFlight({ durationS: 900 });
   const states = replaySoaringStates(points);
   const { wind, thermalCore, thermalGainM, averageClimbMs } = states[200];
-  const { xcType, xcScore, airtimeMillis, thermalCount } = runSteps(analyzeFlightInSteps(points));
+  const { xcType, xcScore, airtimeMillis, thermals } = runSteps(analyzeFlightInSteps(points));
   const values = [
     wind.fromDeg,
     wind.speedMs,
@@ -20,5 +20,5 @@ export function runCheck() {
     xcScore,
   ];
   // The engines' trigonometric functions differ in the last bit, which the simulation accumulates.
-  return [xcType, airtimeMillis, thermalCount, ...values.map((value) => value.toFixed(3))];
+  return [xcType, airtimeMillis, thermals.length, ...values.map((value) => value.toFixed(3))];
 }

@@ -1,6 +1,4 @@
-import { isAirTransport, TRANSPORT_TYPES } from '../config/transportTypes';
-
-const AIR_TRANSPORTS = Object.keys(TRANSPORT_TYPES).filter(isAirTransport);
+import { AIR_TRANSPORTS } from '../config/transportTypes';
 
 export function createFlightAnalysisRepository({ database, dataChanges }) {
   return {

@@ -4,7 +4,9 @@ import {
   calculateDestination,
   calculateDistance,
 } from '../../src/domain/geo/sphere';
+import { calculatePlaneBearing } from '../../src/domain/soaring/planeBearing';
 import { clampNumber } from '../../src/utils/clampNumber';
+import { calculateTerrainElevation } from './terrain';
 
 const TAKEOFF_TIME_S = 10;
 const FIRST_THERMAL_TIME_S = 50;
@@ -23,6 +25,8 @@ const THERMAL_RADIUS_M = 85;
 // The pilot circles beside the core, so the climb rate varies around each circle.
 const CORE_OFFSET_M = 20;
 
+const TRAIL_ANGLE_DEG = 10;
+
 const NO_MOTION = { airspeedMs: 0, turnRateDegS: 0, verticalSpeedMs: 0 };
 
 function calculateCourseError(state) {
@@ -31,6 +35,15 @@ function calculateCourseError(state) {
 
 function calculateWave(timeS, periodS) {
   return Math.sin((2 * Math.PI * timeS) / periodS);
+}
+
+/** A trail climbs at a small angle to the contour; nobody walks straight down a steep slope. */
+function calculateTrailBearing(position) {
+  const measureRise = (bearingDeg) =>
+    calculateTerrainElevation(calculateDestination(position, bearingDeg, 1)) -
+    calculateTerrainElevation(position);
+  const uphillDeg = calculatePlaneBearing({ x: measureRise(90), y: measureRise(0) });
+  return uphillDeg + 90 - TRAIL_ANGLE_DEG;
 }
 
 /** Returns a thermal beside the glider. Its lift is Gaussian around `core`, which drifts downwind. */
@@ -57,9 +70,9 @@ export const FLIGHT_PHASES = {
   landed: { getMotion: () => NO_MOTION },
 
   walking: {
-    getMotion: ({ timeS }) => ({
+    getMotion: (state) => ({
       airspeedMs: 1.3,
-      turnRateDegS: calculateWave(timeS, 200),
+      turnRateDegS: calculateAngleDifference(state.headingDeg, calculateTrailBearing(state)),
       verticalSpeedMs: 0,
     }),
   },

@@ -21,3 +21,9 @@ export function downsamplePoints(points, intervalS) {
     .filter((_point, index) => index % intervalS === 0)
     .map((point) => ({ ...point, speedMs: null, headingDeg: null }));
 }
+
+export function hasOnlyFiniteNumbers(value) {
+  return typeof value === 'number'
+    ? Number.isFinite(value)
+    : Object.values(value ?? {}).every(hasOnlyFiniteNumbers);
+}

@@ -1,6 +1,6 @@
 import { extent } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 import { getClimbBandIndex } from '../../domain/instruments/climbBand';
 import { frameThermalTrail, TRAIL_DURATION_S } from '../../domain/soaring/thermalTrail';
 import { CLIMB_COLORS } from '../../styles/tokens';
@@ -20,8 +20,8 @@ const MIN_CLIMB_RANGE_MS = 1.5;
 const CORE_COLOR = CLIMB_COLORS.at(-1);
 const getDotOpacity = scaleLinear([0, TRAIL_DURATION_S], [1, 0.12]);
 
-/** The last circles with north up. Without a trail it shows a symbolic spiral. */
-export default function ThermalPlot({ trail, core, courseDeg, size }) {
+/** The last circles, oriented like the map. Without a trail it shows a symbolic spiral. */
+export default function ThermalPlot({ trail, core, courseDeg, mapHeadingDeg, size }) {
   const colors = useMeterColors();
   return (
     <Svg width={size} height={size} viewBox="-50 -50 100 100">
@@ -36,7 +36,9 @@ export default function ThermalPlot({ trail, core, courseDeg, size }) {
           strokeLinecap="round"
         />
       ) : (
-        <TrailMarks trail={trail} core={core} courseDeg={courseDeg} colors={colors} />
+        <G transform={`rotate(${-mapHeadingDeg})`}>
+          <TrailMarks trail={trail} core={core} courseDeg={courseDeg} colors={colors} />
+        </G>
       )}
     </Svg>
   );

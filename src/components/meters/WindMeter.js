@@ -7,8 +7,8 @@ import { useMeterColors } from './useMeterColors';
 
 const ARROW_GAP = 3;
 
-/** The arrow points where the wind blows to, with north up. It is absent while toDeg is null. */
-export default function WindMeter({ label, caption, description, value, unit, toDeg, ...size }) {
+/** The arrow points downwind on the map. It is absent while arrowDeg is null. */
+export default function WindMeter({ label, caption, description, value, unit, arrowDeg, ...size }) {
   const colors = useMeterColors();
   return (
     <MeterFrame description={`${label}: ${description}`} width={size.width} height={size.height}>
@@ -19,11 +19,11 @@ export default function WindMeter({ label, caption, description, value, unit, to
           <>
             <MeterLabel label={label} caption={caption} width={width} />
             <View className="flex-row items-center" style={{ gap: ARROW_GAP }}>
-              {toDeg !== null && (
+              {arrowDeg !== null && (
                 <Svg width={arrowSize} height={arrowSize} viewBox="-12 -12 24 24">
                   <Path
                     d="M0 10V-10M-7 -3L0 -10L7 -3"
-                    transform={`rotate(${toDeg})`}
+                    transform={`rotate(${arrowDeg})`}
                     fill="none"
                     stroke={colors.foreground}
                     strokeWidth={3}
@@ -36,7 +36,7 @@ export default function WindMeter({ label, caption, description, value, unit, to
                 value={value}
                 unit={unit}
                 sizingText="00"
-                width={toDeg === null ? width : width - arrowSize - ARROW_GAP}
+                width={arrowDeg === null ? width : width - arrowSize - ARROW_GAP}
                 height={valueHeight}
               />
             </View>

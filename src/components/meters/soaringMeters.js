@@ -1,10 +1,11 @@
 import { MILLIS_PER_MINUTE } from '../../config/units';
-import { calculatePlaneBearing } from '../../domain/soaring/planeBearing';
+import { normalizeBearing } from '../../domain/geo/angles';
 import {
   calculateArrivalHeight,
   calculateRequiredGlideRatio,
   SAFETY_HEIGHT_M,
 } from '../../domain/soaring/finalGlide';
+import { calculatePlaneBearing } from '../../domain/soaring/planeBearing';
 import { INITIAL_SOARING_STATE } from '../../domain/soaring/soaringState';
 import ThermalMeter from './ThermalMeter';
 import ValueMeter, { VALUE_METER_MIN_SIZE } from './ValueMeter';
@@ -90,24 +91,24 @@ function formatGlideRatio(glideRatio, formatter) {
 }
 
 /** The caption is the direction of a fresh estimate, and the age of an older one. */
-function selectWindValues({ flightState }, { formatter, t }) {
+function selectWindValues({ flightState, mapHeadingDeg = 0 }, { formatter, t }) {
   const { wind } = selectCurrentSoaring(flightState);
   const { value, unit, text: speed } = formatter.formatSpeed(wind?.speedMs);
   if (wind === null) {
-    return { value, unit, toDeg: null, description: speed };
+    return { value, unit, arrowDeg: null, description: speed };
   }
   const direction = formatter.formatBearing(wind.fromDeg);
   const ageMillis = flightState.fix.t - wind.measuredAt;
   return {
     value,
     unit,
-    toDeg: Math.round(wind.fromDeg) + 180,
+    arrowDeg: normalizeBearing(Math.round(wind.fromDeg) + 180 - mapHeadingDeg),
     caption: ageMillis < MILLIS_PER_MINUTE ? direction : formatter.formatDuration(ageMillis).text,
     description: t('soaring.meters.windDescription', { speed, direction }),
   };
 }
 
-function selectThermalValues({ flightState }, { formatter, t }) {
+function selectThermalValues({ flightState, mapHeadingDeg = 0 }, { formatter, t }) {
   const { thermalGainM, thermalTrail, thermalCore: core } = selectCurrentSoaring(flightState);
   const gain = formatHeightChange(thermalGainM, formatter).text;
   const description =
@@ -123,6 +124,7 @@ function selectThermalValues({ flightState }, { formatter, t }) {
     description,
     trail: thermalTrail,
     core,
+    mapHeadingDeg,
     courseDeg: thermalTrail === null ? 0 : (flightState.courseDeg ?? 0),
   };
 }

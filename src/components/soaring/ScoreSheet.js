@@ -14,6 +14,7 @@ export default function ScoreSheet({ analysis, onClose }) {
   const { xcType, xcDistanceM, xcScore, course } = analysis;
   const isTriangle = course.gapM !== null;
   const unit = t('soaring.score.pointsUnit');
+  const formatShare = (lengthM) => `${formatNumber((100 * lengthM) / sum(course.legsM), 1)}%`;
   const stats = [
     { label: t('soaring.score.distance'), ...formatDistance(xcDistanceM) },
     { label: t('soaring.score.multiplier'), value: formatNumber(getMultiplier(xcType), 1), unit },
@@ -29,14 +30,14 @@ export default function ScoreSheet({ analysis, onClose }) {
           <DistanceRow
             key={index}
             label={t('soaring.score.leg', { number: index + 1 })}
-            share={isTriangle ? `${formatNumber((100 * legM) / sum(course.legsM), 1)}%` : ''}
+            share={isTriangle ? formatShare(legM) : ''}
             distance={formatDistance(legM).text}
           />
         ))}
         {isTriangle && (
           <DistanceRow
             label={t('soaring.score.gap')}
-            share={`${formatNumber((100 * course.gapM) / sum(course.legsM), 1)}%`}
+            share={formatShare(course.gapM)}
             distance={formatDistance(course.gapM).text}
           />
         )}

@@ -63,7 +63,7 @@ function ThermalCard({ thermal, maxClimbMs, onPress }) {
           altitude: formatter.formatAltitude(topAltM).text,
         })}
         trailing={
-          <View className="min-w-[72px] gap-1.5">
+          <View className="min-w-[60px] gap-1.5">
             <AppText variant="rowTitle" className="text-right" style={TABULAR_FIGURES}>
               {formatter.formatVario(averageClimbMs).text}
             </AppText>

@@ -1,26 +1,48 @@
-import { max } from 'd3-array';
-import { calculateAverageClimb, calculateClimbRate } from './averageClimb';
+import { MILLIS_PER_MINUTE } from '../../config/units';
+import {
+  AVERAGE_CLIMB_WINDOW_MILLIS,
+  calculateAverageClimb,
+  calculateClimbRate,
+} from './averageClimb';
 import { INITIAL_MOTION, updateMotion } from './motion';
 import { calculateHeightChange } from './sampleHistory';
 
 // A smaller gain is a search for lift, not a thermal.
 const MIN_THERMAL_GAIN_M = 50;
 
+// Nobody lands and launches again faster. A shorter rest is a glider hovering in strong wind.
+const MIN_GROUND_TIME_MILLIS = 3 * MILLIS_PER_MINUTE;
+
+// In multiples of the track's mean interval.
+const MIN_DROPOUT_INTERVAL_COUNT = 5;
+
 const POINTS_PER_STEP = 100;
 
 /**
  * A generator that replays a track through the in-flight detectors, and returns each period from a
- * takeoff to a landing as `{ startTime, endTime, pointCount, bestClimbMs, thermals }`.
+ * takeoff to a landing as `{ startTime, endTime, bestClimbMs, thermals }`.
  */
 export function* findAirbornePeriods(points) {
+  const meanIntervalMillis =
+    points.length > 0 ? (points.at(-1).t - points[0].t) / points.length : 0;
   const periods = [];
   let motion = INITIAL_MOTION;
+  let dropoutEndTime = -Infinity;
   for (let index = 0; index < points.length; index += 1) {
     const fix = points[index];
-    const { varioMs, pressureHpa } = fix;
+    const { t, varioMs, pressureHpa } = fix;
     const previous = motion;
     motion = updateMotion(previous, { fix, varioMs, pressureHpa, pressureSource: null });
     recordMotion(periods, previous, motion);
+
+    // Around a dropout the altitude can be hundreds of meters off, which would be the best climb.
+    if (index > 0 && t - points[index - 1].t >= MIN_DROPOUT_INTERVAL_COUNT * meanIntervalMillis) {
+      dropoutEndTime = t;
+    }
+    if (motion.phase.isAirborne && t - dropoutEndTime >= AVERAGE_CLIMB_WINDOW_MILLIS) {
+      const period = periods.at(-1);
+      period.bestClimbMs = Math.max(period.bestClimbMs, calculateAverageClimb(motion.history) ?? 0);
+    }
     if (index % POINTS_PER_STEP === 0) {
       yield;
     }
@@ -30,20 +52,23 @@ export function* findAirbornePeriods(points) {
 }
 
 function recordMotion(periods, previous, { phase, history, isCircling }) {
+  if (previous.isCircling && !isCircling) {
+    recordThermal(periods.at(-1), previous.circling);
+  }
   if (phase.isAirborne && !previous.phase.isAirborne) {
-    const startTime = phase.changedAt;
-    periods.push({ startTime, endTime: startTime, pointCount: 0, bestClimbMs: null, thermals: [] });
+    recordTakeoff(periods, phase.changedAt);
   }
   const period = periods.at(-1);
-  if (previous.isCircling && !isCircling) {
-    recordThermal(period, previous.circling);
-  }
   if (phase.isAirborne) {
     period.endTime = history.at(-1).t;
-    period.pointCount += 1;
-    period.bestClimbMs = max([period.bestClimbMs, calculateAverageClimb(history)]) ?? null;
   } else if (previous.phase.isAirborne) {
     period.endTime = Math.max(period.startTime, phase.changedAt ?? period.endTime);
+  }
+}
+
+function recordTakeoff(periods, startTime) {
+  if (periods.length === 0 || startTime - periods.at(-1).endTime >= MIN_GROUND_TIME_MILLIS) {
+    periods.push({ startTime, endTime: startTime, bestClimbMs: 0, thermals: [] });
   }
 }
 

@@ -65,12 +65,14 @@ function updateTurn(turn, previous, sample) {
   const rateDegS = turn.rateDegS + weight * (stepRateDegS - turn.rateDegS);
   const direction = Math.abs(rateDegS) < MIN_TURN_RATE_DEG_S ? 0 : Math.sign(rateDegS);
   const isSameTurn = direction !== 0 && direction === turn.direction;
+  // The smoothed rate lags, so the first and the last sample of a turn follow the unsmoothed one.
+  const isTurningStep = Math.sign(rateDegS) * stepRateDegS >= MIN_TURN_RATE_DEG_S;
+  const isRollingIn = turn.direction === 0 && turn.endSample === previous;
   return {
     rateDegS,
     direction,
     angleDeg: (isSameTurn ? turn.angleDeg : 0) + direction * stepDeg,
-    startSample: isSameTurn ? turn.startSample : previous,
-    // The smoothed rate decays for a few seconds after the turn has ended.
-    endSample: direction * stepRateDegS >= MIN_TURN_RATE_DEG_S ? sample : turn.endSample,
+    startSample: isSameTurn || isRollingIn ? turn.startSample : previous,
+    endSample: isTurningStep ? sample : turn.endSample,
   };
 }

@@ -1,30 +1,22 @@
-import { greatest, sum } from 'd3-array';
+import { greatest, max, sum } from 'd3-array';
 import { scoreFlightInSteps } from '../scoring/scoreFlight';
 import { findAirbornePeriods } from './airbornePeriods';
-import { MAX_TURN_INTERVAL_MILLIS } from './sampleHistory';
 
 // The detected takeoff and landing are a few seconds off, which must not shorten the course.
 const COURSE_MARGIN_MILLIS = 30_000;
 
 /**
- * A generator for `runSteps` that returns `{ airtimeMillis, bestClimbMs, thermals, thermalCount,
- * xcType, xcDistanceM, xcScore, course }`. The score's fields are null without a takeoff, and
- * thermalCount is null if the track is too sparse to show circles or has no altitudes.
+ * A generator for `runSteps` that returns `{ airtimeMillis, bestClimbMs, thermals, xcType,
+ * xcDistanceM, xcScore, course }`. The last four are null without a takeoff.
  */
 export function* analyzeFlightInSteps(points) {
   const periods = yield* findAirbornePeriods(points);
-  const airtimeMillis = sum(periods, ({ startTime, endTime }) => endTime - startTime);
-  const bestClimbMs = greatest(periods, (period) => period.bestClimbMs ?? -Infinity)?.bestClimbMs;
-  const thermals = periods.flatMap((period) => period.thermals);
-  const pointCount = sum(periods, (period) => period.pointCount);
-  const isSparse = airtimeMillis > pointCount * MAX_TURN_INTERVAL_MILLIS;
-  const isCountUnknown = thermals.length === 0 && (isSparse || bestClimbMs === null);
+  const bestClimbMs = max(periods, (period) => period.bestClimbMs);
   const result = yield* scoreBestPeriod(points, periods);
   return {
-    airtimeMillis,
+    airtimeMillis: sum(periods, ({ startTime, endTime }) => endTime - startTime),
     bestClimbMs: bestClimbMs > 0 ? bestClimbMs : null,
-    thermals,
-    thermalCount: isCountUnknown ? null : thermals.length,
+    thermals: periods.flatMap((period) => period.thermals),
     xcType: result?.type ?? null,
     xcDistanceM: result?.distanceM ?? null,
     xcScore: result?.score ?? null,

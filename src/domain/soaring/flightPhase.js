@@ -3,16 +3,17 @@ import { MILLIS_PER_MINUTE, MILLIS_PER_SECOND } from '../../config/units';
 import { calculateClimbRate } from './averageClimb';
 import { selectWindow } from './sampleHistory';
 
-// Nobody on foot sustains either speed. The vertical one detects a launch into strong wind.
+// Nobody on foot sustains any of these speeds. The vertical ones detect a launch into strong wind.
 const MIN_FLYING_SPEED_MS = 4.5;
-const MIN_FLYING_VERTICAL_SPEED_MS = 0.6;
+const MIN_FLYING_CLIMB_MS = 0.6;
+const MIN_FLYING_SINK_MS = 0.85;
 const MOTION_WINDOW_MILLIS = 8000;
 
 // Longer than the motion window, so that one jump of the position or altitude is no takeoff.
 const TAKEOFF_CONFIRMATION_MILLIS = 15_000;
 
 // Low speed alone would mistake ridge soaring into wind for a landing.
-const MAX_LANDED_SPEED_MS = 2.5;
+const MAX_LANDED_SPEED_MS = 2;
 const MAX_LANDED_HEIGHT_RANGE_M = 5;
 const LANDING_WINDOW_MILLIS = 30_000;
 
@@ -43,10 +44,14 @@ function calculateMeanSpeed(first, last) {
 function hasFlyingMotion(history) {
   const first = selectWindow(history, MOTION_WINDOW_MILLIS)[0];
   const last = history.at(-1);
+  if (first === last) {
+    return false;
+  }
+  const climbMs = calculateClimbRate(first, last) ?? 0;
   return (
-    first !== last &&
-    (calculateMeanSpeed(first, last) >= MIN_FLYING_SPEED_MS ||
-      Math.abs(calculateClimbRate(first, last) ?? 0) >= MIN_FLYING_VERTICAL_SPEED_MS)
+    calculateMeanSpeed(first, last) >= MIN_FLYING_SPEED_MS ||
+    climbMs >= MIN_FLYING_CLIMB_MS ||
+    -climbMs >= MIN_FLYING_SINK_MS
   );
 }
 

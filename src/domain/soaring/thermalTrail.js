@@ -4,7 +4,7 @@ import { MILLIS_PER_SECOND } from '../../config/units';
 export const TRAIL_DURATION_S = 60;
 
 // The radius of a paraglider's circle, so that the scale rarely changes while it is centering.
-const MIN_FRAME_RADIUS_M = 45;
+const MIN_FRAME_RADIUS_M = 40;
 
 const CALM_VELOCITY = { x: 0, y: 0 };
 

@@ -7,7 +7,7 @@ export default {
     arrivalHeight: 'Arrival',
     arrivalHeightName: 'Arrival height',
     wind: 'Wind',
-    windDescription: '%{speed} from %{direction}',
+    windDescription: '%{speed} from %{direction}, %{age} ago',
     averageClimb: 'Avg climb',
     averageClimbName: 'Average climb',
     thermalGain: 'Gain',
@@ -36,7 +36,7 @@ export default {
   thermals: {
     title: 'Thermals',
     summary: { one: '%{count} climb · %{gain}', other: '%{count} climbs · %{gain} in total' },
-    row: '%{gain} in %{duration}',
+    row: '%{gain} · %{duration}',
     rowDetails: '%{time} · up to %{altitude}',
     openPlayer: 'Opens the player at this thermal',
     gain: 'Gain',

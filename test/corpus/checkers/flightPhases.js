@@ -4,6 +4,7 @@ import {
   updateFlightState,
 } from '../../../src/domain/instruments/flightState';
 import { parseIgc } from '../../../src/formats/igc/parseIgc';
+import { hasOnlyFiniteNumbers } from '../../support/soaring';
 import { assertClose } from '../assertions';
 
 // These logs continue on the ground. The others end about when the glider lands.
@@ -66,10 +67,4 @@ function applyPoint(flightState, fix) {
     { type: 'pressure', source: 'phone', t, pressureHpa },
     { type: 'fix', stream: 'task', t, fix },
   ].reduce((state, sample) => updateFlightState(state, sample, config), flightState);
-}
-
-function hasOnlyFiniteNumbers(value) {
-  return typeof value === 'number'
-    ? Number.isFinite(value)
-    : Object.values(value ?? {}).every(hasOnlyFiniteNumbers);
 }

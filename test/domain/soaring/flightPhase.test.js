@@ -1,3 +1,4 @@
+import { simulateFlight } from '../../simulator/simulateFlight';
 import { CIRCLE, GLIDE, simulateManeuvers, STAND } from '../../simulator/simulateManeuvers';
 import { flyManeuvers, replaySoaringStates } from '../../support/soaring';
 
@@ -22,11 +23,18 @@ describe('takeoff', () => {
 
   test.each([
     ['hiking up', { airspeedMs: 1, climbMs: 0.35 }],
-    ['running down', { airspeedMs: 3.5, climbMs: -0.5 }],
+    ['running down', { airspeedMs: 3.5, climbMs: -0.75 }],
   ])('is not detected while %s', (_activity, motion) => {
     const points = simulateManeuvers([[{ ...STAND, ...motion }, 600]]);
 
     expect(listAirborneFlags(points)).not.toContain(true);
+  });
+
+  test('is not detected on a walk with only noisy GPS altitudes', () => {
+    const { points } = simulateFlight({ durationS: 1200, scenario: 'walking' });
+    const gpsPoints = points.map((point) => ({ ...point, pressureHpa: null }));
+
+    expect(listAirborneFlags(gpsPoints)).not.toContain(true);
   });
 
   test('is not detected in an aborted launch run', () => {

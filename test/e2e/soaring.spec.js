@@ -1,0 +1,54 @@
+import { CIRCLE, GLIDE, simulateManeuvers } from '../simulator/simulateManeuvers';
+import { test as appTest, expect } from './support/fixtures';
+import { LOGBOOK_FIXTURES } from './support/logbookActions';
+
+const test = appTest.extend(LOGBOOK_FIXTURES);
+
+test('the wind meter shows the simulated wind until the GPS signal is lost', async ({
+  app,
+  page,
+}) => {
+  const windMeter = page.getByRole('group', { name: /^Wind:/ });
+  await app.openApp();
+  await app.advanceSimulation(130);
+  await expect(windMeter).toHaveAccessibleName(/^Wind: 11\skm\/h from 250°/);
+
+  await app.setConditions({ hasSignal: false });
+  await app.advanceSimulation(7);
+
+  await expect(windMeter).toHaveAccessibleName('Wind: —');
+});
+
+test.describe('a 6 km flight with a thermal after 5 minutes', () => {
+  test.beforeEach(async ({ app, logbook }) => {
+    const points = simulateManeuvers([
+      [GLIDE, 300],
+      [CIRCLE, 120],
+      [GLIDE, 300],
+    ]);
+    await app.openApp();
+    await logbook.storeFlight({ name: 'Northbound', points });
+    await logbook.openFlight('Northbound');
+  });
+
+  test('explains its score', async ({ page }) => {
+    // Two turnpoints on opposite sides of the circle add twice its diameter of 64 m.
+    await page.getByRole('button', { name: 'Free flight · 6.1 pts (estimate)' }).tap();
+
+    await expect(page.getByRole('group', { name: 'Per km: 1.0 pts' })).toBeVisible();
+  });
+
+  test('has its course on the map', async ({ app }) => {
+    await expect
+      .poll(() => app.evaluate(({ map }) => map?.getLayersOrder() ?? []))
+      .toContain('score-legs');
+  });
+
+  test('opens the player at the thermal', async ({ page, logbook }) => {
+    await page.getByRole('button', { name: /^Thermals/ }).tap();
+
+    await page.getByRole('button', { name: /\+240\sm · 2\smin/ }).tap();
+
+    await expect.poll(() => logbook.getSliderValue(logbook.timeSlider)).toBe(300);
+  });
+});

@@ -1,0 +1,77 @@
+import { LOGBOOK_FIXTURES } from '../e2e/support/logbookActions';
+import { SAMPLE_FLIGHTS, simulateSampleFlight } from '../fixtures/sampleFlights';
+import { TEST_START_TIME } from '../fakes/createFakeClock';
+import { test as screenshotTest } from './support/fixtures';
+
+const test = screenshotTest.extend(LOGBOOK_FIXTURES);
+
+const VALUE_METER_TYPES = [
+  'wind',
+  'averageClimb',
+  'thermalGain',
+  'glide',
+  'requiredGlide',
+  'arrivalHeight',
+];
+const WIDGETS = [
+  ...VALUE_METER_TYPES.map((type, index) => ({
+    id: type,
+    type,
+    x: (index % 3) * 0.34,
+    y: Math.floor(index / 3) * 0.13,
+    w: 0.32,
+    h: 0.12,
+  })),
+  { id: 'thermal', type: 'thermal', x: 0, y: 0.68, w: 0.49, h: 0.32 },
+  { id: 'largeWind', type: 'wind', x: 0.51, y: 0.85, w: 0.49, h: 0.15 },
+];
+
+test('the soaring meters', async ({ app, captureScreen }) => {
+  await app.openApp({ sampleData: ['maps'] });
+  await app.evaluate(async ({ services }, widgets) => {
+    await services.widgetLayouts.saveLayouts({ airPortrait: widgets, airLandscape: widgets });
+    await services.recorder.startRecording();
+    await services.routeGuidance.goToPlace({ name: 'Landing', lat: 47.288, lon: 11.392 });
+  }, WIDGETS);
+  const setSunlightMeters = (isOn) =>
+    app.evaluate(
+      ({ services }, sunlightMeters) => services.settings.updateSettings({ sunlightMeters }),
+      isOn,
+    );
+  await captureScreen('soaring-meters-unknown');
+
+  await app.advanceSimulation(130);
+  await captureScreen('soaring-meters-thermal');
+
+  await setSunlightMeters(true);
+  await captureScreen('soaring-meters-sunlight');
+
+  await setSunlightMeters(false);
+  await app.advanceSimulation(500);
+  await captureScreen('soaring-meters-glide');
+});
+
+for (const [shape, sampleFlight] of [
+  ['free', SAMPLE_FLIGHTS[0]],
+  ['triangle', SAMPLE_FLIGHTS[1]],
+]) {
+  test(`the analysis of a ${shape} flight`, async ({ app, page, t, logbook, captureScreen }) => {
+    const { name } = sampleFlight;
+    await app.openApp();
+    await logbook.storeFlight({
+      name,
+      points: simulateSampleFlight(sampleFlight, TEST_START_TIME),
+    });
+    await logbook.openFlight(name);
+    const scoreTag = page.getByRole('button', { name: t('soaring.score.pointsUnit') });
+    await scoreTag.waitFor();
+    await captureScreen(`soaring-${shape}-course`);
+
+    await scoreTag.tap();
+    await captureScreen(`soaring-${shape}-score`);
+    await logbook.getButton('common.close').tap();
+
+    await page.getByRole('button', { name: t('soaring.thermals.title') }).tap();
+    await captureScreen(`soaring-${shape}-thermals`);
+  });
+}
