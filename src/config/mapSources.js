@@ -2,8 +2,18 @@ export const DEFAULT_MAP_SOURCE_ID = 'topplusopen';
 
 export const WORLD_BOUNDS = [-180, -85.0511, 180, 85.0511];
 
-const TOPPLUS_ATTRIBUTION =
-  '© BKG ({year}) dl-de/by-2-0\nDatenquellen: https://sgx.geodatenzentrum.de/web_public/gdz/datenquellen/datenquellen_topplusopen.html';
+const TOPPLUS_FIELDS = {
+  category: 'topographic',
+  coverage: 'world',
+  license: 'germanOpenData',
+  tileSize: 256,
+  minZoom: 0,
+  maxZoom: 13,
+  bounds: WORLD_BOUNDS,
+  typicalTileKb: 35,
+  attribution:
+    '© BKG ({year}) dl-de/by-2-0\nDatenquellen: https://sgx.geodatenzentrum.de/web_public/gdz/datenquellen/datenquellen_topplusopen.html',
+};
 
 /**
  * Base maps whose terms do not forbid offline use; see docs/map-sources.md. `category`, `coverage`
@@ -12,49 +22,25 @@ const TOPPLUS_ATTRIBUTION =
  */
 export const MAP_SOURCES = [
   {
+    ...TOPPLUS_FIELDS,
     id: 'topplusopen',
     name: 'TopPlusOpen',
-    category: 'topographic',
-    coverage: 'world',
-    license: 'germanOpenData',
     urlTemplate:
       'https://sgx.geodatenzentrum.de/wmts_topplus_open/tile/1.0.0/web/default/WEBMERCATOR/{z}/{y}/{x}.png',
-    tileSize: 256,
-    minZoom: 0,
-    maxZoom: 13,
-    bounds: WORLD_BOUNDS,
-    typicalTileKb: 35,
-    attribution: TOPPLUS_ATTRIBUTION,
   },
   {
+    ...TOPPLUS_FIELDS,
     id: 'topplusopen-light',
     name: 'TopPlusOpen Light',
-    category: 'topographic',
-    coverage: 'world',
-    license: 'germanOpenData',
     urlTemplate:
       'https://sgx.geodatenzentrum.de/wmts_topplus_open/tile/1.0.0/web_light/default/WEBMERCATOR/{z}/{y}/{x}.png',
-    tileSize: 256,
-    minZoom: 0,
-    maxZoom: 13,
-    bounds: WORLD_BOUNDS,
-    typicalTileKb: 35,
-    attribution: TOPPLUS_ATTRIBUTION,
   },
   {
+    ...TOPPLUS_FIELDS,
     id: 'topplusopen-grey',
     name: 'TopPlusOpen Grau',
-    category: 'topographic',
-    coverage: 'world',
-    license: 'germanOpenData',
     urlTemplate:
       'https://sgx.geodatenzentrum.de/wmts_topplus_open/tile/1.0.0/web_grau/default/WEBMERCATOR/{z}/{y}/{x}.png',
-    tileSize: 256,
-    minZoom: 0,
-    maxZoom: 13,
-    bounds: WORLD_BOUNDS,
-    typicalTileKb: 35,
-    attribution: TOPPLUS_ATTRIBUTION,
   },
   {
     id: 'eox-osm',

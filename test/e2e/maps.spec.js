@@ -182,17 +182,38 @@ test.describe('the Fly screen', () => {
   }
 });
 
-test('saved terrain gives the elevation under the pilot in airplane mode', async ({ app }) => {
-  await openAppAtLaunch(app);
+test('saved terrain gives the height above ground in airplane mode', async ({ app, page }) => {
+  await app.openApp();
   await downloadRegion(app);
   await setConnected(app, false);
 
-  await restartAtLaunch(app);
+  await app.advanceSimulation(90);
 
-  const { groundElevationM, flightState } = await app.evaluate(({ services }) =>
-    services.readings.store.getState(),
+  const fix = await app.evaluate(({ services }) => services.instruments.store.getState().fix);
+  const meterText = await page.getByRole('group', { name: 'Above ground' }).innerText();
+  expect(Number(meterText.match(/\d+/))).toBeCloseTo(
+    fix.gpsAltM - calculateTerrainElevation(fix),
+    -1,
   );
-  expect(groundElevationM).toBeCloseTo(calculateTerrainElevation(flightState.fix), -1);
+});
+
+test('the height above ground is unknown without saved terrain', async ({ app, page }) => {
+  await openAppAtLaunch(app);
+
+  await expect(page.getByRole('group', { name: 'Above ground' })).toContainText('—');
+});
+
+test('a download that a kill has paused finishes when it is resumed', async ({ app, page }) => {
+  await app.openApp({ scenario: 'none' });
+  await setHostFault(app, 'slow', '/12/');
+  await downloadRegion(app, {}, 'downloading');
+  await app.restartApp();
+  await setHostFault(app, null);
+  await app.openTab('Maps');
+
+  await page.getByRole('button', { name: 'Resume Seegrube' }).tap();
+
+  await expect(page.getByText('Zoom 8–12 · terrain')).toBeVisible();
 });
 
 test('a download pauses without a connection and finishes when it returns', async ({
@@ -209,7 +230,7 @@ test('a download pauses without a connection and finishes when it returns', asyn
   await setConnected(app, true);
   await waitForRegionState(app, regionId, 'done');
 
-  await expect(page.getByText(/^Zoom 8–12 · terrain/)).toBeVisible();
+  await expect(page.getByText('Zoom 8–12 · terrain')).toBeVisible();
 });
 
 test('a finished region of another source offers to switch to it', async ({ app, page }) => {

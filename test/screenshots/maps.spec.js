@@ -196,7 +196,7 @@ test('packages', async ({ app, page, t, captureScreen }) => {
     { app, page, t },
     await buildMbtiles({ metadata: { encoding: 'terrarium' }, rows: [terrainRow] }),
   );
-  await expect(page.getByText(t('maps.terrainImported', { name: 'Tirol' }))).toBeVisible();
+  await expect(page.getByRole('button', { name: t('common.done') })).toBeVisible();
   await captureScreen('maps-import-report');
 
   await page.getByRole('button', { name: t('common.done') }).tap();

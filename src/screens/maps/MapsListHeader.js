@@ -37,10 +37,7 @@ export default function MapsListHeader() {
           tone="info"
           icon="swap-horizontal"
           title={t('maps.offer.title', { source: offeredRegion.sourceName })}
-          message={t('maps.offer.message', {
-            name: offeredRegion.name,
-            current: selectedSource.name,
-          })}
+          message={t('maps.offer.message', { current: selectedSource.name })}
           actions={[
             { label: t('maps.offer.dismiss'), onPress: mapSources.dismissOffer },
             {

@@ -7,6 +7,7 @@ import { DEFAULT_MAP_SOURCE_ID } from '../../config/mapSources';
 import { useServices } from '../../context/ServicesContext';
 import { getBboxCenter } from '../../domain/tiles/bbox';
 import { clampZooms, DEFAULT_ZOOMS } from '../../domain/tiles/regionPlan';
+import { useMapComponents } from '../../hooks/useMapComponents';
 import { useMapSource, useMapSources } from '../../hooks/useMapSource';
 import { useReadings } from '../../hooks/useReadings';
 import { useFreeBytes, useRegions } from '../../hooks/useRegions';
@@ -28,6 +29,7 @@ export default function RegionSelectionScreen({ navigation, route }) {
   const [chosenZooms, setChosenZooms] = useState(DEFAULT_ZOOMS);
   const [selectionToName, setSelectionToName] = useState(null);
   const freeBytes = useFreeBytes();
+  const hasMap = useMapComponents() !== null;
   const hasPosition = useReadings(({ flightState }) => flightState.lastFix !== null);
 
   const sources = useMapSources().filter(({ urlTemplate }) => urlTemplate !== null);
@@ -105,6 +107,11 @@ export default function RegionSelectionScreen({ navigation, route }) {
         />
         <ZoomRangeSlider source={source} {...zooms} onChange={setChosenZooms} />
         <EstimateStats plan={plan} freeBytes={freeBytes} />
+        {!hasMap && (
+          <AppText variant="secondary" tone="warning">
+            {t('maps.selection.noMap')}
+          </AppText>
+        )}
       </MapPanelLayout>
       {selectionToName && (
         <DownloadNameDialog

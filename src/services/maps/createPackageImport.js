@@ -104,23 +104,12 @@ export function createPackageImport({ platform, settings, mapSources, regionCata
     return regionCatalog.getRegion(region.id);
   }
 
-  function buildReport({ name, sourceId, minZoom, maxZoom, tileCount, bytes }) {
-    const { formatCount, formatFileSize } = settings.getFormatter();
-    const values = {
-      count: tileCount,
-      tiles: formatCount(tileCount),
-      size: formatFileSize(bytes).text,
-    };
-    const zoomDetail = {
-      key: 'maps.zoomRange',
-      values: { zooms: formatZoomRange({ minZoom, maxZoom }) },
-    };
+  function buildReport(region) {
+    const key = region.sourceId === null ? 'maps.terrainImported' : 'maps.regionImported';
+    const size = settings.getFormatter().formatFileSize(region.bytes).text;
     return {
-      summary: {
-        key: sourceId === null ? 'maps.terrainImported' : 'maps.regionImported',
-        values: { name },
-      },
-      details: [{ key: 'maps.importedTiles', values }, zoomDetail],
+      summary: { key, values: { name: region.name, zooms: formatZoomRange(region), size } },
+      details: [],
       destination: { name: 'Tabs', params: { screen: 'Maps' } },
     };
   }

@@ -1,7 +1,7 @@
 import { expect } from './fixtures';
 
 /** About 8 × 8 km around the simulator's launch. */
-export const LAUNCH_BBOX = [11.325, 47.27, 11.43, 47.34];
+const LAUNCH_BBOX = [11.325, 47.27, 11.43, 47.34];
 
 /** Queues a download and resolves with the region's id once it is in expectedState. */
 export async function downloadRegion(app, selection = {}, expectedState = 'done') {
