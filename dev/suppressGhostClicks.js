@@ -11,5 +11,11 @@ export function suppressGhostClicks() {
       event.preventDefault();
     }
   }
-  document.addEventListener('touchend', handleTouchEnd, { capture: true, passive: false });
+  // A target that is removed during the touch still receives its touchend, but the document does not.
+  document.addEventListener(
+    'touchstart',
+    ({ target }) =>
+      target.addEventListener('touchend', handleTouchEnd, { once: true, passive: false }),
+    { capture: true },
+  );
 }
