@@ -1,6 +1,14 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import Svg, { Path } from 'react-native-svg';
-import { TRANSPORT_TYPES } from '../config/transportTypes';
+
+const FONT_ICONS = {
+  balloon: 'airballoon',
+  aircraft: 'airplane',
+  car: 'car',
+  bike: 'bike',
+  snowboard: 'snowboard',
+  ship: 'sail-boat',
+};
 
 // Aircraft that the icon font lacks, in a 24 × 24 box: filled `shapes` and stroked `lines`.
 const DRAWINGS = {
@@ -26,8 +34,14 @@ const DRAWINGS = {
 export default function TransportIcon({ name, size, color, ...accessibilityProps }) {
   const drawing = DRAWINGS[name];
   if (drawing === undefined) {
-    const { icon } = TRANSPORT_TYPES[name];
-    return <MaterialCommunityIcons name={icon} size={size} color={color} {...accessibilityProps} />;
+    return (
+      <MaterialCommunityIcons
+        name={FONT_ICONS[name]}
+        size={size}
+        color={color}
+        {...accessibilityProps}
+      />
+    );
   }
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" {...accessibilityProps}>

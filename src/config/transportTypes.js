@@ -1,15 +1,15 @@
-/** `icon` is a MaterialCommunityIcons name. Air types get soaring meters and airspace warnings. */
+/** Air types get soaring meters and airspace warnings. */
 export const TRANSPORT_TYPES = {
-  paraglider: { icon: 'paragliding', isAir: true },
-  hangGlider: { icon: 'kite-outline', isAir: true },
-  sailplane: { icon: 'airplane', isAir: true },
-  airship: { icon: 'airballoon-outline', isAir: true },
-  balloon: { icon: 'airballoon', isAir: true },
-  aircraft: { icon: 'airplane-takeoff', isAir: true },
-  car: { icon: 'car', isAir: false },
-  bike: { icon: 'bike', isAir: false },
-  snowboard: { icon: 'snowboard', isAir: false },
-  ship: { icon: 'sail-boat', isAir: false },
+  paraglider: { isAir: true },
+  hangGlider: { isAir: true },
+  sailplane: { isAir: true },
+  airship: { isAir: true },
+  balloon: { isAir: true },
+  aircraft: { isAir: true },
+  car: { isAir: false },
+  bike: { isAir: false },
+  snowboard: { isAir: false },
+  ship: { isAir: false },
 };
 
 export function isAirTransport(transport) {

@@ -5,7 +5,7 @@ import { SETTINGS_FIXTURES } from './support/settingsActions';
 
 const test = appTest.extend(SETTINGS_FIXTURES);
 
-// At 1,900 m the standard pressure is 804.91 hPa. The preview's varios read 1.5 hPa, or 15 m, beyond.
+// The launch is at about 1,900 m. The preview's varios read 1.5 hPa less, which is 15 m higher.
 const LAUNCH_OPTIONS = { scenario: 'standing', simulator: { noiseScale: 0 } };
 
 async function searchDevices(more) {
@@ -19,10 +19,11 @@ for (const deviceName of ['XC Tracer', 'BlueFly-4102']) {
     await searchDevices(more);
 
     await more.getRow(deviceName).tap();
-    await app.advanceSimulation(2);
+    const { altitudeM } = await app.advanceSimulation(2);
 
+    const expectedHpa = 1013.25 * (1 - altitudeM / 44330) ** (1 / 0.1903) - 1.5;
     await expect(page.getByText(`${deviceName} is paired`)).toBeVisible();
-    await expect(page.getByRole('group', { name: /^803\.41\shPa$/ })).toBeVisible();
+    await expect(page.getByRole('group', { name: `${expectedHpa.toFixed(2)} hPa` })).toBeVisible();
   });
 }
 

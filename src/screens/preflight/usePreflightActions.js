@@ -47,7 +47,7 @@ export function usePreflightActions(area) {
     retryChecks: () =>
       queryClient.refetchQueries({ predicate: ({ state }) => state.error !== null }),
     resolveLocation: locationAccess.resolveProblem,
-    enableLocation: () => appState.openSystemSettings('location'),
+    enableLocation: locationAccess.resolveProblem,
     openQnh: () => navigation.navigate('Qnh'),
     pairAltimeter: () => navigation.navigate('ExternalAltimeter'),
     openAltimeter: () => navigation.navigate('ExternalAltimeter'),

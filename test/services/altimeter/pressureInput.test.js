@@ -118,6 +118,28 @@ test('uses only the pressure of a device that also sends a rounded altitude', as
   expect(getFlightState(services).pressureHpa).toBe(840);
 });
 
+test('reads a device whose packets arrive at alternating intervals', async () => {
+  const { services, bluetooth } = await startPairing();
+
+  for (const intervalMillis of [200, 800, 200, 800, 200, 800]) {
+    services.platform.clock.advanceTime(intervalMillis);
+    bluetooth.sendBytes(DEVICE_ID, TEXT_PACKET);
+  }
+
+  expect(getFlightState(services).pressureHpa).toBe(845.56);
+});
+
+test('uses no PRS value from before a silence', async () => {
+  const { services, bluetooth } = await startPairing();
+  await advanceInSteps(services, 2, () => bluetooth.sendText(DEVICE_ID, buildPrsLine(800)));
+  await advanceInSteps(services, 5);
+  const flightStates = collectFlightStates(services);
+
+  await advanceInSteps(services, 2, () => bluetooth.sendText(DEVICE_ID, buildPrsLine(798)));
+
+  expect(new Set(flightStates.map(({ pressureHpa }) => pressureHpa))).toEqual(new Set([null, 798]));
+});
+
 test('reads pressure after 100 KB of noise', async () => {
   const { services, bluetooth } = await createPairedServices();
   const noise = fc.uint8Array({ minLength: 100, maxLength: 100 });

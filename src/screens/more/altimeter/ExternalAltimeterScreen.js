@@ -16,12 +16,13 @@ const HELP_ICONS = {
 
 export default function ExternalAltimeterScreen() {
   const t = useTranslator();
-  const { status } = useExternalAltimeter();
+  const isPaired = useExternalAltimeter().status !== 'unpaired';
+  // The key resets the scroll position, which may be far down a long device list.
   return (
     <>
       <Header title={t('altimeter.title')} hasBackButton />
-      <ScrollContent>
-        {status === 'unpaired' ? <DeviceSearch /> : <PairedDevice />}
+      <ScrollContent key={isPaired}>
+        {isPaired ? <PairedDevice /> : <DeviceSearch />}
         <SectionLabel>{t('altimeter.help.title')}</SectionLabel>
         <Card>
           {Object.entries(HELP_ICONS).map(([topic, icon]) => (
