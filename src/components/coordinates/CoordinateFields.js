@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useFormatter, useTranslator } from '../../hooks/useSettings';
 import AppText from '../AppText';
 import Icon from '../Icon';
@@ -9,20 +10,30 @@ import TextField from '../TextField';
 export default function CoordinateFields({ fields, autoFocus = false }) {
   const t = useTranslator();
   const { formatCoordinates } = useFormatter();
+  const isLandscape = useIsLandscape();
   const longitudeRef = useRef(null);
+  const hasError = fields.lat.errorCode !== null || fields.lon.errorCode !== null;
+  const fieldClass = isLandscape ? 'flex-1' : '';
   return (
     <View className="gap-3">
-      <CoordinateField
-        fields={fields}
-        axis="lat"
-        autoFocus={autoFocus}
-        returnKeyType="next"
-        onSubmitEditing={() => longitudeRef.current.focus()}
-      />
-      <CoordinateField fields={fields} axis="lon" returnKeyType="done" ref={longitudeRef} />
-      {fields.position === null ? (
+      <View className={`gap-3 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
+        <View className={fieldClass}>
+          <CoordinateField
+            fields={fields}
+            axis="lat"
+            autoFocus={autoFocus}
+            returnKeyType="next"
+            onSubmitEditing={() => longitudeRef.current.focus()}
+          />
+        </View>
+        <View className={fieldClass}>
+          <CoordinateField fields={fields} axis="lon" returnKeyType="done" ref={longitudeRef} />
+        </View>
+      </View>
+      {fields.position === null && !hasError && (
         <AppText variant="secondary">{t('routes.coordinates.hint')}</AppText>
-      ) : (
+      )}
+      {fields.position !== null && (
         <View className="flex-row items-center gap-1.5">
           <Icon name="checkmark-circle" size={16} tone="success" />
           <AppText variant="secondary" className="flex-1">

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useRouteGuidance } from '../../hooks/useRoutes';
 import { useTranslator } from '../../hooks/useSettings';
@@ -67,8 +68,6 @@ function NoRouteSheet({ onClose }) {
 function ActiveRouteSheet({ routeName, onClose }) {
   const t = useTranslator();
   const { routeGuidance } = useServices();
-  const isFinished = useRouteGuidance((state) => state.isFinished);
-  const isAtStart = useRouteGuidance(({ targetIndex }) => targetIndex === 0);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
 
   async function clearRoute() {
@@ -78,37 +77,13 @@ function ActiveRouteSheet({ routeName, onClose }) {
 
   return (
     <>
-      <BottomSheet title={routeName} hasScrim={false} onClose={onClose}>
+      <BottomSheet
+        title={routeName}
+        footer={<RouteButtons onClear={() => setIsConfirmingClear(true)} />}
+        hasScrim={false}
+        onClose={onClose}
+      >
         <TargetCard />
-        <ButtonRow>
-          <Button
-            label={t('routes.guidance.previous')}
-            icon="play-skip-back"
-            variant="secondary"
-            disabled={isAtStart}
-            onPress={routeGuidance.selectPreviousPoint}
-          />
-          <Button
-            label={t('routes.guidance.next')}
-            icon="play-skip-forward"
-            disabled={isFinished}
-            onPress={routeGuidance.selectNextPoint}
-          />
-        </ButtonRow>
-        <ButtonRow>
-          {isFinished && (
-            <Button
-              label={t('routes.guidance.restart')}
-              variant="text"
-              onPress={routeGuidance.restartRoute}
-            />
-          )}
-          <Button
-            label={t('routes.guidance.clear')}
-            variant="text"
-            onPress={() => setIsConfirmingClear(true)}
-          />
-        </ButtonRow>
       </BottomSheet>
       {isConfirmingClear && (
         <ConfirmDialog
@@ -121,5 +96,42 @@ function ActiveRouteSheet({ routeName, onClose }) {
         />
       )}
     </>
+  );
+}
+
+/** As the sheet's footer, the buttons stay under the finger when the card's height changes. */
+function RouteButtons({ onClear }) {
+  const t = useTranslator();
+  const { routeGuidance } = useServices();
+  const isFinished = useRouteGuidance((state) => state.isFinished);
+  const isAtStart = useRouteGuidance(({ targetIndex }) => targetIndex === 0);
+  return (
+    <View className="gap-2">
+      <ButtonRow>
+        <Button
+          label={t('routes.guidance.previous')}
+          icon="play-skip-back"
+          variant="secondary"
+          disabled={isAtStart}
+          onPress={routeGuidance.selectPreviousPoint}
+        />
+        <Button
+          label={t('routes.guidance.next')}
+          icon="play-skip-forward"
+          disabled={isFinished}
+          onPress={routeGuidance.selectNextPoint}
+        />
+      </ButtonRow>
+      <ButtonRow>
+        {isFinished && (
+          <Button
+            label={t('routes.guidance.restart')}
+            variant="text"
+            onPress={routeGuidance.restartRoute}
+          />
+        )}
+        <Button label={t('routes.guidance.clear')} variant="text" onPress={onClear} />
+      </ButtonRow>
+    </View>
   );
 }

@@ -69,8 +69,8 @@ export function createRouteGuidance(services) {
   }
 
   function applyFix(fix) {
-    const navigator = store.getState().destination === null ? progress : goTo;
-    if (navigator.applyFix(fix)) {
+    const targetSource = store.getState().destination === null ? progress : goTo;
+    if (targetSource.applyFix(fix)) {
       platform.haptics.playFeedback('success');
     }
   }
