@@ -1,5 +1,6 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { calculateDistance } from '../../src/domain/geo/sphere';
+import { LAUNCH_POSITION } from '../support/fixes';
 import { expect, test } from './support/fixtures';
 
 const CIRCLING_TIME_S = 100;
@@ -334,6 +335,33 @@ test.describe('in flight', () => {
     await expect(page.getByText('Save this flight?')).toBeVisible();
   });
 
+  test('opens a bookmark made from the menu when it is tapped on the map', async ({
+    app,
+    page,
+  }) => {
+    await openAtLaunch(app);
+    await getButton(page, 'Flight menu').tap();
+    await getButton(page, 'Bookmark here').tap();
+    await expect
+      .poll(() => app.evaluate(({ map }) => Boolean(map.getSource('bookmarks'))))
+      .toBe(true);
+    await app.waitForMap();
+
+    await app.touch.tap(await app.getMapPoint(LAUNCH_POSITION));
+
+    await expect(getButton(page.getByRole('dialog'), 'Go to')).toBeVisible();
+  });
+
+  test('lists the airspace at a tapped point', async ({ app, page }) => {
+    await openAtLaunch(app, { sampleData: ['airspace'] });
+    const { lat, lon } = await app.advanceSimulation(WARNING_TIME_S);
+    await app.waitForMap();
+
+    await app.touch.tap(await app.getMapPoint({ lat, lon }));
+
+    await expect(page.getByRole('dialog').getByText('TMA ALPINA 2')).toBeVisible();
+  });
+
   test('opens the route controls from the target meter', async ({ app, page }) => {
     await openAtLaunch(app, { sampleData: ['routes'] });
 
@@ -342,3 +370,33 @@ test.describe('in flight', () => {
     await expect(getButton(page, 'Next')).toBeVisible();
   });
 });
+
+for (const viewport of [
+  { width: 320, height: 568 },
+  { width: 568, height: 320 },
+]) {
+  test(`three banners leave the main meters and buttons free at ${viewport.width}x${viewport.height}`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    await openAtLaunch(app, { sampleData: ['airspace'] });
+    await getButton(page, 'Record').tap();
+    await app.advanceSimulation(WARNING_TIME_S - 10);
+    await app.evaluate(({ platform }) => platform.disk.setFull(true));
+    await app.advanceSimulation(2);
+    await app.setConditions({ hasSignal: false });
+
+    await app.advanceSimulation(7);
+
+    await expect(getButton(page, '2 more notices')).toBeVisible();
+    const meters = ['Vario', 'Altitude'].map((label) => getMeter(page, label));
+    const buttons = ['North up', 'Zoom in', 'Flight menu', 'Stop'].map((name) =>
+      getButton(page, name),
+    );
+    for (const element of [...meters, ...buttons]) {
+      // A trial tap fails if another element would receive it.
+      await element.tap({ trial: true });
+    }
+  });
+}

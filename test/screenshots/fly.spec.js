@@ -1,3 +1,4 @@
+import { XC_TRACER } from '../fixtures/bluetoothDevices';
 import { expect, test } from './support/fixtures';
 
 const CIRCLING_TIME_S = 130;
@@ -16,8 +17,16 @@ async function chooseMenuAction({ page, t }, name) {
     .tap();
 }
 
+async function pairAltimeter(app) {
+  // Pairing ends with the first pressure, which arrives only when the simulation advances.
+  await app.evaluate(({ services }, device) => {
+    services.externalAltimeter.pairDevice(device);
+  }, XC_TRACER);
+}
+
 test('a recorded flight along a route', async ({ app, page, t, captureScreen }) => {
-  await app.openApp({ sampleData: ['maps', 'routes', 'airspace', 'altimeter', 'bookmarks'] });
+  await app.openApp({ sampleData: ['maps', 'routes', 'airspace', 'bookmarks'] });
+  await pairAltimeter(app);
   await getButton(page, t('recording.record')).tap();
   await expect(getButton(page, t('recording.stop'))).toBeVisible();
 
@@ -84,10 +93,12 @@ test('the widget editor', async ({ app, page, t, captureScreen }) => {
 
 test('several banners at once', async ({ app, page, t, captureScreen }) => {
   await app.openApp({ sampleData: ['airspace'] });
+  await pairAltimeter(app);
   await getButton(page, t('recording.record')).tap();
   await app.advanceSimulation(WARNING_TIME_S - 5);
   await app.evaluate(({ platform }) => platform.disk.setFull(true));
   await app.advanceSimulation(2);
+  await app.evaluate(({ platform }) => platform.bluetooth.setState('off'));
   await app.setConditions({ hasSignal: false });
   await app.advanceSimulation(7);
   await captureScreen('fly-banners');
@@ -121,7 +132,7 @@ test.describe('the smallest phone in landscape', () => {
   test.use({ viewport: { width: 568, height: 320 }, insets: {} });
 
   test('with banners', async ({ app, captureScreen }) => {
-    await app.openApp({ sampleData: ['routes', 'airspace', 'altimeter'] });
+    await app.openApp({ sampleData: ['routes', 'airspace'] });
     await app.advanceSimulation(55);
     await captureScreen('fly-smallest-takeoff');
     await app.advanceSimulation(WARNING_TIME_S - 55);

@@ -7,6 +7,7 @@ import MeterText, { LINE_HEIGHT_EM } from './MeterText';
 import { estimateTextWidth } from './textWidth';
 import { useMeterColors } from './useMeterColors';
 
+const DESCENT_EM = 0.24;
 const UNIT_GAP = 3;
 const UNIT_STYLE = { fontFamily: FONTS.semibold };
 const MIN_UNIT_FONT_SIZE = 9;
@@ -37,7 +38,7 @@ function calculateTypography({ value, unit, sizingText, width, height }) {
 
   const valueWidth = width - UNIT_GAP - unitWidthEm * unitFontSize;
   const fontSize = Math.floor(clampNumber(valueWidth / valueWidthEm, 1, maxFontSize));
-  return { fontSize, unitFontSize, unitLines };
+  return { fontSize, maxFontSize, unitFontSize, unitLines };
 }
 
 /**
@@ -49,6 +50,9 @@ export default function MeterValue({ value, unit = '', sizingText = '', color, w
   const typography = calculateTypography({ value, unit, sizingText, width, height });
   const isUnknown = value === UNKNOWN_VALUE;
   const fontSize = isUnknown ? Math.min(typography.fontSize, SMALL_FONT_SIZE) : typography.fontSize;
+  // Meters of one height share a baseline, whatever the size of their digits.
+  const marginBottom = (typography.maxFontSize - fontSize) * DESCENT_EM;
+  const marginTop = Math.min(0, height - fontSize * LINE_HEIGHT_EM - marginBottom);
   const [numerator, denominator] = typography.unitLines.map((line) => (
     <MeterText
       key={line}
@@ -62,7 +66,7 @@ export default function MeterValue({ value, unit = '', sizingText = '', color, w
   return (
     <View
       className={`flex-row ${denominator ? 'items-center' : 'items-baseline'}`}
-      style={{ gap: UNIT_GAP, marginTop: Math.min(0, height - fontSize * LINE_HEIGHT_EM) }}
+      style={{ gap: UNIT_GAP, marginTop, marginBottom }}
     >
       <MeterText
         fontSize={fontSize}

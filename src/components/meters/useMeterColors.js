@@ -8,6 +8,7 @@ const DARK_COLORS = {
   muted: COLORS.mutedForeground,
   control: COLORS.control,
   accent: COLORS.accent,
+  terrain: COLORS.terrain,
 };
 const SUNLIGHT_COLORS = {
   background: COLORS.white,
@@ -15,6 +16,7 @@ const SUNLIGHT_COLORS = {
   muted: COLORS.sunlightMutedForeground,
   control: COLORS.sunlightControl,
   accent: COLORS.black,
+  terrain: COLORS.sunlightControl,
 };
 
 /** For meters on a dark sheet, where the panel color would hide their outline. */

@@ -77,7 +77,7 @@ function buildPortraitWidgets({ top, bottom, wide }, frame) {
 function buildLandscapeWidgets({ left, right }, { meterArea, gap }) {
   const maxTotalWidth = meterArea.width - MIN_BAR_WIDTH - 2 * gap;
   const totalWidth = Math.min(scaleLength(meterArea.width, COLUMNS_WIDTH), maxTotalWidth);
-  const leftWidth = Math.round(totalWidth * 0.575);
+  const leftWidth = Math.round(totalWidth * LEFT_COLUMN_FRACTION);
   const rightWidth = totalWidth - leftWidth;
   const leftRect = insetRect(
     { ...meterArea, width: leftWidth },

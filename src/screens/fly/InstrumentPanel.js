@@ -86,7 +86,7 @@ export default function InstrumentPanel({ size, camera }) {
           />
         </>
       )}
-      <PartBoundary onError={leaveMode}>
+      <PartBoundary key={mode} onError={leaveMode}>
         {mode === 'editor' && <WidgetEditor layout={layout} onClose={leaveMode} />}
         {mode === 'ruler' && (
           <Ruler camera={camera} layout={layout} endsStore={ruler.endsStore} onClose={leaveMode} />

@@ -128,8 +128,12 @@ describe('a render error', () => {
     spyOnMethod(console, 'error').mockImplementation(() => {});
   });
 
-  test('in a meter leaves Stop and the other meters', async () => {
-    spyOnMethod(METERS.vario, 'selectValues').mockImplementation(throwRenderError);
+  test.each([
+    ['vario', 'selectValues'],
+    ['vario', 'Renderer'],
+    ['thermal', 'isVisible'],
+  ])('in %s.%s leaves Stop and the other meters', async (type, methodName) => {
+    spyOnMethod(METERS[type], methodName).mockImplementation(throwRenderError);
     const services = await renderFlyScreen();
 
     await act(() => services.recorder.startRecording());

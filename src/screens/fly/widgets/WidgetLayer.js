@@ -5,6 +5,7 @@ import { VALUE_METER_MIN_SIZE } from '../../../components/meters/ValueMeter';
 import { sliceColumn } from '../../../domain/layout/rects';
 import { useReadings } from '../../../hooks/useReadings';
 import { useRouteGuidance } from '../../../hooks/useRoutes';
+import PartBoundary from '../PartBoundary';
 import { getRectStyle } from '../rectStyle';
 import IsolatedMeter from './IsolatedMeter';
 
@@ -32,13 +33,14 @@ export default function WidgetLayer({ layout, onLongPress, onOpenSheet }) {
     ? layout.widgets
     : layout.widgets.flatMap((widget) => expandFallbacks(widget, layout));
   return widgets.map(({ id, type, rect }) => (
-    <Widget
-      key={id}
-      type={type}
-      rect={rect}
-      onPress={type in TARGET_METERS ? () => onOpenSheet({ name: 'route' }) : undefined}
-      onLongPress={onLongPress}
-    />
+    <PartBoundary key={id}>
+      <Widget
+        type={type}
+        rect={rect}
+        onPress={type in TARGET_METERS ? () => onOpenSheet({ name: 'route' }) : undefined}
+        onLongPress={onLongPress}
+      />
+    </PartBoundary>
   ));
 }
 
