@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useTranslator } from '../../hooks/useSettings';
@@ -31,15 +31,27 @@ export default function ExportSheet({ title, fileName, formats, onClose }) {
   const { fileExport } = useServices();
   const [formatIndex, setFormatIndex] = useState(0);
   const [fraction, setFraction] = useState(null);
+  const abortControllerRef = useRef(null);
   const exporting = useMutation({
     mutationFn(target) {
       setFraction(null);
-      const format = formats[formatIndex];
-      return fileExport.exportFile({ target, name: fileName, format, onProgress: setFraction });
+      abortControllerRef.current = new AbortController();
+      return fileExport.exportFile({
+        target,
+        name: fileName,
+        format: formats[formatIndex],
+        onProgress: setFraction,
+        signal: abortControllerRef.current.signal,
+      });
     },
     meta: { showsOwnError: true },
   });
   const cause = exporting.isError ? describeFileError(exporting.error) : null;
+
+  function cancelExport() {
+    abortControllerRef.current?.abort();
+    onClose();
+  }
 
   function startExport(target) {
     exporting.mutate(target, { onSuccess: (isExported) => isExported && onClose() });
@@ -48,7 +60,7 @@ export default function ExportSheet({ title, fileName, formats, onClose }) {
   return (
     <BottomSheet
       title={title}
-      onClose={onClose}
+      onClose={cancelExport}
       footer={
         exporting.isPending ? (
           <ExportProgress fraction={fraction} />

@@ -5,7 +5,7 @@ import { calculatePressure } from '../../domain/instruments/atmosphere';
 import { createTrackPoint } from '../../domain/track/trackPoint';
 import { FormatError } from '../FormatError';
 
-const DATE_HEADER_PATTERN = /^[ \t]*H[FOP]DTE *(?:DATE)? *:? *(?=\d{6})/im;
+const DATE_HEADER_PATTERN = /^[ \t]*H[FOP]DTE(?:DATE|[ :])*(?=\d{6})/im;
 const FIX_RECORD_PATTERN = /^[ \t]*B\d{13}[NS]\d{8}[EW]/im;
 const FIX_RECORD_START_PATTERN = /^[ \t]*B\d/gim;
 const SITE_HEADER_PATTERN = /^[ \t]*H[FOP]SIT[^:\r\n]*:(.*)$/im;

@@ -19,10 +19,13 @@ export function createFileExport({ platform, messages, sharedDirectory }) {
   const exportsDirectoryUri = joinUri(fileSystem.cacheDirectoryUri, 'exports/');
 
   /** Resolves with the URI of the file, which has its own directory because names can repeat. */
-  async function writeTemporaryFile({ fileName, format, onProgress, workDirectoryUri }) {
+  async function writeTemporaryFile({ fileName, format, onProgress, signal, workDirectoryUri }) {
     const fileUri = joinUri(workDirectoryUri, fileName);
     await fileSystem.createDirectory(workDirectoryUri);
     await format.writeFile(fileUri, createProgressReporter(clock, onProgress));
+    if (signal?.aborted) {
+      throw new Error(`The export of ${fileName} was aborted`);
+    }
     SIZE_ASSERTIONS[format.extension]?.((await fileSystem.getFileInfo(fileUri)).size);
     return fileUri;
   }
@@ -65,12 +68,12 @@ export function createFileExport({ platform, messages, sharedDirectory }) {
     /**
      * `target` is 'share', 'mail' or 'save', `name` is user text without an extension, and `format`
      * is `{ extension, writeFile(fileUri, reportProgress) }`. Resolves with false if the user
-     * cancels the choice of a directory.
+     * cancels the choice of a directory. Once `signal` is aborted, nothing is sent or saved.
      */
-    async exportFile({ target, name, format, onProgress = () => {} }) {
+    async exportFile({ target, name, format, onProgress = () => {}, signal }) {
       const workDirectoryUri = joinUri(exportsDirectoryUri, `${platform.createUuid()}/`);
       const baseName = sanitizeBaseName(name) || DEFAULT_BASE_NAME;
-      const request = { baseName, format, onProgress, workDirectoryUri };
+      const request = { baseName, format, onProgress, signal, workDirectoryUri };
       try {
         return await (target === 'save'
           ? saveFile(request)

@@ -67,6 +67,21 @@ test('refuses a file that an import would refuse, and removes it', async () => {
   expect(platform.fileSystem.listFileUris()).toEqual([]);
 });
 
+test('sends nothing if it is aborted while the file is written', async () => {
+  const controller = new AbortController();
+  async function writeFile(uri) {
+    await platform.fileSystem.writeText(uri, ROUTE_GPX);
+    controller.abort();
+  }
+  const request = { target: 'share', name: 'Loop', format: { extension: 'gpx', writeFile } };
+
+  await expect(
+    services.fileExport.exportFile({ ...request, signal: controller.signal }),
+  ).rejects.toThrow('aborted');
+
+  expect(platform.sharing.listSentItems()).toEqual([]);
+});
+
 test('deletes shared files at the next launch', async () => {
   await exportGpx('share');
 
