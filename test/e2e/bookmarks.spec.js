@@ -132,6 +132,20 @@ test('an edited bookmark shows its new name and position', async ({ app, page, t
   await expect(page.getByText(/47\.355\d+°.N, 11\.495\d+°.E/).last()).toBeVisible();
 });
 
+test('a swipe in the photo viewer shows the next photo', async ({ app, page, t }) => {
+  await app.openApp({ sampleData: ['bookmarks'] });
+  await createBookmarkActions({ app, page, t }).openBookmarks(
+    'Karwendel launches',
+    'Seegrube',
+    'Photo 1 of 3',
+  );
+  await expect(page.getByRole('img', { name: 'Photo 1 of 3' })).toBeVisible();
+
+  await app.touch.drag({ x: 320, y: 400 }, { x: 60, y: 400 });
+
+  await expect(page.getByRole('img', { name: 'Photo 2 of 3' })).toBeVisible();
+});
+
 test('hiding a set takes its bookmarks off the Fly map', async ({ app, page, t }) => {
   const { getButton, openBookmarks } = createBookmarkActions({ app, page, t });
   await app.openApp({ sampleData: ['bookmarks'] });

@@ -39,7 +39,7 @@ test('first set and bookmark form', async ({ app, page, t, captureScreen }) => {
 
   await app.evaluate(({ platform }) => platform.photos.setCameraAccess(false));
   await cameraButton.tap();
-  await scrollToCenter(page.getByText(t('bookmarks.photos.cameraDeniedTitle')));
+  await scrollToCenter(page.getByText(t('bookmarks.photos.cameraDenied')));
   await captureScreen('bookmarks-form-camera-denied');
 
   const files = Array.from({ length: 9 }, (_, index) =>

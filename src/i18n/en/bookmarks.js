@@ -67,8 +67,8 @@ export default {
     sources: { camera: 'Take photo', library: 'From library' },
     limitReached: 'A bookmark holds %{limit} photos. Remove one to add another.',
     limitExceeded: 'A bookmark holds %{limit} photos, so the rest were not added.',
-    cameraDeniedTitle: 'No access to the camera',
-    cameraDeniedMessage: 'Allow it in Settings, or choose a photo from the library.',
+    cameraDenied:
+      'No access to the camera. Allow it in Settings, or choose a photo from the library.',
   },
   share: {
     title: 'Share set',

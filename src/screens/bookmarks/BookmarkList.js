@@ -16,7 +16,7 @@ import { useFormatter, useTranslator } from '../../hooks/useSettings';
 import { COLORS, TABULAR_FIGURES } from '../../styles/tokens';
 
 const SEARCH_BAR_STYLE = { backgroundColor: COLORS.control };
-const SEARCH_INPUT_STYLE = { minHeight: 48 };
+const SEARCH_INPUT_STYLE = { minHeight: 48, color: COLORS.foreground };
 
 // In screen heights. Every mounted row updates its distance on each fix.
 const WINDOW_SIZE = 5;
@@ -53,6 +53,7 @@ export default function BookmarkList({ bookmarks }) {
             searchAccessibilityLabel={t('bookmarks.list.search')}
             clearAccessibilityLabel={t('bookmarks.list.clearSearch')}
             autoCorrect={false}
+            placeholderTextColor={COLORS.mutedForeground}
             style={SEARCH_BAR_STYLE}
             inputStyle={SEARCH_INPUT_STYLE}
             onChangeText={setQuery}

@@ -1,6 +1,5 @@
 import { Pressable, View } from 'react-native';
 import AppText from '../../components/AppText';
-import Banner from '../../components/Banner';
 import PhotoThumbnail from '../../components/bookmarks/PhotoThumbnail';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
@@ -60,18 +59,18 @@ export default function PhotoSection({ photos }) {
             </AppText>
           )}
           {problem === 'cameraDenied' && (
-            <Banner
-              icon="camera"
-              title={t('bookmarks.photos.cameraDeniedTitle')}
-              message={t('bookmarks.photos.cameraDeniedMessage')}
-              actions={[
-                {
-                  label: t('common.openSettings'),
-                  isCompact: true,
-                  onPress: () => appState.openSystemSettings(),
-                },
-              ]}
-            />
+            <>
+              <AppText role="alert" variant="secondary" tone="warning">
+                {t('bookmarks.photos.cameraDenied')}
+              </AppText>
+              <Button
+                isCompact
+                variant="secondary"
+                icon="settings-outline"
+                label={t('common.openSettings')}
+                onPress={() => appState.openSystemSettings()}
+              />
+            </>
           )}
         </View>
       </Card>
