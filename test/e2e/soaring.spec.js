@@ -32,8 +32,8 @@ test.describe('a 6 km flight with a thermal after 5 minutes', () => {
   });
 
   test('explains its score', async ({ page }) => {
-    // Two turnpoints on opposite sides of the circle add twice its diameter of 64 m.
-    await page.getByRole('button', { name: 'Free flight · 6.1 pts (estimate)' }).tap();
+    // Three turnpoints on the circle of radius r = 32 m add 3√3 r = 166 m.
+    await page.getByRole('button', { name: 'Free flight · 6.2 pts (estimate)' }).tap();
 
     await expect(page.getByRole('group', { name: 'Per km: 1.0 pts' })).toBeVisible();
   });

@@ -13,26 +13,35 @@ const VALUE_METER_TYPES = [
   'requiredGlide',
   'arrivalHeight',
 ];
-const WIDGETS = [
-  ...VALUE_METER_TYPES.map((type, index) => ({
-    id: type,
-    type,
+const LAYOUTS = {
+  airPortrait: createWidgets({ x: 0, y: 0.68, w: 0.49, h: 0.32 }, (index) => ({
     x: (index % 3) * 0.34,
-    y: Math.floor(index / 3) * 0.13,
+    y: Math.floor(index / 3) * 0.15,
     w: 0.32,
-    h: 0.12,
+    h: 0.135,
   })),
-  { id: 'thermal', type: 'thermal', x: 0, y: 0.68, w: 0.49, h: 0.32 },
-  { id: 'largeWind', type: 'wind', x: 0.51, y: 0.85, w: 0.49, h: 0.15 },
-];
+  airLandscape: createWidgets({ x: 0.21, y: 0.17, w: 0.2, h: 0.48 }, (index) => ({
+    x: Math.floor(index / 3) * 0.8,
+    y: (index % 3) * 0.34,
+    w: 0.2,
+    h: 0.32,
+  })),
+};
+
+function createWidgets(thermalFrame, getValueMeterFrame) {
+  return [
+    { id: 'thermal', type: 'thermal', ...thermalFrame },
+    ...VALUE_METER_TYPES.map((type, index) => ({ id: type, type, ...getValueMeterFrame(index) })),
+  ];
+}
 
 test('the soaring meters', async ({ app, captureScreen }) => {
   await app.openApp({ sampleData: ['maps'] });
-  await app.evaluate(async ({ services }, widgets) => {
-    await services.widgetLayouts.saveLayouts({ airPortrait: widgets, airLandscape: widgets });
+  await app.evaluate(async ({ services }, layouts) => {
+    await services.widgetLayouts.saveLayouts(layouts);
     await services.recorder.startRecording();
     await services.routeGuidance.goToPlace({ name: 'Landing', lat: 47.288, lon: 11.392 });
-  }, WIDGETS);
+  }, LAYOUTS);
   const setSunlightMeters = (isOn) =>
     app.evaluate(
       ({ services }, sunlightMeters) => services.settings.updateSettings({ sunlightMeters }),

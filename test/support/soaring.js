@@ -23,7 +23,8 @@ export function downsamplePoints(points, intervalS) {
 }
 
 export function hasOnlyFiniteNumbers(value) {
-  return typeof value === 'number'
-    ? Number.isFinite(value)
-    : Object.values(value ?? {}).every(hasOnlyFiniteNumbers);
+  if (typeof value === 'object' && value !== null) {
+    return Object.values(value).every(hasOnlyFiniteNumbers);
+  }
+  return typeof value !== 'number' || Number.isFinite(value);
 }

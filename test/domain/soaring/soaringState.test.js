@@ -20,9 +20,6 @@ const FAULT_ARBITRARY = fc.record({
   isDropout: fc.boolean(),
   nullFields: fc.subarray(NULLABLE_FIELDS),
 });
-const TRACK_ARBITRARY = fc
-  .array(FAULT_ARBITRARY, { maxLength: 4 })
-  .map((faults) => faults.reduce(applyFault, POINTS));
 
 function applyFault(points, { startIndex, pointCount, isDropout, nullFields }) {
   const nullValues = Object.fromEntries(nullFields.map((field) => [field, null]));
@@ -41,7 +38,9 @@ test.each([
   'dropouts and missing values never give %s a number that is not finite',
   (_name, calculateValues) => {
     fc.assert(
-      fc.property(TRACK_ARBITRARY, (points) => {
+      fc.property(fc.array(FAULT_ARBITRARY, { maxLength: 4 }), (faults) => {
+        const points = faults.reduce(applyFault, POINTS);
+
         expect(hasOnlyFiniteNumbers(calculateValues(points))).toBe(true);
       }),
       RUN_OPTIONS,
