@@ -103,7 +103,7 @@ test('warnings and meters', async ({ app, t, airspace, captureScreen }) => {
 
   await airspace.storeText(
     buildBoxText({ cls: 'R', name: LONG_NAME, ceiling: '300m AGL' }) +
-      buildBoxText({ westM: 1400 }),
+      buildBoxText({ westM: 1400, floor: '1000ft AGL' }),
   );
   await captureScreen('airspace-fly-uncertain');
   await airspace.storeText(buildBoxText({ name: 'TMA EAST', floor: 'FL115', westM: 2500 }));

@@ -32,11 +32,11 @@ export function createIndex(text) {
   return createAirspaceIndex(parseOpenAir(text).airspaces.map(prepareAirspace));
 }
 
-/** Returns the airspace state of a pilot who hovers at `x`, `y` among rectangles; see `buildBoxText`. */
-export function calculateHoverState(boxes, pilotOptions) {
-  const { x = 5000, y = 0, gpsAltM = 2000, altitudeM = gpsAltM } = pilotOptions;
+/** Returns the airspace state at the first fix of an eastbound pilot among rectangles; see `buildBoxText`. */
+export function calculateFirstState(boxes, pilotOptions) {
+  const { x = 5000, y = 0, gpsAltM = 2000, altitudeM = gpsAltM, speedMs = 0 } = pilotOptions;
   const { pressureHpa = null, target = null, getElevation = () => null } = pilotOptions;
-  const fix = createFix({ ...createPosition(x, y), gpsAltM, speedMs: 0 });
+  const fix = createFix({ ...createPosition(x, y), gpsAltM, speedMs, headingDeg: 90 });
   return updateAirspaceState(
     INITIAL_AIRSPACE_STATE,
     { now: fix.t, fix, altitudeM, pressureHpa, varioMs: 0 },

@@ -3,7 +3,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import { useIsRecording } from '../../hooks/useRecording';
-import { SCREEN_MARGIN } from '../../styles/tokens';
 import AirspaceBanner from './AirspaceBanner';
 
 // Leaves a screen's header or map toolbar, and so its Back button, uncovered.
@@ -23,11 +22,11 @@ export default function InFlightAirspaceBanner() {
       className="absolute items-center"
       style={{
         top: insets.top + TOP_OFFSET,
-        left: insets.left + SCREEN_MARGIN,
-        right: insets.right + SCREEN_MARGIN,
+        left: insets.left,
+        right: insets.right,
       }}
     >
-      <View className="w-full max-w-[420px]">
+      <View className="w-full max-w-content px-4">
         <AirspaceBanner />
       </View>
     </View>

@@ -33,6 +33,7 @@ export function useAirspaceInspector() {
       title={t('airspace.inspector.title')}
       message={t('airspace.inspector.message', { count: items.length })}
       items={items}
+      hasScrim={false}
       onClose={() => setItems(null)}
     />
   );

@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import { useSetting } from '../../hooks/useSettings';
 import { AIRSPACE_COLORS } from '../../styles/airspaceColors';
 import { COLORS } from '../../styles/tokens';
-import { clampNumber } from '../../utils/clampNumber';
 import MeterFrame from './MeterFrame';
 import MeterLabel, { LABEL_HEIGHT } from './MeterLabel';
 import MeterText from './MeterText';
@@ -11,8 +10,16 @@ import { estimateTextWidth } from './textWidth';
 import { useMeterColors } from './useMeterColors';
 
 const NOTE_HEIGHT = 17;
-const MIN_NOTE_FONT_SIZE = 9;
+const MIN_NOTE_FONT_SIZE = 8.5;
 const MAX_NOTE_FONT_SIZE = 12;
+
+/** A name that is too long even at the smallest size is cut off at a readable one instead. */
+function calculateNoteFontSize(note, width) {
+  const fittingSize = width / estimateTextWidth(note);
+  return fittingSize < MIN_NOTE_FONT_SIZE
+    ? MAX_NOTE_FONT_SIZE
+    : Math.min(fittingSize, MAX_NOTE_FONT_SIZE);
+}
 
 /** A value with an optional `note` under it: an airspace's name, or why the value is unknown. */
 export default function AirspaceMeter({
@@ -45,11 +52,7 @@ export default function AirspaceMeter({
             />
             {note !== '' && (
               <MeterText
-                fontSize={clampNumber(
-                  content.width / estimateTextWidth(note),
-                  MIN_NOTE_FONT_SIZE,
-                  MAX_NOTE_FONT_SIZE,
-                )}
+                fontSize={calculateNoteFontSize(note, content.width)}
                 color={colors.muted}
                 style={{ height: NOTE_HEIGHT }}
               >

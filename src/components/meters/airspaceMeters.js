@@ -54,7 +54,7 @@ function selectClimbLimitValues({ airspace, flightState }, { formatter, t }) {
   };
 }
 
-const AIRSPACE_METER = { Renderer: AirspaceMeter, minSize: { width: 104, height: 62 } };
+const AIRSPACE_METER = { Renderer: AirspaceMeter, minSize: { width: 128, height: 66 } };
 
 export const AIRSPACE_METERS = {
   nearestAirspace: {

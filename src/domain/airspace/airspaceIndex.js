@@ -1,3 +1,4 @@
+import { wrapLongitude } from '../geo/angles';
 import { METERS_PER_DEGREE } from '../geo/sphere';
 import { createOrigin, isNearBounds } from './bounds';
 import { isSurrounded } from './isSurrounded';
@@ -17,7 +18,7 @@ function memoizeByCell(cellDeg, calculateValue) {
   const values = new Map();
   return ({ lat, lon }) => {
     const row = Math.round(lat / cellDeg);
-    const column = Math.round(lon / cellDeg);
+    const column = Math.round(wrapLongitude(lon) / cellDeg);
     const key = row * columnCount + column;
     if (!values.has(key)) {
       if (values.size >= MAX_CACHED_CELL_COUNT) {

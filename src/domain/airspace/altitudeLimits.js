@@ -4,6 +4,9 @@ const GROUND_LIMIT = { altitudeM: 0, reference: 'AGL' };
 const UNLIMITED_LIMIT = { altitudeM: Infinity, reference: 'MSL' };
 const FEET_PER_FLIGHT_LEVEL = 100;
 
+// Just above FL 999. A higher number is a typing error.
+const MAX_ALTITUDE_M = 31_000;
+
 const GROUND_WORDS = 'AGL|AGND|ASFC|AAL|GND|GROUND|SFC|SRFC|SURFACE';
 const REFERENCE = `(?:(${GROUND_WORDS})|(STD)|AMSL|MSL|ASL|ALT|QNH)`;
 const UNIT = `(?:(M|METERS?|METRES?)|FT|FEET|F|')`;
@@ -37,10 +40,9 @@ function parseHeight(text) {
     return null;
   }
   const [, numberText, meterUnit, groundWord, standardWord] = match;
-  return {
-    altitudeM: Number(numberText.replace(',', '.')) * (meterUnit ? 1 : METERS_PER_FOOT),
-    reference: groundWord ? 'AGL' : (standardWord ?? 'MSL'),
-  };
+  const altitudeM = Number(numberText.replace(',', '.')) * (meterUnit ? 1 : METERS_PER_FOOT);
+  const reference = groundWord ? 'AGL' : (standardWord ?? 'MSL');
+  return Math.abs(altitudeM) <= MAX_ALTITUDE_M ? { altitudeM, reference } : null;
 }
 
 /**

@@ -42,8 +42,10 @@ function updateWarning(previous, proximity, entryTimeS, now) {
   return level && { ...proximity, entryTimeS, level, confirmedAt: now };
 }
 
+/** An uncertain warning can last a whole flight, so it must not cover a certain one. */
 function compareUrgency(first, second) {
   return (
+    Number(first.uncertainty !== null) - Number(second.uncertainty !== null) ||
     getSeverity(second.level) - getSeverity(first.level) ||
     (first.entryTimeS ?? Number.MAX_VALUE) - (second.entryTimeS ?? Number.MAX_VALUE) ||
     first.separationM - second.separationM
@@ -58,7 +60,16 @@ export function updateWarnings(warnings, { proximities, pilot, paths, now }) {
   return proximities
     .map((proximity) => {
       const previous = warnings.find((warning) => warning.airspace === proximity.airspace);
-      return updateWarning(previous, proximity, predictEntryTime(proximity, pilot, paths), now);
+      const entryTimeS = predictEntryTime(proximity, pilot, paths);
+      const lacksTerrainAhead =
+        entryTimeS !== null &&
+        proximity.verticalM > 0 &&
+        proximity.airspace.needsTerrain &&
+        paths.some((path) => pilot.getElevation(path.end) === null);
+      const labelledProximity = lacksTerrainAhead
+        ? { ...proximity, uncertainty: 'terrain' }
+        : proximity;
+      return updateWarning(previous, labelledProximity, entryTimeS, now);
     })
     .filter(Boolean)
     .sort(compareUrgency);

@@ -94,7 +94,13 @@ export function createOpenAirReader() {
   function readHeaderRecord(keyword, line) {
     const field = HEADER_FIELDS[keyword];
     const commentPattern = keyword === 'AN' ? NAME_COMMENT_PATTERN : INLINE_COMMENT_PATTERN;
-    const value = removeComment(line.slice(keyword.length).trim(), commentPattern);
+    const value = removeComment(
+      line
+        .slice(keyword.length)
+        .replace(/[\s\0]+/g, ' ')
+        .trim(),
+      commentPattern,
+    );
     if (REQUIRED_KEYWORDS.includes(keyword) && header[field] !== '') {
       // After a shape, this is the next airspace without its AC record. In lowercase it may be prose.
       if (!line.startsWith(keyword) || buildPolygons(geometry).length === 0) {

@@ -5,6 +5,7 @@ import {
   buildCircle,
   buildCorridor,
 } from '../../domain/airspace/outlineShapes';
+import { assertVertexCount } from './assertVertexCount';
 import { parseDecimal, parsePositions } from './parsePositions';
 
 const LENGTH_PATTERN = /^(\d*[.,]?\d+|\d+\.)\s*(?:NM)?$/i;
@@ -17,6 +18,7 @@ export function createGeometry(previousGeometry) {
   return {
     center: previousGeometry?.center ?? null,
     widthM: previousGeometry?.widthM ?? null,
+    curveVertexCount: previousGeometry?.curveVertexCount ?? 0,
     isClockwise: true,
     vertices: [],
     circles: [],
@@ -61,16 +63,25 @@ function appendPosition(vertices, text) {
   return true;
 }
 
-function readCircle({ center, circles }, text) {
+/** Adds the vertices of an arc or a circle to the total of the file, and returns them. */
+function countCurve(geometry, vertices) {
+  geometry.curveVertexCount += vertices.length;
+  assertVertexCount(geometry.curveVertexCount);
+  return vertices;
+}
+
+function readCircle(geometry, text) {
+  const { center, circles } = geometry;
   const radiusM = parseLength(text);
   if (center === null || radiusM === null) {
     return false;
   }
-  circles.push(buildCircle(center, radiusM));
+  circles.push(countCurve(geometry, buildCircle(center, radiusM)));
   return true;
 }
 
-function readArcByBearings({ center, isClockwise, vertices }, text) {
+function readArcByBearings(geometry, text) {
+  const { center, isClockwise, vertices } = geometry;
   const fields = text.split(/[\s,]+/);
   const radiusM = parseLength(fields[0]);
   const bearingsDeg = fields.slice(1).filter(Boolean).map(Number);
@@ -79,16 +90,19 @@ function readArcByBearings({ center, isClockwise, vertices }, text) {
     return false;
   }
   const [startDeg, endDeg] = bearingsDeg;
-  vertices.push(...buildArc({ center, radiusM, startDeg, endDeg, isClockwise }));
+  vertices.push(
+    ...countCurve(geometry, buildArc({ center, radiusM, startDeg, endDeg, isClockwise })),
+  );
   return true;
 }
 
-function readArcByEndPoints({ center, isClockwise, vertices }, text) {
+function readArcByEndPoints(geometry, text) {
+  const { center, isClockwise, vertices } = geometry;
   const [start, end] = parsePositions(text);
   if (center === null || end === undefined) {
     return false;
   }
-  vertices.push(...buildArcBetween({ center, start, end, isClockwise }));
+  vertices.push(...countCurve(geometry, buildArcBetween({ center, start, end, isClockwise })));
   return true;
 }
 

@@ -8,7 +8,7 @@ export default {
   importFile: 'Import an OpenAir file',
   emptyTitle: 'No airspace yet',
   emptyMessage:
-    'An OpenAir file is a text file that lists a country’s airspace. Most free-flight and gliding associations publish one. Import it to see airspace on the map and get warnings in flight.',
+    'An OpenAir file is a text file that lists a country’s airspace. Most free-flight and gliding associations publish one. Import it to see airspace and get warnings.',
   loadFailed: 'The saved airspace could not be loaded, so warnings may be missing.',
   mapHint: 'Tap an airspace for its limits',
   categories: {
@@ -166,5 +166,9 @@ export default {
     unreadableLetters:
       'Some letters in names were unreadable. Shapes and limits are not affected. To fix the names, save the file as UTF-8 and import it again.',
   },
-  errors: { noAirspace: 'The file has no airspace with a readable outline.' },
+  errors: {
+    tooManyPoints:
+      'The outlines in this file have more than a million points. Import one country at a time.',
+    noAirspace: 'The file has no airspace with a readable outline.',
+  },
 };

@@ -1,6 +1,7 @@
 import { rollup } from 'd3-array';
 import { useMemo } from 'react';
 import { Pressable, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import SectionLabel from '../../components/SectionLabel';
@@ -10,19 +11,22 @@ import { useServices } from '../../context/ServicesContext';
 import { AIRSPACE_CATEGORIES } from '../../domain/airspace/airspaceClasses';
 import { useAirspaceSetting } from '../../hooks/useAirspace';
 import { useSetting, useTranslator } from '../../hooks/useSettings';
-import { AIRSPACE_COLORS, getTintBackground } from '../../styles/airspaceColors';
+import { AIRSPACE_COLORS } from '../../styles/airspaceColors';
 import CeilingFilterCard from './CeilingFilterCard';
 
-/** The category's outline and band as the map draws them. */
+/** An airspace outline, filled with the category's color on the map. */
 function CategorySwatch({ category }) {
-  const color = AIRSPACE_COLORS[category].line;
+  const { line, tint } = AIRSPACE_COLORS[category];
   return (
-    <View
-      className="h-7 w-7 overflow-hidden rounded-lg border-[3px] bg-mapBackground"
-      style={{ borderColor: color }}
-    >
-      <View className="flex-1" style={{ backgroundColor: getTintBackground(color) }} />
-    </View>
+    <Svg width={26} height={26} viewBox="0 0 26 26">
+      <Path
+        d="M2 9L13 2A14 14 0 0 1 24 17L17 24L4 21Z"
+        fill={line}
+        stroke={tint}
+        strokeLinejoin="round"
+        strokeWidth={1.5}
+      />
+    </Svg>
   );
 }
 

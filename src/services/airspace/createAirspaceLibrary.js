@@ -7,6 +7,7 @@ import {
 } from '../../database/airspaceRepository';
 import { createAirspaceIndex } from '../../domain/airspace/airspaceIndex';
 import { prepareAirspace } from '../../domain/airspace/prepareAirspace';
+import { assertVertexCount } from '../../formats/openair/assertVertexCount';
 import { mapInSlices } from './mapInSlices';
 
 /**
@@ -30,12 +31,29 @@ export function createAirspaceLibrary({ platform, database, dataChanges, message
     return { ...file, airspaces };
   }
 
+  /** Prepares before anything is stored, so that a stored file can always be loaded. */
+  async function prepareFile(fileName, parsedAirspaces) {
+    const id = platform.createUuid();
+    const rows = [];
+    let vertexCount = 0;
+    const airspaces = await mapInSlices(clock, parsedAirspaces, (parsedAirspace) => {
+      const record = { ...parsedAirspace, id: platform.createUuid(), fileId: id };
+      const airspace = prepareAirspace(record);
+      vertexCount += airspace.outline.ring.length;
+      assertVertexCount(vertexCount);
+      rows.push(convertToRow(record));
+      return airspace;
+    });
+    return { file: { id, fileName, importedAt: clock.getTime(), airspaces }, rows };
+  }
+
   /** Makes the store match the database. The previous airspace keeps warning until the new one is ready. */
-  async function synchronizeStore() {
+  async function synchronizeStore(newFiles = []) {
+    const loadedFiles = [...store.getState().files, ...newFiles];
     try {
       const files = [];
       for (const file of await repository.listFiles()) {
-        const loadedFile = store.getState().files.find(({ id }) => id === file.id);
+        const loadedFile = loadedFiles.find(({ id }) => id === file.id);
         files.push(loadedFile ?? (await loadFile(file)));
       }
       const index = createAirspaceIndex(files.flatMap((file) => file.airspaces));
@@ -63,14 +81,11 @@ export function createAirspaceLibrary({ platform, database, dataChanges, message
     },
 
     /** Stores parsed airspaces atomically; resolves with whether they replaced a file of that name. */
-    async saveFile(fileName, airspaces) {
-      const file = { id: platform.createUuid(), fileName, importedAt: clock.getTime() };
-      const rows = await mapInSlices(clock, airspaces, (airspace) =>
-        convertToRow({ ...airspace, id: platform.createUuid(), fileId: file.id }),
-      );
+    async saveFile(fileName, parsedAirspaces) {
+      const { file, rows } = await prepareFile(fileName, parsedAirspaces);
       return enqueueTask(async () => {
         const isReplacement = await repository.replaceFile(file, rows);
-        await synchronizeStore();
+        await synchronizeStore([file]);
         return isReplacement;
       });
     },

@@ -1,4 +1,4 @@
-import { calculateHoverState, createPosition } from '../../support/airspace';
+import { calculateFirstState, createPosition } from '../../support/airspace';
 import { LAUNCH_POSITION } from '../../support/fixes';
 
 // The standard atmosphere has 701.1 hPa at 3,000 m.
@@ -6,7 +6,7 @@ const PRESSURE_AT_3000_M_HPA = 701.1;
 
 describe('limit references', () => {
   test('compares a flight level with the altitude at 1013.25 hPa', () => {
-    const { nearest } = calculateHoverState([{ floor: 'FL115' }], {
+    const { nearest } = calculateFirstState([{ floor: 'FL115' }], {
       gpsAltM: 3200,
       pressureHpa: PRESSURE_AT_3000_M_HPA,
     });
@@ -16,13 +16,13 @@ describe('limit references', () => {
 
   test('compares a sea-level limit with the altimeter', () => {
     expect(
-      calculateHoverState([{ floor: '2500m' }], { gpsAltM: 2000, altitudeM: 2100 }).nearest
+      calculateFirstState([{ floor: '2500m' }], { gpsAltM: 2000, altitudeM: 2100 }).nearest
         .verticalM,
     ).toBe(400);
   });
 
   test('compares a limit above ground with GPS altitude less the terrain', () => {
-    const { nearest } = calculateHoverState([{ ceiling: '300m AGL' }], {
+    const { nearest } = calculateFirstState([{ ceiling: '300m AGL' }], {
       gpsAltM: 2000,
       altitudeM: 2100,
       getElevation: () => 1500,
@@ -35,8 +35,34 @@ describe('limit references', () => {
     const getElevation = ({ lon }) => (lon > LAUNCH_POSITION.lon - 0.001 ? 1900 : 600);
 
     expect(
-      calculateHoverState([{ ceiling: '300m AGL' }], { x: -400, getElevation }).warnings,
+      calculateFirstState([{ ceiling: '300m AGL' }], { x: -400, getElevation }).warnings,
     ).toMatchObject([{ level: 'near' }]);
+  });
+});
+
+describe('prediction over terrain', () => {
+  const isAhead = ({ lon }) => lon > createPosition(5300).lon;
+
+  test('warns of a zone above ground that rises with a ridge ahead', () => {
+    const getElevation = (position) => (isAhead(position) ? 1800 : 600);
+
+    const { warnings } = calculateFirstState([{ ceiling: '300m AGL' }], {
+      speedMs: 10,
+      getElevation,
+    });
+
+    expect(warnings).toMatchObject([{ level: 'near', uncertainty: null }]);
+  });
+
+  test('warns as uncertain where the saved terrain ends ahead', () => {
+    const getElevation = (position) => (isAhead(position) ? null : 600);
+
+    const { warnings } = calculateFirstState([{ ceiling: '300m AGL' }], {
+      speedMs: 10,
+      getElevation,
+    });
+
+    expect(warnings).toMatchObject([{ level: 'near', uncertainty: 'terrain' }]);
   });
 });
 
@@ -51,26 +77,26 @@ describe('margins', () => {
     [-490, 2410, 1],
   ])('%d m east of the edge at %d m gives %d warnings', (x, gpsAltM, warningCount) => {
     expect(
-      calculateHoverState([{ floor: '2500m', ceiling: '3000m' }], { x, gpsAltM }).warnings,
+      calculateFirstState([{ floor: '2500m', ceiling: '3000m' }], { x, gpsAltM }).warnings,
     ).toHaveLength(warningCount);
   });
 
   test('a flight level warns from 250 m without a barometer', () => {
     expect(
-      calculateHoverState([{ floor: 'FL100' }], { gpsAltM: 3048 - 245 }).warnings,
+      calculateFirstState([{ floor: 'FL100' }], { gpsAltM: 3048 - 245 }).warnings,
     ).toHaveLength(1);
   });
 
   test.each(['E', 'F', 'G', 'FIR'])('class %s does not warn by default', (cls) => {
-    expect(calculateHoverState([{ cls }], {}).warnings).toEqual([]);
+    expect(calculateFirstState([{ cls }], {}).warnings).toEqual([]);
   });
 
   test('an unknown class warns', () => {
-    expect(calculateHoverState([{ cls: 'XYZ' }], {}).warnings).toHaveLength(1);
+    expect(calculateFirstState([{ cls: 'XYZ' }], {}).warnings).toHaveLength(1);
   });
 
   test('"inside" comes before "near"', () => {
-    const { warnings } = calculateHoverState([{ floor: '2050m' }, {}], {});
+    const { warnings } = calculateFirstState([{ floor: '2050m' }, {}], {});
 
     expect(warnings.map(({ level }) => level)).toEqual(['inside', 'near']);
   });
@@ -78,7 +104,7 @@ describe('margins', () => {
 
 describe('unknown values', () => {
   test('a zone from the ground needs no terrain', () => {
-    expect(calculateHoverState([{ ceiling: '3000m' }], {}).warnings).toMatchObject([
+    expect(calculateFirstState([{ ceiling: '3000m' }], {}).warnings).toMatchObject([
       { level: 'inside', uncertainty: null },
     ]);
   });
@@ -86,24 +112,30 @@ describe('unknown values', () => {
   test.each([{ floor: '3000m AGL' }, { ceiling: '300m AGL' }])(
     '%j without terrain warns as uncertain',
     (box) => {
-      expect(calculateHoverState([box], {}).warnings).toMatchObject([
+      expect(calculateFirstState([box], {}).warnings).toMatchObject([
         { level: 'possiblyInside', uncertainty: 'terrain' },
       ]);
     },
   );
 
   test('a known ceiling far below the pilot clears a floor that needs terrain', () => {
-    expect(calculateHoverState([{ floor: '300m AGL', ceiling: '1500m' }], {}).warnings).toEqual([]);
+    expect(calculateFirstState([{ floor: '300m AGL', ceiling: '1500m' }], {}).warnings).toEqual([]);
   });
 
   test('an unknown altitude warns as uncertain', () => {
-    expect(calculateHoverState([{ floor: 'FL115' }], { gpsAltM: null }).warnings).toMatchObject([
+    expect(calculateFirstState([{ floor: 'FL115' }], { gpsAltM: null }).warnings).toMatchObject([
       { level: 'possiblyInside', uncertainty: 'altitude' },
     ]);
   });
 
+  test('an uncertain warning comes after a certain one', () => {
+    const { warnings } = calculateFirstState([{ ceiling: '300m AGL' }, { floor: '2050m' }], {});
+
+    expect(warnings.map(({ level }) => level)).toEqual(['near', 'possiblyInside']);
+  });
+
   test('a floor of 0 ft includes a GPS altitude below sea level', () => {
-    expect(calculateHoverState([{ floor: '0' }], { gpsAltM: -150 }).warnings).toMatchObject([
+    expect(calculateFirstState([{ floor: '0' }], { gpsAltM: -150 }).warnings).toMatchObject([
       { level: 'inside' },
     ]);
   });
@@ -111,7 +143,7 @@ describe('unknown values', () => {
 
 describe('nearest airspace', () => {
   test('prefers a wall 3 km away to a floor 2,000 m above', () => {
-    const { nearest } = calculateHoverState(
+    const { nearest } = calculateFirstState(
       [{ floor: '4000m' }, { name: 'WALL', westM: 8000 }],
       {},
     );
@@ -124,7 +156,7 @@ describe('nearest airspace', () => {
   });
 
   test('reports no data far from every airspace', () => {
-    expect(calculateHoverState([{}], { x: -50_000 })).toMatchObject({
+    expect(calculateFirstState([{}], { x: -50_000 })).toMatchObject({
       status: 'noData',
       nearest: null,
       climbLimit: null,
@@ -136,14 +168,14 @@ describe('climb limit', () => {
   const target = createPosition(20_000);
 
   test('is 100 m under the lowest floor above the pilot', () => {
-    expect(calculateHoverState([{ floor: '3500m' }, { floor: '2860m' }], {}).climbLimit).toEqual({
+    expect(calculateFirstState([{ floor: '3500m' }, { floor: '2860m' }], {}).climbLimit).toEqual({
       status: 'limited',
       altitudeM: 2760,
     });
   });
 
   test('converts a flight level to the reading of the altimeter', () => {
-    const { climbLimit } = calculateHoverState([{ floor: 'FL115' }], {
+    const { climbLimit } = calculateFirstState([{ floor: 'FL115' }], {
       gpsAltM: 3200,
       pressureHpa: PRESSURE_AT_3000_M_HPA,
     });
@@ -152,18 +184,18 @@ describe('climb limit', () => {
   });
 
   test('stays 250 m under a flight level without a barometer', () => {
-    expect(calculateHoverState([{ floor: 'FL100' }], {}).climbLimit.altitudeM).toBeCloseTo(2798);
+    expect(calculateFirstState([{ floor: 'FL100' }], {}).climbLimit.altitudeM).toBeCloseTo(2798);
   });
 
   test('includes a floor within 2 km toward the target', () => {
     expect(
-      calculateHoverState([{ floor: '2500m' }], { x: -1900, target }).climbLimit.altitudeM,
+      calculateFirstState([{ floor: '2500m' }], { x: -1900, target }).climbLimit.altitudeM,
     ).toBe(2400);
   });
 
   test('is below a pilot who is already too high for the floor ahead', () => {
     expect(
-      calculateHoverState([{ floor: '1800m' }], { x: -1900, target }).climbLimit.altitudeM,
+      calculateFirstState([{ floor: '1800m' }], { x: -1900, target }).climbLimit.altitudeM,
     ).toBe(1700);
   });
 
@@ -173,17 +205,17 @@ describe('climb limit', () => {
     ['under a ceiling below the pilot', { gpsAltM: 3300 }],
   ])('ignores a floor %s', (_, pilot) => {
     expect(
-      calculateHoverState([{ floor: '2500m', ceiling: '3000m' }], pilot).climbLimit.status,
+      calculateFirstState([{ floor: '2500m', ceiling: '3000m' }], pilot).climbLimit.status,
     ).toBe('unlimited');
   });
 
   test('is uncertain under a floor above ground without terrain', () => {
     expect(
-      calculateHoverState([{ floor: '4000m' }, { floor: '1000m AGL' }], {}).climbLimit,
+      calculateFirstState([{ floor: '4000m' }, { floor: '1000m AGL' }], {}).climbLimit,
     ).toEqual({ status: 'uncertain', altitudeM: null });
   });
 
   test('has no value inside a zone from the ground', () => {
-    expect(calculateHoverState([{}], {}).climbLimit).toEqual({ status: 'inside', altitudeM: null });
+    expect(calculateFirstState([{}], {}).climbLimit).toEqual({ status: 'inside', altitudeM: null });
   });
 });

@@ -36,6 +36,7 @@ test.each([
   'NOTAM',
   'Ask on 122.8',
   '1.500 m',
+  '650000 ft',
   '1000 ft above terrain',
   'FL115 / 3000ft AGL',
   'FL65 (1000ft AGL)',

@@ -60,6 +60,17 @@ describe('storage', () => {
     expect(await listNames(services)).toEqual(['OLD']);
   });
 
+  test.each([
+    ['circles', 'V X=46:00:00 N 010:00:00 E\nDC 1000\n'],
+    ['long edges', 'DP 10 N 0 E\nDP 11 N 170 E\nDP 12 N 1 E\n'],
+  ])('refuses a small file whose %s expand to over a million points', async (_, records) => {
+    const services = await createTestServices();
+
+    await expect(importText(services, `AC R\n${records.repeat(800)}`)).rejects.toMatchObject({
+      code: 'airspace.errors.tooManyPoints',
+    });
+  });
+
   test('keeps the earlier file when storage is full', async () => {
     const services = await createServicesWithAirspace([{ name: 'OLD' }]);
     services.platform.disk.setFull(true);
