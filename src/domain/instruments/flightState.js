@@ -10,9 +10,13 @@ import {
 import { calculateBarometricAltitude } from './atmosphere';
 import { completeGroundMotion, updateCourse } from './groundMotion';
 
+const MAX_DELIVERY_JITTER_MILLIS = 2000;
+
 /** Every instrument value, in SI units. An unknown or expired value is null. */
 export const INITIAL_FLIGHT_STATE = {
   now: null,
+  // By how much the time of the fixes is ahead of the device time `now`.
+  fixTimeOffsetMillis: 0,
   // `fix` expires after 5 s. `lastFix` and `courseDeg` do not, so that the map keeps its position.
   fix: null,
   lastFix: null,
@@ -35,12 +39,13 @@ export const INITIAL_FLIGHT_STATE = {
  */
 export function updateFlightState(flightState, sample, instrumentConfig) {
   const channels = expireChannels(flightState.channels, sample.t);
-  let { lastFix } = flightState;
+  let { lastFix, fixTimeOffsetMillis } = flightState;
   if (sample.type === 'pressure') {
     channels[sample.source] = updatePressureChannel(channels[sample.source], sample);
   }
   if (sample.type === 'fix') {
     channels.gps = updateGpsChannel(channels.gps, sample);
+    fixTimeOffsetMillis = updateTimeOffset(fixTimeOffsetMillis, sample.fix.t - sample.t);
     lastFix = completeGroundMotion(lastFix, sample.fix, MAX_FIX_AGE_MILLIS);
   }
 
@@ -52,6 +57,7 @@ export function updateFlightState(flightState, sample, instrumentConfig) {
   const altimeter = selectAltitude({ baroAltM, gpsAltM: fix?.gpsAltM ?? null, hasCurrentQnh });
   const nextState = {
     now: sample.t,
+    fixTimeOffsetMillis,
     fix,
     lastFix,
     courseDeg: fix === null ? flightState.courseDeg : updateCourse(flightState.courseDeg, fix),
@@ -70,10 +76,18 @@ export function updateFlightState(flightState, sample, instrumentConfig) {
   return nextState;
 }
 
+/** Ignores delivery jitter, which would make the flight timer stutter. */
+function updateTimeOffset(offsetMillis, measuredMillis) {
+  return Math.abs(measuredMillis - offsetMillis) > MAX_DELIVERY_JITTER_MILLIS
+    ? measuredMillis
+    : offsetMillis;
+}
+
 /** Returns the flight state at a stored track point, with the values that were recorded there. */
 export function replayTrackPoint(flightState, point) {
   const nextState = {
     now: point.t,
+    fixTimeOffsetMillis: 0,
     fix: point,
     lastFix: point,
     courseDeg: updateCourse(flightState.courseDeg, point),

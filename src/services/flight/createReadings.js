@@ -1,5 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
+/** From its first point on, a flight is timed by its fixes, whose clock can differ from the device's. */
+function calculateElapsedTime(flight, { now, fixTimeOffsetMillis }) {
+  const offsetMillis = flight.pointCount > 0 ? fixTimeOffsetMillis : 0;
+  return Math.max(0, now + offsetMillis - flight.startedAt);
+}
+
 /**
  * The store that meters and live map layers read. The player fills a store of the same shape from a
  * recorded flight, so both screens use the same components.
@@ -7,29 +13,39 @@ import { createStore } from 'zustand/vanilla';
 export function createReadings(services) {
   const { instruments, recorder, liveTrack, routeGuidance, terrain, airspaceMonitor, compass } =
     services;
+  const sources = [
+    instruments,
+    recorder,
+    liveTrack,
+    routeGuidance,
+    terrain,
+    airspaceMonitor,
+    compass,
+  ];
 
   function collectReadings() {
     const flightState = instruments.store.getState();
     const { flight } = recorder.store.getState();
+    const { target, isFinished } = routeGuidance.store.getState();
     return {
       flightState,
       track: liveTrack.store.getState(),
       trip: flight && {
-        durationMillis: Math.max(0, flightState.now - flight.startedAt),
+        durationMillis: calculateElapsedTime(flight, flightState),
         distanceM: flight.distanceM,
         maxSpeedMs: flight.maxSpeedMs,
       },
-      target: routeGuidance?.store.getState().target ?? null,
-      isRouteFinished: routeGuidance?.store.getState().isFinished ?? false,
-      groundElevationM: terrain?.store.getState().groundElevationM ?? null,
-      deviceHeading: compass?.store.getState().deviceHeading ?? null,
-      airspace: airspaceMonitor?.store.getState() ?? null,
+      target,
+      isRouteFinished: isFinished,
+      groundElevationM: terrain.store.getState().groundElevationM,
+      deviceHeading: compass.store.getState().deviceHeading,
+      airspace: airspaceMonitor.store.getState(),
     };
   }
 
   const store = createStore(collectReadings);
-  [instruments, recorder, liveTrack, routeGuidance, terrain, airspaceMonitor, compass].forEach(
-    (service) => service?.store.subscribe(() => store.setState(collectReadings(), true)),
+  sources.forEach((source) =>
+    source.store.subscribe(() => store.setState(collectReadings(), true)),
   );
   return { store };
 }

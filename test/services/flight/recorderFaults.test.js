@@ -91,6 +91,12 @@ describe('a clock that jumps', () => {
     expect(await listStoredTimes(services, services.flightId)).toEqual([0, 1, 2, 3]);
   });
 
+  test('back by an hour keeps the flight timer running', async () => {
+    const { readings } = await recordAcrossJump(-3_600_000);
+
+    expect(readings.store.getState().trip.durationMillis).toBe(3000);
+  });
+
   test('forward by two hours loses no point', async () => {
     const services = await recordAcrossJump(7_200_000);
 
