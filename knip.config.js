@@ -1,15 +1,24 @@
 module.exports = {
-  entry: [
-    'index.js',
-    '*.config.js',
-    'dev/{index,*.config}.js',
-    'dev/server/serveExport.js',
-    'scripts/*.js',
-    'scripts/{nativeChecks,hermesChecks}/*.js',
-    'scripts/engines/hermesGlobals.js',
-    'test/**/*.{test,spec,config}.js',
-    'test/corpus/checkers/*.js',
-    'test/gpsbabel/*.js',
-    'bench/{suites,workloads}/**/*.js',
-  ],
+  workspaces: {
+    '.': {
+      entry: [
+        '*.config.js',
+        'dev/{index,*.config}.js',
+        'dev/server/serveExport.js',
+        'scripts/*.js',
+        'scripts/{nativeChecks,hermesChecks}/*.js',
+        'scripts/engines/hermesGlobals.js',
+        'test/**/*.{test,spec,config}.js',
+        'test/corpus/checkers/*.js',
+        'test/gpsbabel/*.js',
+      ],
+      ignoreDependencies: [
+        // Named inside jest.config.js.
+        '@babel/plugin-transform-modules-commonjs',
+        // The style check must use NativeWind's own copy.
+        'react-native-css-interop',
+      ],
+    },
+    bench: { entry: ['runBenchmarks.js', '{screens,suites,workloads}/*.js'] },
+  },
 };

@@ -3,7 +3,7 @@ export const FONT_CREDIT = '© The Inter Project Authors · SIL Open Font Licens
 export const LIBRARY_CREDITS = [
   { name: 'React, React Native', license: 'MIT' },
   { name: 'Expo', license: 'MIT' },
-  { name: '@rnmapbox/maps, @mapbox/tilebelt', license: 'MIT' },
+  { name: '@rnmapbox/maps', license: 'MIT' },
   { name: 'React Navigation', license: 'MIT' },
   { name: 'React Native Paper', license: 'MIT' },
   { name: 'Reanimated, Gesture Handler, SVG', license: 'MIT' },

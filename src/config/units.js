@@ -1,5 +1,5 @@
 export const METERS_PER_FOOT = 0.3048;
-export const METERS_PER_MILE = 1609.344;
+const METERS_PER_MILE = 1609.344;
 export const METERS_PER_NAUTICAL_MILE = 1852;
 
 export const MILLIS_PER_SECOND = 1000;

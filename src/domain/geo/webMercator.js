@@ -1,7 +1,7 @@
 import { clampNumber } from '../../utils/clampNumber';
 import { RADIANS_PER_DEGREE } from './angles';
 
-export const MAX_MERCATOR_LAT = 85.0511;
+const MAX_MERCATOR_LAT = 85.0511;
 
 /** Width of the world in points at Mapbox's zoom level 0. */
 export const WORLD_SIZE = 512;
