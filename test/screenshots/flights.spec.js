@@ -30,7 +30,7 @@ test('flight list, detail and player', async ({ app, page, t, logbook, captureSc
   await logbook.tapSlider(logbook.timeSlider, 0.5);
   await captureScreen('flights-player');
 
-  await logbook.tapSlider(logbook.timeSlider, 0.18);
+  await logbook.tapSlider(logbook.timeSlider, 0.15);
   await captureScreen('flights-player-thermal');
 
   await logbook.tapSlider(logbook.timeSlider, 0.99);

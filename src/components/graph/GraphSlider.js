@@ -59,7 +59,8 @@ export default function GraphSlider({
       <View
         accessible
         collapsable={false}
-        role="slider"
+        // With role="slider", iOS would not get the trait that lets VoiceOver adjust the value.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={Math.floor((endTime - startTime) / MILLIS_PER_SECOND)}
