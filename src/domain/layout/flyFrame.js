@@ -4,7 +4,7 @@ import { getBottom, getRight, insetRect } from './rects';
 export const BUTTON_SIZE = 52;
 export const CREDITS_ROW_HEIGHT = 30;
 export const MIN_BAR_WIDTH = 304;
-export const POSITION_RADIUS = 22;
+const POSITION_RADIUS = 22;
 
 const CHIP_HEIGHT = 28;
 const MAX_BAR_WIDTH = 440;

@@ -6,7 +6,7 @@ export default {
   zoomIn: 'Приблизить',
   zoomOut: 'Отдалить',
   resetNorth: 'Север вверху',
-  holdToUnlock: 'Удерживайте, чтобы снять',
+  holdToUnlock: 'Удерживайте замок',
   rulerDistance: 'Линейка: %{text}',
   closeRuler: 'Закрыть линейку',
   meterFailed: 'Сбой',
