@@ -19,6 +19,6 @@ module.exports = {
         'react-native-css-interop',
       ],
     },
-    bench: { entry: ['runBenchmarks.js', '{screens,suites,workloads}/*.js'] },
+    bench: { entry: ['{screens,suites,workloads}/*.js'] },
   },
 };
