@@ -2,9 +2,11 @@ import { SAMPLE_FLIGHTS, simulateSampleFlight } from '../../test/fixtures/sample
 
 export default {
   async loadSampleData({ flightImport, platform }) {
-    for (const sampleFlight of SAMPLE_FLIGHTS) {
-      const points = simulateSampleFlight(sampleFlight, platform.clock.getTime());
-      await flightImport.importFlight({ name: sampleFlight.name, points });
-    }
+    await flightImport.importFlights(
+      SAMPLE_FLIGHTS.map((sampleFlight) => ({
+        name: sampleFlight.name,
+        points: simulateSampleFlight(sampleFlight, platform.clock.getTime()),
+      })),
+    );
   },
 };

@@ -9,6 +9,19 @@ const PAGE_SIZE = 20;
 const FIRST_CURSOR = { startedAt: Number.MAX_SAFE_INTEGER, id: '' };
 const ANALYZED_FLIGHTS = 'flights LEFT JOIN flightAnalyses ON flightId = id';
 
+function buildFinishedRow({ id, name, transport, points }) {
+  return {
+    id,
+    name,
+    transport,
+    state: 'finished',
+    startedAt: points[0].t,
+    endedAt: points.at(-1).t,
+    thumbnailPath: buildThumbnailPath(points),
+    ...summarizeTrack(points),
+  };
+}
+
 /** Reads and edits the flight log. `recordingRepository` writes the flight in progress. */
 export function createFlightRepository({ database, dataChanges }) {
   async function getFlight(flightId) {
@@ -70,24 +83,16 @@ export function createFlightRepository({ database, dataChanges }) {
       return null;
     },
 
-    /** Stores a finished flight with its ordered points in one transaction, and returns the flight. */
-    async insertFlight({ id, name, transport, points }) {
-      const flight = {
-        id,
-        name,
-        transport,
-        state: 'finished',
-        startedAt: points[0].t,
-        endedAt: points.at(-1).t,
-        thumbnailPath: buildThumbnailPath(points),
-        ...summarizeTrack(points),
-      };
+    /** Stores finished `{ id, name, transport, points }` flights in one transaction. */
+    async insertFlights(flights) {
       await database.runTransaction(async (connection) => {
-        await insertRows(connection, 'flights', Object.keys(flight), [flight]);
-        await insertTrackPoints(connection, id, points);
+        for (const flight of flights) {
+          const row = buildFinishedRow(flight);
+          await insertRows(connection, 'flights', Object.keys(row), [row]);
+          await insertTrackPoints(connection, flight.id, flight.points);
+        }
       });
       dataChanges.emitEvent('flights');
-      return flight;
     },
 
     async renameFlight(flightId, name) {

@@ -52,6 +52,20 @@ export function createRouteRepository({ platform, database, dataChanges }) {
     dataChanges.emitEvent('routes');
   }
 
+  /** Stores `{ name, points }` routes in one transaction, and resolves with their ids. */
+  async function createRoutes(routes) {
+    const createdAt = platform.clock.getTime();
+    const ids = routes.map(() => platform.createUuid());
+    await changeRoutes(async (connection) => {
+      for (const [index, { name, points }] of routes.entries()) {
+        const row = { id: ids[index], name, createdAt, ...summarizePoints(points) };
+        await insertRows(connection, 'routes', Object.keys(row), [row]);
+        await insertPoints(connection, row.id, points);
+      }
+    });
+    return ids;
+  }
+
   return {
     /** Resolves with the routes without their points: the active one, then the newest first. */
     async listRoutes() {
@@ -64,16 +78,8 @@ export function createRouteRepository({ platform, database, dataChanges }) {
     getRoute: (routeId) => selectRoute('id = ?', [routeId]),
     getActiveRoute: () => selectRoute('isActive = 1'),
 
-    /** Resolves with the id of the new route. */
-    async createRoute({ name, points }) {
-      const id = platform.createUuid();
-      const row = { id, name, createdAt: platform.clock.getTime(), ...summarizePoints(points) };
-      await changeRoutes(async (connection) => {
-        await insertRows(connection, 'routes', Object.keys(row), [row]);
-        await insertPoints(connection, id, points);
-      });
-      return id;
-    },
+    createRoutes,
+    createRoute: async (route) => (await createRoutes([route]))[0],
 
     /** Replaces the name and the points, and resets the progress. */
     updateRoute: (routeId, { name, points }) =>

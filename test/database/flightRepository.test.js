@@ -9,7 +9,7 @@ const HOUR = 3_600_000;
 async function insertFlight({ flightRepository }, { id, startHour = 0, transport = 'bike' }) {
   const getChanges = (_, { t }) => ({ t: t + startHour * HOUR });
   const points = createFilePoints({ count: 101, getChanges });
-  await flightRepository.insertFlight({ id, name: id, transport, points });
+  await flightRepository.insertFlights([{ id, name: id, transport, points }]);
   await flushPromises();
 }
 

@@ -1,14 +1,10 @@
 import { MILLIS_PER_DAY, MILLIS_PER_HOUR } from '../../config/units';
+import { isSamePosition } from '../geo/isSamePosition';
 import { sanitizeAltitude } from '../geo/sanitizeAltitude';
 import { sortByTime } from '../track/loggingRules';
 import { createTrackPoint } from '../track/trackPoint';
 import { findOutliers } from './outliers';
-import {
-  calculateIntervalS,
-  calculateStepSpeed,
-  groupRepeatedPoints,
-  hasSamePosition,
-} from './pointSteps';
+import { calculateIntervalS, calculateStepSpeed, groupRepeatedPoints } from './pointSteps';
 
 // Thins a faster logger to about 1 Hz, but keeps every point of a 1 Hz logger with jitter.
 const MIN_INTERVAL_MILLIS = 850;
@@ -71,7 +67,7 @@ function findInvalidAltitudes(points, field) {
 export function cleanTrack(filePoints) {
   const orderedPoints = removeRepeatedTimes(sortByTime(filePoints));
   const timedPoints = excludePoints(orderedPoints, findOutliers(orderedPoints, TIME_RULE));
-  const positionGroups = groupRepeatedPoints(timedPoints, hasSamePosition);
+  const positionGroups = groupRepeatedPoints(timedPoints, isSamePosition);
   const points = excludePoints(timedPoints, findOutliers(positionGroups, POSITION_RULE).flat());
 
   const gpsSpikes = findInvalidAltitudes(points, 'gpsAltM');

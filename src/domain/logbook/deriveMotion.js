@@ -1,9 +1,10 @@
 import { pairs } from 'd3-array';
+import { isSamePosition } from '../geo/isSamePosition';
 import { calculateBearing } from '../geo/sphere';
 import { appendVarioSample, calculateVerticalSpeed } from '../instruments/vario';
 import { createTrackPoint } from '../track/trackPoint';
 import { calculateLocalMedian } from './outliers';
-import { calculateIntervalS, calculateStepSpeed, hasSamePosition } from './pointSteps';
+import { calculateIntervalS, calculateStepSpeed } from './pointSteps';
 
 // A speed may differ from the median of five steps by this much, plus the acceleration over its step.
 const SPEED_TOLERANCE_MS = 3;
@@ -68,7 +69,7 @@ function listVarios(points, field) {
  */
 export function deriveMotion(points) {
   const positions = points.filter(
-    (point, index) => index === 0 || !hasSamePosition(points[index - 1], point),
+    (point, index) => index === 0 || !isSamePosition(points[index - 1], point),
   );
   const speedsMs = listStepSpeeds(positions);
   const headingsDeg = pairs(positions, calculateBearing);

@@ -1,5 +1,5 @@
 import { calculateDistance } from '../geo/sphere';
-import { interpolatePosition } from '../track/trackInterpolation';
+import { findPointIndex, interpolatePosition } from '../track/trackInterpolation';
 
 // IGC rounds times to seconds, and two instruments in one harness differ by some meters.
 const TIME_TOLERANCE_S = 2;
@@ -35,4 +35,12 @@ export function isSameFlight(points, storedSamples) {
       POSITION_TOLERANCE_M + (sample.speedMs ?? 0) * TIME_TOLERANCE_S,
   );
   return matches.length >= MIN_MATCH_COUNT;
+}
+
+/** True if the track `points` matches flightPoints, the points of a flight that is not stored yet. */
+export function containsTrack(flightPoints, points) {
+  const { maxStartTime, minEndTime, sampleTimes } = createMatchCriteria(points);
+  const samples = sampleTimes.map((time) => flightPoints[findPointIndex(flightPoints, time)]);
+  const spansTrack = flightPoints[0].t <= maxStartTime && flightPoints.at(-1).t >= minEndTime;
+  return spansTrack && isSameFlight(points, samples);
 }

@@ -9,10 +9,6 @@ export function calculateStepSpeed(from, to) {
   return calculateDistance(from, to) / calculateIntervalS(from, to);
 }
 
-export function hasSamePosition(first, second) {
-  return first.lat === second.lat && first.lon === second.lon;
-}
-
 /** Splits points into arrays of consecutive points for which `isRepeated(previous, point)` holds. */
 export function groupRepeatedPoints(points, isRepeated) {
   const groups = [];

@@ -1,13 +1,10 @@
+import { isSamePosition } from '../geo/isSamePosition';
 import { calculateBearing, calculateDestination, calculateDistance } from '../geo/sphere';
 
 // Each function returns a new array that shares the unchanged points, which keeps undo cheap.
 
 export function createRoutePoint({ name = '', lat, lon }) {
   return { name, lat, lon, altM: null };
-}
-
-export function isSamePosition(first, second) {
-  return first.lat === second.lat && first.lon === second.lon;
 }
 
 export function insertPoint(points, index, point) {

@@ -1,5 +1,6 @@
 import { cleanTrack } from '../../domain/logbook/cleanTrack';
 import { deriveMotion } from '../../domain/logbook/deriveMotion';
+import { containsTrack } from '../../domain/logbook/flightMatch';
 import { getDurationMillis } from '../../domain/logbook/flightTimes';
 import { FormatError } from '../../formats/FormatError';
 
@@ -16,8 +17,18 @@ function listNotes(flight, { outlierCount, altitudeSpikeCount }) {
   ].filter(Boolean);
 }
 
+function assertPointCount(points, filePoints) {
+  if (points.length < MIN_POINT_COUNT) {
+    throw new FormatError(
+      'flights.import.tooFewPoints',
+      `${points.length} of ${filePoints.length} points are valid; the minimum is ${MIN_POINT_COUNT}`,
+    );
+  }
+}
+
 export function createFlightImport({ platform, settings, flightRepository }) {
-  function createReport(key, flight, details) {
+  async function createReport({ flightId, isDuplicate, faultCounts }) {
+    const flight = await flightRepository.getFlight(flightId);
     const { formatDate, formatDistance, formatDuration } = settings.getFormatter();
     const values = {
       name: flight.name,
@@ -25,34 +36,37 @@ export function createFlightImport({ platform, settings, flightRepository }) {
       duration: formatDuration(getDurationMillis(flight)).text,
       distance: formatDistance(flight.distanceM).text,
     };
-    const destination = { name: 'FlightDetail', params: { flightId: flight.id } };
-    return { summary: { key, values }, details, destination };
+    return {
+      summary: { key: isDuplicate ? 'flights.import.duplicate' : 'flights.import.summary', values },
+      details: isDuplicate ? [] : listNotes(flight, faultCounts),
+      destination: { name: 'FlightDetail', params: { flightId } },
+    };
   }
 
-  return {
-    /**
-     * Stores timed `points`, in any order, as a flight of the current transport type, unless the log
-     * has that flight already. Resolves with the import report.
-     */
-    async importFlight({ name, points: filePoints }) {
+  /**
+   * Stores all of the `{ name, points }` tracks that the log lacks, or none, as flights of the current
+   * transport type. Points are timed and in any order. Resolves with a report for each track.
+   */
+  async function importFlights(tracks) {
+    const { transport } = settings.store.getState();
+    const newFlights = [];
+    const results = [];
+    for (const { name, points: filePoints } of tracks) {
       const { points, ...faultCounts } = cleanTrack(filePoints);
-      if (points.length < MIN_POINT_COUNT) {
-        throw new FormatError(
-          'flights.import.tooFewPoints',
-          `${points.length} of ${filePoints.length} points are valid; the minimum is ${MIN_POINT_COUNT}`,
-        );
+      assertPointCount(points, filePoints);
+      const matchingFlight =
+        newFlights.find((flight) => containsTrack(flight.points, points)) ??
+        (await flightRepository.findMatchingFlight(points));
+      const isDuplicate = matchingFlight !== null;
+      const flightId = isDuplicate ? matchingFlight.id : platform.createUuid();
+      if (!isDuplicate) {
+        newFlights.push({ id: flightId, name, transport, points: deriveMotion(points) });
       }
-      const storedFlight = await flightRepository.findMatchingFlight(points);
-      if (storedFlight !== null) {
-        return createReport('flights.import.duplicate', storedFlight, []);
-      }
-      const flight = await flightRepository.insertFlight({
-        id: platform.createUuid(),
-        name,
-        transport: settings.store.getState().transport,
-        points: deriveMotion(points),
-      });
-      return createReport('flights.import.summary', flight, listNotes(flight, faultCounts));
-    },
-  };
+      results.push({ flightId, isDuplicate, faultCounts });
+    }
+    await flightRepository.insertFlights(newFlights);
+    return Promise.all(results.map(createReport));
+  }
+
+  return { importFlights, importFlight: async (track) => (await importFlights([track]))[0] };
 }

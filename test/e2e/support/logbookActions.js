@@ -22,7 +22,7 @@ function createLogbookActions({ app, page, t }) {
     storeFlight: (flight) =>
       app.evaluate(async ({ services, platform }, json) => {
         const defaults = { id: platform.createUuid(), transport: 'paraglider' };
-        await services.flightRepository.insertFlight({ ...defaults, ...JSON.parse(json) });
+        await services.flightRepository.insertFlights([{ ...defaults, ...JSON.parse(json) }]);
       }, JSON.stringify(flight)),
 
     /** Records durationS of the simulated flight, and resolves with the flight's name. */

@@ -15,8 +15,8 @@ const ROUND_TRIPS = {
   IGC: async (flight, points) => parseIgc(await buildFlightIgc(flight, points)).points,
 };
 
-function importPoints({ flightImport }, points) {
-  return flightImport.importFlight({ name: 'Imported', points });
+function importPoints({ flightImport }, ...pointLists) {
+  return flightImport.importFlights(pointLists.map((points) => ({ name: 'Imported', points })));
 }
 
 async function listFlights({ flightRepository }) {
@@ -48,7 +48,7 @@ test('reports the spikes that it left out', async () => {
   const services = await createTestServices();
   const faults = { 20: { lat: 0 }, 21: { lat: 0 }, 90: { gpsAltM: 9000 } };
 
-  const report = await importPoints(
+  const [report] = await importPoints(
     services,
     createFilePoints({ getChanges: (index) => faults[index] }),
   );
@@ -82,7 +82,7 @@ test.each(Object.keys(ROUND_TRIPS))(
       await flightRepository.listTrackPoints(flightId),
     );
 
-    const report = await importPoints(services, points);
+    const [report] = await importPoints(services, points);
 
     expect(report).toMatchObject({
       summary: { key: 'flights.import.duplicate', values: { name: 'Recorded' } },
@@ -116,6 +116,22 @@ test.each([
   expect(await countFlightsAfterSecondImport(createFilePoints(trackOptions))).toBe(2);
 });
 
+test('adds one flight for a track that a file has twice', async () => {
+  const services = await createTestServices();
+
+  await importPoints(services, createFilePoints(), createFilePoints());
+
+  expect(await listFlights(services)).toHaveLength(1);
+});
+
+test('stores nothing when a later track of the file is refused', async () => {
+  const services = await createTestServices();
+
+  await expect(importPoints(services, createFilePoints(), [])).rejects.toThrow('minimum is 2');
+
+  expect(await listFlights(services)).toEqual([]);
+});
+
 test('stores nothing when a later batch of points cannot be written', async () => {
   const services = await createTestServices();
   await services.database.runStatement(
@@ -123,9 +139,9 @@ test('stores nothing when a later batch of points cannot be written', async () =
      BEGIN SELECT RAISE(FAIL, 'disk I/O error'); END`,
   );
 
-  await expect(importPoints(services, createFilePoints({ count: 2000 }))).rejects.toThrow(
-    'disk I/O',
-  );
+  await expect(
+    importPoints(services, createFilePoints(), createFilePoints({ count: 2000 })),
+  ).rejects.toThrow('disk I/O');
 
   const restartedServices = await restartApp(services);
   expect(await listFlights(restartedServices)).toEqual([]);

@@ -4,12 +4,8 @@ import { createFilePoints } from '../../support/flightTracks';
 test('converts a straight flight to its two ends, without the flown altitudes', async () => {
   const { flightRepository, routeConversion, routeRepository } = await createTestServices();
   const points = createFilePoints();
-  const flight = await flightRepository.insertFlight({
-    id: 'flight',
-    name: 'North',
-    transport: 'paraglider',
-    points,
-  });
+  const flight = { id: 'flight', name: 'North', transport: 'paraglider', points };
+  await flightRepository.insertFlights([flight]);
 
   const { routeId } = await routeConversion.convertFlight(flight);
 

@@ -1,7 +1,8 @@
 import ActionSheet from '../../../components/overlays/ActionSheet';
 import NameDialog from '../../../components/overlays/NameDialog';
 import { MIN_ROUTE_POINT_COUNT } from '../../../config/limits';
-import { isSamePosition, updatePoint } from '../../../domain/route/pointEdits';
+import { isSamePosition } from '../../../domain/geo/isSamePosition';
+import { updatePoint } from '../../../domain/route/pointEdits';
 import { useTranslator } from '../../../hooks/useSettings';
 import RouteExportSheet from '../RouteExportSheet';
 import PointDialog from './PointDialog';

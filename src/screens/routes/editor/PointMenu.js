@@ -1,6 +1,6 @@
 import ActionSheet from '../../../components/overlays/ActionSheet';
 import { getPointName } from '../../../components/routes/getPointName';
-import { isSamePosition } from '../../../domain/route/pointEdits';
+import { isSamePosition } from '../../../domain/geo/isSamePosition';
 import { useFormatter, useTranslator } from '../../../hooks/useSettings';
 
 /** The actions on the draft's selected point. Deleting does not ask, because Undo restores it. */

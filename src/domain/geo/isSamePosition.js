@@ -1,0 +1,3 @@
+export function isSamePosition(first, second) {
+  return first.lat === second.lat && first.lon === second.lon;
+}
