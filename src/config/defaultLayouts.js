@@ -1,7 +1,8 @@
 /**
  * The meters of each default layout; `buildDefaultWidgets` sizes them for the screen.
  * In portrait, `bottom` is above the target row, which on a short screen takes its first meter instead.
- * A tablet adds the `wide` meters. `fallbacks` take the place of a target meter that has no target.
+ * A tablet adds the `wide` meters. `fallbacks` replace a target meter that has no target, and the
+ * thermal assistant outside a thermal.
  */
 export const DEFAULT_LAYOUTS = {
   airPortrait: {
@@ -14,10 +15,10 @@ export const DEFAULT_LAYOUTS = {
     hasThermalAssistant: true,
   },
   airLandscape: {
-    left: ['vario', 'altitude', 'elevationGraph'],
+    left: ['vario', 'altitude'],
+    bottomLeft: 'thermal',
     right: ['speed', 'glide', 'targetDistance', 'wind'],
-    fallbacks: { targetDistance: ['distance'] },
-    hasThermalAssistant: true,
+    fallbacks: { targetDistance: ['distance'], thermal: ['elevationGraph'] },
   },
   surfacePortrait: {
     top: ['speed', 'altitude'],
@@ -27,9 +28,9 @@ export const DEFAULT_LAYOUTS = {
     hasThermalAssistant: false,
   },
   surfaceLandscape: {
-    left: ['speed', 'compass', 'elevationGraph'],
+    left: ['speed', 'compass'],
+    bottomLeft: 'elevationGraph',
     right: ['altitude', 'distance', 'targetDistance', 'duration'],
     fallbacks: { targetDistance: ['maxSpeed'] },
-    hasThermalAssistant: false,
   },
 };

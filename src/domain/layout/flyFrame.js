@@ -18,7 +18,9 @@ const TALL_BANNER_HEIGHT = 124;
 
 // A meter this close to an edge, or to a meter at the edge, moves the controls inwards.
 const MAX_DOCKING_DISTANCE = 20;
-const MIN_VIEWPORT_LENGTHS = { width: 280, height: 200 };
+
+// Five buttons side by side, and three above the credits.
+const MIN_VIEWPORT_LENGTHS = { width: 292, height: 200 };
 
 /**
  * Returns the geometry that depends only on the screen. Widgets are stored as fractions of meterArea,
@@ -45,32 +47,31 @@ export function calculateColumnHeight(buttonCount, gap) {
 }
 
 /** Returns the part of the meter area between the meters that are docked at its two ends. */
-function calculateViewport({ meterArea, isLandscape, gap }, meterRects) {
+function calculateViewport({ meterArea, isLandscape, gap }, widgets) {
   const [axis, length] = isLandscape ? ['x', 'width'] : ['y', 'height'];
-  const spans = meterRects.map((rect) => ({
-    start: rect[axis] - gap,
-    end: rect[axis] + rect[length] + gap,
-  }));
+  const spans = widgets
+    // In landscape the scale is on the map beside a column of meters, and is no part of that column.
+    .filter(({ type }) => !isLandscape || type !== 'scale')
+    .map(({ rect }) => ({ start: rect[axis] - gap, end: rect[axis] + rect[length] + gap }));
   let start = meterArea[axis];
   let end = start + meterArea[length];
   const minLength = MIN_VIEWPORT_LENGTHS[length];
-  for (const span of sort(spans, (candidate) => candidate.start)) {
+  // Outermost first, so that an inner row at one end never takes the space of the other end's row.
+  const sortedSpans = sort(spans, (span) => Math.min(span.start - start, end - span.end));
+  for (const span of sortedSpans) {
     if (span.start + gap - start <= MAX_DOCKING_DISTANCE && end - span.end >= minLength) {
       start = Math.max(start, span.end);
-    }
-  }
-  for (const span of sort(spans, (candidate) => -candidate.end)) {
-    if (end - span.end + gap <= MAX_DOCKING_DISTANCE && span.start - start >= minLength) {
+    } else if (end - span.end + gap <= MAX_DOCKING_DISTANCE && span.start - start >= minLength) {
       end = Math.min(end, span.start);
     }
   }
   return { ...meterArea, [axis]: start, [length]: end - start };
 }
 
-/** Returns the rects of everything but the meters, in the space that meterRects leave free. */
-export function calculateControlRects(frame, meterRects) {
+/** Returns the rects of everything but the meters, in the space that `widgets` leave free. */
+export function calculateControlRects(frame, widgets) {
   const { isLandscape, gap, safeArea } = frame;
-  const viewport = calculateViewport(frame, meterRects);
+  const viewport = calculateViewport(frame, widgets);
   const barArea = isLandscape ? viewport : safeArea;
   const mapArea = isLandscape ? excludeBars(viewport, gap) : viewport;
   const columnWidth = BUTTON_SIZE + gap;

@@ -1,6 +1,6 @@
 import { isAirTransport } from '../../config/transportTypes';
 import { clampNumber } from '../../utils/clampNumber';
-import { clampRect } from './rects';
+import { calculateOverlapArea, clampRect } from './rects';
 
 export function getLayoutKey(transport, isLandscape) {
   const category = isAirTransport(transport) ? 'air' : 'surface';
@@ -27,4 +27,13 @@ export function deserializeWidget({ x, y, w, h, ...widget }, meterArea, minSize)
     height: Math.max(h * meterArea.height, minSize.height),
   };
   return { ...widget, rect: clampRect(rect, meterArea) };
+}
+
+/** Moves a widget that overlaps creditsRect above it. The map licenses require visible credits. */
+export function moveOffCredits(widget, creditsRect, meterArea) {
+  const { rect } = widget;
+  if (calculateOverlapArea(rect, creditsRect) === 0) {
+    return widget;
+  }
+  return { ...widget, rect: clampRect({ ...rect, y: creditsRect.y - rect.height }, meterArea) };
 }

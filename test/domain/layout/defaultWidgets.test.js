@@ -25,9 +25,8 @@ describe.each([
     return listFlyFrames(orientation).flatMap((frame) => {
       const widgets = buildDefaultWidgets(layoutKey, frame);
       const meters = Object.fromEntries(widgets.map(({ type, rect }) => [type, rect]));
-      const { thermal, ...permanentMeters } = meters;
-      const controls = calculateControlRects(frame, Object.values(permanentMeters));
-      return findProblems({ frame, meters, permanentMeters, controls }).map(
+      const controls = calculateControlRects(frame, widgets);
+      return findProblems({ frame, meters, controls }).map(
         (problem) => `${frame.size.width}x${frame.size.height}: ${problem}`,
       );
     });
@@ -42,8 +41,16 @@ describe.each([
   });
 
   test('has a banner area that is clear of the controls and of every permanent meter', () => {
-    const problems = collectProblems(({ permanentMeters, controls }) =>
+    const problems = collectProblems(({ meters: { thermal, ...permanentMeters }, controls }) =>
       listOverlaps(Object.entries({ ...permanentMeters, ...controls })),
+    );
+
+    expect(problems).toEqual([]);
+  });
+
+  test('keeps every meter clear of a banner with one button', () => {
+    const problems = collectProblems(({ meters, controls: { banners } }) =>
+      listOverlaps(Object.entries({ ...meters, banner: { ...banners, height: 68 } })),
     );
 
     expect(problems).toEqual([]);

@@ -7,8 +7,8 @@ const FRAME = calculateFlyFrame({
   isLandscape: false,
 });
 
-function createRow(y, height = 100) {
-  return { x: 12, y, width: 376, height };
+function createRow(y, type = 'speed') {
+  return { type, rect: { x: 12, y, width: 376, height: 100 } };
 }
 
 test('puts the banners below two rows of meters at the top', () => {
@@ -17,8 +17,16 @@ test('puts the banners below two rows of meters at the top', () => {
   expect(banners.y).toBe(264);
 });
 
-test('puts the credits above the meters at the bottom', () => {
-  const { credits } = calculateControlRects(FRAME, [createRow(628)]);
+test.each(['speed', 'thermal'])('puts the credits above a %s meter at the bottom', (type) => {
+  const { credits } = calculateControlRects(FRAME, [createRow(628, type)]);
+
+  expect(credits.y + credits.height).toBe(620);
+});
+
+test('keeps the credits above the bottom row when rows at the top leave little space', () => {
+  const rows = [48, 156, 264, 372, 628].map((y) => createRow(y));
+
+  const { credits } = calculateControlRects(FRAME, rows);
 
   expect(credits.y + credits.height).toBe(620);
 });

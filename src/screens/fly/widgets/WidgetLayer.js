@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { METERS } from '../../../components/meters/meterTable';
 import { TARGET_METERS } from '../../../components/meters/targetMeters';
 import { VALUE_METER_MIN_SIZE } from '../../../components/meters/ValueMeter';
@@ -9,52 +9,46 @@ import PartBoundary from '../PartBoundary';
 import { getRectStyle } from '../rectStyle';
 import IsolatedMeter from './IsolatedMeter';
 
-/** Returns, in the widget's place, as many of its fallback meters as fit and are not shown elsewhere. */
-function expandFallbacks(widget, { widgets, frame: { gap } }) {
-  const maxCount = Math.floor((widget.rect.width + gap) / (VALUE_METER_MIN_SIZE.width + gap));
-  const types = (widget.fallbackTypes ?? [])
+/** Returns `{ type, rect }` for each fallback meter that fits the widget and is not shown elsewhere. */
+function listFallbackMeters({ rect, fallbackTypes = [] }, { widgets, frame: { gap } }) {
+  const maxCount = Math.floor((rect.width + gap) / (VALUE_METER_MIN_SIZE.width + gap));
+  const types = fallbackTypes
     .filter((type) => type in METERS && widgets.every((other) => other.type !== type))
     .slice(0, maxCount);
-  if (types.length === 0) {
-    return [widget];
-  }
-  return types.map((type, index) => ({
-    id: `${widget.id}-${type}`,
-    type,
-    rect: sliceColumn(widget.rect, index, types.length, gap),
-  }));
+  return types.map((type, index) => ({ type, rect: sliceColumn(rect, index, types.length, gap) }));
+}
+
+/** Returns the widget's own meter, or its fallbacks while that is hidden or has no target. */
+function useVisibleMeters(widget, layout) {
+  const isVisible = useReadings((readings) => METERS[widget.type].isVisible?.(readings) ?? true);
+  const lacksTarget = useRouteGuidance(
+    ({ activeRoute, target }) =>
+      widget.type in TARGET_METERS && activeRoute === null && target === null,
+  );
+  const fallbackMeters = listFallbackMeters(widget, layout);
+  const isReplaced = !isVisible || (lacksTarget && fallbackMeters.length > 0);
+  return isReplaced ? fallbackMeters : [widget];
 }
 
 export default function WidgetLayer({ layout, onLongPress, onOpenSheet }) {
-  const hasGuidance = useRouteGuidance(
-    ({ activeRoute, target }) => activeRoute !== null || target !== null,
-  );
-  const widgets = hasGuidance
-    ? layout.widgets
-    : layout.widgets.flatMap((widget) => expandFallbacks(widget, layout));
-  return widgets.map(({ id, type, rect }) => (
-    <PartBoundary key={id}>
-      <Widget
-        type={type}
-        rect={rect}
-        onPress={type in TARGET_METERS ? () => onOpenSheet({ name: 'route' }) : undefined}
-        onLongPress={onLongPress}
-      />
+  return layout.widgets.map((widget) => (
+    <PartBoundary key={widget.id}>
+      <Widget widget={widget} layout={layout} onLongPress={onLongPress} onOpenSheet={onOpenSheet} />
     </PartBoundary>
   ));
 }
 
-function Widget({ type, rect, onPress, onLongPress }) {
-  const isVisible = useReadings((readings) => METERS[type].isVisible?.(readings) ?? true);
-  if (!isVisible) {
-    return null;
-  }
+function Widget({ widget, layout, onLongPress, onOpenSheet }) {
   // A screen reader reads the meter itself, and reaches both actions through the menu.
-  return (
-    <View style={getRectStyle(rect)}>
-      <Pressable accessible={false} onPress={onPress} onLongPress={onLongPress}>
-        <IsolatedMeter type={type} width={rect.width} height={rect.height} />
-      </Pressable>
-    </View>
-  );
+  return useVisibleMeters(widget, layout).map(({ type, rect }) => (
+    <Pressable
+      key={type}
+      accessible={false}
+      style={getRectStyle(rect)}
+      onPress={type in TARGET_METERS ? () => onOpenSheet({ name: 'route' }) : undefined}
+      onLongPress={onLongPress}
+    >
+      <IsolatedMeter type={type} width={rect.width} height={rect.height} />
+    </Pressable>
+  ));
 }

@@ -1,7 +1,7 @@
 import { METERS } from '../../../components/meters/meterTable';
 import { buildDefaultWidgets } from '../../../domain/layout/defaultWidgets';
 import { calculateControlRects } from '../../../domain/layout/flyFrame';
-import { deserializeWidget } from '../../../domain/layout/widgetLayout';
+import { deserializeWidget, moveOffCredits } from '../../../domain/layout/widgetLayout';
 
 // A layout saved by another version of the app can name a meter that this one lacks.
 function isKnownWidget({ type }) {
@@ -14,9 +14,10 @@ export function resolveLayout(storedWidgets, layoutKey, frame) {
     storedWidgets
       ?.filter(isKnownWidget)
       .map((widget) => deserializeWidget(widget, frame.meterArea, METERS[widget.type].minSize)) ??
-    buildDefaultWidgets(layoutKey, frame).filter(isKnownWidget);
-  const permanentRects = widgets
-    .filter(({ type }) => METERS[type].isVisible === undefined)
-    .map(({ rect }) => rect);
-  return { widgets, controlRects: calculateControlRects(frame, permanentRects) };
+    buildDefaultWidgets(layoutKey, frame);
+  const controlRects = calculateControlRects(frame, widgets);
+  return {
+    widgets: widgets.map((widget) => moveOffCredits(widget, controlRects.credits, frame.meterArea)),
+    controlRects,
+  };
 }
