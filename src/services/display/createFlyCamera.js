@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
+import { isAirTransport } from '../../config/transportTypes';
 import { calculateAngleDifference, normalizeBearing } from '../../domain/geo/angles';
 import { selectMapHeading } from '../../domain/instruments/heading';
-import { isAirTransport } from '../../config/transportTypes';
 import { clampNumber } from '../../utils/clampNumber';
 
 const CRUISE_ZOOM = 12;
@@ -41,7 +41,9 @@ export function createFlyCamera({
   let connection = null;
   let lastTarget = null;
   let lastGestureAt = -Infinity;
-  let wasGestureActive = false;
+  // True from a gesture until the next stop. Android's isGestureActive is false during the inertia
+  // of a gesture, and once the first of two simultaneous gestures has ended.
+  let isUserControlled = false;
   let wasAutorotating = settingsStore.getState().autorotate;
 
   function selectView({ lastFix, soaring }, { thermalZoom, transport }) {
@@ -76,6 +78,7 @@ export function createFlyCamera({
   }
 
   function moveCamera(durationMillis = animationMillis) {
+    isUserControlled = false;
     lastTarget = calculateTarget();
     const { position, zoomLevel, headingDeg } = lastTarget;
     const shownDeg = store.getState().headingDeg;
@@ -92,7 +95,7 @@ export function createFlyCamera({
 
   function updateCamera() {
     const isGestureActive = clock.getMonotonicTime() - lastGestureAt < GESTURE_TIMEOUT_MILLIS;
-    if (!isGestureActive && !shallow(calculateTarget(), lastTarget)) {
+    if (!isGestureActive && (isUserControlled || !shallow(calculateTarget(), lastTarget))) {
       moveCamera();
     }
   }
@@ -102,7 +105,7 @@ export function createFlyCamera({
     const turnDeg = Math.abs(calculateAngleDifference(previous.headingDeg, camera.headingDeg));
     const isZoomed = Math.abs(camera.zoomLevel - previous.zoomLevel) > MIN_ZOOM_CHANGE;
     // A gesture's first event can contain the rest of an autorotation that it interrupted.
-    const isTurned = wasGestureActive && turnDeg > MIN_HEADING_CHANGE_DEG;
+    const isTurned = isUserControlled && turnDeg > MIN_HEADING_CHANGE_DEG;
     if (isZoomed) {
       view.zoomLevel = camera.zoomLevel;
     }
@@ -113,7 +116,7 @@ export function createFlyCamera({
       store.setState({ isFollowing: false });
     }
     lastGestureAt = clock.getMonotonicTime();
-    lastTarget = null;
+    isUserControlled = true;
   }
 
   return {
@@ -143,10 +146,9 @@ export function createFlyCamera({
         zoomLevel: properties.zoom,
         headingDeg: properties.heading,
       };
-      if (gestures.isGestureActive) {
+      if (gestures.isGestureActive || isUserControlled) {
         applyGesture(camera, isMultiTouch);
       }
-      wasGestureActive = gestures.isGestureActive;
       store.setState(camera);
     },
 

@@ -43,6 +43,7 @@ function createConnectedCamera(settings) {
     settingsStore,
     emitFix,
     disconnectMap,
+    moveMap,
     panMap: () => moveMap({ center: [12, 46] }, { isGestureActive: true }),
     moveTwoFingers(changes) {
       moveMap({ center: [11.01, 47] }, { isGestureActive: true, isMultiTouch: true });
@@ -85,6 +86,16 @@ describe('Follow and Free', () => {
     emitFix({ lat: 47.1 });
 
     expect(map).toEqual({ center: [11, 47.1], zoom: 13.4, heading: 30 });
+  });
+
+  test('keeps the zoom that the inertia of a pinch reached', () => {
+    const { map, emitFix, moveMap, moveTwoFingers } = createConnectedCamera();
+
+    moveTwoFingers({ zoom: 13 });
+    moveMap({ zoom: 13.6 }, { isGestureActive: false, isMultiTouch: true });
+    emitFix({ lat: 47.1 });
+
+    expect(map.zoom).toBe(13.6);
   });
 
   test('does not move the map during a gesture', () => {
