@@ -62,6 +62,11 @@ export function createFlightPhase({ platform, settings, instruments, recorder, t
           dismissPrompt();
         }
       });
+      settings.store.subscribe(({ transport }) => {
+        if (!isAirTransport(transport) && store.getState().prompt === 'takeoff') {
+          dismissPrompt();
+        }
+      });
     },
   };
 }

@@ -57,6 +57,14 @@ describe('a takeoff without a recording', () => {
     expect(getPrompt(services)).toBeNull();
   });
 
+  test('ends the reminder when ground transport is selected', async () => {
+    await emitManeuvers(services, TAKEOFF);
+
+    await services.settings.updateSettings({ transport: 'car' });
+
+    expect(getPrompt(services)).toBeNull();
+  });
+
   test('shows nothing for ground transport', async () => {
     await services.settings.updateSettings({ transport: 'bike' });
 

@@ -13,7 +13,7 @@ export default function GestureHint() {
   return (
     <View className="gap-1.5 rounded-meter bg-panel pb-3 pl-3 pr-2 pt-2">
       <View className="flex-row items-center justify-between gap-2">
-        <AppText role="heading" variant="button" maxFontSizeMultiplier={1.15}>
+        <AppText role="heading" variant="button" className="shrink" maxFontSizeMultiplier={1.15}>
           {t('fly.hint.title')}
         </AppText>
         <Button

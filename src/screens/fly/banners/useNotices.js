@@ -9,8 +9,9 @@ export function useNotices(recordingActions) {
   return [
     useWriteFailureNotice(),
     useLocationNotice(),
-    useFlightPhaseNotice(recordingActions),
+    // After a restart in the air, the takeoff reminder's Record would split the flight in two.
     useInterruptionNotice(),
+    useFlightPhaseNotice(recordingActions),
     useClockNotice(),
   ].filter((notice) => notice !== null);
 }
