@@ -18,12 +18,18 @@ const VARIANTS = {
 
 const MAX_FONT_SCALE = 1.5;
 
-export default function AppText({ variant = 'body', tone, className = '', ...textProps }) {
+export default function AppText({
+  variant = 'body',
+  tone,
+  className = '',
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  ...textProps
+}) {
   const { classes, tone: defaultTone } = VARIANTS[variant];
   return (
     <Text
       className={`${classes} ${TEXT_TONE_CLASSES[tone ?? defaultTone]} ${className}`}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...textProps}
     />
   );

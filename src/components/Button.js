@@ -19,6 +19,7 @@ export default function Button({
   isCompact = false,
   isBusy = false,
   disabled = false,
+  maxFontSizeMultiplier,
   ...pressableProps
 }) {
   const { classes, tone } = VARIANTS[variant];
@@ -33,7 +34,12 @@ export default function Button({
     >
       {isBusy && <ActivityIndicator color={COLORS[tone]} />}
       {icon && !isBusy && <Icon name={icon} size={20} tone={tone} />}
-      <AppText variant={isCompact ? 'chip' : 'button'} tone={tone} className="shrink text-center">
+      <AppText
+        variant={isCompact ? 'chip' : 'button'}
+        tone={tone}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        className="shrink text-center"
+      >
         {label}
       </AppText>
     </SpringPressable>
