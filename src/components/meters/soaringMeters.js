@@ -99,12 +99,13 @@ function selectWindValues({ flightState, mapHeadingDeg = 0 }, { formatter, t }) 
   }
   const direction = formatter.formatBearing(wind.fromDeg);
   const ageMillis = flightState.fix.t - wind.measuredAt;
+  const age = formatter.formatDuration(ageMillis).text;
   return {
     value,
     unit,
     arrowDeg: normalizeBearing(Math.round(wind.fromDeg) + 180 - mapHeadingDeg),
-    caption: ageMillis < MILLIS_PER_MINUTE ? direction : formatter.formatDuration(ageMillis).text,
-    description: t('soaring.meters.windDescription', { speed, direction }),
+    caption: ageMillis < MILLIS_PER_MINUTE ? direction : age,
+    description: t('soaring.meters.windDescription', { speed, direction, age }),
   };
 }
 

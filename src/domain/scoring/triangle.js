@@ -22,7 +22,7 @@ export function* searchTriangle(vertices, knownCourse) {
   const findClosing = createClosingFinder(rootCell, knownCourse.scoreM * NEGLIGIBLE_GAP_RATIO);
   let best = knownCourse;
 
-  function canBeatBest(boundM) {
+  function canExceedBestScore(boundM) {
     return boundM > best.scoreM * SEARCH_TOLERANCE;
   }
 
@@ -41,7 +41,7 @@ export function* searchTriangle(vertices, knownCourse) {
 
   function createBranch(cells, widerClosing) {
     const boundM = calculateTriangleBound(cells, widerClosing.gapM);
-    if (!canBeatBest(boundM)) {
+    if (!canExceedBestScore(boundM)) {
       return { cells, closing: widerClosing, boundM };
     }
     const maxStartIndex = Math.min(cells[0].lastIndex, cells[1].lastIndex, cells[2].lastIndex);
@@ -61,7 +61,7 @@ export function* searchTriangle(vertices, knownCourse) {
       yield;
     }
     branches = children
-      .filter(({ boundM }) => canBeatBest(boundM))
+      .filter(({ boundM }) => canExceedBestScore(boundM))
       .sort((first, second) => second.boundM - first.boundM)
       .slice(0, MAX_BRANCH_COUNT);
   }

@@ -56,16 +56,16 @@ function hasFlyingMotion(history) {
 }
 
 function findLandingTime(history) {
-  const window = selectWindow(history, LANDING_WINDOW_MILLIS);
-  const first = window[0];
-  const last = window.at(-1);
+  const samples = selectWindow(history, LANDING_WINDOW_MILLIS);
+  const first = samples[0];
+  const last = samples.at(-1);
   const isSlow =
     last.t - first.t >= LANDING_WINDOW_MILLIS &&
     calculateMeanSpeed(first, last) < MAX_LANDED_SPEED_MS;
   if (!isSlow) {
     return null;
   }
-  const [minHeightM = 0, maxHeightM = 0] = extent(window, (sample) => sample.heightM);
+  const [minHeightM = 0, maxHeightM = 0] = extent(samples, (sample) => sample.heightM);
   const isAtRest =
     maxHeightM - minHeightM < MAX_LANDED_HEIGHT_RANGE_M &&
     last.pathLengthM - first.pathLengthM < MAX_LANDED_DISTANCE_M;

@@ -28,7 +28,7 @@ export function updateWind(wind, history, turn) {
   const { t } = history.at(-1);
   const circle = isFullCircle(turn) ? fitVelocityCircle(history, turn.startSample.t) : null;
   if (circle === null) {
-    return wind !== null && t - wind.measuredAt < MAX_WIND_AGE_MILLIS ? wind : null;
+    return wind !== null && isCurrentAge(t - wind.measuredAt) ? wind : null;
   }
   const { center: velocity, airspeedMs } = circle;
   return {
@@ -38,6 +38,11 @@ export function updateWind(wind, history, turn) {
     airspeedMs,
     measuredAt: t,
   };
+}
+
+/** A negative ageMillis follows a backward clock jump, after which the real age is unknown. */
+function isCurrentAge(ageMillis) {
+  return ageMillis >= 0 && ageMillis < MAX_WIND_AGE_MILLIS;
 }
 
 /**

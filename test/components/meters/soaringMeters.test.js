@@ -51,6 +51,12 @@ describe('the wind meter', () => {
     expect(selectValues('wind', { flightState: GLIDING_STATE }).caption).toBe('2\u00A0min');
   });
 
+  test('describes the speed, direction and age for a screen reader', () => {
+    expect(selectValues('wind', { flightState: GLIDING_STATE }).description).toBe(
+      '18\u00A0km/h from 180°, 2\u00A0min ago',
+    );
+  });
+
   test('points downwind on a rotated map', () => {
     const readings = { flightState: CIRCLING_STATE, mapHeadingDeg: 90 };
 

@@ -32,6 +32,13 @@ test('expires after an hour without a circle', () => {
   expect(flyManeuvers([THREE_CIRCLES, [LEVEL_FLIGHT, 3620]], WIND).wind).toBeNull();
 });
 
+test('expires when the clock jumps back', () => {
+  const points = simulateManeuvers([THREE_CIRCLES], WIND);
+  const earlierPoint = { ...points.at(-1), t: points[0].t - 3_600_000 };
+
+  expect(replaySoaringStates([...points, earlierPoint]).at(-1).wind).toBeNull();
+});
+
 test('is not estimated in a wind faster than the glider', () => {
   expect(flyManeuvers([THREE_CIRCLES], { fromDeg: 250, speedMs: 13 }).wind).toBeNull();
 });
