@@ -29,7 +29,7 @@ export default {
   },
   menu: {
     title: 'Меню полёта',
-    preflight: 'Проверка к старту',
+    preflight: 'Готовность к старту',
     route: 'Маршрут',
     sharePosition: 'Отправить позицию',
     bookmarkHere: 'Закладка здесь',

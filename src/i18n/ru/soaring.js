@@ -2,8 +2,8 @@ export default {
   meters: {
     glide: 'Качество',
     glideName: 'Текущее качество',
-    requiredGlide: 'Нужно',
-    requiredGlideName: 'Нужное качество',
+    requiredGlide: 'Треб. кач.',
+    requiredGlideName: 'Требуемое качество',
     arrivalHeight: 'Долёт',
     arrivalHeightName: 'Высота прибытия',
     wind: 'Ветер',
@@ -29,7 +29,7 @@ export default {
     multiplier: 'За км',
     points: 'Результат',
     pointsUnit: 'очка',
-    leg: 'Отрезок %{number}',
+    leg: 'Плечо %{number}',
     gap: 'Разрыв',
     note: 'Оценка по мировым правилам XContest. Правила сезонов и национальных лиг различаются, а к зачёту принимают только подписанный трек.',
   },
@@ -45,7 +45,7 @@ export default {
     rowDetails: '%{time} · до %{altitude}',
     openPlayer: 'Открывает плеер на этом потоке',
     gain: 'Набор',
-    time: 'В спирали',
+    time: 'В потоках',
     average: 'В среднем',
   },
   sharing: {
