@@ -1,5 +1,6 @@
 import IGCParser from 'igc-parser';
 import { MILLIS_PER_DAY, MILLIS_PER_HOUR } from '../../config/units';
+import { convertEllipsoidHeight } from '../../domain/geo/geoid';
 import { sanitizeAltitude } from '../../domain/geo/sanitizeAltitude';
 import { calculatePressure } from '../../domain/instruments/atmosphere';
 import { createTrackPoint } from '../../domain/track/trackPoint';
@@ -9,6 +10,8 @@ const DATE_HEADER_PATTERN = /^[ \t]*H[FOP]DTE(?:DATE|[ :])*(?=\d{6})/im;
 const FIX_RECORD_PATTERN = /^[ \t]*B\d{13}[NS]\d{8}[EW]/im;
 const FIX_RECORD_START_PATTERN = /^[ \t]*B\d/gim;
 const SITE_HEADER_PATTERN = /^[ \t]*H[FOP]SIT[^:\r\n]*:(.*)$/im;
+const ELLIPSOID_HEADER_PATTERN = /^[ \t]*H[FOP]ALG(?:[^:\r\n]*:)?[ \t]*ELL/im;
+const QNH_HEADER_PATTERN = /^[ \t]*H[FOP]ALP(?:[^:\r\n]*:)?[ \t]*MSL/im;
 const UNKNOWN_SITE_PATTERN = /^(|\?+|-+|none|nil|nkn|unknown|not set)$/i;
 
 export function isIgc(text) {
@@ -17,11 +20,15 @@ export function isIgc(text) {
 
 /**
  * Returns `{ name, points, skippedPointCount }`: the launch site or null, and the undamaged records
- * in file order. `baroAltM` is the pressure altitude, which IGC refers to 1013.25 hPa.
+ * in file order. `gpsAltM` is above sea level, and `baroAltM` is the pressure altitude as written.
  */
 export function parseIgc(text) {
   const fixes = readFixes(text);
-  const points = convertFixes(fixes.filter(hasPosition)).filter(hasPlausibleTime);
+  const datums = {
+    isEllipsoidHeight: ELLIPSOID_HEADER_PATTERN.test(text),
+    isStandardPressure: !QNH_HEADER_PATTERN.test(text),
+  };
+  const points = convertFixes(fixes.filter(hasPosition), datums).filter(hasPlausibleTime);
   if (points.length === 0) {
     throw new FormatError('invalidIgc', 'The IGC text has no readable B record');
   }
@@ -57,17 +64,30 @@ function hasPosition({ timestamp, latitude, longitude, valid }) {
  * A record has no date, so it takes the day that puts it nearest to the record before. igc-parser
  * only ever adds days: one wrong time would move the rest of the flight to the next day.
  */
-function convertFixes(fixes) {
+function convertFixes(fixes, datums) {
   let t = fixes[0]?.timestamp;
-  return fixes.map(({ timestamp, latitude, longitude, valid, gpsAltitude, pressureAltitude }) => {
-    t = timestamp - Math.round((timestamp - t) / MILLIS_PER_DAY) * MILLIS_PER_DAY;
-    const baroAltM = sanitizeAltitude(pressureAltitude);
+  return fixes.map((fix) => {
+    t = fix.timestamp - Math.round((fix.timestamp - t) / MILLIS_PER_DAY) * MILLIS_PER_DAY;
     return createTrackPoint(
-      // The validity flag V marks a two-dimensional fix, whose GPS altitude is not a measurement.
-      { t, lat: latitude, lon: longitude, gpsAltM: valid ? sanitizeAltitude(gpsAltitude) : null },
-      { baroAltM, pressureHpa: baroAltM === null ? null : calculatePressure(baroAltM) },
+      { t, lat: fix.latitude, lon: fix.longitude, gpsAltM: readGpsAltitude(fix, datums) },
+      readPressureValues(fix, datums),
     );
   });
+}
+
+function readGpsAltitude({ latitude, longitude, valid, gpsAltitude }, { isEllipsoidHeight }) {
+  // The validity flag V marks a two-dimensional fix, whose GPS altitude is not a measurement.
+  const altitudeM = valid ? sanitizeAltitude(gpsAltitude) : null;
+  return isEllipsoidHeight && altitudeM !== null
+    ? convertEllipsoidHeight({ lat: latitude, lon: longitude }, altitudeM)
+    : altitudeM;
+}
+
+/** An altitude that refers to an unknown QNH does not give the pressure. */
+function readPressureValues({ pressureAltitude }, { isStandardPressure }) {
+  const baroAltM = sanitizeAltitude(pressureAltitude);
+  const hasPressure = isStandardPressure && baroAltM !== null;
+  return { baroAltM, pressureHpa: hasPressure ? calculatePressure(baroAltM) : null };
 }
 
 /** False for a single record that is hours away from two neighbors that agree with each other. */

@@ -38,6 +38,26 @@ test.each(['00000', '99999', '-9999'])('reads a pressure altitude of %s as unkno
   expect(point).toMatchObject({ baroAltM: null, pressureHpa: null });
 });
 
+test.each(['HFALG:ELL', 'HFALGALTGPS:ELL', 'hfalgGPSAltitude: ell'])(
+  'converts GPS altitude to sea level after the header %s',
+  (header) => {
+    const [point] = parseRecords(header, 'B1128004652459N10226924EA0100001130');
+
+    // NGA's EGM96 test data has a geoid height of -43.6 m at 46.874319 N, 102.448729 E.
+    expect(point.gpsAltM).toBeCloseTo(1173.6, 0);
+  },
+);
+
+test('keeps a GPS altitude that is declared as above sea level', () => {
+  expect(parseRecords('HFALGALTGPS:GEO', FIX_LINE)[0].gpsAltM).toBe(1130);
+});
+
+test('derives no pressure from a pressure altitude that is declared as above sea level', () => {
+  const [point] = parseRecords('HFALPALTPRESSURE:MSL', FIX_LINE);
+
+  expect(point).toMatchObject({ baroAltM: 1000, pressureHpa: null });
+});
+
 test('keeps a two-dimensional fix without its GPS altitude', () => {
   const [point] = parseRecords('B1128004718300N01122620EV0100001130');
 
