@@ -7,17 +7,8 @@ export const EXPORT_FILE_TYPES = {
   mbtiles: { mimeType: 'application/vnd.sqlite3', uti: 'com.mapbox.mbtiles' },
 };
 
+export const TEXT_EXTENSIONS = ['gpx', 'kml', 'xml', 'igc', 'cup', 'txt', 'air', 'openair'];
+export const ARCHIVE_EXTENSIONS = ['kmz', 'zip'];
+
 /** The shared directory can hold anything, so only these are opened. Content decides the format. */
-export const IMPORT_EXTENSIONS = [
-  'gpx',
-  'kml',
-  'kmz',
-  'xml',
-  'igc',
-  'cup',
-  'txt',
-  'air',
-  'openair',
-  'zip',
-  'mbtiles',
-];
+export const IMPORT_EXTENSIONS = [...TEXT_EXTENSIONS, ...ARCHIVE_EXTENSIONS, 'mbtiles'];

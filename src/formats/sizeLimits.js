@@ -1,3 +1,4 @@
+import { ARCHIVE_EXTENSIONS, TEXT_EXTENSIONS } from '../config/fileTypes';
 import {
   BYTES_PER_MEGABYTE,
   MAX_ARCHIVE_BYTES,
@@ -22,6 +23,15 @@ export function assertTextSize(byteCount) {
 
 export function assertArchiveSize(byteCount) {
   assertSize('archiveTooLarge', byteCount, MAX_ARCHIVE_BYTES);
+}
+
+/** Applies the limit that `extension` implies. A map package is limited by its tile count instead. */
+export function assertFileSize(extension, byteCount) {
+  if (TEXT_EXTENSIONS.includes(extension)) {
+    assertTextSize(byteCount);
+  } else if (ARCHIVE_EXTENSIONS.includes(extension)) {
+    assertArchiveSize(byteCount);
+  }
 }
 
 export function assertArchiveEntryCount(entryCount) {

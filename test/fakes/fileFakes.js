@@ -18,12 +18,12 @@ function createFakeIncomingFiles({ fileSystem, createUuid }) {
   const listeners = new Set();
   let nextPickedFiles = [];
   let launchFile = null;
+  let isLaunchFileConsumed = false;
 
   function storeOpenedFile({ name, content, access = 'copyable' }) {
     const uri = joinUri('content://other.app/', `${createUuid()}/${name}`);
     fileSystem.putFile(uri, content);
-    const size = access === 'scoped' ? fileSystem.getFileBytes(uri).length : undefined;
-    return { name, uri, access, size };
+    return { name, uri, access, size: fileSystem.getFileBytes(uri).length };
   }
 
   return {
@@ -34,7 +34,11 @@ function createFakeIncomingFiles({ fileSystem, createUuid }) {
         fileSystem.putFile(uri, content);
         return { name, uri, access: 'temporary' };
       }),
-    getLaunchFile: async () => launchFile,
+    async consumeLaunchFile() {
+      const file = isLaunchFileConsumed ? null : launchFile;
+      isLaunchFileConsumed = true;
+      return file;
+    },
     addListener(listener) {
       listeners.add(listener);
       return () => {
@@ -48,14 +52,19 @@ function createFakeIncomingFiles({ fileSystem, createUuid }) {
     },
     /** As on Android, every later launch delivers the file again. */
     setLaunchFile(file) {
-      launchFile = storeOpenedFile(file);
+      const openedFile = storeOpenedFile(file);
+      launchFile = { ...openedFile, fingerprint: openedFile.uri };
+      isLaunchFileConsumed = false;
     },
     /** Sends a file from another app, and resolves when the listeners have finished. */
     async openFile(file) {
       const openedFile = storeOpenedFile(file);
       await Promise.all([...listeners].map((listener) => listener(openedFile)));
     },
-    endProcess: () => listeners.clear(),
+    endProcess() {
+      listeners.clear();
+      isLaunchFileConsumed = false;
+    },
   };
 }
 

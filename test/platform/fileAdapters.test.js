@@ -16,6 +16,16 @@ jest.mock('expo-sharing/build/SharingNativeModule', () => ({ shareAsync: jest.fn
 const fileSystem = createFileSystem();
 const { incomingFiles, sharedStorage, sharing } = createFileAdapters({ fileSystem });
 
+const OTHER_APP_URI = Platform.select({
+  ios: 'file:///mock/iCloud/',
+  android: 'content://downloads/document/',
+});
+
+async function launchWithFile(fileName) {
+  await fileSystem.writeText(OTHER_APP_URI + fileName, '<gpx/>');
+  Linking.getInitialURL.mockResolvedValue(OTHER_APP_URI + fileName);
+}
+
 describe('incomingFiles', () => {
   test('offers every file type and takes a copy', async () => {
     documentPickerModule.getDocumentAsync.mockResolvedValue({
@@ -42,7 +52,7 @@ describe('incomingFiles', () => {
     async (url) => {
       Linking.getInitialURL.mockResolvedValue(url);
 
-      expect(await incomingFiles.getLaunchFile()).toBeNull();
+      expect(await incomingFiles.consumeLaunchFile()).toBeNull();
     },
   );
 
@@ -63,6 +73,39 @@ describe('incomingFiles', () => {
     emitUrlEvent({ url: uri });
 
     expect(listener).toHaveBeenCalledWith({ name: 'My loop.gpx', uri, ...expected });
+  });
+
+  test('takes a name without an extension for an identifier only on Android', () => {
+    const listener = jest.fn();
+    incomingFiles.addListener(listener);
+    const [, emitUrlEvent] = Linking.addEventListener.mock.lastCall;
+
+    emitUrlEvent({ url: `${OTHER_APP_URI}1042` });
+
+    expect(listener.mock.lastCall[0].name).toBe(Platform.select({ ios: '1042', android: null }));
+  });
+
+  test('returns the launch file only once', async () => {
+    await launchWithFile('first.gpx');
+    await incomingFiles.consumeLaunchFile();
+
+    expect(await incomingFiles.consumeLaunchFile()).toBeNull();
+  });
+
+  test('returns the file of a second launch in the same process', async () => {
+    await launchWithFile('second.gpx');
+    await incomingFiles.consumeLaunchFile();
+    await launchWithFile('third.gpx');
+
+    expect(await incomingFiles.consumeLaunchFile()).toMatchObject({ name: 'third.gpx' });
+  });
+
+  test('gives the launch file a fingerprint only on Android', async () => {
+    await launchWithFile('fourth.gpx');
+
+    const file = await incomingFiles.consumeLaunchFile();
+
+    expect('fingerprint' in file).toBe(Platform.OS === 'android');
   });
 });
 

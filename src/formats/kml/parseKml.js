@@ -34,7 +34,8 @@ export function parseKml(text) {
   const waypointsByPosition = group(waypoints, getPositionKey);
   const container = [...findChildren(elements, 'document'), ...findChildren(elements, 'folder')];
   return {
-    name: findText(container, 'name') || null,
+    // Google Earth names a document after its file.
+    name: findText(container, 'name').replace(/\.km[lz]$/i, '') || null,
     routes: readGeometries('linestring', (geometry) => readRoute(geometry, waypointsByPosition)),
     tracks: readGeometries('track', readTrack),
     waypoints,

@@ -95,7 +95,7 @@ export default {
     uncertain: { terrain: 'uncertain: no terrain', altitude: 'uncertain: no altitude' },
     byGps: 'level by GPS',
     incomplete: 'incomplete data',
-    withOthers: '%{message} · +%{otherCount}\u00A0more',
+    withOthers: '%{message}, +%{otherCount}\u00A0more',
     mute: { short: '5 min', day: 'Today' },
     muteLabels: { short: 'Mute for 5 min', day: 'Mute for today' },
   },
@@ -163,8 +163,6 @@ export default {
       one: '%{count} airspace has no area and was left out: %{list}.',
       other: '%{count} airspaces have no area and were left out: %{list}.',
     },
-    unreadableLetters:
-      'Some letters in names were unreadable. Shapes and limits are not affected. To fix the names, save the file as UTF-8 and import it again.',
   },
   errors: {
     tooManyPoints:

@@ -23,7 +23,7 @@ export default {
   },
   notes: {
     unreadableLetters:
-      'Some letters in the names were unreadable. Save the file as UTF-8 and import it again.',
+      'Some letters in the names were unreadable; positions and heights are correct. Save the file as UTF-8 and import it again.',
     thinned: {
       one: 'The line was simplified from %{sourceCount} to %{count} point.',
       other: 'The line was simplified from %{sourceCount} to %{count} points.',

@@ -107,7 +107,7 @@ export default {
     uncertain: { terrain: 'неточно: нет рельефа', altitude: 'неточно: нет высоты' },
     byGps: 'эшелон по GPS',
     incomplete: 'данные неполные',
-    withOthers: '%{message} · ещё\u00A0%{otherCount}',
+    withOthers: '%{message}, и\u00A0ещё\u00A0%{otherCount}',
     mute: { short: '5 мин', day: 'Сегодня' },
     muteLabels: { short: 'Отключить на 5 мин', day: 'Отключить на сегодня' },
   },
@@ -186,8 +186,6 @@ export default {
       many: 'Пропущено %{count} зон без площади: %{list}.',
       other: 'Пропущено %{count} зоны без площади: %{list}.',
     },
-    unreadableLetters:
-      'Некоторые буквы в названиях не распознаны. На контуры и высоты это не влияет. Чтобы исправить названия, сохраните файл в UTF-8 и импортируйте снова.',
   },
   errors: {
     tooManyPoints: 'В контурах этого файла больше миллиона точек. Импортируйте страны по одной.',

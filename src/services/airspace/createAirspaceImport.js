@@ -1,9 +1,9 @@
 import { FormatError } from '../../formats/FormatError';
 import { createOpenAirReader, splitLines } from '../../formats/openair/createOpenAirReader';
+import { listEncodingNotes } from '../files/importNotes';
 import { mapInSlices } from './mapInSlices';
 
 const MAX_LISTED_ITEM_COUNT = 50;
-const REPLACEMENT_CHARACTER = '\uFFFD';
 
 function buildListDetail(key, items) {
   const listedItems =
@@ -18,7 +18,6 @@ export function createAirspaceImport({ platform, settings, airspaceLibrary }) {
   }
 
   function buildReport({ airspaces, omittedAirspaces, skippedLineNumbers }, isReplacement) {
-    const hasUnreadableLetters = airspaces.some(({ name }) => name.includes(REPLACEMENT_CHARACTER));
     const incompleteAirspaces = airspaces.filter((airspace) => airspace.isIncomplete);
     return {
       summary: { key: 'airspace.report.summary', values: { count: airspaces.length } },
@@ -27,7 +26,7 @@ export function createAirspaceImport({ platform, settings, airspaceLibrary }) {
         buildListDetail('airspace.report.skippedLines', skippedLineNumbers),
         buildListDetail('airspace.report.incomplete', listNames(incompleteAirspaces)),
         buildListDetail('airspace.report.omitted', listNames(omittedAirspaces)),
-        hasUnreadableLetters && { key: 'airspace.report.unreadableLetters' },
+        ...listEncodingNotes(airspaces.map(({ name }) => name)),
       ].filter(Boolean),
       destination: { name: 'Airspace' },
     };

@@ -1,18 +1,10 @@
 import { EXPORT_FILE_TYPES } from '../../config/fileTypes';
-import { assertArchiveSize, assertTextSize } from '../../formats/sizeLimits';
+import { assertFileSize } from '../../formats/sizeLimits';
 import { sanitizeBaseName } from '../../utils/fileNames';
 import { joinUri } from '../../utils/joinUri';
 import { createProgressReporter } from './createProgressReporter';
 
 const DEFAULT_BASE_NAME = 'Ridgewing';
-
-// A map package is limited by its tile count, which a saved region cannot exceed.
-const SIZE_ASSERTIONS = {
-  gpx: assertTextSize,
-  kml: assertTextSize,
-  igc: assertTextSize,
-  zip: assertArchiveSize,
-};
 
 export function createFileExport({ platform, messages, sharedDirectory }) {
   const { clock, fileSystem, sharing } = platform;
@@ -26,7 +18,7 @@ export function createFileExport({ platform, messages, sharedDirectory }) {
     if (signal?.aborted) {
       throw new Error(`The export of ${fileName} was aborted`);
     }
-    SIZE_ASSERTIONS[format.extension]?.((await fileSystem.getFileInfo(fileUri)).size);
+    assertFileSize(format.extension, (await fileSystem.getFileInfo(fileUri)).size);
     return fileUri;
   }
 

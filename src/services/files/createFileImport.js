@@ -1,33 +1,40 @@
 import pLimit from 'p-limit';
 import { BYTES_PER_MEGABYTE, MAX_ARCHIVE_BYTES } from '../../config/limits';
 import { FormatError } from '../../formats/FormatError';
+import { assertFileSize } from '../../formats/sizeLimits';
+import { splitFileName } from '../../utils/fileNames';
 import { joinUri } from '../../utils/joinUri';
 import { createProgressReporter } from './createProgressReporter';
 import { describeFileError } from './describeFileError';
-import { planFileImport } from './importFormats';
-
-function createFailure(name, error) {
-  return { name, failure: describeFileError(error), canRetry: !(error instanceof FormatError) };
-}
+import { importLocalFile } from './importFormats';
 
 /**
  * Imports from the picker, from "Open with" and from the shared directory, one file at a time.
  * Each batch ends in a report of results: `{ name, report }` or `{ name, failure }`.
  */
 export function createFileImport(services) {
-  const { platform, messages, importDialogs, importedFileRepository, sharedDirectory } = services;
+  const { platform, messages, settings, importDialogs, importedFileRepository, sharedDirectory } =
+    services;
   const { clock, fileSystem, incomingFiles } = platform;
   const importsDirectoryUri = joinUri(fileSystem.cacheDirectoryUri, 'imports/');
   const enqueueBatch = pLimit(1);
-  let launchFiles = [];
 
   const isInFlight = () => importDialogs.store.getState().isInFlight;
 
+  /** Unique, because an airspace file replaces the one of the same name. */
+  function createFileName() {
+    const { formatDate, formatTimeWithSeconds } = settings.getFormatter();
+    const now = clock.getTime();
+    return `${formatDate(now)}, ${formatTimeWithSeconds(now)}`;
+  }
+
   /** Another app's file can change or lose its permission, so the import works on its own copy. */
-  async function acquireFile({ uri, access, size }, localUri) {
+  async function acquireFile({ name, uri, access, size }, localUri) {
     if (access === 'temporary') {
       return fileSystem.moveFile(uri, localUri);
     }
+    // The start of another app's file cannot be read alone, so its name decides whether to copy it.
+    assertFileSize(splitFileName(name).extension, size);
     if (access === 'copyable') {
       return fileSystem.copyFile(uri, localUri);
     }
@@ -39,44 +46,38 @@ export function createFileImport(services) {
     return fileSystem.writeBytes(localUri, await fileSystem.readBytes(uri));
   }
 
-  async function runStep({ runImport, notes = [], itemName }, fileName) {
-    try {
-      await clock.yieldToEventLoop();
-      const { details = [], ...report } = await runImport();
-      return { name: fileName, report: { ...report, details: [...details, ...notes] } };
-    } catch (error) {
-      return createFailure(itemName ?? fileName, error);
-    }
-  }
-
   async function importFile(file, kind, batchPosition) {
-    const fileName = file.name;
+    const name = file.name ?? createFileName();
     const fileUri = joinUri(importsDirectoryUri, platform.createUuid());
     const showProgress = (fraction) =>
-      importDialogs.showProgress({ fileName, fraction, ...batchPosition });
-    const reportProgress = createProgressReporter(clock, showProgress);
-    const results = [];
+      importDialogs.showProgress({ fileName: name, fraction, ...batchPosition });
     try {
       showProgress(null);
-      await acquireFile(file, fileUri);
+      await acquireFile({ ...file, name }, fileUri);
       // Parsing blocks JavaScript, so the dialog must be on screen first.
       await clock.yieldToEventLoop();
-      const steps = await planFileImport({ services, fileName, fileUri, kind, reportProgress });
-      for (const step of steps) {
-        results.push(await runStep(step, fileName));
-      }
+      const reports = await importLocalFile({
+        services,
+        fileName: name,
+        directoryPath: file.directoryPath ?? '',
+        fileUri,
+        kind,
+        reportProgress: createProgressReporter(clock, showProgress),
+      });
+      return reports.map((report) => ({ name, report }));
     } catch (error) {
-      results.push(createFailure(fileName, error));
+      const canRetry = !(error instanceof FormatError);
+      return [{ name, failure: describeFileError(error), canRetry }];
+    } finally {
+      await fileSystem.deleteEntry(fileUri);
     }
-    await fileSystem.deleteEntry(fileUri);
-    return results;
   }
 
-  /** A file of the shared directory is read once, unless its import fails with a transient error. */
-  async function importSharedFile(file, batchPosition) {
+  /** A file with a fingerprint is read once, unless its import fails with a transient error. */
+  async function importFileOnce(file, batchPosition) {
     await importedFileRepository.recordAttempt(file.fingerprint);
     const results = await importFile(file, null, batchPosition);
-    if (results.length === 0 || results.some((result) => !result.canRetry)) {
+    if (!results.some((result) => result.canRetry)) {
       await importedFileRepository.markFinished(file.fingerprint);
     }
     return results;
@@ -91,7 +92,7 @@ export function createFileImport(services) {
         if (!file.fingerprint) {
           results.push(...(await importFile(file, kind, batchPosition)));
         } else if (!isInFlight()) {
-          results.push(...(await importSharedFile(file, batchPosition)));
+          results.push(...(await importFileOnce(file, batchPosition)));
         }
       }
     } finally {
@@ -111,8 +112,14 @@ export function createFileImport(services) {
     if (isInFlight() || !platform.appState.isActive()) {
       return;
     }
-    const sharedFiles = await sharedDirectory.listNewFiles();
-    await importBatch([...launchFiles.splice(0), ...sharedFiles], null);
+    const sharedFiles = await sharedDirectory.listFiles();
+    const files = [await incomingFiles.consumeLaunchFile(), ...sharedFiles].filter(Boolean);
+    if (files.length === 0) {
+      return;
+    }
+    const knownFingerprints = await importedFileRepository.listKnownFingerprints();
+    const newFiles = files.filter((file) => !knownFingerprints.has(file.fingerprint));
+    await importBatch(newFiles, null);
   }
 
   const scanSharedDirectory = () => enqueueBatch(importPendingFiles).catch(messages.showError);
@@ -133,8 +140,6 @@ export function createFileImport(services) {
     async startService() {
       await fileSystem.deleteEntry(importsDirectoryUri);
       await fileSystem.deleteEntry(incomingFiles.pickerDirectoryUri);
-      // Android delivers the launch file again when it restores a killed app, perhaps in flight.
-      launchFiles = [await incomingFiles.getLaunchFile()].filter(Boolean);
       incomingFiles.addListener((file) =>
         importRequestedFiles([file], null).catch(messages.showError),
       );

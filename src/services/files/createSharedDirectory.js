@@ -50,39 +50,41 @@ export function createSharedDirectory({ platform, messages, importedFileReposito
     return pickedDirectory.uri;
   }
 
-  async function listImportableFiles(directoryUri, remainingDepth) {
+  function isSkippedEntry(directoryUri, name) {
+    const isOwnDirectory =
+      directoryUri === fileSystem.documentDirectoryUri && OWN_DIRECTORY_NAMES.includes(name);
+    return isOwnDirectory || name.startsWith('.');
+  }
+
+  async function listImportableFiles(directoryUri, remainingDepth, directoryPath = '') {
     const entries = await fileSystem.listDirectory(directoryUri);
     const files = [];
     for (const { name, uri, isDirectory } of entries) {
-      if (name.startsWith('.') || OWN_DIRECTORY_NAMES.includes(name)) {
+      if (isSkippedEntry(directoryUri, name)) {
         continue;
       }
       if (isDirectory && remainingDepth > 0) {
         await platform.clock.yieldToEventLoop();
-        files.push(...(await listImportableFiles(uri, remainingDepth - 1)));
+        const subdirectoryPath = `${directoryPath}${name}/`;
+        files.push(...(await listImportableFiles(uri, remainingDepth - 1, subdirectoryPath)));
       }
-      const info = hasImportExtension(name) ? await fileSystem.getFileInfo(uri) : null;
+      const isCandidate = !isDirectory && hasImportExtension(name);
+      const info = isCandidate ? await fileSystem.getFileInfo(uri) : null;
       if (info !== null) {
         const fingerprint = JSON.stringify([name, info.size, info.modifiedAt]);
-        files.push({ name, uri, access: 'copyable', fingerprint });
+        files.push({ name, uri, access: 'copyable', size: info.size, directoryPath, fingerprint });
       }
     }
     return files;
   }
 
-  async function listNewFiles() {
+  async function listFiles() {
     const directoryUri = await findDirectoryUri();
     if (directoryUri === null) {
       return [];
     }
     const files = await listImportableFiles(directoryUri, MAX_SUBDIRECTORY_DEPTH);
-    if (files.length === 0) {
-      return [];
-    }
-    const knownFingerprints = await importedFileRepository.listKnownFingerprints();
-    return files
-      .filter(({ fingerprint }) => !knownFingerprints.has(fingerprint))
-      .sort((first, second) => first.name.localeCompare(second.name));
+    return files.sort((first, second) => first.name.localeCompare(second.name));
   }
 
   async function saveFile(fileUri, directoryUri) {
@@ -104,8 +106,11 @@ export function createSharedDirectory({ platform, messages, importedFileReposito
     findDirectoryUri,
     pickDirectory,
 
-    /** Resolves with the files, as `platform.incomingFiles` describes them, each with a fingerprint. */
-    listNewFiles: () => enqueueTask(listNewFiles),
+    /**
+     * Resolves with the files as `platform.incomingFiles` describes them, each with a fingerprint and
+     * the relative directoryPath.
+     */
+    listFiles: () => enqueueTask(listFiles),
 
     /** Copies an export into the directory, where no scan will import it. */
     saveFile: (fileUri, directoryUri) => enqueueTask(() => saveFile(fileUri, directoryUri)),

@@ -9,7 +9,8 @@ import { findRootName } from '../../formats/xml/parseXml';
 import { openArchive } from '../../formats/zip/openArchive';
 import { splitFileName } from '../../utils/fileNames';
 import { hasSignature } from '../../utils/hasSignature';
-import { planGeoImport } from './planGeoImport';
+import { importGeoDocument } from './importGeoDocument';
+import { appendNotes, listSkippedWaypointNotes } from './importNotes';
 
 const EMPTY_DOCUMENT = { name: null, routes: [], tracks: [], waypoints: [] };
 
@@ -45,53 +46,60 @@ function isGeoXml(text) {
 }
 
 function readGeoXml(text) {
-  return XML_READERS.get(findRootName(text))(text);
+  const rootName = findRootName(text);
+  if (!XML_READERS.has(rootName)) {
+    throw new FormatError('unknownFormat', `The root element ${rootName} is not gpx or kml`);
+  }
+  return XML_READERS.get(rootName)(text);
 }
 
-function planXmlImport(text, context) {
-  return planGeoImport(readGeoXml(text), context);
+function importGeoXml(text, context) {
+  return importGeoDocument(readGeoXml(text), context);
 }
 
-function planIgcImport(text, context) {
+function importIgc(text, context) {
   const kind = context.kind === 'route' ? 'route' : 'flight';
-  return planGeoImport({ ...EMPTY_DOCUMENT, tracks: [parseIgc(text)] }, { ...context, kind });
+  return importGeoDocument({ ...EMPTY_DOCUMENT, tracks: [parseIgc(text)] }, { ...context, kind });
 }
 
-async function planCupImport(text, context) {
+async function importCup(text, context) {
   const { waypoints, skippedNames } = parseCup(text);
   const document = { ...EMPTY_DOCUMENT, waypoints };
-  const [step] = await planGeoImport(document, { ...context, kind: 'bookmarks' });
-  const values = { count: skippedNames.length, name: skippedNames[0] };
-  const notes = values.count > 0 ? [{ key: 'files.notes.skippedWaypoints', values }] : [];
-  return [{ ...step, notes: [...notes, ...step.notes] }];
+  const [report] = await importGeoDocument(document, { ...context, kind: 'bookmarks' });
+  return [appendNotes(report, listSkippedWaypointNotes(skippedNames))];
 }
 
-function planOpenAirImport(text, { services, fileName }) {
-  return [{ runImport: () => services.airspaceImport.importOpenAir({ fileName, text }) }];
+async function importOpenAir(text, { services, directoryPath, fileName }) {
+  // The path keeps France/airspace.txt from replacing Italy/airspace.txt.
+  const request = { fileName: directoryPath + fileName, text };
+  return [await services.airspaceImport.importOpenAir(request)];
 }
 
-function planRegionImport({ services, fileName, fileUri, reportProgress }) {
-  const request = { fileName, fileUri, reportProgress };
-  return [{ runImport: () => services.regionPackages.importPackage(request) }];
+async function importRegion({ services, fileName, fileUri, reportProgress }) {
+  return [await services.regionPackages.importPackage({ fileName, fileUri, reportProgress })];
+}
+
+async function readArchiveDocuments(archive) {
+  const documents = [];
+  let textLength = 0;
+  for (const entryName of archive.entryNames) {
+    if (XML_READERS.has(splitFileName(entryName).extension)) {
+      const text = await archive.readText(entryName);
+      textLength += text.length;
+      assertTextSize(textLength);
+      documents.push(readGeoXml(text));
+    }
+  }
+  return documents;
 }
 
 /** Reads a KMZ or a bookmark set. All GPX and KML entries together count as one document. */
-async function planArchiveImport(context) {
+async function importArchive(context) {
   assertArchiveSize(context.byteCount);
   const archive = await openArchive(
     await context.services.platform.fileSystem.readBytes(context.fileUri),
   );
-  const documents = [];
-  let textLength = 0;
-  for (const entryName of archive.entryNames) {
-    const isCandidate = XML_READERS.has(splitFileName(entryName).extension);
-    const text = isCandidate ? await archive.readText(entryName) : '';
-    textLength += text.length;
-    assertTextSize(textLength);
-    if (isGeoXml(text)) {
-      documents.push(readGeoXml(text));
-    }
-  }
+  const documents = await readArchiveDocuments(archive);
   if (documents.length === 0) {
     throw new FormatError('archiveWithoutDocument', `${context.fileName} has no GPX or KML entry`);
   }
@@ -103,39 +111,39 @@ async function planArchiveImport(context) {
   };
   const hasOnlyWaypoints = document.routes.length + document.tracks.length === 0;
   const kind = hasOnlyWaypoints && context.kind !== 'route' ? 'bookmarks' : context.kind;
-  return planGeoImport(document, { ...context, kind, archive });
+  return importGeoDocument(document, { ...context, kind, archive });
 }
 
 const BINARY_FORMATS = [
-  { signature: 'SQLite format 3\0', planImport: planRegionImport },
-  { signature: 'PK\x03\x04', planImport: planArchiveImport },
+  { signature: 'SQLite format 3\0', importFile: importRegion },
+  { signature: 'PK\x03\x04', importFile: importArchive },
   // An archive without entries starts with its end record.
-  { signature: 'PK\x05\x06', planImport: planArchiveImport },
+  { signature: 'PK\x05\x06', importFile: importArchive },
 ];
 
 const TEXT_FORMATS = [
-  { isMatch: isGeoXml, planImport: planXmlImport },
-  { isMatch: isIgc, planImport: planIgcImport },
-  { isMatch: isOpenAir, planImport: planOpenAirImport },
+  { isMatch: isGeoXml, importFile: importGeoXml },
+  { isMatch: isIgc, importFile: importIgc },
+  { isMatch: isOpenAir, importFile: importOpenAir },
   // CUP has no signature but its coordinates, so it comes last.
-  { isMatch: isCup, planImport: planCupImport },
+  { isMatch: isCup, importFile: importCup },
 ];
 
 const MAX_SIGNATURE_LENGTH = Math.max(...BINARY_FORMATS.map(({ signature }) => signature.length));
 
 /**
- * Identifies a local file by its content, reads it and changes no data. `context` is `{ services,
- * fileName, fileUri, kind, reportProgress }`. Resolves with one step per item: `{ runImport, notes?,
- * itemName? }`, where `runImport()` stores all of the item or nothing and resolves with its report.
+ * Identifies a local file by its content, and imports all of it or nothing. `context` is `{ services,
+ * fileName, directoryPath, fileUri, kind, reportProgress }`. Resolves with one report per stored item:
+ * `{ summary, details, destination }`.
  */
-export async function planFileImport(context) {
+export async function importLocalFile(context) {
   const { fileName, fileUri } = context;
   const { fileSystem } = context.services.platform;
   const { size: byteCount } = await fileSystem.getFileInfo(fileUri);
   const header = await fileSystem.readBytes(fileUri, MAX_SIGNATURE_LENGTH);
   const binaryFormat = BINARY_FORMATS.find(({ signature }) => hasSignature(header, signature));
   if (binaryFormat) {
-    return binaryFormat.planImport({ ...context, byteCount });
+    return binaryFormat.importFile({ ...context, byteCount });
   }
 
   assertTextSize(byteCount);
@@ -147,5 +155,5 @@ export async function planFileImport(context) {
   if (!textFormat) {
     throw new FormatError('unknownFormat', `${fileName} matches no import format`);
   }
-  return textFormat.planImport(text, context);
+  return textFormat.importFile(text, context);
 }

@@ -9,3 +9,17 @@ export function listEncodingNotes(names) {
 export function listSkippedPointNotes(count) {
   return count > 0 ? [{ key: 'files.notes.skippedPoints', values: { count } }] : [];
 }
+
+export function listSkippedWaypointNotes(names) {
+  const values = { count: names.length, name: names[0] };
+  return names.length > 0 ? [{ key: 'files.notes.skippedWaypoints', values }] : [];
+}
+
+export function listThinningNotes(sourceCount, count) {
+  const values = { sourceCount, count };
+  return count < sourceCount ? [{ key: 'files.notes.thinned', values }] : [];
+}
+
+export function appendNotes(report, notes) {
+  return { ...report, details: [...report.details, ...notes] };
+}

@@ -64,7 +64,7 @@ export function createAirspaceActions({ app, page, t }) {
     async openSimulatedFlight(durationS) {
       const flight = { name: FLIGHT_NAME, points: simulateFlight({ durationS }).points };
       await app.evaluate(
-        ({ services }, values) => services.flightImport.importFlight(values),
+        ({ services }, values) => services.flightImport.importFlights([values]),
         flight,
       );
       await app.openTab('Flights');

@@ -89,3 +89,7 @@ test.each(['10,1,46,1', '46,100', 'east,north'])('rejects the tuple %s and quote
     expect.objectContaining({ code: 'invalidPosition', values: { value } }),
   );
 });
+
+test('drops the file extension from the name of a document', () => {
+  expect(parseKml(wrapKml('<name>Landing fields.kmz</name>')).name).toBe('Landing fields');
+});

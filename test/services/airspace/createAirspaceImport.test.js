@@ -131,7 +131,7 @@ describe('report', () => {
 
   test('advises UTF-8 when letters were unreadable', async () => {
     expect(await importAndTranslate(buildBoxText({ name: 'B\uFFFDchel' }))).toContainEqual(
-      expect.stringContaining('save the file as UTF-8'),
+      expect.stringContaining('Save the file as UTF-8'),
     );
   });
 });

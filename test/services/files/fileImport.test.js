@@ -48,6 +48,14 @@ describe('format detection', () => {
     expect(report.destination.name).toBe(expected);
   });
 
+  test('refuses an archive in which one KML entry is unreadable', async () => {
+    const bytes = await createZipBytes({ 'route.gpx': ROUTE_GPX, 'doc.kml': 'Not found' });
+
+    const { failure } = await importPickedFile(services, 'route', bytes);
+
+    expect(failure.key).toBe('files.errors.unknownFormat');
+  });
+
   test('reads the KML inside a KMZ', async () => {
     const bytes = await createZipBytes(
       { 'doc.kml': readCaseText('spaces-in-tuples.kml') },
@@ -176,6 +184,43 @@ describe('failures', () => {
     expect(failure).toEqual({ key: 'files.errors.textTooLarge', values: { limitMb: 32 } });
   });
 
+  test('refuses an oversized file from another app before copying it', async () => {
+    services.platform.disk.setFull(true);
+
+    await services.platform.incomingFiles.openFile({
+      name: 'log.txt',
+      content: new Uint8Array(32 * 2 ** 20 + 1),
+    });
+
+    expect(closeReport(services)[0].failure.key).toBe('files.errors.textTooLarge');
+  });
+
+  test('stores no route if the database refuses a later one', async () => {
+    await services.database.runStatement(
+      `CREATE TRIGGER refuseRoute BEFORE INSERT ON routes WHEN NEW.name = 'South'
+       BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`,
+    );
+    answerNextQuestion(services, [0, 1]);
+
+    await importPickedFile(services, 'route', TWO_ROUTES_GPX);
+
+    expect(await listRouteNames(services)).toEqual([]);
+  });
+
+  test('stores no flight if the database refuses a later one', async () => {
+    await services.database.runStatement(
+      `CREATE TRIGGER refuseFlight BEFORE INSERT ON flights WHEN NEW.name = 'Later'
+       BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`,
+    );
+    const track = buildTrackElement(5);
+    const laterTrack = track.replace('Zigzag', 'Later').replaceAll('05-20', '05-21');
+    answerNextQuestion(services, [0, 1]);
+
+    await importPickedFile(services, 'flight', wrapGpx(track + laterTrack));
+
+    expect((await services.flightRepository.listFlightPage()).flights).toEqual([]);
+  });
+
   test('stores nothing if a later route of the file is invalid', async () => {
     await importPickedFile(
       services,
@@ -228,12 +273,28 @@ describe('sources', () => {
     expect(await listRouteNames(services)).toEqual(['Karwendel loop']);
   });
 
-  test('imports the file that launched the app once', async () => {
+  test('names a file that has no name by the time of its import', async () => {
+    await services.platform.incomingFiles.openFile({ name: null, content: ROUTE_GPX });
+
+    expect(closeReport(services)[0].name).toMatch(/^\d+ \w+ \d{4}, \d\d:\d\d:\d\d$/);
+  });
+
+  test('imports the file that launched the app', async () => {
     services.platform.incomingFiles.setLaunchFile({ name: 'a.gpx', content: ROUTE_GPX });
 
     const restarted = await restartApp(services);
     await restarted.fileImport.scanSharedDirectory();
 
     expect(await listRouteNames(restarted)).toEqual(['Karwendel loop']);
+  });
+
+  test('does not import the launch file again when Android restores the app', async () => {
+    services.platform.incomingFiles.setLaunchFile({ name: 'a.gpx', content: ROUTE_GPX });
+    await services.fileImport.scanSharedDirectory();
+
+    const restarted = await restartApp(services);
+    await restarted.fileImport.scanSharedDirectory();
+
+    expect(await listRouteNames(restarted)).toHaveLength(1);
   });
 });

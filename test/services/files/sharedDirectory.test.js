@@ -1,5 +1,6 @@
 import { joinUri } from '../../../src/utils/joinUri';
 import { buildRouteElement, ROUTE_GPX, wrapGpx } from '../../fixtures/geoFiles';
+import { buildBoxText } from '../../support/airspace';
 import { createTestServices, flushPromises, restartApp } from '../../support/createTestServices';
 import { closeReport, importPickedFile, listRouteNames } from '../../support/files';
 
@@ -41,6 +42,18 @@ test('imports a file of a subdirectory on return to the foreground', async () =>
   await returnToForeground();
 
   expect(await listRouteNames(services)).toEqual(['Karwendel loop']);
+});
+
+test('keeps airspace files of the same name from different subdirectories', async () => {
+  putSharedFile('France/airspace.txt', buildBoxText());
+  putSharedFile('Italy/airspace.txt', buildBoxText());
+
+  await services.fileImport.scanSharedDirectory();
+
+  expect(services.airspaceLibrary.store.getState().files).toMatchObject([
+    { fileName: 'France/airspace.txt' },
+    { fileName: 'Italy/airspace.txt' },
+  ]);
 });
 
 test('imports an unchanged file only once', async () => {
@@ -111,6 +124,16 @@ test('remembers the directory that was picked on Android', async () => {
   services.platform.fileSystem.putFile(`${ANDROID_DIRECTORY.uri}loop.gpx`, ROUTE_GPX);
 
   await restartAndScan();
+
+  expect(await listRouteNames(services)).toEqual(['Karwendel loop']);
+});
+
+test('reads a subdirectory named Inbox on Android', async () => {
+  services.platform.sharedStorage.emulateAndroid(ANDROID_DIRECTORY);
+  await services.sharedDirectory.pickDirectory();
+  services.platform.fileSystem.putFile(`${ANDROID_DIRECTORY.uri}Inbox/loop.gpx`, ROUTE_GPX);
+
+  await returnToForeground();
 
   expect(await listRouteNames(services)).toEqual(['Karwendel loop']);
 });

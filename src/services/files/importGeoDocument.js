@@ -4,7 +4,12 @@ import { simplifyTrack } from '../../domain/route/simplifyTrack';
 import { buildThumbnailPath } from '../../domain/track/thumbnail';
 import { FormatError } from '../../formats/FormatError';
 import { splitFileName } from '../../utils/fileNames';
-import { listEncodingNotes, listSkippedPointNotes } from './importNotes';
+import {
+  appendNotes,
+  listEncodingNotes,
+  listSkippedPointNotes,
+  listThinningNotes,
+} from './importNotes';
 
 function hasEnoughPoints({ points }) {
   return points.length >= MIN_ROUTE_POINT_COUNT;
@@ -80,7 +85,7 @@ async function chooseItems(items, kind, { fileName, services }) {
   return (await services.importDialogs.askQuestion(question)).map((index) => items[index]);
 }
 
-function planRouteImport({ name, points, allowsThinning, skippedPointCount }, { services }) {
+function convertToRoute({ name, points, allowsThinning, skippedPointCount }) {
   const isTooLong = allowsThinning && points.length > MAX_SIMPLIFIED_POINT_COUNT;
   const routePoints = (isTooLong ? simplifyTrack(points) : points).map((point) => ({
     lat: point.lat,
@@ -88,46 +93,45 @@ function planRouteImport({ name, points, allowsThinning, skippedPointCount }, { 
     name: point.name ?? '',
     altM: point.altM ?? point.gpsAltM ?? null,
   }));
-  const thinningNote = {
-    key: 'files.notes.thinned',
-    values: { sourceCount: points.length, count: routePoints.length },
-  };
-  return {
-    runImport: () => services.routeImport.importRoute({ name, points: routePoints }),
-    notes: [
-      ...(routePoints.length < points.length ? [thinningNote] : []),
+  const notes = [
+    ...listThinningNotes(points.length, routePoints.length),
+    ...listSkippedPointNotes(skippedPointCount),
+    ...listEncodingNotes([name, ...routePoints.map((point) => point.name)]),
+  ];
+  return { name, points: routePoints, notes };
+}
+
+async function importRoutes(items, { services }) {
+  const routes = items.map(convertToRoute);
+  const reports = await services.routeImport.importRoutes(routes);
+  return reports.map((report, index) => appendNotes(report, routes[index].notes));
+}
+
+async function importFlights(items, { services }) {
+  const reports = await services.flightImport.importFlights(items);
+  return items.map(({ name, skippedPointCount }, index) =>
+    appendNotes(reports[index], [
       ...listSkippedPointNotes(skippedPointCount),
-      ...listEncodingNotes([name, ...routePoints.map((point) => point.name)]),
-    ],
-  };
+      ...listEncodingNotes([name]),
+    ]),
+  );
 }
 
-function planFlightImport({ name, points, skippedPointCount }, { services }) {
-  return {
-    runImport: () => services.flightImport.importFlight({ name, points }),
-    notes: [...listSkippedPointNotes(skippedPointCount), ...listEncodingNotes([name])],
-  };
+async function importBookmarks([{ name, points: waypoints }], context) {
+  const { services, archive, reportProgress } = context;
+  const request = { name, waypoints, archive, reportProgress };
+  const report = await services.bookmarkImport.importWaypoints(request);
+  const texts = [name, ...waypoints.map((point) => `${point.name} ${point.description}`)];
+  return [appendNotes(report, listEncodingNotes(texts))];
 }
 
-function planBookmarkImport({ name, points: waypoints }, { services, archive, reportProgress }) {
-  return {
-    runImport: () =>
-      services.bookmarkImport.importWaypoints({ name, waypoints, archive, reportProgress }),
-    notes: listEncodingNotes([name, ...waypoints.map((point) => point.name + point.description)]),
-  };
-}
-
-const IMPORT_PLANNERS = {
-  route: planRouteImport,
-  flight: planFlightImport,
-  bookmarks: planBookmarkImport,
-};
+const ITEM_IMPORTERS = { route: importRoutes, flight: importFlights, bookmarks: importBookmarks };
 
 /**
- * Decides, with the user where needed, what to import from a result of `parseGpx` or its shape.
- * Resolves with the steps of the import (see importFormats.js), and with none if the user cancels.
+ * Decides, with the user where needed, what to take from a result of `parseGpx` or its shape, and
+ * stores all of that or nothing. Resolves with one report per item, and with none if the user cancels.
  */
-export async function planGeoImport(document, context) {
+export async function importGeoDocument(document, context) {
   const itemsByKind = listItemsByKind(document);
   const kind = await chooseKind(document, itemsByKind, context);
   if (kind === null) {
@@ -139,8 +143,10 @@ export async function planGeoImport(document, context) {
     name: item.name ?? (items.length === 1 ? documentName : `${documentName} ${index + 1}`),
   }));
   const items = await chooseItems(namedItems, kind, context);
-  return items.map((item) => ({
-    ...IMPORT_PLANNERS[kind](item, context),
-    itemName: items.length > 1 ? item.name : null,
-  }));
+  if (items.length === 0) {
+    return [];
+  }
+  // Converting a track blocks JavaScript, so the question must leave the screen first.
+  await context.services.platform.clock.yieldToEventLoop();
+  return ITEM_IMPORTERS[kind](items, context);
 }
