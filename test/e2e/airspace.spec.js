@@ -159,7 +159,7 @@ test.describe('warnings', () => {
     await app.advanceSimulation(NEAR_TIME_S);
 
     await expect(airspace.getBanner('TMA ALPINA 2')).toContainText(
-      /Airspace 1\d\d\sm above.*Class D · in\s\d\d\ss/,
+      /Airspace 1\d\d\sm above.*Class D, in\s\d\d\ss/,
     );
   });
 

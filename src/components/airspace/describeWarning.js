@@ -1,6 +1,6 @@
 import { MILLIS_PER_SECOND } from '../../config/units';
 import { VERTICAL_WEIGHT } from '../../domain/airspace/proximity';
-import { getShortName, joinDetails } from './airspaceText';
+import { getShortName } from './airspaceText';
 
 function getTitle({ level, horizontalM, verticalM, direction }, { formatter, t }) {
   if (level !== 'near') {
@@ -16,21 +16,19 @@ export function describeWarning(warning, hasFix, { formatter, t }) {
   const { airspace, level, entryTimeS, uncertainty, gapM, toleranceM } = warning;
   const identity = [getShortName(airspace, t), t(`airspace.categories.${airspace.category}`)];
   if (!hasFix) {
-    return { title: t('airspace.warning.noFix'), message: joinDetails(identity) };
+    return { title: t('airspace.warning.noFix'), message: identity.join(', ') };
   }
   const hasEntryTime = level === 'near' && entryTimeS >= 1;
   const dependsOnGpsLevel = toleranceM > 0 && gapM > -toleranceM;
-  return {
-    title: getTitle(warning, { formatter, t }),
-    message: joinDetails([
-      ...identity,
-      hasEntryTime &&
-        t('airspace.warning.entryTime', {
-          time: formatter.formatDuration(entryTimeS * MILLIS_PER_SECOND).text,
-        }),
-      uncertainty !== null && t(`airspace.warning.uncertain.${uncertainty}`),
-      dependsOnGpsLevel && t('airspace.warning.byGps'),
-      airspace.isIncomplete && t('airspace.warning.incomplete'),
-    ]),
-  };
+  const details = [
+    ...identity,
+    hasEntryTime &&
+      t('airspace.warning.entryTime', {
+        time: formatter.formatDuration(entryTimeS * MILLIS_PER_SECOND).text,
+      }),
+    uncertainty !== null && t(`airspace.warning.uncertain.${uncertainty}`),
+    dependsOnGpsLevel && t('airspace.warning.byGps'),
+    airspace.isIncomplete && t('airspace.warning.incomplete'),
+  ].filter(Boolean);
+  return { title: getTitle(warning, { formatter, t }), message: details.join(', ') };
 }

@@ -5,6 +5,7 @@ import {
   buildCircle,
   buildCorridor,
 } from '../../domain/airspace/outlineShapes';
+import { isSamePosition } from '../../domain/geo/isSamePosition';
 import { assertVertexCount } from './assertVertexCount';
 import { parseDecimal, parsePositions } from './parsePositions';
 
@@ -115,10 +116,6 @@ export const GEOMETRY_READERS = {
   DA: readArcByBearings,
   DB: readArcByEndPoints,
 };
-
-function isSamePosition(first, second) {
-  return first.lat === second.lat && first.lon === second.lon;
-}
 
 function removeRepeatedVertices(vertices) {
   return vertices.filter(

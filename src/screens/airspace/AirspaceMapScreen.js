@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAirspaceInspector } from '../../components/airspace/useAirspaceInspector';
 import AppText from '../../components/AppText';
-import IconButton from '../../components/IconButton';
 import AirspaceLayer from '../../components/map/AirspaceLayer';
 import BaseMap from '../../components/map/BaseMap';
+import MapBackButton from '../../components/map/MapBackButton';
 import PositionLayer from '../../components/map/PositionLayer';
 import { mergeBounds } from '../../domain/airspace/bounds';
 import { useAirspaceLibrary } from '../../hooks/useAirspace';
@@ -20,7 +20,7 @@ function calculateFileBbox({ airspaces }) {
 }
 
 /** The map around the file `fileName`. A file is named, not identified, because an import replaces it. */
-export default function AirspaceMapScreen({ navigation, route }) {
+export default function AirspaceMapScreen({ route }) {
   const t = useTranslator();
   const insets = useSafeAreaInsets();
   const { inspectPosition, airspaceSheet } = useAirspaceInspector();
@@ -45,12 +45,7 @@ export default function AirspaceMapScreen({ navigation, route }) {
         className="absolute flex-row items-center gap-2"
         style={{ top, left: insets.left + TOOLBAR_MARGIN, right: insets.right + TOOLBAR_MARGIN }}
       >
-        <IconButton
-          variant="map"
-          icon="arrow-back"
-          label={t('common.back')}
-          onPress={() => navigation.goBack()}
-        />
+        <MapBackButton />
         <View className="min-h-[52px] shrink justify-center rounded-mapButton bg-panel px-3.5 py-1">
           <AppText role="heading" variant="rowTitle" numberOfLines={1}>
             {fileName}

@@ -2,7 +2,7 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import ErrorState from '../../components/ErrorState';
 import Header from '../../components/Header';
-import IconButton from '../../components/IconButton';
+import ImportButton from '../../components/ImportButton';
 import ScrollContent from '../../components/ScrollContent';
 import SkeletonList from '../../components/SkeletonList';
 import { useServices } from '../../context/ServicesContext';
@@ -11,9 +11,9 @@ import { useTranslator } from '../../hooks/useSettings';
 import CategorySections from './CategorySections';
 import FileSection from './FileSection';
 
-function AirspaceContent({ onImport }) {
+function AirspaceContent() {
   const t = useTranslator();
-  const { airspaceLibrary } = useServices();
+  const { airspaceLibrary, fileImport } = useServices();
   const { status, error, files, index } = useAirspaceLibrary();
   if (status === 'loading') {
     return <SkeletonList />;
@@ -35,7 +35,10 @@ function AirspaceContent({ onImport }) {
         title={t('airspace.emptyTitle')}
         message={t('airspace.emptyMessage')}
       >
-        <Button label={t('airspace.importFile')} onPress={onImport} />
+        <Button
+          label={t('airspace.importFile')}
+          onPress={() => fileImport.pickAndImportFile('airspace')}
+        />
       </EmptyState>
     );
   }
@@ -49,19 +52,12 @@ function AirspaceContent({ onImport }) {
 
 export default function AirspaceScreen() {
   const t = useTranslator();
-  const { fileImport } = useServices();
-  const importFile = () => fileImport.pickAndImportFile('airspace');
   return (
     <>
       <Header title={t('airspace.title')} hasBackButton>
-        <IconButton
-          variant="header"
-          icon="download-outline"
-          label={t('common.importFile')}
-          onPress={importFile}
-        />
+        <ImportButton kind="airspace" />
       </Header>
-      <AirspaceContent onImport={importFile} />
+      <AirspaceContent />
     </>
   );
 }

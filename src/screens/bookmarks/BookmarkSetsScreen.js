@@ -7,6 +7,7 @@ import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
+import ImportButton from '../../components/ImportButton';
 import ListRow from '../../components/ListRow';
 import NameDialog from '../../components/overlays/NameDialog';
 import QueryContent from '../../components/QueryContent';
@@ -54,12 +55,7 @@ export default function BookmarkSetsScreen({ navigation }) {
   return (
     <>
       <Header title={t('bookmarks.title')} hasBackButton>
-        <IconButton
-          variant="header"
-          icon="download-outline"
-          label={t('common.importFile')}
-          onPress={importFile}
-        />
+        <ImportButton kind="bookmarks" />
         <IconButton
           variant="header"
           icon="add"
