@@ -17,17 +17,19 @@ export default memo(function TileLayer({ sourceId }) {
   const regions = useDrawnRegions(sourceId);
   const tileRevision = useTileRevision();
   const isConnected = useIsConnected();
+  const layers = buildTileLayers({ source, regions, getUrlTemplate });
 
-  return buildTileLayers({ source, regions, getUrlTemplate }).map((layer, index) => {
+  return layers.map((layer, index) => {
     // Mapbox applies a source's properties only at creation and stacks layers in the order of their
     // creation, so all get new ids together. A change of the network only hides layers.
-    const id = `tiles-${source.id}-${tileRevision}-${index}`;
+    const id = `tiles-${source.id}-${tileRevision}-${index}-of-${layers.length}`;
     return (
       <RasterSource
         key={id}
         id={id}
         tileUrlTemplates={[layer.urlTemplate]}
-        tms={layer.isTms}
+        // On iOS, RNMBXRasterSourceComponentView.mm reads any tms value as true, even false.
+        tms={layer.isTms ? true : undefined}
         tileSize={layer.tileSize}
         minZoomLevel={layer.minZoom}
         maxZoomLevel={layer.maxZoom}

@@ -1,12 +1,13 @@
 import { joinUri } from '../../utils/joinUri';
 
-// A tile set can mix image formats. The map recognizes each by its content.
-const TILE_EXTENSION = '.tile';
-const TILE_URI_PATTERN = /\/(\d+)\/(\d+)\/(\d+)\.tile$/;
+// A URL template has one extension, but a tile set can mix PNG, JPEG and WebP. Mapbox decodes a
+// tile by its content.
+const TILE_EXTENSION = '.png';
+const TILE_URI_PATTERN = /\/(\d+)\/(\d+)\/(\d+)\.png$/;
 const MAX_BLOCKING_MILLIS = 50;
 
 /**
- * The layout of saved tiles: tiles/REGION_ID/LAYER/Z/X/Y.tile, where LAYER is 'map' or 'terrain'.
+ * The layout of saved tiles: tiles/REGION_ID/LAYER/Z/X/Y.png, where LAYER is 'map' or 'terrain'.
  * Each region owns its directory, so deleting one never affects another.
  */
 export function createTileFiles({ platform }) {

@@ -87,7 +87,7 @@ describe('round trip', () => {
     const copy = await importBytes(await exportRegion(services, region.id));
 
     expect(readRegionFiles(services, copy.id)).toEqual({
-      'terrain/10/544/358.tile': LAUNCH_TERRAIN_ROW[3],
+      'terrain/10/544/358.png': LAUNCH_TERRAIN_ROW[3],
     });
   });
 });
@@ -156,7 +156,7 @@ describe('import of a package from another program', () => {
   ])('reads one with %s', async (_, finalSql) => {
     const region = await importBytes(await buildMbtiles({ rows: [LAUNCH_ROW], finalSql }));
 
-    expect(readRegionFiles(services, region.id)).toEqual({ 'map/10/544/358.tile': LAUNCH_ROW[3] });
+    expect(readRegionFiles(services, region.id)).toEqual({ 'map/10/544/358.png': LAUNCH_ROW[3] });
   });
 
   test('shows an HTML attribution as text', async () => {

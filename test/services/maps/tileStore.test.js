@@ -46,7 +46,7 @@ describe('download', () => {
   test('stores a tile under z/x/y although the host orders its URL z/y/x', async () => {
     const regionId = await downloadTestRegion(services);
 
-    expect(readRegionFiles(services, regionId)['map/10/544/358.tile']).toEqual(
+    expect(readRegionFiles(services, regionId)['map/10/544/358.png']).toEqual(
       createMapTile(`${TOPPLUS_URL}/10/358/544.png`),
     );
   });
@@ -67,8 +67,8 @@ describe('download', () => {
 
     const paths = Object.keys(readRegionFiles(services, regionId));
     expect(paths.filter((path) => path.startsWith('map/10/'))).toEqual([
-      'map/10/0/560.tile',
-      'map/10/1023/560.tile',
+      'map/10/0/560.png',
+      'map/10/1023/560.png',
     ]);
   });
 
