@@ -50,7 +50,7 @@ function checkMap({ mapFraction, terrainFraction, missingBytes, isDownloading },
     return reportProblem('mapUnavailable', 'importMap', { percent });
   }
   if (!isOnline) {
-    return reportProblem('mapOffline', 'importMap', { percent });
+    return reportProblem(isMapSaved ? 'terrainOffline' : 'mapOffline', 'importMap', { percent });
   }
   const reason = isMapSaved ? 'terrainMissing' : 'mapMissing';
   return reportProblem(reason, 'downloadMap', { percent, byteCount: missingBytes });

@@ -46,6 +46,7 @@ export default {
     mapMissing: '%{percent}% saved · %{size} more',
     terrainMissing: '%{percent}% of the terrain · %{size} more',
     mapOffline: '%{percent}% saved · go online, or import a map package',
+    terrainOffline: '%{percent}% of the terrain · go online, or import a map package',
     mapUnavailable: '%{percent}% saved · no download for this area',
     mapDownloading: 'Saving. Keep Ridgewing open.',
     airspaceCovered: 'Covers this area · %{age}',

@@ -1,5 +1,5 @@
 export default {
-  title: 'Проверка к старту',
+  title: 'Готовность к старту',
   problemCount: {
     one: '%{count} замечание до старта',
     few: '%{count} замечания до старта',
@@ -58,6 +58,7 @@ export default {
     mapMissing: 'Скачано %{percent}% · ещё около %{size}',
     terrainMissing: 'Рельеф: %{percent}% · ещё около %{size}',
     mapOffline: 'Скачано %{percent}% · нужен интернет или файл карты',
+    terrainOffline: 'Рельеф: %{percent}% · нужен интернет или файл карты',
     mapUnavailable: 'Скачано %{percent}% · этот район скачать нельзя',
     mapDownloading: 'Скачивается. Не закрывайте Ridgewing.',
     airspaceCovered: 'Есть для всего района · %{age}',

@@ -63,14 +63,30 @@ export function createTileStore(services) {
     await downloadQueue.enqueueRegion(regionId);
   }
 
+  function canSupplyArea(source, bbox) {
+    // A national source has no tiles beyond the border, even within its bounds.
+    const hasMissingTiles = regionCatalog
+      .listRegions()
+      .some(
+        (region) =>
+          region.sourceId === source.id &&
+          region.stopReason === 'missingTiles' &&
+          containsBbox(region.bbox, bbox),
+      );
+    return (
+      source.urlTemplate !== null &&
+      source.maxZoom >= MIN_NAVIGATION_ZOOM &&
+      containsBbox(source.bounds, bbox) &&
+      !hasMissingTiles
+    );
+  }
+
   /** Selects bbox in the Fly screen's source, or in the default one if that cannot supply it. */
   async function selectArea(bbox) {
     const { selectedSource } = mapSources.store.getState();
-    const canSupplyArea =
-      selectedSource.urlTemplate !== null &&
-      selectedSource.maxZoom >= MIN_NAVIGATION_ZOOM &&
-      containsBbox(selectedSource.bounds, bbox);
-    const source = canSupplyArea ? selectedSource : mapSources.getSource(DEFAULT_MAP_SOURCE_ID);
+    const source = canSupplyArea(selectedSource, bbox)
+      ? selectedSource
+      : mapSources.getSource(DEFAULT_MAP_SOURCE_ID);
     const selection = {
       sourceId: source.id,
       bbox: padBbox(bbox, AREA_MARGIN_M),

@@ -46,6 +46,7 @@ test.each([
   ['mapMissing', 'downloadMap', changeMap({ mapFraction: 0.72 })],
   ['terrainMissing', 'downloadMap', changeMap({ terrainFraction: 0 })],
   ['mapOffline', 'importMap', { ...changeMap({ mapFraction: 0 }), isOnline: false }],
+  ['terrainOffline', 'importMap', { ...changeMap({ terrainFraction: 0 }), isOnline: false }],
   ['mapUnavailable', 'importMap', changeMap({ mapFraction: 0, missingBytes: null })],
   ['checkFailed', 'retryChecks', { mapCoverage: { data: SAVED_MAP, isError: true } }],
   ['airspaceMissing', 'importAirspace', changeAirspace(0, null)],

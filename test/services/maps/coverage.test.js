@@ -95,6 +95,15 @@ describe('downloadArea', () => {
     expect((await downloadArea()).sourceId).toBe('topplusopen');
   });
 
+  test("uses the default source after the Fly screen's has lacked tiles of the area", async () => {
+    await services.mapSources.selectSource('basemap-at');
+    services.platform.tileHost.setFault(404, (url) => url.includes('/13/'));
+    await downloadArea();
+    await runForDuration(services, 30_000);
+
+    expect((await downloadArea()).sourceId).toBe('topplusopen');
+  });
+
   test('lowers the zoom until a large area fits the limit', async () => {
     services.platform.tileHost.setFault('slow');
 
