@@ -1,3 +1,4 @@
+import { calculateMedian } from '../../utils/calculateMedian';
 import { createLineAssembler } from './createLineAssembler';
 import { parsePressureSentence } from './parsePressureSentence';
 import { createPressureReading } from './pressureReading';
@@ -40,8 +41,7 @@ function createSpikeFilter() {
     if (pressuresHpa.length < MEDIAN_WINDOW_SIZE) {
       return null;
     }
-    const [, pressureHpa] = [...pressuresHpa].sort((first, second) => first - second);
-    return { ...reading, pressureHpa };
+    return { ...reading, pressureHpa: calculateMedian(pressuresHpa) };
   };
 }
 
