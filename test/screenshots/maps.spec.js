@@ -50,6 +50,19 @@ test('empty list, sources and the custom source form', async ({ app, page, t, ca
   await captureScreen('maps-delete-source');
 });
 
+test('list that is loading or unreadable', async ({ app, captureScreen }) => {
+  await app.openApp({ scenario: 'none' });
+  await app.evaluate(({ services }) => {
+    services.regionCatalog.loadRegions = () =>
+      new Promise((_resolve, reject) => Object.assign(window, { rejectLoading: reject }));
+  });
+  await app.openTab('Maps');
+  await captureScreen('maps-loading');
+
+  await app.evaluate(() => window.rejectLoading(new Error('disk I/O error')));
+  await captureScreen('maps-load-failed');
+});
+
 test('downloads', async ({ app, page, t, captureScreen }) => {
   await app.openApp({ scenario: 'none', sampleData: ['maps'] });
   await app.openTab('Maps');

@@ -6,6 +6,7 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
+import ImportButton from '../../components/ImportButton';
 import QueryContent from '../../components/QueryContent';
 import { CONTENT_STYLE } from '../../components/ScrollContent';
 import SectionLabel from '../../components/SectionLabel';
@@ -34,7 +35,7 @@ export default function MapsScreen({ navigation }) {
   const formatter = useFormatter();
   const { fileImport, regionCatalog } = useServices();
   const regions = useRegions();
-  const loading = useQuery({
+  const catalogQuery = useQuery({
     queryKey: ['regionCatalog'],
     queryFn: () => regionCatalog.loadRegions().then(() => true),
   });
@@ -52,12 +53,7 @@ export default function MapsScreen({ navigation }) {
   return (
     <>
       <Header title={t('app.tabs.Maps')}>
-        <IconButton
-          variant="header"
-          icon="download-outline"
-          label={t('maps.importPackage')}
-          onPress={importPackage}
-        />
+        <ImportButton kind="region" label={t('maps.importPackage')} />
         <IconButton
           variant="header"
           icon="add"
@@ -65,7 +61,7 @@ export default function MapsScreen({ navigation }) {
           onPress={openSelection}
         />
       </Header>
-      <QueryContent query={loading}>
+      <QueryContent query={catalogQuery}>
         {() => (
           <SectionList
             sections={groupRegions(regions, t, formatter)}

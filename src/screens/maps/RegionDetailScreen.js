@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
-import IconButton from '../../components/IconButton';
 import BaseMap from '../../components/map/BaseMap';
+import MapBackButton from '../../components/map/MapBackButton';
 import MapPanelLayout from '../../components/map/MapPanelLayout';
 import StatGrid from '../../components/StatGrid';
 import { measureBbox } from '../../domain/tiles/bbox';
@@ -44,14 +44,7 @@ export default function RegionDetailScreen({ navigation, route }) {
             <RegionOutlineLayer selectedRegionId={region.id} />
           </BaseMap>
         )}
-        toolbar={
-          <IconButton
-            variant="map"
-            icon="arrow-back"
-            label={t('common.back')}
-            onPress={() => navigation.goBack()}
-          />
-        }
+        toolbar={<MapBackButton />}
         header={
           <View className="-mr-3 flex-row items-center">
             <AppText role="heading" variant="title" numberOfLines={2} className="flex-1">

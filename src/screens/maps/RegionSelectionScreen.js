@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
+import MapBackButton from '../../components/map/MapBackButton';
 import MapPanelLayout from '../../components/map/MapPanelLayout';
 import NameDialog from '../../components/overlays/NameDialog';
 import { DEFAULT_MAP_SOURCE_ID } from '../../config/mapSources';
@@ -63,12 +64,7 @@ export default function RegionSelectionScreen({ navigation, route }) {
         )}
         toolbar={
           <>
-            <IconButton
-              variant="map"
-              icon="arrow-back"
-              label={t('common.back')}
-              onPress={() => navigation.goBack()}
-            />
+            <MapBackButton />
             {hasPosition && (
               <IconButton
                 variant="map"

@@ -1,6 +1,6 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
 import AppText from '../../components/AppText';
 import { moveFrame, resizeFrame } from '../../domain/tiles/selectionFrame';
 import { useTranslator } from '../../hooks/useSettings';
@@ -23,7 +23,7 @@ const CORNER_EDGES = {
  */
 export default function SelectionFrame({ frame, limits, sizeText, onChange }) {
   const t = useTranslator();
-  const startFrame = useSharedValue(frame);
+  const [startFrame, setStartFrame] = useState(null);
   const { left, top, right, bottom } = frame;
   const height = bottom - top;
   const labelX = clampNumber(
@@ -36,10 +36,11 @@ export default function SelectionFrame({ frame, limits, sizeText, onChange }) {
     return Gesture.Pan()
       .runOnJS(true)
       .minDistance(0)
-      .onBegin(() => startFrame.set(frame))
+      .onBegin(() => setStartFrame(frame))
       .onUpdate(({ translationX, translationY }) =>
-        onChange(transformFrame(startFrame.get(), { x: translationX, y: translationY })),
-      );
+        onChange(transformFrame(startFrame ?? frame, { x: translationX, y: translationY })),
+      )
+      .onFinalize(() => setStartFrame(null));
   }
 
   return (

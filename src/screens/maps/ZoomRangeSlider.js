@@ -1,6 +1,6 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
 import AppText from '../../components/AppText';
 import { formatZoomRange } from '../../domain/tiles/zoomLevels';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
@@ -26,7 +26,7 @@ const DETAIL_LEVELS = [
 export default function ZoomRangeSlider({ source, minZoom, maxZoom, onChange }) {
   const t = useTranslator();
   const [size, handleLayout] = useLayoutSize();
-  const fixedZoom = useSharedValue(minZoom);
+  const [fixedZoom, setFixedZoom] = useState(null);
   const trackWidth = size ? size.width - THUMB_SIZE : 0;
   const stepWidth = trackWidth / Math.max(source.maxZoom - source.minZoom, 1);
   const detailZoom = maxZoom + Math.log2(source.tileSize / 256);
@@ -45,8 +45,9 @@ export default function ZoomRangeSlider({ source, minZoom, maxZoom, onChange }) 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onBegin(({ x }) => fixedZoom.set(getFartherZoom(x)))
-    .onUpdate(({ x }) => selectRange(fixedZoom.get(), getZoomAt(x)));
+    .onBegin(({ x }) => setFixedZoom(getFartherZoom(x)))
+    .onUpdate(({ x }) => selectRange(fixedZoom ?? getFartherZoom(x), getZoomAt(x)))
+    .onFinalize(() => setFixedZoom(null));
   const tapGesture = Gesture.Tap()
     .runOnJS(true)
     .onStart(({ x }) => selectRange(getFartherZoom(x), getZoomAt(x)));
@@ -55,7 +56,8 @@ export default function ZoomRangeSlider({ source, minZoom, maxZoom, onChange }) 
     return (
       <View
         accessible
-        role="slider"
+        // With role="slider", iOS would not get the trait that lets VoiceOver adjust the value.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={source.minZoom}
         aria-valuemax={source.maxZoom}
