@@ -3,6 +3,13 @@ import { MapContext } from './mapContext';
 
 const TRANSPARENT_PIXEL = { width: 1, height: 1, data: new Uint8Array(4) };
 
+function replaceImage(map, name, image, options) {
+  if (map.hasImage(name)) {
+    map.removeImage(name);
+  }
+  map.addImage(name, image, options);
+}
+
 function MapImage({ name, entry }) {
   const map = use(MapContext);
   const { uri, width } = entry.image ?? entry;
@@ -13,16 +20,14 @@ function MapImage({ name, entry }) {
       return undefined;
     }
     const image = new Image();
-    // The placeholder keeps MapLibre from reporting a missing image while the file loads.
-    map.addImage(name, TRANSPARENT_PIXEL, { sdf });
-    image.onload = () => {
-      map.removeImage(name);
-      map.addImage(name, image, { sdf, pixelRatio: scale ?? image.width / width });
-    };
+    // The placeholder keeps MapLibre from reporting a missing image during loading and unmounting.
+    replaceImage(map, name, TRANSPARENT_PIXEL, { sdf });
+    image.onload = () =>
+      replaceImage(map, name, image, { sdf, pixelRatio: scale ?? image.width / width });
     image.src = uri;
     return () => {
       image.onload = null;
-      map.removeImage(name);
+      replaceImage(map, name, TRANSPARENT_PIXEL, { sdf });
     };
   }, [map, name, uri, width, sdf, scale]);
 
