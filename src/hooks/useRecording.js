@@ -6,12 +6,16 @@ export function useIsRecording() {
   return useStore(useServices().recorder.store, ({ flight }) => flight !== null);
 }
 
-/** Recording needs the location permission and a GPS receiver. It may start before the first fix. */
+/**
+ * Recording needs the location permission and a GPS receiver. It may start before the first fix,
+ * indoors for example; a search timeout prevents it only on a device that may have no receiver.
+ */
 export function useCanRecord() {
   const { locationAccess, sensorInput } = useServices();
-  const hasAccess = useStore(locationAccess.store, ({ problem }) => problem === null);
+  const problem = useStore(locationAccess.store, (state) => state.problem);
+  const isGpsUncertain = useStore(locationAccess.store, (state) => state.isGpsUncertain);
   const hasTimedOut = useStore(sensorInput.store, ({ signal }) => signal === 'timedOut');
-  return hasAccess && !hasTimedOut;
+  return problem === null && !(isGpsUncertain && hasTimedOut);
 }
 
 /** Returns the function that ends a recording or interrupted flight and opens it. */

@@ -34,6 +34,8 @@ async function getAccess() {
     areServicesEnabled: provider.locationServicesEnabled,
     // Android's gpsAvailable is also false while services are off, and iOS omits it.
     hasGps: !provider.locationServicesEnabled || provider.gpsAvailable !== false,
+    // Every iPhone has GPS, but a Wi-Fi iPad has none.
+    isGpsUncertain: Platform.OS === 'ios' && Platform.isPad,
   };
 }
 

@@ -4,6 +4,7 @@ const GRANTED_ACCESS = {
   hasBackgroundPermission: false,
   areServicesEnabled: true,
   hasGps: true,
+  isGpsUncertain: false,
 };
 
 /** As on a phone, the watcher pauses in the background and the task starts only in the foreground. */

@@ -31,6 +31,7 @@ describe('getAccess', () => {
       hasBackgroundPermission: false,
       areServicesEnabled: true,
       hasGps: true,
+      isGpsUncertain: false,
     });
   });
 

@@ -1,31 +1,44 @@
 import { createStore } from 'zustand/vanilla';
 import { advanceFixTimeline, createFixTimeline } from '../../domain/track/fixTimeline';
 import { isFixAccurate, sortByTime } from '../../domain/track/loggingRules';
+import { createTimestampFilter, filterTimestamps } from '../../domain/track/timestampFilter';
 import { createTrackPoint } from '../../domain/track/trackPoint';
 
-// A stream can start with the system's cached position, from another time and place.
-const MAX_FIRST_FIX_AGE_MILLIS = 30_000;
+function getLastDelivery(flight) {
+  if (!flight?.lastPointJson) {
+    return null;
+  }
+  return { t: JSON.parse(flight.lastPointJson).t, receivedAt: flight.lastFixAt };
+}
+
+/** The two spans are on different clocks: that of the fixes, then that of the device. */
+function calculateRecordingAge(flight, now) {
+  const storedMillis = (getLastDelivery(flight)?.t ?? flight.startedAt) - flight.startedAt;
+  return storedMillis + Math.max(0, now - flight.lastFixAt);
+}
 
 /**
  * Takes fixes from the watcher and the task to the instruments and the recorder.
- * Its store says whether the device clock has jumped during the current recording.
+ * Its store says whether the clock of the fixes has jumped during the current recording.
  */
 export function createFixProcessor({ platform, settings, messages, instruments, recorder }) {
   const { clock } = platform;
   const store = createStore(() => ({ hasClockJumped: false }));
+  let timestampFilter = createTimestampFilter();
   let timeline = createFixTimeline();
   let instrumentTime = -Infinity;
-  let currentStream = null;
 
-  function removeCachedFix(fixes, stream) {
-    const isNewStream = stream !== currentStream;
-    currentStream = stream;
+  function selectUsableFixes(batch) {
     const { flight } = recorder.store.getState();
-    // A task without the UI has no flight in memory yet, and its first batch is no cached position.
-    const streamStartedAt =
-      stream === 'watcher' ? clock.getTime() : (flight?.lastFixAt ?? -Infinity);
-    const isCached = isNewStream && streamStartedAt - fixes[0]?.t > MAX_FIRST_FIX_AGE_MILLIS;
-    return isCached ? fixes.slice(1) : fixes;
+    const now = clock.getTime();
+    const accurateFixes = sortByTime(batch.filter(isFixAccurate));
+    const { filter, fixes } = filterTimestamps(timestampFilter, accurateFixes, {
+      now,
+      // A late batch can be from any part of the recording.
+      maxAgeMillis: flight === null ? 0 : calculateRecordingAge(flight, now),
+    });
+    timestampFilter = filter;
+    return fixes;
   }
 
   function correctTimes(fixes) {
@@ -33,6 +46,7 @@ export function createFixProcessor({ platform, settings, messages, instruments, 
     timeline = advanceFixTimeline(timeline, fixes, {
       now: clock.getTime(),
       monotonicTime: clock.getMonotonicTime(),
+      skewMillis: timestampFilter.skewMillis,
     });
     if (timeline.hasClockJumped && !hadClockJumped && recorder.store.getState().flight !== null) {
       store.setState({ hasClockJumped: true });
@@ -48,7 +62,8 @@ export function createFixProcessor({ platform, settings, messages, instruments, 
     instrumentTime = fix.t;
     try {
       const flightState = instruments.addSample({ type: 'fix', t: receivedAt, fix, stream });
-      return createTrackPoint(flightState.fix, flightState);
+      // flightState.fix can have a derived speed, with which a position jump would set the maximum.
+      return createTrackPoint(fix, flightState);
     } catch (error) {
       // A fault in an instrument or a warning must not cost the track.
       messages.showError(error);
@@ -57,22 +72,23 @@ export function createFixProcessor({ platform, settings, messages, instruments, 
   }
 
   function processFixes(batch, stream) {
-    const acceptedFixes = removeCachedFix(sortByTime(batch), stream).filter(isFixAccurate);
-    if (acceptedFixes.length === 0) {
+    const usableFixes = selectUsableFixes(batch);
+    if (usableFixes.length === 0) {
       return [];
     }
-    const fixes = correctTimes(acceptedFixes);
+    const fixes = correctTimes(usableFixes);
     // GPS time and device time can differ, so a fix's age counts from the newest fix of its batch.
-    const deviceTimeOffset = clock.getTime() - fixes[fixes.length - 1].t;
+    const deviceTimeOffset = clock.getTime() - fixes.at(-1).t;
     return fixes.map((fix) => applyFix(fix, fix.t + deviceTimeOffset, stream));
   }
 
   // Each recording has its own timeline, which continues after its stored points.
   recorder.store.subscribe(({ flight }, previous) => {
     if (flight?.id !== previous.flight?.id) {
-      const lastPointTime = JSON.parse(flight?.lastPointJson ?? null)?.t ?? null;
-      timeline = createFixTimeline(lastPointTime);
-      instrumentTime = lastPointTime ?? -Infinity;
+      const lastDelivery = getLastDelivery(flight);
+      timestampFilter = createTimestampFilter(lastDelivery);
+      timeline = createFixTimeline(lastDelivery?.t);
+      instrumentTime = lastDelivery?.t ?? -Infinity;
       store.setState({ hasClockJumped: false });
     }
   });
@@ -80,11 +96,6 @@ export function createFixProcessor({ platform, settings, messages, instruments, 
   return {
     store,
     dismissClockJump: () => store.setState({ hasClockJumped: false }),
-
-    /** Marks the next fix as the first of a stream. */
-    resetStream() {
-      currentStream = null;
-    },
 
     handleWatcherFix(fix) {
       processFixes([fix], 'watcher');
@@ -94,6 +105,10 @@ export function createFixProcessor({ platform, settings, messages, instruments, 
     async handleTaskFixes(fixes) {
       // Without stored settings the points are recorded with the default QNH.
       await settings.loadSettings().catch(messages.showError);
+      if (recorder.store.getState().flight === null) {
+        // After a failure, appendPoints keeps the points and loads the flight again.
+        await recorder.loadHeadlessFlight().catch(messages.showError);
+      }
       await recorder.appendPoints(processFixes(fixes, 'task'));
     },
   };

@@ -20,6 +20,7 @@ export function createLocationAccess({ platform }) {
   const store = createStore(() => ({
     problem: 'permissionUndetermined',
     hasBackgroundPermission: false,
+    isGpsUncertain: false,
   }));
 
   async function refreshAccess() {
@@ -27,6 +28,7 @@ export function createLocationAccess({ platform }) {
     store.setState({
       problem: findLocationProblem(access),
       hasBackgroundPermission: access.hasBackgroundPermission,
+      isGpsUncertain: access.isGpsUncertain,
     });
   }
 

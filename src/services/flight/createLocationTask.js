@@ -2,7 +2,7 @@ import { isAirTransport } from '../../config/transportTypes';
 
 /** Starts and stops the system task that delivers fixes while a flight is recorded. */
 export function createLocationTask({ platform, settings }) {
-  const { appState, location } = platform;
+  const { appState, location, logger } = platform;
 
   function waitUntilActive() {
     if (appState.isActive()) {
@@ -18,6 +18,15 @@ export function createLocationTask({ platform, settings }) {
     });
   }
 
+  async function isTaskRegistered() {
+    try {
+      return await location.isTaskRegistered();
+    } catch (error) {
+      logger.logError(error);
+      return false;
+    }
+  }
+
   return {
     /** Android refuses to start the task unless the app is active, as it is not under a prompt. */
     waitUntilActive,
@@ -31,12 +40,13 @@ export function createLocationTask({ platform, settings }) {
       });
     },
 
+    /** Never rejects: the recorder stops a task without a flight again at its next fix. */
     async stopTask() {
-      if (await location.isTaskRegistered()) {
-        await location.stopTask();
+      if (await isTaskRegistered()) {
+        await location.stopTask().catch(logger.logError);
       }
     },
 
-    isTaskRegistered: () => location.isTaskRegistered(),
+    isTaskRegistered,
   };
 }

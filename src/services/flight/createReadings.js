@@ -25,15 +25,16 @@ export function createReadings(services) {
 
   function collectReadings() {
     const flightState = instruments.store.getState();
-    const { flight } = recorder.store.getState();
+    const { flight, writeFailure } = recorder.store.getState();
     const { target, isFinished } = routeGuidance.store.getState();
     return {
       flightState,
       track: liveTrack.store.getState(),
       trip: flight && {
         durationMillis: calculateElapsedTime(flight, flightState),
-        distanceM: flight.distanceM,
-        maxSpeedMs: flight.maxSpeedMs,
+        // The summary covers only the written points.
+        distanceM: writeFailure ? null : flight.distanceM,
+        maxSpeedMs: writeFailure ? null : flight.maxSpeedMs,
       },
       target,
       isRouteFinished: isFinished,

@@ -7,12 +7,16 @@ import { createLocationTask } from './createLocationTask';
 const MAX_CONTINUATION_GAP_MILLIS = 30_000;
 const MAX_HEADLESS_GAP_MILLIS = MILLIS_PER_HOUR;
 
+// Every fix retries a failed write, so its cost must not grow with the number of pending points.
+const MAX_POINTS_PER_WRITE = 60;
+
 /**
  * The flight recorder. Its store holds the `flight` being recorded, the newest `interruptedFlight`,
  * and `writeFailure` ('storageFull' or 'writeFailed') while points wait in memory.
  */
 export function createRecorder(dependencies) {
-  const { platform, settings, dataChanges, flightRepository, recordingRepository } = dependencies;
+  const { platform, settings, messages, dataChanges, flightRepository, recordingRepository } =
+    dependencies;
   const { clock } = platform;
   const locationTask = createLocationTask(dependencies);
   const store = createStore(() => ({ flight: null, interruptedFlight: null, writeFailure: null }));
@@ -24,28 +28,33 @@ export function createRecorder(dependencies) {
 
   async function writePendingPoints(flightId) {
     try {
-      const flight = await recordingRepository.appendPoints(
-        flightId,
-        pendingPoints,
-        clock.getTime(),
-      );
-      pendingPoints = [];
-      store.setState({ flight, writeFailure: null });
+      // Without any point it still runs once, to store lastFixAt.
+      do {
+        const points = pendingPoints.slice(0, MAX_POINTS_PER_WRITE);
+        const flight = await recordingRepository.appendPoints(flightId, points, clock.getTime());
+        pendingPoints.splice(0, points.length);
+        store.setState({ flight, writeFailure: null });
+      } while (pendingPoints.length > 0);
     } catch (error) {
       store.setState({ writeFailure: isStorageFullError(error) ? 'storageFull' : 'writeFailed' });
       throw error;
     }
   }
 
-  /** Returns the flight that a task without the UI appends to, or null. */
-  async function findHeadlessFlight() {
-    const flight = isRecovered ? null : await recordingRepository.findLatestFlight('recording');
-    return flight && clock.getTime() - flight.lastFixAt <= MAX_HEADLESS_GAP_MILLIS ? flight : null;
+  async function loadHeadlessFlight() {
+    if (isRecovered || store.getState().flight !== null) {
+      return;
+    }
+    const flight = await recordingRepository.findLatestFlight('recording');
+    if (flight !== null && clock.getTime() - flight.lastFixAt <= MAX_HEADLESS_GAP_MILLIS) {
+      store.setState({ flight });
+    }
   }
 
   async function appendPoints(points) {
     pendingPoints.push(...points);
-    const flight = store.getState().flight ?? (await findHeadlessFlight());
+    await loadHeadlessFlight();
+    const { flight } = store.getState();
     if (flight === null) {
       pendingPoints = [];
       await locationTask.stopTask();
@@ -74,49 +83,64 @@ export function createRecorder(dependencies) {
     }
   }
 
+  async function isStillRunning(flight) {
+    // While writes fail, the stored lastFixAt is outdated, and an interruption would drop the points.
+    if (pendingPoints.length > 0) {
+      return true;
+    }
+    const hasRecentFix = clock.getTime() - flight.lastFixAt < MAX_CONTINUATION_GAP_MILLIS;
+    return hasRecentFix && locationTask.isTaskRegistered();
+  }
+
   async function recoverFlight() {
     if (isRecovered) {
       return;
     }
     const flight = await recordingRepository.findLatestFlight('recording');
-    const isStillRunning =
-      flight !== null &&
-      clock.getTime() - flight.lastFixAt < MAX_CONTINUATION_GAP_MILLIS &&
-      (await locationTask.isTaskRegistered());
-    store.setState({ flight: isStillRunning ? flight : null });
-    if (!isStillRunning) {
+    if (flight !== null && (await isStillRunning(flight))) {
+      store.setState({ flight });
+    } else {
+      store.setState({ flight: null, writeFailure: null });
       await locationTask.stopTask();
       // A full disk must not keep the app from starting.
-      await interruptStoredRecording().catch(dependencies.messages.showError);
+      await interruptStoredRecording().catch(messages.showError);
     }
     await refreshInterruptedFlight();
     isRecovered = true;
   }
 
   /** Starts the task before `openFlight` writes, so that a refused start leaves no flight behind. */
-  async function beginRecording(openFlight) {
+  async function beginRecording(transport, openFlight) {
     if (store.getState().flight === null) {
-      await locationTask.startTask(settings.store.getState().transport);
-      try {
-        await interruptStoredRecording();
-        store.setState({ flight: await openFlight() });
-      } catch (error) {
+      await interruptStoredRecording();
+      await locationTask.startTask(transport);
+      const flight = await openFlight().catch(async (error) => {
         await locationTask.stopTask();
         throw error;
-      }
+      });
+      store.setState({ flight });
       await refreshInterruptedFlight();
     }
     return store.getState().flight.id;
   }
 
-  function createFlight() {
+  function startRecording() {
+    const { transport } = settings.store.getState();
     const startedAt = clock.getTime();
-    return recordingRepository.createFlight({
-      id: platform.createUuid(),
-      name: settings.getFormatter().formatDateTime(startedAt),
-      transport: settings.store.getState().transport,
-      startedAt,
-    });
+    const name = settings.getFormatter().formatDateTime(startedAt);
+    return beginRecording(transport, () =>
+      recordingRepository.createFlight({ id: platform.createUuid(), name, transport, startedAt }),
+    );
+  }
+
+  async function resumeFlight(flightId) {
+    const flight = await flightRepository.getFlight(flightId);
+    // A gloved finger can press Finish and Resume together.
+    if (flight !== null && flight.state !== 'finished') {
+      await beginRecording(flight.transport, () =>
+        recordingRepository.reopenFlight(flightId, clock.getTime()),
+      );
+    }
   }
 
   async function finishFlight(flightId, name) {
@@ -152,12 +176,14 @@ export function createRecorder(dependencies) {
   // The interrupted flight can also be renamed or deleted in the log.
   dataChanges.addListener((entity) => {
     if (entity === 'flights' && store.getState().interruptedFlight !== null) {
-      enqueueTask(refreshInterruptedFlight).catch(dependencies.messages.showError);
+      enqueueTask(refreshInterruptedFlight).catch(messages.showError);
     }
   });
 
   return {
     store,
+    /** Loads the flight that a task without the UI appends to. Does nothing after recoverFlight. */
+    loadHeadlessFlight: () => enqueueTask(loadHeadlessFlight),
     /** Resolves when the points are committed, or queued after a write failure. */
     appendPoints: (points) => enqueueTask(appendPoints, points),
     /**
@@ -166,11 +192,8 @@ export function createRecorder(dependencies) {
      */
     recoverFlight: () => enqueueInForeground(recoverFlight),
     /** Resolves with the id of the new flight. */
-    startRecording: () => enqueueInForeground(beginRecording, createFlight),
-    resumeFlight: (flightId) =>
-      enqueueInForeground(beginRecording, () =>
-        recordingRepository.reopenFlight(flightId, clock.getTime()),
-      ),
+    startRecording: () => enqueueInForeground(startRecording),
+    resumeFlight: (flightId) => enqueueInForeground(resumeFlight, flightId),
     /**
      * Ends a recording or interrupted flight and resolves with its id, or with null if it had no
      * points and was discarded. If it rejects, the flight is still open.

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { MILLIS_PER_MINUTE, MILLIS_PER_SECOND } from '../../config/units';
 
-// iOS cannot report missing GPS hardware; a search this long is the only sign of it.
+// A receiver under open sky has a fix well within this time.
 const SEARCH_TIMEOUT_MILLIS = 2 * MILLIS_PER_MINUTE;
 const ACCESS_CHECK_INTERVAL_MILLIS = 5000;
 
@@ -31,7 +31,6 @@ export function createSensorInput(dependencies) {
       const shouldWatch = appState.isActive() && hasLocationAccess() && !isRecording;
       if (shouldWatch && stopWatcher === null) {
         searchStartedAt = clock.getMonotonicTime();
-        fixProcessor.resetStream();
         stopWatcher = await location.watchFixes(fixProcessor.handleWatcherFix);
       } else if (!shouldWatch && stopWatcher !== null) {
         stopWatcher();

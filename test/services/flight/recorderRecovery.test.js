@@ -59,6 +59,30 @@ describe('after a kill', () => {
     });
   });
 
+  test('Resume after Finish does not open the flight again', async () => {
+    const killed = await recordThreeSeconds();
+    const { recorder } = await restartApp(killed);
+
+    await recorder.finishFlight(killed.flightId);
+    await recorder.resumeFlight(killed.flightId);
+
+    expect(recorder.store.getState().flight).toBeNull();
+  });
+
+  test('a new recording leaves the interrupted flight as it was', async () => {
+    const killed = await recordThreeSeconds();
+    const services = await restartApp(killed);
+
+    const flightId = await services.recorder.startRecording();
+    await emitFixesAt(services, [90, 91]);
+    await services.recorder.finishFlight(flightId);
+
+    expect(services.recorder.store.getState().interruptedFlight).toMatchObject({
+      id: killed.flightId,
+      pointCount: 3,
+    });
+  });
+
   test('deleting the interrupted flight withdraws the offer to resume it', async () => {
     const killed = await recordThreeSeconds();
     const { recorder, flightRepository } = await restartApp(killed);

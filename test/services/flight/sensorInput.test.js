@@ -1,5 +1,5 @@
 import { createTestServices } from '../../support/createTestServices';
-import { createFix } from '../../support/fixes';
+import { createFix, createFixAt } from '../../support/fixes';
 
 test.each([
   [{ permission: 'denied' }, 'permissionDenied'],
@@ -21,6 +21,18 @@ test('the instruments get fixes without a recording', async () => {
   await platform.location.emitFix(createFix({ gpsAltM: 2396 }));
 
   expect(instruments.store.getState().altitudeM).toBe(2396);
+});
+
+test('a cached position is not shown on return to the foreground', async () => {
+  const { platform, instruments } = await createTestServices();
+  await platform.location.emitFix(createFixAt(0));
+  await platform.appState.setActive(false);
+  platform.clock.advanceTime(600_000);
+  await platform.appState.setActive(true);
+
+  await platform.location.emitFix(createFixAt(1));
+
+  expect(instruments.store.getState().fix).toBeNull();
 });
 
 test('the signal is lost 6 s after the last fix', async () => {
