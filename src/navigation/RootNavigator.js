@@ -1,4 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import PartBoundary from '../components/PartBoundary';
+import { useServices } from '../context/ServicesContext';
 import { useSetting } from '../hooks/useSettings';
 import { AIRSPACE_SCREENS } from '../screens/airspace/airspaceScreens';
 import { BOOKMARK_SCREENS } from '../screens/bookmarks/bookmarkScreens';
@@ -42,6 +44,7 @@ function renderScreen({ name, component, hasMap = false, getId }) {
 }
 
 export default function RootNavigator() {
+  const { importDialogs } = useServices();
   const isRiskAccepted = useSetting('riskAccepted');
   return (
     <>
@@ -55,7 +58,11 @@ export default function RootNavigator() {
           renderScreen({ name: 'Welcome', component: WelcomeScreen })
         )}
       </Stack.Navigator>
-      {isRiskAccepted && <FileDialogHost />}
+      {isRiskAccepted && (
+        <PartBoundary onError={importDialogs.closeDialog}>
+          <FileDialogHost />
+        </PartBoundary>
+      )}
     </>
   );
 }

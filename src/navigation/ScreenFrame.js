@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import InFlightAirspaceBanner from '../components/airspace/InFlightAirspaceBanner';
 import Button from '../components/Button';
 import ErrorBoundary from '../components/ErrorBoundary';
+import PartBoundary from '../components/PartBoundary';
 import { useTranslator } from '../hooks/useSettings';
 
 const FILL_STYLE = { flex: 1 };
@@ -34,7 +35,11 @@ export default function ScreenFrame({ hasMap = false, isTab = false, children })
       <View className="flex-1 bg-canvas" style={hasMap ? null : safeAreaStyle}>
         <ErrorBoundary fallbackActions={backButton}>{children}</ErrorBoundary>
       </View>
-      {isFocused && route.name !== 'Fly' && <InFlightAirspaceBanner />}
+      {isFocused && route.name !== 'Fly' && (
+        <PartBoundary>
+          <InFlightAirspaceBanner />
+        </PartBoundary>
+      )}
     </KeyboardAvoidingView>
   );
 }

@@ -17,7 +17,7 @@ export default function AppDialog({ icon, tone, title, message, actions, onClose
   const insets = useSafeAreaInsets();
   const [size, handleLayout] = useLayoutSize();
   return (
-    <OverlayPortal>
+    <OverlayPortal onClose={onClose}>
       <View className="flex-1" onLayout={handleLayout}>
         {size && (
           <Dialog

@@ -52,7 +52,7 @@ export default function BottomSheet({
   );
 
   return (
-    <OverlayPortal>
+    <OverlayPortal onClose={onClose}>
       <View
         className={`flex-1 justify-end overflow-hidden ${isLandscape ? 'items-end' : 'items-center'}`}
       >

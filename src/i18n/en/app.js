@@ -7,6 +7,7 @@ export default {
   loadFailedMessage: 'Your data has not been changed.',
   screenFailedTitle: 'This screen stopped working',
   screenFailedMessage: 'Your data is safe, and a recording in progress continues.',
+  partFailed: 'Part of this screen could not be drawn. Recording is not affected.',
   startupFailedTitle: 'Ridgewing could not start',
   startupFailedMessage:
     'Your flights have not been touched. Free some storage or update the app, then try again. Reinstalling would delete them.',
