@@ -23,6 +23,7 @@ export default function CoordinateFields({ fields, autoFocus = false }) {
             axis="lat"
             autoFocus={autoFocus}
             returnKeyType="next"
+            submitBehavior="submit"
             onSubmitEditing={() => longitudeRef.current.focus()}
           />
         </View>

@@ -1,6 +1,15 @@
+// A packed angle, as in NOTAMs and waypoint files, has fixed-width degrees, minutes and optional seconds.
 const AXES = {
-  lat: { maxDeg: 90, hemispheres: ['N', 'S'] },
-  lon: { maxDeg: 180, hemispheres: ['E', 'W'] },
+  lat: {
+    maxDeg: 90,
+    hemispheres: ['N', 'S'],
+    packedPattern: /^(\d{2})(\d{2})?(\d{2}(?:[.,]\d+)?)$/,
+  },
+  lon: {
+    maxDeg: 180,
+    hemispheres: ['E', 'W'],
+    packedPattern: /^(\d{3})(\d{2})?(\d{2}(?:[.,]\d+)?)$/,
+  },
 };
 const NEGATIVE_HEMISPHERES = ['S', 'W'];
 
@@ -12,6 +21,9 @@ const REPLACEMENTS = [
   [/[º˚*]/g, '°'],
   [/[′’‘´`ʹ]/g, "'"],
   [/[″”“„«»ʺ]|''/g, '"'],
+  [/(\d) ?D/g, '$1°'],
+  [/(\d) ?M ?([\d.,]+) ?S/g, `$1'$2"`],
+  [/(\d) ?M/g, "$1'"],
   [/С\.?( ?Ш\.?)?/g, 'N'],
   [/Ю\.?( ?Ш\.?)?/g, 'S'],
   [/В\.?( ?Д\.?)?/g, 'E'],
@@ -20,8 +32,11 @@ const REPLACEMENTS = [
 
 const COORDINATE_PATTERN = /^([NSEW]?) ?([+-]?) ?(\d[^NSEW]*?) ?([NSEW]?)$/;
 
+// In 33d30m15S, unlike in 33d30m15s, the last letter can stand for seconds or for south.
+const SECONDS_OR_SOUTH_PATTERN = /[Mm][\s\d.,]*\d\s*S/;
+
 // Only the last number may have a fraction. Degrees have at most three digits, so that the packed
-// form 00130 (1°30′) is refused instead of being read as 130°.
+// form 00130 (1°30′) is not read as 130°.
 const FRACTION = '(?:[.,]\\d*)?';
 const DEGREES = '(\\d{1,3})(?: ?[°:] ?| )';
 const MINUTES = "(\\d{1,2})(?: ?[':] ?| )";
@@ -40,10 +55,12 @@ export function normalizeCoordinateText(text) {
 }
 
 /** Returns `[degrees, minutes?, seconds?]`, or undefined if angleText is not an unsigned angle. */
-function parseAngleParts(angleText) {
-  return ANGLE_PATTERNS.map((pattern) => pattern.exec(angleText))
+function parseAngleParts(angleText, patterns) {
+  return patterns
+    .map((pattern) => pattern.exec(angleText))
     .find(Boolean)
     ?.slice(1)
+    .filter(Boolean)
     .map((part) => Number(part.replace(',', '.')));
 }
 
@@ -58,23 +75,29 @@ function createFailure(errorCode) {
 export function parseCoordinate(text, axis) {
   const [, prefix, sign, angleText = '', suffix] =
     COORDINATE_PATTERN.exec(normalizeCoordinateText(text)) ?? [];
-  const angleParts = parseAngleParts(angleText);
+  const { maxDeg, hemispheres, packedPattern } = AXES[axis];
+  const hemisphere = prefix || suffix;
+  // Without a hemisphere, 4730 is more likely 47.30 with a missing point.
+  const patterns = hemisphere ? [...ANGLE_PATTERNS, packedPattern] : ANGLE_PATTERNS;
+  const angleParts = parseAngleParts(angleText, patterns);
   if (!angleParts || (prefix && suffix)) {
     return createFailure('notation');
   }
-  const hemisphere = prefix || suffix;
-  if (hemisphere && !AXES[axis].hemispheres.includes(hemisphere)) {
+  if (hemisphere && !hemispheres.includes(hemisphere)) {
     return createFailure('hemisphere');
   }
   if (hemisphere && sign) {
     return createFailure('signAndHemisphere');
+  }
+  if (axis === 'lat' && !hemisphere && !sign && SECONDS_OR_SOUTH_PATTERN.test(text)) {
+    return createFailure('secondsOrSouth');
   }
   const [degrees, minutes = 0, seconds = 0] = angleParts;
   if (minutes >= 60 || seconds >= 60) {
     return createFailure('minutes');
   }
   const magnitudeDeg = degrees + minutes / 60 + seconds / 3600;
-  if (magnitudeDeg > AXES[axis].maxDeg) {
+  if (magnitudeDeg > maxDeg) {
     return createFailure('range');
   }
   // The sign belongs to the whole angle: -0°45′ is -0.75°.

@@ -55,6 +55,7 @@ export default {
       minutes: 'Minutes and seconds must be below 60.',
       hemisphere: 'Use %{letters} here.',
       signAndHemisphere: 'Use a sign or a letter, not both.',
+      secondsOrSouth: 'This S could mean seconds or south. Add N or S after it.',
     },
   },
   export: {

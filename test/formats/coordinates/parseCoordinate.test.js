@@ -27,21 +27,37 @@ test.each([
   'С 47 18 18',
   '47°18′18″ с. ш.',
   '47,305 сш',
+  '47d18m18s',
+  '47D 18M 18S N',
+  '47d18.3m',
+  '471818N',
+  'N4718.300',
 ])('reads the latitude %j as 47.305', (text) => {
   expect(parseLatitude(text)).toBeCloseTo(47.305, 9);
 });
 
-test.each(['-33.5', '−33,5', '– 33 30', '33.5S', 's 33 30', '33°30′ Ю', '33 30 00 ю.ш.'])(
-  'reads the latitude %j as -33.5',
-  (text) => {
-    expect(parseLatitude(text)).toBe(-33.5);
-  },
-);
+test.each([
+  '-33.5',
+  '−33,5',
+  '– 33 30',
+  '33.5S',
+  's 33 30',
+  '33°30′ Ю',
+  '33 30 00 ю.ш.',
+  '33d30mS',
+  '33d30m00sS',
+  '3330S',
+])('reads the latitude %j as -33.5', (text) => {
+  expect(parseLatitude(text)).toBe(-33.5);
+});
 
 test.each([
   ['011 22.5 E', 11.375],
   ['В 11,375', 11.375],
   ['11°22′30″ в. д.', 11.375],
+  ['11D22M30S', 11.375],
+  ['00130E', 1.5],
+  ['0112230W', -11.375],
   ['W122.25', -122.25],
   ['122 15 з.д.', -122.25],
   ['180', 180],
@@ -77,6 +93,7 @@ test.each([
   ['Ю 47', 'lon', 'hemisphere'],
   ['-47 S', 'lat', 'signAndHemisphere'],
   ['N -47', 'lat', 'signAndHemisphere'],
+  ['33d30m15S', 'lat', 'secondsOrSouth'],
 ])('refuses %j on axis %s with the error code %s', (text, axis, errorCode) => {
   expect(parseCoordinate(text, axis)).toEqual({ angleDeg: null, errorCode });
 });
@@ -98,8 +115,9 @@ test.each([
   '11°37"',
   "22'",
   'E 11 W',
-  '00130E',
-  '11d22m37s',
+  '00130',
+  '1122E',
+  '01122620E',
   '47.305, 11.377',
 ])('refuses the notation %j', (text) => {
   expect(parseCoordinate(text, 'lon')).toEqual({ angleDeg: null, errorCode: 'notation' });

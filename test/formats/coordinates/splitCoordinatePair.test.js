@@ -26,6 +26,9 @@ test.each([
   'N 47° 18.300 W 011° 22.500',
   '47.305N11.375W',
   'W11.375 N47.305',
+  '471818N0112230W',
+  '4718.300N,01122.500W',
+  '47d18m18s -11d22m30s',
   '47°18′18″ с. ш. 11°22′30″ з. д.',
 ])('splits %j', (text) => {
   expect(parsePair(text)).toEqual([expect.closeTo(47.305, 9), expect.closeTo(-11.375, 9)]);
@@ -46,6 +49,7 @@ test.each([
   '47,18,30',
   '47 W 11',
   '47 N 11 N',
+  '33d30m15S 70d30m15W',
   '95.0, 11.0',
   '11.377,47.305,1900',
 ])('does not split the ambiguous or invalid text %j', (text) => {
