@@ -9,13 +9,16 @@ import { calculateIntervalS, calculateStepSpeed } from './pointSteps';
 // A speed may differ from the median of five steps by this much, plus the acceleration over its step.
 const SPEED_TOLERANCE_MS = 3;
 const ACCELERATION_TOLERANCE_MS2 = 1;
-const MEDIAN_RADIUS = 2;
+const SPEED_MEDIAN_RADIUS = 2;
 
 // IGC rounds positions to 1.9 m, which is 7 km/h over one second. Such short steps are averaged.
 const MAX_AVERAGED_SPAN_S = 4;
 
-// A larger change from one step to the next is a receiver correcting its altitude, and no climb.
-const MAX_VARIO_CHANGE_MS = 15;
+// An altitude step that differs by more from the median of 11 steps is a sensor correcting itself.
+// A GPS receiver does so after a poor fix, and can take several steps.
+const GPS_CLIMB_TOLERANCE_MS = 6;
+const PRESSURE_CLIMB_TOLERANCE_MS = 15;
+const CLIMB_MEDIAN_RADIUS = 5;
 
 /** A logger that skips a position and catches up later shows twice the speed for one step. */
 function replaceSpeedSpikes(speedsMs, positions) {
@@ -27,7 +30,7 @@ function replaceSpeedSpikes(speedsMs, positions) {
     if (isNear(speedsMs[index - 1]) && isNear(speedsMs[index + 1])) {
       return speedMs;
     }
-    const medianMs = calculateLocalMedian(speedsMs, index, MEDIAN_RADIUS);
+    const medianMs = calculateLocalMedian(speedsMs, index, SPEED_MEDIAN_RADIUS);
     return isNear(medianMs) ? speedMs : medianMs;
   });
 }
@@ -44,21 +47,25 @@ function listStepSpeeds(positions) {
 }
 
 /** Returns the vertical speed at each point from one altitude `field`, or null where it is unknown. */
-function listVarios(points, field) {
+function listVarios(points, field, toleranceMs) {
+  const knownPoints = points.filter((point) => point[field] !== null);
+  const stepsMs = pairs(
+    knownPoints,
+    (from, to) => (to[field] - from[field]) / calculateIntervalS(from, to),
+  );
+  const isCorrection = (index) =>
+    Math.abs(stepsMs[index]) > toleranceMs &&
+    Math.abs(stepsMs[index] - calculateLocalMedian(stepsMs, index, CLIMB_MEDIAN_RADIUS)) >
+      toleranceMs;
+  const correctedPoints = new Set(knownPoints.slice(1).filter((_, index) => isCorrection(index)));
+
   let window = [];
-  let previousStepMs = 0;
   return points.map((point) => {
     if (point[field] === null) {
       return null;
     }
     const sample = { t: point.t, altitudeM: point[field] };
-    const previous = window[window.length - 1];
-    const stepMs = previous
-      ? (sample.altitudeM - previous.altitudeM) / calculateIntervalS(previous, sample)
-      : 0;
-    const isCorrection = Math.abs(stepMs - previousStepMs) > MAX_VARIO_CHANGE_MS;
-    previousStepMs = stepMs;
-    window = appendVarioSample(isCorrection ? [] : window, sample, Infinity);
+    window = appendVarioSample(correctedPoints.has(point) ? [] : window, sample, Infinity);
     return calculateVerticalSpeed(window);
   });
 }
@@ -73,8 +80,13 @@ export function deriveMotion(points) {
   );
   const speedsMs = listStepSpeeds(positions);
   const headingsDeg = pairs(positions, calculateBearing);
-  const pressureVariosMs = listVarios(points, 'baroAltM');
-  const gpsVariosMs = listVarios(points, 'gpsAltM');
+  // A logger without a barometer can write its GPS altitude into both fields.
+  const hasBarometer = points.some(
+    ({ baroAltM, gpsAltM }) => gpsAltM !== null && baroAltM !== gpsAltM,
+  );
+  const pressureToleranceMs = hasBarometer ? PRESSURE_CLIMB_TOLERANCE_MS : GPS_CLIMB_TOLERANCE_MS;
+  const pressureVariosMs = listVarios(points, 'baroAltM', pressureToleranceMs);
+  const gpsVariosMs = listVarios(points, 'gpsAltM', GPS_CLIMB_TOLERANCE_MS);
 
   let stepIndex = 0;
   return points.map((point, index) => {

@@ -68,5 +68,5 @@ export function createFlightImport({ platform, settings, flightRepository }) {
     return Promise.all(results.map(createReport));
   }
 
-  return { importFlights, importFlight: async (track) => (await importFlights([track]))[0] };
+  return { importFlights };
 }

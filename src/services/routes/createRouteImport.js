@@ -28,5 +28,5 @@ export function createRouteImport({ settings, routeRepository }) {
     return routes.map((route, index) => createReport(route, routeIds[index]));
   }
 
-  return { importRoutes, importRoute: async (route) => (await importRoutes([route]))[0] };
+  return { importRoutes };
 }

@@ -1,5 +1,6 @@
 import { extent } from 'd3-array';
 import { deriveMotion } from '../../../src/domain/logbook/deriveMotion';
+import { clampNumber } from '../../../src/utils/clampNumber';
 import { createFixAt, LAUNCH_POSITION } from '../../support/fixes';
 import { createFilePoints } from '../../support/flightTracks';
 
@@ -38,6 +39,28 @@ test('shows no climb where the receiver corrects its altitude by 30 m', () => {
   const getChanges = (index, { gpsAltM }) => (index < 100 ? {} : { gpsAltM: gpsAltM + 30 });
 
   expect(deriveRange('varioMs', { getChanges })).toEqual([2, 2]);
+});
+
+test.each([
+  ['GPS altitude', (altitudeM) => ({ gpsAltM: altitudeM })],
+  ['GPS altitude in both fields', (altitudeM) => ({ gpsAltM: altitudeM, baroAltM: altitudeM })],
+])('shows no climb where a correction of %s takes two steps', (_, createAltitudes) => {
+  const getChanges = (index, { gpsAltM }) =>
+    createAltitudes(gpsAltM + 36 * clampNumber(index - 100, 0, 2));
+
+  expect(deriveRange('varioMs', { intervalS: 3, getChanges })).toEqual([2, 2]);
+});
+
+test('keeps the sink of a spiral dive', () => {
+  const getChanges = (index) => ({ gpsAltM: 2500 - 16 * clampNumber(index - 100, 0, 15) });
+
+  expect(deriveRange('varioMs', { getChanges })).toEqual([-16, 0]);
+});
+
+test('keeps the climb of a short pull-up that a barometer measured', () => {
+  const getChanges = (index) => ({ baroAltM: 2500 + 12 * clampNumber(index - 100, 0, 4) });
+
+  expect(deriveRange('varioMs', { getChanges })).toEqual([0, 12]);
 });
 
 test('leaves the vario unknown without altitudes', () => {
