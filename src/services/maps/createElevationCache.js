@@ -1,8 +1,9 @@
 import { decodeTerrariumTile } from '../../domain/terrain/elevationGrid';
 import { detectImageFormat } from '../../domain/tiles/tileImage';
 
-// A decoded tile of 256 × 256 pixels takes 256 KB.
-const MAX_GRID_COUNT = 24;
+// The elevation graph reads the whole track every few seconds, so the cache must hold all of its
+// tiles: 128 cover about 600 km at zoom 12. A decoded tile takes 256 KB.
+const MAX_GRID_COUNT = 128;
 
 /** Decoded terrain tiles by file URI. The least recently used one is evicted. */
 export function createElevationCache(fileSystem) {

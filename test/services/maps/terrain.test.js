@@ -66,18 +66,30 @@ test('reads each tile once for many positions in it', async () => {
   expect(readBytes).toHaveBeenCalledTimes(1);
 });
 
-test('keeps only the most recently used tiles decoded', async () => {
-  await downloadTestRegion(services, { bbox: [8, 47.3, 12, 47.31], maxZoom: 8 });
-  const positions = Array.from({ length: 40 }, (_, index) => ({
-    lat: 47.305,
-    lon: 8.05 + index / 10,
-  }));
+describe('along a parallel with one position in each tile, 7.5 km apart', () => {
+  const listPositions = (count) =>
+    Array.from({ length: count }, (_, index) => ({ lat: 47.305, lon: 1.05 + index / 10 }));
 
-  await services.terrain.loadElevations(positions);
+  beforeEach(() => downloadTestRegion(services, { bbox: [1, 47.3, 15, 47.31], maxZoom: 8 }));
 
-  expect(positions.filter((position) => services.terrain.getElevation(position) !== null)).toEqual(
-    positions.slice(-24),
-  );
+  test('reads no tile again for a track of 300 km', async () => {
+    await services.terrain.loadElevations(listPositions(41));
+    const readBytes = jest.spyOn(services.platform.fileSystem, 'readBytes');
+
+    await services.terrain.loadElevations(listPositions(41));
+
+    expect(readBytes).not.toHaveBeenCalled();
+  });
+
+  test('keeps only the 128 most recently used tiles decoded', async () => {
+    const positions = listPositions(140);
+
+    await services.terrain.loadElevations(positions);
+
+    expect(
+      positions.filter((position) => services.terrain.getElevation(position) !== null),
+    ).toEqual(positions.slice(-128));
+  });
 });
 
 describe('the ground under the pilot', () => {
