@@ -1,6 +1,8 @@
+import CRC32 from 'crc-32';
 import JSZip from 'jszip';
 import { FormatError } from '../FormatError';
 import { assertArchiveEntryCount, assertArchiveSize, assertTextSize } from '../sizeLimits';
+import { listChecksums } from './listChecksums';
 
 // macOS adds a resource file named "._NAME" for each file that it compresses.
 const RESOURCE_FORK_PATTERN = /(^|\/)\._[^/]*$/;
@@ -55,6 +57,7 @@ export async function openArchive(bytes) {
   });
   const entries = Object.values(zip.files);
   assertArchiveEntryCount(entries.length);
+  const checksums = listChecksums(bytes);
   let inflatedByteCount = 0;
 
   async function readEntry(entryName, assertEntrySize) {
@@ -63,6 +66,9 @@ export async function openArchive(bytes) {
       assertArchiveSize(inflatedByteCount + byteCount);
     });
     inflatedByteCount += entryBytes.length;
+    if (!checksums.has(CRC32.buf(entryBytes))) {
+      throw new FormatError('invalidArchive', `The checksum of ${entryName} does not match`);
+    }
     return entryBytes;
   }
 

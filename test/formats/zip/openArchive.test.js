@@ -1,6 +1,6 @@
 import { createLinkResolver } from '../../../src/formats/zip/createLinkResolver';
 import { openArchive } from '../../../src/formats/zip/openArchive';
-import { createZipBytes } from '../../fixtures/geoFiles';
+import { createZipBytes, ROUTE_GPX } from '../../fixtures/geoFiles';
 
 const CENTRAL_HEADER_SIGNATURE = 'PK\x01\x02';
 const UNCOMPRESSED_SIZE_OFFSET = 24;
@@ -13,6 +13,22 @@ test('stops inflating a text at 32 MB although its header declares 10 bytes', as
   const archive = await openArchive(bytes);
 
   await expect(archive.readText('doc.kml')).rejects.toMatchObject({ code: 'textTooLarge' });
+});
+
+test('refuses an entry in which one digit has changed', async () => {
+  const bytes = Buffer.from(await createZipBytes({ 'route.gpx': ROUTE_GPX }));
+  bytes.write('48.46', bytes.indexOf('47.46'));
+  const archive = await openArchive(bytes);
+
+  await expect(archive.readText('route.gpx')).rejects.toMatchObject({ code: 'invalidArchive' });
+});
+
+test('reads an entry that is followed by a nested archive', async () => {
+  const nestedBytes = await createZipBytes({ 'notes.txt': 'Notes' });
+  const bytes = await createZipBytes({ 'route.gpx': ROUTE_GPX, 'nested.zip': nestedBytes });
+  const archive = await openArchive(bytes);
+
+  expect(await archive.readText('route.gpx')).toBe(ROUTE_GPX);
 });
 
 test('omits the resource files that macOS adds', async () => {
