@@ -21,7 +21,7 @@ export default function PhotoViewer({ photoNames, initialIndex, onClose }) {
   useBackButton(onClose);
 
   return (
-    <OverlayPortal>
+    <OverlayPortal onClose={onClose}>
       <StatusBar style="light" />
       <View
         role="dialog"

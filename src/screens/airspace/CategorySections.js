@@ -36,7 +36,7 @@ function SwitchCell({ label, value, onChange }) {
       role="switch"
       aria-label={label}
       aria-checked={value}
-      className="w-[60px] items-center justify-center self-stretch active:opacity-70"
+      className="w-[66px] items-center justify-center self-stretch active:opacity-70"
       onPress={() => onChange(!value)}
     >
       <SwitchIndicator value={value} />
@@ -96,7 +96,7 @@ export default function CategorySections({ airspaces }) {
             aria-hidden
             variant="label"
             maxFontSizeMultiplier={1}
-            className="w-[60px] text-center"
+            className="w-[66px] text-center"
           >
             {title}
           </AppText>

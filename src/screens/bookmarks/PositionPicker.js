@@ -37,7 +37,7 @@ export default function PositionPicker({ initialPosition, onPick, onClose }) {
   }
 
   return (
-    <OverlayPortal>
+    <OverlayPortal onClose={onClose}>
       <StatusBar style="dark" />
       <View
         role="dialog"

@@ -1,4 +1,5 @@
 import { MAX_BOOKMARK_PHOTO_COUNT } from '../../config/limits';
+import { isSamePosition } from '../../domain/geo/isSamePosition';
 import { calculateDistance } from '../../domain/geo/sphere';
 
 // The set that collects the bookmarks made on the Fly screen, whatever the user renames it to.
@@ -7,8 +8,8 @@ const QUICK_SET_ID = '00000000-0000-4000-8000-000000000000';
 // An imported elevation no longer applies once its bookmark has moved farther than this.
 const MAX_ELEVATION_OFFSET_M = 30;
 
-export function isGoToDestination({ lat, lon }, destination) {
-  return destination?.lat === lat && destination.lon === lon;
+export function isGoToDestination(bookmark, destination) {
+  return destination !== null && isSamePosition(bookmark, destination);
 }
 
 /** The edits that involve more than the database. */
