@@ -26,12 +26,15 @@ function getMapState(map, isGestureActive) {
   };
 }
 
-function enableGestures(map, { scrollEnabled, zoomEnabled, rotateEnabled, pitchEnabled }) {
+function enableGestures(
+  map,
+  { panEnabled, pinchZoomEnabled, doubleTapToZoomInEnabled, rotateEnabled, pitchEnabled },
+) {
   const handlerStates = [
-    [map.dragPan, scrollEnabled],
-    [map.scrollZoom, zoomEnabled],
-    [map.doubleClickZoom, zoomEnabled],
-    [map.touchZoomRotate, zoomEnabled],
+    [map.dragPan, panEnabled],
+    [map.scrollZoom, pinchZoomEnabled],
+    [map.doubleClickZoom, doubleTapToZoomInEnabled],
+    [map.touchZoomRotate, pinchZoomEnabled],
     [map.dragRotate, rotateEnabled],
     [map.touchPitch, pitchEnabled],
   ];
@@ -52,9 +55,15 @@ export default function MapView({
   zoomEnabled = true,
   rotateEnabled = true,
   pitchEnabled = true,
+  gestureSettings = {},
   children,
   ...props
 }) {
+  const {
+    panEnabled = scrollEnabled,
+    pinchZoomEnabled = zoomEnabled,
+    doubleTapToZoomInEnabled = zoomEnabled,
+  } = gestureSettings;
   const containerRef = useRef(null);
   const [map, setMap] = useState(null);
   const [mapLoad] = useState(() => Promise.withResolvers());
@@ -80,9 +89,15 @@ export default function MapView({
 
   useEffect(() => {
     if (map) {
-      enableGestures(map, { scrollEnabled, zoomEnabled, rotateEnabled, pitchEnabled });
+      enableGestures(map, {
+        panEnabled,
+        pinchZoomEnabled,
+        doubleTapToZoomInEnabled,
+        rotateEnabled,
+        pitchEnabled,
+      });
     }
-  }, [map, scrollEnabled, zoomEnabled, rotateEnabled, pitchEnabled]);
+  }, [map, panEnabled, pinchZoomEnabled, doubleTapToZoomInEnabled, rotateEnabled, pitchEnabled]);
 
   useMapEvent(map, 'press', ({ point }) => {
     if (!dispatchSourcePress(map, point)) {

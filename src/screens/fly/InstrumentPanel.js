@@ -3,7 +3,9 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import PartBoundary from '../../components/PartBoundary';
 import { useServices } from '../../context/ServicesContext';
+import { useCloseOnAirspaceAlert } from '../../hooks/useAirspace';
 import { useSetting } from '../../hooks/useSettings';
 import BannerStack from './banners/BannerStack';
 import FlyControls from './controls/FlyControls';
@@ -11,7 +13,6 @@ import StatusChips from './controls/StatusChips';
 import WidgetEditor from './editor/WidgetEditor';
 import FlySheets from './FlySheets';
 import FlyMap from './map/FlyMap';
-import PartBoundary from './PartBoundary';
 import Ruler from './ruler/Ruler';
 import { useRulerGesture } from './ruler/useRulerGesture';
 import { useFlyLayout } from './useFlyLayout';
@@ -30,8 +31,12 @@ export default function InstrumentPanel({ size, camera }) {
   const ruler = useRulerGesture(() => enterMode('ruler'));
   const leaveMode = () => setMode('normal');
   const closeSheet = () => setSheet(null);
+  useCloseOnAirspaceAlert(closeSheet);
 
-  useEffect(() => navigation.setOptions({ isTabBarHidden }), [navigation, isTabBarHidden]);
+  useEffect(() => {
+    navigation.setOptions({ isTabBarHidden });
+    return () => navigation.setOptions({ isTabBarHidden: false });
+  }, [navigation, isTabBarHidden]);
 
   function enterMode(nextMode) {
     haptics.playFeedback('impact');
@@ -60,7 +65,7 @@ export default function InstrumentPanel({ size, camera }) {
             <FlyMap
               camera={camera}
               layout={layout}
-              isHeld={mode === 'ruler'}
+              isFrozen={mode === 'ruler'}
               isMultiTouch={ruler.isMultiTouch}
               onLongPress={handleLongPress}
               onOpenSheet={setSheet}

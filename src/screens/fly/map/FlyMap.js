@@ -7,8 +7,8 @@ import BaseMap from '../../../components/map/BaseMap';
 import BookmarkLayer from '../../../components/map/BookmarkLayer';
 import LiveTrackLayer from '../../../components/map/LiveTrackLayer';
 import PositionLayer from '../../../components/map/PositionLayer';
+import PartBoundary from '../../../components/PartBoundary';
 import { calculateInsets, getCenter, insetRect } from '../../../domain/layout/rects';
-import PartBoundary from '../PartBoundary';
 import { useIsFlyVisible } from '../useFlyStores';
 
 // BaseMap keeps the credits this far from their insets; here they align with the meters.
@@ -29,25 +29,47 @@ function calculatePadding(point, { width, height }) {
   };
 }
 
-/** The map and its layers. While isHeld, neither fingers nor fixes move it. */
-export default function FlyMap({ camera, layout, isHeld, isMultiTouch, onLongPress, onOpenSheet }) {
+/** Mapbox's scrollEnabled and zoomEnabled props would overwrite these settings when they change. */
+function buildGestureSettings(isFrozen, isFollowing) {
+  return {
+    panEnabled: !isFrozen,
+    pinchZoomEnabled: !isFrozen,
+    pinchPanEnabled: !isFrozen && !isFollowing,
+    // Android does not report a zoom by taps as a gesture, so the next fix would undo it.
+    doubleTapToZoomInEnabled: false,
+    doubleTouchToZoomOutEnabled: false,
+  };
+}
+
+/** The map and its layers. While isFrozen, neither fingers nor fixes move it. */
+export default function FlyMap({
+  camera,
+  layout,
+  isFrozen,
+  isMultiTouch,
+  onLongPress,
+  onOpenSheet,
+}) {
   const cameraRef = useRef(null);
   const isVisible = useIsFlyVisible();
   const isFollowing = useStore(camera.store, (state) => state.isFollowing);
   const { inspectPosition, airspaceSheet } = useAirspaceInspector();
   const { size } = layout.frame;
   const { position, credits } = layout.controlRects;
-  const gestureSettings = useMemo(() => ({ pinchPanEnabled: !isFollowing }), [isFollowing]);
+  const gestureSettings = useMemo(
+    () => buildGestureSettings(isFrozen, isFollowing),
+    [isFrozen, isFollowing],
+  );
 
   useEffect(() => {
-    if (!isVisible || isHeld) {
+    if (!isVisible || isFrozen) {
       return undefined;
     }
     return camera.connectMap({
       setCamera: (stop) => cameraRef.current?.setCamera(stop),
       padding: calculatePadding(getCenter(position), size),
     });
-  }, [camera, isVisible, isHeld, position, size]);
+  }, [camera, isVisible, isFrozen, position, size]);
 
   return (
     <>
@@ -55,9 +77,7 @@ export default function FlyMap({ camera, layout, isHeld, isMultiTouch, onLongPre
         cameraRef={cameraRef}
         insets={calculateInsets(insetRect(position, NOTICE_OUTSET), size)}
         creditInsets={calculateInsets(insetRect(credits, CREDITS_OUTSET), size)}
-        scrollEnabled={!isHeld}
-        zoomEnabled={!isHeld}
-        rotateEnabled={!isHeld}
+        rotateEnabled={!isFrozen}
         gestureSettings={gestureSettings}
         onCameraChanged={(event) => camera.handleCameraChange(event, isMultiTouch())}
         onDidFinishLoadingStyle={camera.handleMapLoad}
