@@ -1,5 +1,5 @@
-import { sort } from 'd3-array';
-import { getBottom, getRight, insetRect } from './rects';
+import { greatest, sort } from 'd3-array';
+import { calculateOverlapArea, getBottom, getRight, insetRect } from './rects';
 
 export const BUTTON_SIZE = 52;
 export const CREDITS_ROW_HEIGHT = 30;
@@ -122,4 +122,18 @@ export function calculateControlRects(frame, widgets) {
       height: BUTTON_SIZE,
     },
   };
+}
+
+/** Returns the position's rect, centered in the map beside meterRect if the two are level. */
+export function centerPositionBesideMeter({ position, credits, buttonColumn }, meterRect) {
+  const mapRow = { ...position, x: credits.x, width: buttonColumn.x - credits.x };
+  const freeSpans = [
+    { start: mapRow.x, end: meterRect.x },
+    { start: getRight(meterRect), end: getRight(mapRow) },
+  ];
+  const { start, end } = greatest(freeSpans, (span) => span.end - span.start);
+  if (calculateOverlapArea(mapRow, meterRect) === 0 || end - start < position.width) {
+    return position;
+  }
+  return { ...position, x: (start + end - position.width) / 2 };
 }

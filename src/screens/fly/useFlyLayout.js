@@ -2,9 +2,10 @@ import { useMemo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
-import { calculateFlyFrame } from '../../domain/layout/flyFrame';
+import { calculateFlyFrame, centerPositionBesideMeter } from '../../domain/layout/flyFrame';
 import { getLayoutKey } from '../../domain/layout/widgetLayout';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { useReadings } from '../../hooks/useReadings';
 import { useSetting } from '../../hooks/useSettings';
 import { resolveLayout } from './widgets/resolveLayout';
 
@@ -14,10 +15,17 @@ export function useFlyLayout(size, isTabBarHidden) {
   const isLandscape = useIsLandscape();
   const layoutKey = getLayoutKey(useSetting('transport'), isLandscape);
   const storedWidgets = useStore(useServices().widgetLayouts.store, (state) => state[layoutKey]);
+  const isCircling = useReadings(({ flightState }) => flightState.soaring.isCircling);
   return useMemo(() => {
     // A visible tab bar is between the screen and the bottom inset.
     const bottom = isTabBarHidden ? insets.bottom : 0;
     const frame = calculateFlyFrame({ size, insets: { ...insets, bottom }, isLandscape });
-    return { layoutKey, frame, ...resolveLayout(storedWidgets, layoutKey, frame) };
-  }, [size, insets, isLandscape, isTabBarHidden, layoutKey, storedWidgets]);
+    const { widgets, controlRects } = resolveLayout(storedWidgets, layoutKey, frame);
+    const thermalWidget = widgets.find(({ type }) => type === 'thermal');
+    const position =
+      isCircling && thermalWidget
+        ? centerPositionBesideMeter(controlRects, thermalWidget.rect)
+        : controlRects.position;
+    return { layoutKey, frame, widgets, controlRects: { ...controlRects, position } };
+  }, [size, insets, isLandscape, isTabBarHidden, layoutKey, storedWidgets, isCircling]);
 }

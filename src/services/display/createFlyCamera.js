@@ -125,7 +125,7 @@ export function createFlyCamera({
     /** Moves the map through setCamera until the returned function is called. */
     connectMap({ setCamera, padding }) {
       connection = { setCamera, padding };
-      moveCamera(0);
+      moveCamera();
       const unsubscribers = [readingsStore, settingsStore].map((source) =>
         source.subscribe(updateCamera),
       );

@@ -1,4 +1,8 @@
-import { calculateControlRects, calculateFlyFrame } from '../../../src/domain/layout/flyFrame';
+import {
+  calculateControlRects,
+  calculateFlyFrame,
+  centerPositionBesideMeter,
+} from '../../../src/domain/layout/flyFrame';
 
 // Its meter area spans y = 48 to 728.
 const FRAME = calculateFlyFrame({
@@ -41,4 +45,20 @@ test('keeps room for the buttons when meters fill the screen', () => {
   const { buttonColumn } = calculateControlRects(FRAME, rows);
 
   expect(buttonColumn.height).toBeGreaterThanOrEqual(3 * 52 + 2 * 8);
+});
+
+describe('the position, on a map that spans x = 12 to 336', () => {
+  const controlRects = calculateControlRects(FRAME, []);
+  const { y } = controlRects.position;
+
+  test.each([
+    ['moves right of a meter at the left', { x: 12, y, width: 150 }, 249],
+    ['moves left of a meter at the right', { x: 186, y, width: 150 }, 99],
+    ['ignores a meter that is not level with it', { x: 12, y: 48, width: 150 }, 200],
+    ['ignores a meter that leaves no space', { x: 12, y, width: 376 }, 200],
+  ])('%s', (_behavior, meterRect, expectedCenterX) => {
+    const { x, width } = centerPositionBesideMeter(controlRects, { ...meterRect, height: 150 });
+
+    expect(x + width / 2).toBe(expectedCenterX);
+  });
 });
