@@ -275,6 +275,16 @@ test.describe('display', () => {
     await expect(page.getByRole('tablist')).toBeHidden();
   });
 
+  test('locks the orientation with its button', async ({ app, page }) => {
+    await openAtLaunch(app);
+
+    await page.getByRole('switch', { name: 'Orientation lock' }).tap();
+
+    await expect
+      .poll(() => app.evaluate(({ platform }) => platform.display.isOrientationLocked()))
+      .toBe(true);
+  });
+
   test('ignores a drag and a tap on its own button under the touch lock', async ({ app, page }) => {
     await openAtLaunch(app);
     await getButton(page, 'Touch lock').tap();
@@ -313,6 +323,34 @@ test.describe('display', () => {
   }
 });
 
+test.describe('flight menu', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await openAtLaunch(app);
+    await getButton(page, 'Flight menu').tap();
+  });
+
+  test('opens the preflight check', async ({ page }) => {
+    await getButton(page, 'Preflight check').tap();
+
+    await expect(page.getByRole('heading', { name: 'Preflight check' })).toBeVisible();
+  });
+
+  test('shares the position as a geo link', async ({ app, page }) => {
+    await getButton(page, 'Share position').tap();
+
+    await expect
+      .poll(() => app.evaluate(({ platform }) => platform.sharing.listSentItems()[0]?.text))
+      .toMatch(/geo:47\.30\d+,11\.37\d+/);
+  });
+
+  test('leads to the route list when no route is active', async ({ page }) => {
+    await getButton(page, 'Route').tap();
+    await getButton(page, 'Choose a route').tap();
+
+    await expect(page.getByRole('heading', { name: 'Routes', exact: true })).toBeVisible();
+  });
+});
+
 test.describe('in flight', () => {
   test('starts recording from the takeoff reminder', async ({ app, page }) => {
     await openAtLaunch(app);
@@ -322,6 +360,44 @@ test.describe('in flight', () => {
 
     await expect(page.getByText(/^REC /)).toBeVisible();
   });
+
+  test('offers Resume ahead of the takeoff reminder after a restart', async ({ app, page }) => {
+    await openAtLaunch(app);
+    await getButton(page, 'Record').tap();
+    await app.advanceSimulation(60);
+
+    await app.restartApp();
+    await app.advanceSimulation(40);
+
+    await expect(getButton(page, '1 more notice')).toBeVisible();
+    await expect(getButton(page, 'Resume')).toBeVisible();
+  });
+
+  test('replaces the elevation graph by the thermal assistant in landscape', async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width: 568, height: 320 });
+    await openAtLaunch(app);
+    const elevationGraph = page.getByRole('group', { name: /^Elevation graph/ });
+    await expect(elevationGraph).toBeVisible();
+
+    await app.advanceSimulation(CIRCLING_TIME_S);
+
+    await expect(getMeter(page, 'Thermal')).toBeVisible();
+    await expect(elevationGraph).toBeHidden();
+  });
+
+  for (const transport of ['car', 'ship']) {
+    test(`shows no soaring meter or prompt to a circling ${transport}`, async ({ app, page }) => {
+      await openAtLaunch(app, { settings: { transport } });
+
+      await app.advanceSimulation(CIRCLING_TIME_S);
+
+      await expect(getMeter(page, '(Vario|Thermal|Wind|Glide)')).toHaveCount(0);
+      await expect(page.getByRole('alert')).toHaveCount(0);
+    });
+  }
 
   test('asks for the flight name from the landing suggestion', async ({ app, page }) => {
     await openAtLaunch(app);

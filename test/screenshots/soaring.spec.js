@@ -20,7 +20,7 @@ const LAYOUTS = {
     w: 0.32,
     h: 0.135,
   })),
-  airLandscape: createWidgets({ x: 0.21, y: 0.17, w: 0.2, h: 0.48 }, (index) => ({
+  airLandscape: createWidgets({ x: 0.21, y: 0, w: 0.15, h: 0.48 }, (index) => ({
     x: Math.floor(index / 3) * 0.8,
     y: (index % 3) * 0.34,
     w: 0.2,

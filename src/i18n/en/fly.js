@@ -10,7 +10,6 @@ export default {
   rulerDistance: 'Ruler: %{text}',
   closeRuler: 'Close ruler',
   meterFailed: 'Error',
-  partFailed: 'Part of this screen could not be drawn. Recording is not affected.',
   notices: 'Notices',
   moreNotices: { one: '%{count} more notice', other: '%{count} more notices' },
   chips: {

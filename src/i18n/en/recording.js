@@ -38,7 +38,7 @@ export default {
     },
     timedOut: {
       title: 'No GPS position',
-      message: 'Move under open sky. Without GPS, only maps and planning work.',
+      message: 'Move under open sky to navigate.',
     },
     lost: { title: 'GPS signal lost', message: 'The arrow shows your last position.' },
     lostWhileRecording: {

@@ -10,7 +10,6 @@ export default {
   rulerDistance: 'Линейка: %{text}',
   closeRuler: 'Закрыть линейку',
   meterFailed: 'Сбой',
-  partFailed: 'Часть экрана не удалось показать. На запись это не влияет.',
   notices: 'Уведомления',
   moreNotices: {
     one: 'Ещё %{count} уведомление',

@@ -14,7 +14,8 @@ import EditorBackdrop from './EditorBackdrop';
 import MeterPicker from './MeterPicker';
 import { useLayoutDraft } from './useLayoutDraft';
 
-const GROW_STYLE = { flexGrow: 1 };
+// The toolbar has a fixed width, so larger system text would push Done off the screen.
+const TEXT_BUTTON_PROPS = { style: { flexGrow: 1 }, maxFontSizeMultiplier: 1 };
 
 /** The toolbar takes the place of the button bar, so every meter is edited where it will be shown. */
 export default function WidgetEditor({ layout, onClose }) {
@@ -68,7 +69,7 @@ export default function WidgetEditor({ layout, onClose }) {
         <Button
           label={t('common.cancel')}
           variant="dark"
-          style={GROW_STYLE}
+          {...TEXT_BUTTON_PROPS}
           onPress={requestClose}
         />
         <IconButton
@@ -84,7 +85,7 @@ export default function WidgetEditor({ layout, onClose }) {
           label={t('widgets.addMeter')}
           onPress={() => setOverlay({ name: 'picker', point: null })}
         />
-        <Button label={t('common.done')} style={GROW_STYLE} onPress={saveAndClose} />
+        <Button label={t('common.done')} {...TEXT_BUTTON_PROPS} onPress={saveAndClose} />
       </View>
       {overlay?.name === 'picker' && <MeterPicker onSelect={addMeter} onClose={closeOverlay} />}
       {overlay?.name === 'discard' && <DiscardDialog onConfirm={onClose} onClose={closeOverlay} />}

@@ -1,9 +1,9 @@
 import Meter from '../../../components/meters/Meter';
 import { METERS } from '../../../components/meters/meterTable';
 import ValueMeter from '../../../components/meters/ValueMeter';
+import PartBoundary from '../../../components/PartBoundary';
 import { useTranslator } from '../../../hooks/useSettings';
 import { UNKNOWN_VALUE } from '../../../i18n/numberFormat';
-import PartBoundary from '../PartBoundary';
 
 /** A Meter that shows no value, instead of failing the screen, if it cannot be rendered. */
 export default function IsolatedMeter({ type, ...meterProps }) {

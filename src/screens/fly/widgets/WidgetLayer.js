@@ -2,10 +2,10 @@ import { Pressable } from 'react-native';
 import { METERS } from '../../../components/meters/meterTable';
 import { TARGET_METERS } from '../../../components/meters/targetMeters';
 import { VALUE_METER_MIN_SIZE } from '../../../components/meters/ValueMeter';
+import PartBoundary from '../../../components/PartBoundary';
 import { sliceColumn } from '../../../domain/layout/rects';
 import { useReadings } from '../../../hooks/useReadings';
 import { useRouteGuidance } from '../../../hooks/useRoutes';
-import PartBoundary from '../PartBoundary';
 import { getRectStyle } from '../rectStyle';
 import IsolatedMeter from './IsolatedMeter';
 
