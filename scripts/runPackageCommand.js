@@ -1,6 +1,7 @@
 const { execFileSync } = require('node:child_process');
 const path = require('node:path');
-const { ROOT_DIRECTORY } = require('./engines/bundleModule');
+
+const ROOT_DIRECTORY = path.dirname(__dirname);
 
 /** Runs an installed package's command in the repository root and returns its standard output. */
 function runPackageCommand(command, commandArguments, environment = {}) {

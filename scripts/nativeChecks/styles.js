@@ -4,9 +4,9 @@ const fs = require('node:fs');
 const path = require('node:path');
 const babel = require('@babel/core');
 const { cssToReactNativeRuntime } = require('react-native-css-interop/css-to-rn');
+const { compileStylesheet } = require('../compileStylesheet');
 const { ROOT_DIRECTORY } = require('../engines/bundleModule');
 const { listModulePaths } = require('../engines/loadModules');
-const { runPackageCommand } = require('../runPackageCommand');
 
 const CLASS_IDENTIFIER_PATTERN = /class(es|name)$/i;
 
@@ -19,15 +19,6 @@ const VALUE_NODE_TYPES = [
   'ObjectProperty',
   'TemplateLiteral',
 ];
-
-/** Runs Tailwind with the environment that NativeWind's Metro plugin gives it. */
-function compileStylesheet(platform) {
-  return runPackageCommand('tailwindcss', ['--input', 'global.css'], {
-    NATIVEWIND_OS: platform,
-    BROWSERSLIST: 'last 1 version',
-    BROWSERSLIST_ENV: 'native',
-  });
-}
 
 function listBrowserClasses() {
   const selectors = compileStylesheet('web').matchAll(/^\s*\.((?:\\.|[\w-])+)/gm);

@@ -1,5 +1,6 @@
 // The native modules that index.js needs beyond those that jest-expo provides. Import this first.
 import '../nativeModules/appState';
+import { resetBluetoothModule } from '../nativeModules/bluetooth';
 import { resetLocationModule } from '../nativeModules/location';
 import '../nativeModules/mapbox';
 import '../nativeModules/sensors';
@@ -12,6 +13,7 @@ const ORIENTATION_PORTRAIT_UP = 1;
 
 const storedItems = new Map();
 
+resetBluetoothModule();
 resetLocationModule();
 cryptoModule.randomUUID.mockImplementation(() => randomUUID());
 Linking.getInitialURL.mockResolvedValue(null);
@@ -33,13 +35,6 @@ Object.assign(NativeModules.RNCNetInfo, {
   configure() {},
   getCurrentState: async () => ({ type: 'none', isConnected: false, details: null }),
 });
-
-NativeModules.BlePlx = {
-  addListener() {},
-  removeListeners() {},
-  createClient: jest.fn(),
-  state: async () => 'PoweredOff',
-};
 
 globalThis.expo.modules.ExpoScreenOrientation = {
   getOrientationAsync: async () => ORIENTATION_PORTRAIT_UP,

@@ -3,6 +3,7 @@ import initSqlJs from 'sql.js';
 
 const databasesByPath = new Map();
 let SQL;
+let initialBytes;
 
 // WebAssembly compiles in real time, which a test with fake timers would not wait for.
 beforeAll(async () => {
@@ -19,7 +20,7 @@ class NativeDatabase {
   }
 
   async initAsync() {
-    this.database = databasesByPath.get(this.path) ?? new SQL.Database();
+    this.database = databasesByPath.get(this.path) ?? new SQL.Database(initialBytes);
     databasesByPath.set(this.path, this.database);
   }
 
@@ -65,6 +66,11 @@ globalThis.expo.modules.ExpoSQLite = {
   NativeStatement,
   ensureDatabasePathExistsAsync: async () => {},
 };
+
+/** Sets the content that a database has when it is first opened. */
+export function setInitialDatabase(bytes) {
+  initialBytes = bytes;
+}
 
 /** Reads the database of the first connection directly, as arrays of column values. */
 export function selectStoredValues(sql) {

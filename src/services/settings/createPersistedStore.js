@@ -14,10 +14,11 @@ export function createPersistedStore({ platform, messages }, { key, version, fie
     Object.fromEntries(Object.entries(fields).map(([name, field]) => [name, field.defaultValue])),
   );
 
+  /** Resolves with whether the stored values were damaged. */
   async function loadValues() {
     const text = await keyValueStorage.getItem(key);
     if (text === null) {
-      return;
+      return false;
     }
     const storedValues = parseStoredValues(text);
     const knownEntries = Object.entries(storedValues ?? {}).filter(
@@ -25,10 +26,12 @@ export function createPersistedStore({ platform, messages }, { key, version, fie
     );
     const validEntries = knownEntries.filter(([name, value]) => v.is(fields[name].schema, value));
     store.setState(Object.fromEntries(validEntries));
-    if (storedValues === null || validEntries.length < knownEntries.length) {
+    const isDamaged = storedValues === null || validEntries.length < knownEntries.length;
+    if (isDamaged) {
       messages.showMessage('app.settingsDamaged');
       await updateValues({});
     }
+    return isDamaged;
   }
 
   /** Applies `changes` at once. If they cannot be written, they stay in effect and the user is told. */

@@ -49,12 +49,20 @@ export function createSettings({ platform, messages }) {
     },
   );
 
+  async function loadSettings() {
+    const isDamaged = await loadValues();
+    // A QNH that was reset to its default must not count as one that the pilot has set.
+    if (isDamaged) {
+      await updateValues({ qnhSetAt: null });
+    }
+  }
+
   return {
     store,
     updateSettings: updateValues,
 
     /** Reads storage once, whether the UI or the location task asks first. */
-    loadSettings: memoizeSuccess(loadValues),
+    loadSettings: memoizeSuccess(loadSettings),
 
     getTranslator: () => getTranslator(store.getState().language),
     getFormatter: () => getFormatter(store.getState().language, store.getState().units),

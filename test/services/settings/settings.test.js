@@ -25,6 +25,14 @@ test('an invalid stored field takes its default and the others are kept', async 
   expect(settings.store.getState()).toMatchObject({ qnhHpa: 1013.25, units: 'imperial' });
 });
 
+test('a damaged QNH no longer counts as set', async () => {
+  const text = JSON.stringify({ version: 1, values: { qnhHpa: 5, qnhSetAt: 1000 } });
+
+  const { settings } = await createTestServices({ storedItems: { settings: text } });
+
+  expect(settings.store.getState().qnhSetAt).toBeNull();
+});
+
 test('the user is told about unreadable settings', async () => {
   const { messages } = await createTestServices({ storedItems: { settings: '{"version":1,"val' } });
 
