@@ -154,6 +154,7 @@ export default {
     tileSize: 'Tile size',
     pixels: '%{size} px',
     termsNotice: 'Check that the provider allows saving its maps for offline use.',
+    invalidForm: 'Correct the marked fields above.',
     added: 'Source added',
     errors: {
       nameRequired: 'Enter a name.',

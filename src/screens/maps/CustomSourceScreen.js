@@ -28,9 +28,10 @@ export default function CustomSourceScreen({ navigation, route }) {
   const { mapSources, messages } = useServices();
   const { isForSelection } = route.params;
   const [input, setInput] = useState(INITIAL_INPUT);
-  const [showsErrors, setShowsErrors] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const { success: isValid, issues } = v.safeParse(CUSTOM_SOURCE_SCHEMA, input);
-  const errorCodes = showsErrors && !isValid ? v.flatten(issues).nested : {};
+  const hasVisibleErrors = isSubmitted && !isValid;
+  const errorCodes = hasVisibleErrors ? v.flatten(issues).nested : {};
 
   const saving = useMutation({
     async mutationFn() {
@@ -54,7 +55,7 @@ export default function CustomSourceScreen({ navigation, route }) {
   }, [navigation, savedSourceId, isForSelection]);
 
   function saveSource() {
-    setShowsErrors(true);
+    setIsSubmitted(true);
     if (isValid) {
       saving.mutate();
     }
@@ -114,6 +115,11 @@ export default function CustomSourceScreen({ navigation, route }) {
             hint={t('maps.customSource.termsNotice')}
             {...getFieldProps('attribution')}
           />
+          {hasVisibleErrors && (
+            <AppText variant="secondary" tone="danger">
+              {t('maps.customSource.invalidForm')}
+            </AppText>
+          )}
           <Button label={t('common.save')} isBusy={saving.isPending} onPress={saveSource} />
         </View>
       </ScrollContent>

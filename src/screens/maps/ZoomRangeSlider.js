@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import AppText from '../../components/AppText';
@@ -23,7 +23,7 @@ const DETAIL_LEVELS = [
 ];
 
 /** Chooses `{ minZoom, maxZoom }` among the source's zooms. A touch moves the nearer thumb. */
-export default function ZoomRangeSlider({ source, minZoom, maxZoom, onChange }) {
+export default memo(function ZoomRangeSlider({ source, minZoom, maxZoom, onChange }) {
   const t = useTranslator();
   const [size, handleLayout] = useLayoutSize();
   const [fixedZoom, setFixedZoom] = useState(null);
@@ -101,4 +101,4 @@ export default function ZoomRangeSlider({ source, minZoom, maxZoom, onChange }) 
       </GestureDetector>
     </View>
   );
-}
+});
