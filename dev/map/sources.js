@@ -35,7 +35,7 @@ export function RasterSource({
   tileSize = 512,
   minZoomLevel = 0,
   maxZoomLevel = 22,
-  tms = false,
+  tms,
   sourceBounds,
   children,
 }) {
@@ -45,7 +45,8 @@ export function RasterSource({
     tileSize,
     minzoom: minZoomLevel,
     maxzoom: maxZoomLevel,
-    scheme: tms ? 'tms' : 'xyz',
+    // iOS reads any tms value as true, even false.
+    scheme: tms === undefined ? 'xyz' : 'tms',
     ...(sourceBounds && { bounds: sourceBounds }),
   };
   return (
