@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../context/ServicesContext';
 
@@ -8,4 +9,10 @@ export function useAirspaceLibrary() {
 
 export function useAirspaceSetting(name) {
   return useStore(useServices().airspaceSettings.store, (settings) => settings[name]);
+}
+
+/** Calls closeOverlay on each new airspace warning, whose banner the overlay would cover. */
+export function useCloseOnAirspaceAlert(closeOverlay) {
+  const { airspaceMonitor } = useServices();
+  useEffect(() => airspaceMonitor.addAlertListener(closeOverlay), [airspaceMonitor, closeOverlay]);
 }

@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
+import { useCloseOnAirspaceAlert } from '../../hooks/useAirspace';
 import { useTranslator } from '../../hooks/useSettings';
 import AirspaceListSheet from './AirspaceListSheet';
 
@@ -11,6 +12,8 @@ export function useAirspaceInspector() {
   const t = useTranslator();
   const { airspaceLibrary, airspaceMonitor, airspaceSettings } = useServices();
   const [items, setItems] = useState(null);
+  const closeSheet = () => setItems(null);
+  useCloseOnAirspaceAlert(closeSheet);
 
   const inspectPosition = useCallback(
     (position) => {
@@ -34,7 +37,7 @@ export function useAirspaceInspector() {
       message={t('airspace.inspector.message', { count: items.length })}
       items={items}
       hasScrim={false}
-      onClose={() => setItems(null)}
+      onClose={closeSheet}
     />
   );
   return { inspectPosition, airspaceSheet };

@@ -4,6 +4,7 @@ import { isAirTransport } from '../../config/transportTypes';
 import { MILLIS_PER_MINUTE } from '../../config/units';
 import { INITIAL_AIRSPACE_STATE, updateAirspaceState } from '../../domain/airspace/airspaceState';
 import { getSeverity, isAcknowledged } from '../../domain/airspace/warnings';
+import { createEmitter } from '../../utils/createEmitter';
 
 const SHORT_ACKNOWLEDGEMENT_MILLIS = 5 * MILLIS_PER_MINUTE;
 
@@ -35,6 +36,7 @@ export function createAirspaceMonitor(dependencies) {
   } = dependencies;
   const { clock, haptics } = platform;
   const store = createStore(() => ({ ...INITIAL_AIRSPACE_STATE, alerts: [] }));
+  const alertEvents = createEmitter();
 
   function refreshState() {
     const { status, index } = airspaceLibrary.store.getState();
@@ -56,11 +58,15 @@ export function createAirspaceMonitor(dependencies) {
     store.setState({ ...state, warnings, alerts }, true);
     if (alerts.some((alert) => isNewOrEscalated(alert, previous.alerts))) {
       haptics.playFeedback('warning');
+      alertEvents.emitEvent();
     }
   }
 
   return {
     store,
+
+    /** Calls `listener` whenever an alert appears or becomes more severe. */
+    addAlertListener: alertEvents.addListener,
 
     startService() {
       instruments.addFixListener(refreshState);
