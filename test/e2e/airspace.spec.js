@@ -70,6 +70,17 @@ test.describe('files', () => {
     await expect(page.getByRole('button', { name: /shared\.txt\s*2 airspaces/ })).toBeVisible();
   });
 
+  test('Show in the report does not open the Airspace screen twice', async ({ app, airspace }) => {
+    await app.openApp();
+    await airspace.openAirspaceScreen();
+    await airspace.pickFile('zones.txt', CIRCLE_AND_POLYGON);
+
+    await airspace.getDialogButton('files.report.show').tap();
+    await airspace.getButton('common.back').tap();
+
+    await expect(airspace.getButton('settings.more.airspaceHint')).toBeVisible();
+  });
+
   test('deleting the only file returns to the empty state', async ({ app, page, airspace }) => {
     await app.openApp({ sampleData: ['airspace'] });
     await airspace.openAirspaceScreen();
@@ -203,6 +214,19 @@ test.describe('warnings', () => {
     await app.advanceSimulation(NEAR_TIME_S);
 
     await expect(airspace.getBanner('TMA ALPINA 2')).toBeVisible();
+  });
+
+  test('a new warning closes the sheet that would cover it', async ({ app, page, airspace }) => {
+    await app.openApp({ scenario: 'standing' });
+    await airspace.storeText(CIRCLE_AND_POLYGON);
+    await app.advanceSimulation(2);
+    await expect.poll(airspace.countDrawnAirspaces).toBe(2);
+    await app.touch.tap(await app.getMapPoint({ lat: 47.3167, lon: 11.3667 }));
+    await page.getByRole('dialog').waitFor();
+
+    await airspace.storeText(buildBoxText({ westM: 300 }));
+
+    await expect(page.getByRole('dialog')).toBeHidden();
   });
 
   test('a warning stays, without its distance, when GPS is lost', async ({ app, airspace }) => {

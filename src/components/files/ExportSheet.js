@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
+import { createStore, useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import { useTranslator } from '../../hooks/useSettings';
 import { describeFileError } from '../../services/files/describeFileError';
@@ -30,7 +31,9 @@ export default function ExportSheet({ title, fileName, formats, onClose }) {
   const t = useTranslator();
   const { fileExport } = useServices();
   const [formatIndex, setFormatIndex] = useState(0);
-  const [fraction, setFraction] = useState(null);
+  // A store, so that a progress step renders only the bar.
+  const [progressStore] = useState(() => createStore(() => ({ fraction: null })));
+  const setFraction = (fraction) => progressStore.setState({ fraction });
   const abortControllerRef = useRef(null);
   const exporting = useMutation({
     mutationFn(target) {
@@ -63,7 +66,7 @@ export default function ExportSheet({ title, fileName, formats, onClose }) {
       onClose={cancelExport}
       footer={
         exporting.isPending ? (
-          <ExportProgress fraction={fraction} />
+          <ExportProgress progressStore={progressStore} />
         ) : (
           <TargetButtons onSelect={startExport} />
         )
@@ -139,8 +142,9 @@ function TargetButtons({ onSelect }) {
   );
 }
 
-function ExportProgress({ fraction }) {
+function ExportProgress({ progressStore }) {
   const t = useTranslator();
+  const { fraction } = useStore(progressStore);
   return (
     <View className="min-h-[104px] justify-center gap-3 px-1">
       <AppText variant="rowTitle">{t('files.export.preparing')}</AppText>

@@ -53,6 +53,7 @@ export default {
     title: 'Position',
     current: 'My position',
     pick: 'Pick on map',
+    pickTitle: 'Pick a place',
     pickHint: 'Tap the map to place the pin.',
     confirm: 'Use this position',
     noFix: 'No GPS fix. Pick the place on the map or type its coordinates.',

@@ -18,7 +18,7 @@ import CeilingFilterCard from './CeilingFilterCard';
 function CategorySwatch({ category }) {
   const { line, tint } = AIRSPACE_COLORS[category];
   return (
-    <Svg width={26} height={26} viewBox="0 0 26 26">
+    <Svg width={22} height={22} viewBox="0 0 26 26">
       <Path
         d="M2 9L13 2A14 14 0 0 1 24 17L17 24L4 21Z"
         fill={line}
@@ -51,9 +51,9 @@ function CategoryRow({ category, count }) {
   const isWarning = !useAirspaceSetting('mutedCategories').includes(category);
   const name = t(`airspace.categories.${category}`);
   return (
-    <View className="min-h-[58px] flex-row items-center pl-3.5 pr-1">
+    <View className="min-h-[58px] flex-row items-center pl-3.5">
       <CategorySwatch category={category} />
-      <View className="flex-1 gap-0.5 py-2 pl-3">
+      <View className="flex-1 gap-0.5 py-2 pl-2.5">
         <AppText variant="rowTitle">{name}</AppText>
         <AppText variant="secondary">{t('airspace.count', { count })}</AppText>
       </View>
@@ -86,7 +86,7 @@ export default function CategorySections({ airspaces }) {
   );
   return (
     <>
-      <View className="flex-row items-end pr-1">
+      <View className="flex-row items-end">
         <View className="flex-1">
           <SectionLabel>{t('airspace.classes.title')}</SectionLabel>
         </View>

@@ -42,7 +42,7 @@ export default function PositionPicker({ initialPosition, onPick, onClose }) {
       <View
         role="dialog"
         aria-modal
-        aria-label={t('bookmarks.position.pick')}
+        aria-label={t('bookmarks.position.pickTitle')}
         className="flex-1 bg-canvas"
       >
         <MapPanelLayout
@@ -58,7 +58,7 @@ export default function PositionPicker({ initialPosition, onPick, onClose }) {
           header={
             <View className="gap-1">
               <AppText role="heading" variant="headline">
-                {t('bookmarks.position.pick')}
+                {t('bookmarks.position.pickTitle')}
               </AppText>
               <AppText tone="mutedForeground">
                 {position ? formatCoordinates(position) : t('bookmarks.position.pickHint')}

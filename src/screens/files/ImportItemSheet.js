@@ -29,7 +29,7 @@ export default function ImportItemSheet({ fileName, kind, options, onAnswer }) {
     <BottomSheet
       title={t(`files.choice.itemTitles.${kind}`)}
       isScrollable={false}
-      onClose={() => onAnswer([])}
+      onClose={() => onAnswer(null)}
       footer={
         <Button
           variant="secondary"

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { FlatList, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -13,6 +13,14 @@ import ImportResultText from './ImportResultText';
 
 const SUCCESS_ICON = { name: 'checkmark-circle-outline', tone: 'success' };
 const FAILURE_ICON = { name: 'alert-circle-outline', tone: 'danger' };
+
+function createNavigationAction({ name, params }) {
+  if (name === 'Tabs') {
+    return StackActions.popTo(name, params);
+  }
+  // An item gets a new screen, because an open one of the same name can hold unsaved edits.
+  return params ? StackActions.push(name, params) : CommonActions.navigate(name);
+}
 
 export default function ImportReport({ results }) {
   const { closeDialog } = useServices().importDialogs;
@@ -29,11 +37,8 @@ function SingleReport({ result, onClose }) {
   const icon = result.failure ? FAILURE_ICON : SUCCESS_ICON;
 
   function showResult() {
-    const { name, params } = result.report.destination;
     onClose();
-    // A new screen, because an open one of the same name can hold unsaved edits.
-    const createAction = name === 'Tabs' ? StackActions.popTo : StackActions.push;
-    navigation.dispatch(createAction(name, params));
+    navigation.dispatch(createNavigationAction(result.report.destination));
   }
 
   return (

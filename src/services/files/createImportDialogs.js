@@ -35,14 +35,19 @@ export function createImportDialogs({ recorder, instruments }) {
       const dialog = results.length > 0 ? { type: 'report', results } : null;
       store.setState({ dialog, isProgressHidden: false });
     },
-    closeDialog: () => store.setState({ dialog: null }),
+
+    /** Cancels an open question, for which every later import would otherwise wait. */
+    closeDialog() {
+      store.getState().dialog?.onAnswer?.(null);
+      store.setState({ dialog: null });
+    },
     revealDialogs: () => store.setState({ isHidden: false, isProgressHidden: false }),
 
     /** The import continues. On the ground its questions and its report still appear. */
     hideProgress: () =>
       store.setState(({ isInFlight }) => ({ isHidden: isInFlight, isProgressHidden: true })),
 
-    /** Resolves with the value that the dialog passes to `onAnswer`, and restores the one before. */
+    /** Resolves with what the dialog passes to `onAnswer`, null to cancel, and restores the one before. */
     askQuestion(dialog) {
       const previousDialog = store.getState().dialog;
       return new Promise((resolve) => {

@@ -82,7 +82,8 @@ async function chooseItems(items, kind, { fileName, services }) {
     thumbnailPath: buildThumbnailPath(points),
   }));
   const question = { type: 'items', fileName, kind, options };
-  return (await services.importDialogs.askQuestion(question)).map((index) => items[index]);
+  const indexes = (await services.importDialogs.askQuestion(question)) ?? [];
+  return indexes.map((index) => items[index]);
 }
 
 function convertToRoute({ name, points, allowsThinning, skippedPointCount }) {

@@ -135,7 +135,7 @@ describe('questions', () => {
       [0, 1],
       ['North', 'South'],
     ],
-    [[], []],
+    [null, []],
   ])('imports the routes at the chosen indexes %j', async (indexes, expected) => {
     answerNextQuestion(services, indexes);
 
