@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { MILLIS_PER_SECOND } from '../../config/units';
@@ -34,54 +34,57 @@ export default function GraphSlider({
   const position = interpolatePosition(points, time ?? startTime);
   const valueText = `${formatTimeWithSeconds(position.t)} · ${formatAltitude(position.gpsAltM).text}`;
 
-  // The slider renders on every frame of the player, which must not configure the gestures again.
-  const gesture = useMemo(() => {
-    const selectTime = ({ x }) => onChange(timeScale.invert(x));
-    return Gesture.Race(
-      Gesture.Pan()
-        .runOnJS(true)
-        .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-        .failOffsetY([-SCROLL_THRESHOLD, SCROLL_THRESHOLD])
-        .onStart(() => onDragChange?.(true))
-        .onUpdate(selectTime)
-        .onEnd(() => onDragChange?.(false)),
-      Gesture.Tap().runOnJS(true).maxDistance(SCROLL_THRESHOLD).onStart(selectTime),
-    );
-  }, [timeScale, onChange, onDragChange]);
-
   function handleAccessibilityAction({ nativeEvent }) {
     const stepMillis = (endTime - startTime) * STEP_FRACTIONS[nativeEvent.actionName];
     onChange(clampNumber(position.t + stepMillis, startTime, endTime));
   }
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        accessible
-        collapsable={false}
-        // With role="slider", iOS would not get the trait that lets VoiceOver adjust the value.
-        accessibilityRole="adjustable"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={Math.floor((endTime - startTime) / MILLIS_PER_SECOND)}
-        aria-valuenow={Math.floor((position.t - startTime) / MILLIS_PER_SECOND)}
-        aria-valuetext={valueText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
-        style={StyleSheet.absoluteFill}
-      >
-        {time !== null && (
-          <Cursor
-            timeScale={timeScale}
-            altitudeScale={altitudeScale}
-            position={position}
-            readout={hasReadout ? valueText : null}
-          />
-        )}
-      </View>
-    </GestureDetector>
+    <View
+      accessible
+      // With role="slider", iOS would not get the trait that lets VoiceOver adjust the value.
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={Math.floor((endTime - startTime) / MILLIS_PER_SECOND)}
+      aria-valuenow={Math.floor((position.t - startTime) / MILLIS_PER_SECOND)}
+      aria-valuetext={valueText}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={handleAccessibilityAction}
+      style={StyleSheet.absoluteFill}
+    >
+      {time !== null && (
+        <Cursor
+          timeScale={timeScale}
+          altitudeScale={altitudeScale}
+          position={position}
+          readout={hasReadout ? valueText : null}
+        />
+      )}
+      <TouchArea timeScale={timeScale} onChange={onChange} onDragChange={onDragChange} />
+    </View>
   );
 }
+
+/** Memoized, because a GestureDetector configures its native handlers on every render. */
+const TouchArea = memo(function TouchArea({ timeScale, onChange, onDragChange }) {
+  const selectTime = ({ x }) => onChange(timeScale.invert(x));
+  const gesture = Gesture.Race(
+    Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .failOffsetY([-SCROLL_THRESHOLD, SCROLL_THRESHOLD])
+      .onStart(() => onDragChange?.(true))
+      .onUpdate(selectTime)
+      .onEnd(() => onDragChange?.(false)),
+    Gesture.Tap().runOnJS(true).maxDistance(SCROLL_THRESHOLD).onStart(selectTime),
+  );
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} style={StyleSheet.absoluteFill} />
+    </GestureDetector>
+  );
+});
 
 function Cursor({ timeScale, altitudeScale, position, readout }) {
   const [, right] = timeScale.range();

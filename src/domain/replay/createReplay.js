@@ -21,9 +21,12 @@ const NEIGHBOR_COUNT = 10;
 
 function isGapAfter(points, index) {
   const intervalMillis = points[index + 1].t - points[index].t;
+  if (intervalMillis <= MIN_GAP_MILLIS) {
+    return false;
+  }
   const neighbors = points.slice(Math.max(0, index - NEIGHBOR_COUNT), index + NEIGHBOR_COUNT);
   const usualMillis = calculateMedian(pairs(neighbors, (from, to) => to.t - from.t));
-  return intervalMillis > Math.max(MIN_GAP_MILLIS, MIN_GAP_INTERVAL_COUNT * usualMillis);
+  return intervalMillis > MIN_GAP_INTERVAL_COUNT * usualMillis;
 }
 
 function listRunningMaxSpeeds(points) {

@@ -11,32 +11,29 @@ const UNRECORDED_READINGS = {
   airspace: null,
 };
 
-// Faster numbers cannot be read, and the meters are the most expensive part of a frame.
-const METER_INTERVAL_MILLIS = 150;
+// Faster numbers cannot be read, and rendering them and the trail is most of the cost of a frame.
+const PUBLISH_INTERVAL_MILLIS = 150;
 
 /**
- * Plays the ordered `points` of one flight. Its `store` holds `time`, `speedFactor` and `isPlaying`;
- * readingsStore replaces the live readings for the map, and meterStore does so for the meters.
+ * Plays the ordered `points` of one flight. Its `store` holds `time`, `speedFactor` and `isPlaying`,
+ * and readingsStore replaces the live readings; during playback both change every 150 ms.
+ * frameStore has the readings of every frame, for the camera and the position arrow.
  */
 export function createPlayer({ points, initialTime, speedFactor, clock, terrain }) {
   const startTime = points[0].t;
   const endTime = points.at(-1).t;
-  const clampTime = (time) => clampNumber(time, startTime, endTime);
   const replay = createReplay(points);
-  const store = createStore(() => ({
-    time: clampTime(initialTime ?? startTime),
-    speedFactor,
-    isPlaying: true,
-  }));
-  const readingsStore = createStore(calculateReadings);
-  const meterStore = createStore(() => readingsStore.getState());
-  let meterAgeMillis = 0;
+  let time = clampNumber(initialTime ?? startTime, startTime, endTime);
+  let unpublishedMillis = 0;
   let isOpen = false;
   let isScrubbing = false;
   let isLoadingTerrain = false;
+  const store = createStore(() => ({ time, speedFactor, isPlaying: true }));
+  const frameStore = createStore(calculateReadings);
+  const readingsStore = createStore(() => frameStore.getState());
 
   function calculateReadings() {
-    const readings = replay.getReadings(store.getState().time);
+    const readings = replay.getReadings(time);
     const { fix } = readings.flightState;
     const groundElevationM = fix && terrain.getElevation(fix);
     return { ...UNRECORDED_READINGS, ...readings, groundElevationM };
@@ -44,67 +41,67 @@ export function createPlayer({ points, initialTime, speedFactor, clock, terrain 
 
   /** Decodes the terrain under the shown point, and repeats if that point has changed meanwhile. */
   async function loadMissingTerrain() {
-    const { flightState, groundElevationM } = readingsStore.getState();
+    const { flightState, groundElevationM } = frameStore.getState();
     if (isLoadingTerrain || flightState.fix === null || groundElevationM !== null) {
       return;
     }
     isLoadingTerrain = true;
     const [elevationM] = await terrain.loadElevations([flightState.fix]).catch(() => [null]);
     isLoadingTerrain = false;
-    if (readingsStore.getState().flightState.fix !== flightState.fix) {
-      updateReadings();
+    if (frameStore.getState().flightState.fix !== flightState.fix) {
+      updateFrame();
     } else if (elevationM !== null) {
-      readingsStore.setState({ groundElevationM: elevationM });
+      frameStore.setState({ groundElevationM: elevationM });
     }
   }
 
-  function updateReadings() {
-    readingsStore.setState(calculateReadings());
+  function updateFrame() {
+    frameStore.setState(calculateReadings());
     loadMissingTerrain();
+  }
+
+  function publishFrame() {
+    unpublishedMillis = 0;
+    store.setState(({ isPlaying }) => ({ time, isPlaying: isPlaying && time < endTime }));
+    readingsStore.setState(frameStore.getState());
   }
 
   /** A paused player shows the complete soaring values as soon as its checkpoint exists. */
   function* buildCheckpoints() {
     const steps = replay.buildCheckpoints();
     while (isOpen && !steps.next().done) {
-      const { soaring } = replay.getReadings(store.getState().time).flightState;
-      if (soaring !== readingsStore.getState().flightState.soaring) {
-        updateReadings();
+      const { soaring } = replay.getReadings(time).flightState;
+      if (soaring !== frameStore.getState().flightState.soaring) {
+        updateFrame();
       }
       yield;
     }
   }
 
   function moveTo(requestedTime) {
-    const time = clampTime(requestedTime);
-    store.setState(({ isPlaying }) => ({ time, isPlaying: isPlaying && time < endTime }));
-    updateReadings();
+    time = clampNumber(requestedTime, startTime, endTime);
+    updateFrame();
+  }
+
+  function seekTo(requestedTime) {
+    moveTo(requestedTime);
+    publishFrame();
   }
 
   function isAdvancing() {
     return store.getState().isPlaying && !isScrubbing;
   }
 
-  function updateMeters() {
-    meterAgeMillis = 0;
-    meterStore.setState(readingsStore.getState());
-  }
-
-  function seekTo(time) {
-    moveTo(time);
-    updateMeters();
-  }
-
-  readingsStore.subscribe(() => {
-    if (!isAdvancing()) {
-      updateMeters();
+  frameStore.subscribe(() => {
+    if (!isAdvancing() || time === endTime || unpublishedMillis >= PUBLISH_INTERVAL_MILLIS) {
+      publishFrame();
     }
   });
 
   return {
     store,
+    frameStore,
     readingsStore,
-    meterStore,
     startTime,
     endTime,
     seekTo,
@@ -122,21 +119,15 @@ export function createPlayer({ points, initialTime, speedFactor, clock, terrain 
 
     /** Plays elapsedMillis of real time. */
     advanceTime(elapsedMillis) {
-      if (!isAdvancing()) {
-        return;
-      }
-      const state = store.getState();
-      moveTo(state.time + elapsedMillis * state.speedFactor);
-      meterAgeMillis += elapsedMillis;
-      if (meterAgeMillis >= METER_INTERVAL_MILLIS) {
-        updateMeters();
+      if (isAdvancing()) {
+        unpublishedMillis += elapsedMillis;
+        moveTo(time + elapsedMillis * store.getState().speedFactor);
       }
     },
 
     /** At the end of the flight, playing starts again from its beginning. */
     togglePlayback() {
-      const { time, isPlaying } = store.getState();
-      store.setState({ isPlaying: !isPlaying });
+      store.setState(({ isPlaying }) => ({ isPlaying: !isPlaying }));
       seekTo(time === endTime ? startTime : time);
     },
 

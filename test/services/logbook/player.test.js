@@ -21,13 +21,14 @@ test.each([1, 4, 16, 64])('plays %i s of flight in one second', (speedFactor) =>
   expect(player.readingsStore.getState().flightState.fix).toBe(points[speedFactor]);
 });
 
-test('moves the map on every frame, but the meters only every 150 ms', () => {
+test('moves the arrow on every frame, but the meters and the clock only every 150 ms', () => {
   const player = createTestPlayer({ speedFactor: 64 });
 
   [125, 125, 125].forEach(player.advanceTime);
 
-  expect(player.readingsStore.getState().flightState.fix).toBe(points[24]);
-  expect(player.meterStore.getState().flightState.fix).toBe(points[16]);
+  expect(player.frameStore.getState().flightState.fix).toBe(points[24]);
+  expect(player.readingsStore.getState().flightState.fix).toBe(points[16]);
+  expect(player.store.getState().time).toBe(points[16].t);
 });
 
 test('brings the meters up to date on a pause', () => {
@@ -36,7 +37,7 @@ test('brings the meters up to date on a pause', () => {
 
   player.togglePlayback();
 
-  expect(player.meterStore.getState().flightState.fix).toBe(points[8]);
+  expect(player.readingsStore.getState().flightState.fix).toBe(points[8]);
 });
 
 test('stands still while paused', () => {
@@ -86,7 +87,7 @@ test('shows the whole thermal gain once it has replayed the flight in the backgr
   await player.openPlayer();
 
   const expectedGainM = points[380].baroAltM - points[50].baroAltM;
-  const { thermalGainM } = player.readingsStore.getState().flightState.soaring;
+  const { thermalGainM } = player.frameStore.getState().flightState.soaring;
   expect(Math.abs(thermalGainM - expectedGainM)).toBeLessThan(15);
 });
 
@@ -97,5 +98,5 @@ test('loads the ground elevation under the shown point', async () => {
   player.seekTo(points[200].t);
   await flushPromises();
 
-  expect(player.readingsStore.getState().groundElevationM).toBe(600);
+  expect(player.frameStore.getState().groundElevationM).toBe(600);
 });

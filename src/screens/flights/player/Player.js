@@ -50,7 +50,7 @@ export default function Player({ flight, points, startTime }) {
         isScrollable={false}
         renderMap={(insets) => (
           <PlayerMap
-            meterStore={player.meterStore}
+            frameStore={player.frameStore}
             camera={camera}
             points={points}
             transport={flight.transport}

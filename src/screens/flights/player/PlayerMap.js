@@ -14,7 +14,7 @@ const METER_MARGIN = 12;
 // A pinch that also panned would end the following.
 const GESTURE_SETTINGS = { pinchPanEnabled: false };
 
-function FollowingMap({ camera, points, insets }) {
+function FollowingMap({ camera, frameStore, points, insets }) {
   const cameraRef = useRef(null);
   const { top, right, bottom, left } = insets;
 
@@ -45,12 +45,14 @@ function FollowingMap({ camera, points, insets }) {
     >
       <TrackOutlineLayer points={points} />
       <LiveTrackLayer />
-      <PositionLayer />
+      <ReadingsContext value={frameStore}>
+        <PositionLayer />
+      </ReadingsContext>
     </FlightTrackMap>
   );
 }
 
-function MapWithMeters({ meterStore, transport, size, insets, ...mapProps }) {
+function MapWithMeters({ transport, size, insets, ...mapProps }) {
   const { rows, height } = selectMeterLayout(transport, size.height - insets.top - insets.bottom);
   return (
     <>
@@ -60,12 +62,10 @@ function MapWithMeters({ meterStore, transport, size, insets, ...mapProps }) {
         className="absolute"
         style={{ top: insets.top + METER_GAP, left: insets.left + METER_MARGIN }}
       >
-        <ReadingsContext value={meterStore}>
-          <PlayerMeters
-            rows={rows}
-            width={size.width - insets.left - insets.right - 2 * METER_MARGIN}
-          />
-        </ReadingsContext>
+        <PlayerMeters
+          rows={rows}
+          width={size.width - insets.left - insets.right - 2 * METER_MARGIN}
+        />
       </View>
     </>
   );

@@ -28,7 +28,7 @@ export function usePlayer(points, initialTime) {
     const newCamera = createFlyCamera({
       clock,
       settingsStore: createStore(() => CAMERA_SETTINGS),
-      readingsStore: newPlayer.readingsStore,
+      readingsStore: newPlayer.frameStore,
       animationMillis: 0,
     });
     newCamera.changeZoom(zoomStepCount);
