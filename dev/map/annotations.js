@@ -57,6 +57,8 @@ export function MarkerView({
     <div
       ref={elementRef}
       data-marker
+      // A browser follows a tap with a click, which would hit whatever the tap has opened.
+      onTouchEnd={(event) => event.cancelable && event.preventDefault()}
       style={{
         ...ELEMENT_STYLE,
         pointerEvents: 'none',

@@ -1,15 +1,16 @@
 import { useRef } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import PointBadge from '../../../components/routes/PointBadge';
 import { useMapComponents } from '../../../hooks/useMapComponents';
 import { useTranslator } from '../../../hooks/useSettings';
 
 const MIN_DRAG_DISTANCE = 6;
+const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 /**
- * A numbered point that can be tapped or dragged. It uses the responder system inside a MarkerView,
- * because a PointAnnotation drags only after a long press. onDrag and onDrop receive the finger's
- * offset in screen points.
+ * A numbered point that can be tapped or dragged. onDrag and onDrop receive the finger's offset in
+ * screen points. It handles the touches itself: on iOS a PointAnnotation drags only after a long press,
+ * and a Pressable in a MarkerView measures itself at the map's corner, so any movement cancels it.
  */
 export default function PointMarker({
   coordinate,
@@ -22,50 +23,51 @@ export default function PointMarker({
 }) {
   const t = useTranslator();
   const { MarkerView } = useMapComponents();
-  const touchRef = useRef({ isDragging: false });
+  const touchRef = useRef(null);
 
   function getOffset({ nativeEvent: { pageX, pageY } }) {
     return { x: pageX - touchRef.current.pageX, y: pageY - touchRef.current.pageY };
   }
 
-  /** Leaves the touch to the Pressable until it has become a drag. */
-  function handleTouchStart({ nativeEvent: { pageX, pageY } }) {
+  function handleGrant({ nativeEvent: { pageX, pageY } }) {
     touchRef.current = { pageX, pageY, isDragging: false };
     onTouchChange(true);
-    return false;
   }
 
-  function detectDrag(event) {
-    const { x, y } = getOffset(event);
-    touchRef.current.isDragging = Math.hypot(x, y) >= MIN_DRAG_DISTANCE;
-    return touchRef.current.isDragging;
+  function handleMove(event) {
+    const offset = getOffset(event);
+    touchRef.current.isDragging ||= Math.hypot(offset.x, offset.y) >= MIN_DRAG_DISTANCE;
+    if (touchRef.current.isDragging) {
+      onDrag(offset);
+    }
   }
 
-  function handleDrop(event) {
+  function handleRelease(event) {
     onTouchChange(false);
-    onDrop(getOffset(event));
+    if (touchRef.current.isDragging) {
+      onDrop(getOffset(event));
+    } else {
+      onPress();
+    }
   }
 
   return (
     <MarkerView coordinate={coordinate} allowOverlap stopGesturePropagation>
       <View
-        collapsable={false}
-        onStartShouldSetResponderCapture={handleTouchStart}
-        onMoveShouldSetResponderCapture={detectDrag}
+        accessible
+        role="button"
+        aria-label={t('routes.editor.marker', { number: pointNumber })}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        className="h-11 min-w-11 items-center justify-center"
+        onAccessibilityAction={onPress}
+        onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}
-        onResponderMove={(event) => onDrag(getOffset(event))}
-        onResponderRelease={handleDrop}
+        onResponderGrant={handleGrant}
+        onResponderMove={handleMove}
+        onResponderRelease={handleRelease}
         onResponderTerminate={() => onTouchChange(false)}
       >
-        <Pressable
-          role="button"
-          aria-label={t('routes.editor.marker', { number: pointNumber })}
-          className="h-11 min-w-11 items-center justify-center active:opacity-70"
-          onPress={() => !touchRef.current.isDragging && onPress()}
-          onPressOut={() => !touchRef.current.isDragging && onTouchChange(false)}
-        >
-          <PointBadge variant={isSelected ? 'mapSelected' : 'map'}>{pointNumber}</PointBadge>
-        </Pressable>
+        <PointBadge variant={isSelected ? 'mapSelected' : 'map'}>{pointNumber}</PointBadge>
       </View>
     </MarkerView>
   );
