@@ -46,3 +46,18 @@ test('Go to, with sunlight meters', async ({ app, page, t, captureScreen }) => {
   await createRouteActions({ app, page, t }).openControlSheet();
   await captureScreen('guidance-sheet-go-to');
 });
+
+test('resized target meters', async ({ app, captureScreen }) => {
+  const widgets = [
+    { x: 0, y: 0, w: 0.8, h: 0.3 },
+    { x: 0, y: 0.7, w: 0.55, h: 0.3 },
+  ].map((rect, index) => ({ id: `target-${index}`, type: 'target', ...rect }));
+  await app.openApp({ sampleData: ['routes'] });
+  await app.evaluate(({ services }, layouts) => services.widgetLayouts.saveLayouts(layouts), {
+    airPortrait: widgets,
+    airLandscape: widgets,
+  });
+  await app.evaluate(({ services }) => services.recorder.startRecording());
+  await app.advanceSimulation(500);
+  await captureScreen('guidance-resized-meters');
+});
