@@ -114,3 +114,16 @@ test('flight that is loading, unreadable or gone', async ({ app, logbook, captur
   await app.evaluate(({ services }) => services.flightRepository.deleteFlight('flight'));
   await captureScreen('flights-detail-missing');
 });
+
+test('flight list while loading and after a failure', async ({ app, captureScreen }) => {
+  await app.openApp();
+  await app.evaluate(({ services }) => {
+    services.flightRepository.listFlightPage = () =>
+      new Promise((_resolve, reject) => Object.assign(window, { rejectLoading: reject }));
+  });
+  await app.openTab('Flights');
+  await captureScreen('flights-list-loading');
+
+  await app.evaluate(() => window.rejectLoading(new Error('disk I/O error')));
+  await captureScreen('flights-list-failed');
+});

@@ -18,6 +18,19 @@ test('the route list', async ({ app, page, t, captureScreen }) => {
   await captureScreen('routes-list-delete');
 });
 
+test('the route list while loading and after a failure', async ({ app, captureScreen }) => {
+  await app.openApp();
+  await app.evaluate(({ services }) => {
+    services.routeRepository.listRoutes = () =>
+      new Promise((_resolve, reject) => Object.assign(window, { rejectLoading: reject }));
+  });
+  await app.openTab('Routes');
+  await captureScreen('routes-list-loading');
+
+  await app.evaluate(() => window.rejectLoading(new Error('disk I/O error')));
+  await captureScreen('routes-list-failed');
+});
+
 test('a new route', async ({ app, page, t, captureScreen }) => {
   const routes = createRouteActions({ app, page, t });
   await app.openApp();

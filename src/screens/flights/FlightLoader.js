@@ -1,40 +1,13 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
-import { SafeAreaView } from 'react-native-safe-area-context';
-import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
-import Header from '../../components/Header';
-import QueryContent from '../../components/QueryContent';
+import MapScreenLoader from '../../components/map/MapScreenLoader';
 import { useTranslator } from '../../hooks/useSettings';
 
-const FILL_STYLE = { flex: 1 };
-
-/** Shows `children(data)` on a map screen, or else the loading, failed or deleted state of `query`. */
-export default function FlightLoader({ query, children }) {
+export default function FlightLoader(loaderProps) {
   const t = useTranslator();
-  const navigation = useNavigation();
-  const isFocused = useIsFocused();
-  // After Delete, the screen keeps its flight while it slides away.
-  const [data, setData] = useState(query.data);
-  if (query.data !== data && (query.data || isFocused)) {
-    setData(query.data);
-  }
-
-  if (data) {
-    return children(data);
-  }
   return (
-    <SafeAreaView style={FILL_STYLE}>
-      <StatusBar style="light" />
-      <Header title={t('app.tabs.Flights')} hasBackButton />
-      <QueryContent query={query}>
-        {() => (
-          <EmptyState title={t('flights.detail.missing')}>
-            <Button label={t('common.close')} onPress={() => navigation.goBack()} />
-          </EmptyState>
-        )}
-      </QueryContent>
-    </SafeAreaView>
+    <MapScreenLoader
+      title={t('app.tabs.Flights')}
+      missingTitle={t('flights.detail.missing')}
+      {...loaderProps}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Header from '../../components/Header';
-import IconButton from '../../components/IconButton';
+import ImportButton from '../../components/ImportButton';
 import QueryContent from '../../components/QueryContent';
 import { useServices } from '../../context/ServicesContext';
 import { useFlightList } from '../../hooks/useFlights';
@@ -36,12 +36,7 @@ export default function FlightsScreen({ navigation }) {
   return (
     <>
       <Header title={t('app.tabs.Flights')}>
-        <IconButton
-          icon="download-outline"
-          variant="header"
-          label={t('common.importFile')}
-          onPress={importFlight}
-        />
+        <ImportButton kind="flight" />
       </Header>
       <QueryContent query={query}>{renderFlights}</QueryContent>
     </>

@@ -2,6 +2,7 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
+import ImportButton from '../../components/ImportButton';
 import QueryContent from '../../components/QueryContent';
 import { useServices } from '../../context/ServicesContext';
 import { useRouteList } from '../../hooks/useRoutes';
@@ -29,12 +30,7 @@ export default function RoutesScreen({ navigation }) {
   return (
     <>
       <Header title={t('app.tabs.Routes')}>
-        <IconButton
-          icon="download-outline"
-          variant="header"
-          label={t('common.importFile')}
-          onPress={importFile}
-        />
+        <ImportButton kind="route" />
         <IconButton
           icon="add"
           variant="header"

@@ -22,13 +22,13 @@ export default function FinishedActions({ trackActions: [mainAction, ...otherAct
     return (
       <View className="flex-row items-center gap-2">
         <View className="flex-1">{mainButton}</View>
-        {otherActions.map(({ icon, label, isAvailable, isBusy, onPress }) => (
+        {otherActions.map(({ icon, label, isAvailable, onPress }) => (
           <IconButton
             key={label}
             variant="header"
             icon={icon}
             label={label}
-            disabled={!isAvailable || isBusy}
+            disabled={!isAvailable}
             onPress={onPress}
           />
         ))}
@@ -46,13 +46,12 @@ export default function FinishedActions({ trackActions: [mainAction, ...otherAct
     <View onLayout={handleLayout}>
       <ButtonRow>
         {mainButton}
-        {otherActions.map(({ label, isAvailable, isBusy, onPress }) => (
+        {otherActions.map(({ label, isAvailable, onPress }) => (
           <Button
             key={label}
             variant="secondary"
             label={label}
             disabled={!isAvailable}
-            isBusy={isBusy}
             onPress={onPress}
           />
         ))}

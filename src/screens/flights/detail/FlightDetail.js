@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { createStore } from 'zustand';
 import FlightAirspaceCheck from '../../../components/airspace/FlightAirspaceCheck';
 import AppText from '../../../components/AppText';
-import IconButton from '../../../components/IconButton';
+import MapBackButton from '../../../components/map/MapBackButton';
 import MapPanelLayout from '../../../components/map/MapPanelLayout';
 import ThermalListRow from '../../../components/soaring/ThermalListRow';
 import { useFlightAnalysis } from '../../../hooks/useFlightAnalysis';
@@ -56,14 +56,7 @@ export default function FlightDetail({ flight }) {
             insets={insets}
           />
         )}
-        toolbar={
-          <IconButton
-            icon="arrow-back"
-            variant="map"
-            label={t('common.back')}
-            onPress={() => navigation.goBack()}
-          />
-        }
+        toolbar={<MapBackButton />}
         header={<FlightTitle flight={flight} onOpenMenu={() => setOverlayName('menu')} />}
         footer={<Footer flight={flight} trackActions={trackActions} />}
       >

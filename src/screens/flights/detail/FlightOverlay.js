@@ -11,7 +11,7 @@ import FlightExportSheet from './FlightExportSheet';
 function FlightMenu({ flight, status, trackActions, onOpen, onClose }) {
   const t = useTranslator();
   const editActions = [
-    { icon: 'pencil-outline', title: t('common.rename'), onPress: () => onOpen('rename') },
+    { icon: 'create-outline', title: t('common.rename'), onPress: () => onOpen('rename') },
     {
       icon: flight.transport,
       iconSet: 'transport',

@@ -26,11 +26,10 @@ export function useTrackActions({ flight, onOpenPlayer, onExport }) {
       onPress: () => onOpenPlayer(),
     },
     {
-      icon: 'git-branch-outline',
+      icon: 'trail-sign-outline',
       label: t('flights.detail.toRoute'),
       title: t('flights.detail.convertToRoute'),
-      isAvailable: hasTrack,
-      isBusy: conversion.isPending,
+      isAvailable: hasTrack && !conversion.isPending,
       onPress: () => conversion.mutate(undefined, { onSuccess: showRoute }),
     },
     {

@@ -10,11 +10,14 @@ import { isFaiTriangleRoute } from '../../../domain/scoring/routeShape';
 import { useFormatter, useTranslator } from '../../../hooks/useSettings';
 import { useIsNarrowPanel } from './useIsNarrowPanel';
 
+const MAX_LARGE_NAME_LENGTH = 16;
+
 export default function EditorHeader({ route, isComplete, onRename, onExport, onOpenMenu }) {
   const t = useTranslator();
   const { formatDistance } = useFormatter();
   const isNarrow = useIsNarrowPanel();
   const { name, points } = route;
+  const hasLargeName = !isNarrow && name.length <= MAX_LARGE_NAME_LENGTH;
   const distanceM = useMemo(() => calculatePathLength(points), [points]);
   // Scoring and the airspace check take longer than a frame, so they follow after an edit is drawn.
   const deferredPoints = useDeferredValue(points);
@@ -27,7 +30,7 @@ export default function EditorHeader({ route, isComplete, onRename, onExport, on
           className="min-h-11 flex-1 justify-center active:opacity-60"
           onPress={onRename}
         >
-          <AppText variant={isNarrow ? 'heading' : 'title'} numberOfLines={1}>
+          <AppText variant={hasLargeName ? 'title' : 'heading'} numberOfLines={1}>
             {name}
           </AppText>
         </Pressable>

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import IconButton from '../../../components/IconButton';
+import MapBackButton from '../../../components/map/MapBackButton';
 import MapPanelLayout from '../../../components/map/MapPanelLayout';
 import UnsavedChangesGuard from '../../../components/overlays/UnsavedChangesGuard';
 import { MIN_ROUTE_POINT_COUNT } from '../../../config/limits';
@@ -18,13 +18,17 @@ import { useIsNarrowPanel } from './useIsNarrowPanel';
 import { useRouteDraft } from './useRouteDraft';
 import { useRouteSaving } from './useRouteSaving';
 
-// Keeps some surroundings in view around a single point.
-const BBOX_MARGIN_M = 800;
+// Keeps enough map around the first point to tap the second one.
+const SINGLE_POINT_MARGIN_M = 4000;
 
 const CAMERA_ANIMATION = { animationMode: 'easeTo', animationDuration: 300 };
 
 function getBoundingBox(points) {
-  return points.length === 0 ? undefined : padBbox(calculateBoundingBox(points), BBOX_MARGIN_M);
+  if (points.length === 0) {
+    return undefined;
+  }
+  const bbox = calculateBoundingBox(points);
+  return points.length === 1 ? padBbox(bbox, SINGLE_POINT_MARGIN_M) : bbox;
 }
 
 /** Edits a copy of initialRoute, which is `{ name, points }` and has an id if it is stored. */
@@ -92,15 +96,9 @@ export default function RouteEditor({ initialRoute }) {
 
 function EditorToolbar({ draft, onAddPoint }) {
   const t = useTranslator();
-  const navigation = useNavigation();
   return (
     <>
-      <IconButton
-        icon="arrow-back"
-        variant="map"
-        label={t('common.back')}
-        onPress={() => navigation.goBack()}
-      />
+      <MapBackButton />
       <View className="flex-row gap-2">
         <IconButton
           icon="arrow-undo-outline"
