@@ -1,17 +1,26 @@
 import { Portal, Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { useServices } from '../context/ServicesContext';
+import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useTranslator } from '../hooks/useSettings';
-import { RADII } from '../styles/tokens';
+import { COLORS, RADII } from '../styles/tokens';
 
 const DURATION_MILLIS = 5000;
 
-// The offset clears the tab bar, and the action buttons at the bottom of a screen.
-const WRAPPER_STYLE = { bottom: 124, alignItems: 'center' };
-const SNACKBAR_STYLE = { borderRadius: RADII.mapButton, maxWidth: 480, width: '92%' };
+// Both offsets clear the tab bar. In portrait there is room to clear a screen's action buttons too.
+const PORTRAIT_OFFSET = 124;
+const LANDSCAPE_OFFSET = 44;
+const SNACKBAR_STYLE = {
+  borderColor: COLORS.outline,
+  borderRadius: RADII.mapButton,
+  borderWidth: 1,
+  maxWidth: 480,
+  width: '92%',
+};
 
 export default function SnackbarHost() {
   const t = useTranslator();
+  const bottom = useIsLandscape() ? LANDSCAPE_OFFSET : PORTRAIT_OFFSET;
   const { messages } = useServices();
   const message = useStore(messages.store, (state) => state.message);
   if (message === null) {
@@ -26,7 +35,7 @@ export default function SnackbarHost() {
         duration={DURATION_MILLIS}
         onDismiss={messages.dismissMessage}
         action={action && { label: t(action.labelKey), onPress: action.onPress }}
-        wrapperStyle={WRAPPER_STYLE}
+        wrapperStyle={{ bottom, alignItems: 'center' }}
         style={SNACKBAR_STYLE}
         pointerEvents={action ? 'box-none' : 'none'}
       >

@@ -1,6 +1,7 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
+import { CREDITS_ROW_HEIGHT } from '../../domain/layout/flyFrame';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useMapComponents } from '../../hooks/useMapComponents';
 import MapAttribution from './MapAttribution';
@@ -12,7 +13,7 @@ import TileLayer from './TileLayer';
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 // The credits are one row: Mapbox's logo, its information button, then the tile source's text.
-export const CREDITS_HEIGHT = 30;
+export const CREDITS_HEIGHT = CREDITS_ROW_HEIGHT;
 const LOGO_OFFSET = 8;
 const INFORMATION_BUTTON_OFFSET = 96;
 const SOURCE_TEXT_OFFSET = 128;

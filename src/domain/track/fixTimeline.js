@@ -31,7 +31,7 @@ export function advanceFixTimeline(timeline, fixes, { now, monotonicTime, skewMi
   const hasJumpedBack =
     isCurrent && newestTime + timeline.offsetMillis < lastFixTime - CLOCK_TOLERANCE_MILLIS;
 
-  const hasGap = oldestTime + timeline.offsetMillis - lastFixTime > MILLIS_PER_MINUTE;
+  const hasGap = isCurrent && oldestTime + timeline.offsetMillis - lastFixTime > MILLIS_PER_MINUTE;
   const isDropout =
     timeline.lastMonotonicTime === null ||
     (skewMillis === timeline.skewMillis &&

@@ -27,7 +27,7 @@ export function shouldLogPoint(previousPoint, point) {
 }
 
 /**
- * Applies the logging rule to candidates that may be unordered, repeated or older than stored
+ * Applies the logging rule to ordered candidates, which may be repeated or older than stored
  * points. storedPoints is the ordered part of the track around them.
  * Returns the points to insert and that part of the track with them included.
  */
@@ -35,7 +35,7 @@ export function mergeTrackPoints(storedPoints, candidates) {
   const newPoints = [];
   const mergedPoints = [];
   let storedIndex = 0;
-  for (const candidate of sortByTime(candidates)) {
+  for (const candidate of candidates) {
     while (storedIndex < storedPoints.length && storedPoints[storedIndex].t <= candidate.t) {
       mergedPoints.push(storedPoints[storedIndex]);
       storedIndex += 1;

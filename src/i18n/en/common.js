@@ -1,9 +1,7 @@
 export default {
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
-  continue: 'Continue',
   delete: 'Delete',
   done: 'Done',
   edit: 'Edit',
@@ -19,8 +17,6 @@ export default {
   retry: 'Try again',
   save: 'Save',
   share: 'Share',
-  collapsePanel: 'Collapse panel',
-  expandPanel: 'Expand panel',
   discardTitle: 'Discard changes?',
   discardMessage: 'Your changes have not been saved.',
   discard: 'Discard',

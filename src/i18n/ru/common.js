@@ -1,9 +1,7 @@
 export default {
-  add: 'Добавить',
   back: 'Назад',
   cancel: 'Отмена',
   close: 'Закрыть',
-  continue: 'Продолжить',
   delete: 'Удалить',
   done: 'Готово',
   edit: 'Изменить',
@@ -19,8 +17,6 @@ export default {
   retry: 'Повторить',
   save: 'Сохранить',
   share: 'Поделиться',
-  collapsePanel: 'Свернуть панель',
-  expandPanel: 'Развернуть панель',
   discardTitle: 'Выйти без сохранения?',
   discardMessage: 'Изменения будут потеряны.',
   discard: 'Не сохранять',

@@ -11,12 +11,6 @@ function getLastDelivery(flight) {
   return { t: JSON.parse(flight.lastPointJson).t, receivedAt: flight.lastFixAt };
 }
 
-/** The two spans are on different clocks: that of the fixes, then that of the device. */
-function calculateRecordingAge(flight, now) {
-  const storedMillis = (getLastDelivery(flight)?.t ?? flight.startedAt) - flight.startedAt;
-  return storedMillis + Math.max(0, now - flight.lastFixAt);
-}
-
 /**
  * Takes fixes from the watcher and the task to the instruments and the recorder.
  * Its store says whether the clock of the fixes has jumped during the current recording.
@@ -27,15 +21,15 @@ export function createFixProcessor({ platform, settings, messages, instruments, 
   let timestampFilter = createTimestampFilter();
   let timeline = createFixTimeline();
   let instrumentTime = -Infinity;
+  let recordingStartedAt = null;
 
   function selectUsableFixes(batch) {
-    const { flight } = recorder.store.getState();
     const now = clock.getTime();
     const accurateFixes = sortByTime(batch.filter(isFixAccurate));
     const { filter, fixes } = filterTimestamps(timestampFilter, accurateFixes, {
       now,
       // A late batch can be from any part of the recording.
-      maxAgeMillis: flight === null ? 0 : calculateRecordingAge(flight, now),
+      maxAgeMillis: Math.max(0, now - (recordingStartedAt ?? now)),
     });
     timestampFilter = filter;
     return fixes;
@@ -89,6 +83,8 @@ export function createFixProcessor({ platform, settings, messages, instruments, 
       timestampFilter = createTimestampFilter(lastDelivery);
       timeline = createFixTimeline(lastDelivery?.t);
       instrumentTime = lastDelivery?.t ?? -Infinity;
+      // startedAt becomes the time of the first point, which can be ahead of the device clock.
+      recordingStartedAt = flight && Math.min(flight.startedAt, flight.lastFixAt);
       store.setState({ hasClockJumped: false });
     }
   });

@@ -1,3 +1,5 @@
+import { range } from 'd3-array';
+import fc from 'fast-check';
 import { TEST_START_TIME } from '../../fakes/createFakeClock';
 import { createTestServices } from '../../support/createTestServices';
 import { createFix, createFixAt, emitFixesInRealTime, LAUNCH_POSITION } from '../../support/fixes';
@@ -78,6 +80,27 @@ describe('batches', () => {
     const services = await deliverBatches([[0], [29, 30], [10, 11]]);
 
     expect(await listStoredTimes(services, services.flightId)).toEqual([0, 10, 11, 29, 30]);
+  });
+
+  test('a backlog of five minutes is stored whole, in whatever order it arrives', async () => {
+    const timesS = range(0, 300, 10);
+    const batches = range(0, 300, 20).map((timeS) => createBatch([timeS, timeS + 10]));
+
+    await fc.assert(
+      fc.asyncProperty(
+        fc.shuffledSubarray(batches, { minLength: batches.length }),
+        async (order) => {
+          const services = await startTestRecording();
+          services.platform.clock.advanceTime(300_000);
+          for (const batch of order) {
+            await services.platform.location.emitFixes(batch);
+          }
+
+          expect(await listStoredTimes(services, services.flightId)).toEqual(timesS);
+        },
+      ),
+      { seed: 1, numRuns: 20 },
+    );
   });
 
   test('a late batch is not counted twice in the distance', async () => {
