@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import AppText from './AppText';
 import Logo from './Logo';
 
-export default function AppIdentity({ caption }) {
+export default function AppIdentity({ caption, hasLogo = true }) {
   return (
     <View className="items-center gap-1">
-      <Logo />
+      {hasLogo && <Logo />}
       <AppText role="heading" variant="display" className="pt-4">
         Ridgewing
       </AppText>
