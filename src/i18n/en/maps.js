@@ -4,8 +4,7 @@ export default {
   newRegion: 'New region',
   importPackage: 'Import a map package',
   emptyTitle: 'No saved maps yet',
-  emptyMessage:
-    'There is no signal in the mountains. Save the region where you fly while you are online, terrain included.',
+  emptyMessage: 'Mountains have no signal. Save the map and terrain while you are online.',
   offlineTitle: 'You are offline',
   offlineMessage: 'Saved maps work. Downloads continue when you are back online.',
   sections: { failed: 'Not finished', downloading: 'Downloading', saved: 'Saved · %{size}' },
@@ -66,8 +65,8 @@ export default {
     tiles: 'Tiles',
     size: 'Size',
     freeSpace: 'Free space',
-    width: 'West–east',
-    height: 'North–south',
+    width: 'Width',
+    height: 'Length',
   },
   selection: {
     download: 'Download',
@@ -92,7 +91,7 @@ export default {
     tooLarge: 'Region too large, shrink area or zoom',
     storageShort: 'Not enough free space. Shrink the area or free some storage.',
     offline: 'You are offline. Downloading a map needs an internet connection.',
-    outsideCoverage: 'This map does not cover the area. Move the frame or choose another map.',
+    outsideCoverage: 'This area is outside the map. Move the frame or change the map.',
   },
   detailLevels: {
     countries: 'Countries',
@@ -147,7 +146,7 @@ export default {
   customSource: {
     title: 'Your own source',
     urlTemplate: 'Tile address',
-    urlHint: 'An https address with {z}, {x} and {y}. Write {-y} for a TMS server.',
+    urlHint: 'An https address with {z}, {x} and {y}. For a TMS server, write {-y}.',
     attribution: 'Credit shown on the map (optional)',
     minZoom: 'Lowest zoom',
     maxZoom: 'Highest zoom',
