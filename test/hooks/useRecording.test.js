@@ -8,8 +8,10 @@ async function canRecordAfterSearchTimeout(access) {
   services.platform.location.setAccess(access);
   services.platform.clock.advanceTime(121_000);
   await services.locationAccess.refreshAccess();
-  const wrapper = ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>;
-  return renderHook(useCanRecord, { wrapper }).result.current;
+  const ServicesProvider = ({ children }) => (
+    <ServicesContext value={services}>{children}</ServicesContext>
+  );
+  return renderHook(useCanRecord, { wrapper: ServicesProvider }).result.current;
 }
 
 test('a phone with GPS can record after a long search indoors', async () => {
