@@ -14,7 +14,7 @@ function createFakeBluetooth() {
   let hasBeenUsed = false;
   let attemptCount = 0;
 
-  function subscribe(subscription) {
+  function addSubscription(subscription) {
     hasBeenUsed = true;
     subscriptions.add(subscription);
     return () => {
@@ -72,7 +72,7 @@ function createFakeBluetooth() {
       hasBeenUsed = true;
       return state;
     },
-    addStateListener: (listener) => subscribe({ type: 'state', listener }),
+    addStateListener: (listener) => addSubscription({ type: 'state', listener }),
     requestScanPermission: async () => scanProblem !== 'denied',
     startScan({ onDevice, onProblem }) {
       if (listSubscriptions('scan').length > 0) {
@@ -80,7 +80,7 @@ function createFakeBluetooth() {
       }
       const problem = state === 'on' ? scanProblem : state;
       queueMicrotask(() => (problem ? onProblem(problem) : devicesById.forEach(advertiseDevice)));
-      return subscribe({ type: 'scan', onDevice });
+      return addSubscription({ type: 'scan', onDevice });
     },
     async connectDevice(deviceId) {
       attemptCount += 1;
@@ -97,12 +97,12 @@ function createFakeBluetooth() {
     },
     disconnectDevice: async (deviceId) => reportDisconnection(deviceId),
     addDisconnectListener: (deviceId, listener) =>
-      subscribe({ type: 'disconnect', deviceId, listener }),
+      addSubscription({ type: 'disconnect', deviceId, listener }),
     addPacketListener(deviceId, { characteristicUuid }, listener) {
       if (!connectedIds.has(deviceId)) {
         throw new Error(`Device ${deviceId} is not connected`);
       }
-      return subscribe({ type: 'packet', deviceId, characteristicUuid, listener });
+      return addSubscription({ type: 'packet', deviceId, characteristicUuid, listener });
     },
 
     /** Brings `{ id, name, rssiDbm, serviceUuids, characteristics }` into range. */
