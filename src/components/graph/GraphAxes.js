@@ -8,8 +8,19 @@ import { FONTS } from '../../styles/tokens';
 const FONT_SIZE = 11;
 const ALTITUDE_TICK_SPACING = 34;
 const TIME_TICK_SPACING = 85;
+const MIN_TIME_TICK_SPACING = 58;
 const LABEL_GAP = 5;
 const TIME_LABEL_HALF_WIDTH = 24;
+
+/** d3 chooses the nearest round interval, which can give twice the requested number of ticks. */
+function listTimeTicks(timeScale) {
+  const [left, right] = timeScale.range();
+  const tickCount = Math.max(2, Math.round((right - left) / TIME_TICK_SPACING));
+  const times = scaleTime().domain(timeScale.domain()).ticks(tickCount).map(Number);
+  const isTooDense =
+    times.length > 1 && timeScale(times[1]) - timeScale(times[0]) < MIN_TIME_TICK_SPACING;
+  return isTooDense ? times.filter((_, index) => index % 2 === 0) : times;
+}
 
 /** Grid lines at round altitudes in the user's unit, and labels at round local times. */
 export default function GraphAxes({ timeScale, altitudeScale, hasAltitudes, width, colors }) {
@@ -22,11 +33,9 @@ export default function GraphAxes({ timeScale, altitudeScale, hasAltitudes, widt
   const altitudeTickCount = Math.max(2, Math.round((bottom - top) / ALTITUDE_TICK_SPACING));
   const altitudesM = ticks(lowest, highest, altitudeTickCount).map((tick) => tick * unitSizeM);
 
-  const times = scaleTime()
-    .domain(timeScale.domain())
-    .ticks(Math.max(2, Math.round((right - left) / TIME_TICK_SPACING)))
-    .map(Number)
-    .filter((time) => timeScale(time) + TIME_LABEL_HALF_WIDTH <= width);
+  const times = listTimeTicks(timeScale).filter(
+    (time) => timeScale(time) + TIME_LABEL_HALF_WIDTH <= width,
+  );
   const hasSeconds = times.some((time) => time % MILLIS_PER_MINUTE !== 0);
 
   return (

@@ -33,7 +33,7 @@ export default {
     reverse: 'В обратном порядке',
     showAll: 'Показать весь маршрут',
     start: 'Старт',
-    faiTriangle: 'FAI',
+    faiTriangle: 'Треугольник FAI',
     firstPointTitle: 'Отметьте старт на карте',
     firstPointMessage: 'Нужны хотя бы две точки.',
     secondPointHint: 'Коснитесь карты ещё раз: нужны хотя бы две точки.',

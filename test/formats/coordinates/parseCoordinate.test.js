@@ -124,9 +124,8 @@ test.each([
 });
 
 test('reads any degrees, minutes and seconds', () => {
-  const wholeNumber = (max) => fc.integer({ min: 0, max });
   fc.assert(
-    fc.property(wholeNumber(179), wholeNumber(59), wholeNumber(59), (degrees, minutes, seconds) => {
+    fc.property(fc.nat(179), fc.nat(59), fc.nat(59), (degrees, minutes, seconds) => {
       const arcSeconds = degrees * 3600 + minutes * 60 + seconds;
 
       expect(parseLongitude(`${degrees}°${minutes}′${seconds}″W`)).toBeCloseTo(

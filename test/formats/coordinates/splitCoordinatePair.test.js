@@ -57,9 +57,9 @@ test.each([
 });
 
 test.each(['en', 'ru'])('reads back any position as the app displays it in %s', (language) => {
-  const angle = (maxDeg) => fc.double({ min: -maxDeg, max: maxDeg, noNaN: true });
+  const createAngleArbitrary = (maxDeg) => fc.double({ min: -maxDeg, max: maxDeg, noNaN: true });
   fc.assert(
-    fc.property(angle(90), angle(180), (lat, lon) => {
+    fc.property(createAngleArbitrary(90), createAngleArbitrary(180), (lat, lon) => {
       const text = getFormatter(language, 'metric').formatCoordinates({ lat, lon });
 
       expect(parsePair(text)).toEqual([expect.closeTo(lat, 4), expect.closeTo(lon, 4)]);

@@ -40,7 +40,7 @@ test('brings the meters up to date on a pause', () => {
   expect(player.readingsStore.getState().flightState.fix).toBe(points[8]);
 });
 
-test('stands still while paused', () => {
+test('does not advance while paused', () => {
   const player = createTestPlayer();
   player.togglePlayback();
 
@@ -49,7 +49,7 @@ test('stands still while paused', () => {
   expect(player.store.getState().time).toBe(START_TIME);
 });
 
-test('stands still while the slider is held', () => {
+test('does not advance while the slider is held', () => {
   const player = createTestPlayer();
   player.setScrubbing(true);
 

@@ -61,12 +61,13 @@ export default function EditorHeader({ route, isComplete, onRename, onExport, on
 
 const RouteTags = memo(function RouteTags({ points }) {
   const t = useTranslator();
+  const faiLabel = t(useIsNarrowPanel() ? 'flights.tags.fai' : 'routes.editor.faiTriangle');
   if (points.length < MIN_ROUTE_POINT_COUNT) {
     return null;
   }
   return (
     <>
-      {isFaiTriangleRoute(points) && <Tag label={t('routes.editor.faiTriangle')} />}
+      {isFaiTriangleRoute(points) && <Tag label={faiLabel} />}
       <RouteAirspaceTag points={points} />
     </>
   );
