@@ -66,7 +66,7 @@ export default function BottomSheet({
             role="dialog"
             aria-modal
             aria-label={title}
-            className={`shrink bg-panel ${isLandscape ? 'grow rounded-l-sheet' : 'rounded-t-sheet'}`}
+            className={`shrink border border-control bg-panel ${isLandscape ? 'grow rounded-l-sheet' : 'rounded-t-sheet'}`}
             style={{
               paddingTop: isLandscape ? insets.top + 12 : 0,
               paddingRight: insets.right,
