@@ -61,6 +61,12 @@ export function createAirspaceIndex(airspaces) {
     /** Returns at least every airspace within MAX_SEARCH_RADIUS_M of a position. */
     listCandidates,
 
+    /** Returns the airspaces whose bounds are within radiusM of `origin`. */
+    listNearBounds(origin, radiusM) {
+      const candidates = radiusM <= MAX_SEARCH_RADIUS_M ? listCandidates(origin) : airspaces;
+      return candidates.filter(({ outline }) => isNearBounds(outline.bounds, origin, radiusM));
+    },
+
     /** Returns the airspaces over a position, from the lowest floor up. */
     listStacked: (position) =>
       listCandidates(position)

@@ -1,5 +1,4 @@
-import { MAX_SEARCH_RADIUS_M } from './airspaceIndex';
-import { createOrigin, isNearBounds } from './bounds';
+import { createOrigin } from './bounds';
 import { APPROACH_SEPARATION_M, createEncounter } from './encounter';
 import { listSamplesTo } from './flightSamples';
 import { createPilot } from './proximity';
@@ -48,11 +47,9 @@ export function createFlightCheck({ index, mutedCategories }) {
       });
       const origin = createOrigin(samples[0].point);
       const radiusM = lastSample.pathM - samples[0].pathM + APPROACH_SEPARATION_M;
-      const candidates =
-        radiusM <= MAX_SEARCH_RADIUS_M ? index.listCandidates(origin) : index.airspaces;
+      const candidates = index.listNearBounds(origin, radiusM);
       const airspaces = candidates.filter(
         (airspace) =>
-          isNearBounds(airspace.outline.bounds, origin, radiusM) &&
           !mutedCategories.includes(airspace.category) &&
           getEncounter(airspace).needsSample(lastSample.pathM),
       );

@@ -1,8 +1,10 @@
 import { calculateDistance } from '../geo/sphere';
-import { createOrigin, isNearBounds } from './bounds';
+import { createOrigin } from './bounds';
 import { listInsideIntervals } from './outline';
 import { subdivideLongEdges } from './subdivideLongEdges';
-import { MAX_SEARCH_RADIUS_M } from './airspaceIndex';
+
+// Allows for the difference between a segment's length on the sphere and in the local plane.
+const SEARCH_RADIUS_RATIO = 1.25;
 
 /**
  * Returns the airspaces that a route passes through at any altitude, in flying order, as
@@ -14,23 +16,13 @@ export function listRouteCrossings(index, routePoints) {
   let routeDistanceM = 0;
   for (let pointIndex = 1; pointIndex < points.length; pointIndex += 1) {
     const origin = createOrigin(points[pointIndex - 1]);
-    const segmentM = calculateDistance(origin, points[pointIndex]);
-    const candidates =
-      segmentM <= MAX_SEARCH_RADIUS_M ? index.listCandidates(origin) : index.airspaces;
-    for (const airspace of candidates.filter(({ outline }) =>
-      isNearBounds(outline.bounds, origin, 2 * segmentM),
-    )) {
-      for (const { start, end } of listInsideIntervals(
-        airspace.outline,
-        origin,
-        points[pointIndex],
-      )) {
+    const destination = points[pointIndex];
+    const segmentM = calculateDistance(origin, destination);
+    for (const airspace of index.listNearBounds(origin, segmentM * SEARCH_RADIUS_RATIO)) {
+      for (const { start, end } of listInsideIntervals(airspace.outline, origin, destination)) {
         if (!crossings.has(airspace)) {
-          crossings.set(airspace, {
-            airspace,
-            entryDistanceM: routeDistanceM + start * segmentM,
-            lengthM: 0,
-          });
+          const entryDistanceM = routeDistanceM + start * segmentM;
+          crossings.set(airspace, { airspace, entryDistanceM, lengthM: 0 });
         }
         crossings.get(airspace).lengthM += (end - start) * segmentM;
       }

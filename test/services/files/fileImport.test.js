@@ -7,7 +7,7 @@ import {
   wrapGpx,
   wrapKml,
 } from '../../fixtures/geoFiles';
-import { createTestServices, restartApp } from '../../support/createTestServices';
+import { createTestServices, flushPromises, restartApp } from '../../support/createTestServices';
 import {
   answerNextQuestion,
   closeReport,
@@ -142,6 +142,16 @@ describe('questions', () => {
     await importPickedFile(services, 'route', TWO_ROUTES_GPX);
 
     expect(await listRouteNames(services)).toEqual(expected);
+  });
+
+  test('imports the next file after a question was closed without an answer', async () => {
+    services.platform.incomingFiles.openFile({ name: 'a.gpx', content: TWO_ROUTES_GPX });
+    await flushPromises();
+
+    services.importDialogs.closeDialog();
+    await importPickedFile(services, 'route', ROUTE_GPX);
+
+    expect(await listRouteNames(services)).toEqual(['Karwendel loop']);
   });
 
   test.each([
