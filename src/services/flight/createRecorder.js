@@ -42,13 +42,15 @@ export function createRecorder(dependencies) {
   }
 
   async function loadHeadlessFlight() {
-    if (isRecovered || store.getState().flight !== null) {
+    // While writes fail, lastFixAt is outdated although fixes keep arriving.
+    if (isRecovered || store.getState().writeFailure !== null) {
       return;
     }
-    const flight = await recordingRepository.findLatestFlight('recording');
-    if (flight !== null && clock.getTime() - flight.lastFixAt <= MAX_HEADLESS_GAP_MILLIS) {
-      store.setState({ flight });
-    }
+    const flight =
+      store.getState().flight ?? (await recordingRepository.findLatestFlight('recording'));
+    const isRecent =
+      flight !== null && clock.getTime() - flight.lastFixAt <= MAX_HEADLESS_GAP_MILLIS;
+    store.setState({ flight: isRecent ? flight : null });
   }
 
   async function appendPoints(points) {

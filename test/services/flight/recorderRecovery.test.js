@@ -132,6 +132,15 @@ describe('when the task outlives the UI', () => {
     expect(await listStoredTimes(headless, flightId)).toEqual([0, 1, 2, 300, 301]);
   });
 
+  test('a task that stays in memory also stops after an hour without a fix', async () => {
+    const { platform } = await recordThreeSeconds();
+    killApp(platform, { keepsTask: true });
+
+    await emitFixesAt(launchHeadless(platform), [3, 3604]);
+
+    expect(await platform.location.isTaskRegistered()).toBe(false);
+  });
+
   test('the task stops itself after an hour without a fix', async () => {
     const { platform } = await recordThreeSeconds();
     killApp(platform, { keepsTask: true });
