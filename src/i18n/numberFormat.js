@@ -15,6 +15,8 @@ export function createQuantity(value, unit) {
 export function createNumberFormat(language) {
   const { decimal, group } = SEPARATORS[language];
   return {
+    decimalSeparator: decimal,
+
     /** Formats without digit groups, as instruments do. A value that rounds to zero has no sign. */
     formatNumber(value, decimalCount = 0, { showPlusSign = false } = {}) {
       if (!Number.isFinite(value)) {

@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { parseCoordinate } from '../../formats/coordinates/parseCoordinate';
 import { splitCoordinatePair } from '../../formats/coordinates/splitCoordinatePair';
+import { useFormatter } from '../../hooks/useSettings';
 
 // About 0.1 m.
 const DECIMAL_COUNT = 6;
 
-function formatTexts(position) {
-  const formatAngle = (angleDeg) => String(Number(angleDeg.toFixed(DECIMAL_COUNT)));
+function formatTexts(position, decimalSeparator) {
+  const formatAngle = (angleDeg) =>
+    String(Number(angleDeg.toFixed(DECIMAL_COUNT))).replace('.', decimalSeparator);
   return position
     ? { lat: formatAngle(position.lat), lon: formatAngle(position.lon) }
     : { lat: '', lon: '' };
@@ -17,10 +19,11 @@ function formatTexts(position) {
  * is empty or invalid. A coordinate whose text is unchanged keeps its full precision.
  */
 export function useCoordinateFields(initialPosition = null) {
-  const [texts, setTexts] = useState(() => formatTexts(initialPosition));
+  const { decimalSeparator } = useFormatter();
+  const initialTexts = formatTexts(initialPosition, decimalSeparator);
+  const [texts, setTexts] = useState(initialTexts);
   // `{ axis, text, texts }` while a pair is being typed. Splitting it early would cut the typing short.
   const [typedPair, setTypedPair] = useState(null);
-  const initialTexts = formatTexts(initialPosition);
   const currentTexts = typedPair?.texts ?? texts;
 
   function replaceTexts(nextTexts) {
@@ -58,7 +61,7 @@ export function useCoordinateFields(initialPosition = null) {
     lon,
     position: isValid ? { lat: lat.angleDeg, lon: lon.angleDeg } : null,
     hasChanges: lat.text !== initialTexts.lat || lon.text !== initialTexts.lon,
-    setPosition: (position) => replaceTexts(formatTexts(position)),
+    setPosition: (position) => replaceTexts(formatTexts(position, decimalSeparator)),
     changeText,
     finishTyping: () => typedPair && replaceTexts(typedPair.texts),
   };

@@ -1,10 +1,17 @@
 import { act, renderHook } from '@testing-library/react-native';
+import { createStore } from 'zustand/vanilla';
 import { useCoordinateFields } from '../../../src/components/coordinates/useCoordinateFields';
+import { ServicesContext } from '../../../src/context/ServicesContext';
 
 const POSITION = { lat: 47.123456789, lon: 11.987654321 };
 
-function renderFields(initialPosition) {
-  return renderHook(() => useCoordinateFields(initialPosition)).result;
+function renderFields(initialPosition, language = 'en') {
+  const settings = { store: createStore(() => ({ language, units: 'metric' })) };
+  function ServicesProvider({ children }) {
+    return <ServicesContext value={{ settings }}>{children}</ServicesContext>;
+  }
+  return renderHook(() => useCoordinateFields(initialPosition), { wrapper: ServicesProvider })
+    .result;
 }
 
 function typeText(fields, axis, text) {
@@ -48,4 +55,16 @@ test('text that was briefly a pair leaves the other field unchanged', () => {
   act(() => fields.current.changeText('lat', '47,3'));
 
   expect(fields.current.position).toEqual({ lat: 47.3, lon: 11.987654321 });
+});
+
+test('Russian fields show a decimal comma', () => {
+  expect(renderFields(POSITION, 'ru').current.lat.text).toBe('47,123457');
+});
+
+test('a position that is filled in with a decimal comma reads back unchanged', () => {
+  const fields = renderFields(null, 'ru');
+
+  act(() => fields.current.setPosition({ lat: -0.25, lon: 11.5 }));
+
+  expect(fields.current.position).toEqual({ lat: -0.25, lon: 11.5 });
 });
