@@ -1,0 +1,33 @@
+import { expect } from './fixtures';
+
+export const CIRCLING_TIME_S = 100;
+
+// A point on the open map of the default portrait layout.
+export const MAP_POINT = { x: 220, y: 330 };
+
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getMeter(page, label) {
+  return page.getByRole('group', { name: new RegExp(`^${label}:`) });
+}
+
+export function getFollowSwitch(page) {
+  return page.getByRole('switch', { name: 'Follow my position' });
+}
+
+export async function getCamera(app) {
+  await app.waitForMap();
+  return app.evaluate(({ map }) => ({
+    center: map.getCenter().toArray(),
+    zoom: map.getZoom(),
+    bearingDeg: map.getBearing(),
+  }));
+}
+
+export async function openAtLaunch(app, options) {
+  await app.openApp(options);
+  await app.advanceSimulation(5);
+  await expect.poll(() => app.evaluate(({ map }) => map?.getZoom())).toBe(12);
+}
