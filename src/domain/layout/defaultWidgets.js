@@ -18,7 +18,7 @@ const COLUMNS_WIDTH = { fraction: 0.43, min: 210, max: 440 };
 const BOTTOM_LEFT_HEIGHT = { fraction: 0.4, min: MIN_THERMAL_SIDE, max: MAX_THERMAL_SIDE };
 
 const LEFT_COLUMN_FRACTION = 0.575;
-const MAX_HEIGHT_TO_WIDTH_RATIO = 0.55;
+const MAX_HEIGHT_TO_WIDTH_RATIO = 0.65;
 const MIN_WIDE_AREA_WIDTH = 600;
 const MIN_METER_WIDTH = 88;
 const SCALE_SIZE = { width: 104, height: 32 };

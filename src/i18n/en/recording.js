@@ -62,7 +62,7 @@ export default {
     landing: { title: 'Landed?', message: 'Recording runs until you stop it.' },
     interrupted: {
       title: 'Recording was interrupted',
-      message: 'The track is saved up to %{time}.',
+      message: 'Track saved up to %{time}.',
     },
   },
 };

@@ -56,6 +56,6 @@ export default {
     },
     takeoff: { title: 'Полёт не записывается', message: 'Похоже, вы уже взлетели.' },
     landing: { title: 'Приземлились?', message: 'Запись всё ещё идёт.' },
-    interrupted: { title: 'Запись была прервана', message: 'Последняя точка трека: %{time}.' },
+    interrupted: { title: 'Запись была прервана', message: 'Трек записан до %{time}.' },
   },
 };
