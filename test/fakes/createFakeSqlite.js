@@ -29,6 +29,7 @@ export function createSqlJsConnection(database, disk) {
 /** Real SQLite in memory. `SQL` is the initialized sql.js module. */
 export function createFakeSqlite({ SQL, disk, initialBytes }) {
   let database = new SQL.Database(initialBytes);
+  const openDatabases = [database];
 
   /** sql.js reopens the database to export it, which resets the connection's settings. */
   function exportBytes() {
@@ -46,6 +47,9 @@ export function createFakeSqlite({ SQL, disk, initialBytes }) {
       // The savepoint opens a transaction if there is none, so that ROLLBACK always succeeds.
       database.exec('SAVEPOINT processEnd; ROLLBACK');
       database = new SQL.Database(exportBytes());
+      openDatabases.push(database);
     },
+    /** Frees the WebAssembly memory, which is not garbage-collected. */
+    closeDatabases: () => openDatabases.splice(0).forEach((entry) => entry.close()),
   };
 }

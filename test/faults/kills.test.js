@@ -27,8 +27,11 @@ import { getRunOptions } from './getRunOptions';
 // The share of an operation's writes that happen before the kill.
 const KILL_FRACTION = fc.noBias(fc.nat(9999)).map((value) => value / 10_000);
 
+let previousPlatforms = [];
+
 /** Runs the operation on one phone to its end, and on another until it is killed; restarts both. */
 async function runWithKill({ prepareServices = createTestServices, runOperation }, killFraction) {
+  previousPlatforms.forEach(({ sqlite }) => sqlite.closeDatabases());
   const completed = await prepareServices();
   const initialWriteCount = completed.platform.disk.getWriteCount();
   await runOperation(completed);
@@ -36,6 +39,7 @@ async function runWithKill({ prepareServices = createTestServices, runOperation 
   const writeCount = completed.platform.disk.getWriteCount() - initialWriteCount;
 
   const killed = await prepareServices();
+  previousPlatforms = [completed.platform, killed.platform];
   const kill = killed.platform.disk.killAfterWrites(Math.floor(killFraction * writeCount));
   runOperation(killed);
   await kill;
@@ -101,7 +105,7 @@ const FILE_BUILDERS = {
 };
 
 test.each(Object.keys(FILE_BUILDERS))(
-  'a kill during a %s import stores all of it or nothing',
+  'a kill during the %s import stores all of it or nothing',
   async (kind) => {
     const content = await FILE_BUILDERS[kind]();
     // The airspace import replaces this file, which has the same name.
