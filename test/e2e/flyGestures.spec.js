@@ -153,6 +153,6 @@ test.describe('map', () => {
     await app.advanceSimulation(CIRCLING_TIME_S);
 
     await expect(getMeter(page, 'Thermal')).toBeVisible();
-    expect((await getCamera(app)).zoom).toBe(15);
+    expect((await getCamera(app)).zoom).toBe(14);
   });
 });

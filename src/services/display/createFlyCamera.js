@@ -6,7 +6,8 @@ import { selectMapHeading } from '../../domain/instruments/heading';
 import { clampNumber } from '../../utils/clampNumber';
 
 const CRUISE_ZOOM = 12;
-const THERMAL_ZOOM = 15;
+// One level more would enlarge the default map's finest tiles eightfold.
+const THERMAL_ZOOM = 14;
 const MIN_ZOOM = 2;
 const MAX_ZOOM = 18;
 

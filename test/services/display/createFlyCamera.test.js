@@ -188,7 +188,7 @@ describe('in a thermal', () => {
 
     emitFix({ courseDeg: 120, isCircling: true });
 
-    expect(map).toMatchObject({ zoom: 15, heading: 0 });
+    expect(map).toMatchObject({ zoom: 14, heading: 0 });
   });
 
   test('returns to the previous zoom and rotation afterwards', () => {
