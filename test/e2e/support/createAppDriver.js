@@ -27,6 +27,17 @@ export async function createAppDriver({ page, pageWatcher, defaultOptions }) {
   /** Runs pageFunction(preview, argument) in the page; see dev/createPreview.js. */
   const evaluate = (pageFunction, argument) => previewHandle.evaluate(pageFunction, argument);
 
+  /** The map mounts only after its screen has been laid out. Some launches have none. */
+  function waitForFlyMap() {
+    return page.waitForFunction(({ conditions, services, map }) => {
+      const hasMap =
+        conditions.hasMapToken &&
+        !conditions.hasStartupFailure &&
+        services.settings.store.getState().riskAccepted;
+      return !hasMap || map !== undefined;
+    }, previewHandle);
+  }
+
   async function connectToPreview() {
     if (!(await page.evaluate(() => 'previewPromise' in window))) {
       const bundleUrl = await page.locator('script[src]').last().getAttribute('src');
@@ -36,6 +47,7 @@ export async function createAppDriver({ page, pageWatcher, defaultOptions }) {
     }
     previewHandle = await page.evaluateHandle(() => window.previewPromise);
     pageWatcher.allowOrigin(await evaluate(({ tileHostUrl }) => tileHostUrl));
+    await waitForFlyMap();
   }
 
   return {
@@ -66,7 +78,11 @@ export async function createAppDriver({ page, pageWatcher, defaultOptions }) {
     setBackground: (isInBackground) =>
       evaluate(({ platform }, isActive) => platform.appState.setActive(isActive), !isInBackground),
     killApp: (options) => evaluate(({ killApp }, values) => killApp(values), options),
-    restartApp: (options) => evaluate(({ restartApp }, values) => restartApp(values), options),
+
+    async restartApp(options) {
+      await evaluate(({ restartApp }, values) => restartApp(values), options);
+      await waitForFlyMap();
+    },
 
     async reloadPage() {
       await evaluate(({ snapshots }) => snapshots.saveSnapshot());
@@ -83,6 +99,9 @@ export async function createAppDriver({ page, pageWatcher, defaultOptions }) {
         .getByRole('tab')
         .getByText(getTranslator(language)(`app.tabs.${name}`), { exact: true })
         .tap();
+      if (name === 'Fly') {
+        await waitForFlyMap();
+      }
     },
 
     /** Resolves when the visible map, if there is one, is at rest with all its tiles drawn. */

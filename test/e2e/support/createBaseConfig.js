@@ -46,6 +46,8 @@ export function createBaseConfig() {
     outputDir: path.join(ROOT_DIRECTORY, 'test-results', process.env.TEST_RUN_ID),
     reporter: 'list',
     forbidOnly: Boolean(process.env.CI),
+    // Software rendering on a shared machine can stall a gesture. A retried test is listed as flaky.
+    retries: process.env.CI ? 1 : 0,
     workers: previewUrl ? 1 : '50%',
     timeout: 120_000,
     expect: { timeout: 15_000 },
