@@ -24,7 +24,7 @@ export default function Header({ title = '', hasBackButton = false, children }) 
       )}
       <AppText
         role="heading"
-        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'title'}
         numberOfLines={2}
         className="flex-1 pl-1"
       >
