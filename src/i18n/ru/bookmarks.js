@@ -10,7 +10,7 @@ export default {
   bookmarkedHere: 'Место добавлено в закладки',
   noFixToBookmark: 'Нет сигнала GPS, поэтому место не сохранить.',
   distance: 'До точки',
-  bearing: 'Пеленг',
+  bearing: 'Азимут',
   elevation: 'Высота',
   details: 'Подробнее',
   goTo: 'Вести сюда',
