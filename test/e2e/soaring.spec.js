@@ -19,6 +19,15 @@ test('the wind meter shows the simulated wind until the GPS signal is lost', asy
   await expect(windMeter).toHaveAccessibleName('Wind: —');
 });
 
+/** Runs in the page. The player plays as soon as it opens, so polling can miss its first position. */
+function recordFirstSliderValue() {
+  const observer = new MutationObserver(() => {
+    const slider = document.querySelector('[role="slider"][aria-label="Flight time"]');
+    window.firstSliderValue ??= slider?.getAttribute('aria-valuenow');
+  });
+  observer.observe(document.body, { childList: true, subtree: true });
+}
+
 test.describe('a 6 km flight with a thermal after 5 minutes', () => {
   test.beforeEach(async ({ app, logbook }) => {
     const points = simulateManeuvers([
@@ -44,11 +53,13 @@ test.describe('a 6 km flight with a thermal after 5 minutes', () => {
       .toContain('score-legs');
   });
 
-  test('opens the player at the thermal', async ({ page, logbook }) => {
+  test('opens the player at the thermal', async ({ page }) => {
     await page.getByRole('button', { name: /^Thermals/ }).tap();
+    await page.evaluate(recordFirstSliderValue);
 
     await page.getByRole('button', { name: /\+240\sm · 2\smin/ }).tap();
 
-    await expect.poll(() => logbook.getSliderValue(logbook.timeSlider)).toBe(300);
+    // The track's first point is 1 s into the 300 s glide.
+    await expect.poll(() => page.evaluate(() => window.firstSliderValue)).toBe('299');
   });
 });
