@@ -60,7 +60,7 @@ test.describe('files', () => {
     await airspace.openAirspaceScreen();
 
     await app.setBackground(true);
-    await app.evaluate(
+    await app.evaluateInPreview(
       ({ platform: { fileSystem } }, text) =>
         fileSystem.putFile(`${fileSystem.documentDirectoryUri}shared.txt`, text),
       CIRCLE_AND_POLYGON,
@@ -129,7 +129,7 @@ test.describe('map', () => {
   test('an airspace of a hidden class is drawn while it warns', async ({ app, airspace }) => {
     await app.openApp({ scenario: 'standing' });
     await airspace.storeText(buildBoxText({ cls: 'R', westM: 300 }) + CIRCLE_AND_POLYGON);
-    await app.evaluate(({ services }) =>
+    await app.evaluateInPreview(({ services }) =>
       services.airspaceSettings.setCategoryVisible('restricted', false),
     );
 
@@ -145,7 +145,7 @@ test.describe('map', () => {
     await app.openApp({ sampleData: ['airspace'] });
     await app.advanceSimulation(2);
     await expect.poll(airspace.countDrawnAirspaces).toBeGreaterThan(0);
-    await app.evaluate(({ map }) => {
+    await app.evaluateInPreview(({ map }) => {
       const sourceId = Object.keys(map.getStyle().sources).find((id) => id.startsWith('airspace-'));
       const source = map.getSource(sourceId);
       let updateCount = 0;
@@ -156,7 +156,7 @@ test.describe('map', () => {
     await app.advanceSimulation(NEAR_TIME_S);
 
     await expect(airspace.getBanner('TMA ALPINA 2')).toBeVisible();
-    expect(await app.evaluate(() => window.hasSentShapes())).toBe(false);
+    expect(await app.evaluateInPreview(() => window.hasSentShapes())).toBe(false);
   });
 });
 

@@ -23,37 +23,41 @@ async function openSecondApp({ browser, baseURL, t }) {
 
 /** Resolves with every set and its bookmarks, each photo as its bytes. */
 function readSets(app) {
-  return app.evaluate(async ({ services: { bookmarkRepository, photoStore }, platform }) => {
-    const readPhoto = (name) =>
-      platform.fileSystem.getFileBytes(photoStore.getPhotoUri(name)).join();
-    const readSet = async ({ id, name: setName }) => ({
-      setName,
-      bookmarks: (await bookmarkRepository.listBookmarks(id)).map(
-        ({ name, description, lat, lon, photoNames }) => ({
-          name,
-          description,
-          lat,
-          lon,
-          photos: photoNames.map(readPhoto),
-        }),
-      ),
-    });
-    return Promise.all((await bookmarkRepository.listSets()).map(readSet));
-  });
+  return app.evaluateInPreview(
+    async ({ services: { bookmarkRepository, photoStore }, platform }) => {
+      const readPhoto = (name) =>
+        platform.fileSystem.getFileBytes(photoStore.getPhotoUri(name)).join();
+      const readSet = async ({ id, name: setName }) => ({
+        setName,
+        bookmarks: (await bookmarkRepository.listBookmarks(id)).map(
+          ({ name, description, lat, lon, photoNames }) => ({
+            name,
+            description,
+            lat,
+            lon,
+            photos: photoNames.map(readPhoto),
+          }),
+        ),
+      });
+      return Promise.all((await bookmarkRepository.listSets()).map(readSet));
+    },
+  );
 }
 
 function countFiles(app) {
-  return app.evaluate(({ platform }) => platform.fileSystem.listFileUris().length);
+  return app.evaluateInPreview(({ platform }) => platform.fileSystem.listFileUris().length);
 }
 
 function countDrawnBookmarks(app) {
-  return app.evaluate(
+  return app.evaluateInPreview(
     async ({ map }) => (await map?.getSource('bookmarks')?.getData())?.features.length ?? 0,
   );
 }
 
 function getTargetName(app) {
-  return app.evaluate(({ services }) => services.readings.store.getState().target?.name ?? null);
+  return app.evaluateInPreview(
+    ({ services }) => services.readings.store.getState().target?.name ?? null,
+  );
 }
 
 test('acceptance 12: a set with 2 photos arrives unchanged on another device', async ({
@@ -194,7 +198,7 @@ test('5,000 bookmarks mount only a few labels and rows', async ({ app, page, t }
   await app.openApp();
   await app.advanceSimulation(3);
 
-  await app.evaluate(({ services }) => {
+  await app.evaluateInPreview(({ services }) => {
     const bookmarks = Array.from({ length: 5000 }, (_, index) => ({
       name: `Field ${index}`,
       description: '',

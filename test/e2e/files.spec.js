@@ -13,7 +13,9 @@ test('a truncated file gets its cause and adds no route', async ({ app, page }) 
   await expect(page.getByRole('dialog', { name: 'Could not read file' })).toContainText(
     'The end of the file is missing',
   );
-  expect(await app.evaluate(({ services }) => services.routeRepository.listRoutes())).toEqual([]);
+  expect(
+    await app.evaluateInPreview(({ services }) => services.routeRepository.listRoutes()),
+  ).toEqual([]);
 });
 
 test('the chosen one of two routes from another app opens in the editor', async ({ app, page }) => {
@@ -41,7 +43,7 @@ test('a timed track from another app becomes a flight', async ({ app, page }) =>
 
 test('an open report gives way to the instruments at takeoff', async ({ app, page }) => {
   await app.openApp();
-  await app.evaluate(
+  await app.evaluateInPreview(
     ({ platform: { fileSystem } }, content) =>
       fileSystem.putFile(`${fileSystem.documentDirectoryUri}loop.gpx`, content),
     ROUTE_GPX,

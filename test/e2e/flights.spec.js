@@ -79,7 +79,7 @@ for (const format of ['GPX', 'KML', 'IGC']) {
     await logbook.getButton('common.export').tap();
     await page.getByRole('radio', { name: format }).tap();
     await Promise.all([page.waitForEvent('download'), logbook.getButton('common.share').tap()]);
-    const { fileName, text } = await app.evaluate(({ platform }) => {
+    const { fileName, text } = await app.evaluateInPreview(({ platform }) => {
       const [item] = platform.sharing.listSentItems();
       return { fileName: item.fileName, text: new TextDecoder().decode(item.bytes) };
     });
@@ -159,7 +159,7 @@ test.describe('an interrupted flight', () => {
 test('the summary shows while the points are still loading', async ({ app, page, logbook }) => {
   await app.openApp();
   await logbook.storeFlight(NORTH_FLIGHT);
-  await app.evaluate(({ services }) => {
+  await app.evaluateInPreview(({ services }) => {
     services.flightRepository.listTrackPoints = () => new Promise(() => {});
   });
 

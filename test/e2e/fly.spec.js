@@ -26,7 +26,7 @@ test.describe('display', () => {
     await page.getByRole('switch', { name: 'Orientation lock' }).tap();
 
     await expect
-      .poll(() => app.evaluate(({ platform }) => platform.display.isOrientationLocked()))
+      .poll(() => app.evaluateInPreview(({ platform }) => platform.display.isOrientationLocked()))
       .toBe(true);
   });
 
@@ -84,7 +84,9 @@ test.describe('flight menu', () => {
     await getButton(page, 'Share position').tap();
 
     await expect
-      .poll(() => app.evaluate(({ platform }) => platform.sharing.listSentItems()[0]?.text))
+      .poll(() =>
+        app.evaluateInPreview(({ platform }) => platform.sharing.listSentItems()[0]?.text),
+      )
       .toMatch(/geo:47\.30\d+,11\.37\d+/);
   });
 
@@ -148,7 +150,7 @@ test.describe('in flight', () => {
     await openAtLaunch(app);
     await getButton(page, 'Record').tap();
     await app.advanceSimulation(60);
-    await app.evaluate(({ simulation }) => simulation.startLanding());
+    await app.evaluateInPreview(({ simulation }) => simulation.startLanding());
     await app.advanceSimulation(720);
 
     await getButton(page.getByRole('alert'), 'Stop').tap();
@@ -164,7 +166,7 @@ test.describe('in flight', () => {
     await getButton(page, 'Flight menu').tap();
     await getButton(page, 'Bookmark here').tap();
     await expect
-      .poll(() => app.evaluate(({ map }) => Boolean(map.getSource('bookmarks'))))
+      .poll(() => app.evaluateInPreview(({ map }) => Boolean(map.getSource('bookmarks'))))
       .toBe(true);
     await app.waitForMap();
 
@@ -204,7 +206,7 @@ for (const viewport of [
     await openAtLaunch(app, { sampleData: ['airspace'] });
     await getButton(page, 'Record').tap();
     await app.advanceSimulation(WARNING_TIME_S - 10);
-    await app.evaluate(({ platform }) => platform.disk.setFull(true));
+    await app.evaluateInPreview(({ platform }) => platform.disk.setFull(true));
     await app.advanceSimulation(2);
     await app.setConditions({ hasSignal: false });
 

@@ -49,7 +49,7 @@ test.describe('ruler', () => {
     await app.touch.holdFingers(FINGER_POINTS);
     await app.touch.moveFingers(endPoints);
 
-    const [from, to] = await app.evaluate(
+    const [from, to] = await app.evaluateInPreview(
       ({ map }, points) =>
         points.map(({ x, y }) => map.unproject([x, y])).map(({ lat, lng }) => ({ lat, lon: lng })),
       endPoints,

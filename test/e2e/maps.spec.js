@@ -86,7 +86,9 @@ test('acceptance 7: a whole country at zoom 3–16 is refused', async ({ app, pa
   await expect(page.getByText('Zoom 3–16', { exact: true })).toBeVisible();
   await expect(page.getByText('Region too large, shrink area or zoom')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Download' })).toBeDisabled();
-  expect(await app.evaluate(({ platform }) => platform.downloads.takeRequestedUrls())).toEqual([]);
+  expect(
+    await app.evaluateInPreview(({ platform }) => platform.downloads.takeRequestedUrls()),
+  ).toEqual([]);
 });
 
 test('offers the highest zoom that fits a refused region', async ({ app, page, t }) => {
@@ -189,7 +191,9 @@ test('saved terrain gives the height above ground in airplane mode', async ({ ap
 
   await app.advanceSimulation(90);
 
-  const fix = await app.evaluate(({ services }) => services.instruments.store.getState().fix);
+  const fix = await app.evaluateInPreview(
+    ({ services }) => services.instruments.store.getState().fix,
+  );
   const meterText = await page.getByRole('group', { name: 'Above ground' }).innerText();
   expect(Number(meterText.match(/\d+/))).toBeCloseTo(
     fix.gpsAltM - calculateTerrainElevation(fix),
@@ -265,7 +269,9 @@ test('a custom source that is added during a selection becomes its source', asyn
 test('a region that was exported and deleted imports again', async ({ app, page, t }) => {
   const openMenu = () => page.getByRole('button', { name: 'More actions for Seegrube' }).tap();
   const readSharedBytes = () =>
-    app.evaluate(({ platform }) => [...(platform.sharing.listSentItems()[0]?.bytes ?? [])]);
+    app.evaluateInPreview(({ platform }) => [
+      ...(platform.sharing.listSentItems()[0]?.bytes ?? []),
+    ]);
   await app.openApp({ scenario: 'none' });
   await app.openTab('Maps');
   await downloadRegion(app, {

@@ -67,7 +67,7 @@ test('allowing background location resolves its problem', async ({ app, more }) 
 
 test('refused background location leads to the system settings', async ({ app, more }) => {
   await openPreflight({ app, more });
-  await app.evaluate(({ platform }) =>
+  await app.evaluateInPreview(({ platform }) =>
     platform.location.setPromptAnswers({ background: 'denied' }),
   );
 
@@ -92,7 +92,7 @@ test('pairing a vario resolves a missing barometer', async ({ app, more }) => {
 test('low storage leads to the saved maps', async ({ app, page, more }) => {
   await app.openApp({ scenario: 'standing' });
   await downloadRegion(app, { maxZoom: 9 });
-  await app.evaluate(({ platform }) => platform.disk.setFreeBytes(50_000_000));
+  await app.evaluateInPreview(({ platform }) => platform.disk.setFreeBytes(50_000_000));
   await more.openScreen('preflight.title');
 
   await tapRemedy(more, 'storage');
@@ -122,7 +122,7 @@ test('the active route is checked instead of the position', async ({ app, page, 
   await openPreflight({ app, more }, { sampleData: ['airspace'] });
   await expect(more.getCheck('airspace', 'ready')).toBeVisible();
 
-  await app.evaluate(async ({ services: { routeGuidance, routeRepository } }) => {
+  await app.evaluateInPreview(async ({ services: { routeGuidance, routeRepository } }) => {
     const points = [
       { name: 'Billing', lat: 32.06, lon: 76.74 },
       { name: 'Bir', lat: 32.04, lon: 76.71 },

@@ -2,12 +2,12 @@ import { expect, test } from './support/fixtures';
 
 async function recordFlight(app, durationS) {
   await app.openApp();
-  await app.evaluate(({ services }) => services.recorder.startRecording());
+  await app.evaluateInPreview(({ services }) => services.recorder.startRecording());
   await app.advanceSimulation(durationS);
 }
 
 function getRecorderState(app) {
-  return app.evaluate(({ services }) => services.recorder.store.getState());
+  return app.evaluateInPreview(({ services }) => services.recorder.store.getState());
 }
 
 test('the simulated sensors reach the instruments', async ({ app }) => {
@@ -15,7 +15,9 @@ test('the simulated sensors reach the instruments', async ({ app }) => {
 
   const truth = await app.advanceSimulation(120);
 
-  const fix = await app.evaluate(({ services }) => services.instruments.store.getState().fix);
+  const fix = await app.evaluateInPreview(
+    ({ services }) => services.instruments.store.getState().fix,
+  );
   expect(fix).toMatchObject({
     lat: expect.closeTo(truth.lat, 4),
     lon: expect.closeTo(truth.lon, 4),

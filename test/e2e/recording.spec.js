@@ -19,7 +19,7 @@ async function saveFlight(page, name) {
 }
 
 async function listStoredTimes(app) {
-  const rows = await app.evaluate(({ services }) =>
+  const rows = await app.evaluateInPreview(({ services }) =>
     services.database.selectRows('SELECT t FROM trackPoints ORDER BY t'),
   );
   return rows.map((row) => row.t);
@@ -47,7 +47,7 @@ test('acceptance 4: a denied permission shows the banner and disables Record', a
   page,
 }) => {
   await app.openApp({ isFirstLaunch: true });
-  await app.evaluate(({ platform }) =>
+  await app.evaluateInPreview(({ platform }) =>
     platform.location.setPromptAnswers({ foreground: 'denied' }),
   );
 
@@ -63,7 +63,7 @@ test('the permission banner opens the system settings', async ({ app, page }) =>
   await getButton(page, 'Settings').tap();
 
   await expect
-    .poll(() => app.evaluate(({ platform }) => platform.appState.getSettingsOpenCount()))
+    .poll(() => app.evaluateInPreview(({ platform }) => platform.appState.getSettingsOpenCount()))
     .toBe(1);
 });
 
@@ -72,7 +72,7 @@ test('the first recording warns about the battery and starts although "Always" i
   page,
 }) => {
   await app.openApp({ settings: { batteryWarningAccepted: false } });
-  await app.evaluate(({ platform }) =>
+  await app.evaluateInPreview(({ platform }) =>
     platform.location.setPromptAnswers({ background: 'denied' }),
   );
 
@@ -121,7 +121,7 @@ test('a flight that was killed can be finished', async ({ app, page }) => {
 test('a full disk in flight shows its banner', async ({ app, page }) => {
   await startRecording({ app, page });
 
-  await app.evaluate(({ platform }) => platform.disk.setFull(true));
+  await app.evaluateInPreview(({ platform }) => platform.disk.setFull(true));
   await app.advanceSimulation(5);
 
   await expect(page.getByRole('alert').getByText('Storage is full', { exact: true })).toBeVisible();

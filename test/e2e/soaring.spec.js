@@ -49,7 +49,7 @@ test.describe('a 6 km flight with a thermal after 5 minutes', () => {
 
   test('has its course on the map', async ({ app }) => {
     await expect
-      .poll(() => app.evaluate(({ map }) => map?.getLayersOrder() ?? []))
+      .poll(() => app.evaluateInPreview(({ map }) => map?.getLayersOrder() ?? []))
       .toContain('score-legs');
   });
 

@@ -68,7 +68,7 @@ test('a pilot prepares, flies through a kill, replays and exports one flight', a
   });
 
   await test.step('land and save', async () => {
-    await app.evaluate(({ simulation }) => simulation.startLanding());
+    await app.evaluateInPreview(({ simulation }) => simulation.startLanding());
     await app.advanceSimulation(900);
     await page.getByRole('alert').getByRole('button', { name: 'Stop' }).tap();
     await getDialogButton('common.save').tap();

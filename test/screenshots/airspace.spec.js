@@ -41,7 +41,7 @@ test('the Airspace screen', async ({ app, page, t, airspace, captureScreen }) =>
   await expect(airspace.getDialogButton('common.done')).toBeVisible();
   await captureScreen('airspace-report');
   await airspace.getDialogButton('common.done').tap();
-  await app.evaluate(
+  await app.evaluateInPreview(
     ({ services }, file) => services.airspaceImport.importOpenAir(file),
     SAMPLE_AIRSPACE_FILE,
   );
@@ -63,10 +63,13 @@ test('the Airspace screen', async ({ app, page, t, airspace, captureScreen }) =>
   await captureScreen('airspace-filter');
 
   for (const status of ['loading', 'failed']) {
-    await app.evaluate(({ services }, state) => services.airspaceLibrary.store.setState(state), {
-      status,
-      error: { message: 'disk I/O error' },
-    });
+    await app.evaluateInPreview(
+      ({ services }, state) => services.airspaceLibrary.store.setState(state),
+      {
+        status,
+        error: { message: 'disk I/O error' },
+      },
+    );
     await captureScreen(`airspace-${status}`);
   }
 });

@@ -37,7 +37,7 @@ test('first set and bookmark form', async ({ app, page, t, captureScreen }) => {
   await expect(getButton('bookmarks.photos.remove', { number: 2 })).toBeVisible();
   await captureScreen('bookmarks-form-filled');
 
-  await app.evaluate(({ platform }) => platform.photos.setCameraAccess(false));
+  await app.evaluateInPreview(({ platform }) => platform.photos.setCameraAccess(false));
   await cameraButton.tap();
   await scrollToCenter(page.getByText(t('bookmarks.photos.cameraDenied')));
   await captureScreen('bookmarks-form-camera-denied');
@@ -74,17 +74,17 @@ test('sets and their sharing', async ({ app, page, t, captureScreen }) => {
   await getButton('common.moreActions').tap();
   await getButton('bookmarks.share.title').tap();
   await captureScreen('files-export');
-  await app.evaluate(({ platform }) => platform.disk.setFull(true));
+  await app.evaluateInPreview(({ platform }) => platform.disk.setFull(true));
   await getButton('files.export.save').tap();
   await captureScreen('files-export-failed');
-  await app.evaluate(({ platform }) => platform.disk.setFull(false));
+  await app.evaluateInPreview(({ platform }) => platform.disk.setFull(false));
   await getButton('files.export.save').tap();
   await expect(page.getByRole('dialog')).toBeHidden();
   await captureScreen('files-export-saved');
 
   await getButton('common.moreActions').tap();
   await getButton('bookmarks.share.title').tap();
-  await app.evaluate(({ services }) => {
+  await app.evaluateInPreview(({ services }) => {
     services.messages.dismissMessage();
     services.bookmarkExport.writeSetArchive = (_setId, _uri, reportProgress) =>
       new Promise(() => reportProgress(0.6));

@@ -36,7 +36,7 @@ test('import dialogs', async ({ app, page, t, captureScreen }) => {
   await captureScreen('files-import-failed');
   await tapButton('common.ok');
 
-  await app.evaluate(({ platform, services }, content) => {
+  await app.evaluateInPreview(({ platform, services }, content) => {
     platform.incomingFiles.setPickedFiles([
       { name: 'loop.gpx', content },
       { name: 'task-3.gpx', content: content.slice(0, 80) },
@@ -46,7 +46,7 @@ test('import dialogs', async ({ app, page, t, captureScreen }) => {
   }, ROUTE_GPX);
   await captureScreen('files-import-batch');
 
-  await app.evaluate(({ services }) =>
+  await app.evaluateInPreview(({ services }) =>
     services.importDialogs.showProgress({
       fileName: 'Karwendel.mbtiles',
       fileNumber: 2,
@@ -61,7 +61,7 @@ test('the shared directory on Android', async ({ app, page, t, captureScreen }) 
   const settingsRow = page.getByRole('button', { name: t('settings.title') });
   const directoryRow = page.getByRole('button', { name: t('files.sharedDirectory.title') });
   await app.openApp();
-  await app.evaluate(({ platform }) =>
+  await app.evaluateInPreview(({ platform }) =>
     platform.sharedStorage.emulateAndroid({ name: 'Flying', uri: 'content://storage/Flying/' }),
   );
   await app.openTab('More');
@@ -72,7 +72,7 @@ test('the shared directory on Android', async ({ app, page, t, captureScreen }) 
   await captureScreen('files-directory-chosen');
 
   await page.getByRole('button', { name: t('common.back'), exact: true }).tap();
-  await app.evaluate(({ platform }) => platform.sharedStorage.revokeAccess());
+  await app.evaluateInPreview(({ platform }) => platform.sharedStorage.revokeAccess());
   await settingsRow.tap();
   await directoryRow.scrollIntoViewIfNeeded();
   await captureScreen('files-directory-unavailable');

@@ -101,29 +101,29 @@ test('empty log, import and open flights', async ({ app, logbook, captureScreen 
 test('flight that is loading, unreadable or gone', async ({ app, logbook, captureScreen }) => {
   await app.openApp();
   await logbook.storeFlight({ id: 'flight', name: 'Hafelekar', points: createPoints() });
-  await app.evaluate(({ services }) => {
+  await app.evaluateInPreview(({ services }) => {
     services.flightRepository.listTrackPoints = () =>
       new Promise((_resolve, reject) => Object.assign(window, { rejectLoading: reject }));
   });
   await logbook.openFlight('Hafelekar');
   await captureScreen('flights-detail-loading');
 
-  await app.evaluate(() => window.rejectLoading(new Error('disk I/O error')));
+  await app.evaluateInPreview(() => window.rejectLoading(new Error('disk I/O error')));
   await captureScreen('flights-detail-failed');
 
-  await app.evaluate(({ services }) => services.flightRepository.deleteFlight('flight'));
+  await app.evaluateInPreview(({ services }) => services.flightRepository.deleteFlight('flight'));
   await captureScreen('flights-detail-missing');
 });
 
 test('flight list while loading and after a failure', async ({ app, captureScreen }) => {
   await app.openApp();
-  await app.evaluate(({ services }) => {
+  await app.evaluateInPreview(({ services }) => {
     services.flightRepository.listFlightPage = () =>
       new Promise((_resolve, reject) => Object.assign(window, { rejectLoading: reject }));
   });
   await app.openTab('Flights');
   await captureScreen('flights-list-loading');
 
-  await app.evaluate(() => window.rejectLoading(new Error('disk I/O error')));
+  await app.evaluateInPreview(() => window.rejectLoading(new Error('disk I/O error')));
   await captureScreen('flights-list-failed');
 });

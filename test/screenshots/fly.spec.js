@@ -19,7 +19,7 @@ async function chooseMenuAction({ page, t }, name) {
 
 async function pairAltimeter(app) {
   // Pairing ends with the first pressure, which arrives only when the simulation advances.
-  await app.evaluate(({ services }, device) => {
+  await app.evaluateInPreview(({ services }, device) => {
     services.externalAltimeter.pairDevice(device);
   }, XC_TRACER);
 }
@@ -96,9 +96,9 @@ test('several banners at once', async ({ app, page, t, captureScreen }) => {
   await pairAltimeter(app);
   await getButton(page, t('recording.record')).tap();
   await app.advanceSimulation(WARNING_TIME_S - 5);
-  await app.evaluate(({ platform }) => platform.disk.setFull(true));
+  await app.evaluateInPreview(({ platform }) => platform.disk.setFull(true));
   await app.advanceSimulation(2);
-  await app.evaluate(({ platform }) => platform.bluetooth.setState('off'));
+  await app.evaluateInPreview(({ platform }) => platform.bluetooth.setState('off'));
   await app.setConditions({ hasSignal: false });
   await app.advanceSimulation(7);
   await captureScreen('fly-banners');
@@ -108,7 +108,7 @@ test('several banners at once', async ({ app, page, t, captureScreen }) => {
     .tap();
   await captureScreen('fly-notices');
 
-  await app.evaluate(({ platform }) => platform.disk.setFull(false));
+  await app.evaluateInPreview(({ platform }) => platform.disk.setFull(false));
   await app.restartApp();
   await captureScreen('fly-interrupted');
 });

@@ -16,7 +16,7 @@ const STUBAI_BBOX = [11.26, 47.08, 11.38, 47.15];
 const ZILLERTAL_BBOX = [11.82, 47.14, 11.9, 47.22];
 
 function dismissSnackbar(app) {
-  return app.evaluate(({ services }) => services.messages.dismissMessage());
+  return app.evaluateInPreview(({ services }) => services.messages.dismissMessage());
 }
 
 test('empty list, sources and the custom source form', async ({ app, page, t, captureScreen }) => {
@@ -52,21 +52,21 @@ test('empty list, sources and the custom source form', async ({ app, page, t, ca
 
 test('list that is loading or unreadable', async ({ app, captureScreen }) => {
   await app.openApp({ scenario: 'none' });
-  await app.evaluate(({ services }) => {
+  await app.evaluateInPreview(({ services }) => {
     services.regionCatalog.loadRegions = () =>
       new Promise((_resolve, reject) => Object.assign(window, { rejectLoading: reject }));
   });
   await app.openTab('Maps');
   await captureScreen('maps-loading');
 
-  await app.evaluate(() => window.rejectLoading(new Error('disk I/O error')));
+  await app.evaluateInPreview(() => window.rejectLoading(new Error('disk I/O error')));
   await captureScreen('maps-load-failed');
 });
 
 test('downloads', async ({ app, page, t, captureScreen }) => {
   await app.openApp({ scenario: 'none', sampleData: ['maps'] });
   await app.openTab('Maps');
-  await app.evaluate(({ platform }) => platform.downloads.takeRequestedUrls());
+  await app.evaluateInPreview(({ platform }) => platform.downloads.takeRequestedUrls());
   await setHostFault(app, 'slow', '/13/');
   await downloadRegion(
     app,
@@ -75,7 +75,9 @@ test('downloads', async ({ app, page, t, captureScreen }) => {
   );
   await downloadRegion(app, { name: 'Stubai', bbox: STUBAI_BBOX }, 'queued');
   await expect
-    .poll(() => app.evaluate(({ platform }) => platform.downloads.takeRequestedUrls().join()))
+    .poll(() =>
+      app.evaluateInPreview(({ platform }) => platform.downloads.takeRequestedUrls().join()),
+    )
     .toContain('/13/');
   await app.advanceSimulation(4);
   await captureScreen('maps-downloading');
@@ -164,7 +166,7 @@ test('region selection', async ({ app, page, t, captureScreen }) => {
   await captureScreen('maps-selection-outside');
 
   await moveMap(app, { center: [11.377, 47.305], zoom: 8.8 });
-  await app.evaluate(({ platform }) => platform.disk.setFreeBytes(120 * 1024 * 1024));
+  await app.evaluateInPreview(({ platform }) => platform.disk.setFreeBytes(120 * 1024 * 1024));
   await expect(page.getByText(t('maps.refusals.storageShort'))).toBeVisible();
   await captureScreen('maps-selection-storage');
 });

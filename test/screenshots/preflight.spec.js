@@ -34,7 +34,7 @@ test('preflight check from download to ready', async ({ app, more, captureScreen
 
 test('preflight check with faults', async ({ app, more, captureScreen }) => {
   await app.openApp({ scenario: 'standing', access: { permission: 'undetermined' } });
-  await app.evaluate(({ platform }) => {
+  await app.evaluateInPreview(({ platform }) => {
     platform.disk.setFreeBytes(80 * 1024 * 1024);
     return platform.network.setConnected(false);
   });

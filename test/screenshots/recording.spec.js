@@ -20,7 +20,7 @@ test('the first recording, up to its landing', async ({ app, page, t, captureScr
   await captureScreen('recording-stop');
 
   await getButton('recording.keepRecording').tap();
-  await app.evaluate(({ simulation }) => simulation.startLanding());
+  await app.evaluateInPreview(({ simulation }) => simulation.startLanding());
   await app.advanceSimulation(900);
   await expect(page.getByText(t('recording.notices.landing.title'))).toBeVisible();
   await captureScreen('recording-landing');
@@ -31,7 +31,10 @@ test('location problems', async ({ app, page, t, captureScreen }) => {
   await app.advanceSimulation(2);
 
   for (const [name, access] of Object.entries(LOCATION_PROBLEMS)) {
-    await app.evaluate(({ platform }, changes) => platform.location.setAccess(changes), access);
+    await app.evaluateInPreview(
+      ({ platform }, changes) => platform.location.setAccess(changes),
+      access,
+    );
     await app.advanceSimulation(15);
     await expect(page.getByText(t(`recording.notices.${name}.title`))).toBeVisible();
     await captureScreen(`recording-${name}`);

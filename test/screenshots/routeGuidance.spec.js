@@ -6,7 +6,7 @@ test('route guidance', async ({ app, page, t, captureScreen }) => {
   await app.openApp({ sampleData: ['routes'] });
   await captureScreen('guidance-no-fix');
 
-  await app.evaluate(({ services }) => services.recorder.startRecording());
+  await app.evaluateInPreview(({ services }) => services.recorder.startRecording());
   await app.advanceSimulation(500);
   await captureScreen('guidance-glide');
 
@@ -33,14 +33,17 @@ test('route guidance', async ({ app, page, t, captureScreen }) => {
 
 test('Go to, with sunlight meters', async ({ app, page, t, captureScreen }) => {
   await app.openApp({ sampleData: ['routes'], settings: { sunlightMeters: true } });
-  await app.evaluate(({ services }) => services.recorder.startRecording());
+  await app.evaluateInPreview(({ services }) => services.recorder.startRecording());
   const { lat, lon } = await app.advanceSimulation(500);
-  await app.evaluate(({ services }, destination) => services.routeGuidance.goToPlace(destination), {
-    name: 'Landing field by the river',
-    lat: lat + 0.004,
-    lon: lon - 0.01,
-    altM: 580,
-  });
+  await app.evaluateInPreview(
+    ({ services }, destination) => services.routeGuidance.goToPlace(destination),
+    {
+      name: 'Landing field by the river',
+      lat: lat + 0.004,
+      lon: lon - 0.01,
+      altM: 580,
+    },
+  );
   await captureScreen('guidance-go-to');
 
   await createRouteActions({ app, page, t }).openControlSheet();
@@ -53,11 +56,14 @@ test('resized target meters', async ({ app, captureScreen }) => {
     { x: 0, y: 0.7, w: 0.55, h: 0.3 },
   ].map((rect, index) => ({ id: `target-${index}`, type: 'target', ...rect }));
   await app.openApp({ sampleData: ['routes'] });
-  await app.evaluate(({ services }, layouts) => services.widgetLayouts.saveLayouts(layouts), {
-    airPortrait: widgets,
-    airLandscape: widgets,
-  });
-  await app.evaluate(({ services }) => services.recorder.startRecording());
+  await app.evaluateInPreview(
+    ({ services }, layouts) => services.widgetLayouts.saveLayouts(layouts),
+    {
+      airPortrait: widgets,
+      airLandscape: widgets,
+    },
+  );
+  await app.evaluateInPreview(({ services }) => services.recorder.startRecording());
   await app.advanceSimulation(500);
   await captureScreen('guidance-resized-meters');
 });

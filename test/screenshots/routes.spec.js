@@ -20,14 +20,14 @@ test('the route list', async ({ app, page, t, captureScreen }) => {
 
 test('the route list while loading and after a failure', async ({ app, captureScreen }) => {
   await app.openApp();
-  await app.evaluate(({ services }) => {
+  await app.evaluateInPreview(({ services }) => {
     services.routeRepository.listRoutes = () =>
       new Promise((_resolve, reject) => Object.assign(window, { rejectLoading: reject }));
   });
   await app.openTab('Routes');
   await captureScreen('routes-list-loading');
 
-  await app.evaluate(() => window.rejectLoading(new Error('disk I/O error')));
+  await app.evaluateInPreview(() => window.rejectLoading(new Error('disk I/O error')));
   await captureScreen('routes-list-failed');
 });
 
@@ -110,6 +110,9 @@ test('unusual routes', async ({ app, page, t, captureScreen }) => {
   await captureScreen('routes-editor-drag');
   await app.touch.releaseFingers();
 
-  await app.evaluate(({ services }, id) => services.routeRepository.deleteRoute(id), routeId);
+  await app.evaluateInPreview(
+    ({ services }, id) => services.routeRepository.deleteRoute(id),
+    routeId,
+  );
   await captureScreen('routes-editor-missing');
 });

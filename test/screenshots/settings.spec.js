@@ -107,7 +107,7 @@ test('altimeter pairing', async ({ app, t, more, captureScreen }) => {
   await captureScreen('altimeter-connected');
 
   await more.controlBluetooth('removeDevice', XC_TRACER.id);
-  await app.evaluate(({ services }) => services.messages.dismissMessage());
+  await app.evaluateInPreview(({ services }) => services.messages.dismissMessage());
   await captureScreen('altimeter-disconnected');
 
   await more.controlBluetooth('setState', 'off');

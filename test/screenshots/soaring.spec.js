@@ -37,13 +37,13 @@ function createWidgets(thermalFrame, getValueMeterFrame) {
 
 test('the soaring meters', async ({ app, captureScreen }) => {
   await app.openApp({ sampleData: ['maps'] });
-  await app.evaluate(async ({ services }, layouts) => {
+  await app.evaluateInPreview(async ({ services }, layouts) => {
     await services.widgetLayouts.saveLayouts(layouts);
     await services.recorder.startRecording();
     await services.routeGuidance.goToPlace({ name: 'Landing', lat: 47.288, lon: 11.392 });
   }, LAYOUTS);
   const setSunlightMeters = (isOn) =>
-    app.evaluate(
+    app.evaluateInPreview(
       ({ services }, sunlightMeters) => services.settings.updateSettings({ sunlightMeters }),
       isOn,
     );

@@ -29,16 +29,19 @@ export function createAirspaceActions({ app, page, t }) {
     },
 
     async pickFile(name, content) {
-      await app.evaluate(({ platform }, file) => platform.incomingFiles.setPickedFiles([file]), {
-        name,
-        content,
-      });
+      await app.evaluateInPreview(
+        ({ platform }, file) => platform.incomingFiles.setPickedFiles([file]),
+        {
+          name,
+          content,
+        },
+      );
       await page.getByRole('button', { name: t('common.importFile'), exact: true }).tap();
     },
 
     /** Imports without the UI, replacing the previous text. */
     storeText: (text) =>
-      app.evaluate(({ services }, file) => services.airspaceImport.importOpenAir(file), {
+      app.evaluateInPreview(({ services }, file) => services.airspaceImport.importOpenAir(file), {
         fileName: 'zones.txt',
         text,
       }),
@@ -53,7 +56,7 @@ export function createAirspaceActions({ app, page, t }) {
     /** Resolves with the number of airspaces whose outline is on screen. */
     async countDrawnAirspaces() {
       await app.waitForMap();
-      return app.evaluate(({ map }) => {
+      return app.evaluateInPreview(({ map }) => {
         const outlines = map
           .queryRenderedFeatures()
           .filter(({ layer }) => /^airspace-.*-outline$/.test(layer.id));
@@ -63,7 +66,7 @@ export function createAirspaceActions({ app, page, t }) {
 
     async openSimulatedFlight(durationS) {
       const flight = { name: FLIGHT_NAME, points: simulateFlight({ durationS }).points };
-      await app.evaluate(
+      await app.evaluateInPreview(
         ({ services }, values) => services.flightImport.importFlights([values]),
         flight,
       );

@@ -25,7 +25,8 @@ export async function createAppDriver({ page, pageWatcher, defaultOptions }) {
   let previewHandle = null;
 
   /** Runs pageFunction(preview, argument) in the page; see dev/createPreview.js. */
-  const evaluate = (pageFunction, argument) => previewHandle.evaluate(pageFunction, argument);
+  const evaluateInPreview = (pageFunction, argument) =>
+    previewHandle.evaluate(pageFunction, argument);
 
   /** The map mounts only after its screen has been laid out. Some launches have none. */
   function waitForFlyMap() {
@@ -46,12 +47,12 @@ export async function createAppDriver({ page, pageWatcher, defaultOptions }) {
       throw new Error(`The preview bundle did not run: ${cause.slice(0, 2000)}`);
     }
     previewHandle = await page.evaluateHandle(() => window.previewPromise);
-    pageWatcher.allowOrigin(await evaluate(({ tileHostUrl }) => tileHostUrl));
+    pageWatcher.allowOrigin(await evaluateInPreview(({ tileHostUrl }) => tileHostUrl));
     await waitForFlyMap();
   }
 
   return {
-    evaluate,
+    evaluateInPreview,
     touch: await createTouch(page),
     allowConsoleMessage: pageWatcher.allowMessage,
 
@@ -68,31 +69,34 @@ export async function createAppDriver({ page, pageWatcher, defaultOptions }) {
 
     /** Simulates durationS, renders once, and resolves with the simulator's ground truth. */
     advanceSimulation: (durationS) =>
-      evaluate(async ({ simulation }, seconds) => {
+      evaluateInPreview(async ({ simulation }, seconds) => {
         await window.batchRenders(() => simulation.advanceTime(seconds));
         return simulation.getTruth();
       }, durationS),
 
     setConditions: (changes) =>
-      evaluate(({ conditions }, values) => Object.assign(conditions, values), changes),
+      evaluateInPreview(({ conditions }, values) => Object.assign(conditions, values), changes),
     setBackground: (isInBackground) =>
-      evaluate(({ platform }, isActive) => platform.appState.setActive(isActive), !isInBackground),
-    killApp: (options) => evaluate(({ killApp }, values) => killApp(values), options),
+      evaluateInPreview(
+        ({ platform }, isActive) => platform.appState.setActive(isActive),
+        !isInBackground,
+      ),
+    killApp: (options) => evaluateInPreview(({ killApp }, values) => killApp(values), options),
 
     async restartApp(options) {
-      await evaluate(({ restartApp }, values) => restartApp(values), options);
+      await evaluateInPreview(({ restartApp }, values) => restartApp(values), options);
       await waitForFlyMap();
     },
 
     async reloadPage() {
-      await evaluate(({ snapshots }) => snapshots.saveSnapshot());
+      await evaluateInPreview(({ snapshots }) => snapshots.saveSnapshot());
       await page.reload();
       await connectToPreview();
     },
 
     /** `name` is the tab's route name, whatever the language. */
     async openTab(name) {
-      const language = await evaluate(
+      const language = await evaluateInPreview(
         ({ services }) => services.settings.store.getState().language,
       );
       await page
@@ -106,7 +110,7 @@ export async function createAppDriver({ page, pageWatcher, defaultOptions }) {
 
     /** Resolves when the visible map, if there is one, is at rest with all its tiles drawn. */
     waitForMap: () =>
-      evaluate(async (preview) => {
+      evaluateInPreview(async (preview) => {
         // A camera stop or a new layer takes effect a frame after it is requested.
         let idleFrameCount = 0;
         while (idleFrameCount < 5) {
@@ -118,7 +122,7 @@ export async function createAppDriver({ page, pageWatcher, defaultOptions }) {
 
     /** Resolves with the viewport point at which the visible map shows `{ lat, lon }`. */
     getMapPoint: (position) =>
-      evaluate(({ map }, { lat, lon }) => {
+      evaluateInPreview(({ map }, { lat, lon }) => {
         const { left, top } = map.getContainer().getBoundingClientRect();
         const { x, y } = map.project([lon, lat]);
         return { x: left + x, y: top + y };

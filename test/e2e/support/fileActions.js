@@ -20,7 +20,7 @@ export async function downloadFileWith(button) {
 
 /** Sends a text file from another app. It does not wait for the import, which can ask questions. */
 export function openFromOtherApp(app, file) {
-  return app.evaluate(({ platform }, openedFile) => {
+  return app.evaluateInPreview(({ platform }, openedFile) => {
     platform.incomingFiles.openFile(openedFile);
   }, file);
 }

@@ -19,7 +19,7 @@ export function getFollowSwitch(page) {
 
 export async function getCamera(app) {
   await app.waitForMap();
-  return app.evaluate(({ map }) => ({
+  return app.evaluateInPreview(({ map }) => ({
     center: map.getCenter().toArray(),
     zoom: map.getZoom(),
     bearingDeg: map.getBearing(),
@@ -29,5 +29,5 @@ export async function getCamera(app) {
 export async function openAtLaunch(app, options) {
   await app.openApp(options);
   await app.advanceSimulation(5);
-  await expect.poll(() => app.evaluate(({ map }) => map?.getZoom())).toBe(12);
+  await expect.poll(() => app.evaluateInPreview(({ map }) => map?.getZoom())).toBe(12);
 }

@@ -20,23 +20,28 @@ function createLogbookActions({ app, page, t }) {
 
     /** Stores a finished flight. The points travel as JSON, which is much faster to transfer. */
     storeFlight: (flight) =>
-      app.evaluate(async ({ services, platform }, json) => {
+      app.evaluateInPreview(async ({ services, platform }, json) => {
         const defaults = { id: platform.createUuid(), transport: 'paraglider' };
         await services.flightRepository.insertFlights([{ ...defaults, ...JSON.parse(json) }]);
       }, JSON.stringify(flight)),
 
     /** Records durationS of the simulated flight, and resolves with the flight's name. */
     async recordFlight(durationS) {
-      await app.evaluate(({ services }) => services.recorder.startRecording());
+      await app.evaluateInPreview(({ services }) => services.recorder.startRecording());
       await app.advanceSimulation(durationS);
-      return app.evaluate(({ services }) => services.recorder.store.getState().flight.name);
+      return app.evaluateInPreview(
+        ({ services }) => services.recorder.store.getState().flight.name,
+      );
     },
 
     async importFile(name, content) {
-      await app.evaluate(({ platform }, file) => platform.incomingFiles.setPickedFiles([file]), {
-        name,
-        content,
-      });
+      await app.evaluateInPreview(
+        ({ platform }, file) => platform.incomingFiles.setPickedFiles([file]),
+        {
+          name,
+          content,
+        },
+      );
       await getButton('common.importFile').tap();
     },
 
@@ -65,7 +70,7 @@ function createLogbookActions({ app, page, t }) {
 
     /** Resolves with the `{ lat, lon }` of the point in a source of the visible map. */
     getMarkerPosition: (sourceId) =>
-      app.evaluate(async ({ map }, id) => {
+      app.evaluateInPreview(async ({ map }, id) => {
         const [lon, lat] = (await map.getSource(id).getData()).geometry.coordinates;
         return { lat, lon };
       }, sourceId),

@@ -5,7 +5,7 @@ const LAUNCH_BBOX = [11.325, 47.27, 11.43, 47.34];
 
 /** Queues a download and resolves with the region's id once it is in expectedState. */
 export async function downloadRegion(app, selection = {}, expectedState = 'done') {
-  const regionId = await app.evaluate(
+  const regionId = await app.evaluateInPreview(
     ({ services }, values) => services.tileStore.downloadRegion(values),
     {
       name: 'Seegrube',
@@ -25,7 +25,7 @@ export async function waitForRegionState(app, regionId, expectedState) {
   await expect
     .poll(
       () =>
-        app.evaluate(({ services, platform }, id) => {
+        app.evaluateInPreview(({ services, platform }, id) => {
           const { state } = services.regionCatalog.getRegion(id);
           platform.clock.advanceTime(1000);
           return state;
@@ -36,12 +36,15 @@ export async function waitForRegionState(app, regionId, expectedState) {
 }
 
 export function setConnected(app, isConnected) {
-  return app.evaluate(({ platform }, value) => platform.network.setConnected(value), isConnected);
+  return app.evaluateInPreview(
+    ({ platform }, value) => platform.network.setConnected(value),
+    isConnected,
+  );
 }
 
 /** Applies `fault` to the URLs that contain urlPart. */
 export function setHostFault(app, fault, urlPart = '') {
-  return app.evaluate(
+  return app.evaluateInPreview(
     ({ platform }, values) =>
       platform.tileHost.setFault(values.fault, (url) => url.includes(values.urlPart)),
     { fault, urlPart },
@@ -49,7 +52,7 @@ export function setHostFault(app, fault, urlPart = '') {
 }
 
 export async function moveMap(app, camera) {
-  await app.evaluate(({ map }, options) => {
+  await app.evaluateInPreview(({ map }, options) => {
     map.jumpTo(options);
   }, camera);
   await app.waitForMap();
@@ -63,7 +66,7 @@ export async function openRegionSelection({ app, page, t }) {
 }
 
 export async function importPackage({ app, page, t }, bytes) {
-  await app.evaluate(
+  await app.evaluateInPreview(
     ({ platform }, content) =>
       platform.incomingFiles.setPickedFiles([{ name: 'Tirol.mbtiles', content }]),
     [...bytes],

@@ -37,11 +37,14 @@ export function createRouteActions({ app, page, t }) {
     getCoordinateField: (axis) => page.getByLabel(t(`routes.coordinates.${axis}.label`)),
 
     storeRoute: (route) =>
-      app.evaluate(({ services }, values) => services.routeRepository.createRoute(values), route),
+      app.evaluateInPreview(
+        ({ services }, values) => services.routeRepository.createRoute(values),
+        route,
+      ),
 
     /** Resolves with the points of the first route in the list. */
     getStoredPoints: () =>
-      app.evaluate(async ({ services: { routeRepository } }) => {
+      app.evaluateInPreview(async ({ services: { routeRepository } }) => {
         const [{ id }] = await routeRepository.listRoutes();
         return (await routeRepository.getRoute(id)).points;
       }),

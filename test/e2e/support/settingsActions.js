@@ -40,14 +40,14 @@ function createSettingsActions(app, page, t) {
 
     /** Calls a control of the fake Bluetooth adapter. */
     controlBluetooth: (methodName, ...parameters) =>
-      app.evaluate(
+      app.evaluateInPreview(
         ({ platform }, call) => platform.bluetooth[call.methodName](...call.parameters),
         { methodName, parameters },
       ),
 
     /** Pairs without the UI and simulates the second in which pressure first arrives. */
     async pairAltimeter() {
-      await app.evaluate(async ({ services }, device) => {
+      await app.evaluateInPreview(async ({ services }, device) => {
         await services.bluetoothAccess.watchState();
         services.externalAltimeter.pairDevice(device);
       }, XC_TRACER);
@@ -55,7 +55,7 @@ function createSettingsActions(app, page, t) {
     },
 
     getSystemSettingsOpenCount: () =>
-      app.evaluate(({ platform }) => platform.appState.getSettingsOpenCount()),
-    getSettings: () => app.evaluate(({ services }) => services.settings.store.getState()),
+      app.evaluateInPreview(({ platform }) => platform.appState.getSettingsOpenCount()),
+    getSettings: () => app.evaluateInPreview(({ services }) => services.settings.store.getState()),
   };
 }
