@@ -11,6 +11,7 @@ import { TARGET_METERS } from './targetMeters';
  *   should be primitives, rounded as displayed, so that the meter renders only when it changes visibly;
  * - `Renderer`, which also receives `label`, `width` and `height`;
  * - `minSize`, in points;
+ * - `sheetName`, if a tap on the Fly screen opens that sheet;
  * - `isVisible(readings)`, if the meter appears only in some phases of a flight.
  */
 export const METERS = {

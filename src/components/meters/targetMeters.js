@@ -48,6 +48,7 @@ function createValueMeter({ labelKey, nameKey, formatQuantity }) {
     labelKey,
     nameKey,
     group: 'navigation',
+    sheetName: 'route',
     Renderer: ValueMeter,
     minSize: VALUE_METER_MIN_SIZE,
     selectValues: ({ target, isRouteFinished }, { formatter, t }) =>
@@ -61,6 +62,7 @@ export const TARGET_METERS = {
   target: {
     labelKey: 'routes.meters.target',
     group: 'navigation',
+    sheetName: 'route',
     Renderer: TargetMeter,
     minSize: { width: 140, height: VALUE_METER_MIN_SIZE.height },
     selectValues: selectTargetValues,

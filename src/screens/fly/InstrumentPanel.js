@@ -21,7 +21,7 @@ import WidgetLayer from './widgets/WidgetLayer';
 /** Stacks the screen's layers, bottom to top. `mode` is 'normal', 'editor', 'ruler' or 'locked'. */
 export default function InstrumentPanel({ size, camera }) {
   const navigation = useNavigation();
-  const { haptics } = useServices().platform;
+  const { platform, flyDisplay } = useServices();
   const isFocused = useIsFocused();
   const isFullscreen = useSetting('fullscreen');
   const [mode, setMode] = useState('normal');
@@ -38,8 +38,17 @@ export default function InstrumentPanel({ size, camera }) {
     return () => navigation.setOptions({ isTabBarHidden: false });
   }, [navigation, isTabBarHidden]);
 
+  useEffect(() => {
+    flyDisplay.setLocked(mode === 'locked');
+    return () => flyDisplay.setLocked(false);
+  }, [flyDisplay, mode]);
+
+  useEffect(() => {
+    flyDisplay.setPage({ pageKind: 'glide', meterTypes: layout.widgets.map(({ type }) => type) });
+  }, [flyDisplay, layout.widgets]);
+
   function enterMode(nextMode) {
-    haptics.playFeedback('impact');
+    platform.haptics.playFeedback('impact');
     setMode(nextMode);
   }
 

@@ -4,12 +4,18 @@ import { createStore } from 'zustand/vanilla';
 const KEEP_AWAKE_TAG = 'fly';
 
 /**
- * Applies the display settings. `isVisible` in the store is true while the Fly screen is the
- * topmost screen of an app in the foreground.
+ * Applies the display settings, and holds what the Fly screen shows: `isVisible` while it is the
+ * topmost screen of an app in the foreground, `isLocked` under the touch lock, and the `pageKind` and
+ * `meterTypes` of its page.
  */
 export function createFlyDisplay({ platform, settings, messages }) {
   const { appState, display } = platform;
-  const store = createStore(() => ({ isVisible: false }));
+  const store = createStore(() => ({
+    isVisible: false,
+    isLocked: false,
+    pageKind: 'glide',
+    meterTypes: [],
+  }));
   const enqueueTask = pLimit(1);
   let isFocused = false;
 
@@ -35,6 +41,9 @@ export function createFlyDisplay({ platform, settings, messages }) {
 
   return {
     store,
+
+    setLocked: (isLocked) => store.setState({ isLocked }),
+    setPage: ({ pageKind, meterTypes }) => store.setState({ pageKind, meterTypes }),
 
     setFocused(nextIsFocused) {
       isFocused = nextIsFocused;

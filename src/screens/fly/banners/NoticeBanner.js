@@ -1,13 +1,20 @@
 import Banner from '../../../components/Banner';
 import { useTranslator } from '../../../hooks/useSettings';
 
-/** A Banner with the texts of `recording.notices.<name>`. */
-export default function NoticeBanner({ name, values, hasMessage = true, ...bannerProps }) {
+/** A Banner whose texts default to those of `recording.notices.<name>`. */
+export default function NoticeBanner({
+  name,
+  values,
+  title,
+  message,
+  hasMessage = true,
+  ...bannerProps
+}) {
   const t = useTranslator();
   return (
     <Banner
-      title={t(`recording.notices.${name}.title`)}
-      message={hasMessage && t(`recording.notices.${name}.message`, values)}
+      title={title ?? t(`recording.notices.${name}.title`)}
+      message={hasMessage && (title ? message : t(`recording.notices.${name}.message`, values))}
       {...bannerProps}
     />
   );

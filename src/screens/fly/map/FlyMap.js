@@ -1,15 +1,11 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { useStore } from 'zustand';
 import { useAirspaceInspector } from '../../../components/airspace/useAirspaceInspector';
-import ActiveRouteLayer from '../../../components/map/ActiveRouteLayer';
-import AirspaceLayer from '../../../components/map/AirspaceLayer';
 import BaseMap from '../../../components/map/BaseMap';
-import BookmarkLayer from '../../../components/map/BookmarkLayer';
-import LiveTrackLayer from '../../../components/map/LiveTrackLayer';
-import PositionLayer from '../../../components/map/PositionLayer';
 import PartBoundary from '../../../components/PartBoundary';
 import { calculateInsets, getCenter, insetRect } from '../../../domain/layout/rects';
-import { useIsFlyVisible } from '../useFlyStores';
+import { useFlyDisplay } from '../../../hooks/useFlyDisplay';
+import { FLY_LAYERS } from './flyLayers';
 
 // BaseMap keeps the credits this far from their insets; here they align with the meters.
 const CREDITS_OUTSET = { left: -8, right: -8 };
@@ -51,7 +47,8 @@ export default function FlyMap({
   onOpenSheet,
 }) {
   const cameraRef = useRef(null);
-  const isVisible = useIsFlyVisible();
+  const isVisible = useFlyDisplay((state) => state.isVisible);
+  const pageKind = useFlyDisplay((state) => state.pageKind);
   const isFollowing = useStore(camera.store, (state) => state.isFollowing);
   const { inspectPosition, airspaceSheet } = useAirspaceInspector();
   const { size } = layout.frame;
@@ -86,21 +83,13 @@ export default function FlyMap({
         }
         onLongPress={onLongPress}
       >
-        <PartBoundary>
-          <AirspaceLayer />
-        </PartBoundary>
-        <PartBoundary>
-          <BookmarkLayer onSelect={(bookmarkId) => onOpenSheet({ name: 'bookmark', bookmarkId })} />
-        </PartBoundary>
-        <PartBoundary>
-          <ActiveRouteLayer />
-        </PartBoundary>
-        <PartBoundary>
-          <LiveTrackLayer />
-        </PartBoundary>
-        <PartBoundary>
-          <PositionLayer />
-        </PartBoundary>
+        {FLY_LAYERS.filter(({ pageKinds }) => pageKinds?.includes(pageKind) ?? true).map(
+          ({ name, Layer }) => (
+            <PartBoundary key={name}>
+              <Layer onOpenSheet={onOpenSheet} />
+            </PartBoundary>
+          ),
+        )}
       </BaseMap>
       {airspaceSheet}
     </>

@@ -45,7 +45,7 @@ function Widget({ widget, layout, onLongPress, onOpenSheet }) {
       key={type}
       accessible={false}
       style={getRectStyle(rect)}
-      onPress={type in TARGET_METERS ? () => onOpenSheet({ name: 'route' }) : undefined}
+      onPress={METERS[type].sheetName && (() => onOpenSheet({ name: METERS[type].sheetName }))}
       onLongPress={onLongPress}
     >
       <IsolatedMeter type={type} width={rect.width} height={rect.height} />
