@@ -1,10 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { isStorageFullError } from '../utils/isStorageFullError';
-
-/** Returns the translation key that explains a failed operation. */
-export function getErrorKey(error) {
-  return isStorageFullError(error) ? 'app.storageFull' : 'app.operationFailed';
-}
+import { describeError } from './describeError';
 
 /** The snackbar's message, held as a translation key so that it follows the language. */
 export function createMessages(platform) {
@@ -22,7 +17,8 @@ export function createMessages(platform) {
     showMessage,
     showError(error) {
       platform.logger.logError(error);
-      showMessage(getErrorKey(error));
+      const { key, values } = describeError(error);
+      showMessage(key, values);
     },
     dismissMessage: () => store.setState({ message: null }),
   };

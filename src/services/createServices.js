@@ -1,70 +1,344 @@
+import { createBookmarkRepository } from '../database/bookmarkRepository';
 import { createDatabase } from '../database/createDatabase';
+import { createFlightAnalysisRepository } from '../database/flightAnalysisRepository';
+import { createFlightRepository } from '../database/flightRepository';
+import { createImportedFileRepository } from '../database/importedFileRepository';
+import { createRecordingRepository } from '../database/recordingRepository';
+import { createRouteRepository } from '../database/routeRepository';
 import { createEmitter } from '../utils/createEmitter';
 import { memoizeSuccess } from '../utils/memoizeSuccess';
-import { createAirspaceServices } from './airspace/createAirspaceServices';
-import { createAltimeterServices } from './altimeter/createAltimeterServices';
-import { createBookmarkServices } from './bookmarks/createBookmarkServices';
+import { createAirspaceImport } from './airspace/createAirspaceImport';
+import { createAirspaceLibrary } from './airspace/createAirspaceLibrary';
+import { createAirspaceMonitor } from './airspace/createAirspaceMonitor';
+import { createAirspaceSettings } from './airspace/createAirspaceSettings';
+import { createFlightAirspaceCheck } from './airspace/createFlightAirspaceCheck';
+import { createAltimeterScanner } from './altimeter/createAltimeterScanner';
+import { createBluetoothAccess } from './altimeter/createBluetoothAccess';
+import { createExternalAltimeter } from './altimeter/createExternalAltimeter';
+import { createBookmarkExport } from './bookmarks/createBookmarkExport';
+import { createBookmarkImport } from './bookmarks/createBookmarkImport';
+import { createBookmarks } from './bookmarks/createBookmarks';
+import { createPhotoStore } from './bookmarks/createPhotoStore';
 import { createMessages } from './createMessages';
-import { createDisplayServices } from './display/createDisplayServices';
-import { createFileServices } from './files/createFileServices';
-import { createFlightServices } from './flight/createFlightServices';
-import { createReadings } from './flight/createReadings';
-import { createLayoutServices } from './layout/createLayoutServices';
-import { createLogbookServices } from './logbook/createLogbookServices';
-import { createMapServices } from './maps/createMapServices';
-import { createRouteServices } from './routes/createRouteServices';
+import { createCompass } from './display/createCompass';
+import { createFlyDisplay } from './display/createFlyDisplay';
+import { createFileExport } from './files/createFileExport';
+import { createFileImport } from './files/createFileImport';
+import { createImportDialogs } from './files/createImportDialogs';
+import { createSharedDirectory } from './files/createSharedDirectory';
+import { createWidgetLayouts } from './layout/createWidgetLayouts';
+import { createFixProcessor } from './live/createFixProcessor';
+import { createFlightPhase } from './live/createFlightPhase';
+import { createInstruments } from './live/createInstruments';
+import { createLiveTrack } from './live/createLiveTrack';
+import { createLocationAccess } from './live/createLocationAccess';
+import { createPositionSharing } from './live/createPositionSharing';
+import { createReadings } from './live/createReadings';
+import { createSensorInput } from './live/createSensorInput';
+import { createFlightAnalyzer } from './logbook/createFlightAnalyzer';
+import { createFlightImport } from './logbook/createFlightImport';
+import { createRouteConversion } from './logbook/createRouteConversion';
+import { createConnectivity } from './maps/createConnectivity';
+import { createDownloadQueue } from './maps/createDownloadQueue';
+import { createMapSources } from './maps/createMapSources';
+import { createPackageExport } from './maps/createPackageExport';
+import { createPackageImport } from './maps/createPackageImport';
+import { createRegionCatalog } from './maps/createRegionCatalog';
+import { createTileFiles } from './maps/createTileFiles';
+import { createTileStore } from './maps/createTileStore';
+import { createRecorder } from './recording/createRecorder';
+import { createRouteGuidance } from './routes/createRouteGuidance';
+import { createRouteImport } from './routes/createRouteImport';
 import { createSettings } from './settings/createSettings';
-import { createSoaringServices } from './soaring/createSoaringServices';
-
-// Each factory receives the services of the factories before it and returns its own by name.
-const SERVICE_FACTORIES = [
-  createFlightServices,
-  createDisplayServices,
-  createLayoutServices,
-  createAltimeterServices,
-  createMapServices,
-  createRouteServices,
-  createAirspaceServices,
-  createBookmarkServices,
-  createSoaringServices,
-  createLogbookServices,
-  createFileServices,
-];
+import { createTerrain } from './terrain/createTerrain';
 
 /**
- * Builds every service on `platform`, without I/O. The location task can use them at once;
- * the UI calls `startServices` first.
+ * Builds every service on `platform`, without I/O. The location task starts the headless services;
+ * the UI calls `startServices`, which starts those and its own.
  */
 export function createServices(platform) {
   const messages = createMessages(platform);
-  const services = {
+  const settings = createSettings({ platform, messages });
+
+  // Repositories emit the name of a changed entity, which is the first element of its query keys.
+  const dataChanges = createEmitter();
+  const database = createDatabase(platform.sqlite);
+  const bookmarkRepository = createBookmarkRepository({ platform, database, dataChanges });
+  const flightAnalysisRepository = createFlightAnalysisRepository({ database, dataChanges });
+  const flightRepository = createFlightRepository({ database, dataChanges });
+  const importedFileRepository = createImportedFileRepository({ database });
+  const recordingRepository = createRecordingRepository({ database, dataChanges });
+  const routeRepository = createRouteRepository({ platform, database, dataChanges });
+
+  // Maps
+  const connectivity = createConnectivity({ platform });
+  const tileFiles = createTileFiles({ platform });
+  const regionCatalog = createRegionCatalog({
     platform,
     messages,
-    settings: createSettings({ platform, messages }),
-    database: createDatabase(platform.sqlite),
-    // Repositories emit the name of a changed entity, which is the first element of its query keys.
-    dataChanges: createEmitter(),
+    database,
+    dataChanges,
+    tileFiles,
+  });
+  const mapSources = createMapSources({ platform, messages, regionCatalog });
+  const downloadQueue = createDownloadQueue({
+    platform,
+    messages,
+    connectivity,
+    tileFiles,
+    regionCatalog,
+    mapSources,
+  });
+  const tileStore = createTileStore({
+    platform,
+    messages,
+    connectivity,
+    tileFiles,
+    regionCatalog,
+    mapSources,
+    downloadQueue,
+  });
+  const regionPackages = {
+    ...createPackageImport({ platform, settings, tileFiles, regionCatalog, mapSources }),
+    ...createPackageExport({ platform, tileFiles, regionCatalog }),
   };
-  for (const createFeatureServices of SERVICE_FACTORIES) {
-    Object.assign(services, createFeatureServices(services));
-  }
-  services.readings = createReadings(services);
 
-  /** Rejects, and can be called again, if the settings or the database cannot be opened. */
-  async function startServices() {
-    await services.settings.loadSettings();
-    await services.database.openDatabase();
-    await services.recorder.recoverFlight();
-    for (const service of Object.values(services)) {
+  // Airspace
+  const airspaceSettings = createAirspaceSettings({ platform, messages });
+  const airspaceLibrary = createAirspaceLibrary({ platform, messages, database, dataChanges });
+  const airspaceImport = createAirspaceImport({ platform, settings, airspaceLibrary });
+
+  // Recording
+  const locationAccess = createLocationAccess({ platform });
+  const recorder = createRecorder({
+    platform,
+    messages,
+    settings,
+    dataChanges,
+    flightRepository,
+    recordingRepository,
+  });
+
+  // Live flight
+  const instruments = createInstruments({ settings, recorder });
+  const terrain = createTerrain({ platform, instruments, tileFiles, regionCatalog });
+  const liveTrack = createLiveTrack({ messages, instruments, recorder, flightRepository });
+  const routeGuidance = createRouteGuidance({
+    platform,
+    messages,
+    dataChanges,
+    instruments,
+    recorder,
+    terrain,
+    routeRepository,
+  });
+  const airspaceMonitor = createAirspaceMonitor({
+    platform,
+    settings,
+    instruments,
+    terrain,
+    routeGuidance,
+    airspaceLibrary,
+    airspaceSettings,
+  });
+  const flightPhase = createFlightPhase({ platform, settings, instruments, recorder, terrain });
+  const positionSharing = createPositionSharing({ platform, messages, settings, instruments });
+
+  // Sensors and display
+  const fixProcessor = createFixProcessor({
+    platform,
+    messages,
+    instruments,
+    recorder,
+    startHeadlessServices,
+  });
+  const sensorInput = createSensorInput({
+    platform,
+    messages,
+    settings,
+    locationAccess,
+    instruments,
+    recorder,
+    fixProcessor,
+  });
+  const bluetoothAccess = createBluetoothAccess({ platform, messages });
+  const externalAltimeter = createExternalAltimeter({
+    platform,
+    messages,
+    bluetoothAccess,
+    instruments,
+    recorder,
+  });
+  const altimeterScanner = createAltimeterScanner({ platform, bluetoothAccess });
+  const flyDisplay = createFlyDisplay({ platform, messages, settings });
+  const compass = createCompass({ platform, messages, settings, locationAccess, flyDisplay });
+  const widgetLayouts = createWidgetLayouts({ platform, messages });
+  const readings = createReadings({
+    instruments,
+    recorder,
+    liveTrack,
+    routeGuidance,
+    terrain,
+    airspaceMonitor,
+    compass,
+  });
+
+  // Routes
+  const routeImport = createRouteImport({ settings, routeRepository });
+
+  // Bookmarks
+  const photoStore = createPhotoStore({ platform, bookmarkRepository });
+  const bookmarks = createBookmarks({
+    settings,
+    bookmarkRepository,
+    photoStore,
+    instruments,
+    routeGuidance,
+  });
+  const bookmarkImport = createBookmarkImport({ settings, bookmarkRepository, photoStore });
+  const bookmarkExport = createBookmarkExport({ platform, bookmarkRepository, photoStore });
+
+  // Logbook
+  const flightAnalyzer = createFlightAnalyzer({
+    platform,
+    messages,
+    dataChanges,
+    flightRepository,
+    flightAnalysisRepository,
+  });
+  const flightAirspaceCheck = createFlightAirspaceCheck({
+    platform,
+    terrain,
+    airspaceLibrary,
+    airspaceSettings,
+  });
+  const flightImport = createFlightImport({ platform, settings, flightRepository });
+  const routeConversion = createRouteConversion({ flightRepository, routeRepository });
+
+  // Files
+  const sharedDirectory = createSharedDirectory({ platform, messages, importedFileRepository });
+  const importDialogs = createImportDialogs({ recorder, instruments });
+  const fileImport = createFileImport({
+    platform,
+    messages,
+    settings,
+    importedFileRepository,
+    sharedDirectory,
+    importDialogs,
+    airspaceImport,
+    bookmarkImport,
+    flightImport,
+    regionPackages,
+    routeImport,
+  });
+  const fileExport = createFileExport({ platform, messages, sharedDirectory });
+
+  // Both lists start in order. The live pipeline needs only the first.
+  const headlessServices = [airspaceSettings, airspaceLibrary];
+  const uiServices = [
+    liveTrack,
+    sensorInput,
+    flyDisplay,
+    compass,
+    widgetLayouts,
+    externalAltimeter,
+    altimeterScanner,
+    connectivity,
+    regionCatalog,
+    mapSources,
+    downloadQueue,
+    routeGuidance,
+    airspaceMonitor,
+    photoStore,
+    flightAnalyzer,
+    flightPhase,
+    sharedDirectory,
+    importDialogs,
+    fileImport,
+    fileExport,
+  ];
+
+  /** A service that fails to start is reported, and the others still start. */
+  async function startEachService(services) {
+    for (const service of services) {
       try {
-        await service.startService?.();
+        await service.startService();
       } catch (error) {
-        // One failed feature must not keep the pilot from the instruments.
         messages.showError(error);
       }
     }
   }
 
-  // Android can mount the UI again in a process that a recording has kept alive.
-  return { ...services, startServices: memoizeSuccess(startServices) };
+  const startHeadlessOnce = memoizeSuccess(() => startEachService(headlessServices));
+
+  /** Never rejects: without stored settings, fixes are recorded with the default QNH. */
+  async function startHeadlessServices() {
+    await settings.loadSettings().catch(messages.showError);
+    await startHeadlessOnce();
+  }
+
+  /** Rejects, and can be called again, if the settings or the database cannot be opened. */
+  async function startServices() {
+    await settings.loadSettings();
+    await database.openDatabase();
+    await recorder.recoverFlight();
+    await startHeadlessOnce();
+    await startEachService(uiServices);
+  }
+
+  return {
+    // Android can mount the UI again in a process that a recording has kept alive.
+    startServices: memoizeSuccess(startServices),
+    airspaceImport,
+    airspaceLibrary,
+    airspaceMonitor,
+    airspaceSettings,
+    altimeterScanner,
+    bluetoothAccess,
+    bookmarkExport,
+    bookmarkImport,
+    bookmarkRepository,
+    bookmarks,
+    compass,
+    connectivity,
+    database,
+    dataChanges,
+    downloadQueue,
+    externalAltimeter,
+    fileExport,
+    fileImport,
+    fixProcessor,
+    flightAirspaceCheck,
+    flightAnalysisRepository,
+    flightAnalyzer,
+    flightImport,
+    flightPhase,
+    flightRepository,
+    flyDisplay,
+    importDialogs,
+    importedFileRepository,
+    instruments,
+    liveTrack,
+    locationAccess,
+    mapSources,
+    messages,
+    photoStore,
+    platform,
+    positionSharing,
+    readings,
+    recorder,
+    regionCatalog,
+    regionPackages,
+    routeConversion,
+    routeGuidance,
+    routeImport,
+    routeRepository,
+    sensorInput,
+    settings,
+    sharedDirectory,
+    terrain,
+    tileFiles,
+    tileStore,
+    widgetLayouts,
+  };
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import { useTranslator } from '../../hooks/useSettings';
-import { describeFileError } from '../../services/files/describeFileError';
+import { describeError } from '../../services/describeError';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import Button from '../Button';
@@ -49,7 +49,7 @@ export default function ExportSheet({ title, fileName, formats, onClose }) {
     },
     meta: { showsOwnError: true },
   });
-  const cause = exporting.isError ? describeFileError(exporting.error) : null;
+  const cause = exporting.isError ? describeError(exporting.error) : null;
 
   function cancelExport() {
     abortControllerRef.current?.abort();

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslator } from '../../hooks/useSettings';
-import { getErrorKey } from '../../services/createMessages';
+import { describeError } from '../../services/describeError';
 import TextField from '../TextField';
 import AppDialog from './AppDialog';
 
@@ -33,7 +33,8 @@ export default function NameDialog({
     if (isEmpty && name !== initialName) {
       return t('common.nameRequired');
     }
-    return saving.isError ? t(getErrorKey(saving.error)) : null;
+    const cause = saving.isError ? describeError(saving.error) : null;
+    return cause && t(cause.key, cause.values);
   }
 
   return (

@@ -1,6 +1,6 @@
 import { wrapLongitude } from '../geo/angles';
 import { METERS_PER_DEGREE } from '../geo/sphere';
-import { createOrigin, isNearBounds } from './bounds';
+import { createOrigin, isNearBbox } from '../geo/bboxDistance';
 import { isSurrounded } from './isSurrounded';
 import { containsPosition, findClosestPoint } from './outline';
 
@@ -33,7 +33,7 @@ function memoizeByCell(cellDeg, calculateValue) {
 /** Keeps the airspaces that can be within radiusM of any point of the cell around `center`. */
 function filterForCell(airspaces, center, cellDeg, radiusM) {
   const reachM = radiusM + cellDeg * METERS_PER_DEGREE;
-  return airspaces.filter(({ outline }) => isNearBounds(outline.bounds, center, reachM));
+  return airspaces.filter(({ outline }) => isNearBbox(outline.bbox, center, reachM));
 }
 
 /**
@@ -50,7 +50,7 @@ export function createAirspaceIndex(airspaces) {
 
   function isWithinRadius({ outline }, origin, radiusM) {
     return (
-      isNearBounds(outline.bounds, origin, radiusM) &&
+      isNearBbox(outline.bbox, origin, radiusM) &&
       (containsPosition(outline, origin) || findClosestPoint(outline, origin).distanceM <= radiusM)
     );
   }
@@ -62,9 +62,9 @@ export function createAirspaceIndex(airspaces) {
     listCandidates,
 
     /** Returns the airspaces whose bounds are within radiusM of `origin`. */
-    listNearBounds(origin, radiusM) {
+    listNearBbox(origin, radiusM) {
       const candidates = radiusM <= MAX_SEARCH_RADIUS_M ? listCandidates(origin) : airspaces;
-      return candidates.filter(({ outline }) => isNearBounds(outline.bounds, origin, radiusM));
+      return candidates.filter(({ outline }) => isNearBbox(outline.bbox, origin, radiusM));
     },
 
     /** Returns the airspaces over a position, from the lowest floor up. */

@@ -1,4 +1,4 @@
-import { measureBoundsDistance } from './bounds';
+import { measureBboxDistance } from '../geo/bboxDistance';
 import { canBeWithin } from './nearbyAirspaces';
 import { findClosestPoint } from './outline';
 import { measureProximity } from './proximity';
@@ -44,9 +44,7 @@ export function createEncounter(airspace) {
       const minSeparationM = closest?.proximity.separationM ?? APPROACH_SEPARATION_M;
       // The pilot cannot come closer than before without flying the difference.
       nextPathM =
-        sample.pathM +
-        measureBoundsDistance(airspace.outline.bounds, pilot.origin) -
-        minSeparationM;
+        sample.pathM + measureBboxDistance(airspace.outline.bbox, pilot.origin) - minSeparationM;
       if (!canBeWithin(airspace, pilot, minSeparationM)) {
         return;
       }

@@ -1,4 +1,4 @@
-import { createOrigin } from './bounds';
+import { createOrigin } from '../geo/bboxDistance';
 import { APPROACH_SEPARATION_M, createEncounter } from './encounter';
 import { listSamplesTo } from './flightSamples';
 import { createPilot } from './proximity';
@@ -47,7 +47,7 @@ export function createFlightCheck({ index, mutedCategories }) {
       });
       const origin = createOrigin(samples[0].point);
       const radiusM = lastSample.pathM - samples[0].pathM + APPROACH_SEPARATION_M;
-      const candidates = index.listNearBounds(origin, radiusM);
+      const candidates = index.listNearBbox(origin, radiusM);
       const airspaces = candidates.filter(
         (airspace) =>
           !mutedCategories.includes(airspace.category) &&

@@ -1,5 +1,5 @@
 import { METERS_PER_DEGREE } from '../geo/sphere';
-import { alignLongitude } from './bounds';
+import { alignLongitude } from '../geo/bboxDistance';
 
 const QUADRANT_COUNT = 4;
 
@@ -7,9 +7,9 @@ const QUADRANT_COUNT = 4;
 export function isSurrounded(airspaces, { lat, lon, lonScale }, radiusM) {
   const maxSquare = (radiusM / METERS_PER_DEGREE) ** 2;
   const quadrants = new Set();
-  return airspaces.some(({ outline: { bounds } }) => {
-    const x = ((bounds.west + bounds.east) / 2 - alignLongitude(bounds, lon)) * lonScale;
-    const y = (bounds.south + bounds.north) / 2 - lat;
+  return airspaces.some(({ outline: { bbox } }) => {
+    const x = ((bbox[0] + bbox[2]) / 2 - alignLongitude(bbox, lon)) * lonScale;
+    const y = (bbox[1] + bbox[3]) / 2 - lat;
     if (x * x + y * y <= maxSquare) {
       quadrants.add((y > 0 ? 'N' : 'S') + (x > 0 ? 'E' : 'W'));
     }

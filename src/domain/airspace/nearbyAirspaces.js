@@ -1,17 +1,17 @@
 import { MAX_SEARCH_RADIUS_M } from './airspaceIndex';
-import { isNearBounds } from './bounds';
+import { isNearBbox } from '../geo/bboxDistance';
 import { measureProximity, measureVertical, VERTICAL_WEIGHT } from './proximity';
 
 /** Returns the proximity of each of `airspaces` whose bounds are within radiusM of the pilot. */
 export function measureNearbyAirspaces(airspaces, pilot, radiusM) {
   return airspaces
-    .filter(({ outline }) => isNearBounds(outline.bounds, pilot.origin, radiusM))
+    .filter(({ outline }) => isNearBbox(outline.bbox, pilot.origin, radiusM))
     .map((airspace) => measureProximity(airspace, pilot));
 }
 
 /** A test that is much cheaper than `measureProximity`. It never rejects a closer airspace. */
 export function canBeWithin(airspace, pilot, separationM) {
-  if (!isNearBounds(airspace.outline.bounds, pilot.origin, separationM)) {
+  if (!isNearBbox(airspace.outline.bbox, pilot.origin, separationM)) {
     return false;
   }
   if (airspace.needsTerrain) {

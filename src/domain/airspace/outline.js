@@ -1,35 +1,36 @@
 import { wrapLongitude } from '../geo/angles';
-import { buildLineCoordinates } from '../geo/lineCoordinates';
+import { buildLineCoordinates, calculateCoordinateBbox } from '../geo/lineCoordinates';
 import { METERS_PER_DEGREE } from '../geo/sphere';
-import { alignLongitude, calculateBounds, measureSquaredGap, mergeBounds } from './bounds';
+import { mergeBboxes } from '../geo/bbox';
+import { alignLongitude, measureSquaredGap } from '../geo/bboxDistance';
 import { subdivideLongEdges } from './subdivideLongEdges';
 
 // Edges are grouped under common bounds, so that a measurement skips most of a long border.
 const EDGES_PER_GROUP = 8;
 
-/** Returns `{ ring, bounds, edgeGroups }` for a `[lat, lon]` polygon. `ring` is closed, in `[lon, lat]`. */
+/** Returns `{ ring, bbox, edgeGroups }` for a `[lat, lon]` polygon. `ring` is closed, in `[lon, lat]`. */
 export function createOutline(polygon) {
   const vertices = [...polygon, polygon[0]].map((vertex) => ({ lat: vertex[0], lon: vertex[1] }));
   const ring = buildLineCoordinates(subdivideLongEdges(vertices));
   const edgeGroups = [];
   for (let startIndex = 0; startIndex < ring.length - 1; startIndex += EDGES_PER_GROUP) {
     const coordinates = ring.slice(startIndex, startIndex + EDGES_PER_GROUP + 1);
-    edgeGroups.push({ coordinates, bounds: calculateBounds(coordinates) });
+    edgeGroups.push({ coordinates, bbox: calculateCoordinateBbox(coordinates) });
   }
-  return { ring, edgeGroups, bounds: mergeBounds(edgeGroups.map((group) => group.bounds)) };
+  return { ring, edgeGroups, bbox: mergeBboxes(edgeGroups.map((group) => group.bbox)) };
 }
 
 /** Uses the winding number, so that an area where the outline overlaps itself counts as inside. */
-export function containsPosition({ bounds, edgeGroups }, position) {
+export function containsPosition({ bbox, edgeGroups }, position) {
   const { lat } = position;
-  const lon = alignLongitude(bounds, position.lon);
-  if (measureSquaredGap(bounds, lat, lon, 1) > 0) {
+  const lon = alignLongitude(bbox, position.lon);
+  if (measureSquaredGap(bbox, lat, lon, 1) > 0) {
     return false;
   }
   let windingNumber = 0;
   for (let groupIndex = 0; groupIndex < edgeGroups.length; groupIndex += 1) {
-    const { coordinates, bounds: groupBounds } = edgeGroups[groupIndex];
-    if (lat < groupBounds.south || lat > groupBounds.north || lon > groupBounds.east) {
+    const { coordinates, bbox: groupBbox } = edgeGroups[groupIndex];
+    if (lat < groupBbox[1] || lat > groupBbox[3] || lon > groupBbox[2]) {
       continue;
     }
     for (let index = 1; index < coordinates.length; index += 1) {
@@ -49,15 +50,15 @@ export function containsPosition({ bounds, edgeGroups }, position) {
 }
 
 /** Returns the point of the outline that is closest to `origin`, as `{ lat, lon, distanceM }`. */
-export function findClosestPoint({ bounds, edgeGroups }, origin) {
+export function findClosestPoint({ bbox, edgeGroups }, origin) {
   const { lat, lonScale } = origin;
-  const lon = alignLongitude(bounds, origin.lon);
+  const lon = alignLongitude(bbox, origin.lon);
   let minSquare = Infinity;
   let closestX = 0;
   let closestY = 0;
   for (let groupIndex = 0; groupIndex < edgeGroups.length; groupIndex += 1) {
-    const { coordinates, bounds: groupBounds } = edgeGroups[groupIndex];
-    if (measureSquaredGap(groupBounds, lat, lon, lonScale) >= minSquare) {
+    const { coordinates, bbox: groupBbox } = edgeGroups[groupIndex];
+    if (measureSquaredGap(groupBbox, lat, lon, lonScale) >= minSquare) {
       continue;
     }
     let startX = (coordinates[0][0] - lon) * lonScale;
@@ -97,14 +98,14 @@ export function interpolatePosition(from, to, fraction) {
   };
 }
 
-function listCrossingFractions({ bounds, edgeGroups }, from, to) {
-  const lon = alignLongitude(bounds, from.lon);
+function listCrossingFractions({ bbox, edgeGroups }, from, to) {
+  const lon = alignLongitude(bbox, from.lon);
   const pathX = wrapLongitude(to.lon - from.lon);
   const pathY = to.lat - from.lat;
   const pathSquare = pathX * pathX + pathY * pathY;
   const fractions = [];
-  for (const { coordinates, bounds: groupBounds } of edgeGroups) {
-    if (measureSquaredGap(groupBounds, from.lat, lon, 1) > pathSquare) {
+  for (const { coordinates, bbox: groupBbox } of edgeGroups) {
+    if (measureSquaredGap(groupBbox, from.lat, lon, 1) > pathSquare) {
       continue;
     }
     for (let index = 1; index < coordinates.length; index += 1) {

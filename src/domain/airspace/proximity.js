@@ -1,6 +1,6 @@
 import { calculateBarometricAltitude } from '../instruments/atmosphere';
 import { isGroundLimit } from './altitudeLimits';
-import { createOrigin } from './bounds';
+import { createOrigin } from '../geo/bboxDistance';
 import { containsPosition, findClosestPoint } from './outline';
 
 // Pressure altitude differs from GPS altitude by about this much on a day 18 hPa off standard.

@@ -1,5 +1,5 @@
 import { calculateDistance } from '../geo/sphere';
-import { createOrigin } from './bounds';
+import { createOrigin } from '../geo/bboxDistance';
 import { listInsideIntervals } from './outline';
 import { subdivideLongEdges } from './subdivideLongEdges';
 
@@ -18,7 +18,7 @@ export function listRouteCrossings(index, routePoints) {
     const origin = createOrigin(points[pointIndex - 1]);
     const destination = points[pointIndex];
     const segmentM = calculateDistance(origin, destination);
-    for (const airspace of index.listNearBounds(origin, segmentM * SEARCH_RADIUS_RATIO)) {
+    for (const airspace of index.listNearBbox(origin, segmentM * SEARCH_RADIUS_RATIO)) {
       for (const { start, end } of listInsideIntervals(airspace.outline, origin, destination)) {
         if (!crossings.has(airspace)) {
           const entryDistanceM = routeDistanceM + start * segmentM;

@@ -17,12 +17,17 @@ export function buildLineCoordinates(points) {
 
 /** Returns `[west, south, east, north]` of a path. Across the antimeridian, one side exceeds ±180°. */
 export function calculateBoundingBox(points) {
+  return calculateCoordinateBbox(buildLineCoordinates(points));
+}
+
+/** Returns the bbox of continuous `[lon, lat]` pairs. */
+export function calculateCoordinateBbox(coordinates) {
   const bbox = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const [lon, lat] of buildLineCoordinates(points)) {
-    bbox[0] = Math.min(bbox[0], lon);
-    bbox[1] = Math.min(bbox[1], lat);
-    bbox[2] = Math.max(bbox[2], lon);
-    bbox[3] = Math.max(bbox[3], lat);
-  }
+  coordinates.forEach((coordinate) => {
+    bbox[0] = Math.min(bbox[0], coordinate[0]);
+    bbox[1] = Math.min(bbox[1], coordinate[1]);
+    bbox[2] = Math.max(bbox[2], coordinate[0]);
+    bbox[3] = Math.max(bbox[3], coordinate[1]);
+  });
   return bbox;
 }

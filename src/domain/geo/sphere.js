@@ -3,6 +3,11 @@ import { normalizeBearing, RADIANS_PER_DEGREE, wrapLongitude } from './angles';
 export const EARTH_RADIUS_M = 6_371_000;
 export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
+/** Returns the length of a degree of longitude at `lat`, in degrees of latitude. */
+export function calculateLonScale(lat) {
+  return Math.cos(lat * RADIANS_PER_DEGREE);
+}
+
 /** Returns the haversine distance in meters between two `{ lat, lon }` positions. */
 export function calculateDistance(from, to) {
   const halfLatSine = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);

@@ -1,12 +1,12 @@
 import { UNIT_SIZES } from '../../config/units';
 import { RADIANS_PER_DEGREE, wrapLongitude } from '../geo/angles';
-import { EARTH_RADIUS_M } from '../geo/sphere';
+import { calculateLonScale, EARTH_RADIUS_M } from '../geo/sphere';
 import { projectToMercator, unprojectFromMercator, WORLD_SIZE } from '../geo/webMercator';
 
 const ROUND_MANTISSAS = [5, 2, 1];
 
 export function calculateMetersPerPoint(lat, zoomLevel) {
-  const parallelLengthM = 2 * Math.PI * EARTH_RADIUS_M * Math.cos(lat * RADIANS_PER_DEGREE);
+  const parallelLengthM = 2 * Math.PI * EARTH_RADIUS_M * calculateLonScale(lat);
   return parallelLengthM / (WORLD_SIZE * 2 ** zoomLevel);
 }
 

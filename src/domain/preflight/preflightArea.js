@@ -6,7 +6,7 @@ import {
   calculateDistance,
   calculatePathLength,
 } from '../geo/sphere';
-import { padBbox } from '../tiles/bbox';
+import { padBbox } from '../geo/bbox';
 
 export const PREFLIGHT_MARGIN_M = 15_000;
 

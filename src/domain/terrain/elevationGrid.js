@@ -1,7 +1,7 @@
 import UPNG from 'upng-js';
 import { DEPRESSIONS } from '../../config/depressions';
 import { clampNumber } from '../../utils/clampNumber';
-import { containsPosition } from '../tiles/bbox';
+import { containsPosition } from '../geo/bbox';
 
 const TERRARIUM_OFFSET_M = 32768;
 

@@ -1,6 +1,6 @@
 import { least } from 'd3-array';
 import { clampNumber } from '../../utils/clampNumber';
-import { getBboxCenter } from './bbox';
+import { getBboxCenter } from '../geo/bbox';
 import { locateTile, projectBbox } from './tileGrid';
 
 /** Returns the central tile at the saved zoom at which a tile just fits the region, or null. */

@@ -2,7 +2,7 @@ import { range, sum } from 'd3-array';
 import { BYTES_PER_MEGABYTE, MAX_REGION_TILE_COUNT } from '../../config/limits';
 import { ELEVATION_SOURCE } from '../../config/mapSources';
 import { clampNumber } from '../../utils/clampNumber';
-import { clipBbox } from './bbox';
+import { clipBbox } from '../geo/bbox';
 import { countTiles, countTilesAtZoom } from './tileGrid';
 
 /** Free space that maps never use, so that a flight can still be recorded. */

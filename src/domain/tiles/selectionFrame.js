@@ -1,7 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 import { clampNumber } from '../../utils/clampNumber';
 import { projectToMercator, unprojectFromMercator, WORLD_SIZE } from '../geo/webMercator';
-import { normalizeBbox } from './bbox';
+import { normalizeBbox } from '../geo/bbox';
 
 // A frame and its limits are `{ left, top, right, bottom }` in points from a map's top left corner.
 

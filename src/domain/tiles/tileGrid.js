@@ -1,7 +1,7 @@
 import { range, sum } from 'd3-array';
 import { wrapLongitude } from '../geo/angles';
 import { projectToMercator } from '../geo/webMercator';
-import { normalizeBbox } from './bbox';
+import { normalizeBbox } from '../geo/bbox';
 
 // A tile is `{ z, x, y }` in the XYZ scheme, whose row 0 is at the north edge.
 

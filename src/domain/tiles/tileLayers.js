@@ -1,6 +1,6 @@
 import { sort } from 'd3-array';
 import { WORLD_SIZE } from '../geo/webMercator';
-import { splitAtAntimeridian } from './bbox';
+import { splitAtAntimeridian } from '../geo/bbox';
 import { countTilesAtZoom } from './tileGrid';
 import { convertToMapTemplate } from './urlTemplate';
 

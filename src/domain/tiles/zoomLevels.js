@@ -1,5 +1,5 @@
 import { unprojectFromMercator } from '../geo/webMercator';
-import { clipBbox } from './bbox';
+import { clipBbox } from '../geo/bbox';
 import { MAX_TILE_ZOOM } from './tileGrid';
 
 // A level describes a package's tiles at one zoom: `{ zoom, tileCount, minX, maxX, minY, maxY }`.

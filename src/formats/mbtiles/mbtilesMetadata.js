@@ -1,5 +1,5 @@
 import { ELEVATION_SOURCE, WORLD_BOUNDS } from '../../config/mapSources';
-import { clipBbox, getBboxCenter, splitAtAntimeridian } from '../../domain/tiles/bbox';
+import { clipBbox, getBboxCenter, splitAtAntimeridian } from '../../domain/geo/bbox';
 import { FormatError } from '../FormatError';
 import { parseDescription } from '../kml/parseDescription';
 

@@ -1,7 +1,7 @@
 export default {
   tabs: { Fly: 'Fly', Routes: 'Routes', Flights: 'Flights', Maps: 'Maps', More: 'More' },
   storageFull: 'Storage is full. Free some space and try again.',
-  operationFailed: 'That did not work. Try again.',
+  operationFailed: 'That did not work. Try again. (%{message})',
   settingsDamaged: 'Some settings were damaged and have been reset. Check them before you fly.',
   loadFailedTitle: 'Could not load this',
   loadFailedMessage: 'Your data has not been changed.',

@@ -57,7 +57,6 @@ export default {
     tooManyEntries: 'It holds more than %{limit} files, the limit for an archive.',
     tooLargeToOpen:
       'Another app cannot hand over more than %{limitMb} MB. Use Import file in Ridgewing instead.',
-    unexpected: 'The system reported an error. Try again. (%{message})',
   },
   export: {
     format: 'Format',

@@ -1,7 +1,7 @@
 export default {
   tabs: { Fly: 'Полёт', Routes: 'Маршруты', Flights: 'Журнал', Maps: 'Карты', More: 'Ещё' },
   storageFull: 'Память заполнена. Освободите место и повторите.',
-  operationFailed: 'Не получилось. Попробуйте ещё раз.',
+  operationFailed: 'Не получилось. Попробуйте ещё раз. (%{message})',
   settingsDamaged: 'Часть настроек была повреждена и сброшена. Проверьте их перед полётом.',
   loadFailedTitle: 'Не удалось загрузить',
   loadFailedMessage: 'Ваши данные не изменились.',

@@ -67,7 +67,6 @@ export default {
     tooManyEntries: 'В нём больше %{limit} файлов — это предел для архива.',
     tooLargeToOpen:
       'Из другого приложения можно передать не больше %{limitMb} МБ. Импортируйте файл из самого Ridgewing.',
-    unexpected: 'Система сообщила об ошибке. Попробуйте ещё раз. (%{message})',
   },
   export: {
     format: 'Формат',

@@ -7,7 +7,7 @@ import AirspaceLayer from '../../components/map/AirspaceLayer';
 import BaseMap from '../../components/map/BaseMap';
 import MapBackButton from '../../components/map/MapBackButton';
 import PositionLayer from '../../components/map/PositionLayer';
-import { mergeBounds } from '../../domain/airspace/bounds';
+import { mergeBboxes } from '../../domain/geo/bbox';
 import { useAirspaceLibrary } from '../../hooks/useAirspace';
 import { useTranslator } from '../../hooks/useSettings';
 import { MAP_BUTTON_SIZE } from '../../styles/tokens';
@@ -15,8 +15,7 @@ import { MAP_BUTTON_SIZE } from '../../styles/tokens';
 const TOOLBAR_MARGIN = 12;
 
 function calculateFileBbox({ airspaces }) {
-  const { west, south, east, north } = mergeBounds(airspaces.map(({ outline }) => outline.bounds));
-  return [west, south, east, north];
+  return mergeBboxes(airspaces.map(({ outline }) => outline.bbox));
 }
 
 /** The map around the file `fileName`. A file is named, not identified, because an import replaces it. */

@@ -5,7 +5,7 @@ import BaseMap from '../../components/map/BaseMap';
 import MapBackButton from '../../components/map/MapBackButton';
 import MapPanelLayout from '../../components/map/MapPanelLayout';
 import StatGrid from '../../components/StatGrid';
-import { measureBbox } from '../../domain/tiles/bbox';
+import { measureBbox } from '../../domain/geo/bbox';
 import { useRegions } from '../../hooks/useRegions';
 import { useFormatter, useTranslator } from '../../hooks/useSettings';
 import RegionControls from './RegionControls';

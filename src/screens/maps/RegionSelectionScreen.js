@@ -6,7 +6,7 @@ import MapPanelLayout from '../../components/map/MapPanelLayout';
 import NameDialog from '../../components/overlays/NameDialog';
 import { DEFAULT_MAP_SOURCE_ID } from '../../config/mapSources';
 import { useServices } from '../../context/ServicesContext';
-import { getBboxCenter } from '../../domain/tiles/bbox';
+import { getBboxCenter } from '../../domain/geo/bbox';
 import { clampZooms, DEFAULT_ZOOMS } from '../../domain/tiles/regionPlan';
 import { useMapComponents } from '../../hooks/useMapComponents';
 import { useMapSource, useMapSources } from '../../hooks/useMapSource';

@@ -9,7 +9,7 @@ import BottomSheet from '../../components/overlays/BottomSheet';
 import ConfirmDialog from '../../components/overlays/ConfirmDialog';
 import SectionLabel from '../../components/SectionLabel';
 import { useServices } from '../../context/ServicesContext';
-import { containsPosition } from '../../domain/tiles/bbox';
+import { containsPosition } from '../../domain/geo/bbox';
 import { useTranslator } from '../../hooks/useSettings';
 import { describeSource, joinDetails } from './regionText';
 

@@ -1,4 +1,4 @@
-import { measureBbox } from '../../domain/tiles/bbox';
+import { measureBbox } from '../../domain/geo/bbox';
 import { formatZoomRange } from '../../domain/tiles/zoomLevels';
 
 export function joinDetails(details) {

@@ -19,7 +19,6 @@ const ACKNOWLEDGEMENT_SCHEMA = v.object({
 export function createAirspaceSettings(services) {
   const { store, loadValues, updateValues } = createPersistedStore(services, {
     key: 'airspace',
-    version: 1,
     fields: {
       hiddenCategories: { schema: CATEGORIES_SCHEMA, defaultValue: [] },
       mutedCategories: { schema: CATEGORIES_SCHEMA, defaultValue: DEFAULT_MUTED_CATEGORIES },

@@ -20,7 +20,6 @@ export function createExternalAltimeter(services) {
   const store = createStore(() => UNPAIRED_STATE);
   const pairing = createPersistedStore(services, {
     key: 'externalAltimeter',
-    version: 1,
     fields: { device: { schema: DEVICE_SCHEMA, defaultValue: null } },
   });
   const getPairedDevice = () => pairing.store.getState().device;

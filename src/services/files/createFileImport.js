@@ -5,7 +5,7 @@ import { assertFileSize } from '../../formats/sizeLimits';
 import { splitFileName } from '../../utils/fileNames';
 import { joinUri } from '../../utils/joinUri';
 import { createProgressReporter } from './createProgressReporter';
-import { describeFileError } from './describeFileError';
+import { describeError } from '../describeError';
 import { importLocalFile } from './importFormats';
 
 /**
@@ -67,7 +67,7 @@ export function createFileImport(services) {
       return reports.map((report) => ({ name, report }));
     } catch (error) {
       const canRetry = !(error instanceof FormatError);
-      return [{ name, failure: describeFileError(error), canRetry }];
+      return [{ name, failure: describeError(error), canRetry }];
     } finally {
       await fileSystem.deleteEntry(fileUri);
     }

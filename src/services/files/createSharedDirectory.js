@@ -22,7 +22,6 @@ export function createSharedDirectory({ platform, messages, importedFileReposito
     { platform, messages },
     {
       key: 'sharedDirectory',
-      version: 1,
       fields: {
         pickedDirectory: {
           schema: v.nullable(v.object({ name: v.string(), uri: v.string() })),

@@ -8,7 +8,6 @@ const TYPICAL_TILE_KB_BY_SIZE = { 256: 35, 512: 100 };
 
 const PREFERENCES = {
   key: 'mapSources',
-  version: 1,
   fields: {
     selectedSourceId: { schema: v.string(), defaultValue: DEFAULT_MAP_SOURCE_ID },
     offeredRegionId: { schema: v.nullable(v.string()), defaultValue: null },

@@ -1,5 +1,5 @@
 import { DEFAULT_MAP_SOURCE_ID } from '../../config/mapSources';
-import { containsBbox, padBbox } from '../../domain/tiles/bbox';
+import { containsBbox, padBbox } from '../../domain/geo/bbox';
 import {
   clampZooms,
   DEFAULT_ZOOMS,

@@ -1,4 +1,4 @@
-import { containsPosition, listGridPositions } from '../../domain/tiles/bbox';
+import { containsPosition, listGridPositions } from '../../domain/geo/bbox';
 import { locateTile } from '../../domain/tiles/tileGrid';
 
 const GRID_SIDE_COUNT = 32;

@@ -11,7 +11,6 @@ const DESTINATION_SCHEMA = v.object({
 
 const STORAGE = {
   key: 'goTo',
-  version: 1,
   fields: { destination: { schema: v.nullable(DESTINATION_SCHEMA), defaultValue: null } },
 };
 

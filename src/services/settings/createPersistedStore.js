@@ -6,8 +6,10 @@ import { createStore } from 'zustand/vanilla';
  * A store whose fields are kept in key-value storage as `{ version, values }`.
  * `fields` maps each field name to `{ schema, defaultValue }`, with a valibot schema. A stored field
  * that fails its schema takes its default, the other fields are kept, and the user is told.
+ * `migrations[N]` converts the values of version N + 1 to the next. A released one is never edited.
  */
-export function createPersistedStore({ platform, messages }, { key, version, fields }) {
+export function createPersistedStore({ platform, messages }, { key, fields, migrations = [] }) {
+  const version = migrations.length + 1;
   const { keyValueStorage } = platform;
   const enqueueWrite = pLimit(1);
   const store = createStore(() =>
@@ -20,7 +22,7 @@ export function createPersistedStore({ platform, messages }, { key, version, fie
     if (text === null) {
       return false;
     }
-    const storedValues = parseStoredValues(text);
+    const storedValues = parseStoredValues(text, migrations);
     const knownEntries = Object.entries(storedValues ?? {}).filter(
       ([name]) => fields[name]?.schema,
     );
@@ -49,10 +51,18 @@ export function createPersistedStore({ platform, messages }, { key, version, fie
 const ENVELOPE_SCHEMA = v.pipe(
   v.string(),
   v.parseJson(),
-  v.object({ version: v.number(), values: v.record(v.string(), v.unknown()) }),
+  v.object({
+    version: v.pipe(v.number(), v.integer(), v.minValue(1)),
+    values: v.record(v.string(), v.unknown()),
+  }),
 );
 
-function parseStoredValues(text) {
-  const result = v.safeParse(ENVELOPE_SCHEMA, text);
-  return result.success ? result.output.values : null;
+/** Returns the values in their current version, or null if `text` is damaged. */
+function parseStoredValues(text, migrations) {
+  try {
+    const { version, values } = v.parse(ENVELOPE_SCHEMA, text);
+    return migrations.slice(version - 1).reduce((result, migrate) => migrate(result), values);
+  } catch {
+    return null;
+  }
 }

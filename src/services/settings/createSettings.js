@@ -22,7 +22,6 @@ export function createSettings({ platform, messages }) {
     { platform, messages },
     {
       key: 'settings',
-      version: 1,
       fields: {
         transport: defineChoice(Object.keys(TRANSPORT_TYPES), 'paraglider'),
         units: defineChoice(Object.keys(UNIT_SYSTEMS), 'metric'),

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createOrigin } from '../../../src/domain/airspace/bounds';
+import { createOrigin } from '../../../src/domain/geo/bboxDistance';
 import {
   containsPosition,
   createOutline,

@@ -8,7 +8,7 @@ import MapPanelLayout from '../../../components/map/MapPanelLayout';
 import UnsavedChangesGuard from '../../../components/overlays/UnsavedChangesGuard';
 import { MIN_ROUTE_POINT_COUNT } from '../../../config/limits';
 import { calculateBoundingBox } from '../../../domain/geo/lineCoordinates';
-import { padBbox } from '../../../domain/tiles/bbox';
+import { padBbox } from '../../../domain/geo/bbox';
 import { useTranslator } from '../../../hooks/useSettings';
 import EditorHeader from './EditorHeader';
 import EditorMap from './EditorMap';

@@ -15,17 +15,19 @@ const WIDGET_SCHEMA = v.object({
 // null selects the default layout, which is computed for the screen's size.
 const LAYOUT_FIELD = { schema: v.nullable(v.array(WIDGET_SCHEMA)), defaultValue: null };
 
-/** `widgetLayouts.store` holds the widgets of each layout, by the keys of `getLayoutKey`. */
-export function createLayoutServices(services) {
-  const { store, loadValues, updateValues } = createPersistedStore(services, {
-    key: 'widgetLayouts',
-    version: 1,
-    fields: {
-      airPortrait: LAYOUT_FIELD,
-      airLandscape: LAYOUT_FIELD,
-      surfacePortrait: LAYOUT_FIELD,
-      surfaceLandscape: LAYOUT_FIELD,
+/** Its store holds the widgets of each layout, by the keys of `getLayoutKey`. */
+export function createWidgetLayouts({ platform, messages }) {
+  const { store, loadValues, updateValues } = createPersistedStore(
+    { platform, messages },
+    {
+      key: 'widgetLayouts',
+      fields: {
+        airPortrait: LAYOUT_FIELD,
+        airLandscape: LAYOUT_FIELD,
+        surfacePortrait: LAYOUT_FIELD,
+        surfaceLandscape: LAYOUT_FIELD,
+      },
     },
-  });
-  return { widgetLayouts: { store, saveLayouts: updateValues, startService: loadValues } };
+  );
+  return { store, saveLayouts: updateValues, startService: loadValues };
 }

@@ -1,7 +1,7 @@
 import { sort } from 'd3-array';
 import { createStore } from 'zustand/vanilla';
 import { clampToSurface, sampleElevation } from '../../domain/terrain/elevationGrid';
-import { containsPosition, listGridPositions, padBbox } from '../../domain/tiles/bbox';
+import { containsPosition, listGridPositions, padBbox } from '../../domain/geo/bbox';
 import { locateTile } from '../../domain/tiles/tileGrid';
 import { createElevationCache } from './createElevationCache';
 

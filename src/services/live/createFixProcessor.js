@@ -15,7 +15,13 @@ function getLastDelivery(flight) {
  * Takes fixes from the watcher and the task to the instruments and the recorder.
  * Its store says whether the clock of the fixes has jumped during the current recording.
  */
-export function createFixProcessor({ platform, settings, messages, instruments, recorder }) {
+export function createFixProcessor({
+  platform,
+  messages,
+  instruments,
+  recorder,
+  startHeadlessServices,
+}) {
   const { clock } = platform;
   const store = createStore(() => ({ hasClockJumped: false }));
   let timestampFilter = createTimestampFilter();
@@ -99,8 +105,7 @@ export function createFixProcessor({ platform, settings, messages, instruments, 
 
     /** The location task's callback. It awaits the write, because Android stops timers afterwards. */
     async handleTaskFixes(fixes) {
-      // Without stored settings the points are recorded with the default QNH.
-      await settings.loadSettings().catch(messages.showError);
+      await startHeadlessServices();
       if (recorder.store.getState().flight === null) {
         // After a failure, appendPoints keeps the points and loads the flight again.
         await recorder.loadHeadlessFlight().catch(messages.showError);

@@ -1,5 +1,5 @@
-import { RADIANS_PER_DEGREE, wrapLongitude } from '../geo/angles';
-import { METERS_PER_DEGREE } from '../geo/sphere';
+import { wrapLongitude } from './angles';
+import { calculateLonScale, METERS_PER_DEGREE } from './sphere';
 
 // A bbox is [west, south, east, north]. Across the antimeridian, either west exceeds east or one
 // side lies past ±180°; every function here accepts both forms.
@@ -12,6 +12,16 @@ export function normalizeBbox([west, south, east, north]) {
   }
   const shiftDeg = wrapLongitude(west) - west;
   return [west + shiftDeg, south, continuousEast + shiftDeg, north];
+}
+
+/** Returns the box around bboxes, whose longitudes must be continuous. */
+export function mergeBboxes(bboxes) {
+  return bboxes.reduce((merged, bbox) => [
+    Math.min(merged[0], bbox[0]),
+    Math.min(merged[1], bbox[1]),
+    Math.max(merged[2], bbox[2]),
+    Math.max(merged[3], bbox[3]),
+  ]);
 }
 
 /** Returns one box within ±180°, or two for an area across the antimeridian. */
@@ -70,7 +80,7 @@ export function getBboxCenter(bbox) {
 }
 
 function getMetersPerLongitudeDegree(bbox) {
-  return METERS_PER_DEGREE * Math.cos(getBboxCenter(bbox).lat * RADIANS_PER_DEGREE);
+  return METERS_PER_DEGREE * calculateLonScale(getBboxCenter(bbox).lat);
 }
 
 /** Returns `{ widthM, heightM }` through the center of the box. */

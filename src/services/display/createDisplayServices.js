@@ -1,7 +1,0 @@
-import { createCompass } from './createCompass';
-import { createFlyDisplay } from './createFlyDisplay';
-
-export function createDisplayServices(services) {
-  const flyDisplay = createFlyDisplay(services);
-  return { flyDisplay, compass: createCompass({ ...services, flyDisplay }) };
-}
