@@ -97,7 +97,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.config.js', '{bench,dev,scripts,test}/**'],
+    files: ['*.config.js', '{bench,dev,plugins,scripts,test}/**'],
     languageOptions: { globals: globals.node },
   },
   // The peers are installed by `npm run bench`, not by `npm ci`.

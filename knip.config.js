@@ -5,6 +5,7 @@ module.exports = {
         '*.config.js',
         'dev/{index,*.config}.js',
         'dev/server/serveExport.js',
+        'plugins/*.js',
         'scripts/*.js',
         'scripts/{nativeChecks,hermesChecks}/*.js',
         'scripts/engines/hermesGlobals.js',

@@ -1,6 +1,7 @@
 import airspace from './airspace';
 import altimeter from './altimeter';
 import bookmarks from './bookmarks';
+import device from './device';
 import display from './display';
 import files from './files';
 import flights from './flights';
@@ -15,4 +16,14 @@ import routes from './routes';
  * - `loadSampleData(services, context)` stores the feature's sample data.
  * - `controls` lists panel entries; see panel/Control.js.
  */
-export const FEATURES = { display, altimeter, files, maps, routes, airspace, bookmarks, flights };
+export const FEATURES = {
+  device,
+  display,
+  altimeter,
+  files,
+  maps,
+  routes,
+  airspace,
+  bookmarks,
+  flights,
+};

@@ -26,6 +26,11 @@ const ANDROID_PERMISSIONS = [
   'VIBRATE',
   'WRITE_EXTERNAL_STORAGE',
 ];
+const REMOTE_SERVICE_NAMES = [
+  'ExpoFirebaseMessagingService',
+  'FirebaseMessagingService',
+  'TransportBackendDiscovery',
+];
 const IOS_USAGE_KEYS = [
   'NSBluetoothAlwaysUsageDescription',
   'NSCameraUsageDescription',
@@ -37,7 +42,18 @@ const IOS_USAGE_KEYS = [
 // expo-dev-launcher adds this key and removes it from release builds.
 const DEVELOPMENT_USAGE_KEY = 'NSLocalNetworkUsageDescription';
 const IOS_BACKGROUND_MODES = ['bluetooth-central', 'fetch', 'location'];
-const IOS_FILE_EXTENSIONS = ['air', 'cup', 'gpx', 'igc', 'kml', 'kmz', 'mbtiles', 'openair'];
+const IOS_FILE_EXTENSIONS = [
+  'air',
+  'cup',
+  'gpx',
+  'igc',
+  'kml',
+  'kmz',
+  'mbtiles',
+  'openair',
+  'wpt',
+  'xctsk',
+];
 const IOS_SYSTEM_TYPES = ['public.plain-text', 'public.zip-archive'];
 
 // Android has no type for IGC, CUP and MBTiles files, and reports them as application/octet-stream.
@@ -112,6 +128,11 @@ function checkAndroid() {
     ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
   );
   assert.equal(manifest['uses-feature'], undefined, 'The manifest requires a hardware feature');
+
+  const removedServiceNames = manifest.application[0].service
+    .filter((service) => service.$['tools:node'] === 'remove')
+    .map((service) => getName(service).split('.').at(-1));
+  assertSameMembers(removedServiceNames, REMOTE_SERVICE_NAMES);
 
   const [activity] = manifest.application[0].activity;
   assert.equal(activity.$['android:screenOrientation'], 'unspecified');

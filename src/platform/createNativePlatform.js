@@ -5,11 +5,14 @@ import { createBluetoothAdapters } from './bluetoothAdapters';
 import { createAppState } from './createAppState';
 import { createBackButton } from './createBackButton';
 import { createBarometer } from './createBarometer';
+import { createBattery } from './createBattery';
+import { createCamera } from './createCamera';
 import { createClock } from './createClock';
 import { createFileSystem } from './createFileSystem';
 import { createHaptics } from './createHaptics';
 import { createLocation } from './createLocation';
 import { createMapComponents } from './createMapComponents';
+import { createNotifications } from './createNotifications';
 import { createSqlite } from './createSqlite';
 import { createDisplayAdapters } from './displayAdapters';
 import { createFileAdapters } from './fileAdapters';
@@ -41,7 +44,10 @@ export function createNativePlatform() {
     },
     location: createLocation(),
     barometer: createBarometer(clock),
+    battery: createBattery(),
+    camera: createCamera(),
     haptics: createHaptics(),
+    notifications: createNotifications(),
     locale: { getLanguageCode: () => getLocales()[0].languageCode },
     logger: { logError: (error) => console.error(error) },
     createUuid: randomUUID,

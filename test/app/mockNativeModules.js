@@ -3,6 +3,7 @@ import '../nativeModules/appState';
 import { resetBluetoothModule } from '../nativeModules/bluetooth';
 import { resetLocationModule } from '../nativeModules/location';
 import '../nativeModules/mapbox';
+import '../nativeModules/notifications';
 import '../nativeModules/sensors';
 import '../nativeModules/sqlite';
 import { randomUUID } from 'node:crypto';

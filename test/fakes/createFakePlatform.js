@@ -2,6 +2,8 @@ import { createBluetoothFakes } from './bluetoothFakes';
 import { createFakeAppState } from './createFakeAppState';
 import { createFakeBackButton } from './createFakeBackButton';
 import { createFakeBarometer } from './createFakeBarometer';
+import { createFakeBattery } from './createFakeBattery';
+import { createFakeCamera } from './createFakeCamera';
 import { createFakeClock } from './createFakeClock';
 import { createFakeDisk } from './createFakeDisk';
 import { createFakeFileSystem } from './createFakeFileSystem';
@@ -9,6 +11,7 @@ import { createFakeHaptics } from './createFakeHaptics';
 import { createFakeKeyValueStorage } from './createFakeKeyValueStorage';
 import { createFakeLocation } from './createFakeLocation';
 import { createFakeLogger } from './createFakeLogger';
+import { createFakeNotifications } from './createFakeNotifications';
 import { createFakeSqlite } from './createFakeSqlite';
 import { createDisplayFakes } from './displayFakes';
 import { createFileFakes } from './fileFakes';
@@ -40,7 +43,9 @@ export function createFakePlatform({
     fileSystem: createFakeFileSystem({ disk, clock, initialFiles: storedFiles }),
     location: createFakeLocation({ appState }),
     barometer: createFakeBarometer({ appState, clock }),
+    battery: createFakeBattery(),
     haptics: createFakeHaptics(),
+    notifications: createFakeNotifications({ appState }),
     locale: { getLanguageCode: () => languageCode },
     logger: createFakeLogger(),
     createUuid: () => crypto.randomUUID(),
@@ -54,5 +59,6 @@ export function createFakePlatform({
     createPhotoFakes,
   ];
   fakeFactories.forEach((createFakes) => Object.assign(platform, createFakes(platform)));
+  platform.camera = createFakeCamera(platform);
   return platform;
 }
