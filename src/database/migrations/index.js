@@ -5,6 +5,7 @@ import createOfflineRegions from './004-createOfflineRegions';
 import createAirspaces from './005-createAirspaces';
 import createBookmarks from './006-createBookmarks';
 import createFlightAnalyses from './007-createFlightAnalyses';
+import createThermals from './008-createThermals';
 
 /** Migration N takes the schema to `user_version` N. A released migration is never edited. */
 export const MIGRATIONS = [
@@ -15,4 +16,5 @@ export const MIGRATIONS = [
   createAirspaces,
   createBookmarks,
   createFlightAnalyses,
+  createThermals,
 ];

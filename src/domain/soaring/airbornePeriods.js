@@ -1,14 +1,7 @@
 import { MILLIS_PER_MINUTE } from '../../config/units';
-import {
-  AVERAGE_CLIMB_WINDOW_MILLIS,
-  calculateAverageClimb,
-  calculateClimbRate,
-} from './averageClimb';
+import { AVERAGE_CLIMB_WINDOW_MILLIS, calculateAverageClimb } from './averageClimb';
 import { INITIAL_MOTION, updateMotion } from './motion';
-import { calculateHeightChange } from './sampleHistory';
-
-// A smaller gain is a search for lift, not a thermal.
-const MIN_THERMAL_GAIN_M = 50;
+import { describeThermal, mergeThermal } from './thermal';
 
 // Nobody lands and launches again faster. A shorter rest is a glider hovering in strong wind.
 const MIN_GROUND_TIME_MILLIS = 3 * MILLIS_PER_MINUTE;
@@ -72,15 +65,9 @@ function recordTakeoff(periods, startTime) {
   }
 }
 
-function recordThermal(period, { startSample, endSample }) {
-  const gainM = calculateHeightChange(startSample, endSample);
-  if (gainM !== null && gainM >= MIN_THERMAL_GAIN_M) {
-    period.thermals.push({
-      startTime: startSample.t,
-      durationMillis: endSample.t - startSample.t,
-      gainM,
-      averageClimbMs: calculateClimbRate(startSample, endSample),
-      topAltM: endSample.gpsAltM,
-    });
+function recordThermal(period, circling) {
+  const thermal = describeThermal(circling);
+  if (thermal !== null) {
+    period.thermals = mergeThermal(period.thermals, thermal);
   }
 }

@@ -1,35 +1,39 @@
-import { MILLIS_PER_SECOND } from '../../config/units';
-import { clampNumber } from '../../utils/clampNumber';
-import { calculateAngleDifference } from '../geo/angles';
-import { MAX_TURN_INTERVAL_MILLIS } from './sampleHistory';
+import { calculateDistance } from '../geo/sphere';
+import { calculateClimbRate } from './averageClimb';
+import { calculateHeightChange } from './sampleHistory';
+import { NO_TURN, updateTurn } from './turn';
 
-// XCSoar's parameters. The smoothing weight is that of one second.
-const MIN_TURN_RATE_DEG_S = 4;
-const MAX_TURN_RATE_DEG_S = 50;
-const SMOOTHING_WEIGHT = 0.3;
-const STRAIGHT_TIMEOUT_MILLIS = 10_000;
-
-// A figure-eight along a ridge reverses before it completes a circle.
 const FULL_CIRCLE_DEG = 360;
+
+// Away from a ridge, this much of a climbing turn starts the circling before its first circle.
+const MIN_ENTRY_ANGLE_DEG = 150;
+const MIN_ENTRY_CLIMB_MS = 0.1;
+
+// Ridge soaring turns back without completing a circle, again and again at one position and height.
+const MIN_REVERSAL_ANGLE_DEG = 120;
+const MAX_RIDGE_DISTANCE_M = 500;
+const MAX_RIDGE_HEIGHT_CHANGE_M = 60;
 
 // A smaller turn is a course correction.
 const MIN_TURN_ANGLE_DEG = 60;
 
-// The time in which a pilot who reverses or shifts the circle completes the next one.
-const CIRCLE_TIMEOUT_MILLIS = 40_000;
+// Circling ends after straightMillis without a turn, or after circleMillis without a full circle.
+const ENTRY_TIMEOUTS = { straightMillis: 5000, circleMillis: 20_000 };
+const SINKING_TIMEOUTS = { straightMillis: 10_000, circleMillis: 40_000 };
+const CLIMBING_TIMEOUTS = { straightMillis: 25_000, circleMillis: 60_000 };
 
-const NO_TURN = { rateDegS: 0, direction: 0, angleDeg: 0, startSample: null, endSample: null };
+// Circling that starts again within these limits continues the previous climb and its gain.
+const MAX_PAUSE_MILLIS = 45_000;
+const MAX_PAUSE_LOSS_M = 10;
+
+const NO_CLIMB = { startSample: null, endSample: null, lastTurnTime: null, hasFullCircle: false };
 
 /**
- * `turn` is the current turn in one direction. `startSample` and `endSample` are the first and the
- * latest sample of the circling, and null in straight flight.
+ * `turn` is the current turn. `startSample` and `endSample` are the first and the latest sample of
+ * the circling, and null in straight flight. `ridgeSample` is the launch or the last reversal while
+ * the glider is near it. `pause` is the `{ startSample, sample }` at which the last circling ended.
  */
-export const INITIAL_CIRCLING = {
-  turn: NO_TURN,
-  startSample: null,
-  endSample: null,
-  lastTurnTime: null,
-};
+export const INITIAL_CIRCLING = { ...NO_CLIMB, turn: NO_TURN, ridgeSample: null, pause: null };
 
 export function isFullCircle(turn) {
   return turn.angleDeg >= FULL_CIRCLE_DEG;
@@ -38,41 +42,74 @@ export function isFullCircle(turn) {
 export function updateCircling(circling, history) {
   const sample = history.at(-1);
   const turn = updateTurn(circling.turn, history.at(-2), sample);
-  if (isFullCircle(turn)) {
-    const startSample = circling.startSample ?? turn.startSample;
-    return { turn, startSample, endSample: turn.endSample, lastTurnTime: sample.t };
+  const ridgeSample = findRidgeSample(circling, turn, sample);
+  const isEntry = !circling.hasFullCircle && ridgeSample === null && isClimbingTurn(turn, sample);
+  if (isFullCircle(turn) || isEntry) {
+    return {
+      startSample: circling.startSample ?? findClimbStart(circling.pause, turn.startSample),
+      endSample: turn.endSample,
+      lastTurnTime: sample.t,
+      hasFullCircle: isFullCircle(turn),
+      turn,
+      ridgeSample,
+      pause: null,
+    };
   }
-  const { startSample, endSample } = circling;
+  if (circling.startSample === null) {
+    return { ...circling, turn, ridgeSample };
+  }
   const lastTurnTime = turn.angleDeg >= MIN_TURN_ANGLE_DEG ? sample.t : circling.lastTurnTime;
-  const isCircling =
-    endSample !== null &&
-    sample.t - lastTurnTime < STRAIGHT_TIMEOUT_MILLIS &&
-    sample.t - endSample.t < CIRCLE_TIMEOUT_MILLIS;
-  return isCircling
-    ? { turn, startSample, endSample, lastTurnTime }
-    : { ...INITIAL_CIRCLING, turn };
+  const { straightMillis, circleMillis } = selectTimeouts(circling, sample);
+  const continues =
+    sample.t - lastTurnTime < straightMillis && sample.t - circling.endSample.t < circleMillis;
+  return continues
+    ? { ...circling, turn, ridgeSample, lastTurnTime }
+    : { ...NO_CLIMB, turn, ridgeSample, pause: createPause(circling, history) };
 }
 
-function updateTurn(turn, previous, sample) {
-  if (!previous || sample.t - previous.t > MAX_TURN_INTERVAL_MILLIS) {
-    return NO_TURN;
+function isClimbingTurn({ angleDeg, startSample }, sample) {
+  return (
+    angleDeg >= MIN_ENTRY_ANGLE_DEG &&
+    (calculateClimbRate(startSample, sample) ?? 0) >= MIN_ENTRY_CLIMB_MS
+  );
+}
+
+function findRidgeSample(circling, turn, sample) {
+  if (circling.hasFullCircle || isFullCircle(turn)) {
+    return null;
   }
-  const intervalS = (sample.t - previous.t) / MILLIS_PER_SECOND;
-  const hasCourses = previous.courseDeg !== null && sample.courseDeg !== null;
-  const stepDeg = hasCourses ? calculateAngleDifference(previous.courseDeg, sample.courseDeg) : 0;
-  const stepRateDegS = clampNumber(stepDeg / intervalS, -MAX_TURN_RATE_DEG_S, MAX_TURN_RATE_DEG_S);
-  const weight = 1 - (1 - SMOOTHING_WEIGHT) ** intervalS;
-  const rateDegS = turn.rateDegS + weight * (stepRateDegS - turn.rateDegS);
-  const direction = Math.abs(rateDegS) < MIN_TURN_RATE_DEG_S ? 0 : Math.sign(rateDegS);
-  const isSameTurn = direction !== 0 && direction === turn.direction;
-  // The smoothed rate lags, so the first and the last sample of a turn follow the unsmoothed one.
-  const isTurningStep = Math.sign(rateDegS) * stepRateDegS >= MIN_TURN_RATE_DEG_S;
-  const isRollingIn = turn.direction === 0 && turn.endSample === previous;
-  return {
-    rateDegS,
-    direction,
-    angleDeg: (isSameTurn ? turn.angleDeg : 0) + direction * stepDeg,
-    startSample: isSameTurn || isRollingIn ? turn.startSample : previous,
-    endSample: isTurningStep ? sample : turn.endSample,
-  };
+  const isLaunch = circling === INITIAL_CIRCLING;
+  const isReversal =
+    turn.direction !== circling.turn.direction && circling.turn.angleDeg >= MIN_REVERSAL_ANGLE_DEG;
+  if (isLaunch || isReversal) {
+    return sample;
+  }
+  const { ridgeSample } = circling;
+  const isNearRidge =
+    ridgeSample !== null &&
+    calculateDistance(ridgeSample, sample) <= MAX_RIDGE_DISTANCE_M &&
+    Math.abs(calculateHeightChange(ridgeSample, sample) ?? 0) <= MAX_RIDGE_HEIGHT_CHANGE_M;
+  return isNearRidge ? ridgeSample : null;
+}
+
+/** A pilot who has lost no height since the last circle is still searching this thermal. */
+function selectTimeouts({ hasFullCircle, endSample }, sample) {
+  if (!hasFullCircle) {
+    return ENTRY_TIMEOUTS;
+  }
+  const heightChangeM = calculateHeightChange(endSample, sample);
+  return heightChangeM !== null && heightChangeM >= 0 ? CLIMBING_TIMEOUTS : SINKING_TIMEOUTS;
+}
+
+/** The pause starts at the last sample of the circling, which precedes any dropout that ended it. */
+function createPause({ startSample }, history) {
+  return { startSample, sample: history.at(-2) };
+}
+
+function findClimbStart(pause, turnStartSample) {
+  const isSameClimb =
+    pause !== null &&
+    turnStartSample.t - pause.sample.t <= MAX_PAUSE_MILLIS &&
+    (calculateHeightChange(pause.sample, turnStartSample) ?? 0) >= -MAX_PAUSE_LOSS_M;
+  return isSameClimb ? pause.startSample : turnStartSample;
 }

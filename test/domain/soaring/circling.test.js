@@ -3,6 +3,8 @@ import { downsamplePoints, flyManeuvers, replaySoaringStates } from '../../suppo
 
 const LEFT_CIRCLE = { ...CIRCLE, turnRateDegS: -18 };
 const APPROACH = [GLIDE, 30];
+const LONG_APPROACH = [GLIDE, 90];
+const STRAIGHT_CLIMB = { ...GLIDE, climbMs: 0.5 };
 const THREE_CIRCLES = [CIRCLE, 60];
 
 function listCirclingFlags(maneuvers, wind) {
@@ -14,7 +16,23 @@ describe('circling', () => {
     expect(flyManeuvers([APPROACH, [circle, 22]]).isCircling).toBe(true);
   });
 
-  test('does not start in three quarters of a circle', () => {
+  test('starts after half of a climbing circle away from the launch', () => {
+    expect(flyManeuvers([LONG_APPROACH, [CIRCLE, 10]]).isCircling).toBe(true);
+  });
+
+  test('does not start in half of a sinking circle', () => {
+    expect(flyManeuvers([LONG_APPROACH, [{ ...CIRCLE, climbMs: -1 }, 15]]).isCircling).toBe(false);
+  });
+
+  test('ends 10 s after a climbing turn that does not complete a circle', () => {
+    expect(flyManeuvers([LONG_APPROACH, [CIRCLE, 10], [GLIDE, 10]]).isCircling).toBe(false);
+  });
+
+  test('continues through 20 s of straight flight in lift', () => {
+    expect(flyManeuvers([THREE_CIRCLES, [STRAIGHT_CLIMB, 20]]).isCircling).toBe(true);
+  });
+
+  test('does not start in three quarters of a circle beside the launch', () => {
     expect(flyManeuvers([APPROACH, [CIRCLE, 15]]).isCircling).toBe(false);
   });
 
@@ -75,6 +93,17 @@ describe('thermal gain', () => {
 
   test('starts again in the next thermal', () => {
     expect(flyManeuvers([THREE_CIRCLES, APPROACH, [CIRCLE, 40]]).thermalGainM).toBeCloseTo(80);
+  });
+
+  test('continues after a search of 50 s that loses no height', () => {
+    const { thermalGainM } = flyManeuvers([
+      APPROACH,
+      THREE_CIRCLES,
+      [STRAIGHT_CLIMB, 50],
+      THREE_CIRCLES,
+    ]);
+
+    expect(thermalGainM).toBeCloseTo(120 + 25 + 120);
   });
 
   test('is null on a glide', () => {
