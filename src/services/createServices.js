@@ -26,6 +26,7 @@ import { createFileExport } from './files/createFileExport';
 import { createFileImport } from './files/createFileImport';
 import { createImportDialogs } from './files/createImportDialogs';
 import { createSharedDirectory } from './files/createSharedDirectory';
+import { createGliders } from './glide/createGliders';
 import { createWidgetLayouts } from './layout/createWidgetLayouts';
 import { createFixProcessor } from './live/createFixProcessor';
 import { createFlightPhase } from './live/createFlightPhase';
@@ -59,6 +60,7 @@ import { createTerrain } from './terrain/createTerrain';
 export function createServices(platform) {
   const messages = createMessages(platform);
   const settings = createSettings({ platform, messages });
+  const gliders = createGliders({ platform, messages, settings });
 
   // Repositories emit the name of a changed entity, which is the first element of its query keys.
   const dataChanges = createEmitter();
@@ -234,7 +236,7 @@ export function createServices(platform) {
   const fileExport = createFileExport({ platform, messages, sharedDirectory });
 
   // Both lists start in order. The live pipeline needs only the first.
-  const headlessServices = [airspaceSettings, airspaceLibrary];
+  const headlessServices = [gliders, airspaceSettings, airspaceLibrary];
   const uiServices = [
     liveTrack,
     sensorInput,
@@ -315,6 +317,7 @@ export function createServices(platform) {
     flightPhase,
     flightRepository,
     flyDisplay,
+    gliders,
     importDialogs,
     importedFileRepository,
     instruments,

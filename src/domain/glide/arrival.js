@@ -1,0 +1,92 @@
+import { max } from 'd3-array';
+import { calculateDistance, calculatePathLength } from '../geo/sphere';
+import { projectNearPoint, projectToCells, unprojectFromCells } from '../terrain/terrainCells';
+import { findGroundElevation } from '../terrain/terrainTile';
+import { calculateMargin } from './glideModel';
+import { startTrace, traceLeg } from './glideTrace';
+
+// Terrain that asks for less than this beyond the target's own deficit is just its surroundings.
+const MIN_OBSTACLE_HEIGHT_M = 20;
+
+const MAX_REQUIRED_GLIDE_RATIO = 200;
+
+/**
+ * The one answer to "can I get there?". `glide` is `{ model, origin, terrain, reach }`, where
+ * origin is `{ lat, lon, altitudeM }`, and terrain and reach are optional. `target` is
+ * `{ lat, lon, elevationM }`; the higher of elevationM and the terrain counts. Returns null without
+ * a model, an origin or any elevation of the target, and otherwise:
+ * - `status`: 'reachable', 'low', 'blocked' (by terrain) or 'wind' (stronger than the glider);
+ * - `heightM`: the height above the target after the margin. Unless reachable, it is
+ *   `-climbNeededM`. Both are null for 'wind', as are `durationS` and `requiredGlideRatio`;
+ * - `isTerrainChecked`: false if terrain is missing anywhere along the path;
+ * - `path`: the positions from the origin to the target, and `distanceM` along them;
+ * - `rangeM`: the distance along the path at which the glide ends, or null if it does not;
+ * - `obstacle`: `{ lat, lon, distanceM }` of the terrain that blocks the path most, or null.
+ */
+export function calculateArrival(glide, target) {
+  return calculatePathArrival(glide, [target]);
+}
+
+/** Like `calculateArrival`, along straight legs through `points`, of which the last is the target. */
+export function calculatePathArrival(glide, points, clearanceShare = 1) {
+  const { model, origin, terrain } = glide;
+  if (!model || !origin) {
+    return null;
+  }
+  const target = points.at(-1);
+  const elevationM = max([target.elevationM, findGroundElevation(terrain, projectToCells(target))]);
+  if (elevationM === undefined) {
+    return null;
+  }
+  const path = [origin, ...points].map(({ lat, lon }) => ({ lat, lon }));
+  const trace = startTrace(glide, calculatePathLength(path), clearanceShare);
+  points.forEach((point, index) =>
+    traceLeg(trace, projectNearPoint(trace.point, point), calculateDistance(path[index], point)),
+  );
+  return {
+    path,
+    elevationM,
+    distanceM: trace.lengthM,
+    rangeM: trace.rangeM < trace.lengthM ? trace.rangeM : null,
+    isTerrainChecked: trace.isTerrainChecked,
+    ...(trace.lossM === Infinity ? WIND_OUTCOME : calculateOutcome(trace, elevationM)),
+  };
+}
+
+const WIND_OUTCOME = {
+  status: 'wind',
+  isReachable: false,
+  heightM: null,
+  climbNeededM: null,
+  durationS: null,
+  requiredGlideRatio: null,
+  obstacle: null,
+};
+
+function calculateOutcome({ model, startAltitudeM, lengthM, lossM, obstacle }, elevationM) {
+  const targetDeficitM = elevationM - (startAltitudeM - lossM - calculateMargin(lossM));
+  const isLimitedByTerrain = obstacle !== null && obstacle.deficitM > targetDeficitM;
+  const limit = isLimitedByTerrain
+    ? obstacle
+    : { distanceM: lengthM, lossM, deficitM: targetDeficitM };
+  const isBlocked =
+    isLimitedByTerrain &&
+    (targetDeficitM <= 0 || obstacle.deficitM > targetDeficitM + MIN_OBSTACLE_HEIGHT_M);
+  const isReachable = limit.deficitM <= 0;
+  const unreachableStatus = isBlocked ? 'blocked' : 'low';
+  return {
+    status: isReachable ? 'reachable' : unreachableStatus,
+    isReachable,
+    heightM: -limit.deficitM,
+    climbNeededM: Math.max(0, limit.deficitM),
+    durationS: lossM / model.sinkMs,
+    requiredGlideRatio: calculateRequiredGlideRatio(limit),
+    obstacle: isBlocked ? { ...unprojectFromCells(obstacle), distanceM: obstacle.distanceM } : null,
+  };
+}
+
+/** Returns the glide ratio over ground that leaves no deficit, or null if none does. */
+function calculateRequiredGlideRatio({ distanceM, lossM, deficitM }) {
+  const usableHeightM = lossM - deficitM;
+  return usableHeightM > distanceM / MAX_REQUIRED_GLIDE_RATIO ? distanceM / usableHeightM : null;
+}
