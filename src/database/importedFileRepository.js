@@ -2,6 +2,13 @@
 const MAX_ATTEMPT_COUNT = 3;
 
 export function createImportedFileRepository({ database }) {
+  const markFinished = (fingerprint) =>
+    database.runStatement(
+      `INSERT INTO importedFiles (fingerprint, isFinished) VALUES (?, 1)
+       ON CONFLICT (fingerprint) DO UPDATE SET isFinished = 1`,
+      [fingerprint],
+    );
+
   return {
     /** Resolves with the Set of fingerprints that a scan skips. */
     async listKnownFingerprints() {
@@ -19,11 +26,29 @@ export function createImportedFileRepository({ database }) {
         [fingerprint],
       ),
 
-    markFinished: (fingerprint) =>
+    /** For an import that the user has put off, which says nothing against the file. */
+    revertAttempt: (fingerprint) =>
       database.runStatement(
-        `INSERT INTO importedFiles (fingerprint, isFinished) VALUES (?, 1)
-         ON CONFLICT (fingerprint) DO UPDATE SET isFinished = 1`,
+        'UPDATE importedFiles SET attemptCount = attemptCount - 1 WHERE fingerprint = ?',
         [fingerprint],
       ),
+
+    markFinished,
+
+    /** Records the entries of a partly imported archive. A plain file is the entry ''. */
+    async markEntriesFinished(fingerprint, entryNames) {
+      for (const entryName of entryNames) {
+        await markFinished(`${fingerprint}#${entryName}`);
+      }
+    },
+
+    async listFinishedEntryNames(fingerprint) {
+      const prefix = `${fingerprint}#`;
+      const rows = await database.selectRows(
+        'SELECT fingerprint FROM importedFiles WHERE instr(fingerprint, ?) = 1',
+        [prefix],
+      );
+      return rows.map((row) => row.fingerprint.slice(prefix.length));
+    },
   };
 }

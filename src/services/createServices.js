@@ -25,6 +25,7 @@ import { createFlyDisplay } from './display/createFlyDisplay';
 import { createFileExport } from './files/createFileExport';
 import { createFileImport } from './files/createFileImport';
 import { createImportDialogs } from './files/createImportDialogs';
+import { createImporters } from './files/createImporters';
 import { createSharedDirectory } from './files/createSharedDirectory';
 import { createGliders } from './glide/createGliders';
 import { createWidgetLayouts } from './layout/createWidgetLayouts';
@@ -219,7 +220,14 @@ export function createServices(platform) {
 
   // Files
   const sharedDirectory = createSharedDirectory({ platform, messages, importedFileRepository });
-  const importDialogs = createImportDialogs({ recorder, instruments });
+  const importDialogs = createImportDialogs();
+  const importers = createImporters({
+    airspaceImport,
+    bookmarkImport,
+    flightImport,
+    regionPackages,
+    routeImport,
+  });
   const fileImport = createFileImport({
     platform,
     messages,
@@ -227,11 +235,9 @@ export function createServices(platform) {
     importedFileRepository,
     sharedDirectory,
     importDialogs,
-    airspaceImport,
-    bookmarkImport,
-    flightImport,
-    regionPackages,
-    routeImport,
+    importers,
+    recorder,
+    instruments,
   });
   const fileExport = createFileExport({ platform, messages, sharedDirectory });
 
@@ -255,7 +261,6 @@ export function createServices(platform) {
     flightAnalyzer,
     flightPhase,
     sharedDirectory,
-    importDialogs,
     fileImport,
     fileExport,
   ];

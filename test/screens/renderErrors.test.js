@@ -122,7 +122,7 @@ describe.each([
     ({ importDialogs }) =>
       act(async () => {
         importDialogs.revealDialogs();
-        importDialogs.showReport([null]);
+        importDialogs.showResults([null]);
       }),
   ],
 ])('a render error in a %s', (_, openFaultyOverlay) => {

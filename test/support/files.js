@@ -6,7 +6,7 @@ export function readCaseText(fileName) {
 
 /** Closes the import report, and returns its results. */
 export function closeReport({ importDialogs }) {
-  const results = importDialogs.store.getState().dialog?.results ?? [];
+  const { results } = importDialogs.store.getState();
   importDialogs.closeDialog();
   return results;
 }
@@ -18,14 +18,18 @@ export async function importPickedFile(services, kind, content, name = 'file.dat
   return closeReport(services)[0];
 }
 
-/** Gives `answer` to the import's next question, and resolves with that question. */
+/** Gives `answer` to the import's next question, or dismisses it with null, and resolves with that question. */
 export function answerNextQuestion({ importDialogs }, answer) {
   return new Promise((resolve) => {
-    const unsubscribe = importDialogs.store.subscribe(({ dialog }) => {
-      if (dialog?.onAnswer) {
+    const unsubscribe = importDialogs.store.subscribe(({ question }) => {
+      if (question !== null) {
         unsubscribe();
-        dialog.onAnswer(answer);
-        resolve(dialog);
+        if (answer === null) {
+          question.onInterrupt('dismissed');
+        } else {
+          question.onAnswer(answer);
+        }
+        resolve(question);
       }
     });
   });

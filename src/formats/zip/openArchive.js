@@ -76,7 +76,7 @@ export async function openArchive(bytes) {
     entryNames: entries
       .filter((entry) => !entry.dir && !RESOURCE_FORK_PATTERN.test(entry.name))
       .map((entry) => entry.name),
-    readBytes: (entryName) => readEntry(entryName),
+    readBytes: readEntry,
     readText: async (entryName) =>
       new TextDecoder().decode(await readEntry(entryName, assertTextSize)),
   };

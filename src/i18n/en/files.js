@@ -13,6 +13,7 @@ export default {
     },
     itemTitles: { route: 'Choose a route', flight: 'Choose a flight' },
     pointCount: { one: '%{text} point', other: '%{text} points' },
+    skip: 'Never import this file',
     importAll: 'Import all %{itemCount}',
   },
   report: {
@@ -51,7 +52,7 @@ export default {
     invalidArchive:
       'The archive is incomplete, damaged or protected by a password. Ask for it again.',
     archiveWithoutDocument:
-      'The archive has no GPX or KML file. If it holds other files, unpack it and import those.',
+      'The archive has no route, flight, waypoint or airspace file. Unpack a map package before you import it.',
     textTooLarge: 'It is larger than %{limitMb} MB, the limit for a text file.',
     archiveTooLarge: 'Unpacked, it is larger than %{limitMb} MB, the limit for an archive.',
     tooManyEntries: 'It holds more than %{limit} files, the limit for an archive.',

@@ -2,22 +2,29 @@ import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import ImportItemSheet from './ImportItemSheet';
 import ImportKindSheet from './ImportKindSheet';
+import ImportOptionSheet from './ImportOptionSheet';
 import ImportProgressDialog from './ImportProgressDialog';
 import ImportReport from './ImportReport';
 
-const DIALOG_COMPONENTS = {
-  progress: ImportProgressDialog,
+const QUESTION_SHEETS = {
   kind: ImportKindSheet,
   items: ImportItemSheet,
-  report: ImportReport,
+  options: ImportOptionSheet,
 };
 
 /** Shows the import's dialog above whichever screen is open. */
 export default function FileDialogHost() {
-  const { dialog, isHidden, isProgressHidden } = useStore(useServices().importDialogs.store);
-  if (dialog === null || isHidden || (dialog.type === 'progress' && isProgressHidden)) {
+  const { store } = useServices().importDialogs;
+  const { question, progress, results, isHidden, isProgressHidden } = useStore(store);
+  if (isHidden) {
     return null;
   }
-  const Dialog = DIALOG_COMPONENTS[dialog.type];
-  return <Dialog {...dialog} />;
+  if (question !== null) {
+    const QuestionSheet = QUESTION_SHEETS[question.type];
+    return <QuestionSheet {...question} />;
+  }
+  if (progress !== null) {
+    return isProgressHidden ? null : <ImportProgressDialog {...progress} />;
+  }
+  return results.length > 0 ? <ImportReport results={results} /> : null;
 }

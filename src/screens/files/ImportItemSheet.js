@@ -1,5 +1,5 @@
 import { range } from 'd3-array';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -9,11 +9,13 @@ import PathThumbnail from '../../components/PathThumbnail';
 import { CONTENT_STYLE } from '../../components/ScrollContent';
 import { useFormatter, useTranslator } from '../../hooks/useSettings';
 import { COLORS } from '../../styles/tokens';
+import SkipFileButton from './SkipFileButton';
 
 const LIST_STYLE = { ...CONTENT_STYLE, paddingTop: 0, paddingBottom: 8 };
 
 /** Asks which of a file's routes or flights to import, and answers with their indexes. */
-export default function ImportItemSheet({ fileName, kind, options, onAnswer }) {
+export default function ImportItemSheet(question) {
+  const { fileName, kind, options, canSkip, onAnswer, onInterrupt } = question;
   const t = useTranslator();
   const { formatCount, formatDateTime, formatDistance } = useFormatter();
 
@@ -29,13 +31,16 @@ export default function ImportItemSheet({ fileName, kind, options, onAnswer }) {
     <BottomSheet
       title={t(`files.choice.itemTitles.${kind}`)}
       isScrollable={false}
-      onClose={() => onAnswer(null)}
+      onClose={() => onInterrupt('dismissed')}
       footer={
-        <Button
-          variant="secondary"
-          label={t('files.choice.importAll', { itemCount: options.length })}
-          onPress={() => onAnswer(range(options.length))}
-        />
+        <View className="gap-1">
+          <Button
+            variant="secondary"
+            label={t('files.choice.importAll', { itemCount: options.length })}
+            onPress={() => onAnswer(range(options.length))}
+          />
+          {canSkip && <SkipFileButton onInterrupt={onInterrupt} />}
+        </View>
       }
     >
       <FlatList

@@ -1,8 +1,4 @@
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
-import ListRow from '../../components/ListRow';
-import BottomSheet from '../../components/overlays/BottomSheet';
-import { useTranslator } from '../../hooks/useSettings';
+import ImportOptionSheet from './ImportOptionSheet';
 
 const KIND_ICONS = {
   route: 'trail-sign-outline',
@@ -10,24 +6,14 @@ const KIND_ICONS = {
   bookmarks: 'bookmark-outline',
 };
 
-export default function ImportKindSheet({ fileName, kinds, onAnswer }) {
-  const t = useTranslator();
+export default function ImportKindSheet({ kinds, ...question }) {
+  const options = kinds.map((kind) => ({
+    value: kind,
+    icon: KIND_ICONS[kind],
+    title: { key: `files.choice.kinds.${kind}.title` },
+    subtitle: { key: `files.choice.kinds.${kind}.subtitle` },
+  }));
   return (
-    <BottomSheet title={t('files.choice.kindTitle')} onClose={() => onAnswer(null)}>
-      <AppText tone="mutedForeground" numberOfLines={2} className="px-1">
-        {fileName}
-      </AppText>
-      <Card>
-        {kinds.map((kind) => (
-          <ListRow
-            key={kind}
-            icon={KIND_ICONS[kind]}
-            title={t(`files.choice.kinds.${kind}.title`)}
-            subtitle={t(`files.choice.kinds.${kind}.subtitle`)}
-            onPress={() => onAnswer(kind)}
-          />
-        ))}
-      </Card>
-    </BottomSheet>
+    <ImportOptionSheet {...question} title={{ key: 'files.choice.kindTitle' }} options={options} />
   );
 }

@@ -7,15 +7,14 @@ import { useTranslator } from '../../hooks/useSettings';
 
 export default function ImportProgressDialog({ fileName, fileNumber, fileCount, fraction }) {
   const t = useTranslator();
-  const { importDialogs } = useServices();
-  // A whole logbook takes minutes, which must not keep a pilot from the instruments.
-  const hideAction = {
-    label: t('files.progress.hide'),
-    variant: 'secondary',
-    onPress: importDialogs.hideProgress,
-  };
+  const { fileImport } = useServices();
+  const actions = [
+    { label: t('common.cancel'), variant: 'secondary', onPress: fileImport.cancelImport },
+    // A whole logbook takes minutes, which must not keep a pilot from the instruments.
+    { label: t('files.progress.hide'), variant: 'secondary', onPress: fileImport.hideProgress },
+  ];
   return (
-    <AppDialog icon="download-outline" title={t('files.progress.title')} actions={[hideAction]}>
+    <AppDialog icon="download-outline" title={t('files.progress.title')} actions={actions}>
       <View className="gap-2.5 pb-1">
         <AppText variant="rowTitle" numberOfLines={2}>
           {fileName}

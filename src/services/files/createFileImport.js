@@ -1,25 +1,27 @@
 import pLimit from 'p-limit';
-import { BYTES_PER_MEGABYTE, MAX_ARCHIVE_BYTES } from '../../config/limits';
-import { FormatError } from '../../formats/FormatError';
-import { assertFileSize } from '../../formats/sizeLimits';
-import { splitFileName } from '../../utils/fileNames';
 import { joinUri } from '../../utils/joinUri';
-import { createProgressReporter } from './createProgressReporter';
-import { describeError } from '../describeError';
-import { importLocalFile } from './importFormats';
+import { createImportJob } from './createImportJob';
+import { createImportQueue } from './createImportQueue';
 
-/**
- * Imports from the picker, from "Open with" and from the shared directory, one file at a time.
- * Each batch ends in a report of results: `{ name, report }` or `{ name, failure }`.
- */
-export function createFileImport(services) {
-  const { platform, messages, settings, importDialogs, importedFileRepository, sharedDirectory } =
-    services;
+/** Imports from the picker, from "Open with" and from the shared directory. A batch ends in a report. */
+export function createFileImport({
+  platform,
+  messages,
+  settings,
+  recorder,
+  instruments,
+  importers,
+  importDialogs,
+  importedFileRepository,
+  sharedDirectory,
+}) {
   const { clock, fileSystem, incomingFiles } = platform;
   const importsDirectoryUri = joinUri(fileSystem.cacheDirectoryUri, 'imports/');
-  const enqueueBatch = pLimit(1);
-
-  const isInFlight = () => importDialogs.store.getState().isInFlight;
+  const queue = createImportQueue({ clock, importDialogs });
+  const enqueueScan = pLimit(1);
+  // Shared files that the user has put off: until the next request of a scan, or the next launch.
+  const dismissedFingerprints = new Set();
+  const cancelledFingerprints = new Set();
 
   /** Unique, because an airspace file replaces the one of the same name. */
   function createFileName() {
@@ -28,104 +30,102 @@ export function createFileImport(services) {
     return `${formatDate(now)}, ${formatTimeWithSeconds(now)}`;
   }
 
-  /** Another app's file can change or lose its permission, so the import works on its own copy. */
-  async function acquireFile({ name, uri, access, size }, localUri) {
-    if (access === 'temporary') {
-      return fileSystem.moveFile(uri, localUri);
-    }
-    // The start of another app's file cannot be read alone, so its name decides whether to copy it.
-    assertFileSize(splitFileName(name).extension, size);
-    if (access === 'copyable') {
-      return fileSystem.copyFile(uri, localUri);
-    }
-    if (size > MAX_ARCHIVE_BYTES) {
-      throw new FormatError('tooLargeToOpen', `size ${size} of ${uri} does not fit in memory`, {
-        limitMb: MAX_ARCHIVE_BYTES / BYTES_PER_MEGABYTE,
-      });
-    }
-    return fileSystem.writeBytes(localUri, await fileSystem.readBytes(uri));
-  }
-
-  async function importFile(file, kind, batchPosition) {
-    const name = file.name ?? createFileName();
-    const fileUri = joinUri(importsDirectoryUri, platform.createUuid());
-    const showProgress = (fraction) =>
-      importDialogs.showProgress({ fileName: name, fraction, ...batchPosition });
-    try {
-      showProgress(null);
-      await acquireFile({ ...file, name }, fileUri);
-      // Parsing blocks JavaScript, so the dialog must be on screen first.
-      await clock.yieldToEventLoop();
-      const reports = await importLocalFile({
-        services,
-        fileName: name,
-        directoryPath: file.directoryPath ?? '',
-        fileUri,
-        kind,
-        reportProgress: createProgressReporter(clock, showProgress),
-      });
-      return reports.map((report) => ({ name, report }));
-    } catch (error) {
-      const canRetry = !(error instanceof FormatError);
-      return [{ name, failure: describeError(error), canRetry }];
-    } finally {
-      await fileSystem.deleteEntry(fileUri);
+  /** A file with a fingerprint is read once, unless it is put off or meets a transient error. */
+  async function recordOutcome({ fingerprint }, job, outcome) {
+    if (outcome === 'dismissed' || outcome === 'cancelled') {
+      dismissedFingerprints.add(fingerprint);
+      await importedFileRepository.revertAttempt(fingerprint);
+      await importedFileRepository.markEntriesFinished(fingerprint, job.finishedEntryNames);
+    } else if (job.results.some((result) => result.canRetry)) {
+      await importedFileRepository.markEntriesFinished(fingerprint, job.finishedEntryNames);
+    } else {
+      await importedFileRepository.markFinished(fingerprint);
     }
   }
 
-  /** A file with a fingerprint is read once, unless its import fails with a transient error. */
-  async function importFileOnce(file, batchPosition) {
+  async function importFile(file, job, options) {
+    if (!file.fingerprint) {
+      return queue.runJob(job, options);
+    }
     await importedFileRepository.recordAttempt(file.fingerprint);
-    const results = await importFile(file, null, batchPosition);
-    if (!results.some((result) => result.canRetry)) {
-      await importedFileRepository.markFinished(file.fingerprint);
-    }
-    return results;
+    const entryNames = await importedFileRepository.listFinishedEntryNames(file.fingerprint);
+    entryNames.forEach((entryName) => job.finishedEntryNames.add(entryName));
+    const outcome = await queue.runJob(job, options);
+    await recordOutcome(file, job, outcome);
+    return outcome;
   }
 
-  async function importBatch(files, kind) {
-    // A report that the user has not closed yet is continued, not replaced.
-    const results = [...(importDialogs.store.getState().dialog?.results ?? [])];
+  async function importBatch(files, { kind = null, canRunInFlight = false } = {}) {
+    const jobs = [];
     try {
-      for (const [index, file] of files.entries()) {
-        const batchPosition = { fileNumber: index + 1, fileCount: files.length };
-        if (!file.fingerprint) {
-          results.push(...(await importFile(file, kind, batchPosition)));
-        } else if (!isInFlight()) {
-          results.push(...(await importFileOnce(file, batchPosition)));
+      for (const [index, incomingFile] of files.entries()) {
+        const file = { ...incomingFile, name: incomingFile.name ?? createFileName() };
+        const localUri = joinUri(importsDirectoryUri, platform.createUuid());
+        const job = createImportJob(
+          { platform, importers, importDialogs },
+          { file, kind, localUri },
+        );
+        jobs.push(job);
+        const progress = { fileName: file.name, fileNumber: index + 1, fileCount: files.length };
+        const outcome = await importFile(file, job, { progress, canRunInFlight }).finally(() =>
+          fileSystem.deleteEntry(localUri),
+        );
+        if (outcome === 'cancelled') {
+          files.forEach(({ fingerprint }) => cancelledFingerprints.add(fingerprint));
+          return;
         }
       }
     } finally {
-      importDialogs.showReport(results);
+      importDialogs.showResults(jobs.flatMap((job) => job.results));
     }
   }
 
   async function importRequestedFiles(files, kind) {
     if (files.length > 0) {
       importDialogs.revealDialogs();
-      await enqueueBatch(() => importBatch(files, kind));
+      await importBatch(files, { kind, canRunInFlight: queue.isInFlight() });
     }
   }
 
-  /** Nothing starts by itself in flight: reading a large file would also freeze the meters. */
   async function importPendingFiles() {
-    if (isInFlight() || !platform.appState.isActive()) {
-      return;
-    }
     const sharedFiles = await sharedDirectory.listFiles();
     const files = [await incomingFiles.consumeLaunchFile(), ...sharedFiles].filter(Boolean);
     if (files.length === 0) {
       return;
     }
     const knownFingerprints = await importedFileRepository.listKnownFingerprints();
-    const newFiles = files.filter((file) => !knownFingerprints.has(file.fingerprint));
-    await importBatch(newFiles, null);
+    const skippedSets = [knownFingerprints, dismissedFingerprints, cancelledFingerprints];
+    const newFiles = files.filter(({ fingerprint }) =>
+      skippedSets.every((fingerprints) => !fingerprints.has(fingerprint)),
+    );
+    if (newFiles.length > 0) {
+      await importBatch(newFiles);
+    }
   }
 
-  const scanSharedDirectory = () => enqueueBatch(importPendingFiles).catch(messages.showError);
+  async function scanSharedDirectory() {
+    if (!queue.isInFlight() && platform.appState.isActive()) {
+      dismissedFingerprints.clear();
+      await enqueueScan(importPendingFiles).catch(messages.showError);
+    }
+  }
+
+  function updateFlightStatus() {
+    queue.setInFlight(
+      recorder.store.getState().flight !== null ||
+        Boolean(instruments.store.getState().soaring?.isAirborne),
+    );
+  }
 
   return {
     scanSharedDirectory,
+
+    /** Ends the batch. Its current file leaves nothing behind, and those before it stay imported. */
+    cancelImport: queue.cancelJob,
+
+    /** The import continues. On the ground its questions and its report still appear. */
+    hideProgress: () =>
+      queue.isInFlight() ? importDialogs.hideDialogs() : importDialogs.hideProgress(),
 
     /**
      * `kind` is what the user asked for: 'route', 'flight', 'region', 'airspace' or 'bookmarks'.
@@ -138,6 +138,8 @@ export function createFileImport(services) {
         .catch(messages.showError),
 
     async startService() {
+      updateFlightStatus();
+      [recorder, instruments].forEach((service) => service.store.subscribe(updateFlightStatus));
       await fileSystem.deleteEntry(importsDirectoryUri);
       await fileSystem.deleteEntry(incomingFiles.pickerDirectoryUri);
       incomingFiles.addListener((file) =>
@@ -146,7 +148,7 @@ export function createFileImport(services) {
       platform.appState.addListener(() => {
         scanSharedDirectory();
       });
-      importDialogs.addLandingListener(scanSharedDirectory);
+      queue.addLandingListener(scanSharedDirectory);
       scanSharedDirectory();
     },
   };

@@ -1,67 +1,55 @@
 import { createStore } from 'zustand/vanilla';
-import { createEmitter } from '../../utils/createEmitter';
+import { ImportInterruption } from './ImportInterruption';
 
 /**
- * The one dialog that the import shows; see FileDialogHost for its types. A takeoff hides it, so that
- * it never covers the instruments, until the flight ends or the pilot asks for a file.
+ * What the import shows: its question, otherwise its progress, otherwise the results that the user has
+ * not closed yet. `isHidden` keeps all of it off the instruments.
  */
-export function createImportDialogs({ recorder, instruments }) {
+export function createImportDialogs() {
   const store = createStore(() => ({
-    dialog: null,
-    isInFlight: false,
+    question: null,
+    progress: null,
+    results: [],
     isHidden: false,
     isProgressHidden: false,
   }));
-  const landingEvents = createEmitter();
 
-  function updateFlightStatus() {
-    const isInFlight =
-      recorder.store.getState().flight !== null ||
-      Boolean(instruments.store.getState().soaring?.isAirborne);
-    if (isInFlight === store.getState().isInFlight) {
-      return;
-    }
-    store.setState({ isInFlight, isHidden: isInFlight });
-    if (!isInFlight) {
-      landingEvents.emitEvent();
-    }
-  }
+  const interruptQuestion = (reason) => store.getState().question?.onInterrupt(reason);
 
   return {
     store,
-    addLandingListener: landingEvents.addListener,
-    showProgress: (progress) => store.setState({ dialog: { type: 'progress', ...progress } }),
-    showReport(results) {
-      const dialog = results.length > 0 ? { type: 'report', results } : null;
-      store.setState({ dialog, isProgressHidden: false });
-    },
-
-    /** Cancels an open question, for which every later import would otherwise wait. */
-    closeDialog() {
-      store.getState().dialog?.onAnswer?.(null);
-      store.setState({ dialog: null });
-    },
+    interruptQuestion,
+    showProgress: (progress) => store.setState({ progress }),
+    hideProgress: () => store.setState({ isProgressHidden: true }),
+    hideDialogs: () => store.setState({ isHidden: true }),
     revealDialogs: () => store.setState({ isHidden: false, isProgressHidden: false }),
 
-    /** The import continues. On the ground its questions and its report still appear. */
-    hideProgress: () =>
-      store.setState(({ isInFlight }) => ({ isHidden: isInFlight, isProgressHidden: true })),
+    /** A report that the user has not closed yet is continued, not replaced. */
+    showResults: (newResults) =>
+      store.setState(({ results }) => ({
+        results: [...results, ...newResults],
+        progress: null,
+        isProgressHidden: false,
+      })),
 
-    /** Resolves with what the dialog passes to `onAnswer`, null to cancel, and restores the one before. */
-    askQuestion(dialog) {
-      const previousDialog = store.getState().dialog;
-      return new Promise((resolve) => {
+    /** Also dismisses an open question, for which every later import would otherwise wait. */
+    closeDialog() {
+      interruptQuestion('dismissed');
+      store.setState({ results: [] });
+    },
+
+    /** Resolves with the user's answer, or rejects with an ImportInterruption. */
+    askQuestion: (question) =>
+      new Promise((resolve, reject) => {
         function onAnswer(answer) {
-          store.setState({ dialog: previousDialog });
+          store.setState({ question: null });
           resolve(answer);
         }
-        store.setState({ dialog: { ...dialog, onAnswer } });
-      });
-    },
-
-    startService() {
-      updateFlightStatus();
-      [recorder, instruments].forEach((service) => service.store.subscribe(updateFlightStatus));
-    },
+        function onInterrupt(reason) {
+          store.setState({ question: null });
+          reject(new ImportInterruption(reason));
+        }
+        store.setState({ question: { ...question, onAnswer, onInterrupt } });
+      }),
   };
 }

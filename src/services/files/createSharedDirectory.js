@@ -71,7 +71,8 @@ export function createSharedDirectory({ platform, messages, importedFileReposito
       const info = isCandidate ? await fileSystem.getFileInfo(uri) : null;
       if (info !== null) {
         const fingerprint = JSON.stringify([name, info.size, info.modifiedAt]);
-        files.push({ name, uri, access: 'copyable', size: info.size, directoryPath, fingerprint });
+        const file = { name, uri, access: 'copyable', size: info.size, isShared: true };
+        files.push({ ...file, directoryPath, fingerprint });
       }
     }
     return files;

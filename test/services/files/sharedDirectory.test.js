@@ -165,7 +165,7 @@ describe('in flight', () => {
     await services.recorder.startRecording();
 
     expect(services.importDialogs.store.getState()).toMatchObject({
-      dialog: { type: 'report' },
+      results: [{ name: 'loop.gpx' }],
       isHidden: true,
     });
   });
@@ -177,7 +177,7 @@ describe('in flight', () => {
       content: ROUTE_GPX,
     });
 
-    services.importDialogs.hideProgress();
+    services.fileImport.hideProgress();
     await importing;
 
     expect(services.importDialogs.store.getState().isHidden).toBe(true);

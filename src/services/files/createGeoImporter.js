@@ -1,0 +1,63 @@
+import { MAX_SIMPLIFIED_POINT_COUNT } from '../../config/limits';
+import { simplifyTrack } from '../../domain/route/simplifyTrack';
+import { chooseGeoItems } from './chooseGeoItems';
+import {
+  appendNotes,
+  listEncodingNotes,
+  listSkippedPointNotes,
+  listThinningNotes,
+} from './importNotes';
+
+function convertToRoute({ name, points, allowsThinning, skippedPointCount }) {
+  const isTooLong = allowsThinning && points.length > MAX_SIMPLIFIED_POINT_COUNT;
+  const routePoints = (isTooLong ? simplifyTrack(points) : points).map((point) => ({
+    lat: point.lat,
+    lon: point.lon,
+    name: point.name ?? '',
+    altM: point.altM ?? point.gpsAltM ?? null,
+  }));
+  const notes = [
+    ...listThinningNotes(points.length, routePoints.length),
+    ...listSkippedPointNotes(skippedPointCount),
+    ...listEncodingNotes([name, ...routePoints.map((point) => point.name)]),
+  ];
+  return { name, points: routePoints, notes };
+}
+
+/** The importer of routes, tracks and waypoints, which become routes, flights or bookmarks. */
+export function createGeoImporter({ routeImport, flightImport, bookmarkImport }) {
+  async function storeRoutes({ items }) {
+    const routes = items.map(convertToRoute);
+    const reports = await routeImport.importRoutes(routes);
+    return reports.map((report, index) => appendNotes(report, routes[index].notes));
+  }
+
+  async function storeFlights({ items }, context) {
+    const reports = await flightImport.importFlights(items, context);
+    return items.map(({ name, skippedPointCount }, index) =>
+      appendNotes(reports[index], [
+        ...listSkippedPointNotes(skippedPointCount),
+        ...listEncodingNotes([name]),
+      ]),
+    );
+  }
+
+  async function storeBookmarks({ items, archive }, { reportProgress }) {
+    const [{ name, points: waypoints }] = items;
+    const request = { name, waypoints, archive, reportProgress };
+    const report = await bookmarkImport.importWaypoints(request);
+    const texts = [name, ...waypoints.map((point) => `${point.name} ${point.description}`)];
+    return [appendNotes(report, listEncodingNotes(texts))];
+  }
+
+  const storeByKind = { route: storeRoutes, flight: storeFlights, bookmarks: storeBookmarks };
+
+  return {
+    chooseItems: chooseGeoItems,
+
+    async storeItems(selection, context) {
+      const reports = await storeByKind[selection.kind](selection, context);
+      return reports.map((report) => appendNotes(report, selection.notes));
+    },
+  };
+}

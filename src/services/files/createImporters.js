@@ -1,0 +1,34 @@
+import { createGeoImporter } from './createGeoImporter';
+
+/**
+ * Returns the importer for each `type` of part that a format can yield.
+ *
+ * - `chooseItems(part, { kind, fileName, filePath, askQuestion })`, which is optional, resolves with
+ *   a selection and stores nothing. Without it the part is the selection.
+ * - `storeItems(selection, { fileName, filePath, reportProgress, runSteps })` stores all of it or
+ *   nothing, and resolves with one `{ summary, details, destination }` report per item.
+ *
+ * `askQuestion`, `reportProgress` and `runSteps` reject when the import is interrupted.
+ */
+export function createImporters({
+  routeImport,
+  flightImport,
+  bookmarkImport,
+  airspaceImport,
+  regionPackages,
+}) {
+  return {
+    geo: createGeoImporter({ routeImport, flightImport, bookmarkImport }),
+    airspace: {
+      // The path keeps France/airspace.txt from replacing Italy/airspace.txt.
+      storeItems: async ({ text }, { filePath }) => [
+        await airspaceImport.importOpenAir({ fileName: filePath, text }),
+      ],
+    },
+    region: {
+      storeItems: async ({ fileUri }, { fileName, reportProgress }) => [
+        await regionPackages.importPackage({ fileName, fileUri, reportProgress }),
+      ],
+    },
+  };
+}
