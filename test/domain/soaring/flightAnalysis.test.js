@@ -65,6 +65,8 @@ describe('thermals', () => {
         gainM: expect.closeTo(200),
         averageClimbMs: expect.closeTo(2),
         topAltM: 1975,
+        lat: expect.closeTo(47.314, 3),
+        lon: 11.377,
       },
     ]);
   });
