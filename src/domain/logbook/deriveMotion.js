@@ -1,9 +1,9 @@
 import { pairs } from 'd3-array';
+import { calculateMedian } from '../../utils/calculateMedian';
 import { isSamePosition } from '../geo/isSamePosition';
 import { calculateBearing } from '../geo/sphere';
 import { appendVarioSample, calculateVerticalSpeed } from '../instruments/vario';
 import { createTrackPoint } from '../track/trackPoint';
-import { calculateLocalMedian } from './outliers';
 import { calculateIntervalS, calculateStepSpeed } from './pointSteps';
 
 // A speed may differ from the median of five steps by this much, plus the acceleration over its step.
@@ -19,6 +19,11 @@ const MAX_AVERAGED_SPAN_S = 4;
 const GPS_CLIMB_TOLERANCE_MS = 6;
 const PRESSURE_CLIMB_TOLERANCE_MS = 15;
 const CLIMB_MEDIAN_RADIUS = 5;
+
+/** Returns the median of the values within `radius` indexes of `index`. */
+function calculateLocalMedian(values, index, radius) {
+  return calculateMedian(values.slice(Math.max(0, index - radius), index + radius + 1));
+}
 
 /** A logger that skips a position and catches up later shows twice the speed for one step. */
 function replaceSpeedSpikes(speedsMs, positions) {

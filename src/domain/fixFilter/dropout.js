@@ -1,0 +1,12 @@
+import { MILLIS_PER_SECOND } from '../../config/units';
+
+const MIN_DROPOUT_MILLIS = 30_000;
+const MIN_DROPOUT_INTERVAL_COUNT = 3;
+
+/** True if intervalMillis between two points is a loss of signal, and not a sparse track's rate. */
+export function isDropout(intervalMillis, usualIntervalMillis = MILLIS_PER_SECOND) {
+  return (
+    intervalMillis > MIN_DROPOUT_MILLIS &&
+    intervalMillis > MIN_DROPOUT_INTERVAL_COUNT * usualIntervalMillis
+  );
+}

@@ -1,0 +1,154 @@
+import { minIndex } from 'd3-array';
+import { MILLIS_PER_MINUTE, MILLIS_PER_SECOND } from '../../config/units';
+import { isDropout } from './dropout';
+import { calculateMaxStep, getSpeedLimit } from './jumpRules';
+
+// The filter divides samples into runs without a jump or dropout. The plausible runs are the sequence
+// with the highest score: their duration in seconds, less a penalty for each jump between them.
+// A live sample is judged by the runs so far, and a stored one by those after it too.
+
+const SPEED_SMOOTHING_FRACTION = 0.3;
+const MIN_SPEED_INTERVAL_MILLIS = 500;
+
+// A placeholder such as 0°, 0° repeats exactly, and a measurement rarely does.
+const REPEATED_VALUE_WEIGHT = 0.1;
+
+// A run that ended in another jump was more likely an excursion than a correction of the receiver.
+const ENDED_RUN_PENALTY_FACTOR = 10;
+
+const MAX_PREDECESSOR_COUNT = 32;
+
+// In flight, a position is withheld for at most this time, however long the run before it was.
+const MAX_LIVE_WEIGHT_S = 600;
+const MAX_LIVE_RUN_COUNT = 8;
+const MAX_LIVE_RUN_AGE_MILLIS = 30 * MILLIS_PER_MINUTE;
+const MAX_LIVE_DROPOUT_MILLIS = 5 * MILLIS_PER_MINUTE;
+
+/** `isPlausible` and `hasJumped` describe the newest sample. */
+export const EMPTY_JUMP_FILTER = { runs: [], isPlausible: true, hasJumped: false };
+
+function createRun(sample, speedMs, hasJumped) {
+  return { first: sample, anchor: sample, endTime: sample.t, speedMs, weightS: 1, hasJumped };
+}
+
+function updateSpeed(rule, speedMs, distanceM, intervalMillis) {
+  const intervalS = Math.max(intervalMillis, MIN_SPEED_INTERVAL_MILLIS) / MILLIS_PER_SECOND;
+  const stepSpeedMs = Math.min(distanceM / intervalS, getSpeedLimit(rule, speedMs));
+  return speedMs === null
+    ? stepSpeedMs
+    : speedMs + (stepSpeedMs - speedMs) * SPEED_SMOOTHING_FRACTION;
+}
+
+/** Adds `sample` to the last of `runs`, or a new run for it. Modifies the array but none of its runs. */
+function appendSample(runs, sample, rule) {
+  const run = runs[runs.length - 1];
+  if (!run) {
+    runs.push(createRun(sample, null, false));
+    return;
+  }
+  const distanceM = rule.measureDistance(run.anchor, sample);
+  const intervalMillis = sample.t - run.anchor.t;
+  const hasJumped = distanceM > calculateMaxStep(rule, intervalMillis, run.speedMs ?? 0);
+  // One fast step at the start is a poor first fix, and a second one is the speed of an aircraft.
+  const isFirstStep = run.speedMs === null && !run.hasJumped;
+  const speedMs =
+    hasJumped && isFirstStep ? null : updateSpeed(rule, run.speedMs, distanceM, intervalMillis);
+  if (hasJumped || (distanceM > 0 && isDropout(intervalMillis))) {
+    runs.push(createRun(sample, speedMs, hasJumped));
+    return;
+  }
+  const addedS = (sample.t - run.endTime) / MILLIS_PER_SECOND;
+  runs[runs.length - 1] = {
+    first: run.first,
+    anchor: rule.updateAnchor(run.anchor, sample, distanceM),
+    endTime: sample.t,
+    speedMs,
+    weightS: run.weightS + (distanceM > 0 ? addedS : addedS * REPEATED_VALUE_WEIGHT),
+    hasJumped: run.hasJumped,
+  };
+}
+
+function calculatePenalty(earlierRun, laterRun, rule) {
+  const intervalMillis = laterRun.first.t - earlierRun.anchor.t;
+  const maxStepM = calculateMaxStep(rule, intervalMillis, earlierRun.speedMs ?? laterRun.speedMs);
+  const distanceM = rule.measureDistance(earlierRun.anchor, laterRun.first);
+  return distanceM > maxStepM ? (distanceM - maxStepM) / rule.relocationSpeedMs + 1 : 0;
+}
+
+/** Returns the plausible runs in order. Of two sequences with the same score, the later one wins. */
+function selectPlausibleRuns(runs, rule, maxWeightS = Infinity) {
+  if (!runs.some((run) => run.hasJumped)) {
+    return runs;
+  }
+  const sequences = [];
+  let bestSequence = null;
+  for (const run of runs) {
+    const penaltyFactor = run === runs.at(-1) ? 1 : ENDED_RUN_PENALTY_FACTOR;
+    let previous = null;
+    let previousScore = 0;
+    const recentSequences = sequences.slice(-MAX_PREDECESSOR_COUNT);
+    for (const candidate of bestSequence ? [bestSequence, ...recentSequences] : []) {
+      const score = candidate.score - penaltyFactor * calculatePenalty(candidate.run, run, rule);
+      if (score >= previousScore) {
+        previous = candidate;
+        previousScore = score;
+      }
+    }
+    const sequence = { run, previous, score: Math.min(previousScore + run.weightS, maxWeightS) };
+    sequences.push(sequence);
+    if (bestSequence === null || sequence.score >= bestSequence.score) {
+      bestSequence = sequence;
+    }
+  }
+  const plausibleRuns = [];
+  for (let sequence = bestSequence; sequence !== null; sequence = sequence.previous) {
+    plausibleRuns.push(sequence.run);
+  }
+  return plausibleRuns.reverse();
+}
+
+function listRecentRuns(runs, time) {
+  const intervalMillis = time - (runs.at(-1)?.endTime ?? time);
+  if (intervalMillis < 0 || intervalMillis >= MAX_LIVE_DROPOUT_MILLIS) {
+    return [];
+  }
+  return runs.filter((run) => time - run.endTime <= MAX_LIVE_RUN_AGE_MILLIS);
+}
+
+/** Returns the filter after a live sample, at a cost that does not grow with the flight. */
+export function updateJumpFilter(filter, sample, rule) {
+  const runs = listRecentRuns(filter.runs, sample.t);
+  appendSample(runs, sample, rule);
+  const run = runs.at(-1);
+  const lastPlausibleRun = selectPlausibleRuns(runs, rule, MAX_LIVE_WEIGHT_S).at(-1);
+  if (runs.length > MAX_LIVE_RUN_COUNT) {
+    // The run that later samples will return to must outlast any number of short ones.
+    const olderRuns = runs.slice(0, -2);
+    const getPriority = (olderRun) => (olderRun === lastPlausibleRun ? Infinity : olderRun.weightS);
+    runs.splice(minIndex(olderRuns, getPriority), 1);
+  }
+  return {
+    runs,
+    isPlausible: lastPlausibleRun === run,
+    hasJumped: run.hasJumped && run.first === sample,
+  };
+}
+
+/** Returns the plausible ones of `samples`, which are in time order; the same array if all are. */
+export function selectPlausibleSamples(samples, rule) {
+  const runs = [];
+  for (let index = 0; index < samples.length; index += 1) {
+    appendSample(runs, samples[index], rule);
+  }
+  const plausibleRuns = selectPlausibleRuns(runs, rule);
+  if (plausibleRuns.length === runs.length) {
+    return samples;
+  }
+  let runIndex = 0;
+  return samples.filter(({ t }) => {
+    while (t > plausibleRuns[runIndex]?.endTime) {
+      runIndex += 1;
+    }
+    return t >= plausibleRuns[runIndex]?.first.t;
+  });
+}

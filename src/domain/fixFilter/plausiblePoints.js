@@ -1,0 +1,100 @@
+import { sanitizeAltitude } from '../geo/sanitizeAltitude';
+import { calculateBarometricAltitude } from '../instruments/atmosphere';
+import { selectPlausibleSamples } from './jumpFilter';
+import { ALTITUDE_OFFSET_RULE, ALTITUDE_RULE, isJump, POSITION_RULE } from './jumpRules';
+
+function listSamples(altitudesM, points) {
+  const samples = [];
+  for (let index = 0; index < points.length; index += 1) {
+    if (altitudesM[index] !== null) {
+      samples.push({ t: points[index].t, altitudeM: altitudesM[index], index });
+    }
+  }
+  return samples;
+}
+
+/** Returns altitudesM, which has one value or null for each point, with implausible values as null. */
+function filterAltitudes(altitudesM, points, rule) {
+  const samples = listSamples(altitudesM, points);
+  const plausibleSamples = selectPlausibleSamples(samples, rule);
+  if (plausibleSamples === samples) {
+    return altitudesM;
+  }
+  const plausibleAltitudesM = points.map(() => null);
+  for (const { index, altitudeM } of plausibleSamples) {
+    plausibleAltitudesM[index] = altitudeM;
+  }
+  return plausibleAltitudesM;
+}
+
+function listPlausibleAltitudes(points, getAltitude) {
+  const altitudesM = points.map((point) => sanitizeAltitude(getAltitude(point) ?? NaN));
+  return filterAltitudes(altitudesM, points, ALTITUDE_RULE);
+}
+
+/** Removes the lasting steps, such as a change of barometer, which would look like a GPS fault. */
+function listPressureTrend(pressureAltitudesM, points) {
+  let previous = null;
+  let shiftM = 0;
+  return pressureAltitudesM.map((altitudeM, index) => {
+    if (altitudeM === null) {
+      return null;
+    }
+    // Unlike baroAltM, the pressure does not step when the pilot sets the QNH.
+    const { t, pressureHpa } = points[index];
+    const sample = {
+      t,
+      altitudeM: pressureHpa ? calculateBarometricAltitude(pressureHpa) : altitudeM,
+    };
+    if (previous !== null && isJump(ALTITUDE_RULE, previous, sample)) {
+      shiftM += previous.altitudeM - sample.altitudeM;
+    }
+    previous = sample;
+    return sample.altitudeM + shiftM;
+  });
+}
+
+/** Returns the GPS altitudes. Where one is implausible, the barometer continues the last plausible one. */
+function listGpsAltitudes(points, pressureAltitudesM) {
+  const gpsAltitudesM = listPlausibleAltitudes(points, (point) => point.gpsAltM);
+  const trendM = listPressureTrend(pressureAltitudesM, points);
+  const offsetsM = filterAltitudes(
+    gpsAltitudesM.map((altitudeM, index) =>
+      altitudeM === null || trendM[index] === null ? null : altitudeM - trendM[index],
+    ),
+    points,
+    ALTITUDE_OFFSET_RULE,
+  );
+  let offsetM = offsetsM.find((value) => value !== null) ?? null;
+  return gpsAltitudesM.map((altitudeM, index) => {
+    offsetM = offsetsM[index] ?? offsetM;
+    const isFaulty = offsetsM[index] === null && Number.isFinite(points[index].gpsAltM);
+    const canContinue = offsetM !== null && trendM[index] !== null;
+    return isFaulty && canContinue ? trendM[index] + offsetM : altitudeM;
+  });
+}
+
+function correctPoint(point, gpsAltM, pressureAltM) {
+  const hasPressureFault = pressureAltM === null && Number.isFinite(point.baroAltM);
+  if (hasPressureFault) {
+    return { ...point, gpsAltM, baroAltM: null, pressureHpa: null, varioMs: null };
+  }
+  if (gpsAltM === (point.gpsAltM ?? null)) {
+    return point;
+  }
+  // Without a barometer, the climb rate came from the faulty altitude.
+  return { ...point, gpsAltM, varioMs: pressureAltM === null ? null : point.varioMs };
+}
+
+/**
+ * Returns the points of a track in time order that results are calculated from. A point at an
+ * impossible position is left out. One with an impossible altitude is replaced by a corrected copy.
+ */
+export function selectPlausiblePoints(trackPoints) {
+  const points = selectPlausibleSamples(trackPoints, POSITION_RULE);
+  const pressureAltitudesM = listPlausibleAltitudes(points, (point) => point.baroAltM);
+  const gpsAltitudesM = listGpsAltitudes(points, pressureAltitudesM);
+  return points.map((point, index) =>
+    correctPoint(point, gpsAltitudesM[index], pressureAltitudesM[index]),
+  );
+}
