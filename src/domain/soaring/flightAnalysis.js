@@ -1,40 +1,83 @@
 import { greatest, max, sum } from 'd3-array';
+import { findLegs } from '../legs/findLegs';
+import { findMovingPeriods } from '../legs/movingPeriods';
+import { selectTimeRange } from '../legs/trackSamples';
 import { scoreFlightInSteps } from '../scoring/scoreFlight';
-import { findAirbornePeriods } from './airbornePeriods';
+import { listGlides } from './glides';
 
 // The detected takeoff and landing are a few seconds off, which must not shorten the course.
 const COURSE_MARGIN_MILLIS = 30_000;
 
 /**
- * A generator for `runSteps` that returns `{ airtimeMillis, bestClimbMs, thermals, xcType,
- * xcDistanceM, xcScore, course }`. The last four are null without a takeoff.
+ * A generator for `runSteps` that returns `{ legs, airtimeMillis, bestClimbMs, thermals, glides,
+ * xcType, xcDistanceM, xcScore, course }`. All but `legs` cover only the flight legs, which also
+ * have their own xcType, xcDistanceM and xcScore. The last four are those of the best flight leg,
+ * and null without one. The options are those of `findLegs`.
  */
-export function* analyzeFlightInSteps(points) {
-  const periods = yield* findAirbornePeriods(points);
-  const bestClimbMs = max(periods, (period) => period.bestClimbMs);
-  const result = yield* scoreBestPeriod(points, periods);
+export function* analyzeFlightInSteps(
+  points,
+  { transport = 'paraglider', elevations = [], legEdits = [] } = {},
+) {
+  const periods = points.length > 0 ? yield* findMovingPeriods(points) : [];
+  const legs =
+    points.length > 0 ? findLegs(points, periods, { transport, elevations, legEdits }) : [];
+  const flights = [];
+  for (const [index, leg] of legs.entries()) {
+    if (leg.kind === 'flight') {
+      const flight = yield* analyzeFlightLeg(points, periods, legs, index);
+      flights.push(flight);
+      legs[index] = { ...leg, ...extractScore(flight.result) };
+    }
+  }
+  const bestClimbMs = max(flights, (flight) => flight.bestClimbMs);
+  const result = greatest(flights, (flight) => flight.result?.score)?.result;
   return {
-    airtimeMillis: sum(periods, ({ startTime, endTime }) => endTime - startTime),
+    legs,
+    airtimeMillis: sum(flights, (flight) => flight.airtimeMillis),
     bestClimbMs: bestClimbMs > 0 ? bestClimbMs : null,
-    thermals: periods.flatMap((period) => period.thermals),
-    xcType: result?.type ?? null,
-    xcDistanceM: result?.distanceM ?? null,
-    xcScore: result?.score ?? null,
+    thermals: flights.flatMap((flight) => flight.thermals),
+    glides: flights.flatMap((flight) => flight.glides),
+    ...extractScore(result),
     course: result ? extractCourse(result) : null,
   };
 }
 
-function* scoreBestPeriod(points, periods) {
-  // A drive home with the recorder still running also looks airborne, but it has no thermal.
-  const soaringPeriods = periods.filter((period) => period.thermals.length > 0);
-  const results = [];
-  for (const { startTime, endTime } of soaringPeriods.length > 0 ? soaringPeriods : periods) {
-    const coursePoints = points.filter(
-      ({ t }) => t >= startTime - COURSE_MARGIN_MILLIS && t <= endTime + COURSE_MARGIN_MILLIS,
+/** Returns the points of the flight leg at `index`, with the launch run and the landing. */
+export function selectCoursePoints(points, legs, index) {
+  const getMargin = (neighbor) => (neighbor?.kind === 'drive' ? 0 : COURSE_MARGIN_MILLIS);
+  return selectTimeRange(points, {
+    startTime: legs[index].startTime - getMargin(legs[index - 1]),
+    endTime: legs[index].endTime + getMargin(legs[index + 1]),
+  });
+}
+
+function* analyzeFlightLeg(points, allPeriods, legs, index) {
+  const { startTime, endTime } = legs[index];
+  const periods = allPeriods.filter(
+    (period) => period.startTime < endTime && period.endTime > startTime,
+  );
+  const thermals = periods
+    .flatMap((period) => period.thermals)
+    .filter(
+      (thermal) =>
+        thermal.startTime < endTime && thermal.startTime + thermal.durationMillis > startTime,
     );
-    results.push(yield* scoreFlightInSteps(coursePoints));
-  }
-  return greatest(results, (result) => result.score);
+  const coursePoints = selectCoursePoints(points, legs, index);
+  return {
+    airtimeMillis: endTime - startTime,
+    bestClimbMs: max(periods, (period) => period.bestClimbMs),
+    thermals,
+    glides: listGlides(points, legs[index], thermals),
+    result: coursePoints.length > 0 ? yield* scoreFlightInSteps(coursePoints) : null,
+  };
+}
+
+function extractScore(result) {
+  return {
+    xcType: result?.type ?? null,
+    xcDistanceM: result?.distanceM ?? null,
+    xcScore: result?.score ?? null,
+  };
 }
 
 function extractCourse({ start, turnpoints, finish, legsM, gapM }) {
