@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** Replaces the live readings store for the meters and map layers below it; see `createReadings`. */
+/** Replaces the live state's store for the meters and map layers below it. */
 export const ReadingsContext = createContext(null);

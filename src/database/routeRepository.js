@@ -81,10 +81,10 @@ export function createRouteRepository({ platform, database, dataChanges }) {
     createRoutes,
     createRoute: async (route) => (await createRoutes([route]))[0],
 
-    /** Replaces the name and the points, and resets the progress. */
+    /** Replaces the name and the points. The navigation step adjusts the progress. */
     updateRoute: (routeId, { name, points }) =>
       changeRoutes(async (connection) => {
-        const changes = { name, targetIndex: 0, ...summarizePoints(points) };
+        const changes = { name, ...summarizePoints(points) };
         await updateRow(connection, 'routes', routeId, changes);
         await connection.runStatement('DELETE FROM routePoints WHERE routeId = ?', [routeId]);
         await insertPoints(connection, routeId, points);

@@ -13,6 +13,9 @@ export function useAirspaceSetting(name) {
 
 /** Calls closeOverlay on each new airspace warning, whose banner the overlay would cover. */
 export function useCloseOnAirspaceAlert(closeOverlay) {
-  const { airspaceMonitor } = useServices();
-  useEffect(() => airspaceMonitor.addAlertListener(closeOverlay), [airspaceMonitor, closeOverlay]);
+  const { live } = useServices();
+  useEffect(
+    () => live.addEventListener('airspaceAlert', () => closeOverlay()),
+    [live, closeOverlay],
+  );
 }

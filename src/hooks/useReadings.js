@@ -6,7 +6,7 @@ import { useServices } from '../context/ServicesContext';
 
 /** The component renders again only when the selected value, or one of its fields, changes. */
 export function useReadings(selectValues) {
-  const { readings } = useServices();
-  const store = useContext(ReadingsContext) ?? readings.store;
+  const { live } = useServices();
+  const store = useContext(ReadingsContext) ?? live.store;
   return useStore(store, useShallow(selectValues));
 }

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { useStore } from 'zustand';
 import { useServices } from '../context/ServicesContext';
+import { useLiveState } from './useLiveState';
 
 export function useRouteList() {
   const { routeRepository } = useServices();
@@ -18,6 +18,7 @@ export function useStoredRoute(routeId) {
   });
 }
 
+/** Selects from the navigation step's value, with the fields of its progress beside the others. */
 export function useRouteGuidance(selectValue) {
-  return useStore(useServices().routeGuidance.store, selectValue);
+  return useLiveState(({ navigation }) => selectValue({ ...navigation, ...navigation.progress }));
 }

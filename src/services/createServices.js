@@ -29,13 +29,12 @@ import { createImporters } from './files/createImporters';
 import { createSharedDirectory } from './files/createSharedDirectory';
 import { createGliders } from './glide/createGliders';
 import { createWidgetLayouts } from './layout/createWidgetLayouts';
+import { connectLiveLoaders } from './live/connectLiveLoaders';
 import { createFixProcessor } from './live/createFixProcessor';
 import { createFlightPhase } from './live/createFlightPhase';
-import { createInstruments } from './live/createInstruments';
-import { createLiveTrack } from './live/createLiveTrack';
+import { createLivePipeline } from './live/createLivePipeline';
 import { createLocationAccess } from './live/createLocationAccess';
 import { createPositionSharing } from './live/createPositionSharing';
-import { createReadings } from './live/createReadings';
 import { createSensorInput } from './live/createSensorInput';
 import { createFlightAnalyzer } from './logbook/createFlightAnalyzer';
 import { createFlightImport } from './logbook/createFlightImport';
@@ -49,6 +48,7 @@ import { createRegionCatalog } from './maps/createRegionCatalog';
 import { createTileFiles } from './maps/createTileFiles';
 import { createTileStore } from './maps/createTileStore';
 import { createRecorder } from './recording/createRecorder';
+import { createGoTo } from './routes/createGoTo';
 import { createRouteGuidance } from './routes/createRouteGuidance';
 import { createRouteImport } from './routes/createRouteImport';
 import { createSettings } from './settings/createSettings';
@@ -123,35 +123,43 @@ export function createServices(platform) {
   });
 
   // Live flight
-  const instruments = createInstruments({ settings, recorder });
-  const terrain = createTerrain({ platform, instruments, tileFiles, regionCatalog });
-  const liveTrack = createLiveTrack({ messages, instruments, recorder, flightRepository });
+  const terrain = createTerrain({ platform, tileFiles, regionCatalog });
+  const goTo = createGoTo({ platform, messages });
+  const flyDisplay = createFlyDisplay({ platform, messages, settings });
+  const compass = createCompass({ platform, messages, settings, locationAccess, flyDisplay });
+  const live = createLivePipeline({
+    platform,
+    recorder,
+    terrain,
+    inputs: {
+      settings,
+      compass,
+      goTo,
+      airspaceLibrary,
+      airspaceSettings,
+    },
+  });
+  connectLiveLoaders({ messages, dataChanges, live, terrain, recorder, flightRepository });
   const routeGuidance = createRouteGuidance({
     platform,
     messages,
     dataChanges,
-    instruments,
+    live,
     recorder,
     terrain,
+    goTo,
     routeRepository,
+    flightRepository,
   });
-  const airspaceMonitor = createAirspaceMonitor({
-    platform,
-    settings,
-    instruments,
-    terrain,
-    routeGuidance,
-    airspaceLibrary,
-    airspaceSettings,
-  });
-  const flightPhase = createFlightPhase({ platform, settings, instruments, recorder, terrain });
-  const positionSharing = createPositionSharing({ platform, messages, settings, instruments });
+  const airspaceMonitor = createAirspaceMonitor({ platform, live, airspaceSettings });
+  const flightPhase = createFlightPhase({ platform, live, recorder });
+  const positionSharing = createPositionSharing({ platform, messages, settings, live });
 
-  // Sensors and display
+  // Sensors
   const fixProcessor = createFixProcessor({
     platform,
     messages,
-    instruments,
+    live,
     recorder,
     startHeadlessServices,
   });
@@ -160,7 +168,7 @@ export function createServices(platform) {
     messages,
     settings,
     locationAccess,
-    instruments,
+    live,
     recorder,
     fixProcessor,
   });
@@ -169,22 +177,11 @@ export function createServices(platform) {
     platform,
     messages,
     bluetoothAccess,
-    instruments,
+    live,
     recorder,
   });
   const altimeterScanner = createAltimeterScanner({ platform, bluetoothAccess });
-  const flyDisplay = createFlyDisplay({ platform, messages, settings });
-  const compass = createCompass({ platform, messages, settings, locationAccess, flyDisplay });
   const widgetLayouts = createWidgetLayouts({ platform, messages });
-  const readings = createReadings({
-    instruments,
-    recorder,
-    liveTrack,
-    routeGuidance,
-    terrain,
-    airspaceMonitor,
-    compass,
-  });
 
   // Routes
   const routeImport = createRouteImport({ settings, routeRepository });
@@ -195,8 +192,8 @@ export function createServices(platform) {
     settings,
     bookmarkRepository,
     photoStore,
-    instruments,
-    routeGuidance,
+    live,
+    goTo,
   });
   const bookmarkImport = createBookmarkImport({ settings, bookmarkRepository, photoStore });
   const bookmarkExport = createBookmarkExport({ platform, bookmarkRepository, photoStore });
@@ -237,14 +234,13 @@ export function createServices(platform) {
     importDialogs,
     importers,
     recorder,
-    instruments,
+    live,
   });
   const fileExport = createFileExport({ platform, messages, sharedDirectory });
 
   // Both lists start in order. The live pipeline needs only the first.
-  const headlessServices = [gliders, airspaceSettings, airspaceLibrary];
+  const headlessServices = [gliders, airspaceSettings, airspaceLibrary, goTo, routeGuidance];
   const uiServices = [
-    liveTrack,
     sensorInput,
     flyDisplay,
     compass,
@@ -255,8 +251,6 @@ export function createServices(platform) {
     regionCatalog,
     mapSources,
     downloadQueue,
-    routeGuidance,
-    airspaceMonitor,
     photoStore,
     flightAnalyzer,
     flightPhase,
@@ -323,17 +317,16 @@ export function createServices(platform) {
     flightRepository,
     flyDisplay,
     gliders,
+    goTo,
     importDialogs,
     importedFileRepository,
-    instruments,
-    liveTrack,
+    live,
     locationAccess,
     mapSources,
     messages,
     photoStore,
     platform,
     positionSharing,
-    readings,
     recorder,
     regionCatalog,
     regionPackages,

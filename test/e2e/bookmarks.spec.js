@@ -56,7 +56,7 @@ function countDrawnBookmarks(app) {
 
 function getTargetName(app) {
   return app.evaluateInPreview(
-    ({ services }) => services.readings.store.getState().target?.name ?? null,
+    ({ services }) => services.live.store.getState().navigation.target?.name ?? null,
   );
 }
 

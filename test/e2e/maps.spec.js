@@ -192,7 +192,7 @@ test('saved terrain gives the height above ground in airplane mode', async ({ ap
   await app.advanceSimulation(90);
 
   const fix = await app.evaluateInPreview(
-    ({ services }) => services.instruments.store.getState().fix,
+    ({ services }) => services.live.store.getState().flightState.fix,
   );
   const meterText = await page.getByRole('group', { name: 'Above ground' }).innerText();
   expect(Number(meterText.match(/\d+/))).toBeCloseTo(

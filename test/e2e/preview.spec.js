@@ -16,7 +16,7 @@ test('the simulated sensors reach the instruments', async ({ app }) => {
   const truth = await app.advanceSimulation(120);
 
   const fix = await app.evaluateInPreview(
-    ({ services }) => services.instruments.store.getState().fix,
+    ({ services }) => services.live.store.getState().flightState.fix,
   );
   expect(fix).toMatchObject({
     lat: expect.closeTo(truth.lat, 4),

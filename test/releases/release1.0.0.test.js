@@ -74,9 +74,9 @@ test('the flight has its analysis', async () => {
 });
 
 test('the route is active with all its points', async () => {
-  const { routeGuidance } = await openRelease();
+  const { live } = await openRelease();
 
-  expect(routeGuidance.store.getState().activeRoute).toMatchObject({
+  expect(live.store.getState().navigation.progress.activeRoute).toMatchObject({
     name: 'Home triangle',
     points: [
       { name: 'Seegrube', lat: 47.305, lon: 11.377, altM: 1900 },
@@ -137,7 +137,7 @@ test.each([
   ],
   ['airspaceSettings', { maxFloorM: 4000 }],
   ['externalAltimeter', { deviceName: 'XC Tracer' }],
-  ['routeGuidance', { destination: { lat: 47.262, lon: 11.363, altM: 580 } }],
+  ['goTo', { destination: { lat: 47.262, lon: 11.363, altM: 580 } }],
   [
     'mapSources',
     { sources: expect.arrayContaining([expect.objectContaining({ name: 'Club map' })]) },

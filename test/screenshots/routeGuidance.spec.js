@@ -36,7 +36,7 @@ test('Go to, with sunlight meters', async ({ app, page, t, captureScreen }) => {
   await app.evaluateInPreview(({ services }) => services.recorder.startRecording());
   const { lat, lon } = await app.advanceSimulation(500);
   await app.evaluateInPreview(
-    ({ services }, destination) => services.routeGuidance.goToPlace(destination),
+    ({ services }, destination) => services.goTo.setDestination(destination),
     {
       name: 'Landing field by the river',
       lat: lat + 0.004,

@@ -40,7 +40,7 @@ test('the soaring meters', async ({ app, captureScreen }) => {
   await app.evaluateInPreview(async ({ services }, layouts) => {
     await services.widgetLayouts.saveLayouts(layouts);
     await services.recorder.startRecording();
-    await services.routeGuidance.goToPlace({ name: 'Landing', lat: 47.288, lon: 11.392 });
+    await services.goTo.setDestination({ name: 'Landing', lat: 47.288, lon: 11.392 });
   }, LAYOUTS);
   const setSunlightMeters = (isOn) =>
     app.evaluateInPreview(

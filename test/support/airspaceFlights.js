@@ -31,7 +31,7 @@ export async function saveTerrain({ tileStore }) {
  * Flies for durationS along getLocation(timeS), which returns `{ x, y, altitudeM }`. With qnhHpa the
  * phone has a barometer. Resolves with the level of the first alert after each second, or null.
  */
-export async function flyPath({ platform, airspaceMonitor }, { durationS, getLocation, qnhHpa }) {
+export async function flyPath({ platform, live }, { durationS, getLocation, qnhHpa }) {
   const getPosition = (timeS) => createPosition(getLocation(timeS).x, getLocation(timeS).y);
   const levels = [];
   for (let timeS = 0; timeS < durationS; timeS += 1) {
@@ -51,7 +51,7 @@ export async function flyPath({ platform, airspaceMonitor }, { durationS, getLoc
       }),
     );
     await flushPromises();
-    levels.push(airspaceMonitor.store.getState().alerts[0]?.level ?? null);
+    levels.push(live.store.getState().airspace.alerts[0]?.level ?? null);
   }
   return levels;
 }

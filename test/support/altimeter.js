@@ -36,4 +36,4 @@ export async function createPairedServices() {
 }
 
 export const getAltimeterStatus = (services) => services.externalAltimeter.store.getState().status;
-export const getFlightState = (services) => services.instruments.store.getState();
+export const getFlightState = (services) => services.live.store.getState().flightState;

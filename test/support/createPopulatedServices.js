@@ -49,7 +49,7 @@ async function changePreferences(services) {
     ],
   });
   await services.airspaceSettings.setMaxFloor(4000);
-  await services.routeGuidance.goToPlace(LANDING_FIELD);
+  await services.goTo.setDestination(LANDING_FIELD);
   await mapSources.addCustomSource({
     name: 'Club map',
     urlTemplate: 'https://tiles.example/{z}/{x}/{y}.png',

@@ -1,12 +1,13 @@
-import { INITIAL_FLIGHT_STATE, replayTrackPoint } from '../../src/domain/instruments/flightState';
+import { INITIAL_LIVE_STATE } from '../../src/domain/live/updateLiveState';
+import { replayTrackPoint } from '../../src/domain/replay/replayTrackPoint';
 import { simulateManeuvers } from '../simulator/simulateManeuvers';
 
 /** Returns the soaring state after each of `points`. */
 export function replaySoaringStates(points) {
-  let flightState = INITIAL_FLIGHT_STATE;
+  let state = INITIAL_LIVE_STATE;
   return points.map((point) => {
-    flightState = replayTrackPoint(flightState, point);
-    return flightState.soaring;
+    state = replayTrackPoint(state, point);
+    return state.soaring;
   });
 }
 

@@ -53,8 +53,8 @@ export default function AirspaceBanner() {
   const t = useTranslator();
   const formatter = useFormatter();
   const bannerProps = useStore(
-    useServices().airspaceMonitor.store,
-    useShallow(({ alerts, status }) =>
+    useServices().live.store,
+    useShallow(({ airspace: { alerts, status } }) =>
       alerts.length === 0
         ? null
         : {

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
-import { useServices } from '../../context/ServicesContext';
+import { useLiveState } from '../../hooks/useLiveState';
 import { useIsRecording } from '../../hooks/useRecording';
 import AirspaceBanner from './AirspaceBanner';
 
@@ -12,8 +11,8 @@ const TOP_OFFSET = 72;
 export default function InFlightAirspaceBanner() {
   const insets = useSafeAreaInsets();
   const isRecording = useIsRecording();
-  const isAirborne = useStore(useServices().instruments.store, ({ soaring }) => soaring.isAirborne);
-  if (!isRecording && !isAirborne) {
+  const isInFlight = useLiveState(({ phase }) => phase.isInFlight);
+  if (!isRecording && !isInFlight) {
     return null;
   }
   return (

@@ -10,7 +10,7 @@ import AirspaceListSheet from './AirspaceListSheet';
  */
 export function useAirspaceInspector() {
   const t = useTranslator();
-  const { airspaceLibrary, airspaceMonitor, airspaceSettings } = useServices();
+  const { airspaceLibrary, live, airspaceSettings } = useServices();
   const [items, setItems] = useState(null);
   const closeSheet = () => setItems(null);
   useCloseOnAirspaceAlert(closeSheet);
@@ -18,7 +18,7 @@ export function useAirspaceInspector() {
   const inspectPosition = useCallback(
     (position) => {
       const { hiddenCategories, maxFloorM } = airspaceSettings.store.getState();
-      const { warnings } = airspaceMonitor.store.getState();
+      const { warnings } = live.store.getState().airspace;
       const isDrawn = (airspace) =>
         warnings.some((warning) => warning.airspace === airspace) ||
         (!hiddenCategories.includes(airspace.category) &&
@@ -28,7 +28,7 @@ export function useAirspaceInspector() {
         setItems(airspaces.map((airspace) => ({ airspace })));
       }
     },
-    [airspaceLibrary, airspaceMonitor, airspaceSettings],
+    [airspaceLibrary, live, airspaceSettings],
   );
 
   const airspaceSheet = items && (

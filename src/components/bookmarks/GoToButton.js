@@ -1,19 +1,19 @@
 import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import { useTranslator } from '../../hooks/useSettings';
-import { isGoToDestination } from '../../services/bookmarks/createBookmarks';
 import Button from '../Button';
 
 /** Makes the bookmark the Fly screen's target and calls onStart, or cancels that again. */
 export default function GoToButton({ bookmark, onStart }) {
   const t = useTranslator();
-  const { messages, routeGuidance } = useServices();
-  const isTarget = useStore(routeGuidance.store, ({ destination }) =>
-    isGoToDestination(bookmark, destination),
+  const { messages, goTo } = useServices();
+  const isTarget = useStore(
+    goTo.store,
+    ({ destination }) => destination?.bookmarkId === bookmark.id,
   );
 
   function startGoTo() {
-    routeGuidance.goToPlace(bookmark);
+    goTo.setDestination({ ...bookmark, bookmarkId: bookmark.id });
     messages.showMessage('bookmarks.goToStarted', { name: bookmark.name });
     onStart();
   }
@@ -24,7 +24,7 @@ export default function GoToButton({ bookmark, onStart }) {
         variant="secondary"
         icon="close"
         label={t('bookmarks.cancelGoTo')}
-        onPress={() => routeGuidance.cancelGoTo()}
+        onPress={() => goTo.clearDestination()}
       />
     );
   }

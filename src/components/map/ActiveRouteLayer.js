@@ -37,7 +37,7 @@ export default memo(function ActiveRouteLayer() {
 /** The line to the target: from the pilot, or before the first fix from the previous route point. */
 function ActiveLeg({ previousPoint }) {
   const { MarkerView } = useMapComponents();
-  const target = useReadings((readings) => readings.target);
+  const target = useReadings((readings) => readings.navigation.target);
   const position = useReadings(({ flightState }) => target && flightState.lastFix);
   if (target === null) {
     return null;

@@ -86,10 +86,11 @@ export default function BaseMap({
 
 function MapCamera({ cameraRef, initialCamera, fittingCamera }) {
   const { Camera } = useMapComponents();
-  const { instruments } = useServices();
+  const { live } = useServices();
   const nativeCameraRef = useRef(null);
   const [defaultSettings] = useState(
-    () => fittingCamera ?? initialCamera ?? getDefaultCamera(instruments.store.getState().lastFix),
+    () =>
+      fittingCamera ?? initialCamera ?? getDefaultCamera(live.store.getState().flightState.lastFix),
   );
   useImperativeHandle(
     cameraRef,

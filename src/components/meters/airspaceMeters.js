@@ -2,16 +2,15 @@ import { UNKNOWN_VALUE } from '../../i18n/numberFormat';
 import { getAirspaceName } from '../airspace/airspaceText';
 import AirspaceMeter from './AirspaceMeter';
 
-/** A replay has no airspace readings. */
 function describeInactiveState(airspace, t) {
   return {
     value: UNKNOWN_VALUE,
-    note: airspace ? t(`airspace.meters.status.${airspace.status}`) : '',
+    note: t(`airspace.meters.status.${airspace.status}`),
   };
 }
 
 function selectNearestValues({ airspace }, { formatter, t }) {
-  if (airspace?.status !== 'active') {
+  if (airspace.status !== 'active') {
     return describeInactiveState(airspace, t);
   }
   if (airspace.nearest === null) {
@@ -40,7 +39,7 @@ function selectNearestValues({ airspace }, { formatter, t }) {
 }
 
 function selectClimbLimitValues({ airspace, flightState }, { formatter, t }) {
-  if (airspace?.status !== 'active') {
+  if (airspace.status !== 'active') {
     return describeInactiveState(airspace, t);
   }
   const { status, altitudeM } = airspace.climbLimit;

@@ -1,4 +1,5 @@
 import { selectCompassHeading } from '../../domain/instruments/heading';
+import { selectHeightAboveGround } from '../../domain/live/instrumentSteps';
 import BarometricMeter from './BarometricMeter';
 import CompassMeter from './CompassMeter';
 import { DIAL_METER_MIN_SIZE } from './DialMeter';
@@ -15,11 +16,6 @@ const CAPTIONED_MIN_SIZE = { width: 120, height: 52 };
 const SIZING_CLIMB_MS = 5;
 const SIZING_ALTITUDE_M = 9000;
 
-function calculateHeightAboveGround({ flightState, groundElevationM }) {
-  const gpsAltM = flightState.fix?.gpsAltM ?? null;
-  return gpsAltM === null || groundElevationM === null ? null : gpsAltM - groundElevationM;
-}
-
 export const FLIGHT_METERS = {
   vario: {
     Renderer: VarioMeter,
@@ -27,7 +23,7 @@ export const FLIGHT_METERS = {
     labelKey: 'meters.vario',
     nameKey: 'meters.names.vario',
     group: 'altitude',
-    selectValues({ flightState: { varioMs, fix, soaring } }, { formatter, t }) {
+    selectValues({ flightState: { varioMs, fix }, soaring }, { formatter, t }) {
       const hasAverage = fix !== null && soaring.averageClimbMs !== null;
       return {
         ...formatter.formatVario(varioMs),
@@ -62,7 +58,7 @@ export const FLIGHT_METERS = {
     labelKey: 'meters.aboveGround',
     group: 'altitude',
     selectValues: (readings, { formatter }) => ({
-      ...formatter.formatAltitude(calculateHeightAboveGround(readings)),
+      ...formatter.formatAltitude(selectHeightAboveGround(readings)),
       sizingText: '0000',
     }),
   },

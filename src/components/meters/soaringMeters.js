@@ -22,7 +22,7 @@ export const SOARING_METERS = {
     nameKey: 'soaring.meters.thermalName',
     Renderer: ThermalMeter,
     minSize: { width: 104, height: 104 },
-    isVisible: ({ flightState }) => selectCurrentSoaring(flightState).isCircling,
+    isVisible: (readings) => selectCurrentSoaring(readings).isCircling,
     selectValues: selectThermalValues,
   },
   wind: {
@@ -35,8 +35,8 @@ export const SOARING_METERS = {
     ...SOARING_METER,
     labelKey: 'soaring.meters.averageClimb',
     nameKey: 'soaring.meters.averageClimbName',
-    selectValues: ({ flightState }, { formatter }) => ({
-      ...formatter.formatVario(selectCurrentSoaring(flightState).averageClimbMs),
+    selectValues: (readings, { formatter }) => ({
+      ...formatter.formatVario(selectCurrentSoaring(readings).averageClimbMs),
       sizingText: '+0.0',
     }),
   },
@@ -44,37 +44,40 @@ export const SOARING_METERS = {
     ...SOARING_METER,
     labelKey: 'soaring.meters.thermalGain',
     nameKey: 'soaring.meters.thermalGainName',
-    selectValues: ({ flightState }, { formatter }) =>
-      formatHeightChange(selectCurrentSoaring(flightState).thermalGainM, formatter),
+    selectValues: (readings, { formatter }) =>
+      formatHeightChange(selectCurrentSoaring(readings).thermalGainM, formatter),
   },
   glide: {
     ...SOARING_METER,
     labelKey: 'soaring.meters.glide',
     nameKey: 'soaring.meters.glideName',
-    selectValues: ({ flightState }, { formatter }) =>
-      formatGlideRatio(selectCurrentSoaring(flightState).glideRatio, formatter),
+    selectValues: (readings, { formatter }) =>
+      formatGlideRatio(selectCurrentSoaring(readings).glideRatio, formatter),
   },
   requiredGlide: {
     ...SOARING_METER,
     labelKey: 'soaring.meters.requiredGlide',
     nameKey: 'soaring.meters.requiredGlideName',
-    selectValues: ({ flightState, target }, { formatter }) => ({
-      ...formatGlideRatio(calculateRequiredGlideRatio(flightState, target), formatter),
-      caption: target === null ? '' : formatter.formatAltitude(SAFETY_HEIGHT_M, WITH_SIGN).text,
+    selectValues: (readings, { formatter }) => ({
+      ...formatGlideRatio(calculateRequiredGlideRatio(readings), formatter),
+      caption:
+        readings.navigation.target === null
+          ? ''
+          : formatter.formatAltitude(SAFETY_HEIGHT_M, WITH_SIGN).text,
     }),
   },
   arrivalHeight: {
     ...SOARING_METER,
     labelKey: 'soaring.meters.arrivalHeight',
     nameKey: 'soaring.meters.arrivalHeightName',
-    selectValues: ({ flightState, target }, { formatter }) =>
-      formatHeightChange(calculateArrivalHeight(flightState, target), formatter),
+    selectValues: (readings, { formatter }) =>
+      formatHeightChange(calculateArrivalHeight(readings), formatter),
   },
 };
 
 /** Every soaring value is unknown once the fix has expired. */
-function selectCurrentSoaring({ fix, soaring }) {
-  return fix === null ? INITIAL_SOARING_STATE : soaring;
+function selectCurrentSoaring({ flightState, soaring }) {
+  return flightState.fix === null ? INITIAL_SOARING_STATE : soaring;
 }
 
 function formatHeightChange(heightM, formatter) {
@@ -91,8 +94,9 @@ function formatGlideRatio(glideRatio, formatter) {
 }
 
 /** The caption is the direction of a fresh estimate, and the age of an older one. */
-function selectWindValues({ flightState, mapHeadingDeg = 0 }, { formatter, t }) {
-  const { wind } = selectCurrentSoaring(flightState);
+function selectWindValues(readings, { formatter, t }) {
+  const { flightState, mapHeadingDeg = 0 } = readings;
+  const { wind } = selectCurrentSoaring(readings);
   const { value, unit, text: speed } = formatter.formatSpeed(wind?.speedMs);
   if (wind === null) {
     return { value, unit, arrowDeg: null, description: speed };
@@ -109,8 +113,9 @@ function selectWindValues({ flightState, mapHeadingDeg = 0 }, { formatter, t }) 
   };
 }
 
-function selectThermalValues({ flightState, mapHeadingDeg = 0 }, { formatter, t }) {
-  const { thermalGainM, thermalTrail, thermalCore: core } = selectCurrentSoaring(flightState);
+function selectThermalValues(readings, { formatter, t }) {
+  const { flightState, mapHeadingDeg = 0 } = readings;
+  const { thermalGainM, thermalTrail, thermalCore: core } = selectCurrentSoaring(readings);
   const gain = formatHeightChange(thermalGainM, formatter).text;
   const description =
     core === null

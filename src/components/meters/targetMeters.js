@@ -14,7 +14,7 @@ function formatTargetName(target, t) {
   return name ? `${pointNumber} · ${name}` : getPointName(target, pointNumber, t);
 }
 
-function calculateArrowAngle({ flightState, deviceHeading, target }) {
+function calculateArrowAngle({ flightState, deviceHeading, navigation: { target } }) {
   const forwardDeg = selectForwardDirection(flightState, deviceHeading);
   const bearingDeg = target?.bearingDeg ?? null;
   if (forwardDeg === null || bearingDeg === null) {
@@ -24,14 +24,14 @@ function calculateArrowAngle({ flightState, deviceHeading, target }) {
 }
 
 function selectTargetValues(readings, { formatter, t }) {
-  const { flightState, target, isRouteFinished } = readings;
+  const { target, isFinished } = readings.navigation;
   const distance = formatter.formatDistance(target?.distanceM);
   const time = formatTimeToTarget(target, formatter);
-  const arrivalHeightM = calculateArrivalHeight(flightState, target);
+  const arrivalHeightM = calculateArrivalHeight(readings);
   const arrival = formatter.formatAltitude(arrivalHeightM, { showPlusSign: true });
   return {
     name: target && formatTargetName(target, t),
-    isFinished: isRouteFinished,
+    isFinished,
     arrowDeg: calculateArrowAngle(readings),
     distanceValue: distance.value,
     distanceUnit: distance.unit,
@@ -51,8 +51,8 @@ function createValueMeter({ labelKey, nameKey, formatQuantity }) {
     sheetName: 'route',
     Renderer: ValueMeter,
     minSize: VALUE_METER_MIN_SIZE,
-    selectValues: ({ target, isRouteFinished }, { formatter, t }) =>
-      isRouteFinished
+    selectValues: ({ navigation: { target, isFinished } }, { formatter, t }) =>
+      isFinished
         ? { value: t('routes.meters.finished') }
         : { ...formatQuantity(target, formatter), sizingText: '0.0' },
   };

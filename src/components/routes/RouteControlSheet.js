@@ -26,11 +26,11 @@ export default function RouteControlSheet({ onClose }) {
 
 function GoToSheet({ routeName, onClose }) {
   const t = useTranslator();
-  const { routeGuidance } = useServices();
+  const { goTo } = useServices();
 
   function cancelGoTo() {
     onClose();
-    routeGuidance.cancelGoTo();
+    goTo.clearDestination();
   }
 
   return (

@@ -1,4 +1,3 @@
-import { INITIAL_SOARING_STATE, updateSoaringState } from '../soaring/soaringState';
 import { selectAltitude } from './altimeter';
 import {
   EMPTY_CHANNELS,
@@ -28,7 +27,6 @@ export const INITIAL_FLIGHT_STATE = {
   altitudeSource: null,
   varioMs: null,
   channels: EMPTY_CHANNELS,
-  soaring: INITIAL_SOARING_STATE,
 };
 
 /**
@@ -55,7 +53,7 @@ export function updateFlightState(flightState, sample, instrumentConfig) {
   const { qnhHpa, hasCurrentQnh } = instrumentConfig;
   const baroAltM = pressureHpa === null ? null : calculateBarometricAltitude(pressureHpa, qnhHpa);
   const altimeter = selectAltitude({ baroAltM, gpsAltM: fix?.gpsAltM ?? null, hasCurrentQnh });
-  const nextState = {
+  return {
     now: sample.t,
     fixTimeOffsetMillis,
     fix,
@@ -68,12 +66,7 @@ export function updateFlightState(flightState, sample, instrumentConfig) {
     altitudeSource: altimeter.altitudeSource,
     varioMs: channels.external?.varioMs ?? channels.phone?.varioMs ?? channels.gps?.varioMs ?? null,
     channels,
-    soaring: flightState.soaring,
   };
-  if (sample.type === 'fix') {
-    nextState.soaring = updateSoaringState(flightState.soaring, nextState);
-  }
-  return nextState;
 }
 
 /** Ignores delivery jitter, which would make the flight timer stutter. */
@@ -84,8 +77,8 @@ function updateTimeOffset(offsetMillis, measuredMillis) {
 }
 
 /** Returns the flight state at a stored track point, with the values that were recorded there. */
-export function replayTrackPoint(flightState, point) {
-  const nextState = {
+export function restoreFlightState(flightState, point) {
+  return {
     now: point.t,
     fixTimeOffsetMillis: 0,
     fix: point,
@@ -98,8 +91,5 @@ export function replayTrackPoint(flightState, point) {
     altitudeSource: point.gpsAltM === null ? null : 'gps',
     varioMs: point.varioMs,
     channels: EMPTY_CHANNELS,
-    soaring: flightState.soaring,
   };
-  nextState.soaring = updateSoaringState(flightState.soaring, nextState);
-  return nextState;
 }

@@ -36,8 +36,8 @@ export function selectCompassHeading({ flightState: { fix }, deviceHeading }, co
 }
 
 /** Returns the true bearing that an autorotating map shows at its top. */
-export function selectMapHeading({ flightState, deviceHeading }, compassMode) {
+export function selectMapHeading({ flightState, soaring, deviceHeading }, compassMode) {
   // In a banked turn the sensors mistake the load for gravity, which tilts the device heading.
-  const usesDevice = compassMode !== 'gps' && !flightState.soaring.isCircling;
+  const usesDevice = compassMode !== 'gps' && !soaring.isCircling;
   return (usesDevice ? deviceHeading?.trueDeg : null) ?? flightState.courseDeg ?? 0;
 }

@@ -4,6 +4,7 @@ import { calculateAngleDifference, normalizeBearing } from '../geo/angles';
 import { calculateDistance } from '../geo/sphere';
 import { INITIAL_FLIGHT_STATE } from '../instruments/flightState';
 import { updateCourse } from '../instruments/groundMotion';
+import { INITIAL_LIVE_STATE } from '../live/updateLiveState';
 import { buildChunkedTrack, MAX_CHUNK_POINT_COUNT } from '../track/chunkedTrack';
 import { findPointIndex, interpolatePosition } from '../track/trackInterpolation';
 import { createStateLookup } from './createStateLookup';
@@ -57,17 +58,22 @@ export function createReplay(points) {
   const distancesM = cumsum([0, ...pairs(points, calculateDistance)]);
   const maxSpeedsMs = listRunningMaxSpeeds(points);
 
-  function calculateFlightState(index, time) {
-    const flightState = stateLookup.getFlightState(index);
+  function calculateState(index, time) {
+    const state = stateLookup.getLiveState(index);
+    const { flightState } = state;
     const point = points[index];
     const nextPoint = points[index + 1];
     if (!nextPoint || time <= point.t) {
-      return flightState;
+      return state;
     }
     if (!isGapAfter(points, index)) {
-      return interpolateFlightState(flightState, nextPoint, time);
+      return { ...state, flightState: interpolateFlightState(flightState, nextPoint, time) };
     }
-    return { ...INITIAL_FLIGHT_STATE, now: time, lastFix: point, courseDeg: flightState.courseDeg };
+    const { courseDeg } = flightState;
+    return {
+      ...INITIAL_LIVE_STATE,
+      flightState: { ...INITIAL_FLIGHT_STATE, now: time, lastFix: point, courseDeg },
+    };
   }
 
   function selectTrail(index, position) {
@@ -81,13 +87,13 @@ export function createReplay(points) {
   return {
     buildCheckpoints: stateLookup.buildCheckpoints,
 
-    /** Returns `{ flightState, track, trip }`, as in the live readings. */
+    /** Returns a state in the shape of the live one. */
     getReadings(time) {
       const index = findPointIndex(points, time);
-      const flightState = calculateFlightState(index, time);
+      const state = calculateState(index, time);
       return {
-        flightState,
-        track: selectTrail(index, flightState.lastFix),
+        ...state,
+        track: selectTrail(index, state.flightState.lastFix),
         trip: {
           durationMillis: time - points[0].t,
           distanceM: distancesM[index],

@@ -1,4 +1,5 @@
-import { INITIAL_FLIGHT_STATE, replayTrackPoint } from '../instruments/flightState';
+import { INITIAL_LIVE_STATE } from '../live/updateLiveState';
+import { replayTrackPoint } from './replayTrackPoint';
 
 // Bounds the points that one lookup replays.
 const CHECKPOINT_INTERVAL = 60;
@@ -7,13 +8,13 @@ const CHECKPOINT_INTERVAL = 60;
 const WARM_UP_POINT_COUNT = 120;
 
 /**
- * Looks up the flight state at any point of a track in constant time. Wind and thermal gain depend
+ * Looks up the live state at any point of a track in constant time. Wind and thermal gain depend
  * on the whole flight before, so a lookup continues from a checkpoint of one complete replay.
  * Where there is no checkpoint yet, it replays only the preceding points and the gain is unknown.
  */
 export function createStateLookup(points) {
-  // Checkpoints and the cursor are `{ index, flightState, isComplete }`.
-  const origin = { index: -1, flightState: INITIAL_FLIGHT_STATE, isComplete: true };
+  // Checkpoints and the cursor are `{ index, state, isComplete }`.
+  const origin = { index: -1, state: INITIAL_LIVE_STATE, isComplete: true };
   const checkpoints = [];
   let cursor = origin;
 
@@ -22,13 +23,11 @@ export function createStateLookup(points) {
       return start;
     }
     const { isComplete } = start;
-    const flightState = points
-      .slice(start.index + 1, index + 1)
-      .reduce(replayTrackPoint, start.flightState);
+    const state = points.slice(start.index + 1, index + 1).reduce(replayTrackPoint, start.state);
     if (!isComplete) {
-      flightState.soaring = { ...flightState.soaring, thermalGainM: null };
+      state.soaring = { ...state.soaring, thermalGainM: null };
     }
-    return { index, flightState, isComplete };
+    return { index, state, isComplete };
   }
 
   function selectStart(index) {
@@ -43,9 +42,9 @@ export function createStateLookup(points) {
   }
 
   return {
-    getFlightState(index) {
+    getLiveState(index) {
       cursor = replayTo(selectStart(index), index);
-      return cursor.flightState;
+      return cursor.state;
     },
 
     /** Replays the whole track, and yields after each checkpoint. */

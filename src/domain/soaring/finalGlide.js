@@ -16,14 +16,14 @@ function calculateHeightAboveTarget({ fix }, target) {
  * Returns the height in meters above the target at the current glide ratio, without a safety
  * height. It is negative if the glide ends short, and null unless the pilot is gliding.
  */
-export function calculateArrivalHeight(flightState, target) {
+export function calculateArrivalHeight({ flightState, soaring, navigation: { target } }) {
   const heightM = calculateHeightAboveTarget(flightState, target);
-  const { glideRatio } = flightState.soaring;
+  const { glideRatio } = soaring;
   return heightM === null || glideRatio === null ? null : heightM - target.distanceM / glideRatio;
 }
 
 /** Returns the glide ratio that arrives SAFETY_HEIGHT_M above the target, or null if none does. */
-export function calculateRequiredGlideRatio(flightState, target) {
+export function calculateRequiredGlideRatio({ flightState, navigation: { target } }) {
   const heightM = calculateHeightAboveTarget(flightState, target);
   if (heightM === null || heightM <= SAFETY_HEIGHT_M) {
     return null;

@@ -108,7 +108,12 @@ export default {
     far: 'Far',
     noneNearby: 'None nearby',
     noLimit: 'None',
-    status: { loading: 'Loading…', noData: 'No airspace data here', noFix: 'No GPS' },
+    status: {
+      loading: 'Loading…',
+      noData: 'No airspace data here',
+      noFix: 'No GPS',
+      failed: 'Check failed',
+    },
     climbStatus: { unlimited: 'Nothing above', inside: 'In airspace', uncertain: 'Uncertain' },
   },
   check: {

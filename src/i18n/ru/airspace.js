@@ -120,7 +120,12 @@ export default {
     far: 'Далеко',
     noneNearby: 'Рядом зон нет',
     noLimit: 'Нет',
-    status: { loading: 'Загрузка…', noData: 'Нет данных о зонах', noFix: 'Нет GPS' },
+    status: {
+      loading: 'Загрузка…',
+      noData: 'Нет данных о зонах',
+      noFix: 'Нет GPS',
+      failed: 'Сбой проверки',
+    },
     climbStatus: { unlimited: 'Выше зон нет', inside: 'Вы в зоне', uncertain: 'Неизвестен' },
   },
   check: {

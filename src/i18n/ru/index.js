@@ -6,6 +6,7 @@ import common from './common';
 import files from './files';
 import flights from './flights';
 import fly from './fly';
+import live from './live';
 import maps from './maps';
 import meters from './meters';
 import preflight from './preflight';
@@ -26,6 +27,7 @@ export default {
   files,
   flights,
   fly,
+  live,
   maps,
   meters,
   preflight,

@@ -54,8 +54,8 @@ function StoredBookmarkForm({ bookmarkId }) {
 }
 
 function NewBookmarkForm({ setId }) {
-  const { instruments } = useServices();
-  const [initialFix] = useState(() => instruments.store.getState().fix);
+  const { live } = useServices();
+  const [initialFix] = useState(() => live.store.getState().flightState.fix);
   const bookmark = { setId, name: '', description: '', photoNames: [] };
   return <BookmarkForm bookmark={bookmark} initialPosition={initialFix} />;
 }

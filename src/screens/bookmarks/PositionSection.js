@@ -15,7 +15,7 @@ import PositionPicker from './PositionPicker';
 /** `fields` is the result of `useCoordinateFields`. */
 export default function PositionSection({ fields }) {
   const t = useTranslator();
-  const { instruments } = useServices();
+  const { live } = useServices();
   const hasMap = useMapComponents() !== null;
   const hasFix = useReadings(({ flightState }) => flightState.fix !== null);
   const [isPicking, setIsPicking] = useState(false);
@@ -37,7 +37,7 @@ export default function PositionSection({ fields }) {
               icon="locate-outline"
               label={t('bookmarks.position.current')}
               disabled={!hasFix}
-              onPress={() => fields.setPosition(instruments.store.getState().lastFix)}
+              onPress={() => fields.setPosition(live.store.getState().flightState.lastFix)}
             />
             {hasMap && (
               <Button

@@ -15,7 +15,7 @@ export function useFlyLayout(size, isTabBarHidden) {
   const isLandscape = useIsLandscape();
   const layoutKey = getLayoutKey(useSetting('transport'), isLandscape);
   const storedWidgets = useStore(useServices().widgetLayouts.store, (state) => state[layoutKey]);
-  const isCircling = useReadings(({ flightState }) => flightState.soaring.isCircling);
+  const isCircling = useReadings(({ soaring }) => soaring.isCircling);
   return useMemo(() => {
     // A visible tab bar is between the screen and the bottom inset.
     const bottom = isTabBarHidden ? insets.bottom : 0;

@@ -27,15 +27,15 @@ export function useIsFlyVisible() {
  * The copy stands still while the screen is hidden, and with it every meter and map layer.
  */
 export function useFlyStores() {
-  const { platform, settings, readings, flyDisplay } = useServices();
+  const { platform, settings, live, flyDisplay } = useServices();
   const isFocused = useIsFocused();
   const isVisible = useIsFlyVisible();
-  const [readingsStore] = useState(() => createStore(() => readings.store.getState()));
+  const [readingsStore] = useState(() => createStore(() => live.store.getState()));
   const [camera] = useState(() =>
     createFlyCamera({
       clock: platform.clock,
       settingsStore: settings.store,
-      readingsStore: readings.store,
+      readingsStore: live.store,
     }),
   );
 
@@ -48,10 +48,10 @@ export function useFlyStores() {
     if (!isVisible) {
       return undefined;
     }
-    const copyReadings = () => readingsStore.setState(readings.store.getState());
+    const copyReadings = () => readingsStore.setState(live.store.getState());
     copyReadings();
-    return readings.store.subscribe(copyReadings);
-  }, [isVisible, readings, readingsStore]);
+    return live.store.subscribe(copyReadings);
+  }, [isVisible, live, readingsStore]);
 
   useEffect(
     () =>

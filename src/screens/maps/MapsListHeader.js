@@ -12,12 +12,12 @@ import SourceCard from './SourceCard';
 export default function MapsListHeader() {
   const t = useTranslator();
   const navigation = useNavigation();
-  const { instruments, mapSources } = useServices();
+  const { live, mapSources } = useServices();
   const { sources, selectedSource, offeredRegion } = useStore(mapSources.store);
   const isConnected = useIsConnected();
 
   function getPosition() {
-    const [lon, lat] = getDefaultCamera(instruments.store.getState().lastFix).centerCoordinate;
+    const [lon, lat] = getDefaultCamera(live.store.getState().flightState.lastFix).centerCoordinate;
     return { lat, lon };
   }
 

@@ -24,7 +24,7 @@ import ZoomRangeSlider from './ZoomRangeSlider';
 /** Chooses the source, area and zooms of a download. `params.sourceId` replaces the Fly screen's. */
 export default function RegionSelectionScreen({ navigation, route }) {
   const t = useTranslator();
-  const { instruments, tileStore } = useServices();
+  const { live, tileStore } = useServices();
   const cameraRef = useRef(null);
   const [bbox, setBbox] = useState(null);
   const [chosenZooms, setChosenZooms] = useState(DEFAULT_ZOOMS);
@@ -42,7 +42,7 @@ export default function RegionSelectionScreen({ navigation, route }) {
   const plan = bbox && tileStore.estimateRegion(selection);
 
   function showPosition() {
-    const { lat, lon } = instruments.store.getState().lastFix;
+    const { lat, lon } = live.store.getState().flightState.lastFix;
     cameraRef.current?.setCamera({
       centerCoordinate: [lon, lat],
       animationMode: 'easeTo',

@@ -21,11 +21,13 @@ const INITIAL_FRACTIONS = { left: 0.08, top: 0.03, right: 0.92, bottom: 0.97 };
 
 /** A map that moves under a resizable frame. onChange receives the bbox inside the frame. */
 export default function SelectionMap({ insets, sourceId, cameraRef, onChange }) {
-  const { instruments } = useServices();
+  const { live } = useServices();
   const hasMap = useMapComponents() !== null;
   const [mapSize, handleLayout] = useLayoutSize();
   const [camera, setCamera] = useState(() => {
-    const { centerCoordinate, zoomLevel } = getDefaultCamera(instruments.store.getState().lastFix);
+    const { centerCoordinate, zoomLevel } = getDefaultCamera(
+      live.store.getState().flightState.lastFix,
+    );
     return { centerCoordinate, zoomLevel: Math.min(zoomLevel, INITIAL_ZOOM) };
   });
 

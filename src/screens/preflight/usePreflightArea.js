@@ -5,18 +5,18 @@ import { useRouteGuidance } from '../../hooks/useRoutes';
 
 /** Returns `{ route, bbox, positions }` of the active route, or else of the position, or else null. */
 export function usePreflightArea() {
-  const { instruments } = useServices();
+  const { live } = useServices();
   const route = useRouteGuidance((state) => state.activeRoute);
   // An expired fix is not used: it may be from home, before the drive to the launch.
   const [center, setCenter] = useState(() =>
-    updateAreaCenter(null, instruments.store.getState().fix),
+    updateAreaCenter(null, live.store.getState().flightState.fix),
   );
   useEffect(
     () =>
-      instruments.addFixListener(({ fix }) =>
+      live.addEventListener('fix', (_event, { flightState: { fix } }) =>
         setCenter((previousCenter) => updateAreaCenter(previousCenter, fix)),
       ),
-    [instruments],
+    [live],
   );
   return useMemo(() => {
     const points = route?.points ?? (center && [center]);

@@ -1,10 +1,6 @@
 import dayjs from 'dayjs';
-import { createStore } from 'zustand/vanilla';
-import { isAirTransport } from '../../config/transportTypes';
 import { MILLIS_PER_MINUTE } from '../../config/units';
-import { INITIAL_AIRSPACE_STATE, updateAirspaceState } from '../../domain/airspace/airspaceState';
-import { getSeverity, isAcknowledged } from '../../domain/airspace/warnings';
-import { createEmitter } from '../../utils/createEmitter';
+import { isAcknowledged } from '../../domain/airspace/warnings';
 
 const SHORT_ACKNOWLEDGEMENT_MILLIS = 5 * MILLIS_PER_MINUTE;
 
@@ -15,74 +11,12 @@ function calculateExpiryTime(now, duration) {
     : shortExpiryTime;
 }
 
-function isNewOrEscalated(alert, previousAlerts) {
-  const previous = previousAlerts.find(({ airspace }) => airspace === alert.airspace);
-  return getSeverity(alert.level) > getSeverity(previous?.level);
-}
-
-/**
- * Watches the airspace around the pilot. Its store is the state of `updateAirspaceState` plus
- * `alerts`, the warnings that are not acknowledged.
- */
-export function createAirspaceMonitor(dependencies) {
-  const {
-    platform,
-    settings,
-    instruments,
-    terrain,
-    routeGuidance,
-    airspaceLibrary,
-    airspaceSettings,
-  } = dependencies;
+/** The acknowledgements and the haptics of the pipeline's airspace step. */
+export function createAirspaceMonitor({ platform, live, airspaceSettings }) {
   const { clock, haptics } = platform;
-  const store = createStore(() => ({ ...INITIAL_AIRSPACE_STATE, alerts: [] }));
-  const alertEvents = createEmitter();
-
-  function refreshState() {
-    const { status, index } = airspaceLibrary.store.getState();
-    if (status === 'loading') {
-      return;
-    }
-    const previous = store.getState();
-    const { mutedCategories, acknowledgements } = airspaceSettings.store.getState();
-    const state = updateAirspaceState(previous, instruments.store.getState(), {
-      index,
-      mutedCategories,
-      target: routeGuidance.store.getState().target,
-      getElevation: terrain.getElevation,
-    });
-    const warnings = isAirTransport(settings.store.getState().transport) ? state.warnings : [];
-    const alerts = warnings.filter(
-      (warning) => !isAcknowledged(warning, acknowledgements[warning.airspace.id], clock.getTime()),
-    );
-    store.setState({ ...state, warnings, alerts }, true);
-    if (alerts.some((alert) => isNewOrEscalated(alert, previous.alerts))) {
-      haptics.playFeedback('warning');
-      alertEvents.emitEvent();
-    }
-  }
+  live.addEventListener('airspaceAlert', () => haptics.playFeedback('warning'));
 
   return {
-    store,
-
-    /** Calls `listener` whenever an alert appears or becomes more severe. */
-    addAlertListener: alertEvents.addListener,
-
-    startService() {
-      instruments.addFixListener(refreshState);
-      instruments.store.subscribe(({ fix }) => {
-        const { status, warnings } = store.getState();
-        // Without fixes, the instruments' ticks expire the position and the acknowledgements.
-        if (fix === null && (status === 'active' || warnings.length > 0)) {
-          refreshState();
-        }
-      });
-      [airspaceLibrary, airspaceSettings, settings].forEach((service) =>
-        service.store.subscribe(refreshState),
-      );
-      refreshState();
-    },
-
     /**
      * Silences `level` and the levels below it for one airspace, unless they are silent for longer
      * already. `duration` is 'short' or 'day'.

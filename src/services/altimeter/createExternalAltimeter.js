@@ -15,7 +15,7 @@ const UNPAIRED_STATE = { status: 'unpaired', deviceName: null, batteryPercent: n
  * 'connecting' (the first attempt since launch), 'connected' (pressure arrives) or 'disconnected'.
  */
 export function createExternalAltimeter(services) {
-  const { platform, bluetoothAccess, instruments, recorder } = services;
+  const { platform, bluetoothAccess, live, recorder } = services;
   const { appState, clock } = platform;
   const store = createStore(() => UNPAIRED_STATE);
   const pairing = createPersistedStore(services, {
@@ -99,7 +99,7 @@ export function createExternalAltimeter(services) {
       bluetoothAccess.store.subscribe(handleBluetoothState);
       clock.startInterval(checkConnection, CHECK_INTERVAL_MILLIS);
       // Android stops timers in the background, but fixes and Bluetooth events still arrive.
-      instruments.addFixListener(checkConnection);
+      live.addEventListener('fix', checkConnection);
       await pairing.loadValues();
       if (getPairedDevice() !== null) {
         publishStatus('connecting');

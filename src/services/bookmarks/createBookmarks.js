@@ -1,5 +1,4 @@
 import { MAX_BOOKMARK_PHOTO_COUNT } from '../../config/limits';
-import { isSamePosition } from '../../domain/geo/isSamePosition';
 import { calculateDistance } from '../../domain/geo/sphere';
 
 // The set that collects the bookmarks made on the Fly screen, whatever the user renames it to.
@@ -8,24 +7,13 @@ const QUICK_SET_ID = '00000000-0000-4000-8000-000000000000';
 // An imported elevation no longer applies once its bookmark has moved farther than this.
 const MAX_ELEVATION_OFFSET_M = 30;
 
-export function isGoToDestination(bookmark, destination) {
-  return destination !== null && isSamePosition(bookmark, destination);
-}
-
 /** The edits that involve more than the database. */
-export function createBookmarks({
-  bookmarkRepository,
-  photoStore,
-  instruments,
-  routeGuidance,
-  settings,
-}) {
-  const isTarget = (bookmark) =>
-    isGoToDestination(bookmark, routeGuidance.store.getState().destination);
+export function createBookmarks({ bookmarkRepository, photoStore, live, goTo, settings }) {
+  const isTarget = (bookmark) => bookmark.id === goTo.store.getState().destination?.bookmarkId;
 
   async function releaseBookmarks(deletedBookmarks) {
     if (deletedBookmarks.some(isTarget)) {
-      await routeGuidance.cancelGoTo();
+      await goTo.clearDestination();
     }
     await photoStore.deleteUnusedPhotos(
       deletedBookmarks.flatMap((bookmark) => bookmark.photoNames),
@@ -56,7 +44,7 @@ export function createBookmarks({
       const bookmark = { ...fields, altM: hasMoved ? null : previous.altM };
       await bookmarkRepository.updateBookmark(bookmarkId, bookmark);
       if (isTarget(previous)) {
-        await routeGuidance.goToPlace(bookmark);
+        await goTo.setDestination({ ...bookmark, bookmarkId });
       }
       await photoStore.deleteUnusedPhotos(previous.photoNames);
       return bookmarkId;
@@ -64,7 +52,7 @@ export function createBookmarks({
 
     /** Resolves with the id of the bookmark, or with null without a current fix. */
     async bookmarkCurrentPosition() {
-      const { fix } = instruments.store.getState();
+      const { fix } = live.store.getState().flightState;
       if (fix === null) {
         return null;
       }

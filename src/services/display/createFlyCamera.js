@@ -47,7 +47,7 @@ export function createFlyCamera({
   let isUserControlled = false;
   let wasAutorotating = settingsStore.getState().autorotate;
 
-  function selectView({ lastFix, soaring }, { thermalZoom, transport }) {
+  function selectView({ flightState: { lastFix }, soaring }, { thermalZoom, transport }) {
     if (lastFix === null) {
       return;
     }
@@ -68,7 +68,7 @@ export function createFlyCamera({
       cruiseView.headingDeg = null;
     }
     if (isFollowing) {
-      selectView(readings.flightState, settings);
+      selectView(readings, settings);
     }
     const automaticDeg = settings.autorotate ? selectMapHeading(readings, settings.compass) : 0;
     return {

@@ -9,7 +9,7 @@ export function createFileImport({
   messages,
   settings,
   recorder,
-  instruments,
+  live,
   importers,
   importDialogs,
   importedFileRepository,
@@ -112,8 +112,7 @@ export function createFileImport({
 
   function updateFlightStatus() {
     queue.setInFlight(
-      recorder.store.getState().flight !== null ||
-        Boolean(instruments.store.getState().soaring?.isAirborne),
+      recorder.store.getState().flight !== null || live.store.getState().phase.isInFlight,
     );
   }
 
@@ -139,7 +138,9 @@ export function createFileImport({
 
     async startService() {
       updateFlightStatus();
-      [recorder, instruments].forEach((service) => service.store.subscribe(updateFlightStatus));
+      recorder.store.subscribe(updateFlightStatus);
+      live.addEventListener('takeoff', updateFlightStatus);
+      live.addEventListener('landing', updateFlightStatus);
       await fileSystem.deleteEntry(importsDirectoryUri);
       await fileSystem.deleteEntry(incomingFiles.pickerDirectoryUri);
       incomingFiles.addListener((file) =>

@@ -15,13 +15,7 @@ function getLastDelivery(flight) {
  * Takes fixes from the watcher and the task to the instruments and the recorder.
  * Its store says whether the clock of the fixes has jumped during the current recording.
  */
-export function createFixProcessor({
-  platform,
-  messages,
-  instruments,
-  recorder,
-  startHeadlessServices,
-}) {
+export function createFixProcessor({ platform, messages, live, recorder, startHeadlessServices }) {
   const { clock } = platform;
   const store = createStore(() => ({ hasClockJumped: false }));
   let timestampFilter = createTimestampFilter();
@@ -60,15 +54,9 @@ export function createFixProcessor({
       return createTrackPoint(fix);
     }
     instrumentTime = fix.t;
-    try {
-      const flightState = instruments.addSample({ type: 'fix', t: receivedAt, fix, stream });
-      // flightState.fix can have a derived speed, with which a position jump would set the maximum.
-      return createTrackPoint(fix, flightState);
-    } catch (error) {
-      // A fault in an instrument or a warning must not cost the track.
-      messages.showError(error);
-      return createTrackPoint(fix);
-    }
+    const { flightState } = live.addSample({ type: 'fix', t: receivedAt, fix, stream });
+    // flightState.fix can have a derived speed, with which a position jump would set the maximum.
+    return createTrackPoint(fix, flightState);
   }
 
   function processFixes(batch, stream) {

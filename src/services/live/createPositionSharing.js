@@ -2,7 +2,7 @@
 const COORDINATE_DECIMAL_COUNT = 5;
 
 /** Sends the pilot's position to a retrieve driver, as text that fits any messenger or an SMS. */
-export function createPositionSharing({ platform, settings, messages, instruments }) {
+export function createPositionSharing({ platform, settings, messages, live }) {
   function buildText(fix, isCurrent) {
     const t = settings.getTranslator();
     // Map apps accept only a decimal point, whatever the language.
@@ -20,7 +20,7 @@ export function createPositionSharing({ platform, settings, messages, instrument
 
   return {
     async sharePosition() {
-      const { fix, lastFix } = instruments.store.getState();
+      const { fix, lastFix } = live.store.getState().flightState;
       if (lastFix === null) {
         messages.showMessage('soaring.sharing.noPosition');
         return;

@@ -12,7 +12,7 @@ const ACCESS_CHECK_INTERVAL_MILLIS = 5000;
  * `signal` in the store is 'searching', 'timedOut' (no fix since launch), 'fixed' or 'lost'.
  */
 export function createSensorInput(dependencies) {
-  const { platform, settings, messages, locationAccess, instruments, recorder, fixProcessor } =
+  const { platform, settings, messages, locationAccess, live, recorder, fixProcessor } =
     dependencies;
   const { appState, barometer, clock, location } = platform;
   const store = createStore(() => ({ signal: 'searching' }));
@@ -51,7 +51,7 @@ export function createSensorInput(dependencies) {
     if (riskAccepted && !isBarometerStarted) {
       isBarometerStarted = true;
       barometer.addListener(({ t, pressureHpa }) =>
-        instruments.addSample({ type: 'pressure', source: 'phone', t, pressureHpa }),
+        live.addSample({ type: 'pressure', source: 'phone', t, pressureHpa }),
       );
     }
   }
@@ -64,7 +64,7 @@ export function createSensorInput(dependencies) {
     return hasTimedOut ? 'timedOut' : 'searching';
   }
 
-  function updateSignal(flightState) {
+  function updateSignal({ flightState }) {
     const signal = getSignal(flightState);
     if (signal !== store.getState().signal) {
       store.setState({ signal });
@@ -72,12 +72,12 @@ export function createSensorInput(dependencies) {
   }
 
   function expireReadings() {
-    instruments.addSample({ type: 'tick', t: clock.getTime() });
+    live.addSample({ type: 'tick', t: clock.getTime() });
   }
 
   // Location can be switched off from the system's quick settings without leaving the app.
   function checkAccessWithoutFix() {
-    if (appState.isActive() && instruments.store.getState().fix === null) {
+    if (appState.isActive() && live.store.getState().flightState.fix === null) {
       locationAccess.refreshAccess().catch(messages.showError);
     }
   }
@@ -92,7 +92,7 @@ export function createSensorInput(dependencies) {
 
   async function startService() {
     await locationAccess.refreshAccess().catch(messages.showError);
-    instruments.store.subscribe(updateSignal);
+    live.store.subscribe(updateSignal);
     settings.store.subscribe(startBarometer);
     appState.addListener(handleAppStateChange);
     locationAccess.store.subscribe(({ problem }, previous) => {

@@ -3,14 +3,6 @@ import { createReplay } from '../../domain/replay/createReplay';
 import { clampNumber } from '../../utils/clampNumber';
 import { runStepsInSlices } from '../../utils/runSteps';
 
-// The active route, the compass and airspace warnings belong to the present, not to a recording.
-const UNRECORDED_READINGS = {
-  target: null,
-  isRouteFinished: false,
-  deviceHeading: null,
-  airspace: null,
-};
-
 // Faster numbers cannot be read, and rendering them and the trail is most of the cost of a frame.
 const PUBLISH_INTERVAL_MILLIS = 150;
 
@@ -36,7 +28,7 @@ export function createPlayer({ points, initialTime, speedFactor, clock, terrain 
     const readings = replay.getReadings(time);
     const { fix } = readings.flightState;
     const groundElevationM = fix && terrain.getElevation(fix);
-    return { ...UNRECORDED_READINGS, ...readings, groundElevationM };
+    return { ...readings, groundElevationM };
   }
 
   /** Decodes the terrain under the shown point, and repeats if that point has changed meanwhile. */
@@ -70,8 +62,8 @@ export function createPlayer({ points, initialTime, speedFactor, clock, terrain 
   function* buildCheckpoints() {
     const steps = replay.buildCheckpoints();
     while (isOpen && !steps.next().done) {
-      const { soaring } = replay.getReadings(time).flightState;
-      if (soaring !== frameStore.getState().flightState.soaring) {
+      const { soaring } = replay.getReadings(time);
+      if (soaring !== frameStore.getState().soaring) {
         updateFrame();
       }
       yield;

@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { isAtPoint } from '../../domain/route/pointAdvance';
 import { createPersistedStore } from '../settings/createPersistedStore';
 
 const DESTINATION_SCHEMA = v.object({
@@ -7,33 +6,28 @@ const DESTINATION_SCHEMA = v.object({
   lat: v.number(),
   lon: v.number(),
   altM: v.nullable(v.number()),
+  bookmarkId: v.nullable(v.string()),
 });
 
 const STORAGE = {
   key: 'goTo',
   fields: { destination: { schema: v.nullable(DESTINATION_SCHEMA), defaultValue: null } },
+  migrations: [
+    ({ destination }) => ({
+      destination: destination ? { ...destination, bookmarkId: null } : null,
+    }),
+  ],
 };
 
-/** A direct destination. It stays after the arrival, because a pilot circles down over a landing. */
-export function createGoTo(services) {
-  const { store, loadValues, updateValues } = createPersistedStore(services, STORAGE);
-  let reachedDestination = null;
-
+/** A direct destination, which suspends the active route. */
+export function createGoTo({ platform, messages }) {
+  const { store, loadValues, updateValues } = createPersistedStore({ platform, messages }, STORAGE);
   return {
     store,
-    loadDestination: loadValues,
-    setDestination: ({ name, lat, lon, altM = null }) =>
-      updateValues({ destination: { name, lat, lon, altM } }),
+    startService: loadValues,
+    /** With bookmarkId, the destination follows that bookmark's edits and deletion. */
+    setDestination: ({ name, lat, lon, altM = null, bookmarkId = null }) =>
+      updateValues({ destination: { name, lat, lon, altM, bookmarkId } }),
     clearDestination: () => updateValues({ destination: null }),
-
-    /** Returns whether `fix` is the first one at the destination. */
-    applyFix(fix) {
-      const { destination } = store.getState();
-      if (destination === reachedDestination || !isAtPoint(fix, destination)) {
-        return false;
-      }
-      reachedDestination = destination;
-      return true;
-    },
   };
 }

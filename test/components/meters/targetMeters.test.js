@@ -18,10 +18,14 @@ function selectValues(type, overrides) {
     ...INITIAL_FLIGHT_STATE,
     fix: createFix({ gpsAltM: 2400 }),
     courseDeg: 70,
-    soaring: { ...INITIAL_FLIGHT_STATE.soaring, glideRatio: 10 },
   };
   return TARGET_METERS[type].selectValues(
-    { flightState, target: TARGET, deviceHeading: null, isRouteFinished: false, ...overrides },
+    {
+      flightState,
+      soaring: { glideRatio: 10 },
+      deviceHeading: null,
+      navigation: { target: TARGET, isFinished: false, ...overrides },
+    },
     { formatter: getFormatter('en', 'metric'), t: getTranslator('en') },
   );
 }
@@ -50,5 +54,5 @@ test.each(['targetDistance', 'targetTime'])('%s shows a dash without a target', 
 });
 
 test.each(['targetDistance', 'targetTime'])('%s shows the finished state', (type) => {
-  expect(selectValues(type, { target: null, isRouteFinished: true }).value).toBe('Finish');
+  expect(selectValues(type, { target: null, isFinished: true }).value).toBe('Finish');
 });

@@ -1,9 +1,6 @@
 import assert from 'node:assert/strict';
-import {
-  INITIAL_FLIGHT_STATE,
-  updateFlightState,
-} from '../../../src/domain/instruments/flightState';
 import { parseIgc } from '../../../src/formats/igc/parseIgc';
+import { listLiveStates, listPointSamples } from '../../support/liveState';
 import { hasOnlyFiniteNumbers } from '../../support/soaring';
 import { assertClose } from '../assertions';
 
@@ -47,24 +44,17 @@ function getAltitude({ baroAltM, gpsAltM }) {
 function findPhaseChanges(points) {
   const takeoffs = [];
   const landings = [];
-  let flightState = INITIAL_FLIGHT_STATE;
-  for (const fix of points) {
-    const wasAirborne = flightState.soaring.isAirborne;
-    flightState = applyPoint(flightState, fix);
-    const { motion, ...values } = flightState.soaring;
+  let wasAirborne = false;
+  for (const {
+    flightState: { fix },
+    soaring,
+  } of listLiveStates(points.flatMap(listPointSamples))) {
+    const { motion, ...values } = soaring;
     assert.ok(hasOnlyFiniteNumbers(values), `a soaring value is not finite at t ${fix.t}`);
     if (values.isAirborne !== wasAirborne) {
       (wasAirborne ? landings : takeoffs).push(points.find(({ t }) => t >= motion.phase.changedAt));
     }
+    wasAirborne = values.isAirborne;
   }
   return { takeoffs, landings };
-}
-
-function applyPoint(flightState, fix) {
-  const config = { qnhHpa: 1013.25, hasCurrentQnh: false };
-  const { t, pressureHpa } = fix;
-  return [
-    { type: 'pressure', source: 'phone', t, pressureHpa },
-    { type: 'fix', stream: 'task', t, fix },
-  ].reduce((state, sample) => updateFlightState(state, sample, config), flightState);
 }

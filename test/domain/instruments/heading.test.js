@@ -12,8 +12,8 @@ function createReadings({ speedMs = 10, isCircling = false, trueDeg = 104 } = {}
     flightState: {
       fix: createFix({ headingDeg: 80, speedMs }),
       courseDeg: 80,
-      soaring: { isCircling },
     },
+    soaring: { isCircling },
     deviceHeading: { magneticDeg: 100, trueDeg },
   };
 }

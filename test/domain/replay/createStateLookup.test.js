@@ -1,7 +1,5 @@
-import {
-  INITIAL_FLIGHT_STATE,
-  replayTrackPoint,
-} from '../../../src/domain/instruments/flightState';
+import { INITIAL_LIVE_STATE } from '../../../src/domain/live/updateLiveState';
+import { replayTrackPoint } from '../../../src/domain/replay/replayTrackPoint';
 import { createStateLookup } from '../../../src/domain/replay/createStateLookup';
 import { runSteps } from '../../../src/utils/runSteps';
 import { simulateFlight } from '../../simulator/simulateFlight';
@@ -18,24 +16,24 @@ function createCompleteLookup(trackPoints = points) {
 }
 
 function replayFromStart(index) {
-  return points.slice(0, index + 1).reduce(replayTrackPoint, INITIAL_FLIGHT_STATE);
+  return points.slice(0, index + 1).reduce(replayTrackPoint, INITIAL_LIVE_STATE);
 }
 
 test('gives the state of an uninterrupted replay after any seek', () => {
   const lookup = createCompleteLookup();
   const indexes = [GLIDE_INDEX, 0, THERMAL_INDEX, THERMAL_INDEX - 1, THERMAL_INDEX + 2, 899];
 
-  expect(indexes.map(lookup.getFlightState)).toEqual(indexes.map(replayFromStart));
+  expect(indexes.map(lookup.getLiveState)).toEqual(indexes.map(replayFromStart));
 });
 
 test('knows the wind five minutes into a glide, right after a seek', () => {
-  const { wind } = createCompleteLookup().getFlightState(GLIDE_INDEX).soaring;
+  const { wind } = createCompleteLookup().getLiveState(GLIDE_INDEX).soaring;
 
   expect(wind.speedMs).toBeCloseTo(3, 0);
 });
 
 test('shows circling but no partial gain before the checkpoints exist', () => {
-  const { soaring } = createStateLookup(points).getFlightState(THERMAL_INDEX);
+  const { soaring } = createStateLookup(points).getLiveState(THERMAL_INDEX);
 
   expect(soaring).toMatchObject({ isCircling: true, thermalGainM: null });
 });
@@ -52,7 +50,7 @@ test('reads at most 60 points for a seek', () => {
   );
   readCount = 0;
 
-  lookup.getFlightState(899);
+  lookup.getLiveState(899);
 
   expect(readCount).toBeLessThanOrEqual(60);
 });

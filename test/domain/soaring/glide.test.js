@@ -5,8 +5,11 @@ import {
 import { CIRCLE, GLIDE, simulateManeuvers, STAND } from '../../simulator/simulateManeuvers';
 import { flyManeuvers, replaySoaringStates } from '../../support/soaring';
 
-const FLIGHT_STATE = { fix: { gpsAltM: 2000 }, soaring: { glideRatio: 8 } };
 const TARGET = { distanceM: 6000, elevationM: 700 };
+
+function createState(target, { gpsAltM = 2000, glideRatio = 8 } = {}) {
+  return { flightState: { fix: { gpsAltM } }, soaring: { glideRatio }, navigation: { target } };
+}
 
 describe('glide ratio', () => {
   test('is the ground distance per height lost', () => {
@@ -44,37 +47,35 @@ describe('glide ratio', () => {
 
 describe('arrival height', () => {
   test('is the height above the target at the current glide ratio', () => {
-    expect(calculateArrivalHeight(FLIGHT_STATE, TARGET)).toBe(550);
+    expect(calculateArrivalHeight(createState(TARGET))).toBe(550);
   });
 
   test('is negative when the glide ends short', () => {
-    expect(calculateArrivalHeight(FLIGHT_STATE, { ...TARGET, distanceM: 16_000 })).toBe(-700);
+    expect(calculateArrivalHeight(createState({ ...TARGET, distanceM: 16_000 }))).toBe(-700);
   });
 
   test('is null without a glide ratio', () => {
-    const flightState = { ...FLIGHT_STATE, soaring: { glideRatio: null } };
-
-    expect(calculateArrivalHeight(flightState, TARGET)).toBeNull();
+    expect(calculateArrivalHeight(createState(TARGET, { glideRatio: null }))).toBeNull();
   });
 });
 
 describe('required glide ratio', () => {
   test('keeps 300 m above the target', () => {
-    expect(calculateRequiredGlideRatio(FLIGHT_STATE, TARGET)).toBe(6);
+    expect(calculateRequiredGlideRatio(createState(TARGET))).toBe(6);
   });
 
   test('is null below that height', () => {
-    expect(calculateRequiredGlideRatio(FLIGHT_STATE, { ...TARGET, elevationM: 1750 })).toBeNull();
+    expect(calculateRequiredGlideRatio(createState({ ...TARGET, elevationM: 1750 }))).toBeNull();
   });
 });
 
 describe.each([calculateArrivalHeight, calculateRequiredGlideRatio])('%p', (calculateValue) => {
   test.each([
-    ['a target', FLIGHT_STATE, null],
-    ["the target's elevation", FLIGHT_STATE, { ...TARGET, elevationM: null }],
-    ['a current fix', { ...FLIGHT_STATE, fix: null }, TARGET],
-    ['a GPS altitude', { ...FLIGHT_STATE, fix: { gpsAltM: null } }, TARGET],
-  ])('is null without %s', (_missingValue, flightState, target) => {
-    expect(calculateValue(flightState, target)).toBeNull();
+    ['a target', createState(null)],
+    ["the target's elevation", createState({ ...TARGET, elevationM: null })],
+    ['a current fix', { ...createState(TARGET), flightState: { fix: null } }],
+    ['a GPS altitude', createState(TARGET, { gpsAltM: null })],
+  ])('is null without %s', (_missingValue, state) => {
+    expect(calculateValue(state)).toBeNull();
   });
 });

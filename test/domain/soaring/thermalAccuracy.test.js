@@ -1,42 +1,39 @@
 import { median, range, sum } from 'd3-array';
 import { projectToPlane } from '../../../src/domain/geo/localPlane';
-import {
-  INITIAL_FLIGHT_STATE,
-  updateFlightState,
-} from '../../../src/domain/instruments/flightState';
 import { simulateThermal } from '../../simulator/simulateThermal';
 import { LAUNCH_POSITION } from '../../support/fixes';
+import { listLiveStates } from '../../support/liveState';
 
 // The constants of the estimators were chosen on the seeds from 10,000 on.
 const SEEDS = range(1, 201);
-const INSTRUMENT_CONFIG = { qnhHpa: 1013.25, hasCurrentQnh: false };
 
-/** Returns the thermal's ground truth and the flight state at each fix. */
+/** Returns the thermal's ground truth and the live state at each fix. */
 function flyThermal(seed, circleCount) {
   const { samples, ...truth } = simulateThermal({ seed, circleCount });
-  let flightState = INITIAL_FLIGHT_STATE;
-  const flightStates = samples.flatMap((sample) => {
-    flightState = updateFlightState(flightState, sample, INSTRUMENT_CONFIG);
-    return sample.type === 'fix' ? [flightState] : [];
-  });
-  return { ...truth, flightStates };
+  return { ...truth, states: listLiveStates(samples) };
 }
 
 function measureError(estimate, expected) {
   return estimate ? Math.hypot(estimate.x - expected.x, estimate.y - expected.y) : Infinity;
 }
 
-function locateEstimatedCore(flightStates) {
-  const { fix, soaring } = flightStates.at(-1);
+function locateEstimatedCore(states) {
+  const {
+    flightState: { fix },
+    soaring,
+  } = states.at(-1);
   const { x, y } = projectToPlane(LAUNCH_POSITION, fix);
   return soaring.thermalCore && { x: x + soaring.thermalCore.x, y: y + soaring.thermalCore.y };
 }
 
 /** The centroid of the last 60 drifted fixes, weighted by climb × exp(−age^1.5 / 300). */
-function locateXcsoarCore(flightStates) {
-  const { now, soaring } = flightStates.at(-1);
+function locateXcsoarCore(states) {
+  const {
+    flightState: { now },
+    soaring,
+  } = states.at(-1);
   const drift = soaring.wind.velocity;
-  const terms = flightStates.slice(-60).map(({ fix, varioMs }) => {
+  const terms = states.slice(-60).map(({ flightState: { fix, varioMs } }) => {
     const ageS = (now - fix.t) / 1000;
     const { x, y } = projectToPlane(LAUNCH_POSITION, fix);
     const weight = Math.max(-0.1, varioMs ?? 0) * Math.exp(-(ageS ** 1.5) / 300);
@@ -47,13 +44,12 @@ function locateXcsoarCore(flightStates) {
 }
 
 function measureMedianCoreError(thermals, locateCore) {
-  return median(thermals, ({ flightStates, core }) => measureError(locateCore(flightStates), core));
+  return median(thermals, ({ states, core }) => measureError(locateCore(states), core));
 }
 
 test('the wind is within 2.5 km/h after two circles in 90% of the thermals', () => {
   const errorsKmh = SEEDS.map((seed) => flyThermal(seed, 2)).map(
-    ({ flightStates, wind }) =>
-      3.6 * measureError(flightStates.at(-1).soaring.wind?.velocity, wind),
+    ({ states, wind }) => 3.6 * measureError(states.at(-1).soaring.wind?.velocity, wind),
   );
 
   expect(errorsKmh.filter((errorKmh) => errorKmh <= 2.5).length).toBeGreaterThanOrEqual(180);

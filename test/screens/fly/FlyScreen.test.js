@@ -95,7 +95,7 @@ describe('rendering cost', () => {
   ])('does no map or meter work %s', async (_, hideScreen) => {
     const services = await renderFlyScreen();
     await act(() => services.recorder.startRecording());
-    await act(async () => services.routeGuidance.goToPlace({ name: 'Goal', lat: 48, lon: 11 }));
+    await act(async () => services.goTo.setDestination({ name: 'Goal', lat: 48, lon: 11 }));
     const selectors = Object.values(METERS).map((meter) => spyOnMethod(meter, 'selectValues'));
     await emitFixes(services, range(3));
     await act(() => hideScreen(services));
@@ -179,7 +179,7 @@ describe('meters', () => {
     const services = await renderFlyScreen();
     await emitFixes(services, [0]);
 
-    act(() => services.terrain.store.setState({ groundElevationM: 1188 }));
+    act(() => services.live.store.setState({ groundElevationM: 1188 }));
 
     expect(screen.getByLabelText('Above ground: 712 m')).toBeOnTheScreen();
   });
@@ -191,9 +191,9 @@ describe('meters', () => {
   });
 
   test('replaces the trip meters by the target while there is one', async () => {
-    const { routeGuidance } = await renderFlyScreen();
+    const { goTo } = await renderFlyScreen();
 
-    await act(async () => routeGuidance.goToPlace({ name: 'Goal', lat: 48, lon: 11 }));
+    await act(async () => goTo.setDestination({ name: 'Goal', lat: 48, lon: 11 }));
 
     expect(screen.getByText('GOAL')).toBeOnTheScreen();
     expect(screen.queryByLabelText(/^Duration:/)).not.toBeOnTheScreen();

@@ -5,8 +5,8 @@ const FAR = { x: -1500 };
 const NEAR = { x: -400 };
 const INSIDE = { x: 400 };
 
-function acknowledgeFirstAlert({ airspaceMonitor }, duration) {
-  const [{ airspace, level }] = airspaceMonitor.store.getState().alerts;
+function acknowledgeFirstAlert({ airspaceMonitor, live }, duration) {
+  const [{ airspace, level }] = live.store.getState().airspace.alerts;
   return airspaceMonitor.acknowledgeWarning({ airspaceId: airspace.id, level }, duration);
 }
 
@@ -55,7 +55,7 @@ describe('alerts', () => {
 
     await services.airspaceSettings.setCategoryWarning('D', false);
 
-    expect(services.airspaceMonitor.store.getState().alerts).toEqual([]);
+    expect(services.live.store.getState().airspace.alerts).toEqual([]);
   });
 });
 
@@ -117,7 +117,7 @@ describe('acknowledgement', () => {
 
     await acknowledgeFirstAlert(services, 'day');
 
-    expect(services.airspaceMonitor.store.getState().alerts).toMatchObject([
+    expect(services.live.store.getState().airspace.alerts).toMatchObject([
       { airspace: { name: 'FARTHER' } },
     ]);
   });
@@ -128,7 +128,7 @@ describe('acknowledgement', () => {
 
     await hoverAt(services, NEAR, 400);
 
-    expect(services.airspaceMonitor.store.getState()).toMatchObject({
+    expect(services.live.store.getState().airspace).toMatchObject({
       warnings: [{ level: 'near' }],
       alerts: [],
     });
@@ -136,7 +136,7 @@ describe('acknowledgement', () => {
 
   test('for the day is not shortened by a short one', async () => {
     const services = await createAcknowledgedServices(NEAR, 'day');
-    const [{ airspace, level }] = services.airspaceMonitor.store.getState().warnings;
+    const [{ airspace, level }] = services.live.store.getState().airspace.warnings;
 
     await services.airspaceMonitor.acknowledgeWarning({ airspaceId: airspace.id, level }, 'short');
 
@@ -159,7 +159,7 @@ describe('without a position or data', () => {
 
     services.platform.clock.advanceTime(6000);
 
-    expect(services.airspaceMonitor.store.getState()).toMatchObject({
+    expect(services.live.store.getState().airspace).toMatchObject({
       status: 'noFix',
       nearest: null,
       climbLimit: null,
@@ -172,7 +172,7 @@ describe('without a position or data', () => {
 
     services.platform.clock.advanceTime(120_000);
 
-    expect(services.airspaceMonitor.store.getState()).toMatchObject({
+    expect(services.live.store.getState().airspace).toMatchObject({
       status: 'noFix',
       alerts: [{ level: 'near' }],
     });
@@ -183,6 +183,6 @@ describe('without a position or data', () => {
 
     await hoverAt(services, FAR);
 
-    expect(services.airspaceMonitor.store.getState().status).toBe('noData');
+    expect(services.live.store.getState().airspace.status).toBe('noData');
   });
 });

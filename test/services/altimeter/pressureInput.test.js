@@ -30,9 +30,9 @@ const TEXT_PACKET = new TextEncoder().encode(buildLk8ex1Line(845.56));
 const LXWP0_LINE = '$LXWP0,N,,1500.0,1.25,,,,,,215,,*59\r\n';
 
 /** Returns an array of the current flight state that also receives every later one. */
-function collectFlightStates({ instruments }) {
-  const flightStates = [instruments.store.getState()];
-  instruments.store.subscribe((flightState) => flightStates.push(flightState));
+function collectFlightStates({ live }) {
+  const flightStates = [live.store.getState().flightState];
+  live.store.subscribe(({ flightState }) => flightStates.push(flightState));
   return flightStates;
 }
 
@@ -164,7 +164,7 @@ describe('a 50 Hz device', () => {
   }
 
   test('updates the readings five times a second, beside the 1 Hz tick', async () => {
-    expect(await streamFor10Seconds(({ readings }) => readings.store)).toHaveBeenCalledTimes(60);
+    expect(await streamFor10Seconds(({ live }) => live.store)).toHaveBeenCalledTimes(60);
   });
 
   test('never updates the status', async () => {

@@ -89,21 +89,28 @@ describe('Go to', () => {
 
   beforeEach(async () => {
     bookmarkId = await saveBookmark();
-    await services.routeGuidance.goToPlace(
-      await services.bookmarkRepository.getBookmark(bookmarkId),
-    );
+    await services.goTo.setDestination({
+      ...(await services.bookmarkRepository.getBookmark(bookmarkId)),
+      bookmarkId,
+    });
   });
 
   test('follows its bookmark to a new position', async () => {
     await saveBookmark({ bookmarkId, lat: 47.5 });
 
-    expect(services.routeGuidance.store.getState().destination.lat).toBe(47.5);
+    expect(services.goTo.store.getState().destination.lat).toBe(47.5);
+  });
+
+  test('stays when another bookmark at the same position is deleted', async () => {
+    await services.bookmarks.deleteBookmark(await saveBookmark());
+
+    expect(services.goTo.store.getState().destination.bookmarkId).toBe(bookmarkId);
   });
 
   test('ends when its bookmark is deleted', async () => {
     await services.bookmarks.deleteBookmark(bookmarkId);
 
-    expect(services.routeGuidance.store.getState().destination).toBeNull();
+    expect(services.goTo.store.getState().destination).toBeNull();
   });
 });
 

@@ -25,7 +25,7 @@ function createConnectedCamera(settings) {
   function emitFix({ lat = 47, courseDeg = 0, isCircling = false, delayMillis = 1000 } = {}) {
     clock.advanceTime(delayMillis);
     const lastFix = { lat, lon: 11 };
-    readingsStore.setState({ flightState: { lastFix, courseDeg, soaring: { isCircling } } });
+    readingsStore.setState({ flightState: { lastFix, courseDeg }, soaring: { isCircling } });
   }
 
   function setCamera(stop) {

@@ -16,15 +16,15 @@ test.each([
 });
 
 test('the instruments get fixes without a recording', async () => {
-  const { platform, instruments } = await createTestServices();
+  const { platform, live } = await createTestServices();
 
   await platform.location.emitFix(createFix({ gpsAltM: 2396 }));
 
-  expect(instruments.store.getState().altitudeM).toBe(2396);
+  expect(live.store.getState().flightState.altitudeM).toBe(2396);
 });
 
 test('a cached position is not shown on return to the foreground', async () => {
-  const { platform, instruments } = await createTestServices();
+  const { platform, live } = await createTestServices();
   await platform.location.emitFix(createFixAt(0));
   await platform.appState.setActive(false);
   platform.clock.advanceTime(600_000);
@@ -32,7 +32,7 @@ test('a cached position is not shown on return to the foreground', async () => {
 
   await platform.location.emitFix(createFixAt(1));
 
-  expect(instruments.store.getState().fix).toBeNull();
+  expect(live.store.getState().flightState.fix).toBeNull();
 });
 
 test('the signal is lost 6 s after the last fix', async () => {

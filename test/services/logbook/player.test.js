@@ -87,7 +87,7 @@ test('shows the whole thermal gain once it has replayed the flight in the backgr
   await player.openPlayer();
 
   const expectedGainM = points[380].baroAltM - points[50].baroAltM;
-  const { thermalGainM } = player.frameStore.getState().flightState.soaring;
+  const { thermalGainM } = player.frameStore.getState().soaring;
   expect(Math.abs(thermalGainM - expectedGainM)).toBeLessThan(15);
 });
 

@@ -110,9 +110,9 @@ describe('batches', () => {
   });
 
   test('a late batch does not move the displayed position back', async () => {
-    const { instruments } = await deliverBatches([[30], [10]]);
+    const { live } = await deliverBatches([[30], [10]]);
 
-    expect(instruments.store.getState().fix.t).toBe(TEST_START_TIME + 30_000);
+    expect(live.store.getState().flightState.fix.t).toBe(TEST_START_TIME + 30_000);
   });
 });
 

@@ -35,9 +35,9 @@ describe('a full disk', () => {
   });
 
   test('makes the distance unknown instead of stale', async () => {
-    const { readings } = await recordOntoFullDisk();
+    const { live } = await recordOntoFullDisk();
 
-    expect(readings.store.getState().trip.distanceM).toBeNull();
+    expect(live.store.getState().trip.distanceM).toBeNull();
   });
 
   test('loses no point when it lasts for ten minutes', async () => {
@@ -172,7 +172,7 @@ test('a position jump at rest does not raise the maximum speed', async () => {
 
 test('an instrument that throws does not stop the recording', async () => {
   const services = await startTestRecording();
-  services.instruments.addFixListener(() => {
+  services.live.addEventListener('fix', () => {
     throw new Error('Instrument fault');
   });
 

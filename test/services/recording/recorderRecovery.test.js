@@ -39,12 +39,12 @@ describe('after a kill', () => {
 
   test('Resume shows the stored track', async () => {
     const killed = await recordThreeSeconds();
-    const { recorder, liveTrack } = await restartApp(killed);
+    const { recorder, live } = await restartApp(killed);
 
     await recorder.resumeFlight(killed.flightId);
     await flushPromises();
 
-    expect(liveTrack.store.getState().livePoints).toHaveLength(3);
+    expect(live.store.getState().track.livePoints).toHaveLength(3);
   });
 
   test('Finish keeps the points', async () => {

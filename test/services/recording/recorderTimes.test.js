@@ -46,9 +46,9 @@ describe('a device clock that jumps and takes the timestamps with it', () => {
   });
 
   test('back by an hour keeps the flight timer running', async () => {
-    const { readings } = await recordAcrossJump(-HOUR_MILLIS);
+    const { live } = await recordAcrossJump(-HOUR_MILLIS);
 
-    expect(readings.store.getState().trip.durationMillis).toBe(4000);
+    expect(live.store.getState().trip.durationMillis).toBe(4000);
   });
 
   test('back by an hour stays corrected in a task without the UI', async () => {
@@ -119,9 +119,9 @@ describe.each([
   });
 
   test('the flight timer counts from the first point', async () => {
-    const { readings } = await recordThreeFixes();
+    const { live } = await recordThreeFixes();
 
-    expect(readings.store.getState().trip.durationMillis).toBe(2000);
+    expect(live.store.getState().trip.durationMillis).toBe(2000);
   });
 
   test('the instruments continue after a timestamp from the future', async () => {
@@ -130,7 +130,7 @@ describe.each([
     await emitFixes(services, [3], DAY_MILLIS);
     await emitFixes(services, [4]);
 
-    expect(services.instruments.store.getState().fix.t).toBe(TEST_START_TIME + 4000);
+    expect(services.live.store.getState().flightState.fix.t).toBe(TEST_START_TIME + 4000);
   });
 
   test('a task without the UI stores its first fix', async () => {

@@ -1,3 +1,4 @@
+import { range } from 'd3-array';
 import {
   createTestServices,
   flushPromises,
@@ -5,6 +6,7 @@ import {
   launchHeadless,
   restartApp,
 } from '../../support/createTestServices';
+import { createFixAt } from '../../support/fixes';
 import { emitFixesAt } from '../../support/recording';
 import { createPointAt } from '../../support/routes';
 
@@ -39,9 +41,9 @@ async function startGuidanceAtSecondPoint() {
   return services;
 }
 
-async function getGuidance({ routeGuidance }) {
+async function getGuidance({ live }) {
   await flushPromises();
-  return routeGuidance.store.getState();
+  return live.store.getState().navigation;
 }
 
 async function getPointNumber(services) {
@@ -101,7 +103,10 @@ describe('target', () => {
 
     await removeRoute(services);
 
-    expect(await getGuidance(services)).toMatchObject({ activeRoute: null, target: null });
+    expect(await getGuidance(services)).toMatchObject({
+      progress: { activeRoute: null },
+      target: null,
+    });
   });
 });
 
@@ -200,7 +205,6 @@ describe('progress', () => {
 
   test.each([
     ['Set active', ({ routeGuidance, routeId }) => routeGuidance.activateRoute(routeId)],
-    ['an edit', ({ routeRepository, routeId }) => routeRepository.updateRoute(routeId, ROUTE)],
     ['a new recording', ({ recorder }) => recorder.startRecording()],
   ])('resets on %s', async (_title, runAction) => {
     const services = await startGuidanceAtSecondPoint();
@@ -211,6 +215,7 @@ describe('progress', () => {
   });
 
   test.each([
+    ['an edit', ({ routeRepository, routeId }) => routeRepository.updateRoute(routeId, ROUTE)],
     ['a rename', ({ routeRepository, routeId }) => routeRepository.renameRoute(routeId, 'Crest')],
     ['a new route', ({ routeRepository }) => routeRepository.createRoute(ROUTE)],
   ])('survives %s', async (_title, runAction) => {
@@ -219,6 +224,50 @@ describe('progress', () => {
     await runAction(services);
 
     expect(await getPointNumber(services)).toBe(2);
+  });
+
+  test('keeps its target when a point before it is deleted', async () => {
+    const services = await startGuidanceAtSecondPoint();
+
+    await services.routeRepository.updateRoute(services.routeId, {
+      ...ROUTE,
+      points: ROUTE.points.slice(1),
+    });
+
+    expect((await getGuidance(services)).target.lat).toBe(ROUTE.points[1].lat);
+  });
+
+  test('survives a recording that starts in the air', async () => {
+    const services = await startGuidance();
+    await emitFixes(services, range(70, 120));
+
+    await services.recorder.startRecording();
+
+    expect(await getPointNumber(services)).toBe(2);
+  });
+
+  test('resets for the next flight when a recording is finished on the ground', async () => {
+    const services = await startGuidance();
+    const flightId = await services.recorder.startRecording();
+    await emitFixes(services, [100]);
+
+    await services.recorder.finishFlight(flightId);
+
+    expect(await getPointNumber(services)).toBe(1);
+  });
+
+  test('advances inside a batch, so that its last fix measures the next point', async () => {
+    const services = await startGuidance();
+    await services.recorder.startRecording();
+    services.platform.clock.advanceTime(150_000);
+    const pointNumbers = [];
+    services.live.addEventListener('fix', (_event, { navigation }) =>
+      pointNumbers.push(navigation.target.pointNumber),
+    );
+
+    await services.fixProcessor.handleTaskFixes([80, 100, 120].map((timeS) => createFixAt(timeS)));
+
+    expect(pointNumbers).toEqual([1, 2, 2]);
   });
 
   test('survives resuming an interrupted recording', async () => {
@@ -236,7 +285,7 @@ describe('progress', () => {
 describe('Go to', () => {
   async function startGoTo() {
     const services = await startGuidanceAtSecondPoint();
-    await services.routeGuidance.goToPlace(LANDING_FIELD);
+    await services.goTo.setDestination(LANDING_FIELD);
     return services;
   }
 
@@ -260,7 +309,7 @@ describe('Go to', () => {
 
   test('plays one haptic on arrival', async () => {
     const services = await createTestServices();
-    await services.routeGuidance.goToPlace(LANDING_FIELD);
+    await services.goTo.setDestination(LANDING_FIELD);
 
     await emitFixes(services, [130, 149, 150]);
 
@@ -276,7 +325,7 @@ describe('Go to', () => {
   test('returns to the same route point when it is cancelled', async () => {
     const services = await startGoTo();
 
-    await services.routeGuidance.cancelGoTo();
+    await services.goTo.clearDestination();
 
     expect(await getPointNumber(services)).toBe(2);
   });

@@ -12,12 +12,12 @@ const OUTSIDE_POSITION = { lat: 46, lon: 11 };
 
 let services;
 
-const getGroundElevation = () => services.readings.store.getState().groundElevationM;
+const getGroundElevation = () => services.live.store.getState().groundElevationM;
 
 function addFix(position = LAUNCH_POSITION) {
   services.platform.clock.advanceTime(1000);
   const t = services.platform.clock.getTime();
-  services.instruments.addSample({
+  services.live.addSample({
     type: 'fix',
     t,
     fix: createFix({ ...position, t }),
@@ -134,7 +134,7 @@ describe('the ground under the pilot', () => {
   test('is unknown once the fix has expired', async () => {
     await flyOverSavedTerrain();
 
-    services.instruments.addSample({ type: 'tick', t: services.platform.clock.getTime() + 6000 });
+    services.live.addSample({ type: 'tick', t: services.platform.clock.getTime() + 6000 });
 
     expect(getGroundElevation()).toBeNull();
   });

@@ -3,11 +3,13 @@ import { useStore } from 'zustand';
 import { useServices } from '../../../context/ServicesContext';
 import { useCanRecord, useFinishFlight, useIsRecording } from '../../../hooks/useRecording';
 import { useFormatter, useTranslator } from '../../../hooks/useSettings';
+import { useStepFailureNotice } from './useStepFailureNotice';
 
 /** Returns the props of a NoticeBanner for each current notice, most urgent first. */
 export function useNotices(recordingActions) {
   return [
     useWriteFailureNotice(),
+    useStepFailureNotice(),
     useLocationNotice(),
     // After a restart in the air, the takeoff reminder's Record would split the flight in two.
     useInterruptionNotice(),

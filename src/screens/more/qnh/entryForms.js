@@ -38,12 +38,12 @@ export function QnhForm(formProps) {
 export function ElevationForm(formProps) {
   const t = useTranslator();
   const { formatAltitude } = useFormatter();
-  const { instruments } = useServices();
+  const { live } = useServices();
   const unitSystem = useSetting('units');
   const limits = [MIN_ELEVATION_M, MAX_ELEVATION_M].map((elevationM) => formatAltitude(elevationM));
 
   function parseEntry(text) {
-    const { pressureHpa } = instruments.store.getState();
+    const { pressureHpa } = live.store.getState().flightState;
     return parseElevationEntry(text, { unitSystem, pressureHpa });
   }
 

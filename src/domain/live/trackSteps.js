@@ -1,0 +1,51 @@
+import { MILLIS_PER_MINUTE } from '../../config/units';
+import { appendToTrack, buildChunkedTrack, EMPTY_TRACK } from '../track/chunkedTrack';
+import { shouldLogPoint } from '../track/loggingRules';
+import { createTrackPoint } from '../track/trackPoint';
+
+function appendFix({ track, flightState }, isRecording) {
+  const previousPoint = track.livePoints.at(-1);
+  const point = createTrackPoint(flightState.fix, flightState);
+  const isAfterGap = previousPoint && Math.abs(point.t - previousPoint.t) > MILLIS_PER_MINUTE;
+  if (isAfterGap && !isRecording) {
+    return appendToTrack(EMPTY_TRACK, point);
+  }
+  return shouldLogPoint(previousPoint, point) ? appendToTrack(track, point) : track;
+}
+
+/** Keeps the points since startedAt that arrived while the stored `points` were being read. */
+function mergeStoredPoints(track, { points, startedAt }) {
+  const lastStoredTime = points.at(-1)?.t ?? startedAt;
+  return buildChunkedTrack(points.concat(track.livePoints.filter(({ t }) => t > lastStoredTime)));
+}
+
+/** The track on the map: the recorded flight, or without one the path since the last gap. */
+export const TRACK_STEP = {
+  key: 'track',
+  initialValue: EMPTY_TRACK,
+  update(state, sample, { recorder }) {
+    if (sample.type === 'fix') {
+      return appendFix(state, recorder.flight !== null);
+    }
+    return sample.type === 'storedTrack' ? mergeStoredPoints(state.track, sample) : state.track;
+  },
+  getFailedValue: (track) => track,
+};
+
+/** From its first point on, a flight is timed by its fixes, whose clock can differ from the device's. */
+function calculateElapsedTime(flight, { now, fixTimeOffsetMillis }) {
+  const offsetMillis = flight.pointCount > 0 ? fixTimeOffsetMillis : 0;
+  return Math.max(0, now + offsetMillis - flight.startedAt);
+}
+
+export const TRIP_STEP = {
+  key: 'trip',
+  initialValue: null,
+  update: ({ flightState }, _sample, { recorder: { flight, writeFailure } }) =>
+    flight && {
+      durationMillis: calculateElapsedTime(flight, flightState),
+      // The summary covers only the written points.
+      distanceM: writeFailure ? null : flight.distanceM,
+      maxSpeedMs: writeFailure ? null : flight.maxSpeedMs,
+    },
+};

@@ -1,0 +1,65 @@
+import { AIRSPACE_STEP } from './airspaceStep';
+import { HEADING_STEP, INSTRUMENT_STEP, SOARING_STEP, TERRAIN_STEP } from './instrumentSteps';
+import { NAVIGATION_STEP } from './navigationStep';
+import { PHASE_STEP } from './phaseStep';
+import { TRACK_STEP, TRIP_STEP } from './trackSteps';
+
+/**
+ * The steps in their order; each sees the new values of those before it. A step has:
+ * - `key`, the field of the state that it owns, and that field's `initialValue`;
+ * - `update(state, sample, context)`, which returns the field's next value;
+ * - optionally `listEvents(state, previousState, sample)`, called when the value has changed;
+ * - optionally `getFailedValue(value)`, if an exception must not reset the field to initialValue.
+ */
+const LIVE_STEPS = [
+  INSTRUMENT_STEP,
+  HEADING_STEP,
+  TERRAIN_STEP,
+  SOARING_STEP,
+  PHASE_STEP,
+  NAVIGATION_STEP,
+  AIRSPACE_STEP,
+  TRACK_STEP,
+  TRIP_STEP,
+];
+
+/** `failedSteps` maps the key of each failed step to the type of the sample on which it threw. */
+export const INITIAL_LIVE_STATE = {
+  ...Object.fromEntries(LIVE_STEPS.map(({ key, initialValue }) => [key, initialValue])),
+  failedSteps: {},
+};
+
+/**
+ * Applies one sample `{ type, t }`, where `t` is its device time, and returns `{ state, events }`.
+ * `context` holds what the steps read besides the state; see `createLivePipeline`.
+ */
+export function updateLiveState(previousState, sample, context) {
+  const state = { ...previousState };
+  const events = [];
+  LIVE_STEPS.forEach((step) => {
+    try {
+      runStep(step, { state, previousState, sample, context, events });
+    } catch (error) {
+      if (state.failedSteps[step.key] === undefined) {
+        events.push({ type: 'stepFailure', key: step.key, error });
+      }
+      state[step.key] = step.getFailedValue?.(previousState[step.key]) ?? step.initialValue;
+      state.failedSteps = { ...state.failedSteps, [step.key]: sample.type };
+    }
+  });
+  return { state, events };
+}
+
+function runStep(step, { state, previousState, sample, context, events }) {
+  const { key } = step;
+  state[key] = step.update(state, sample, context);
+  if (step.listEvents !== undefined && state[key] !== previousState[key]) {
+    events.push(...step.listEvents(state, previousState, sample));
+  }
+  // Most steps ignore most sample types, so success on another type does not show a recovery.
+  const failedType = state.failedSteps[key];
+  if (failedType !== undefined && (sample.type === failedType || sample.type === 'fix')) {
+    const { [key]: _failedType, ...failedSteps } = state.failedSteps;
+    state.failedSteps = failedSteps;
+  }
+}

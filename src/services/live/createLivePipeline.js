@@ -1,0 +1,73 @@
+import { createStore } from 'zustand/vanilla';
+import { INITIAL_LIVE_STATE, updateLiveState } from '../../domain/live/updateLiveState';
+
+/**
+ * Runs `updateLiveState`, publishes its state once per sample, and then runs the effects of its events.
+ *
+ * The steps' context has `getElevation`, and the state of each service of `inputs` under its name. A
+ * change of that state enters as a sample whose type is the same name. The recorder changes with
+ * every fix, so only another flight or write failure is a sample.
+ */
+export function createLivePipeline({ platform, recorder, terrain, inputs }) {
+  const { clock, logger } = platform;
+  const store = createStore(() => INITIAL_LIVE_STATE);
+  const listenersByType = {};
+  const context = { getElevation: (position) => terrain.getElevation(position) };
+
+  /** An exception in one listener must not skip the others. */
+  function isolateListener(listener) {
+    return (...listenerArguments) => {
+      try {
+        listener(...listenerArguments)?.catch?.(logger.logError);
+      } catch (error) {
+        logger.logError(error);
+      }
+    };
+  }
+
+  /** `sample.t` defaults to the current time. Returns the state after the sample. */
+  function addSample(sample) {
+    const timedSample = sample.t === undefined ? { ...sample, t: clock.getTime() } : sample;
+    const { state, events } = updateLiveState(store.getState(), timedSample, context);
+    store.setState(state, true);
+    events.forEach((event) =>
+      listenersByType[event.type]?.forEach((listener) => listener(event, state)),
+    );
+    return state;
+  }
+
+  /** `listener` receives the event and the state. Returns the function that removes it. */
+  function addEventListener(type, listener) {
+    const isolatedListener = isolateListener(listener);
+    listenersByType[type] ??= new Set();
+    listenersByType[type].add(isolatedListener);
+    return () => {
+      listenersByType[type].delete(isolatedListener);
+    };
+  }
+
+  function connectInput(name, inputStore, isSample = () => true) {
+    context[name] = inputStore.getState();
+    inputStore.subscribe((inputState, previous) => {
+      context[name] = inputStore.getState();
+      if (isSample(inputState, previous)) {
+        addSample({ type: name });
+      }
+    });
+  }
+
+  Object.entries(inputs).forEach(([name, service]) => connectInput(name, service.store));
+  connectInput(
+    'recorder',
+    recorder.store,
+    ({ flight, writeFailure }, previous) =>
+      flight?.id !== previous.flight?.id || writeFailure !== previous.writeFailure,
+  );
+  addEventListener('stepFailure', ({ error }) => logger.logError(error));
+
+  return {
+    store: { ...store, subscribe: (listener) => store.subscribe(isolateListener(listener)) },
+    addSample,
+    addEventListener,
+  };
+}
