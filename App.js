@@ -7,6 +7,7 @@ import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import ErrorBoundary from './src/components/ErrorBoundary';
 import SnackbarHost from './src/components/SnackbarHost';
+import TapGuard from './src/components/TapGuard';
 import { ServicesContext } from './src/context/ServicesContext';
 import { createQueryClient } from './src/hooks/createQueryClient';
 import RootNavigator from './src/navigation/RootNavigator';
@@ -28,10 +29,12 @@ export default function App({ services }) {
             <StartupGate>
               <ErrorBoundary>
                 <NavigationContainer theme={NAVIGATION_THEME}>
-                  <PaperProvider theme={PAPER_THEME}>
-                    <RootNavigator />
-                    <SnackbarHost />
-                  </PaperProvider>
+                  <TapGuard>
+                    <PaperProvider theme={PAPER_THEME}>
+                      <RootNavigator />
+                      <SnackbarHost />
+                    </PaperProvider>
+                  </TapGuard>
                 </NavigationContainer>
               </ErrorBoundary>
             </StartupGate>

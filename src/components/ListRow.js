@@ -1,4 +1,5 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import AppPressable from './AppPressable';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconTile from './IconTile';
@@ -31,7 +32,7 @@ export default function ListRow({
     return <View className={ROW_CLASSES}>{content}</View>;
   }
   return (
-    <Pressable
+    <AppPressable
       role="button"
       className={`${ROW_CLASSES} active:bg-control`}
       onPress={onPress}
@@ -39,6 +40,6 @@ export default function ListRow({
     >
       {content}
       {trailing === undefined && <Icon name="chevron-forward" size={20} tone="mutedForeground" />}
-    </Pressable>
+    </AppPressable>
   );
 }

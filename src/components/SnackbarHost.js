@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useServices } from '../context/ServicesContext';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useTranslator } from '../hooks/useSettings';
+import { useSinglePress } from '../hooks/useSinglePress';
 import { COLORS, RADII } from '../styles/tokens';
 
 const DURATION_MILLIS = 5000;
@@ -23,6 +24,7 @@ export default function SnackbarHost() {
   const bottom = useIsLandscape() ? LANDSCAPE_OFFSET : PORTRAIT_OFFSET;
   const { messages } = useServices();
   const message = useStore(messages.store, (state) => state.message);
+  const runAction = useSinglePress(message?.action?.onPress);
   if (message === null) {
     return null;
   }
@@ -34,7 +36,7 @@ export default function SnackbarHost() {
         visible
         duration={DURATION_MILLIS}
         onDismiss={messages.dismissMessage}
-        action={action && { label: t(action.labelKey), onPress: action.onPress }}
+        action={action && { label: t(action.labelKey), onPress: runAction }}
         wrapperStyle={{ bottom, alignItems: 'center' }}
         style={SNACKBAR_STYLE}
         pointerEvents={action ? 'box-none' : 'none'}

@@ -1,5 +1,5 @@
-import { Pressable } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import AppPressable from './AppPressable';
 
 const PRESSED_SCALE = 0.95;
 const SPRING_CONFIG = { duration: 200, dampingRatio: 0.7 };
@@ -11,7 +11,7 @@ export default function SpringPressable({ style, disabled = false, ...pressableP
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
     <Animated.View style={[style, { opacity: disabled ? DISABLED_OPACITY : 1 }, scaleStyle]}>
-      <Pressable
+      <AppPressable
         role="button"
         disabled={disabled}
         onPressIn={() => scale.set(withSpring(PRESSED_SCALE, SPRING_CONFIG))}

@@ -1,8 +1,8 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { Pressable } from 'react-native';
 import { listRouteCrossings } from '../../domain/airspace/routeCrossings';
 import { useAirspaceLibrary, useAirspaceSetting } from '../../hooks/useAirspace';
 import { useFormatter, useTranslator } from '../../hooks/useSettings';
+import AppPressable from '../AppPressable';
 import Tag from '../Tag';
 import AirspaceCard from './AirspaceCard';
 import AirspaceListSheet from './AirspaceListSheet';
@@ -38,7 +38,7 @@ export default function RouteAirspaceTag({ points }) {
   const canWarn = crossings.some(({ airspace }) => !mutedCategories.includes(airspace.category));
   return (
     <>
-      <Pressable
+      <AppPressable
         role="button"
         className="-my-2.5 min-h-[44px] justify-center active:opacity-70"
         onPress={() => setIsOpen(true)}
@@ -47,7 +47,7 @@ export default function RouteAirspaceTag({ points }) {
           tone={canWarn ? 'warning' : 'mutedForeground'}
           label={t('airspace.count', { count: crossings.length })}
         />
-      </Pressable>
+      </AppPressable>
       {isOpen && (
         <AirspaceListSheet
           title={t('airspace.route.title')}

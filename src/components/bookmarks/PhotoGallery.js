@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useTranslator } from '../../hooks/useSettings';
+import AppPressable from '../AppPressable';
 import BookmarkPhoto from './BookmarkPhoto';
 import PhotoViewer from './PhotoViewer';
 
@@ -34,7 +35,7 @@ export default function PhotoGallery({ photoNames, height }) {
         contentContainerStyle={STRIP_STYLE}
       >
         {photoNames.map((photoName, index) => (
-          <Pressable
+          <AppPressable
             key={photoName}
             role="button"
             aria-label={t('bookmarks.photos.position', {
@@ -46,7 +47,7 @@ export default function PhotoGallery({ photoNames, height }) {
             onPress={() => setOpenIndex(index)}
           >
             <BookmarkPhoto photoName={photoName} />
-          </Pressable>
+          </AppPressable>
         ))}
       </ScrollView>
       {openIndex !== null && (

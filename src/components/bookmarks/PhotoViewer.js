@@ -46,6 +46,7 @@ export default function PhotoViewer({ photoNames, initialIndex, onClose }) {
             <IconButton
               icon="chevron-back"
               label={t('bookmarks.photos.previous')}
+              isRepeatable
               disabled={index === 0}
               onPress={() => moveIndex(-1)}
             />
@@ -55,6 +56,7 @@ export default function PhotoViewer({ photoNames, initialIndex, onClose }) {
             <IconButton
               icon="chevron-forward"
               label={t('bookmarks.photos.next')}
+              isRepeatable
               disabled={index === lastIndex}
               onPress={() => moveIndex(1)}
             />

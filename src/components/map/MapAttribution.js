@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { Pressable, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { useMapSource } from '../../hooks/useMapSource';
 import { useDrawnRegions } from '../../hooks/useRegions';
 import { useTranslator } from '../../hooks/useSettings';
+import AppPressable from '../AppPressable';
 import AppDialog from '../overlays/AppDialog';
 
 /** Credits the source and each drawn region with a first line. A tap shows the whole texts. */
@@ -17,7 +18,7 @@ export default function MapAttribution({ sourceId }) {
 
   return (
     <>
-      <Pressable
+      <AppPressable
         role="button"
         aria-label={`${t('maps.credits')}: ${summary}`}
         className="min-h-[44px] shrink justify-center active:opacity-70"
@@ -32,7 +33,7 @@ export default function MapAttribution({ sourceId }) {
             {summary}
           </Text>
         </View>
-      </Pressable>
+      </AppPressable>
       {isExpanded && (
         <AppDialog
           icon="map-outline"

@@ -2,6 +2,7 @@ import { ScrollView, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useSinglePress } from '../../hooks/useSinglePress';
 import { RADII, SCREEN_MARGIN } from '../../styles/tokens';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -16,6 +17,7 @@ const DIALOG_STYLE = { alignSelf: 'center', borderRadius: RADII.sheet, marginVer
 export default function AppDialog({ icon, tone, title, message, actions, onClose, children }) {
   const insets = useSafeAreaInsets();
   const [size, handleLayout] = useLayoutSize();
+  const dismissDialog = useSinglePress(onClose);
   return (
     <OverlayPortal onClose={onClose}>
       <View className="flex-1" onLayout={handleLayout}>
@@ -23,7 +25,7 @@ export default function AppDialog({ icon, tone, title, message, actions, onClose
           <Dialog
             visible
             dismissable={Boolean(onClose)}
-            onDismiss={onClose}
+            onDismiss={dismissDialog}
             style={[DIALOG_STYLE, { width: Math.min(size.width - 2 * SCREEN_MARGIN, MAX_WIDTH) }]}
           >
             <ScrollView

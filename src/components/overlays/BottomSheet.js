@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useTranslator } from '../../hooks/useSettings';
 import { MAX_CONTENT_WIDTH } from '../../styles/tokens';
+import AppPressable from '../AppPressable';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
 import OverlayPortal from './OverlayPortal';
@@ -56,7 +57,7 @@ export default function BottomSheet({
       <View
         className={`flex-1 justify-end overflow-hidden ${isLandscape ? 'items-end' : 'items-center'}`}
       >
-        <Pressable
+        <AppPressable
           aria-hidden
           className={`absolute inset-0 ${hasScrim ? 'bg-scrim' : ''}`}
           onPress={onClose}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Pressable } from 'react-native';
 import { useFormatter, useTranslator } from '../../hooks/useSettings';
+import AppPressable from '../AppPressable';
 import Tag from '../Tag';
 import ScoreSheet from './ScoreSheet';
 
@@ -19,13 +19,13 @@ export default function ScoreTag({ analysis }) {
   return (
     <>
       {/* The padding makes the touch target 44 pt high, and the margin keeps it out of the layout. */}
-      <Pressable
+      <AppPressable
         role="button"
         className="-my-2.5 min-h-[44px] shrink justify-center py-2.5 active:opacity-60"
         onPress={() => setIsSheetOpen(true)}
       >
         <Tag label={label} />
-      </Pressable>
+      </AppPressable>
       {isSheetOpen && <ScoreSheet analysis={analysis} onClose={() => setIsSheetOpen(false)} />}
     </>
   );

@@ -1,7 +1,8 @@
 import { rollup } from 'd3-array';
 import { useMemo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import AppPressable from '../../components/AppPressable';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import SectionLabel from '../../components/SectionLabel';
@@ -32,7 +33,7 @@ function CategorySwatch({ category }) {
 
 function SwitchCell({ label, value, onChange }) {
   return (
-    <Pressable
+    <AppPressable
       role="switch"
       aria-label={label}
       aria-checked={value}
@@ -40,7 +41,7 @@ function SwitchCell({ label, value, onChange }) {
       onPress={() => onChange(!value)}
     >
       <SwitchIndicator value={value} />
-    </Pressable>
+    </AppPressable>
   );
 }
 

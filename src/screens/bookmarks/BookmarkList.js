@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
-import { FlatList, Pressable, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { Searchbar } from 'react-native-paper';
+import AppPressable from '../../components/AppPressable';
 import AppText from '../../components/AppText';
 import PhotoThumbnail from '../../components/bookmarks/PhotoThumbnail';
 import Card from '../../components/Card';
@@ -82,7 +83,7 @@ const BookmarkCard = memo(function BookmarkCard({ bookmark }) {
   const { formatAltitude, formatCoordinates } = useFormatter();
   return (
     <Card>
-      <Pressable
+      <AppPressable
         role="button"
         className="flex-row items-center gap-3.5 p-3 active:bg-control"
         onPress={() => navigation.navigate('BookmarkDetail', { bookmarkId: id })}
@@ -101,7 +102,7 @@ const BookmarkCard = memo(function BookmarkCard({ bookmark }) {
             {photoNames.length > 1 && <Figure icon="images-outline" text={photoNames.length} />}
           </View>
         </View>
-      </Pressable>
+      </AppPressable>
     </Card>
   );
 });

@@ -1,4 +1,5 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import AppPressable from '../../components/AppPressable';
 import AppText from '../../components/AppText';
 import PhotoThumbnail from '../../components/bookmarks/PhotoThumbnail';
 import Button from '../../components/Button';
@@ -82,7 +83,7 @@ function RemovablePhoto({ photoName, label, onRemove }) {
   return (
     <View>
       <PhotoThumbnail photoName={photoName} />
-      <Pressable
+      <AppPressable
         role="button"
         aria-label={label}
         className="absolute right-0 top-0 h-11 w-11 items-end p-1 active:opacity-70"
@@ -91,7 +92,7 @@ function RemovablePhoto({ photoName, label, onRemove }) {
         <View className="h-6 w-6 items-center justify-center rounded-full bg-panel">
           <Icon name="close" size={16} />
         </View>
-      </Pressable>
+      </AppPressable>
     </View>
   );
 }

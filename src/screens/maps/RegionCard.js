@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import AppPressable from '../../components/AppPressable';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import { useMapSource } from '../../hooks/useMapSource';
@@ -23,7 +24,7 @@ export default function RegionCard({ region, onOpenDialog }) {
   return (
     <Card>
       <View className="flex-row items-center pr-1">
-        <Pressable
+        <AppPressable
           role="button"
           className="flex-1 flex-row items-center gap-3 py-3 pl-3 pr-1 active:opacity-70"
           onPress={() => navigation.navigate('RegionDetail', { regionId: region.id })}
@@ -40,7 +41,7 @@ export default function RegionCard({ region, onOpenDialog }) {
             )}
             <RegionStatus region={region} />
           </View>
-        </Pressable>
+        </AppPressable>
         <RegionControls region={region} onOpenDialog={onOpenDialog} />
       </View>
     </Card>

@@ -1,4 +1,5 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import AppPressable from '../../components/AppPressable';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
@@ -14,7 +15,7 @@ export default function RouteCard({ route, onOpen, onOpenMenu }) {
   return (
     <Card>
       <View className="justify-center">
-        <Pressable
+        <AppPressable
           role="button"
           className="flex-row items-center gap-3.5 p-3 pr-12 active:bg-control"
           onPress={onOpen}
@@ -29,7 +30,7 @@ export default function RouteCard({ route, onOpen, onOpenMenu }) {
             </AppText>
             {route.isActive && <Tag label={t('routes.active')} tone="success" />}
           </View>
-        </Pressable>
+        </AppPressable>
         <View className="absolute right-1">
           <IconButton
             icon="ellipsis-horizontal"

@@ -19,6 +19,9 @@ export async function createTouch(page) {
   const session = await page.context().newCDPSession(page);
   let currentPoints = [];
 
+  /** Resolves when a touch no longer counts as the second of a double tap. */
+  const waitForTapGuard = () => page.getByTestId('tap-guard').waitFor({ state: 'detached' });
+
   async function dispatchTouches(type, points) {
     currentPoints = points;
     const touchPoints = points.map(({ x, y }, id) => ({ id, x, y }));
@@ -27,6 +30,7 @@ export async function createTouch(page) {
 
   /** Puts one finger on each target and leaves them down. */
   async function holdFingers(targets, { holdMillis = HOLD_MILLIS } = {}) {
+    await waitForTapGuard();
     await dispatchTouches('touchStart', await Promise.all(targets.map(resolvePoint)));
     // A timer in the page cannot overtake the page's own long-press timers on a busy machine.
     await page.evaluate(
@@ -55,7 +59,16 @@ export async function createTouch(page) {
     moveFingers,
     releaseFingers,
 
+    /** Both taps are queued at once, so that a busy machine cannot stretch the time between them. */
+    async doubleTap(target) {
+      await waitForTapGuard();
+      const { x, y } = await resolvePoint(target);
+      await Promise.all([page.touchscreen.tap(x, y), page.touchscreen.tap(x, y)]);
+      await waitForTapGuard();
+    },
+
     async tap(target) {
+      await waitForTapGuard();
       const { x, y } = await resolvePoint(target);
       await page.touchscreen.tap(x, y);
     },

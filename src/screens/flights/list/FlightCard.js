@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import AppPressable from '../../../components/AppPressable';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
@@ -37,7 +38,7 @@ export default memo(function FlightCard({ flight: storedFlight }) {
   const status = useFlightStatus(flight);
   return (
     <Card>
-      <Pressable
+      <AppPressable
         role="button"
         className="flex-row items-center gap-3 p-3 active:bg-control"
         onPress={() => navigation.navigate('FlightDetail', { flightId: flight.id })}
@@ -84,7 +85,7 @@ export default memo(function FlightCard({ flight: storedFlight }) {
             />
           </View>
         </View>
-      </Pressable>
+      </AppPressable>
     </Card>
   );
 });

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import AirspaceBanner from '../../../components/airspace/AirspaceBanner';
+import AppPressable from '../../../components/AppPressable';
 import Icon from '../../../components/Icon';
 import BottomSheet from '../../../components/overlays/BottomSheet';
 import PartBoundary from '../../../components/PartBoundary';
@@ -88,7 +89,7 @@ function MoreNotices({ notices }) {
 
   return (
     <>
-      <Pressable
+      <AppPressable
         role="button"
         aria-label={t('fly.moreNotices', { count: notices.length })}
         className="h-[52px] self-end active:opacity-70"
@@ -97,7 +98,7 @@ function MoreNotices({ notices }) {
         <Chip text={`+${notices.length}`}>
           <Icon name="warning" size={16} tone="warning" />
         </Chip>
-      </Pressable>
+      </AppPressable>
       {isOpen && (
         <BottomSheet title={t('fly.notices')} hasScrim={false} onClose={() => setIsOpen(false)}>
           {notices.map(({ actions, ...notice }) => (

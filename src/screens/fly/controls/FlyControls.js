@@ -43,12 +43,14 @@ export default function FlyControls({ camera, layout, isLocked, onLock, onUnlock
           variant="map"
           icon="add"
           label={t('fly.zoomIn')}
+          isRepeatable
           onPress={() => camera.changeZoom(1)}
         />
         <IconButton
           variant="map"
           icon="remove"
           label={t('fly.zoomOut')}
+          isRepeatable
           onPress={() => camera.changeZoom(-1)}
         />
         {isMenuInColumn && menuButton}

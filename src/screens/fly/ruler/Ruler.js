@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
+import AppPressable from '../../../components/AppPressable';
 import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
 import { useServices } from '../../../context/ServicesContext';
@@ -60,12 +61,12 @@ export default function Ruler({ camera, layout, endsStore, onClose }) {
   const labelCenter = { x: (start.x + end.x) / 2, y: Math.min(start.y, end.y) - LABEL_OFFSET };
   return (
     <View className="absolute inset-0">
-      <Pressable aria-hidden className="absolute inset-0" onPress={onClose}>
+      <AppPressable aria-hidden className="absolute inset-0" onPress={onClose}>
         <Svg {...size} pointerEvents="none">
           <Path d={linePath} stroke={COLORS.panel} strokeWidth={7} />
           <Path d={linePath} stroke={COLORS.accent} strokeWidth={3} strokeDasharray="9 5" />
         </Svg>
-      </Pressable>
+      </AppPressable>
       {ends.map((point, index) => (
         <RulerHandle
           key={index}

@@ -1,4 +1,4 @@
-import { Pressable } from 'react-native';
+import AppPressable from '../../../components/AppPressable';
 import { METERS } from '../../../components/meters/meterTable';
 import { TARGET_METERS } from '../../../components/meters/targetMeters';
 import { VALUE_METER_MIN_SIZE } from '../../../components/meters/ValueMeter';
@@ -41,7 +41,7 @@ export default function WidgetLayer({ layout, onLongPress, onOpenSheet }) {
 function Widget({ widget, layout, onLongPress, onOpenSheet }) {
   // A screen reader reads the meter itself, and reaches both actions through the menu.
   return useVisibleMeters(widget, layout).map(({ type, rect }) => (
-    <Pressable
+    <AppPressable
       key={type}
       accessible={false}
       style={getRectStyle(rect)}
@@ -49,6 +49,6 @@ function Widget({ widget, layout, onLongPress, onOpenSheet }) {
       onLongPress={onLongPress}
     >
       <IsolatedMeter type={type} width={rect.width} height={rect.height} />
-    </Pressable>
+    </AppPressable>
   ));
 }

@@ -1,6 +1,7 @@
 import { memo, useDeferredValue, useMemo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import RouteAirspaceTag from '../../../components/airspace/RouteAirspaceTag';
+import AppPressable from '../../../components/AppPressable';
 import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
 import Tag from '../../../components/Tag';
@@ -24,7 +25,7 @@ export default function EditorHeader({ route, isComplete, onRename, onExport, on
   return (
     <View>
       <View className="-mr-2.5 flex-row items-center">
-        <Pressable
+        <AppPressable
           role="button"
           accessibilityHint={t('routes.editor.rename')}
           className="min-h-11 flex-1 justify-center active:opacity-60"
@@ -33,7 +34,7 @@ export default function EditorHeader({ route, isComplete, onRename, onExport, on
           <AppText variant={hasLargeName ? 'title' : 'heading'} numberOfLines={1}>
             {name}
           </AppText>
-        </Pressable>
+        </AppPressable>
         <IconButton
           icon="share-outline"
           tone="accent"

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useRef } from 'react';
-import { FlatList, Pressable, useWindowDimensions, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import AppPressable from '../../../components/AppPressable';
 import AppText from '../../../components/AppText';
 import IconTile from '../../../components/IconTile';
 import { MIN_ROUTE_POINT_COUNT } from '../../../config/limits';
@@ -102,7 +103,7 @@ export default function PointList({ draft, onOpenPoint }) {
 function RowButton({ height, onPress, onMove, children }) {
   const t = useTranslator();
   return (
-    <Pressable
+    <AppPressable
       role="button"
       className="active:bg-card"
       style={{ height }}
@@ -117,7 +118,7 @@ function RowButton({ height, onPress, onMove, children }) {
     >
       {children}
       <View className="absolute bottom-0 left-5 right-5 h-px bg-divider" />
-    </Pressable>
+    </AppPressable>
   );
 }
 

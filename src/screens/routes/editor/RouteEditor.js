@@ -104,6 +104,7 @@ function EditorToolbar({ draft, onAddPoint }) {
           icon="arrow-undo-outline"
           variant="map"
           label={t('routes.editor.undo')}
+          isRepeatable
           disabled={!draft.canUndo}
           onPress={draft.undoEdit}
         />
