@@ -86,7 +86,9 @@ export default function Camera({ ref, defaultSettings, minZoomLevel, maxZoomLeve
 
   useLayoutEffect(() => {
     if (map && initialStop) {
-      applyStop(map, { ...initialStop, animationMode: 'none' });
+      // As on Android, defaultSettings lose their latitude.
+      const centerCoordinate = [initialStop.centerCoordinate[0], 0];
+      applyStop(map, { ...initialStop, centerCoordinate, animationMode: 'none' });
     }
     queue.setMap(map);
     return () => queue.setMap(null);

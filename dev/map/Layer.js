@@ -4,6 +4,8 @@ import { MapContext, SourceIdContext } from './mapContext';
 const LAYOUT_PROPERTY_PATTERN =
   /^(visibility|symbol-|line-(cap|join|miter|round)|.*-sort-key|icon-(?!opacity|color|halo|translate))/;
 
+const FEATURE_OPERATOR_PATTERN = /\["(get|has|id|geometry-type)"/;
+
 function setStyleProperty(map, layerId, styleKey, value) {
   const name = styleKey.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
   if (name.startsWith('text-')) {
@@ -13,6 +15,13 @@ function setStyleProperty(map, layerId, styleKey, value) {
     map.setLayoutProperty(layerId, name, value);
   } else {
     map.setPaintProperty(layerId, name, value);
+  }
+}
+
+/** iOS reads a constant filter back as a Boolean, and then throws on every update of the layer. */
+function assertVariableFilter(layerId, filter) {
+  if (filter !== undefined && !FEATURE_OPERATOR_PATTERN.test(JSON.stringify(filter))) {
+    throw new Error(`Layer ${layerId} has the constant filter ${JSON.stringify(filter)}`);
   }
 }
 
@@ -46,6 +55,7 @@ export default function Layer({
       setStyleProperty(map, id, key, nextStyle[key]),
     );
     appliedStyleRef.current = nextStyle;
+    assertVariableFilter(id, filter);
     map.setFilter(id, filter);
     map.setLayerZoomRange(id, minZoomLevel, maxZoomLevel);
   });

@@ -108,10 +108,20 @@ export function createBookmarkRepository({ database, dataChanges, platform }) {
     },
 
     /** Resolves with only what the map needs: `{ id, name, lat, lon }`. */
-    listVisibleBookmarks: () =>
+    /**
+     * Resolves with the bookmarks of the visible sets inside a normalized bbox. Above maxCount, the
+     * cells of a grid give up one bookmark each in turn, so that only dense areas are thinned.
+     */
+    listBookmarksInView: ([west, south, east, north], maxCount) =>
       database.selectRows(
         `SELECT id, name, lat, lon FROM bookmarks
-         WHERE setId IN (SELECT id FROM bookmarkSets WHERE isVisible)`,
+         WHERE setId IN (SELECT id FROM bookmarkSets WHERE isVisible)
+           AND lat BETWEEN ?2 AND ?4 AND (lon BETWEEN ?1 AND ?3 OR lon + 360 BETWEEN ?1 AND ?3)
+         ORDER BY row_number() OVER (
+           PARTITION BY round(lat * ?5 / (?4 - ?2)), round(lon * ?5 / (?3 - ?1))
+         )
+         LIMIT ?6`,
+        [west, south, east, north, Math.floor(Math.sqrt(maxCount)) - 1, maxCount],
       ),
 
     /** Resolves with the bookmark and its `setName`, or with null. */

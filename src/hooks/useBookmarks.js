@@ -31,14 +31,6 @@ export function useBookmark(bookmarkId) {
   });
 }
 
-export function useVisibleBookmarks() {
-  const { bookmarkRepository } = useServices();
-  return useQuery({
-    queryKey: ['bookmarks', 'visible'],
-    queryFn: bookmarkRepository.listVisibleBookmarks,
-  });
-}
-
 /** The last known position or null, rounded so that thousands of bookmarks are not sorted on each fix. */
 export function useCoarsePosition() {
   const roundAngle = (angleDeg) => Math.round(angleDeg / COARSE_STEP_DEG) * COARSE_STEP_DEG;

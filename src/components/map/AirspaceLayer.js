@@ -1,12 +1,16 @@
-import { memo, useDeferredValue } from 'react';
-import { buildAirspaceShape } from '../../domain/airspace/airspaceShape';
-import { useAirspaceLibrary, useAirspaceSetting } from '../../hooks/useAirspace';
+import { memo } from 'react';
+import { useAirspaceSetting } from '../../hooks/useAirspace';
 import { useMapComponents } from '../../hooks/useMapComponents';
 import { useReadings } from '../../hooks/useReadings';
 import { AIRSPACE_COLORS } from '../../styles/airspaceColors';
 import { LAYER_ANCHORS } from './mapStyle';
+import { useAirspacesInView } from './useViewData';
 
-const NO_FILES = [];
+const SOURCE_ID = 'airspace-areas';
+
+// A constant filter makes every later update of its layer throw on iOS, so these read a property.
+const ANY_AIRSPACE = ['has', 'id'];
+const NO_AIRSPACE = ['!', ANY_AIRSPACE];
 
 const LINE_COLOR = [
   'match',
@@ -37,7 +41,7 @@ const BAND_STYLE = {
 const WARNING_FILL_STYLE = { fillColor: LINE_COLOR, fillOpacity: 0.12 };
 
 /** Settings and warnings change only these filters, so they never send the shapes to the map again. */
-function AirspaceStyleLayers({ sourceId }) {
+function AirspaceStyleLayers() {
   const { FillLayer, LineLayer } = useMapComponents();
   const hiddenCategories = useAirspaceSetting('hiddenCategories');
   const maxFloorM = useAirspaceSetting('maxFloorM');
@@ -45,42 +49,45 @@ function AirspaceStyleLayers({ sourceId }) {
     (readings.airspace?.warnings ?? []).map(({ airspace }) => airspace.id).sort(),
   );
 
-  const warningFilter = ['any', false, ...warningIds.map((id) => ['==', ['get', 'id'], id])];
+  const warningFilter = ['any', NO_AIRSPACE, ...warningIds.map((id) => ['==', ['get', 'id'], id])];
   const settingsFilter = [
     'all',
-    maxFloorM === null || ['<=', ['get', 'floorM'], maxFloorM],
+    maxFloorM === null ? ANY_AIRSPACE : ['<=', ['get', 'floorM'], maxFloorM],
     ...hiddenCategories.map((category) => ['!=', ['get', 'category'], category]),
   ];
   const filter = ['any', warningFilter, settingsFilter];
-  const layerProps = { sourceID: sourceId, belowLayerID: LAYER_ANCHORS.areas };
+  const layerProps = { sourceID: SOURCE_ID, belowLayerID: LAYER_ANCHORS.areas };
   return (
     <>
       <FillLayer
         {...layerProps}
-        id={`${sourceId}-fill`}
+        id={`${SOURCE_ID}-fill`}
         filter={warningFilter}
         style={WARNING_FILL_STYLE}
       />
-      <LineLayer {...layerProps} id={`${sourceId}-band`} filter={filter} style={BAND_STYLE} />
-      <LineLayer {...layerProps} id={`${sourceId}-outline`} filter={filter} style={OUTLINE_STYLE} />
+      <LineLayer {...layerProps} id={`${SOURCE_ID}-band`} filter={filter} style={BAND_STYLE} />
+      <LineLayer
+        {...layerProps}
+        id={`${SOURCE_ID}-outline`}
+        filter={filter}
+        style={OUTLINE_STYLE}
+      />
     </>
   );
 }
 
 // Memoized because a ShapeSource serializes its shape on every render.
-const AirspaceSource = memo(function AirspaceSource({ file }) {
+const AirspaceSource = memo(function AirspaceSource({ shape }) {
   const { ShapeSource } = useMapComponents();
-  const sourceId = `airspace-${file.id}`;
   return (
-    <ShapeSource id={sourceId} shape={buildAirspaceShape(file.airspaces)}>
-      <AirspaceStyleLayers sourceId={sourceId} />
+    <ShapeSource id={SOURCE_ID} shape={shape}>
+      <AirspaceStyleLayers />
     </ShapeSource>
   );
 });
 
-/** All imported airspace. One that warns is drawn even if its class is hidden. */
+/** The imported airspace around the map's view. One that warns is drawn even if its class is hidden. */
 export default function AirspaceLayer() {
-  // Deferred, so that a screen appears before its countries are serialized.
-  const files = useDeferredValue(useAirspaceLibrary().files, NO_FILES);
-  return files.map((file) => <AirspaceSource key={file.id} file={file} />);
+  const { shape } = useAirspacesInView();
+  return <AirspaceSource shape={shape} />;
 }

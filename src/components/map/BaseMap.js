@@ -1,13 +1,18 @@
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { createStore } from 'zustand/vanilla';
 import { useServices } from '../../context/ServicesContext';
 import { CREDITS_ROW_HEIGHT } from '../../domain/layout/flyFrame';
+import { updateMapView } from '../../domain/map/mapView';
+import { convertFrameToBbox } from '../../domain/tiles/selectionFrame';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useMapComponents } from '../../hooks/useMapComponents';
+import BaseMapCamera from './BaseMapCamera';
 import MapAttribution from './MapAttribution';
 import { calculateFittingCamera, getDefaultCamera } from './mapCamera';
 import { MAP_STYLE_JSON } from './mapStyle';
 import MapUnavailableNotice from './MapUnavailableNotice';
+import { MapViewContext } from './mapViewContext';
 import TileLayer from './TileLayer';
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
@@ -28,12 +33,9 @@ export default function BaseMap({
   insets = NO_INSETS,
   creditInsets = insets,
   bbox,
-  initialCamera,
   sourceId,
-  cameraRef,
-  mapRef,
   children,
-  ...mapViewProps
+  ...mapProps
 }) {
   const mapComponents = useMapComponents();
   const [size, handleLayout] = useLayoutSize();
@@ -41,32 +43,20 @@ export default function BaseMap({
     return <MapUnavailableNotice insets={insets} />;
   }
 
-  const { MapView } = mapComponents;
   const { bottom, left, right } = creditInsets;
   return (
     <View className="flex-1 overflow-hidden bg-mapBackground" onLayout={handleLayout}>
       {size && (
-        <MapView
-          style={StyleSheet.absoluteFill}
-          styleJSON={MAP_STYLE_JSON}
-          projection="mercator"
-          compassEnabled={false}
-          scaleBarEnabled={false}
-          pitchEnabled={false}
-          rotateEnabled={false}
+        <SizedMap
+          size={size}
+          fittingCamera={bbox && calculateFittingCamera(bbox, size, insets)}
           logoPosition={{ bottom: bottom + 4, left: left + LOGO_OFFSET }}
           attributionPosition={{ bottom: bottom + 4, left: left + INFORMATION_BUTTON_OFFSET }}
-          ref={mapRef}
-          {...mapViewProps}
+          {...mapProps}
         >
-          <MapCamera
-            cameraRef={cameraRef}
-            initialCamera={initialCamera}
-            fittingCamera={bbox && calculateFittingCamera(bbox, size, insets)}
-          />
           <TileLayer sourceId={sourceId} />
           {children}
-        </MapView>
+        </SizedMap>
       )}
       <View
         pointerEvents="box-none"
@@ -84,34 +74,69 @@ export default function BaseMap({
   );
 }
 
-function MapCamera({ cameraRef, initialCamera, fittingCamera }) {
-  const { Camera } = useMapComponents();
+/** Android reports the position [0, 0] while it starts, and omits bounds that it cannot compute. */
+function isValidMapState({ properties }) {
+  return Boolean(properties?.bounds) && properties.center.some((angleDeg) => angleDeg !== 0);
+}
+
+function createViewStore(camera, size) {
+  const frame = { left: 0, top: 0, right: size.width, bottom: size.height };
+  const visibleBbox = convertFrameToBbox(frame, camera, size);
+  return createStore(() => updateMapView(null, visibleBbox, camera.zoomLevel));
+}
+
+function SizedMap({
+  size,
+  fittingCamera,
+  initialCamera,
+  cameraRef,
+  mapRef,
+  onCameraChanged,
+  onMapIdle,
+  children,
+  ...mapViewProps
+}) {
+  const { MapView } = useMapComponents();
   const { live } = useServices();
-  const nativeCameraRef = useRef(null);
-  const [defaultSettings] = useState(
+  const [firstCamera] = useState(
     () =>
       fittingCamera ?? initialCamera ?? getDefaultCamera(live.store.getState().flightState.lastFix),
   );
-  useImperativeHandle(
-    cameraRef,
-    () => ({
-      setCamera: (settings) => nativeCameraRef.current?.setCamera(settings),
-    }),
-    [],
-  );
+  const [viewStore] = useState(() => createViewStore(firstCamera, size));
 
-  const [lon, lat] = fittingCamera?.centerCoordinate ?? [];
-  const zoomLevel = fittingCamera?.zoomLevel;
-  useEffect(() => {
-    if (zoomLevel !== undefined) {
-      nativeCameraRef.current?.setCamera({
-        centerCoordinate: [lon, lat],
-        zoomLevel,
-        animationMode: 'none',
-        animationDuration: 0,
-      });
+  function handleMapState(mapState, listener) {
+    if (isValidMapState(mapState)) {
+      const { bounds, zoom } = mapState.properties;
+      viewStore.setState((view) => updateMapView(view, [...bounds.sw, ...bounds.ne], zoom), true);
+      listener?.(mapState);
     }
-  }, [lon, lat, zoomLevel]);
+  }
 
-  return <Camera ref={nativeCameraRef} defaultSettings={defaultSettings} />;
+  return (
+    <MapViewContext value={viewStore}>
+      <MapView
+        style={StyleSheet.absoluteFill}
+        styleJSON={MAP_STYLE_JSON}
+        projection="mercator"
+        // In Android's edge-to-edge window, a MarkerView over a SurfaceView is invisible.
+        surfaceView={false}
+        compassEnabled={false}
+        scaleBarEnabled={false}
+        pitchEnabled={false}
+        rotateEnabled={false}
+        ref={mapRef}
+        onCameraChanged={(mapState) => handleMapState(mapState, onCameraChanged)}
+        // Android can drop the last camera event of a move.
+        onMapIdle={(mapState) => handleMapState(mapState, onMapIdle)}
+        {...mapViewProps}
+      >
+        <BaseMapCamera
+          cameraRef={cameraRef}
+          firstCamera={firstCamera}
+          fittingCamera={fittingCamera}
+        />
+        {children}
+      </MapView>
+    </MapViewContext>
+  );
 }

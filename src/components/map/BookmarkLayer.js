@@ -4,16 +4,17 @@ import { View } from 'react-native';
 import { sortBookmarks } from '../../domain/bookmarks/bookmarkList';
 import { buildFeatureCollection, buildPointFeature } from '../../domain/geo/geoJson';
 import { calculateDistance } from '../../domain/geo/sphere';
-import { useCoarsePosition, useVisibleBookmarks } from '../../hooks/useBookmarks';
+import { useCoarsePosition } from '../../hooks/useBookmarks';
 import { useMapComponents } from '../../hooks/useMapComponents';
 import { COLORS } from '../../styles/tokens';
 import AppText from '../AppText';
+import { getHitbox } from './hitbox';
 import { LAYER_ANCHORS } from './mapStyle';
+import { useBookmarksInView } from './useViewData';
 
 // A label is a native view, because text in a map layer needs glyphs from the network.
 const MAX_LABEL_COUNT = 8;
 const LABEL_ANCHOR = { x: 0.5, y: 0 };
-const HITBOX = { width: 44, height: 44 };
 const CIRCLE_STYLE = {
   circleRadius: ['interpolate', ['linear'], ['zoom'], 6, 3, 11, 7],
   circleColor: COLORS.accent,
@@ -21,9 +22,9 @@ const CIRCLE_STYLE = {
   circleStrokeWidth: ['interpolate', ['linear'], ['zoom'], 6, 1, 11, 2.5],
 };
 
-/** The bookmarks of the visible sets, with names on those nearest to the pilot. */
+/** The bookmarks of the visible sets around the map's view, with names on those nearest to the pilot. */
 export default function BookmarkLayer({ onSelect }) {
-  const { data: bookmarks } = useVisibleBookmarks();
+  const bookmarks = useBookmarksInView();
   // A new onSelect must not render the source again, which would serialize every bookmark.
   const onSelectRef = useRef(onSelect);
   useLayoutEffect(() => {
@@ -31,7 +32,7 @@ export default function BookmarkLayer({ onSelect }) {
   });
   const selectBookmark = useCallback((bookmarkId) => onSelectRef.current(bookmarkId), []);
 
-  if (!bookmarks?.length) {
+  if (bookmarks.length === 0) {
     return null;
   }
   return (
@@ -57,7 +58,7 @@ const BookmarkCircles = memo(function BookmarkCircles({ bookmarks, onSelect }) {
   }
 
   return (
-    <ShapeSource id="bookmarks" shape={shape} hitbox={HITBOX} onPress={selectNearestFeature}>
+    <ShapeSource id="bookmarks" shape={shape} hitbox={getHitbox()} onPress={selectNearestFeature}>
       <CircleLayer
         id="bookmark-circles"
         belowLayerID={LAYER_ANCHORS.markers}

@@ -1,14 +1,19 @@
 import { range } from 'd3-array';
 import { memo } from 'react';
+import { MAX_CHUNK_POINT_COUNT } from '../../domain/track/chunkedTrack';
+import { MAX_SHAPE_POINT_COUNT } from '../../domain/track/trackShape';
 import { useReadings } from '../../hooks/useReadings';
 import TrackLayer from './TrackLayer';
+import { useStagedCount } from './useStagedCount';
 
 // A finished chunk resends only its own group, about an hour of flight, to the map.
-const CHUNKS_PER_GROUP = 12;
+const CHUNKS_PER_GROUP = MAX_SHAPE_POINT_COUNT / MAX_CHUNK_POINT_COUNT;
 
 /** The track of the readings. A fix sends only the live points, at most 300, to the map. */
 export default memo(function LiveTrackLayer() {
-  const groupCount = useReadings(({ track }) => Math.ceil(track.chunks.length / CHUNKS_PER_GROUP));
+  const groupCount = useStagedCount(
+    useReadings(({ track }) => Math.ceil(track.chunks.length / CHUNKS_PER_GROUP)),
+  );
   return (
     <>
       {range(groupCount).map((groupIndex) => (

@@ -6,6 +6,7 @@ import createAirspaces from './005-createAirspaces';
 import createBookmarks from './006-createBookmarks';
 import createFlightAnalyses from './007-createFlightAnalyses';
 import createThermals from './008-createThermals';
+import addAirspaceBboxes from './009-addAirspaceBboxes';
 
 /** Migration N takes the schema to `user_version` N. A released migration is never edited. */
 export const MIGRATIONS = [
@@ -17,4 +18,5 @@ export const MIGRATIONS = [
   createBookmarks,
   createFlightAnalyses,
   createThermals,
+  addAirspaceBboxes,
 ];

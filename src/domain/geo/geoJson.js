@@ -9,3 +9,8 @@ export function buildLineFeature(coordinates, properties = {}) {
 export function buildFeatureCollection(features) {
   return { type: 'FeatureCollection', features };
 }
+
+/** Rounds `[lon, lat]` to about a meter, which nearly halves its JSON. */
+export function roundCoordinate(coordinate) {
+  return [Math.round(coordinate[0] * 1e5) / 1e5, Math.round(coordinate[1] * 1e5) / 1e5];
+}

@@ -1,19 +1,32 @@
-import { buildFeatureCollection, buildLineFeature } from '../geo/geoJson';
+import { buildFeatureCollection, roundCoordinate } from '../geo/geoJson';
 import { buildLineCoordinates } from '../geo/lineCoordinates';
 import { getClimbBandIndex } from '../instruments/climbBand';
 
-/** Returns GeoJSON with one line for each run of points in the same climb band. */
+/** The shape of this many points stays below 300 KB even if the climb band changes at each one. */
+export const MAX_SHAPE_POINT_COUNT = 3600;
+
+/** Returns GeoJSON with one multi-line for each climb band, the strongest climb on top. */
 export function buildTrackShape(points) {
-  const coordinates = buildLineCoordinates(points);
-  const features = [];
+  const coordinates = buildLineCoordinates(points).map(roundCoordinate);
+  const linesByBand = [];
+  let line = null;
+  let previousBandIndex = null;
   for (let index = 1; index < points.length; index += 1) {
-    const climbBandIndex = getClimbBandIndex(points[index].varioMs);
-    const lastFeature = features[features.length - 1];
-    if (lastFeature?.properties.climbBandIndex === climbBandIndex) {
-      lastFeature.geometry.coordinates.push(coordinates[index]);
-    } else {
-      features.push(buildLineFeature(coordinates.slice(index - 1, index + 1), { climbBandIndex }));
+    const bandIndex = getClimbBandIndex(points[index].varioMs);
+    if (bandIndex !== previousBandIndex) {
+      line = [coordinates[index - 1]];
+      linesByBand[bandIndex] ??= [];
+      linesByBand[bandIndex].push(line);
+      previousBandIndex = bandIndex;
     }
+    line.push(coordinates[index]);
   }
-  return buildFeatureCollection(features);
+  // flatMap skips the bands that have no line.
+  return buildFeatureCollection(
+    linesByBand.flatMap((lines, climbBandIndex) => ({
+      type: 'Feature',
+      properties: { climbBandIndex },
+      geometry: { type: 'MultiLineString', coordinates: lines },
+    })),
+  );
 }

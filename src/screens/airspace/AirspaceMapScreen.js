@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAirspaceInspector } from '../../components/airspace/useAirspaceInspector';
@@ -7,16 +6,11 @@ import AirspaceLayer from '../../components/map/AirspaceLayer';
 import BaseMap from '../../components/map/BaseMap';
 import MapBackButton from '../../components/map/MapBackButton';
 import PositionLayer from '../../components/map/PositionLayer';
-import { mergeBboxes } from '../../domain/geo/bbox';
 import { useAirspaceLibrary } from '../../hooks/useAirspace';
 import { useTranslator } from '../../hooks/useSettings';
 import { MAP_BUTTON_SIZE } from '../../styles/tokens';
 
 const TOOLBAR_MARGIN = 12;
-
-function calculateFileBbox({ airspaces }) {
-  return mergeBboxes(airspaces.map(({ outline }) => outline.bbox));
-}
 
 /** The map around the file `fileName`. A file is named, not identified, because an import replaces it. */
 export default function AirspaceMapScreen({ route }) {
@@ -25,7 +19,6 @@ export default function AirspaceMapScreen({ route }) {
   const { inspectPosition, airspaceSheet } = useAirspaceInspector();
   const { fileName } = route.params;
   const file = useAirspaceLibrary().files.find((candidate) => candidate.fileName === fileName);
-  const bbox = useMemo(() => file && calculateFileBbox(file), [file]);
   const top = insets.top + TOOLBAR_MARGIN;
 
   function handlePress({ geometry }) {
@@ -35,7 +28,11 @@ export default function AirspaceMapScreen({ route }) {
 
   return (
     <View testID="airspace-map" className="flex-1">
-      <BaseMap bbox={bbox} insets={{ ...insets, top: top + MAP_BUTTON_SIZE }} onPress={handlePress}>
+      <BaseMap
+        bbox={file?.bbox}
+        insets={{ ...insets, top: top + MAP_BUTTON_SIZE }}
+        onPress={handlePress}
+      >
         <AirspaceLayer />
         <PositionLayer />
       </BaseMap>

@@ -14,7 +14,7 @@ import FileSection from './FileSection';
 function AirspaceContent() {
   const t = useTranslator();
   const { airspaceLibrary, fileImport } = useServices();
-  const { status, error, files, index } = useAirspaceLibrary();
+  const { status, error, files } = useAirspaceLibrary();
   if (status === 'loading') {
     return <SkeletonList />;
   }
@@ -45,7 +45,7 @@ function AirspaceContent() {
   return (
     <ScrollContent>
       <FileSection files={files} />
-      <CategorySections airspaces={index.airspaces} />
+      <CategorySections files={files} />
     </ScrollContent>
   );
 }

@@ -1,5 +1,4 @@
-import { rollup } from 'd3-array';
-import { useMemo } from 'react';
+import { sum } from 'd3-array';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import AppPressable from '../../components/AppPressable';
@@ -72,19 +71,11 @@ function CategoryRow({ category, count }) {
   );
 }
 
-/** The drawing and warning switches of each category that occurs in `airspaces`. */
-export default function CategorySections({ airspaces }) {
+/** The drawing and warning switches of each category that occurs in `files`. */
+export default function CategorySections({ files }) {
   const t = useTranslator();
   const hasWarnings = isAirTransport(useSetting('transport'));
-  const counts = useMemo(
-    () =>
-      rollup(
-        airspaces,
-        (group) => group.length,
-        (airspace) => airspace.category,
-      ),
-    [airspaces],
-  );
+  const countAirspaces = (category) => sum(files, (file) => file.categoryCounts[category]);
   return (
     <>
       <View className="flex-row items-end">
@@ -104,8 +95,8 @@ export default function CategorySections({ airspaces }) {
         ))}
       </View>
       <Card>
-        {AIRSPACE_CATEGORIES.filter((category) => counts.has(category)).map((category) => (
-          <CategoryRow key={category} category={category} count={counts.get(category)} />
+        {AIRSPACE_CATEGORIES.filter((category) => countAirspaces(category) > 0).map((category) => (
+          <CategoryRow key={category} category={category} count={countAirspaces(category)} />
         ))}
       </Card>
       <AppText variant="secondary" className="px-1">

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import AirspaceListSheet from '../../components/airspace/AirspaceListSheet';
 import { joinDetails } from '../../components/airspace/airspaceText';
@@ -11,10 +12,26 @@ import SectionLabel from '../../components/SectionLabel';
 import { useServices } from '../../context/ServicesContext';
 import { useFormatter, useTranslator } from '../../hooks/useSettings';
 
-function listIncompleteItems(file) {
-  return file.airspaces
-    .filter((airspace) => airspace.isIncomplete)
-    .map((airspace) => ({ airspace }));
+function IncompleteSheet({ fileId, onClose }) {
+  const t = useTranslator();
+  const { airspaceLibrary } = useServices();
+  const { data: items } = useQuery({
+    queryKey: ['airspaces', 'incomplete', fileId],
+    queryFn: async () =>
+      (await airspaceLibrary.listFileAirspaces(fileId))
+        .filter((airspace) => airspace.isIncomplete)
+        .map((airspace) => ({ airspace })),
+  });
+  return (
+    items && (
+      <AirspaceListSheet
+        title={t('airspace.files.incompleteTitle')}
+        message={t('airspace.files.incompleteMessage')}
+        items={items}
+        onClose={onClose}
+      />
+    )
+  );
 }
 
 function FileRow({ file }) {
@@ -24,10 +41,9 @@ function FileRow({ file }) {
   const { airspaceLibrary, messages } = useServices();
   const [overlay, setOverlay] = useState(null);
   const closeOverlay = () => setOverlay(null);
-  const incompleteItems = listIncompleteItems(file);
   const incompleteText =
-    incompleteItems.length > 0 &&
-    t('airspace.files.incompleteCount', { count: incompleteItems.length });
+    file.incompleteCount > 0 &&
+    t('airspace.files.incompleteCount', { count: file.incompleteCount });
 
   async function deleteFile() {
     await airspaceLibrary.deleteFile(file.id);
@@ -55,7 +71,7 @@ function FileRow({ file }) {
   ].filter(Boolean);
 
   const countText = joinDetails([
-    t('airspace.count', { count: file.airspaces.length }),
+    t('airspace.count', { count: file.airspaceCount }),
     incompleteText,
   ]);
   const dateText = t('airspace.files.importedOn', { date: formatter.formatDate(file.importedAt) });
@@ -71,14 +87,7 @@ function FileRow({ file }) {
       {overlay === 'actions' && (
         <ActionSheet title={file.fileName} actions={actions} onClose={closeOverlay} />
       )}
-      {overlay === 'incomplete' && (
-        <AirspaceListSheet
-          title={t('airspace.files.incompleteTitle')}
-          message={t('airspace.files.incompleteMessage')}
-          items={incompleteItems}
-          onClose={closeOverlay}
-        />
-      )}
+      {overlay === 'incomplete' && <IncompleteSheet fileId={file.id} onClose={closeOverlay} />}
       {overlay === 'delete' && (
         <ConfirmDialog
           title={t('airspace.files.deleteTitle')}

@@ -30,6 +30,8 @@ export default function SelectionMap({ insets, sourceId, cameraRef, onChange }) 
     );
     return { centerCoordinate, zoomLevel: Math.min(zoomLevel, INITIAL_ZOOM) };
   });
+  const handleMapState = ({ properties }) =>
+    setCamera({ centerCoordinate: properties.center, zoomLevel: properties.zoom });
 
   return (
     <View className="flex-1" onLayout={handleLayout}>
@@ -38,9 +40,8 @@ export default function SelectionMap({ insets, sourceId, cameraRef, onChange }) 
         sourceId={sourceId}
         initialCamera={camera}
         cameraRef={cameraRef}
-        onCameraChanged={({ properties }) =>
-          setCamera({ centerCoordinate: properties.center, zoomLevel: properties.zoom })
-        }
+        onCameraChanged={handleMapState}
+        onMapIdle={handleMapState}
       >
         <RegionOutlineLayer />
       </BaseMap>

@@ -1,34 +1,53 @@
+import { sum } from 'd3-array';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import {
-  convertFromRow,
-  convertToRow,
-  createAirspaceRepository,
-} from '../../database/airspaceRepository';
+import { convertToRow, createAirspaceRepository } from '../../database/airspaceRepository';
 import { createAirspaceIndex } from '../../domain/airspace/airspaceIndex';
 import { prepareAirspace } from '../../domain/airspace/prepareAirspace';
+import { summarizeFile } from '../../domain/airspace/summarizeFile';
+import { containsBbox, padBbox } from '../../domain/geo/bbox';
+import { calculateBoundingBox } from '../../domain/geo/lineCoordinates';
 import { assertVertexCount } from '../../formats/openair/assertVertexCount';
+import { createAirspaceLoader } from './createAirspaceLoader';
+import { createAirspaceViews } from './createAirspaceViews';
+import { AREA_MARGIN_M, createOnDemandIndex } from './createOnDemandIndex';
 import { mapInSlices } from './mapInSlices';
 
+// About one large country. A larger library is loaded area by area, as its index is queried.
+const MAX_PRELOADED_COUNT = 2000;
+
 /**
- * The imported airspace, in memory. Its store has `status` ('loading', 'ready' or 'failed', with
- * `error`), `files`, each `{ id, fileName, importedAt, airspaces }`, and the `index` of them all.
+ * The imported airspace. Its store has `status` ('loading', 'ready' or 'failed', with `error`),
+ * `files`, each `{ id, fileName, importedAt, damagedCount }` with the fields of `summarizeFile`, and an `index`.
+ * Loading another area replaces the index; its airspace objects keep their identity.
  */
 export function createAirspaceLibrary({ platform, database, dataChanges, messages }) {
   const { clock } = platform;
   const repository = createAirspaceRepository({ database });
+  const damagedRowFileIds = new Map();
+  const onDamagedRow = ({ id, fileId }) => damagedRowFileIds.set(id, fileId);
+  const loadAirspaces = createAirspaceLoader({ clock, repository, onDamagedRow });
   const enqueueTask = pLimit(1);
+  const requestedBboxes = [];
+  // Null while the library is not loaded by area.
+  let loadedBboxes = null;
   const store = createStore(() => ({
     status: 'loading',
     error: null,
     files: [],
-    index: createAirspaceIndex([]),
+    index: createOnDemandIndex({ airspaces: [], hasData: false, loadedBboxes: [], requestArea }),
   }));
 
-  async function loadFile(file) {
-    const rows = await repository.listRows(file.id);
-    const airspaces = await mapInSlices(clock, rows, (row) => prepareAirspace(convertFromRow(row)));
-    return { ...file, airspaces };
+  function requestArea(bbox) {
+    if (requestedBboxes.some((requestedBbox) => containsBbox(requestedBbox, bbox))) {
+      return;
+    }
+    requestedBboxes.push(bbox);
+    enqueueTask(async () => {
+      if (loadedBboxes !== null && !loadedBboxes.includes(bbox)) {
+        await publishFiles(store.getState().files).catch(reportFailure);
+      }
+    });
   }
 
   /** Prepares before anything is stored, so that a stored file can always be loaded. */
@@ -41,39 +60,72 @@ export function createAirspaceLibrary({ platform, database, dataChanges, message
       const airspace = prepareAirspace(record);
       vertexCount += airspace.outline.ring.length;
       assertVertexCount(vertexCount);
-      rows.push(convertToRow(record));
+      rows.push(convertToRow(record, airspace.outline.bbox));
       return airspace;
     });
-    return { file: { id, fileName, importedAt: clock.getTime(), airspaces }, rows };
+    return { file: { id, fileName, importedAt: clock.getTime() }, airspaces, rows };
   }
 
-  /** Makes the store match the database. The previous airspace keeps warning until the new one is ready. */
-  async function synchronizeStore(newFiles = []) {
-    const loadedFiles = [...store.getState().files, ...newFiles];
+  /** The previous airspace keeps warning until the new one is ready. */
+  async function publishFiles(files, newAirspaces = []) {
+    const isPreloaded = sum(files, (file) => file.airspaceCount) <= MAX_PRELOADED_COUNT;
+    const bboxes = isPreloaded ? null : [...requestedBboxes];
+    const idLists = await Promise.all(
+      bboxes?.map((bbox) => repository.listIdsInBbox(bbox)) ??
+        files.map((file) => repository.listIdsInFile(file.id)),
+    );
+    const airspaces = await loadAirspaces(
+      [...new Set(idLists.flat())],
+      store.getState().index.airspaces.concat(newAirspaces),
+    );
+    loadedBboxes = bboxes;
+    const hasData = files.length > 0;
+    const index = createOnDemandIndex({ airspaces, hasData, loadedBboxes, requestArea });
+    store.setState({ status: 'ready', error: null, files: files.map(addDamagedCount), index });
+  }
+
+  function addDamagedCount(file) {
+    return { ...file, damagedCount: sum(damagedRowFileIds.values(), (id) => id === file.id) };
+  }
+
+  function reportFailure(error) {
+    store.setState({ status: 'failed', error });
+    messages.showMessage('airspace.loadFailed');
+  }
+
+  /** Makes the store match the database. */
+  async function synchronizeStore(newAirspaces) {
     try {
-      const files = [];
-      for (const file of await repository.listFiles()) {
-        const loadedFile = loadedFiles.find(({ id }) => id === file.id);
-        files.push(loadedFile ?? (await loadFile(file)));
-      }
-      const index = createAirspaceIndex(files.flatMap((file) => file.airspaces));
-      store.setState({ status: 'ready', error: null, files, index });
+      const groups = await repository.listGroups();
+      const files = (await repository.listFiles()).map((file) => ({
+        ...file,
+        ...summarizeFile(groups.filter(({ fileId }) => fileId === file.id)),
+      }));
+      await publishFiles(files, newAirspaces);
     } catch (error) {
-      store.setState({ status: 'failed', error });
-      messages.showMessage('airspace.loadFailed');
+      reportFailure(error);
     }
     dataChanges.emitEvent('airspaces');
   }
 
   const loadFiles = () => enqueueTask(synchronizeStore);
 
-  /** Resolves with the state once pending loads and imports have finished. */
-  const getLoadedState = () => enqueueTask(store.getState);
+  /** Resolves with the state once pending work has finished and the area of `positions` is loaded. */
+  function getLoadedState(positions = []) {
+    if (positions.length > 0) {
+      requestArea(padBbox(calculateBoundingBox(positions), AREA_MARGIN_M));
+    }
+    return enqueueTask(store.getState);
+  }
 
   return {
     store,
     loadFiles,
     getLoadedState,
+    loadView: createAirspaceViews({ clock, repository, loadAirspaces }),
+
+    listFileAirspaces: async (fileId) =>
+      loadAirspaces(await repository.listIdsInFile(fileId), store.getState().index.airspaces),
 
     // Not awaited: the instruments must not wait for a country to load.
     startService() {
@@ -82,10 +134,10 @@ export function createAirspaceLibrary({ platform, database, dataChanges, message
 
     /** Stores parsed airspaces atomically; resolves with whether they replaced a file of that name. */
     async saveFile(fileName, parsedAirspaces) {
-      const { file, rows } = await prepareFile(fileName, parsedAirspaces);
+      const { file, airspaces, rows } = await prepareFile(fileName, parsedAirspaces);
       return enqueueTask(async () => {
         const isReplacement = await repository.replaceFile(file, rows);
-        await synchronizeStore([file]);
+        await synchronizeStore(airspaces);
         return isReplacement;
       });
     },
@@ -101,14 +153,15 @@ export function createAirspaceLibrary({ platform, database, dataChanges, message
      * data, and the import time of the oldest file that covers any of them, or null.
      */
     async measureCoverage(positions) {
-      const { files, index } = await getLoadedState();
+      const { files, index } = await getLoadedState(positions);
       const coveredPositions = positions.filter(index.isCovered);
       if (coveredPositions.length === 0) {
         return { coveredFraction: 0, importedAt: null };
       }
-      const coveringFiles = files.filter((file) =>
-        coveredPositions.some(createAirspaceIndex(file.airspaces).isCovered),
-      );
+      const coveringFiles = files.filter((file) => {
+        const airspaces = index.airspaces.filter(({ fileId }) => fileId === file.id);
+        return coveredPositions.some(createAirspaceIndex(airspaces).isCovered);
+      });
       // A position between two countries can be covered only by their files together.
       const importTimes = (coveringFiles.length > 0 ? coveringFiles : files).map(
         (file) => file.importedAt,

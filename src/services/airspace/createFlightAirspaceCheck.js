@@ -13,7 +13,7 @@ export function createFlightAirspaceCheck({
   return {
     /** Resolves with the result of `createFlightCheck`, or with null once `signal` is aborted. */
     async checkFlight(points, signal) {
-      const { index } = await airspaceLibrary.getLoadedState();
+      const { index } = await airspaceLibrary.getLoadedState(points);
       const { mutedCategories } = airspaceSettings.store.getState();
       const flightCheck = createFlightCheck({ index, mutedCategories });
       for (let startIndex = 0; startIndex < points.length; startIndex += POINTS_PER_BATCH) {

@@ -55,7 +55,9 @@ describe('sets', () => {
 
     await services.bookmarkRepository.setSetVisibility(setId, false);
 
-    expect(await services.bookmarkRepository.listVisibleBookmarks()).toEqual([]);
+    expect(
+      await services.bookmarkRepository.listBookmarksInView([-180, -90, 180, 90], 500),
+    ).toEqual([]);
   });
 
   test.each([

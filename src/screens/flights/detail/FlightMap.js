@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useStore } from 'zustand';
 import Icon from '../../../components/Icon';
+import FlightTrackLayer from '../../../components/map/FlightTrackLayer';
 import ScoreLayer from '../../../components/map/ScoreLayer';
-import TrackLayer from '../../../components/map/TrackLayer';
 import { calculateBoundingBox } from '../../../domain/geo/lineCoordinates';
 import { interpolatePosition } from '../../../domain/track/trackInterpolation';
 import { COLORS, MAP_BUTTON_SIZE } from '../../../styles/tokens';
@@ -24,7 +24,7 @@ function TrackMap({ points, analysis, cursorStore, insets }) {
   return (
     <FlightTrackMap points={points} bbox={bbox} insets={fittingInsets}>
       <ScoreLayer analysis={analysis} />
-      <TrackLayer id="flight-track" points={points} />
+      <FlightTrackLayer points={points} />
       <CursorLayer points={points} cursorStore={cursorStore} />
     </FlightTrackMap>
   );

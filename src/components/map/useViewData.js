@@ -1,0 +1,32 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useServices } from '../../context/ServicesContext';
+import { buildFeatureCollection } from '../../domain/geo/geoJson';
+import { MAX_FEATURE_COUNT } from '../../domain/map/mapView';
+import { useMapView } from './mapViewContext';
+
+const NO_AIRSPACES = { airspaces: [], shape: buildFeatureCollection([]) };
+const NO_BOOKMARKS = [];
+
+/** The previous view's data stays on the map until the next has loaded, and is then released. */
+function useViewData(entity, loadData) {
+  const view = useMapView();
+  return useQuery({
+    queryKey: [entity, 'view', view],
+    queryFn: () => loadData(view),
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
+    gcTime: 0,
+  }).data;
+}
+
+/** Returns `{ airspaces, shape }`. The objects are not those of the warnings: compare by `id`. */
+export function useAirspacesInView() {
+  return useViewData('airspaces', useServices().airspaceLibrary.loadView) ?? NO_AIRSPACES;
+}
+
+export function useBookmarksInView() {
+  const { bookmarkRepository } = useServices();
+  const loadBookmarks = ({ bbox }) =>
+    bookmarkRepository.listBookmarksInView(bbox, MAX_FEATURE_COUNT);
+  return useViewData('bookmarks', loadBookmarks) ?? NO_BOOKMARKS;
+}
