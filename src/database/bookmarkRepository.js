@@ -1,3 +1,4 @@
+import { calculateLonScale } from '../domain/geo/sphere';
 import { findUniqueName } from '../utils/findUniqueName';
 import { insertRows, updateRow } from './statements';
 
@@ -5,6 +6,8 @@ const BOOKMARK_COLUMNS = [
   'id',
   'setId',
   'name',
+  'code',
+  'kind',
   'description',
   'lat',
   'lon',
@@ -12,6 +15,9 @@ const BOOKMARK_COLUMNS = [
   'photoNamesJson',
   'createdAt',
 ];
+
+// 110 km, which is beyond a sailplane's usual glide.
+const FIELD_SEARCH_RADIUS_DEG = 1;
 
 const SELECT_SETS = `
   SELECT id, name, isVisible,
@@ -42,7 +48,13 @@ export function createBookmarkRepository({ database, dataChanges, platform }) {
   async function insertBookmarks(connection, setId, bookmarks) {
     const createdAt = platform.clock.getTime();
     const rows = bookmarks.map((bookmark) =>
-      convertToRow({ ...bookmark, id: platform.createUuid(), setId, createdAt }),
+      convertToRow({
+        ...bookmark,
+        kind: bookmark.kind ?? 'other',
+        id: platform.createUuid(),
+        setId,
+        createdAt,
+      }),
     );
     await insertRows(connection, 'bookmarks', BOOKMARK_COLUMNS, rows);
     return rows.map((row) => row.id);
@@ -53,6 +65,17 @@ export function createBookmarkRepository({ database, dataChanges, platform }) {
       setId,
     ]);
     return findUniqueName(name, (candidate) => rows.some((row) => row.name === candidate));
+  }
+
+  function restoreKinds(groups) {
+    return changeData(async (connection) => {
+      for (const { kind, idsJson } of groups) {
+        await connection.runStatement(
+          'UPDATE bookmarks SET kind = ? WHERE id IN (SELECT value FROM json_each(?))',
+          [kind, idsJson],
+        );
+      }
+    });
   }
 
   return {
@@ -93,6 +116,20 @@ export function createBookmarkRepository({ database, dataChanges, platform }) {
         updateRow(connection, 'bookmarkSets', setId, { isVisible: Number(isVisible) }),
       ),
 
+    /** Resolves with the function that restores the previous kinds. */
+    setKindOfSet: (setId, kind) =>
+      changeData(async (connection) => {
+        const previousGroups = await connection.selectRows(
+          'SELECT kind, json_group_array(id) AS idsJson FROM bookmarks WHERE setId = ? GROUP BY kind',
+          [setId],
+        );
+        await connection.runStatement('UPDATE bookmarks SET kind = ? WHERE setId = ?', [
+          kind,
+          setId,
+        ]);
+        return () => restoreKinds(previousGroups);
+      }),
+
     deleteSet: (setId) =>
       changeData((connection) =>
         connection.runStatement('DELETE FROM bookmarkSets WHERE id = ?', [setId]),
@@ -107,14 +144,13 @@ export function createBookmarkRepository({ database, dataChanges, platform }) {
       return rows.map(convertBookmarkRow);
     },
 
-    /** Resolves with only what the map needs: `{ id, name, lat, lon }`. */
     /**
      * Resolves with the bookmarks of the visible sets inside a normalized bbox. Above maxCount, the
      * cells of a grid give up one bookmark each in turn, so that only dense areas are thinned.
      */
     listBookmarksInView: ([west, south, east, north], maxCount) =>
       database.selectRows(
-        `SELECT id, name, lat, lon FROM bookmarks
+        `SELECT id, name, kind, lat, lon FROM bookmarks
          WHERE setId IN (SELECT id FROM bookmarkSets WHERE isVisible)
            AND lat BETWEEN ?2 AND ?4 AND (lon BETWEEN ?1 AND ?3 OR lon + 360 BETWEEN ?1 AND ?3)
          ORDER BY row_number() OVER (
@@ -122,6 +158,18 @@ export function createBookmarkRepository({ database, dataChanges, platform }) {
          )
          LIMIT ?6`,
         [west, south, east, north, Math.floor(Math.sqrt(maxCount)) - 1, maxCount],
+      ),
+
+    /** Resolves with at most maxCount landing fields of the visible sets, nearest first. */
+    listNearestFields: ({ lat, lon }, maxCount) =>
+      database.selectRows(
+        `SELECT id, name, lat, lon, altM,
+           (lat - ?1) AS northDeg, min(abs(lon - ?2), 360 - abs(lon - ?2)) * ?3 AS eastDeg
+         FROM bookmarks
+         WHERE kind = 'landing' AND lat BETWEEN ?1 - ?4 AND ?1 + ?4 AND eastDeg <= ?4
+           AND setId IN (SELECT id FROM bookmarkSets WHERE isVisible)
+         ORDER BY northDeg * northDeg + eastDeg * eastDeg LIMIT ?5`,
+        [lat, lon, calculateLonScale(lat), FIELD_SEARCH_RADIUS_DEG, maxCount],
       ),
 
     /** Resolves with the bookmark and its `setName`, or with null. */

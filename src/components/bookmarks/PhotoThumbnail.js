@@ -3,7 +3,7 @@ import Icon from '../Icon';
 import BookmarkPhoto from './BookmarkPhoto';
 
 /** Leads a card. Without a photoName it shows `icon`. */
-export default function PhotoThumbnail({ photoName, icon }) {
+export default function PhotoThumbnail({ photoName, icon, tone = 'accent' }) {
   return (
     <View
       aria-hidden
@@ -12,7 +12,7 @@ export default function PhotoThumbnail({ photoName, icon }) {
       {photoName ? (
         <BookmarkPhoto photoName={photoName} />
       ) : (
-        <Icon name={icon} size={28} tone="accent" />
+        <Icon name={icon} size={28} tone={tone} />
       )}
     </View>
   );

@@ -7,6 +7,7 @@ import createBookmarks from './006-createBookmarks';
 import createFlightAnalyses from './007-createFlightAnalyses';
 import createThermals from './008-createThermals';
 import addAirspaceBboxes from './009-addAirspaceBboxes';
+import addBookmarkKinds from './010-addBookmarkKinds';
 
 /** Migration N takes the schema to `user_version` N. A released migration is never edited. */
 export const MIGRATIONS = [
@@ -19,4 +20,5 @@ export const MIGRATIONS = [
   createFlightAnalyses,
   createThermals,
   addAirspaceBboxes,
+  addBookmarkKinds,
 ];

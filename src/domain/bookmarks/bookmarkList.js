@@ -8,7 +8,7 @@ export function sortBookmarks(bookmarks, position) {
   );
 }
 
-/** Returns `search(query)`: the bookmarks that have each of its words in their name or description. */
+/** Returns `search(query)`: the bookmarks that have each of its words in their name, code or description. */
 export function createBookmarkSearch(bookmarks) {
   let texts = null;
   return (query) => {
@@ -16,7 +16,9 @@ export function createBookmarkSearch(bookmarks) {
     if (words.length === 0) {
       return bookmarks;
     }
-    texts ??= bookmarks.map(({ name, description }) => normalizeText(`${name} ${description}`));
+    texts ??= bookmarks.map(({ name, code, description }) =>
+      normalizeText(`${name} ${code ?? ''} ${description}`),
+    );
     return bookmarks.filter((_, index) => words.every((word) => texts[index].includes(word)));
   };
 }

@@ -10,8 +10,19 @@ const COLUMNS = {
   lat: { titles: ['lat', 'latitude'], defaultIndex: 3 },
   lon: { titles: ['lon', 'longitude'], defaultIndex: 4 },
   elevation: { titles: ['elev', 'elevation'], defaultIndex: 5 },
+  style: { titles: ['style'], defaultIndex: 6 },
   frequency: { titles: ['freq', 'frequency'], defaultIndex: 9 },
   description: { titles: ['desc', 'description'], defaultIndex: 10 },
+};
+
+// 2, 4 and 5 are airfields, 3 is an outlanding field, and 20 and 21 are for paragliders.
+const KINDS_BY_STYLE = {
+  2: 'landing',
+  3: 'landing',
+  4: 'landing',
+  5: 'landing',
+  20: 'launch',
+  21: 'landing',
 };
 
 // A latitude field, whose group is the delimiter after it. Spreadsheets also write ; and tabs.
@@ -106,11 +117,13 @@ function hasPosition({ lat, lon }) {
   return lat !== null && lon !== null;
 }
 
-function convertRecord({ name, code, lat, lon, elevation, frequency, description }) {
+function convertRecord({ name, code, lat, lon, elevation, style, frequency, description }) {
   return {
     lat: parseAngle(lat, 'NS', 90),
     lon: parseAngle(lon, 'EW', 180),
     name: name || code || null,
+    code: code || null,
+    kind: KINDS_BY_STYLE[Number(style)] ?? 'other',
     altM: parseElevation(elevation),
     description: [description, formatFrequency(frequency)].filter(Boolean).join('\n'),
     links: [],

@@ -6,6 +6,8 @@ import {
 } from '../xml/buildXml';
 import { formatAltitude, formatDegrees, formatTime } from '../xml/xmlValues';
 
+const EXTENSION_NAMESPACE = 'urn:ridgewing:gpx:1';
+
 // The keys of every object below are in the element order that the GPX 1.1 schema requires.
 
 function buildDocument(name, content) {
@@ -34,6 +36,10 @@ function convertWaypoint(waypoint) {
     ...convertNamedPoint(waypoint),
     desc: sanitizeText(waypoint.description),
     link: waypoint.links.map((href) => ({ '@href': href })),
+    type: waypoint.kind,
+    extensions: waypoint.code
+      ? { code: { '@xmlns': EXTENSION_NAMESPACE, '#text': sanitizeText(waypoint.code) } }
+      : undefined,
   };
 }
 

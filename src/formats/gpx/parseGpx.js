@@ -1,3 +1,4 @@
+import { BOOKMARK_KINDS } from '../../config/bookmarkKinds';
 import {
   filterElements,
   findChildren,
@@ -52,8 +53,11 @@ function readRoute({ rte }) {
 
 function readWaypoint(element) {
   const { wpt } = element;
+  const type = findText(wpt, 'type').toLowerCase();
   return {
     ...readNamedPoint(element, wpt),
+    code: findText(findChildren(wpt, 'extensions'), 'code') || null,
+    kind: BOOKMARK_KINDS.includes(type) ? type : 'other',
     description: findText(wpt, 'desc') || findText(wpt, 'cmt'),
     links: filterElements(wpt, 'link').map((link) => getAttribute(link, 'href')),
   };

@@ -6,6 +6,7 @@ import common from './common';
 import files from './files';
 import flights from './flights';
 import fly from './fly';
+import landingFields from './landingFields';
 import live from './live';
 import maps from './maps';
 import meters from './meters';
@@ -27,6 +28,7 @@ export default {
   files,
   flights,
   fly,
+  landingFields,
   live,
   maps,
   meters,

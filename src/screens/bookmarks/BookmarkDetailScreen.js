@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import AppText from '../../components/AppText';
+import { BOOKMARK_KIND_STYLES } from '../../components/bookmarks/bookmarkKindStyles';
 import BookmarkStats from '../../components/bookmarks/BookmarkStats';
 import GoToButton from '../../components/bookmarks/GoToButton';
 import PhotoGallery from '../../components/bookmarks/PhotoGallery';
@@ -82,7 +83,8 @@ export default function BookmarkDetailScreen({ navigation, route }) {
 }
 
 function BookmarkContent({ bookmark }) {
-  const { lat, lon, description, photoNames, setName } = bookmark;
+  const { lat, lon, description, photoNames, setName, code, kind } = bookmark;
+  const t = useTranslator();
   const { formatCoordinates } = useFormatter();
   const galleryHeight = Math.round(useWindowDimensions().height * GALLERY_HEIGHT_FRACTION);
   return (
@@ -107,7 +109,13 @@ function BookmarkContent({ bookmark }) {
             <PinMarker position={bookmark} />
           </BaseMap>
         </View>
-        <ListRow icon="location-outline" title={formatCoordinates(bookmark)} subtitle={setName} />
+        <ListRow
+          {...BOOKMARK_KIND_STYLES[kind]}
+          title={formatCoordinates(bookmark)}
+          subtitle={[kind !== 'other' && t(`landingFields.kinds.${kind}`), code, setName]
+            .filter(Boolean)
+            .join(' · ')}
+        />
       </Card>
     </ScrollContent>
   );

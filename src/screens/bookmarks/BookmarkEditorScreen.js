@@ -9,7 +9,9 @@ import Header from '../../components/Header';
 import UnsavedChangesGuard from '../../components/overlays/UnsavedChangesGuard';
 import QueryContent from '../../components/QueryContent';
 import ScrollContent from '../../components/ScrollContent';
+import SegmentedControl from '../../components/SegmentedControl';
 import TextField from '../../components/TextField';
+import { BOOKMARK_KINDS } from '../../config/bookmarkKinds';
 import { useServices } from '../../context/ServicesContext';
 import { useBookmark } from '../../hooks/useBookmarks';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
@@ -56,7 +58,7 @@ function StoredBookmarkForm({ bookmarkId }) {
 function NewBookmarkForm({ setId }) {
   const { live } = useServices();
   const [initialFix] = useState(() => live.store.getState().flightState.fix);
-  const bookmark = { setId, name: '', description: '', photoNames: [] };
+  const bookmark = { setId, name: '', kind: 'other', description: '', photoNames: [] };
   return <BookmarkForm bookmark={bookmark} initialPosition={initialFix} />;
 }
 
@@ -66,6 +68,7 @@ function BookmarkForm({ bookmark, initialPosition }) {
   const isLandscape = useIsLandscape();
   const { bookmarks, messages } = useServices();
   const [name, setName] = useState(bookmark.name);
+  const [kind, setKind] = useState(bookmark.kind);
   const [description, setDescription] = useState(bookmark.description);
   const [setId, setSetId] = useState(bookmark.setId);
   const photos = usePhotoDraft(bookmark.photoNames);
@@ -76,6 +79,7 @@ function BookmarkForm({ bookmark, initialPosition }) {
         bookmarkId: bookmark.id,
         setId,
         name,
+        kind,
         description,
         photoNames: photos.photoNames,
         ...coordinates.position,
@@ -92,6 +96,7 @@ function BookmarkForm({ bookmark, initialPosition }) {
   const hasName = name.trim() !== '';
   const hasChanges =
     name !== bookmark.name ||
+    kind !== bookmark.kind ||
     description !== bookmark.description ||
     setId !== bookmark.setId ||
     photos.hasChanges ||
@@ -115,6 +120,15 @@ function BookmarkForm({ bookmark, initialPosition }) {
               value={name}
               error={hasChanges && !hasName ? t('common.nameRequired') : null}
               onChangeText={setName}
+            />
+            <SegmentedControl
+              label={t('landingFields.kind')}
+              options={BOOKMARK_KINDS.map((value) => ({
+                value,
+                label: t(`landingFields.kinds.${value}`),
+              }))}
+              value={kind}
+              onChange={setKind}
             />
             <TextField
               multiline

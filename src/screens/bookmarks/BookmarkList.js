@@ -4,6 +4,7 @@ import { FlatList, View } from 'react-native';
 import { Searchbar } from 'react-native-paper';
 import AppPressable from '../../components/AppPressable';
 import AppText from '../../components/AppText';
+import { BOOKMARK_KIND_STYLES } from '../../components/bookmarks/bookmarkKindStyles';
 import PhotoThumbnail from '../../components/bookmarks/PhotoThumbnail';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
@@ -11,7 +12,9 @@ import { CONTENT_STYLE } from '../../components/ScrollContent';
 import SectionLabel from '../../components/SectionLabel';
 import { createBookmarkSearch, sortBookmarks } from '../../domain/bookmarks/bookmarkList';
 import { calculateDistance } from '../../domain/geo/sphere';
+import { selectPointElevation } from '../../domain/route/target';
 import { useCoarsePosition } from '../../hooks/useBookmarks';
+import { useElevations } from '../../hooks/useElevations';
 import { useReadings } from '../../hooks/useReadings';
 import { useFormatter, useTranslator } from '../../hooks/useSettings';
 import { COLORS, TABULAR_FIGURES } from '../../styles/tokens';
@@ -78,7 +81,9 @@ export default function BookmarkList({ bookmarks }) {
 }
 
 const BookmarkCard = memo(function BookmarkCard({ bookmark }) {
-  const { id, name, description, altM, photoNames } = bookmark;
+  const { id, name, code, kind, description, photoNames } = bookmark;
+  const terrainElevationsM = useElevations(useMemo(() => [bookmark], [bookmark]));
+  const elevationM = selectPointElevation(bookmark, terrainElevationsM?.[0] ?? null);
   const navigation = useNavigation();
   const { formatAltitude, formatCoordinates } = useFormatter();
   return (
@@ -88,17 +93,19 @@ const BookmarkCard = memo(function BookmarkCard({ bookmark }) {
         className="flex-row items-center gap-3.5 p-3 active:bg-control"
         onPress={() => navigation.navigate('BookmarkDetail', { bookmarkId: id })}
       >
-        <PhotoThumbnail photoName={photoNames[0]} icon="location-outline" />
+        <PhotoThumbnail photoName={photoNames[0]} {...BOOKMARK_KIND_STYLES[kind]} />
         <View className="flex-1 gap-0.5">
           <AppText variant="rowTitle" numberOfLines={2}>
-            {name}
+            {code && code !== name ? `${code} · ${name}` : name}
           </AppText>
           <AppText variant="secondary" numberOfLines={1}>
             {description || formatCoordinates(bookmark)}
           </AppText>
           <View className="flex-row flex-wrap gap-x-4 pt-1.5">
             <DistanceFigure bookmark={bookmark} />
-            {altM !== null && <Figure icon="triangle-outline" text={formatAltitude(altM).text} />}
+            {elevationM !== null && (
+              <Figure icon="triangle-outline" text={formatAltitude(elevationM).text} />
+            )}
             {photoNames.length > 1 && <Figure icon="images-outline" text={photoNames.length} />}
           </View>
         </View>

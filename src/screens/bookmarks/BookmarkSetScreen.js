@@ -12,11 +12,12 @@ import { useServices } from '../../context/ServicesContext';
 import { useBookmarkSet } from '../../hooks/useBookmarks';
 import { useTranslator } from '../../hooks/useSettings';
 import BookmarkList from './BookmarkList';
+import SetKindSheet from './SetKindSheet';
 
 export default function BookmarkSetScreen({ navigation, route }) {
   const { setId } = route.params;
   const t = useTranslator();
-  const { bookmarkRepository, bookmarks, messages } = useServices();
+  const { bookmarks, messages } = useServices();
   const setQuery = useBookmarkSet(setId);
   const set = setQuery.data;
   const [overlay, setOverlay] = useState(null);
@@ -36,6 +37,11 @@ export default function BookmarkSetScreen({ navigation, route }) {
         title: t('bookmarks.share.title'),
         onPress: () => setOverlay('share'),
       },
+      {
+        icon: 'flag-outline',
+        title: t('landingFields.setKind.title'),
+        onPress: () => setOverlay('kind'),
+      },
       { icon: 'create-outline', title: t('common.rename'), onPress: () => setOverlay('rename') },
       {
         icon: 'trash-outline',
@@ -45,7 +51,7 @@ export default function BookmarkSetScreen({ navigation, route }) {
       },
     ];
     // An empty set cannot be shared, because its import would be refused.
-    return set.bookmarks.length > 0 ? actions : actions.slice(1);
+    return set.bookmarks.length > 0 ? actions : actions.slice(2);
   }
 
   function renderContent() {
@@ -88,11 +94,12 @@ export default function BookmarkSetScreen({ navigation, route }) {
         <ActionSheet title={set.name} actions={listMenuActions()} onClose={closeOverlay} />
       )}
       {overlay === 'share' && <ShareSheet set={set} onClose={closeOverlay} />}
+      {overlay === 'kind' && <SetKindSheet setId={setId} onClose={closeOverlay} />}
       {overlay === 'rename' && (
         <NameDialog
           title={t('bookmarks.sets.rename')}
           initialName={set.name}
-          onSave={(name) => bookmarkRepository.renameSet(setId, name)}
+          onSave={(name) => bookmarks.renameSet(setId, name)}
           onClose={closeOverlay}
         />
       )}

@@ -18,7 +18,7 @@ import { useFormatter, useTranslator } from '../../hooks/useSettings';
 
 export default function BookmarkSetsScreen({ navigation }) {
   const t = useTranslator();
-  const { bookmarkRepository, fileImport } = useServices();
+  const { bookmarks, fileImport } = useServices();
   const setsQuery = useBookmarkSets();
   const [isNaming, setIsNaming] = useState(false);
   const startNaming = () => setIsNaming(true);
@@ -26,8 +26,7 @@ export default function BookmarkSetsScreen({ navigation }) {
   const openSet = (setId) => navigation.navigate('BookmarkSet', { setId });
 
   async function createSet(name) {
-    const { setId } = await bookmarkRepository.addToSet({ name });
-    openSet(setId);
+    openSet(await bookmarks.createSet(name));
   }
 
   function renderSets(sets) {
@@ -78,9 +77,9 @@ export default function BookmarkSetsScreen({ navigation }) {
 function SetCard({ set, onPress }) {
   const t = useTranslator();
   const { formatCount } = useFormatter();
-  const { bookmarkRepository } = useServices();
-  const toggling = useMutation({
-    mutationFn: () => bookmarkRepository.setSetVisibility(set.id, !set.isVisible),
+  const { bookmarks } = useServices();
+  const visibilityMutation = useMutation({
+    mutationFn: () => bookmarks.setSetVisibility(set.id, !set.isVisible),
   });
   const countText = t('bookmarks.count', {
     count: set.bookmarkCount,
@@ -104,7 +103,7 @@ function SetCard({ set, onPress }) {
             icon={set.isVisible ? 'eye' : 'eye-off-outline'}
             tone={set.isVisible ? 'accent' : 'mutedForeground'}
             label={t('bookmarks.sets.showOnMap', { name: set.name })}
-            onPress={() => toggling.mutate()}
+            onPress={() => visibilityMutation.mutate()}
           />
         </View>
       </View>

@@ -44,9 +44,11 @@ function createReport({ setId, name }, bookmarks, photoPlans) {
 }
 
 export function createBookmarkImport({ bookmarkRepository, photoStore, settings }) {
-  function convertWaypoint({ name, description, lat, lon, altM }, index) {
+  function convertWaypoint({ name, code, kind, description, lat, lon, altM }, index) {
     return {
       name: name ?? settings.getTranslator()('bookmarks.import.unnamed', { number: index + 1 }),
+      code,
+      kind,
       description,
       lat,
       lon,

@@ -7,7 +7,7 @@ const QUICK_SET_ID = '00000000-0000-4000-8000-000000000000';
 // An imported elevation no longer applies once its bookmark has moved farther than this.
 const MAX_ELEVATION_OFFSET_M = 30;
 
-/** The edits that involve more than the database. */
+/** The pilot's edits of bookmarks and their sets. */
 export function createBookmarks({ bookmarkRepository, photoStore, live, goTo, settings }) {
   const isTarget = (bookmark) => bookmark.id === goTo.store.getState().destination?.bookmarkId;
 
@@ -21,8 +21,22 @@ export function createBookmarks({ bookmarkRepository, photoStore, live, goTo, se
   }
 
   return {
+    createSet: async (name) => (await bookmarkRepository.addToSet({ name })).setId,
+    renameSet: bookmarkRepository.renameSet,
+    setSetVisibility: bookmarkRepository.setSetVisibility,
+    setKindOfSet: bookmarkRepository.setKindOfSet,
+
     /** Creates a bookmark, or with bookmarkId replaces its fields. Resolves with its id. */
-    async saveBookmark({ bookmarkId, setId, name, description, lat, lon, photoNames }) {
+    async saveBookmark({
+      bookmarkId,
+      setId,
+      name,
+      kind = 'other',
+      description,
+      lat,
+      lon,
+      photoNames,
+    }) {
       if (photoNames.length > MAX_BOOKMARK_PHOTO_COUNT) {
         throw new RangeError(
           `photoNames.length ${photoNames.length} exceeds the limit ${MAX_BOOKMARK_PHOTO_COUNT}`,
@@ -31,6 +45,7 @@ export function createBookmarks({ bookmarkRepository, photoStore, live, goTo, se
       const fields = {
         setId,
         name: name.trim(),
+        kind,
         description: description.trim(),
         lat,
         lon,

@@ -9,8 +9,26 @@ const parseRows = (...rows) => parseCup([HEADER, ...rows].join('\n'));
 
 test('reads degrees and decimal minutes, meters and feet', () => {
   expect(parseCup(TEXT).waypoints).toEqual([
-    { name: 'Fiesch, Süd', lat: 46.5125, lon: 8.125, altM: 1049, description: 'Cables', links: [] },
-    { name: 'Andes', lat: -33.5, lon: -70.25, altM: 304.8, description: '123.500 MHz', links: [] },
+    {
+      name: 'Fiesch, Süd',
+      code: 'FIE',
+      kind: 'landing',
+      lat: 46.5125,
+      lon: 8.125,
+      altM: 1049,
+      description: 'Cables',
+      links: [],
+    },
+    {
+      name: 'Andes',
+      code: 'AND',
+      kind: 'launch',
+      lat: -33.5,
+      lon: -70.25,
+      altM: 304.8,
+      description: '123.500 MHz',
+      links: [],
+    },
   ]);
 });
 

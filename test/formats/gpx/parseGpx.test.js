@@ -13,6 +13,8 @@ test('reads every field of a waypoint', () => {
     lat: 1,
     lon: 2,
     altM: -3.5,
+    code: null,
+    kind: 'other',
     name: 'A',
     description: 'B',
     links: ['c.jpg'],

@@ -1,0 +1,1 @@
+export const BOOKMARK_KINDS = ['launch', 'landing', 'thermal', 'other'];
