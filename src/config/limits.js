@@ -10,6 +10,11 @@ export const MAX_BOOKMARK_PHOTO_COUNT = 10;
 
 export const MIN_ROUTE_POINT_COUNT = 2;
 export const MAX_SIMPLIFIED_POINT_COUNT = 200;
+export const MAX_TASK_POINT_COUNT = 100;
+export const MAX_GATE_COUNT = 100;
+export const MAX_RADIUS_M = 500_000;
+// Also of a compressed task after it is inflated.
+export const MAX_TASK_TEXT_BYTES = BYTES_PER_MEGABYTE;
 
 // Slightly beyond the lowest and highest sea-level pressures on record.
 export const MIN_QNH_HPA = 860;

@@ -1,28 +1,36 @@
 import { MIN_ROUTE_POINT_COUNT } from '../config/limits';
-import { calculatePathLength } from '../domain/geo/sphere';
+import { measureRouteDistance } from '../domain/route/routeDistance';
 import { buildThumbnailPath } from '../domain/track/thumbnail';
 import { insertRows, updateRow } from './statements';
 
-const POINT_COLUMNS = ['id', 'routeId', 'order', 'name', 'lat', 'lon', 'altM'];
+const POINT_FIELDS = ['name', 'description', 'lat', 'lon', 'altM', 'radiusM', 'role'];
+const POINT_COLUMNS = ['id', 'routeId', 'order', ...POINT_FIELDS];
 const CLEAR_ACTIVE_SQL = 'UPDATE routes SET isActive = 0 WHERE isActive = 1';
 
-/** Returns the columns that let the list show a route without loading its points. */
-function summarizePoints(points) {
+/** Returns the columns of a route. They let the list show it without loading its points. */
+function convertToRow({ name, points, task = null }) {
   if (points.length < MIN_ROUTE_POINT_COUNT) {
     throw new Error(`points.length ${points.length} is below the minimum ${MIN_ROUTE_POINT_COUNT}`);
   }
   return {
+    name,
+    taskJson: task && JSON.stringify(task),
     pointCount: points.length,
-    distanceM: calculatePathLength(points),
+    distanceM: measureRouteDistance({ points, task }),
     thumbnailPath: buildThumbnailPath(points),
   };
 }
 
-function convertRow(row) {
-  return { ...row, isActive: row.isActive === 1 };
+function convertRow({ taskJson, raceJson, ...row }) {
+  return {
+    ...row,
+    isActive: row.isActive === 1,
+    task: JSON.parse(taskJson),
+    race: JSON.parse(raceJson),
+  };
 }
 
-/** Routes and their points, which are `{ name, lat, lon, altM }`; name and altM are optional. */
+/** Routes `{ name, points, task }`. A point has POINT_FIELDS, of which only lat and lon are required. */
 export function createRouteRepository({ platform, database, dataChanges }) {
   function insertPoints(connection, routeId, points) {
     const rows = points.map((point, order) => ({
@@ -31,6 +39,7 @@ export function createRouteRepository({ platform, database, dataChanges }) {
       routeId,
       order,
       name: point.name ?? '',
+      description: point.description ?? '',
     }));
     return insertRows(connection, 'routePoints', POINT_COLUMNS, rows);
   }
@@ -41,7 +50,7 @@ export function createRouteRepository({ platform, database, dataChanges }) {
       return null;
     }
     const points = await database.selectRows(
-      'SELECT name, lat, lon, altM FROM routePoints WHERE routeId = ? ORDER BY "order"',
+      `SELECT ${POINT_FIELDS.join(', ')} FROM routePoints WHERE routeId = ? ORDER BY "order"`,
       [row.id],
     );
     return { ...convertRow(row), points };
@@ -57,10 +66,10 @@ export function createRouteRepository({ platform, database, dataChanges }) {
     const createdAt = platform.clock.getTime();
     const ids = routes.map(() => platform.createUuid());
     await changeRoutes(async (connection) => {
-      for (const [index, { name, points }] of routes.entries()) {
-        const row = { id: ids[index], name, createdAt, ...summarizePoints(points) };
+      for (const [index, route] of routes.entries()) {
+        const row = { id: ids[index], createdAt, ...convertToRow(route) };
         await insertRows(connection, 'routes', Object.keys(row), [row]);
-        await insertPoints(connection, row.id, points);
+        await insertPoints(connection, row.id, route.points);
       }
     });
     return ids;
@@ -81,13 +90,12 @@ export function createRouteRepository({ platform, database, dataChanges }) {
     createRoutes,
     createRoute: async (route) => (await createRoutes([route]))[0],
 
-    /** Replaces the name and the points. The navigation step adjusts the progress. */
-    updateRoute: (routeId, { name, points }) =>
+    /** Replaces the name, the points and the task. The navigation step adjusts the progress. */
+    updateRoute: (routeId, route) =>
       changeRoutes(async (connection) => {
-        const changes = { name, ...summarizePoints(points) };
-        await updateRow(connection, 'routes', routeId, changes);
+        await updateRow(connection, 'routes', routeId, convertToRow(route));
         await connection.runStatement('DELETE FROM routePoints WHERE routeId = ?', [routeId]);
-        await insertPoints(connection, routeId, points);
+        await insertPoints(connection, routeId, route.points);
       }),
 
     renameRoute: (routeId, name) =>
@@ -102,7 +110,11 @@ export function createRouteRepository({ platform, database, dataChanges }) {
     setActiveRoute: (routeId) =>
       changeRoutes(async (connection) => {
         await connection.runStatement(CLEAR_ACTIVE_SQL, []);
-        await updateRow(connection, 'routes', routeId, { isActive: 1, targetIndex: 0 });
+        await updateRow(connection, 'routes', routeId, {
+          isActive: 1,
+          targetIndex: 0,
+          raceJson: null,
+        });
       }),
 
     clearActiveRoute: () =>

@@ -1,4 +1,5 @@
 import { createNumberFormat } from './numberFormat';
+import { createRadiusFormat } from './radiusFormat';
 import { createTimeFormat } from './timeFormat';
 import { createUnitFormat } from './unitFormat';
 
@@ -11,6 +12,7 @@ export function getFormatter(language, unitSystem) {
     formatterCache.set(cacheKey, {
       ...createNumberFormat(language),
       ...createUnitFormat(language, unitSystem),
+      ...createRadiusFormat(language),
       ...createTimeFormat(language),
     });
   }

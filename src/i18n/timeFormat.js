@@ -25,6 +25,7 @@ export function createTimeFormat(language) {
     formatTime: (time) => formatPattern(time, 'HH:mm'),
     formatTimeWithSeconds: (time) => formatPattern(time, 'HH:mm:ss'),
     formatDay: (time) => formatPattern(time, language === 'ru' ? 'dd, D MMMM' : 'ddd D MMMM'),
+    formatDayAndMonth: (time) => formatPattern(time, 'D MMMM'),
     formatDate: (time) => formatPattern(time, 'D MMMM YYYY'),
     formatDateTime: (time) => formatPattern(time, 'D MMMM YYYY, HH:mm'),
     formatMonth: (time) => formatPattern(time, 'MMMM YYYY'),

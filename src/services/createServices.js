@@ -184,7 +184,7 @@ export function createServices(platform) {
   const widgetLayouts = createWidgetLayouts({ platform, messages });
 
   // Routes
-  const routeImport = createRouteImport({ settings, routeRepository });
+  const routeImport = createRouteImport({ platform, settings, routeRepository });
 
   // Bookmarks
   const photoStore = createPhotoStore({ platform, bookmarkRepository });

@@ -1,12 +1,9 @@
 // Checks the parsers against a corpus. Usage: node test/corpus/runCorpus.js DIRECTORY [FORMAT...]
 // DIRECTORY/expected.json lists `{ file, format, expected }` entries. Each file in checkers/ exports
-// `acceptsEntry(entry)` and `checkEntry({ ...entry, bytes, text })`, which throws on a mismatch.
+// `acceptsEntry(entry)` and `checkEntry({ ...entry, directory, bytes, text })`, which throws on a mismatch.
 const fs = require('node:fs');
 const path = require('node:path');
 const { listModulePaths, loadModule } = require('../../scripts/engines/loadModules');
-
-// An entry of any other format fails if no checker accepts it.
-const UNSUPPORTED_FORMATS = ['xctsk'];
 
 async function runCheckers(checkers, directory, entry) {
   const matchingCheckers = checkers.filter((checker) => checker.acceptsEntry(entry));
@@ -16,7 +13,7 @@ async function runCheckers(checkers, directory, entry) {
   const bytes = new Uint8Array(fs.readFileSync(path.join(directory, entry.file)));
   const text = new TextDecoder().decode(bytes);
   for (const checker of matchingCheckers) {
-    await checker.checkEntry({ ...entry, bytes, text });
+    await checker.checkEntry({ ...entry, directory, bytes, text });
   }
 }
 
@@ -34,10 +31,6 @@ async function runCorpus([directory, ...formats]) {
   let passedCount = 0;
   let failedCount = 0;
   for (const entry of entries) {
-    if (UNSUPPORTED_FORMATS.includes(entry.format)) {
-      console.log(`SKIP ${entry.file}: the app does not read the format ${entry.format}`);
-      continue;
-    }
     try {
       await runCheckers(checkers, directory, entry);
       passedCount += 1;

@@ -21,7 +21,7 @@ test('stores 5,000 points in order', async () => {
   const route = createLongRoute(5000);
   const { routeRepository, routeId } = await createStoredRoute(route);
 
-  expect((await routeRepository.getRoute(routeId)).points).toEqual(route.points);
+  expect((await routeRepository.getRoute(routeId)).points).toMatchObject(route.points);
 });
 
 test('lists the point count and the distance of the latest points', async () => {

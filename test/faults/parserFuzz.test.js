@@ -1,17 +1,31 @@
+import { deflateSync } from 'node:zlib';
 import fc from 'fast-check';
 import { parseAltitudeLimit } from '../../src/domain/airspace/altitudeLimits';
+import { measureRouteDistance } from '../../src/domain/route/routeDistance';
 import { parsePressureSentence } from '../../src/formats/altimeter/parsePressureSentence';
 import { parseQnhEntry } from '../../src/formats/altimeter/qnhEntry';
 import { parseLatitude, parseLongitude } from '../../src/formats/coordinates/parseCoordinate';
 import { splitCoordinatePair } from '../../src/formats/coordinates/splitCoordinatePair';
 import { parseCup } from '../../src/formats/cup/parseCup';
+import { parseCupTasks } from '../../src/formats/cup/parseCupTasks';
 import { FormatError } from '../../src/formats/FormatError';
 import { parseGpx } from '../../src/formats/gpx/parseGpx';
 import { parseIgc } from '../../src/formats/igc/parseIgc';
 import { parseKml } from '../../src/formats/kml/parseKml';
 import { parseOpenAir } from '../../src/formats/openair/parseOpenAir';
+import { parseWpt } from '../../src/formats/wpt/parseWpt';
+import { buildXctsk, buildXctskCode } from '../../src/formats/xctsk/buildXctsk';
+import { parseXctsk } from '../../src/formats/xctsk/parseXctsk';
 import { buildNmeaLine } from '../fixtures/bluetoothDevices';
 import { wrapKml } from '../fixtures/geoFiles';
+import {
+  COMPE_WPT,
+  CUP_WITH_TASK,
+  GEO_WPT,
+  OZI_WPT,
+  SAMPLE_TASK,
+  UTM_WPT,
+} from '../fixtures/sampleTasks';
 import { readCaseText } from '../support/files';
 import { getRunOptions } from './getRunOptions';
 
@@ -80,6 +94,31 @@ const PARSERS = [
     seeds: [readCaseText('midnight-rollover.igc')],
   },
   { name: 'parseCup', parseText: parseCup, readsFiles: true, seeds: [CUP_FILE] },
+  {
+    name: 'parseCupTasks',
+    parseText: (text) => parseCupTasks(text, parseCup(text).waypoints),
+    readsFiles: true,
+    seeds: [CUP_WITH_TASK],
+  },
+  {
+    name: 'parseWpt',
+    parseText: parseWpt,
+    readsFiles: true,
+    seeds: [GEO_WPT, UTM_WPT, OZI_WPT, COMPE_WPT],
+  },
+  {
+    name: 'parseXctsk',
+    parseText(text) {
+      const route = parseXctsk(text);
+      return { ...route, distanceM: measureRouteDistance(route) };
+    },
+    readsFiles: true,
+    seeds: [
+      buildXctsk(SAMPLE_TASK),
+      buildXctskCode(SAMPLE_TASK),
+      `XCTSKZ:${deflateSync(buildXctsk(SAMPLE_TASK)).toString('base64')}`,
+    ],
+  },
   {
     name: 'parseOpenAir',
     parseText: parseOpenAir,

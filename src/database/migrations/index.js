@@ -8,6 +8,7 @@ import createFlightAnalyses from './007-createFlightAnalyses';
 import createThermals from './008-createThermals';
 import addAirspaceBboxes from './009-addAirspaceBboxes';
 import addBookmarkKinds from './010-addBookmarkKinds';
+import addTasks from './011-addTasks';
 
 /** Migration N takes the schema to `user_version` N. A released migration is never edited. */
 export const MIGRATIONS = [
@@ -21,4 +22,5 @@ export const MIGRATIONS = [
   createThermals,
   addAirspaceBboxes,
   addBookmarkKinds,
+  addTasks,
 ];

@@ -30,11 +30,11 @@ const LATITUDE_FIELD_PATTERN = /\b\d{3,4}[.,]\d+ *[NS] *"? *([,;\t|])/i;
 const HEADER_FIELD_PATTERN = /\bcountry *"? *([,;\t|]) *"? *lat(?:itude)?\b/i;
 const ANGLE_PATTERN = /^(\d{1,3})(\d\d(?:[.,]\d+)?) *([NSEW])$/i;
 const ELEVATION_PATTERN = /^([+-]?\d+(?:[.,]\d*)?) *(m|ft?)?$/i;
-const TASK_SECTION_PATTERN = /^[ "]*-+ *related tasks/im;
+export const TASK_SECTION_PATTERN = /^[ "]*-+ *related tasks/im;
 const COMMENT_LINE_PATTERN = /^[ \t]*[*#].*$/gm;
 const MINUTES_PER_DEGREE = 60;
 
-function findDelimiter(text) {
+export function findDelimiter(text) {
   return (LATITUDE_FIELD_PATTERN.exec(text) ?? HEADER_FIELD_PATTERN.exec(text))?.[1];
 }
 
@@ -43,7 +43,7 @@ export function isCup(text) {
 }
 
 /**
- * Reads the waypoints of a SeeYou file, in the shape of `parseGpx`, and ignores its tasks.
+ * Reads the waypoints of a SeeYou file, in the shape of `parseGpx`.
  * `skippedNames` names the rows whose position is unreadable.
  */
 export function parseCup(text) {

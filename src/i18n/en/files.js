@@ -41,7 +41,7 @@ export default {
   errors: {
     empty: 'The file is empty. Copy or download it again.',
     unknownFormat:
-      'This is not a GPX, KML, KMZ, IGC, CUP, OpenAir or MBTiles file, or a bookmark set. A text file must be saved as UTF-8.',
+      'This is not a GPX, KML, KMZ, IGC, CUP, WPT, XCTSK, OpenAir or MBTiles file, or a bookmark set. A text file must be saved as UTF-8.',
     truncated: 'The end of the file is missing. Copy or download it again.',
     invalidXml: 'The file is damaged. Export it again from the program that made it.',
     invalidPosition:

@@ -52,7 +52,7 @@ export default {
   errors: {
     empty: 'Файл пуст. Скопируйте или скачайте его заново.',
     unknownFormat:
-      'Это не GPX, KML, KMZ, IGC, CUP, OpenAir, MBTiles и не набор закладок. Текстовый файл должен быть сохранён в UTF-8.',
+      'Это не GPX, KML, KMZ, IGC, CUP, WPT, XCTSK, OpenAir, MBTiles и не набор закладок. Текстовый файл должен быть сохранён в UTF-8.',
     truncated: 'Файл оборван. Скопируйте или скачайте его заново.',
     invalidXml: 'Файл повреждён. Экспортируйте его заново из программы, в которой он создан.',
     invalidPosition:

@@ -15,6 +15,7 @@ import recording from './recording';
 import routes from './routes';
 import settings from './settings';
 import soaring from './soaring';
+import tasks from './tasks';
 import units from './units';
 import welcome from './welcome';
 import widgets from './widgets';
@@ -37,6 +38,7 @@ export default {
   routes,
   settings,
   soaring,
+  tasks,
   units,
   welcome,
   widgets,

@@ -19,6 +19,7 @@ export function createImporters({
 }) {
   return {
     geo: createGeoImporter({ routeImport, flightImport, bookmarkImport }),
+    tasks: { storeItems: ({ routes }) => routeImport.importRoutes(routes) },
     airspace: {
       // The path keeps France/airspace.txt from replacing Italy/airspace.txt.
       storeItems: async ({ text }, { filePath }) => [

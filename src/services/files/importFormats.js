@@ -3,8 +3,11 @@ import { parseGpx } from '../../formats/gpx/parseGpx';
 import { isIgc, parseIgc } from '../../formats/igc/parseIgc';
 import { parseKml } from '../../formats/kml/parseKml';
 import { isOpenAir } from '../../formats/openair/isOpenAir';
+import { isWpt, parseWpt } from '../../formats/wpt/parseWpt';
+import { isXctsk } from '../../formats/xctsk/parseXctsk';
 import { findRootName } from '../../formats/xml/parseXml';
 import { listSkippedWaypointNotes } from './importNotes';
+import { parseXctskFile, readCupTasks } from './parseTaskFiles';
 
 const EMPTY_DOCUMENT = { name: null, routes: [], tracks: [], waypoints: [] };
 
@@ -53,10 +56,19 @@ function parseOpenAirFile({ text }) {
   return [{ type: 'airspace', text }];
 }
 
-function parseCupFile({ text }) {
-  const { waypoints, skippedNames } = parseCup(text);
-  const notes = listSkippedWaypointNotes(skippedNames);
-  return [createGeoPart({ waypoints }, { requiredKind: 'bookmarks', notes })];
+function createWaypointPart({ waypoints, skippedNames }, otherNotes = []) {
+  const notes = [...listSkippedWaypointNotes(skippedNames), ...otherNotes];
+  return createGeoPart({ waypoints }, { requiredKind: 'bookmarks', notes });
+}
+
+function parseCupFile(file) {
+  const document = parseCup(file.text);
+  const { parts, notes } = readCupTasks(file, document.waypoints);
+  return [createWaypointPart(document, notes), ...parts];
+}
+
+function parseWptFile({ text }) {
+  return [createWaypointPart(parseWpt(text))];
 }
 
 /**
@@ -67,6 +79,8 @@ function parseCupFile({ text }) {
 export const TEXT_FORMATS = [
   { isMatch: (text) => findRootName(text) === 'gpx', parseFile: parseGpxFile },
   { isMatch: (text) => findRootName(text) === 'kml', parseFile: parseKmlFile },
+  { isMatch: isXctsk, parseFile: parseXctskFile },
+  { isMatch: isWpt, parseFile: parseWptFile },
   { isMatch: isIgc, parseFile: parseIgcFile },
   { isMatch: isOpenAir, parseFile: parseOpenAirFile },
   // CUP has no signature but its coordinates, so it comes last.

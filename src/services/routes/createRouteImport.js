@@ -1,6 +1,8 @@
 import { MIN_ROUTE_POINT_COUNT } from '../../config/limits';
-import { calculatePathLength } from '../../domain/geo/sphere';
+import { measureRouteDistance } from '../../domain/route/routeDistance';
 import { FormatError } from '../../formats/FormatError';
+import { parseXctsk } from '../../formats/xctsk/parseXctsk';
+import { findUniqueName } from '../../utils/findUniqueName';
 
 function assertPointCount({ points }) {
   if (points.length < MIN_ROUTE_POINT_COUNT) {
@@ -11,22 +13,50 @@ function assertPointCount({ points }) {
   }
 }
 
-export function createRouteImport({ settings, routeRepository }) {
-  function createReport({ name, points }, routeId) {
-    const distance = settings.getFormatter().formatDistance(calculatePathLength(points)).text;
+export function createRouteImport({ platform, settings, routeRepository }) {
+  function listZoneNotes({ replacedZones = [], startTimeText }) {
+    const { formatRadius } = settings.getFormatter();
+    const notes = replacedZones.map(({ name, shape, radiusM }) => ({
+      key: `tasks.import.zones.${shape}`,
+      values: { name, radius: formatRadius(radiusM).text },
+    }));
+    const startNote = { key: 'tasks.import.startTime', values: { time: startTimeText } };
+    return startTimeText ? [...notes, startNote] : notes;
+  }
+
+  function createReport(route, routeId) {
+    const distance = settings.getFormatter().formatDistance(measureRouteDistance(route)).text;
     return {
-      summary: { key: 'routes.import.summary', values: { name, count: points.length, distance } },
-      details: [],
+      summary: {
+        key: route.task ? 'tasks.import.summary' : 'routes.import.summary',
+        values: { name: route.name, count: route.points.length, distance },
+      },
+      details: listZoneNotes(route),
       destination: { name: 'RouteEditor', params: { routeId } },
     };
   }
 
-  /** Stores all of the `{ name, points }` routes, unthinned, or none. Resolves with a report for each. */
+  /**
+   * Stores all of the `{ name, points }` routes, unthinned, or none. Resolves with a report for each.
+   * A task also has `task`, and can have the other fields of `parseCupTasks`.
+   */
   async function importRoutes(routes) {
     routes.forEach(assertPointCount);
     const routeIds = await routeRepository.createRoutes(routes);
     return routes.map((route, index) => createReport(route, routeIds[index]));
   }
 
-  return { importRoutes };
+  /** Stores a scanned or pasted task under today's date, and resolves with its report. */
+  async function importTaskText(text) {
+    const route = parseXctsk(text);
+    const date = settings.getFormatter().formatDayAndMonth(platform.clock.getTime());
+    const routes = await routeRepository.listRoutes();
+    const name = findUniqueName(
+      settings.getTranslator()('tasks.datedName', { date }),
+      (candidate) => routes.some((storedRoute) => storedRoute.name === candidate),
+    );
+    return (await importRoutes([{ ...route, name }]))[0];
+  }
+
+  return { importRoutes, importTaskText };
 }

@@ -1,0 +1,96 @@
+import { createCircle, createContact, projectToCircle } from './circle';
+import { calculateGeodesic, convertToPosition, EARTH_MODELS } from './earthModel';
+import { createSchedule } from './schedule';
+import { findShortestPath, sampleCircles } from './shortestPath';
+import { findRoleIndexes } from './taskModel';
+
+const MIN_LAST_LEG_M = 1;
+
+function createOrigin(earth, position) {
+  return createContact(createCircle(earth, position, 0), 0);
+}
+
+/** Returns the distance from the start of `path` to each of its other contacts. */
+function accumulateDistances(path) {
+  let distanceM = 0;
+  return path.slice(1).map((contact, index) => {
+    distanceM += calculateGeodesic(path[index], contact);
+    return distanceM;
+  });
+}
+
+function describePath(earth, path) {
+  const distancesM = accumulateDistances(path);
+  return {
+    contacts: path.slice(1).map((contact) => convertToPosition(earth, contact)),
+    distancesM,
+    distanceM: distancesM.at(-1),
+  };
+}
+
+/** The path has one contact per point: the center of the takeoff and of a goal line. */
+function optimizeTask({ points, task }) {
+  const earth = EARTH_MODELS[task.earthModel];
+  const circles = points.map((point, index) => {
+    const isTakeoff = index === 0 && point.role !== 'start';
+    const isLine = index === points.length - 1 && task.goalType === 'line';
+    return createCircle(earth, point, isTakeoff || isLine ? 0 : point.radiusM);
+  });
+  const path = findShortestPath(createOrigin(earth, points[0]), sampleCircles(circles));
+  return { earth, circles, path };
+}
+
+/**
+ * Returns the optimized route of a task, by FAI Sporting Code 7F: `{ contacts, distancesM, distanceM }`,
+ * with the position at which it touches each point and the distance up to there.
+ */
+export function measureTask(route) {
+  const { earth, path } = optimizeTask(route);
+  return describePath(earth, path);
+}
+
+/** Returns the length of the speed section, which ignores the points after ESS, or null without a start. */
+export function measureSpeedSection({ points, task }) {
+  const { startIndex, essIndex, goalIndex } = findRoleIndexes(points);
+  if (startIndex === null) {
+    return null;
+  }
+  const { distancesM } = measureTask({
+    points: points.slice(0, essIndex + 1),
+    task: essIndex === goalIndex ? task : { ...task, goalType: 'cylinder' },
+  });
+  return distancesM[essIndex] - distancesM[startIndex];
+}
+
+/** A goal line is perpendicular to the last leg, whose direction is the unit vector `forward`. */
+function createGoalLine(circle, radiusM, path) {
+  const offsets = path.map((contact) => projectToCircle(circle, contact)).reverse();
+  const { x, y } = offsets.find((offset) => Math.hypot(offset.x, offset.y) >= MIN_LAST_LEG_M) ?? {
+    x: 0,
+    y: -1,
+  };
+  const legM = Math.hypot(x, y);
+  return { circle, radiusM, forward: { x: -x / legM, y: -y / legM } };
+}
+
+/** Prepares a task for flying: `measureTask`'s values, and what progress and re-optimizing need. */
+export function createCourse(route) {
+  const { points, task } = route;
+  const { earth, circles, path } = optimizeTask(route);
+  return {
+    ...describePath(earth, path),
+    ...findRoleIndexes(points),
+    earth,
+    circles,
+    layers: sampleCircles(circles, path.slice(1)),
+    goalLine:
+      task.goalType === 'line' ? createGoalLine(circles.at(-1), points.at(-1).radiusM, path) : null,
+    schedule: createSchedule(task),
+  };
+}
+
+/** Like `measureTask`, from `position` through the points from pointIndex on. */
+export function measureRemainingPath({ earth, layers }, position, pointIndex) {
+  const path = findShortestPath(createOrigin(earth, position), layers.slice(pointIndex), 1);
+  return describePath(earth, path);
+}

@@ -1,0 +1,105 @@
+import fc from 'fast-check';
+import { Geodesic } from 'geographiclib-geodesic';
+import {
+  createCourse,
+  measureRemainingPath,
+  measureSpeedSection,
+  measureTask,
+} from '../../../src/domain/task/course';
+import { createPositionAt, createStraightTask, createTask } from '../../support/tasks';
+
+const measureGeodesic = (from, to) =>
+  Geodesic.WGS84.Inverse(from.lat, from.lon, to.lat, to.lon).s12;
+
+/** An upper bound of the optimum: the shortest path through 180 points of each boundary, on a plane. */
+function searchExhaustively([takeoff, ...cylinders]) {
+  let ends = [{ x: takeoff[0], y: takeoff[1], lengthM: 0 }];
+  for (const [northM, eastM, radiusM] of cylinders) {
+    const previousEnds = ends;
+    ends = Array.from({ length: 180 }, (_, index) => {
+      const x = northM + radiusM * Math.cos((index * Math.PI) / 90);
+      const y = eastM + radiusM * Math.sin((index * Math.PI) / 90);
+      const lengthsM = previousEnds.map((end) => end.lengthM + Math.hypot(x - end.x, y - end.y));
+      return { x, y, lengthM: Math.min(...lengthsM) };
+    });
+  }
+  return Math.min(...ends.map(({ lengthM }) => lengthM));
+}
+
+test('measures from the center of the takeoff to the edge of the goal', () => {
+  expect(measureTask(createStraightTask()).distanceM).toBeCloseTo(9600, 0);
+});
+
+test('measures to the center of a goal line', () => {
+  expect(measureTask(createStraightTask({ goalType: 'line' })).distanceM).toBeCloseTo(10_000, 0);
+});
+
+test('touches a cylinder on the way at its near edge', () => {
+  expect(measureTask(createStraightTask()).distancesM[2]).toBeCloseTo(4000, 0);
+});
+
+test('measures the speed section from the start to ESS', () => {
+  expect(measureSpeedSection(createStraightTask())).toBeCloseTo(7000, 0);
+});
+
+test('makes concentric cylinders an out-and-return', () => {
+  const route = createTask([
+    [0, 0, 0],
+    [5000, 0, 200],
+    [5000, 0, 7000],
+    [5000, 0, 200],
+  ]);
+
+  // Straight through the small cylinder, or back from its near edge: 12,000 m or 11,600 m, then 6,800 m.
+  expect(measureTask(route).distanceM).toBeCloseTo(18_400, 0);
+});
+
+test('agrees with GeographicLib over 300 km to a radius of 67 km', () => {
+  const route = createTask([
+    [0, 0, 0],
+    [180_000, 240_000, 67_000],
+  ]);
+
+  expect(Math.abs(measureTask(route).distanceM - 233_000)).toBeLessThan(1);
+});
+
+test('puts a contact on its boundary', () => {
+  const route = createTask([
+    [0, 0, 0],
+    [80_000, 50_000, 60_000],
+    [0, 30_000, 400],
+  ]);
+
+  const { contacts } = measureTask(route);
+
+  expect(measureGeodesic(route.points[1], contacts[1])).toBeCloseTo(60_000, 0);
+});
+
+test('measures on the FAI sphere, across the antimeridian', () => {
+  const { task } = createStraightTask({ earthModel: 'sphere' });
+  const points = [179.5, -179.5].map((lon) => ({ lat: 0, lon, radiusM: 1000, role: null }));
+
+  expect(measureTask({ points, task }).distanceM).toBeCloseTo(110_195, 0);
+});
+
+test('re-optimizes from the position of the pilot', () => {
+  const course = createCourse(createStraightTask());
+
+  const { distanceM } = measureRemainingPath(course, createPositionAt(10_000, 3000), 3);
+
+  expect(distanceM).toBeCloseTo(2600, 0);
+});
+
+test('is never longer than an exhaustive search', () => {
+  const coordinate = fc.integer({ min: -15, max: 15 }).map((value) => value * 1000);
+  const point = fc.tuple(coordinate, coordinate, fc.constantFrom(200, 1000, 5000, 12_000));
+
+  fc.assert(
+    fc.property(fc.array(point, { minLength: 2, maxLength: 7 }), (points) => {
+      expect(measureTask(createTask(points)).distanceM).toBeLessThan(
+        searchExhaustively(points) + 2,
+      );
+    }),
+    { seed: 1, numRuns: 25 },
+  );
+});
