@@ -23,7 +23,7 @@ export async function runCheck(fixtures) {
   const archive = await openArchive(await buildArchive([{ name: 'a.gpx', bytes: gpxBytes }]));
   return {
     gpxDocuments: gpxNames.map((fileName) => parseGpx(readText(fileName))),
-    archivedRoute: parseGpx(await archive.readText('a.gpx')),
+    archivedRoute: parseGpx(new TextDecoder().decode(await archive.readBytes('a.gpx'))),
     kmlRoute: parseKml(buildRouteKml(route)),
     gpxFlight: parseGpx(await buildFlightGpx(flight, points)),
     kmlFlight: parseKml(await buildFlightKml(flight, points)),

@@ -20,7 +20,7 @@ export const TEXT_EXTENSIONS = [
   'air',
   'openair',
 ];
-export const ARCHIVE_EXTENSIONS = ['kmz', 'zip'];
+export const ARCHIVE_EXTENSIONS = ['kmz', 'zip', 'cupx'];
 
 /** The shared directory can hold anything, so only these are opened. Content decides the format. */
 export const IMPORT_EXTENSIONS = [...TEXT_EXTENSIONS, ...ARCHIVE_EXTENSIONS, 'mbtiles'];

@@ -1,45 +1,85 @@
-import { group } from 'd3-array';
+import { mapInSteps } from '../../utils/mapInSteps';
+import { runSteps } from '../../utils/runSteps';
 import {
-  collectDescendants,
   filterElements,
   findChildren,
   findText,
   joinText,
   parseXmlDocument,
 } from '../xml/parseXml';
-import { createPositionError, parseAltitude, parsePosition, parseTime } from '../xml/xmlValues';
+import { createPositionError, parseTime } from '../xml/xmlValues';
+import { parseCoordinates, parseTuple } from './parseCoordinates';
 import { parseDescription } from './parseDescription';
 
-const MAX_TUPLE_LENGTH = 3;
+const TRACK_CONVERTERS = new Map([
+  ['when', ({ when }) => parseTime(joinText(when))],
+  ['coord', ({ coord }) => joinText(coord)],
+]);
 
 /**
  * Returns the same shape as `parseGpx`. A LineString is a route, a gx:Track a track and a Point a
- * waypoint; polygons and overlays are ignored. The later tracks of a gx:MultiTrack have
- * `isContinuation`.
+ * waypoint. A route `isPlanned` if most of its vertices have a Point without a time, and the later
+ * tracks of a gx:MultiTrack have `isContinuation`. `ignoredContent` names what else the file has:
+ * 'polygons', 'links' or null.
  */
 export function parseKml(text) {
-  const elements = parseXmlDocument(text, 'kml');
-  const placemarks = collectDescendants(elements, 'placemark');
+  return runSteps(parseKmlInSteps(text));
+}
 
-  function readGeometries(tagName, readGeometry) {
-    return placemarks.flatMap((placemark) =>
-      collectGeometries(placemark, tagName).map((geometry, index) => ({
-        name: findText(placemark, 'name') || null,
-        ...readGeometry(geometry, { placemark, index }),
-      })),
-    );
+export function* parseKmlInSteps(text) {
+  const elements = yield* parseXmlDocument(text, 'kml', TRACK_CONVERTERS);
+  const content = { lines: [], tracks: [], waypoints: [], markers: new Map(), ignored: null };
+  yield* readContainer(elements, content);
+
+  const routes = [];
+  for (const line of content.lines) {
+    routes.push(yield* nameVertices(line, content.markers));
   }
-
-  const waypoints = readGeometries('point', readWaypoint).filter((point) => 'lat' in point);
-  const waypointsByPosition = group(waypoints, getPositionKey);
-  const container = [...findChildren(elements, 'document'), ...findChildren(elements, 'folder')];
+  const container = findChildren(elements, 'document').concat(findChildren(elements, 'folder'));
   return {
     // Google Earth names a document after its file.
     name: findText(container, 'name').replace(/\.km[lz]$/i, '') || null,
-    routes: readGeometries('linestring', (geometry) => readRoute(geometry, waypointsByPosition)),
-    tracks: readGeometries('track', readTrack),
-    waypoints,
+    routes,
+    tracks: content.tracks,
+    waypoints: content.waypoints,
+    ignoredContent: content.ignored,
   };
+}
+
+/** Adds the placemarks at any depth to `content`, in document order. */
+function* readContainer(elements, content) {
+  for (const element of elements) {
+    if ('placemark' in element) {
+      yield* readPlacemark(element.placemark, content);
+    } else if ('networklink' in element) {
+      content.ignored ??= 'links';
+    } else {
+      yield* readContainer(Object.values(element).find(Array.isArray) ?? [], content);
+    }
+    yield;
+  }
+}
+
+function* readPlacemark(placemark, content) {
+  const name = findText(placemark, 'name') || null;
+  for (const geometry of collectGeometries(placemark, 'point')) {
+    const [point] = yield* readCoordinates(geometry);
+    if (point !== undefined) {
+      const description = parseDescription(findText(placemark, 'description'));
+      content.waypoints.push({ name, ...point, ...description });
+      const isTimed = placemark.some((element) => 'timestamp' in element || 'timespan' in element);
+      addMarker(content.markers, point, { name, isTimed });
+    }
+  }
+  for (const geometry of collectGeometries(placemark, 'linestring')) {
+    content.lines.push({ name, points: yield* readCoordinates(geometry) });
+  }
+  for (const [index, geometry] of collectGeometries(placemark, 'track').entries()) {
+    content.tracks.push({ name, ...(yield* readTrack(geometry)), isContinuation: index > 0 });
+  }
+  if (collectGeometries(placemark, 'polygon').length > 0) {
+    content.ignored = 'polygons';
+  }
 }
 
 function collectGeometries(elements, tagName) {
@@ -54,81 +94,66 @@ function getPositionKey({ lat, lon }) {
   return `${lat},${lon}`;
 }
 
+function addMarker(markersByPosition, position, marker) {
+  const key = getPositionKey(position);
+  if (!markersByPosition.has(key)) {
+    markersByPosition.set(key, []);
+  }
+  markersByPosition.get(key).push(marker);
+}
+
 function readAltitudeMode(geometry) {
   return findText(geometry, 'altitudemode').toLowerCase();
 }
 
-/** Returns meters above sea level, or null. A point clamped to the ground has 0 as a placeholder. */
-function parseSeaLevelAltitude(text, altitudeMode) {
-  const altM = parseAltitude(text);
-  const isPlaceholder = altM === 0 && altitudeMode !== 'absolute';
-  return isPlaceholder || altitudeMode.startsWith('relative') ? null : altM;
-}
-
-/** Returns `{ lat, lon, altM }`, or null. Decimal commas make a tuple too long, and ambiguous. */
-function parseTuple(values, altitudeMode) {
-  const [lonText, latText = '', altitudeText = ''] = values;
-  const position = values.length <= MAX_TUPLE_LENGTH ? parsePosition(latText, lonText) : null;
-  return position && { ...position, altM: parseSeaLevelAltitude(altitudeText, altitudeMode) };
-}
-
-/** Splits at white space, except beside a comma: many programs write "10.1, 46.1, 900". */
-function splitTuples(text) {
-  return text
-    .replace(/\s+/g, (space) => (space.includes('\n') ? '\n' : ' '))
-    .replace(/ ?, ?/g, ',')
-    .split(/,?(?:\s|$)/)
-    .filter(Boolean);
-}
-
 function readCoordinates(geometry) {
-  const altitudeMode = readAltitudeMode(geometry);
-  return splitTuples(findText(geometry, 'coordinates')).map((tuple) => {
-    const point = parseTuple(tuple.split(','), altitudeMode);
-    if (point === null) {
-      throw createPositionError(tuple);
-    }
-    return point;
-  });
-}
-
-function readWaypoint(geometry, { placemark }) {
-  const [point] = readCoordinates(geometry);
-  return { ...point, ...parseDescription(findText(placemark, 'description')) };
+  return parseCoordinates(findText(geometry, 'coordinates'), readAltitudeMode(geometry));
 }
 
 /** A vertex has no name in KML, so it takes that of a Point at its position, in order of visit. */
-function readRoute(geometry, waypointsByPosition) {
+function* nameVertices(line, markersByPosition) {
   const visitCounts = new Map();
-  const points = readCoordinates(geometry).map((point) => {
-    const waypoints = waypointsByPosition.get(getPositionKey(point));
-    if (waypoints === undefined) {
-      return { ...point, name: null };
+  let plannedCount = 0;
+
+  function findVertexName(point) {
+    const markers = markersByPosition.size > 0 && markersByPosition.get(getPositionKey(point));
+    if (!markers) {
+      return null;
     }
-    const visitIndex = visitCounts.get(waypoints) ?? 0;
-    visitCounts.set(waypoints, visitIndex + 1);
-    return { ...point, name: waypoints[visitIndex % waypoints.length].name };
-  });
-  return { points };
+    const visitIndex = visitCounts.get(markers) ?? 0;
+    visitCounts.set(markers, visitIndex + 1);
+    const { name, isTimed } = markers[visitIndex % markers.length];
+    plannedCount += isTimed ? 0 : 1;
+    return name;
+  }
+
+  const points = yield* mapInSteps(line.points, (point) =>
+    Object.assign(point, { name: findVertexName(point) }),
+  );
+  return { name: line.name, points, isPlanned: plannedCount > points.length / 2 };
 }
 
-function readTrack(geometry, { index: trackIndex }) {
+function* readTrack(geometry) {
   const altitudeMode = readAltitudeMode(geometry);
-  const times = filterElements(geometry, 'when').map(({ when }) => parseTime(joinText(when)));
-  const tuples = filterElements(geometry, 'coord').map(({ coord }) => joinText(coord));
+  yield;
+  const times = filterElements(geometry, 'when');
+  yield;
+  const coords = filterElements(geometry, 'coord');
   // Times belong to positions by index, so with unequal counts none can be trusted.
-  const hasTimes = times.length === tuples.length;
-  const points = tuples
-    .map((tuple, index) => {
-      const point = parseTuple(tuple.split(tuple.includes('.') ? /[\s,]+/ : /\s+/), altitudeMode);
-      const t = hasTimes ? times[index] : null;
-      return point && { t, lat: point.lat, lon: point.lon, gpsAltM: point.altM };
-    })
-    .filter((point) => point !== null);
-  if (points.length === 0 && tuples.some(Boolean)) {
-    throw createPositionError(tuples.find(Boolean));
+  const hasTimes = times.length === coords.length;
+  const invalidTuples = [];
+  const samples = yield* mapInSteps(coords, ({ coord: tuple }, index) => {
+    const point = parseTuple(tuple.split(tuple.includes('.') ? /[\s,]+/ : /\s+/), altitudeMode);
+    // An empty gx:coord is KML's notation for a time without a position.
+    if (point === null && tuple !== '') {
+      invalidTuples.push(tuple);
+    }
+    const t = hasTimes ? times[index].when : null;
+    return point && { t, lat: point.lat, lon: point.lon, gpsAltM: point.altM };
+  });
+  const points = samples.filter(Boolean);
+  if (points.length === 0 && invalidTuples.length > 0) {
+    throw createPositionError(invalidTuples[0]);
   }
-  // An empty gx:coord is KML's notation for a time without a position.
-  const skippedPointCount = tuples.filter(Boolean).length - points.length;
-  return { points, skippedPointCount, isContinuation: trackIndex > 0 };
+  return { points, skippedPointCount: invalidTuples.length };
 }

@@ -1,9 +1,9 @@
 import { XMLParser } from 'fast-xml-parser';
 import { FormatError } from '../FormatError';
+import { splitXml } from './splitXml';
 
 const ATTRIBUTES_KEY = ':@';
 const TEXT_KEY = '#text';
-const END_MARKER = 'end-of-root';
 
 const convertToLowerCase = (name) => name.toLowerCase();
 
@@ -36,30 +36,65 @@ export function findRootName(text) {
   return null;
 }
 
+const getTagName = (element) => Object.keys(element)[0];
+const getChildren = (element) => element[getTagName(element)];
+
+function convertElements(elements, converters) {
+  for (let index = 0; index < elements.length; index += 1) {
+    const element = elements[index];
+    const tagName = getTagName(element);
+    if (converters.has(tagName)) {
+      elements[index] = { [tagName]: converters.get(tagName)(element) };
+    } else if (tagName !== TEXT_KEY) {
+      convertElements(element[tagName], converters);
+    }
+  }
+  return elements;
+}
+
+/** The first `depth` nested elements of `additions` continue the last ones of `elements`. */
+function mergeElements(elements, additions, depth) {
+  if (depth > 0) {
+    mergeElements(getChildren(elements.at(-1)), getChildren(additions.shift()), depth - 1);
+  }
+  elements.push(...additions);
+}
+
+function appendText(elements, text, depth) {
+  if (depth > 0) {
+    appendText(getChildren(elements.at(-1)), text, depth - 1);
+  } else {
+    elements.push({ [TEXT_KEY]: text });
+  }
+}
+
 /**
- * Returns the children of the root element, with all tag and attribute names in lower case. The parser
- * accepts truncated and unbalanced XML, and XMLValidator would add half the parse time, so both
- * faults are detected here.
+ * A generator for `runSteps` that returns the children of the root element, with all tag and attribute
+ * names in lower case. It throws unless the text is well-formed. `converters` maps the tag name of a
+ * frequent element to a function whose result replaces its children at once, which saves memory.
  */
-export function parseXmlDocument(text, rootName) {
+export function* parseXmlDocument(text, rootName, converters) {
   if (findRootName(text) !== rootName) {
     throw new FormatError('unknownFormat', `The root element is not ${rootName}`);
   }
-  const tagName = `(?:[\\w.-]+:)?${rootName}`;
-  const closingTag = [...text.matchAll(new RegExp(`</${tagName}\\s*>`, 'gi'))].at(-1);
-  if (closingTag === undefined) {
-    if (new RegExp(`<${tagName}(?:\\s[^<>]*)?/>`, 'i').test(text)) {
-      return [];
+  const roots = [];
+  function onFragment({ xml, plainText, depth }) {
+    if (xml === undefined) {
+      appendText(roots, plainText, depth);
+    } else {
+      mergeElements(roots, convertElements(parseElements(xml), converters), depth);
     }
-    throw new FormatError('truncated', `The ${rootName} element is not closed`);
   }
-  // The marker ends up directly in the root only if the tags before it are balanced.
-  const markedText = `${text.slice(0, closingTag.index)}<${END_MARKER}/>${closingTag[0]}`;
-  const children = parseElements(markedText).flatMap((element) => element[rootName] ?? []);
-  if (!children.pop()?.[END_MARKER]) {
-    throw new FormatError('invalidXml', `The tags inside ${rootName} are not balanced`);
+  yield* splitXml(text, { rootName, atomicNames: new Set(converters.keys()), onFragment });
+  return roots.flatMap((root) => root[rootName] ?? []);
+}
+
+/** Text among points is what remains of a point whose `<` is damaged. */
+export function assertNoText(elements) {
+  const text = elements.find((element) => element[TEXT_KEY]?.includes('='))?.[TEXT_KEY];
+  if (text !== undefined) {
+    throw new FormatError('invalidXml', `Text among elements: ${text.slice(0, 60)}`);
   }
-  return children;
 }
 
 function parseElements(text) {
@@ -77,16 +112,6 @@ export function findChildren(elements, tagName) {
 
 export function filterElements(elements, tagName) {
   return elements.filter((element) => tagName in element);
-}
-
-/** Returns the children of each element with tagName, at any depth, in document order. */
-export function collectDescendants(elements, tagName) {
-  return elements.flatMap((element) => {
-    if (tagName in element) {
-      return [element[tagName]];
-    }
-    return collectDescendants(Object.values(element).find(Array.isArray) ?? [], tagName);
-  });
 }
 
 export function getAttribute(element, name) {

@@ -1,12 +1,14 @@
 import { MILLIS_PER_MINUTE, MILLIS_PER_SECOND } from '../../config/units';
 import { sanitizeAltitude } from '../../domain/geo/sanitizeAltitude';
 import { FormatError } from '../FormatError';
+import { parseGroupedNumber } from '../parseGroupedNumber';
 
 // Seven decimals are about a centimeter.
 const DEGREE_DECIMAL_COUNT = 7;
 const ALTITUDE_DECIMAL_COUNT = 1;
 const MAX_QUOTED_LENGTH = 60;
 
+const GROUP_SEPARATOR_PATTERN = /[,'’\s]/;
 const TIME_PATTERN =
   /^(\d{4})-(\d\d?)-(\d\d?)[T ](\d\d?):(\d\d)(?::(\d\d(?:[.,]\d+)?))?\s*(?:Z|UTC|([+-])(\d\d):?(\d\d)?)?$/i;
 
@@ -24,9 +26,10 @@ export function parsePosition(latText, lonText) {
   return isValid ? { lat, lon } : null;
 }
 
-/** Returns meters, or null. */
-export function parseAltitude(text) {
-  return sanitizeAltitude(parseDecimal(text));
+/** Returns meters, or null. XML has a decimal point, so only with a comma is 1,460 ambiguous. */
+export function parseAltitude(text, hasDecimalComma = false) {
+  const isPlain = hasDecimalComma || !GROUP_SEPARATOR_PATTERN.test(text);
+  return sanitizeAltitude(isPlain ? parseDecimal(text) : parseGroupedNumber(text));
 }
 
 export function createPositionError(sourceText) {

@@ -29,6 +29,11 @@ export default {
       one: 'The line was simplified from %{sourceCount} to %{count} point.',
       other: 'The line was simplified from %{sourceCount} to %{count} points.',
     },
+    unclearElevations: {
+      one: 'The elevation “%{value}” is unclear and stays unknown. Write it like 1460 and import the file again.',
+      other:
+        '%{count} elevations such as “%{value}” are unclear and stay unknown. Write them like 1460 and import the file again.',
+    },
     skippedPoints: {
       one: '%{count} damaged track point was left out.',
       other: '%{count} damaged track points were left out.',
@@ -44,6 +49,15 @@ export default {
       'This is not a GPX, KML, KMZ, IGC, CUP, WPT, XCTSK, OpenAir or MBTiles file, or a bookmark set. A text file must be saved as UTF-8.',
     truncated: 'The end of the file is missing. Copy or download it again.',
     invalidXml: 'The file is damaged. Export it again from the program that made it.',
+    malformedXml:
+      'The file is damaged in line %{lineNumber}, so points could be missing. Copy or export it again.',
+    onePoint: 'Its route or track has only 1 point, and at least 2 are needed.',
+    onlyPolygons:
+      'It has only areas (polygons). Draw a path for a route; airspace must be an OpenAir file.',
+    onlyLinks: 'It only links to data on the internet. Save that data itself as KML and import it.',
+    igcTooLarge: 'It is larger than %{limitMb} MB, the limit for an IGC file.',
+    tooManyBookmarks: 'It has more than %{limit} waypoints, the limit for a bookmark set.',
+    tooManyRoutePoints: 'It has more than %{limit} points, the limit for a route.',
     invalidPosition:
       'It has an invalid position: %{value}. Latitude must be within ±90 and longitude within ±180, written like 46.5.',
     invalidIgc: 'This IGC file has no date or no position fixes.',

@@ -2,6 +2,7 @@ import { buildWaypointsGpx } from '../../formats/gpx/buildGpx';
 import {
   assertArchiveEntryCount,
   assertArchiveSize,
+  assertBookmarkCount,
   assertTextSize,
 } from '../../formats/sizeLimits';
 import { buildArchive } from '../../formats/zip/buildArchive';
@@ -17,7 +18,9 @@ export function createBookmarkExport({ platform, bookmarkRepository, photoStore 
 
   async function readSet(setId) {
     const { name } = await bookmarkRepository.getSet(setId);
-    return { name, bookmarks: await bookmarkRepository.listBookmarks(setId) };
+    const bookmarks = await bookmarkRepository.listBookmarks(setId);
+    assertBookmarkCount(bookmarks.length);
+    return { name, bookmarks };
   }
 
   return {

@@ -1,8 +1,11 @@
+import { range } from 'd3-array';
 import { MIN_ROUTE_POINT_COUNT } from '../../config/limits';
 import { calculatePathLength } from '../../domain/geo/sphere';
 import { buildThumbnailPath } from '../../domain/track/thumbnail';
 import { FormatError } from '../../formats/FormatError';
 import { splitFileName } from '../../utils/fileNames';
+
+const POINTS_PER_STEP = 2000;
 
 function hasEnoughPoints({ points }) {
   return points.length >= MIN_ROUTE_POINT_COUNT;
@@ -31,15 +34,29 @@ function listLineItems({ routes, tracks }) {
     : tracks.filter(hasEnoughPoints).map((track) => ({ ...track, allowsThinning: true }));
 }
 
-/** Returns what the document offers for each kind of import. An empty list means nothing. */
-function listItemsByKind(document) {
+function listRouteItems(document) {
   const lineItems = listLineItems(document);
-  const waypointItem = { name: null, points: document.waypoints };
-  return {
-    route: lineItems.length > 0 ? lineItems : [waypointItem].filter(hasEnoughPoints),
-    flight: listFlightItems(document),
-    bookmarks: document.waypoints.length > 0 ? [waypointItem] : [],
-  };
+  return lineItems.length > 0 ? lineItems : listWaypointItems(document).filter(hasEnoughPoints);
+}
+
+function listWaypointItems({ waypoints }) {
+  return waypoints.length > 0 ? [{ name: null, points: waypoints }] : [];
+}
+
+// What a document offers for each kind of import. An empty list means nothing.
+const ITEM_LISTERS = {
+  route: listRouteItems,
+  flight: listFlightItems,
+  bookmarks: listWaypointItems,
+};
+
+const ERROR_CODES_BY_IGNORED_CONTENT = { polygons: 'onlyPolygons', links: 'onlyLinks' };
+
+function findEmptinessCause({ routes, tracks, ignoredContent }) {
+  const hasSinglePoint = [...routes, ...tracks].some(({ points }) => points.length === 1);
+  return hasSinglePoint
+    ? 'onePoint'
+    : (ERROR_CODES_BY_IGNORED_CONTENT[ignoredContent] ?? 'noPoints');
 }
 
 /** Returns the kinds between which the user chooses if the requested one does not apply. */
@@ -62,14 +79,19 @@ function findPreferredKind({ document, archive, defaultKind, requiredKind }, req
   return isBookmarkSet ? 'bookmarks' : (defaultKind ?? requestedKind);
 }
 
-async function chooseKind(part, itemsByKind, { kind: requestedKind, fileName, askQuestion }) {
+async function chooseKind(part, { kind: requestedKind, fileName, askQuestion }) {
+  const { document } = part;
+  const hasItems = (kind) => ITEM_LISTERS[kind]?.(document).length > 0;
   const preferredKind = findPreferredKind(part, requestedKind);
-  if (itemsByKind[preferredKind]?.length > 0) {
+  if (hasItems(preferredKind)) {
     return preferredKind;
   }
-  const kinds = listLikelyKinds(part.document).filter((kind) => itemsByKind[kind].length > 0);
+  const kinds = listLikelyKinds(document).filter(hasItems);
   if (kinds.length === 0) {
-    throw new FormatError('noPoints', `${fileName} has no waypoint and no line of two points`);
+    throw new FormatError(
+      findEmptinessCause(document),
+      `${fileName} has no waypoint and no line of two points`,
+    );
   }
   if (kinds.length === 1) {
     return kinds[0];
@@ -77,17 +99,32 @@ async function chooseKind(part, itemsByKind, { kind: requestedKind, fileName, as
   return askQuestion({ type: 'kind', kinds, reuseKey: kinds.join() });
 }
 
-async function chooseItems(items, kind, askQuestion) {
+function* describeOption({ name, points }) {
+  let distanceM = 0;
+  for (let index = 0; index < points.length; index += POINTS_PER_STEP) {
+    distanceM += calculatePathLength(points.slice(index, index + POINTS_PER_STEP + 1));
+    yield;
+  }
+  const stride = Math.ceil(points.length / POINTS_PER_STEP);
+  const outline = range(0, points.length, stride).map((index) => points[index]);
+  const thumbnailPath = buildThumbnailPath([...outline, points.at(-1)]);
+  return {
+    name,
+    pointCount: points.length,
+    distanceM,
+    startedAt: points[0].t ?? null,
+    thumbnailPath,
+  };
+}
+
+async function chooseItems(items, kind, { askQuestion, runSteps }) {
   if (items.length === 1) {
     return items;
   }
-  const options = items.map(({ name, points }) => ({
-    name,
-    pointCount: points.length,
-    distanceM: calculatePathLength(points),
-    startedAt: points[0].t ?? null,
-    thumbnailPath: buildThumbnailPath(points),
-  }));
+  const options = [];
+  for (const item of items) {
+    options.push(await runSteps(describeOption(item)));
+  }
   const indexes = await askQuestion({ type: 'items', kind, options });
   return indexes.map((index) => items[index]);
 }
@@ -98,12 +135,11 @@ async function chooseItems(items, kind, askQuestion) {
  */
 export async function chooseGeoItems(part, context) {
   const { document, archive, notes } = part;
-  const itemsByKind = listItemsByKind(document);
-  const kind = await chooseKind(part, itemsByKind, context);
+  const kind = await chooseKind(part, context);
   const documentName = document.name ?? splitFileName(context.fileName).baseName;
-  const namedItems = itemsByKind[kind].map((item, index, items) => ({
+  const namedItems = ITEM_LISTERS[kind](document).map((item, index, items) => ({
     ...item,
     name: item.name ?? (items.length === 1 ? documentName : `${documentName} ${index + 1}`),
   }));
-  return { kind, items: await chooseItems(namedItems, kind, context.askQuestion), archive, notes };
+  return { kind, items: await chooseItems(namedItems, kind, context), archive, notes };
 }

@@ -1,16 +1,20 @@
 import { MAX_SIMPLIFIED_POINT_COUNT } from '../../config/limits';
-import { simplifyTrack } from '../../domain/route/simplifyTrack';
+import { simplifyLongTrack } from '../../domain/route/simplifyLongTrack';
+import { assertBookmarkCount, assertRoutePointCount } from '../../formats/sizeLimits';
 import { chooseGeoItems } from './chooseGeoItems';
 import {
   appendNotes,
+  listElevationNotes,
   listEncodingNotes,
   listSkippedPointNotes,
   listThinningNotes,
 } from './importNotes';
 
-function convertToRoute({ name, points, allowsThinning, skippedPointCount }) {
+function* convertToRoute({ name, points, allowsThinning, skippedPointCount }) {
   const isTooLong = allowsThinning && points.length > MAX_SIMPLIFIED_POINT_COUNT;
-  const routePoints = (isTooLong ? simplifyTrack(points) : points).map((point) => ({
+  const keptPoints = isTooLong ? yield* simplifyLongTrack(points) : points;
+  assertRoutePointCount(keptPoints.length);
+  const routePoints = keptPoints.map((point) => ({
     lat: point.lat,
     lon: point.lon,
     name: point.name ?? '',
@@ -19,6 +23,7 @@ function convertToRoute({ name, points, allowsThinning, skippedPointCount }) {
   const notes = [
     ...listThinningNotes(points.length, routePoints.length),
     ...listSkippedPointNotes(skippedPointCount),
+    ...listElevationNotes(keptPoints),
     ...listEncodingNotes([name, ...routePoints.map((point) => point.name)]),
   ];
   return { name, points: routePoints, notes };
@@ -26,8 +31,12 @@ function convertToRoute({ name, points, allowsThinning, skippedPointCount }) {
 
 /** The importer of routes, tracks and waypoints, which become routes, flights or bookmarks. */
 export function createGeoImporter({ routeImport, flightImport, bookmarkImport }) {
-  async function storeRoutes({ items }) {
-    const routes = items.map(convertToRoute);
+  async function storeRoutes({ items }, { reportProgress, runSteps }) {
+    const routes = [];
+    for (const item of items) {
+      routes.push(await runSteps(convertToRoute(item)));
+      await reportProgress();
+    }
     const reports = await routeImport.importRoutes(routes);
     return reports.map((report, index) => appendNotes(report, routes[index].notes));
   }
@@ -44,10 +53,11 @@ export function createGeoImporter({ routeImport, flightImport, bookmarkImport })
 
   async function storeBookmarks({ items, archive }, { reportProgress }) {
     const [{ name, points: waypoints }] = items;
+    assertBookmarkCount(waypoints.length);
     const request = { name, waypoints, archive, reportProgress };
     const report = await bookmarkImport.importWaypoints(request);
     const texts = [name, ...waypoints.map((point) => `${point.name} ${point.description}`)];
-    return [appendNotes(report, listEncodingNotes(texts))];
+    return [appendNotes(report, [...listElevationNotes(waypoints), ...listEncodingNotes(texts)])];
   }
 
   const storeByKind = { route: storeRoutes, flight: storeFlights, bookmarks: storeBookmarks };

@@ -65,6 +65,7 @@ export function createImportJob({ platform, importers, importDialogs }, { file, 
       kind,
       fileName,
       filePath,
+      runSteps,
       askQuestion: (question) => askQuestion(question, fileName),
     };
     const selections = [];
@@ -89,8 +90,7 @@ export function createImportJob({ platform, importers, importDialogs }, { file, 
     }
     await operation.yieldToUi();
     const localFile = { name: file.name, directoryPath: file.directoryPath ?? '', uri: localUri };
-    const { runSteps } = operation;
-    for (const source of await listImportSources(localFile, { fileSystem, runSteps })) {
+    for (const source of await listImportSources(localFile, { fileSystem, ...operation })) {
       if (finishedEntryNames.has(source.entryName)) {
         continue;
       }

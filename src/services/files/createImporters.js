@@ -3,7 +3,7 @@ import { createGeoImporter } from './createGeoImporter';
 /**
  * Returns the importer for each `type` of part that a format can yield.
  *
- * - `chooseItems(part, { kind, fileName, filePath, askQuestion })`, which is optional, resolves with
+ * - `chooseItems(part, { kind, fileName, filePath, askQuestion, runSteps })`, which is optional, resolves with
  *   a selection and stores nothing. Without it the part is the selection.
  * - `storeItems(selection, { fileName, filePath, reportProgress, runSteps })` stores all of it or
  *   nothing, and resolves with one `{ summary, details, destination }` report per item.

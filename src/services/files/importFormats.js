@@ -1,8 +1,10 @@
+import { MAX_ROUTE_POINT_COUNT } from '../../config/limits';
 import { isCup, parseCup } from '../../formats/cup/parseCup';
-import { parseGpx } from '../../formats/gpx/parseGpx';
+import { parseGpxInSteps } from '../../formats/gpx/parseGpx';
 import { isIgc, parseIgc } from '../../formats/igc/parseIgc';
-import { parseKml } from '../../formats/kml/parseKml';
+import { parseKmlInSteps } from '../../formats/kml/parseKml';
 import { isOpenAir } from '../../formats/openair/isOpenAir';
+import { assertIgcSize } from '../../formats/sizeLimits';
 import { isWpt, parseWpt } from '../../formats/wpt/parseWpt';
 import { isXctsk } from '../../formats/xctsk/parseXctsk';
 import { findRootName } from '../../formats/xml/parseXml';
@@ -32,22 +34,22 @@ function joinTrackSegments(segments) {
   return tracks;
 }
 
-function parseGpxFile({ text }) {
-  return [createGeoPart(parseGpx(text))];
+async function parseGpxFile({ text, runSteps }) {
+  return [createGeoPart(await runSteps(parseGpxInSteps(text)))];
 }
 
-/** A LineString can be a whole track, unless its vertices are named like those of a planned route. */
-function isTrackLike({ points }) {
-  return points.filter((point) => point.name !== null).length < points.length / 2;
-}
-
-function parseKmlFile({ text }) {
-  const document = parseKml(text);
-  const routes = document.routes.map((route) => ({ ...route, allowsThinning: isTrackLike(route) }));
+/** A LineString can be a whole track, whereas every point of a GPX route was placed on purpose. */
+async function parseKmlFile({ text, runSteps }) {
+  const document = await runSteps(parseKmlInSteps(text));
+  const routes = document.routes.map((route) => ({
+    ...route,
+    allowsThinning: !route.isPlanned || route.points.length > MAX_ROUTE_POINT_COUNT,
+  }));
   return [createGeoPart({ ...document, routes, tracks: joinTrackSegments(document.tracks) })];
 }
 
 function parseIgcFile({ text, bytes, fileName }) {
+  assertIgcSize(bytes.length);
   const track = { ...parseIgc(text), originalFile: { fileName, bytes } };
   return [createGeoPart({ tracks: [track] }, { defaultKind: 'flight' })];
 }

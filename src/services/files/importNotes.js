@@ -15,6 +15,12 @@ export function listSkippedWaypointNotes(names) {
   return names.length > 0 ? [{ key: 'files.notes.skippedWaypoints', values }] : [];
 }
 
+export function listElevationNotes(points) {
+  const unclearPoints = points.filter((point) => point.unclearElevation !== undefined);
+  const values = { count: unclearPoints.length, value: unclearPoints[0]?.unclearElevation };
+  return unclearPoints.length > 0 ? [{ key: 'files.notes.unclearElevations', values }] : [];
+}
+
 export function listThinningNotes(sourceCount, count) {
   const values = { sourceCount, count };
   return count < sourceCount ? [{ key: 'files.notes.thinned', values }] : [];

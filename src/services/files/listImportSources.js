@@ -8,8 +8,11 @@ import { hasSignature } from '../../utils/hasSignature';
 import { TEXT_FORMATS } from './importFormats';
 
 const SQLITE_SIGNATURE = 'SQLite format 3\0';
-// An archive without entries starts with its end record.
-const ARCHIVE_SIGNATURES = ['PK\x03\x04', 'PK\x05\x06'];
+// An archive without entries starts with its end record, and a CUPX with a header of its own.
+const ARCHIVE_SIGNATURES = ['PK\x03\x04', 'PK\x05\x06', 'CUPX\0'];
+
+// Searching all of a long text for the records of every format would block for seconds.
+const DETECTION_LENGTH = 64 * 1024;
 
 // An entry with one of these extensions can be a readme or a manifest.
 const GENERIC_EXTENSIONS = ['txt', 'xml'];
@@ -21,7 +24,8 @@ async function parseText(bytes, fileName, runSteps) {
   if (!/\S/.test(text)) {
     throw new FormatError('empty', `${fileName} is empty`);
   }
-  const format = TEXT_FORMATS.find(({ isMatch }) => isMatch(text));
+  const textStart = text.slice(0, DETECTION_LENGTH);
+  const format = TEXT_FORMATS.find(({ isMatch }) => isMatch(textStart));
   if (!format) {
     throw new FormatError('unknownFormat', `${fileName} matches no import format`);
   }
@@ -37,7 +41,9 @@ function describeEntry({ archive, entryName, fileName }, file, runSteps) {
     fileName,
     filePath: `${file.directoryPath}${file.name}/${entryName}`,
     // A KMZ's main document can consist of links to its other documents.
-    ignoredErrorCodes: isGeneric ? ['empty', 'unknownFormat', 'noPoints'] : ['noPoints'],
+    ignoredErrorCodes: isGeneric
+      ? ['empty', 'unknownFormat', 'noPoints']
+      : ['noPoints', 'onlyLinks'],
     async parseParts() {
       const bytes = await archive.readBytes(entryName, assertTextSize);
       return (await parseText(bytes, fileName, runSteps)).map((part) => ({ ...part, archive }));
@@ -67,7 +73,7 @@ function listEntrySources(archive, file, runSteps) {
  * sources: the file itself, or the entries of an archive. A source is `{ entryName, fileName, filePath,
  * ignoredErrorCodes, parseParts() }`; sources are parsed one by one, so that only one is in memory.
  */
-export async function listImportSources(file, { fileSystem, runSteps }) {
+export async function listImportSources(file, { fileSystem, reportProgress, runSteps }) {
   const { name, uri, directoryPath } = file;
   const { size } = await fileSystem.getFileInfo(uri);
   const header = await fileSystem.readBytes(uri, SQLITE_SIGNATURE.length);
@@ -83,7 +89,8 @@ export async function listImportSources(file, { fileSystem, runSteps }) {
   }
   if (ARCHIVE_SIGNATURES.some((signature) => hasSignature(header, signature))) {
     assertArchiveSize(size);
-    return listEntrySources(await openArchive(await fileSystem.readBytes(uri)), file, runSteps);
+    const archive = await openArchive(await fileSystem.readBytes(uri), reportProgress);
+    return listEntrySources(archive, file, runSteps);
   }
   assertTextSize(size);
   const parseParts = async () => parseText(await fileSystem.readBytes(uri), name, runSteps);

@@ -13,7 +13,8 @@ export function acceptsEntry({ format }) {
 
 async function readDocument({ file, format, expected, bytes, text }) {
   if (file.endsWith('.kmz')) {
-    return parseKml(await (await openArchive(bytes)).readText(expected.kmlEntryName));
+    const archive = await openArchive(bytes);
+    return parseKml(new TextDecoder().decode(await archive.readBytes(expected.kmlEntryName)));
   }
   return format === 'gpx' ? parseGpx(text) : parseKml(text);
 }

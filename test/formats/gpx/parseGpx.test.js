@@ -25,6 +25,13 @@ test.each(['', '-32768', '1e25'])('reads the elevation "%s" as unknown', (elevat
   expect(parseWaypoint(`<ele>${elevation}</ele>`).altM).toBeNull();
 });
 
+test('leaves the elevation 1,460 unknown, and quotes it', () => {
+  expect(parseWaypoint('<ele>1,460</ele>')).toMatchObject({
+    altM: null,
+    unclearElevation: '1,460',
+  });
+});
+
 test('keeps names that look like numbers or booleans as text', () => {
   const { waypoints } = parseGpx(readCaseText('numeric-names.gpx'));
 
@@ -101,13 +108,13 @@ test.each([
   ['an empty text', '', 'unknownFormat'],
   ['another root element', '<html><gpx></gpx></html>', 'unknownFormat'],
   ['a file that ends after a complete element', ROUTE_GPX.replace('</gpx>', ''), 'truncated'],
-  ['an unclosed comment', wrapGpx('<!-- '), 'invalidXml'],
+  ['an unclosed comment', wrapGpx('<!-- '), 'malformedXml'],
   [
     'an unclosed point, which would hide the following ones',
     ROUTE_GPX.replace('"/>', '">'),
-    'invalidXml',
+    'malformedXml',
   ],
-  ['a surplus closing tag', ROUTE_GPX.replace('"/>', '"/></rtept>'), 'invalidXml'],
+  ['a surplus closing tag', ROUTE_GPX.replace('"/>', '"/></rtept>'), 'malformedXml'],
   ['a latitude of 95', wrapGpx('<wpt lat="95" lon="2"/>'), 'invalidPosition'],
   ['a point without a longitude', wrapGpx('<rte><rtept lat="1"/></rte>'), 'invalidPosition'],
 ])('rejects %s', (_, text, code) => {

@@ -1,3 +1,4 @@
+import { assertTextSize } from '../../../src/formats/sizeLimits';
 import { createLinkResolver } from '../../../src/formats/zip/createLinkResolver';
 import { openArchive } from '../../../src/formats/zip/openArchive';
 import { createZipBytes, ROUTE_GPX } from '../../fixtures/geoFiles';
@@ -5,14 +6,16 @@ import { createZipBytes, ROUTE_GPX } from '../../fixtures/geoFiles';
 const CENTRAL_HEADER_SIGNATURE = 'PK\x01\x02';
 const UNCOMPRESSED_SIZE_OFFSET = 24;
 
-test('stops inflating a text at 32 MB although its header declares 10 bytes', async () => {
+test('stops inflating a text at 16 MB although its header declares 10 bytes', async () => {
   const bytes = Buffer.from(
-    await createZipBytes({ 'doc.kml': new Uint8Array(33 * 2 ** 20) }, 'DEFLATE'),
+    await createZipBytes({ 'doc.kml': new Uint8Array(17 * 2 ** 20) }, 'DEFLATE'),
   );
   bytes.writeUInt32LE(10, bytes.lastIndexOf(CENTRAL_HEADER_SIGNATURE) + UNCOMPRESSED_SIZE_OFFSET);
   const archive = await openArchive(bytes);
 
-  await expect(archive.readText('doc.kml')).rejects.toMatchObject({ code: 'textTooLarge' });
+  await expect(archive.readBytes('doc.kml', assertTextSize)).rejects.toMatchObject({
+    code: 'textTooLarge',
+  });
 });
 
 test('refuses an entry in which one digit has changed', async () => {
@@ -20,7 +23,7 @@ test('refuses an entry in which one digit has changed', async () => {
   bytes.write('48.46', bytes.indexOf('47.46'));
   const archive = await openArchive(bytes);
 
-  await expect(archive.readText('route.gpx')).rejects.toMatchObject({ code: 'invalidArchive' });
+  await expect(archive.readBytes('route.gpx')).rejects.toMatchObject({ code: 'invalidArchive' });
 });
 
 test('reads an entry that is followed by a nested archive', async () => {
@@ -28,7 +31,7 @@ test('reads an entry that is followed by a nested archive', async () => {
   const bytes = await createZipBytes({ 'route.gpx': ROUTE_GPX, 'nested.zip': nestedBytes });
   const archive = await openArchive(bytes);
 
-  expect(await archive.readText('route.gpx')).toBe(ROUTE_GPX);
+  expect(new TextDecoder().decode(await archive.readBytes('route.gpx'))).toBe(ROUTE_GPX);
 });
 
 test('omits the resource files that macOS adds', async () => {

@@ -1,3 +1,4 @@
+import { buildRouteKml } from '../../../src/formats/kml/buildKml';
 import {
   buildRouteElement,
   buildTrackElement,
@@ -97,6 +98,23 @@ describe('routes', () => {
     expect(route.points).toHaveLength(4);
   });
 
+  test('keeps every point of a route that was exported as KML', async () => {
+    const points = Array.from({ length: 250 }, (_, index) => ({ lat: 47, lon: 11 + index / 1000 }));
+
+    expect((await importRoute(buildRouteKml({ name: 'Long', points }))).points).toHaveLength(250);
+  });
+
+  test('keeps the corner of a track that is simplified in sections', async () => {
+    const tuples = Array.from({ length: 5001 }, (_, index) => {
+      return `${11 + index / 10_000},${47 + Math.abs(index - 2500) / 10_000}`;
+    });
+    const line = `<LineString><coordinates>${tuples.join(' ')}</coordinates></LineString>`;
+
+    const { points } = await importRoute(wrapKml(`<Placemark>${line}</Placemark>`));
+
+    expect(points.map(({ lon }) => lon)).toEqual([11, 11.25, 11.5]);
+  });
+
   test('never thins a GPX route', async () => {
     const route = await importRoute(
       wrapGpx(`<rte>${'<rtept lat="47" lon="11"/>'.repeat(250)}</rte>`),
@@ -174,16 +192,24 @@ describe('failures', () => {
     ['a web page', '<!DOCTYPE html><html></html>', 'unknownFormat'],
     ['a truncated file', ROUTE_GPX.slice(0, -20), 'truncated'],
     ['a file without points', '<gpx/>', 'noPoints'],
+    ['a route of one point', wrapGpx('<rte><rtept lat="47" lon="11"/></rte>'), 'onePoint'],
+    ['a polygon', wrapKml('<Placemark><Polygon/></Placemark>'), 'onlyPolygons'],
+    ['a network link', wrapKml('<NetworkLink/>'), 'onlyLinks'],
+    [
+      'a route of 10,001 points',
+      wrapGpx(`<rte>${'<rtept lat="47" lon="11"/>'.repeat(10_001)}</rte>`),
+      'tooManyRoutePoints',
+    ],
   ])('names the cause for %s', async (_, content, code) => {
     const { failure } = await importPickedFile(services, 'route', content);
 
     expect(failure.key).toBe(`files.errors.${code}`);
   });
 
-  test('names the limit for a text file above 32 MB', async () => {
-    const { failure } = await importPickedFile(services, 'route', new Uint8Array(32 * 2 ** 20 + 1));
+  test('names the limit for a text file above 16 MB', async () => {
+    const { failure } = await importPickedFile(services, 'route', new Uint8Array(16 * 2 ** 20 + 1));
 
-    expect(failure).toEqual({ key: 'files.errors.textTooLarge', values: { limitMb: 32 } });
+    expect(failure).toEqual({ key: 'files.errors.textTooLarge', values: { limitMb: 16 } });
   });
 
   test('refuses an oversized file from another app before copying it', async () => {
@@ -191,7 +217,7 @@ describe('failures', () => {
 
     await services.platform.incomingFiles.openFile({
       name: 'log.txt',
-      content: new Uint8Array(32 * 2 ** 20 + 1),
+      content: new Uint8Array(16 * 2 ** 20 + 1),
     });
 
     expect(closeReport(services)[0].failure.key).toBe('files.errors.textTooLarge');

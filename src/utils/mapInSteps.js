@@ -1,0 +1,14 @@
+// Reading the clock after every item would cost more than a short item does.
+const ITEMS_PER_STEP = 20;
+
+/** `Array.prototype.map` as a generator for `runSteps`, which yields the fraction done. */
+export function* mapInSteps(items, convertItem) {
+  const results = [];
+  for (let index = 0; index < items.length; index += 1) {
+    results.push(convertItem(items[index], index));
+    if ((index + 1) % ITEMS_PER_STEP === 0) {
+      yield index / items.length;
+    }
+  }
+  return results;
+}
