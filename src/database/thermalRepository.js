@@ -1,3 +1,4 @@
+import { splitAtAntimeridian } from '../domain/geo/bbox';
 import { insertRows } from './statements';
 
 const COLUMNS = ['startTime', 'durationMillis', 'gainM', 'averageClimbMs', 'topAltM', 'lat', 'lon'];
@@ -9,14 +10,25 @@ export async function replaceThermals(connection, flightId, thermals) {
   await insertRows(connection, 'thermals', ['flightId', ...COLUMNS], rows);
 }
 
-export function createThermalRepository({ database, dataChanges }) {
+export function createThermalRepository({ database }) {
   return {
     /** Returns the thermals of all flights that began at minStartTime or later, oldest first. */
-    listThermals: (minStartTime = 0) =>
+    listThermalsSince: (minStartTime) =>
       database.selectRows(
         `SELECT ${COLUMNS.join(', ')} FROM thermals WHERE startTime >= ? ORDER BY startTime`,
         [minStartTime],
       ),
+
+    /** Returns at most maxCount thermals that began in `bbox`, strongest first. */
+    listStrongestThermals(bbox, maxCount) {
+      const parts = splitAtAntimeridian(bbox);
+      const condition = parts.map(() => 'lon >= ? AND lat >= ? AND lon <= ? AND lat <= ?');
+      return database.selectRows(
+        `SELECT startTime, averageClimbMs, lat, lon FROM thermals WHERE ${condition.join(' OR ')}
+         ORDER BY averageClimbMs DESC LIMIT ?`,
+        [...parts.flat(), maxCount],
+      );
+    },
 
     /** Stores a thermal of a flight that is being recorded. The flight's analysis replaces it. */
     async saveThermal(flightId, thermal) {
@@ -25,7 +37,6 @@ export function createThermalRepository({ database, dataChanges }) {
          SELECT id, ${COLUMNS.map(() => '?').join(', ')} FROM flights WHERE id = ?`,
         [...COLUMNS.map((column) => thermal[column]), flightId],
       );
-      dataChanges.emitEvent('thermals');
     },
   };
 }

@@ -5,6 +5,7 @@ import { createFlightRepository } from '../database/flightRepository';
 import { createImportedFileRepository } from '../database/importedFileRepository';
 import { createRecordingRepository } from '../database/recordingRepository';
 import { createRouteRepository } from '../database/routeRepository';
+import { createThermalRepository } from '../database/thermalRepository';
 import { createEmitter } from '../utils/createEmitter';
 import { memoizeSuccess } from '../utils/memoizeSuccess';
 import { createAirspaceImport } from './airspace/createAirspaceImport';
@@ -36,6 +37,7 @@ import { createLivePipeline } from './live/createLivePipeline';
 import { createLocationAccess } from './live/createLocationAccess';
 import { createPositionSharing } from './live/createPositionSharing';
 import { createSensorInput } from './live/createSensorInput';
+import { createThermals } from './live/createThermals';
 import { createFlightAnalyzer } from './logbook/createFlightAnalyzer';
 import { createFlightImport } from './logbook/createFlightImport';
 import { createRouteConversion } from './logbook/createRouteConversion';
@@ -72,6 +74,7 @@ export function createServices(platform) {
   const importedFileRepository = createImportedFileRepository({ database });
   const recordingRepository = createRecordingRepository({ database, dataChanges });
   const routeRepository = createRouteRepository({ platform, database, dataChanges });
+  const thermalRepository = createThermalRepository({ database });
 
   // Maps
   const connectivity = createConnectivity({ platform });
@@ -153,6 +156,7 @@ export function createServices(platform) {
   });
   const airspaceMonitor = createAirspaceMonitor({ platform, live, airspaceSettings });
   const flightPhase = createFlightPhase({ platform, live, recorder });
+  const thermals = createThermals({ platform, live, recorder, thermalRepository });
   const positionSharing = createPositionSharing({ platform, messages, settings, live });
 
   // Sensors
@@ -245,6 +249,7 @@ export function createServices(platform) {
     flyDisplay,
     compass,
     widgetLayouts,
+    thermals,
     externalAltimeter,
     altimeterScanner,
     connectivity,
@@ -338,6 +343,7 @@ export function createServices(platform) {
     settings,
     sharedDirectory,
     terrain,
+    thermals,
     tileFiles,
     tileStore,
     widgetLayouts,

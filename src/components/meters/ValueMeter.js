@@ -10,11 +10,12 @@ export default function ValueMeter({
   value,
   unit = '',
   sizingText,
+  description = `${label}: ${value} ${unit}`.trim(),
   width,
   height,
 }) {
   return (
-    <MeterFrame description={`${label}: ${value} ${unit}`.trim()} width={width} height={height}>
+    <MeterFrame description={description} width={width} height={height}>
       {(content) => (
         <>
           <MeterLabel label={label} caption={caption} width={content.width} />

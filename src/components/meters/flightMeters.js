@@ -16,6 +16,23 @@ const CAPTIONED_MIN_SIZE = { width: 120, height: 52 };
 const SIZING_CLIMB_MS = 5;
 const SIZING_ALTITUDE_M = 9000;
 
+/** The height above ground takes the corner, so the label names the altimeter's source. */
+function selectFlightAltitudeValues(readings, { formatter, t }) {
+  const { altitudeM, altitudeSource } = readings.flightState;
+  const { value, unit } = formatter.formatAltitude(altitudeM);
+  const heightM = selectHeightAboveGround(readings);
+  const height = formatter.formatAltitude(heightM);
+  const heightDescription = heightM === null ? '' : t('meters.aboveGroundDescription', height);
+  return {
+    value,
+    unit,
+    label: t(altitudeSource === null ? 'meters.altitude' : `meters.sourceLabels.${altitudeSource}`),
+    caption: t('meters.aboveGroundCaption', height),
+    description: `${t('meters.altitude')}: ${value} ${unit}${heightDescription}`,
+    sizingText: formatter.formatAltitude(SIZING_ALTITUDE_M).value,
+  };
+}
+
 export const FLIGHT_METERS = {
   vario: {
     Renderer: VarioMeter,
@@ -45,6 +62,14 @@ export const FLIGHT_METERS = {
       caption: altitudeSource === null ? '' : t(`meters.sources.${altitudeSource}`),
       sizingText: formatter.formatAltitude(SIZING_ALTITUDE_M).value,
     }),
+  },
+  flightAltitude: {
+    Renderer: ValueMeter,
+    minSize: { ...CAPTIONED_MIN_SIZE, width: 112 },
+    labelKey: 'meters.altitude',
+    nameKey: 'meters.names.flightAltitude',
+    group: 'altitude',
+    selectValues: selectFlightAltitudeValues,
   },
   elevationGraph: {
     Renderer: ElevationMeter,

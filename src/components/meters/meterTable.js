@@ -2,6 +2,8 @@ import { AIRSPACE_METERS } from './airspaceMeters';
 import { FLIGHT_METERS } from './flightMeters';
 import { SOARING_METERS } from './soaringMeters';
 import { TARGET_METERS } from './targetMeters';
+import { THERMAL_METERS } from './thermalMeters';
+import { TRIP_METERS } from './tripMeters';
 
 /**
  * Every meter, by type. An entry has:
@@ -17,6 +19,8 @@ import { TARGET_METERS } from './targetMeters';
 export const METERS = {
   ...FLIGHT_METERS,
   ...TARGET_METERS,
+  ...TRIP_METERS,
+  ...THERMAL_METERS,
   ...SOARING_METERS,
   ...AIRSPACE_METERS,
 };

@@ -5,9 +5,7 @@ import {
   calculateRequiredGlideRatio,
   SAFETY_HEIGHT_M,
 } from '../../domain/soaring/finalGlide';
-import { calculatePlaneBearing } from '../../domain/soaring/planeBearing';
 import { INITIAL_SOARING_STATE } from '../../domain/soaring/soaringState';
-import ThermalMeter from './ThermalMeter';
 import ValueMeter, { VALUE_METER_MIN_SIZE } from './ValueMeter';
 import WindMeter from './WindMeter';
 
@@ -16,15 +14,6 @@ const WITH_SIGN = { showPlusSign: true };
 const MAX_FRACTIONAL_GLIDE_RATIO = 19.95;
 
 export const SOARING_METERS = {
-  thermal: {
-    ...SOARING_METER,
-    labelKey: 'soaring.meters.thermal',
-    nameKey: 'soaring.meters.thermalName',
-    Renderer: ThermalMeter,
-    minSize: { width: 104, height: 104 },
-    isVisible: (readings) => selectCurrentSoaring(readings).isCircling,
-    selectValues: selectThermalValues,
-  },
   wind: {
     ...SOARING_METER,
     labelKey: 'soaring.meters.wind',
@@ -110,27 +99,5 @@ function selectWindValues(readings, { formatter, t }) {
     arrowDeg: normalizeBearing(Math.round(wind.fromDeg) + 180 - mapHeadingDeg),
     caption: ageMillis < MILLIS_PER_MINUTE ? direction : age,
     description: t('soaring.meters.windDescription', { speed, direction, age }),
-  };
-}
-
-function selectThermalValues(readings, { formatter, t }) {
-  const { flightState, mapHeadingDeg = 0 } = readings;
-  const { thermalGainM, thermalTrail, thermalCore: core } = selectCurrentSoaring(readings);
-  const gain = formatHeightChange(thermalGainM, formatter).text;
-  const description =
-    core === null
-      ? gain
-      : t('soaring.meters.thermalDescription', {
-          gain,
-          distance: formatter.formatDistance(Math.hypot(core.x, core.y)).text,
-          direction: formatter.formatBearing(calculatePlaneBearing(core)),
-        });
-  return {
-    caption: thermalTrail === null ? '' : gain,
-    description,
-    trail: thermalTrail,
-    core,
-    mapHeadingDeg,
-    courseDeg: thermalTrail === null ? 0 : (flightState.courseDeg ?? 0),
   };
 }

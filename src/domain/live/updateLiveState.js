@@ -1,7 +1,9 @@
 import { AIRSPACE_STEP } from './airspaceStep';
+import { HIKE_STEP } from './hikeStep';
 import { HEADING_STEP, INSTRUMENT_STEP, SOARING_STEP, TERRAIN_STEP } from './instrumentSteps';
 import { NAVIGATION_STEP } from './navigationStep';
 import { PHASE_STEP } from './phaseStep';
+import { THERMAL_STEP } from './thermalStep';
 import { TRACK_STEP, TRIP_STEP } from './trackSteps';
 
 /**
@@ -21,6 +23,8 @@ const LIVE_STEPS = [
   AIRSPACE_STEP,
   TRACK_STEP,
   TRIP_STEP,
+  THERMAL_STEP,
+  HIKE_STEP,
 ];
 
 /** `failedSteps` maps the key of each failed step to the type of the sample on which it threw. */

@@ -16,6 +16,7 @@ import routes from './routes';
 import settings from './settings';
 import soaring from './soaring';
 import tasks from './tasks';
+import thermals from './thermals';
 import units from './units';
 import welcome from './welcome';
 import widgets from './widgets';
@@ -39,6 +40,7 @@ export default {
   settings,
   soaring,
   tasks,
+  thermals,
   units,
   welcome,
   widgets,

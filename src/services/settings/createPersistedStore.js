@@ -36,13 +36,22 @@ export function createPersistedStore({ platform, messages }, { key, fields, migr
     return isDamaged;
   }
 
-  /** Applies `changes` at once. If they cannot be written, they stay in effect and the user is told. */
+  /**
+   * Applies `changes` at once, and resolves with whether they were written. If not, they stay in
+   * effect and the user is told.
+   */
   async function updateValues(changes) {
     Object.entries(changes).forEach(([name, value]) => v.assert(fields[name].schema, value));
     store.setState(changes);
-    await enqueueWrite(() =>
-      keyValueStorage.setItem(key, JSON.stringify({ version, values: store.getState() })),
-    ).catch(messages.showError);
+    try {
+      await enqueueWrite(() =>
+        keyValueStorage.setItem(key, JSON.stringify({ version, values: store.getState() })),
+      );
+      return true;
+    } catch (error) {
+      messages.showError(error);
+      return false;
+    }
   }
 
   return { store, loadValues, updateValues };

@@ -36,6 +36,7 @@ export function createSettings({ platform, messages }) {
         keepScreenOn: defineFlag(true),
         sunlightMeters: defineFlag(false),
         thermalZoom: defineFlag(true),
+        thermalMap: defineFlag(false),
         riskAccepted: defineFlag(false),
         batteryWarningAccepted: defineFlag(false),
         gestureHintDismissed: defineFlag(false),

@@ -1,0 +1,30 @@
+import { INITIAL_HIKE, isHikeSampleDue, updateHike } from '../instruments/hike';
+
+function replayHike(points) {
+  let hike = INITIAL_HIKE;
+  for (const fix of points) {
+    if (isHikeSampleDue(hike, fix.t)) {
+      hike = updateHike(hike, { fix, pressureHpa: fix.pressureHpa, pressureSource: null }, false);
+    }
+  }
+  return hike;
+}
+
+/** The walking of the current recording, or null without one. A restart reads it from the track. */
+export const HIKE_STEP = {
+  key: 'hike',
+  initialValue: null,
+  update({ hike, flightState, phase }, sample, { recorder }) {
+    if (recorder.flight === null) {
+      return null;
+    }
+    if (sample.type === 'storedTrack') {
+      return replayHike(sample.points);
+    }
+    const currentHike = hike ?? INITIAL_HIKE;
+    const { fix } = flightState;
+    return sample.type === 'fix' && fix !== null && isHikeSampleDue(currentHike, fix.t)
+      ? updateHike(currentHike, flightState, phase.isInFlight)
+      : currentHike;
+  },
+};

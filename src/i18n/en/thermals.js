@@ -1,0 +1,15 @@
+export default {
+  climb: '%{gain} · avg %{average}',
+  dayTop: 'Top today',
+  dayTopName: 'Highest climb today',
+  title: 'Thermals',
+  today: 'Today',
+  name: 'Thermal %{climb}',
+  row: '%{climb} · %{gain}',
+  rowDetails: '%{time} · up to %{altitude}',
+  rowPosition: '%{distance} · %{bearing}',
+  goToLabel: 'Go to the thermal of %{time}',
+  empty: 'Each climb of today appears here and on the map once you leave it.',
+  map: 'My thermal map',
+  mapHint: 'Where the climbs in your logbook began. Larger spots worked better at this time of day',
+};
