@@ -1,5 +1,6 @@
 import { use, useEffect, useEffectEvent, useRef } from 'react';
 import { MapContext, SourceIdContext } from './mapContext';
+import { useUnsetPropCheck } from './useUnsetPropCheck';
 
 const LAYOUT_PROPERTY_PATTERN =
   /^(visibility|symbol-|line-(cap|join|miter|round)|.*-sort-key|icon-(?!opacity|color|halo|translate))/;
@@ -37,13 +38,14 @@ export default function Layer({
   belowLayerID,
   aboveLayerID,
   filter,
-  minZoomLevel = 0,
-  maxZoomLevel = 24,
+  minZoomLevel,
+  maxZoomLevel,
   style,
 }) {
   const map = use(MapContext);
   const source = use(SourceIdContext) ?? sourceID;
   const appliedStyleRef = useRef({});
+  useUnsetPropCheck(id, { belowLayerID, aboveLayerID, minZoomLevel, maxZoomLevel });
 
   const applyProps = useEffectEvent(() => {
     if (!map?.getLayer(id)) {
@@ -57,7 +59,7 @@ export default function Layer({
     appliedStyleRef.current = nextStyle;
     assertVariableFilter(id, filter);
     map.setFilter(id, filter);
-    map.setLayerZoomRange(id, minZoomLevel, maxZoomLevel);
+    map.setLayerZoomRange(id, minZoomLevel ?? 0, maxZoomLevel ?? 24);
   });
 
   useEffect(() => {

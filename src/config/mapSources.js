@@ -184,7 +184,7 @@ export const MAP_SOURCES = [
     urlTemplate: 'https://mapsneu.wien.gv.at/basemap/bmapgelaende/grau/google3857/{z}/{y}/{x}.jpeg',
     tileSize: 256,
     minZoom: 1,
-    maxZoom: 19,
+    maxZoom: 17,
     bounds: [9.53, 46.37, 17.17, 49.02],
     typicalTileKb: 25,
     attribution: 'Datenquelle: basemap.at',

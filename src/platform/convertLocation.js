@@ -1,8 +1,10 @@
 import { convertEllipsoidHeight } from '../domain/geo/geoid';
 
 function convertAltitude({ latitude, longitude, altitude, altitudeAccuracy = null }, source) {
-  // Android 7 reports no vertical accuracy, and an absent altitude as 0.
-  const hasAltitude = altitudeAccuracy === null ? altitude !== 0 : altitudeAccuracy > 0;
+  // Android reports each absent value as 0, and some devices give an altitude without an accuracy.
+  const isAccuracyAbsent =
+    altitudeAccuracy === null || (source.os === 'android' && altitudeAccuracy === 0);
+  const hasAltitude = isAccuracyAbsent ? altitude !== 0 : altitudeAccuracy > 0;
   if (!hasAltitude) {
     return null;
   }

@@ -1,3 +1,14 @@
+import { AppState, Platform } from 'react-native';
+
+/** A native timer fires on the next frame. React Native's setImmediate is only a microtask. */
+async function yieldToEventLoop() {
+  // Work would wait there for the next location task, and there is nothing to draw.
+  const areTimersStopped = Platform.OS === 'android' && AppState.currentState === 'background';
+  if (!areTimersStopped) {
+    await new Promise((resolve) => setTimeout(resolve, 0));
+  }
+}
+
 /** Android runs no timer in the background, except during a callback of the location task. */
 export function createClock() {
   return {
@@ -12,7 +23,6 @@ export function createClock() {
       const timerId = setInterval(callback, intervalMillis);
       return () => clearInterval(timerId);
     },
-    /** A native timer fires on the next frame. React Native's setImmediate is only a microtask. */
-    yieldToEventLoop: () => new Promise((resolve) => setTimeout(resolve, 0)),
+    yieldToEventLoop,
   };
 }

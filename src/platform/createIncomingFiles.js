@@ -10,7 +10,7 @@ const FILE_URI_PREFIX = Platform.OS === 'ios' ? 'file://' : 'content://';
 // iOS copies a file that cannot be opened in place, such as a mail attachment, to this directory.
 const IOS_INBOX_NAME = 'Inbox/';
 
-/** Unlike `size`, `info` opens the security scope on iOS. A file that cannot be read has no size. */
+/** A file that cannot be read has no size. */
 function readFileInfo(uri) {
   try {
     return new File(uri).info();
@@ -24,7 +24,8 @@ function readFileInfo(uri) {
  * is null if the other app passes only an identifier. `access` is one of:
  * - 'temporary': a copy that belongs to the app, which must remove it.
  * - 'copyable': another app's file.
- * - 'scoped': opened in place on iOS, where it can only be read whole.
+ * - 'scoped': opened in place on iOS, where it can only be read whole. plugins/withSecurityScopedFiles.js
+ *   gives the app access to it.
  */
 export function createIncomingFiles({ cacheDirectoryUri, documentDirectoryUri }) {
   let previousLaunchUri = null;
@@ -49,9 +50,16 @@ export function createIncomingFiles({ cacheDirectoryUri, documentDirectoryUri })
 
     /** Resolves with no files if the user cancels. */
     async pickFiles() {
-      // iOS would grey out every file whose type it does not know.
-      const { assets } = await getDocumentAsync({ type: '*/*', multiple: true });
-      return (assets ?? []).map(({ name, uri }) => ({ name, uri, access: 'temporary' }));
+      // Android's picker would copy on the UI thread, which a large map blocks for many seconds.
+      const isCopied = Platform.OS === 'ios';
+      const { assets } = await getDocumentAsync({
+        // iOS would grey out every file whose type it does not know.
+        type: '*/*',
+        multiple: true,
+        copyToCacheDirectory: isCopied,
+      });
+      const access = isCopied ? 'temporary' : 'copyable';
+      return (assets ?? []).map(({ name, uri, size }) => ({ name, uri, access, size }));
     },
 
     /**

@@ -15,6 +15,10 @@ const UPDATE_OPTIONS = {
   distanceInterval: 0,
 };
 
+// In the background each delivery is a job, and Android 16 drops them silently after 30 minutes of
+// jobs a day. Batches of this interval keep a long flight within that quota.
+const BACKGROUND_BATCH_OPTIONS = Platform.select({ android: { deferredUpdatesInterval: 10_000 } });
+
 function convertLocations(locations, stream) {
   return locations
     .map((location) => convertLocation(location, { os: Platform.OS, stream }))
@@ -71,6 +75,7 @@ function defineTask(handleFixes) {
 function startTask({ notificationTitle, notificationBody, isAirborne }) {
   return Location.startLocationUpdatesAsync(TASK_NAME, {
     ...UPDATE_OPTIONS,
+    ...BACKGROUND_BATCH_OPTIONS,
     activityType: isAirborne
       ? Location.ActivityType.Airborne
       : Location.ActivityType.OtherNavigation,

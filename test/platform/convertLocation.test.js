@@ -40,6 +40,18 @@ test.each([
   expect(convertLocation(createNativeLocation(coords), source).gpsAltM).toBeNull();
 });
 
+test.each([0, null])('keeps an Android altitude whose accuracy is %p', (altitudeAccuracy) => {
+  const location = createNativeLocation({ altitude: 1000, altitudeAccuracy });
+
+  expect(convertLocation(location, ANDROID_TASK).gpsAltM).toBeCloseTo(982.84);
+});
+
+test('drops an iOS altitude whose accuracy is negative', () => {
+  const location = createNativeLocation({ altitude: 1000, altitudeAccuracy: -1 });
+
+  expect(convertLocation(location, IOS_WATCHER).gpsAltM).toBeNull();
+});
+
 test.each([-1, 0])('rejects a position whose accuracy is %d', (accuracy) => {
   expect(convertLocation(createNativeLocation({ accuracy }), ANDROID_TASK)).toBeNull();
 });

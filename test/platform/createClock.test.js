@@ -1,8 +1,15 @@
+import { emitAppState } from '../nativeModules/appState';
+import { Platform } from 'react-native';
 import { createClock } from '../../src/platform/createClock';
 
 jest.useFakeTimers();
 
 const clock = createClock();
+
+afterEach(() => {
+  emitAppState('active');
+  jest.clearAllTimers();
+});
 
 test('keeps the monotonic time when the device time is set', () => {
   const monotonicTime = clock.getMonotonicTime();
@@ -46,4 +53,12 @@ test('yields until a timer fires, not only to microtasks', async () => {
   await yielding;
 
   expect(events).toEqual(['timer', 'resumed']);
+});
+
+test('yields without a timer only in the background on Android, where timers stop', () => {
+  emitAppState('background');
+
+  clock.yieldToEventLoop();
+
+  expect(jest.getTimerCount()).toBe(Platform.select({ ios: 1, android: 0 }));
 });

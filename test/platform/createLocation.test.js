@@ -147,6 +147,7 @@ describe('task', () => {
       accuracy: ACCURACY_BEST_FOR_NAVIGATION,
       timeInterval: 1000,
       distanceInterval: 0,
+      deferredUpdatesInterval: Platform.select({ android: 10_000 }),
       activityType: ACTIVITY_AIRBORNE,
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,

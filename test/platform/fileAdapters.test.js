@@ -27,18 +27,23 @@ async function launchWithFile(fileName) {
 }
 
 describe('incomingFiles', () => {
-  test('offers every file type and takes a copy', async () => {
-    documentPickerModule.getDocumentAsync.mockResolvedValue({
-      canceled: false,
-      assets: [{ name: 'Loop.gpx', uri: 'file:///cache/1.gpx' }],
-    });
+  test('offers every file type, and lets only the iOS picker copy the file', async () => {
+    documentPickerModule.getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 
-    const files = await incomingFiles.pickFiles();
+    await incomingFiles.pickFiles();
 
     expect(documentPickerModule.getDocumentAsync).toHaveBeenLastCalledWith(
-      expect.objectContaining({ type: ['*/*'], copyToCacheDirectory: true }),
+      expect.objectContaining({ type: ['*/*'], copyToCacheDirectory: Platform.OS === 'ios' }),
     );
-    expect(files).toEqual([{ name: 'Loop.gpx', uri: 'file:///cache/1.gpx', access: 'temporary' }]);
+  });
+
+  test('describes a picked file', async () => {
+    const asset = { name: 'Loop.gpx', uri: `${OTHER_APP_URI}1`, size: 6 };
+    documentPickerModule.getDocumentAsync.mockResolvedValue({ canceled: false, assets: [asset] });
+
+    expect(await incomingFiles.pickFiles()).toEqual([
+      { ...asset, access: Platform.select({ ios: 'temporary', android: 'copyable' }) },
+    ]);
   });
 
   test('returns no files for a cancelled picker', async () => {

@@ -1,23 +1,38 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Gallery } from 'react-native-zoom-toolkit';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useTranslator } from '../../hooks/useSettings';
 import { TABULAR_FIGURES } from '../../styles/tokens';
-import { clampNumber } from '../../utils/clampNumber';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
 import OverlayPortal from '../overlays/OverlayPortal';
-import ZoomablePhoto from './ZoomablePhoto';
+import BookmarkPhoto from './BookmarkPhoto';
+
+// The shown photo and its two neighbors, each decoded at full size.
+const MOUNTED_PHOTO_COUNT = 3;
+
+function FullScreenPhoto({ photoName }) {
+  const { width, height } = useWindowDimensions();
+  return (
+    <View style={{ width, height }}>
+      <BookmarkPhoto photoName={photoName} contentFit="contain" allowDownscaling={false} />
+    </View>
+  );
+}
+
+const renderPhoto = (photoName) => <FullScreenPhoto photoName={photoName} />;
 
 export default function PhotoViewer({ photoNames, initialIndex, onClose }) {
   const t = useTranslator();
   const insets = useSafeAreaInsets();
+  const galleryRef = useRef(null);
   const [index, setIndex] = useState(initialIndex);
   const lastIndex = photoNames.length - 1;
   const label = t('bookmarks.photos.position', { number: index + 1, total: photoNames.length });
-  const moveIndex = (step) => setIndex(clampNumber(index + step, 0, lastIndex));
+  const moveIndex = (step) => galleryRef.current.setIndex(index + step);
   useBackButton(onClose);
 
   return (
@@ -29,12 +44,17 @@ export default function PhotoViewer({ photoNames, initialIndex, onClose }) {
         aria-label={t('bookmarks.photos.title')}
         className="flex-1 overflow-hidden bg-black"
       >
-        <ZoomablePhoto
-          key={index}
-          photoName={photoNames[index]}
-          label={label}
-          onSwipe={moveIndex}
-        />
+        <View accessible role="img" aria-label={label} className="absolute inset-0">
+          <Gallery
+            ref={galleryRef}
+            data={photoNames}
+            initialIndex={initialIndex}
+            windowSize={MOUNTED_PHOTO_COUNT}
+            tapOnEdgeToItem={false}
+            renderItem={renderPhoto}
+            onIndexChange={setIndex}
+          />
+        </View>
         <View className="absolute m-3" style={{ top: insets.top, left: insets.left }}>
           <IconButton variant="map" icon="close" label={t('common.close')} onPress={onClose} />
         </View>

@@ -80,7 +80,7 @@ const TouchArea = memo(function TouchArea({ timeScale, onChange, onDragChange })
     Gesture.Tap().runOnJS(true).maxDistance(SCROLL_THRESHOLD).onStart(selectTime),
   );
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View collapsable={false} style={StyleSheet.absoluteFill} />
     </GestureDetector>
   );

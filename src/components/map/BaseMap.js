@@ -7,6 +7,7 @@ import { updateMapView } from '../../domain/map/mapView';
 import { convertFrameToBbox } from '../../domain/tiles/selectionFrame';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useMapComponents } from '../../hooks/useMapComponents';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import BaseMapCamera from './BaseMapCamera';
 import MapAttribution from './MapAttribution';
 import { calculateFittingCamera, getDefaultCamera } from './mapCamera';
@@ -112,6 +113,10 @@ function SizedMap({
     }
   }
 
+  // Each new handler makes a native call, which rejects unhandled if the map is unmounting.
+  const handleCameraChange = useStableCallback((state) => handleMapState(state, onCameraChanged));
+  const handleMapIdle = useStableCallback((state) => handleMapState(state, onMapIdle));
+
   return (
     <MapViewContext value={viewStore}>
       <MapView
@@ -125,9 +130,9 @@ function SizedMap({
         pitchEnabled={false}
         rotateEnabled={false}
         ref={mapRef}
-        onCameraChanged={(mapState) => handleMapState(mapState, onCameraChanged)}
+        onCameraChanged={handleCameraChange}
         // Android can drop the last camera event of a move.
-        onMapIdle={(mapState) => handleMapState(mapState, onMapIdle)}
+        onMapIdle={handleMapIdle}
         {...mapViewProps}
       >
         <BaseMapCamera

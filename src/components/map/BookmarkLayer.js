@@ -1,19 +1,20 @@
 import { least } from 'd3-array';
-import { memo, useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
-import { sortBookmarks } from '../../domain/bookmarks/bookmarkList';
+import { selectLabeledBookmarks } from '../../domain/bookmarks/selectLabeledBookmarks';
+import { containsPosition, getBboxCenter } from '../../domain/geo/bbox';
 import { buildFeatureCollection, buildPointFeature } from '../../domain/geo/geoJson';
 import { calculateDistance } from '../../domain/geo/sphere';
 import { useCoarsePosition } from '../../hooks/useBookmarks';
 import { useMapComponents } from '../../hooks/useMapComponents';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { COLORS } from '../../styles/tokens';
 import AppText from '../AppText';
 import { getHitbox } from './hitbox';
 import { LAYER_ANCHORS } from './mapStyle';
+import { useMapView } from './mapViewContext';
 import { useBookmarksInView } from './useViewData';
 
-// A label is a native view, because text in a map layer needs glyphs from the network.
-const MAX_LABEL_COUNT = 8;
 const LABEL_ANCHOR = { x: 0.5, y: 0 };
 const CIRCLE_STYLE = {
   circleRadius: ['interpolate', ['linear'], ['zoom'], 6, 3, 11, 7],
@@ -26,11 +27,7 @@ const CIRCLE_STYLE = {
 export default function BookmarkLayer({ onSelect }) {
   const bookmarks = useBookmarksInView();
   // A new onSelect must not render the source again, which would serialize every bookmark.
-  const onSelectRef = useRef(onSelect);
-  useLayoutEffect(() => {
-    onSelectRef.current = onSelect;
-  });
-  const selectBookmark = useCallback((bookmarkId) => onSelectRef.current(bookmarkId), []);
+  const selectBookmark = useStableCallback(onSelect);
 
   if (bookmarks.length === 0) {
     return null;
@@ -70,15 +67,12 @@ const BookmarkCircles = memo(function BookmarkCircles({ bookmarks, onSelect }) {
 
 const NearestLabels = memo(function NearestLabels({ bookmarks }) {
   const { MarkerView } = useMapComponents();
-  const position = useCoarsePosition();
-  const nearestBookmarks = useMemo(
-    () =>
-      (position === null ? bookmarks : sortBookmarks(bookmarks, position)).slice(
-        0,
-        MAX_LABEL_COUNT,
-      ),
-    [bookmarks, position],
-  );
+  const pilotPosition = useCoarsePosition();
+  const { bbox } = useMapView();
+  const nearestBookmarks = useMemo(() => {
+    const isPilotInView = pilotPosition !== null && containsPosition(bbox, pilotPosition);
+    return selectLabeledBookmarks(bookmarks, isPilotInView ? pilotPosition : getBboxCenter(bbox));
+  }, [bookmarks, pilotPosition, bbox]);
   return nearestBookmarks.map(({ id, name, lat, lon }) => (
     <MarkerView key={id} coordinate={[lon, lat]} anchor={LABEL_ANCHOR} pointerEvents="none">
       <View pointerEvents="none" className="pt-3">

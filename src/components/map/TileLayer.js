@@ -6,6 +6,9 @@ import { useMapSource } from '../../hooks/useMapSource';
 import { useDrawnRegions, useIsConnected, useTileRevision } from '../../hooks/useRegions';
 import { LAYER_ANCHORS } from './mapStyle';
 
+// Mapbox's default. Android crashes when a layer's prop changes to undefined.
+const MAX_CAMERA_ZOOM = 24;
+
 const VISIBLE_STYLE = { visibility: 'visible' };
 const HIDDEN_STYLE = { visibility: 'none' };
 
@@ -38,7 +41,7 @@ export default memo(function TileLayer({ sourceId }) {
         <RasterLayer
           id={`${id}-layer`}
           belowLayerID={LAYER_ANCHORS.tiles}
-          maxZoomLevel={layer.maxCameraZoom}
+          maxZoomLevel={layer.maxCameraZoom ?? MAX_CAMERA_ZOOM}
           style={layer.isOnline && !isConnected ? HIDDEN_STYLE : VISIBLE_STYLE}
         />
       </RasterSource>
