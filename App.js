@@ -5,7 +5,9 @@ import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import AirspaceAlarmFrame from './src/components/airspace/AirspaceAlarmFrame';
 import ErrorBoundary from './src/components/ErrorBoundary';
+import OverlayCount from './src/components/overlays/OverlayCount';
 import SnackbarHost from './src/components/SnackbarHost';
 import TapGuard from './src/components/TapGuard';
 import { ServicesContext } from './src/context/ServicesContext';
@@ -30,10 +32,14 @@ export default function App({ services }) {
               <ErrorBoundary>
                 <NavigationContainer theme={NAVIGATION_THEME}>
                   <TapGuard>
-                    <PaperProvider theme={PAPER_THEME}>
-                      <RootNavigator />
-                      <SnackbarHost />
-                    </PaperProvider>
+                    <OverlayCount>
+                      <AirspaceAlarmFrame>
+                        <PaperProvider theme={PAPER_THEME}>
+                          <RootNavigator />
+                          <SnackbarHost />
+                        </PaperProvider>
+                      </AirspaceAlarmFrame>
+                    </OverlayCount>
                   </TapGuard>
                 </NavigationContainer>
               </ErrorBoundary>

@@ -23,7 +23,13 @@ const logicProject = {
   transform: {
     '\\.m?js$': [
       'babel-jest',
-      { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] },
+      {
+        configFile: false,
+        plugins: [
+          '@babel/plugin-transform-export-namespace-from',
+          '@babel/plugin-transform-modules-commonjs',
+        ],
+      },
     ],
   },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],

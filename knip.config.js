@@ -15,6 +15,7 @@ module.exports = {
       ],
       ignoreDependencies: [
         // Named inside jest.config.js.
+        '@babel/plugin-transform-export-namespace-from',
         '@babel/plugin-transform-modules-commonjs',
         // The style check must use NativeWind's own copy.
         'react-native-css-interop',

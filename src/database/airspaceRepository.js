@@ -14,6 +14,7 @@ const AIRSPACE_COLUMNS = [
   'ceiling',
   'frequency',
   'station',
+  'activation',
   'isIncomplete',
   'polygonJson',
   'west',
@@ -77,16 +78,17 @@ export function createAirspaceRepository({ database }) {
       return rows;
     },
 
-    /** Stores `file` instead of any file of the same name; resolves with whether there was one. */
-    replaceFile: (file, rows) =>
+    /** Stores `file` instead of olderFileIds and any file of the same name; resolves with whether there was the latter. */
+    replaceFile: (file, rows, olderFileIds) =>
       database.runTransaction(async (connection) => {
         const previousFiles = await connection.selectRows(
           'SELECT id FROM airspaceFiles WHERE fileName = ?',
           [file.fileName],
         );
-        await connection.runStatement('DELETE FROM airspaceFiles WHERE fileName = ?', [
-          file.fileName,
-        ]);
+        await connection.runStatement(
+          'DELETE FROM airspaceFiles WHERE fileName = ? OR id IN (SELECT value FROM json_each(?))',
+          [file.fileName, JSON.stringify(olderFileIds)],
+        );
         await insertRows(connection, 'airspaceFiles', FILE_COLUMNS, [file]);
         await insertRows(connection, 'airspaces', AIRSPACE_COLUMNS, rows);
         return previousFiles.length > 0;

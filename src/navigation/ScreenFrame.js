@@ -1,11 +1,9 @@
-import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import InFlightAirspaceBanner from '../components/airspace/InFlightAirspaceBanner';
 import Button from '../components/Button';
 import ErrorBoundary from '../components/ErrorBoundary';
-import PartBoundary from '../components/PartBoundary';
 import { useTranslator } from '../hooks/useSettings';
 
 const FILL_STYLE = { flex: 1 };
@@ -17,7 +15,6 @@ const FILL_STYLE = { flex: 1 };
 export default function ScreenFrame({ hasMap = false, isTab = false, children }) {
   const t = useTranslator();
   const navigation = useNavigation();
-  const route = useRoute();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const safeAreaStyle = {
@@ -35,11 +32,6 @@ export default function ScreenFrame({ hasMap = false, isTab = false, children })
       <View className="flex-1 bg-canvas" style={hasMap ? null : safeAreaStyle}>
         <ErrorBoundary fallbackActions={backButton}>{children}</ErrorBoundary>
       </View>
-      {isFocused && route.name !== 'Fly' && (
-        <PartBoundary>
-          <InFlightAirspaceBanner />
-        </PartBoundary>
-      )}
     </KeyboardAvoidingView>
   );
 }

@@ -13,9 +13,11 @@ import { createAirspaceLibrary } from './airspace/createAirspaceLibrary';
 import { createAirspaceMonitor } from './airspace/createAirspaceMonitor';
 import { createAirspaceSettings } from './airspace/createAirspaceSettings';
 import { createFlightAirspaceCheck } from './airspace/createFlightAirspaceCheck';
+import { createWarningPermission } from './airspace/createWarningPermission';
 import { createAltimeterScanner } from './altimeter/createAltimeterScanner';
 import { createBluetoothAccess } from './altimeter/createBluetoothAccess';
 import { createExternalAltimeter } from './altimeter/createExternalAltimeter';
+import { createQnhHistory } from './altimeter/createQnhHistory';
 import { createBookmarkExport } from './bookmarks/createBookmarkExport';
 import { createBookmarkImport } from './bookmarks/createBookmarkImport';
 import { createBookmarks } from './bookmarks/createBookmarks';
@@ -111,6 +113,7 @@ export function createServices(platform) {
 
   // Airspace
   const airspaceSettings = createAirspaceSettings({ platform, messages });
+  const qnhHistory = createQnhHistory({ platform, messages, settings });
   const airspaceLibrary = createAirspaceLibrary({ platform, messages, database, dataChanges });
   const airspaceImport = createAirspaceImport({ platform, settings, airspaceLibrary });
 
@@ -154,7 +157,8 @@ export function createServices(platform) {
     routeRepository,
     flightRepository,
   });
-  const airspaceMonitor = createAirspaceMonitor({ platform, live, airspaceSettings });
+  const airspaceMonitor = createAirspaceMonitor({ platform, settings, live, airspaceSettings });
+  const warningPermission = createWarningPermission({ platform, settings, live, airspaceLibrary });
   const flightPhase = createFlightPhase({ platform, live, recorder });
   const thermals = createThermals({ platform, live, recorder, thermalRepository });
   const positionSharing = createPositionSharing({ platform, messages, settings, live });
@@ -211,6 +215,7 @@ export function createServices(platform) {
     flightAnalysisRepository,
   });
   const flightAirspaceCheck = createFlightAirspaceCheck({
+    qnhHistory,
     platform,
     terrain,
     airspaceLibrary,
@@ -246,6 +251,8 @@ export function createServices(platform) {
   const headlessServices = [gliders, airspaceSettings, airspaceLibrary, goTo, routeGuidance];
   const uiServices = [
     sensorInput,
+    qnhHistory,
+    warningPermission,
     flyDisplay,
     compass,
     widgetLayouts,
@@ -346,6 +353,7 @@ export function createServices(platform) {
     thermals,
     tileFiles,
     tileStore,
+    warningPermission,
     widgetLayouts,
   };
 }

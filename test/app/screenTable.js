@@ -28,6 +28,7 @@ export const SCREENS = [
   describeScreen('ExternalAltimeter', /XC.Tracer/),
   describeScreen('About', 'You fly at your own risk'),
   describeScreen('Airspace', /Alpina/),
+  describeScreen('TodayAirspace', 'Today’s airspace'),
   describeScreen('AirspaceMap', /Alpina/, () => ({ fileName: 'Alpina (invented).txt' })),
   describeScreen('BookmarkSets', 'Inn valley'),
   describeScreen('BookmarkSet', /Höttinger Au/, () => ({ setId: selectId('bookmarkSets') })),

@@ -5,8 +5,10 @@ import { emitFixesAt, listStoredTimes, startTestRecording } from '../support/rec
 const STORE_KEYS = [
   'airspace',
   'externalAltimeter',
+  'gliders',
   'goTo',
   'mapSources',
+  'qnhHistory',
   'settings',
   'sharedDirectory',
   'widgetLayouts',

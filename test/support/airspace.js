@@ -1,5 +1,7 @@
+import { applyChoice } from '../../src/domain/airspace/airspaceChoices';
 import { DEFAULT_MUTED_CATEGORIES } from '../../src/domain/airspace/airspaceClasses';
 import { createAirspaceIndex } from '../../src/domain/airspace/airspaceIndex';
+import { updateAirspaceRules } from '../../src/domain/airspace/airspaceRules';
 import {
   INITIAL_AIRSPACE_STATE,
   updateAirspaceState,
@@ -29,20 +31,42 @@ export function buildBoxText(options = {}) {
 }
 
 export function createIndex(text) {
-  return createAirspaceIndex(parseOpenAir(text).airspaces.map(prepareAirspace));
+  return createAirspaceIndex(
+    parseOpenAir(text).airspaces.map((airspace, id) => prepareAirspace({ ...airspace, id })),
+  );
+}
+
+/** listRequests(airspaces) returns the pilot's choices, as requests for `applyChoice`. */
+export function createRules(index, listRequests = () => [], time = 0) {
+  const choices = listRequests(index.airspaces).reduce(
+    (previousChoices, request) => applyChoice(previousChoices, request, time),
+    [],
+  );
+  return updateAirspaceRules(
+    null,
+    { index, mutedCategories: DEFAULT_MUTED_CATEGORIES, choices },
+    time,
+  );
 }
 
 /** Returns the airspace state at the first fix of an eastbound pilot among rectangles; see `buildBoxText`. */
 export function calculateFirstState(boxes, pilotOptions) {
-  const { x = 5000, y = 0, gpsAltM = 2000, altitudeM = gpsAltM, speedMs = 0 } = pilotOptions;
+  const {
+    x = 5000,
+    y = 0,
+    gpsAltM = 2000,
+    altitudeM = gpsAltM,
+    speedMs = 0,
+    headingDeg = 90,
+  } = pilotOptions;
   const { pressureHpa = null, target = null, getElevation = () => null } = pilotOptions;
-  const fix = createFix({ ...createPosition(x, y), gpsAltM, speedMs, headingDeg: 90 });
+  const fix = createFix({ ...createPosition(x, y), gpsAltM, speedMs, headingDeg });
   return updateAirspaceState(
     INITIAL_AIRSPACE_STATE,
     { now: fix.t, fix, altitudeM, pressureHpa, varioMs: 0 },
     {
-      index: createIndex(boxes.map(buildBoxText).join('')),
-      mutedCategories: DEFAULT_MUTED_CATEGORIES,
+      rules: createRules(createIndex(boxes.map(buildBoxText).join('')), pilotOptions.listRequests),
+      dayMutes: {},
       target,
       getElevation,
     },

@@ -15,6 +15,20 @@ export async function createServicesWithAirspace(boxes, options) {
   return services;
 }
 
+/** Glides for a minute well west of the boxes, after which the pilot is in flight. */
+export function takeOff(services) {
+  return flyPath(services, {
+    durationS: 60,
+    getLocation: (timeS) => ({ x: -3000, y: 10 * timeS - 600, altitudeM: 2060 - timeS }),
+  });
+}
+
+export function findAirspace({ airspaceLibrary }, name) {
+  return airspaceLibrary.store
+    .getState()
+    .index.airspaces.find((airspace) => airspace.name === name);
+}
+
 /** Saves flat terrain at 600 m around the launch. */
 export async function saveTerrain({ tileStore }) {
   await tileStore.downloadRegion({

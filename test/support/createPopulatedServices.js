@@ -49,6 +49,7 @@ async function changePreferences(services) {
     ],
   });
   await services.airspaceSettings.setMaxFloor(4000);
+  await services.gliders.selectGlider({ transport: 'paraglider', id: null });
   await services.goTo.setDestination(LANDING_FIELD);
   await mapSources.addCustomSource({
     name: 'Club map',

@@ -5,7 +5,14 @@ import AppText from '../AppText';
 import Card from '../Card';
 import Icon from '../Icon';
 import Tag from '../Tag';
-import { describeLimit, describeWrittenLimit, getAirspaceName, joinDetails } from './airspaceText';
+import AirspaceChoice from './AirspaceChoice';
+import {
+  describeActivation,
+  describeLimit,
+  describeWrittenLimit,
+  getAirspaceName,
+  joinDetails,
+} from '../../i18n/airspaceText';
 import CategoryTag from './CategoryTag';
 
 function LimitColumn({ label, limit, writtenText }) {
@@ -32,10 +39,11 @@ function DetailLine({ icon, text }) {
 }
 
 /** One airspace. `note` is an optional `{ icon, text }` line, and `children` are further rows. */
-export default function AirspaceCard({ airspace, note, children }) {
+export default function AirspaceCard({ airspace, note, hasChoice = true, children }) {
   const t = useTranslator();
   const icaoClass = getIcaoClass(airspace.cls);
   const radioText = joinDetails([airspace.frequency, airspace.station]);
+  const activationText = describeActivation(airspace, t);
   return (
     <Card>
       <View className="gap-2.5 p-3.5">
@@ -60,7 +68,9 @@ export default function AirspaceCard({ airspace, note, children }) {
           />
         </View>
         {radioText !== '' && <DetailLine icon="radio-outline" text={radioText} />}
+        {activationText && <DetailLine icon="time-outline" text={activationText} />}
         {note && <DetailLine {...note} />}
+        {hasChoice && <AirspaceChoice airspace={airspace} />}
       </View>
       {children}
     </Card>

@@ -10,7 +10,7 @@ import Icon from '../Icon';
 import ListRow from '../ListRow';
 import AirspaceCard from './AirspaceCard';
 import AirspaceListSheet from './AirspaceListSheet';
-import { joinDetails } from './airspaceText';
+import { joinDetails } from '../../i18n/airspaceText';
 import { describeEncounter, explainFlightCheck, summarizeFlightCheck } from './describeFlightCheck';
 
 const VERDICT_ICONS = {
@@ -24,6 +24,7 @@ const VERDICT_ICONS = {
 function useFlightCheck(flight, points) {
   const { flightAirspaceCheck, regionCatalog } = useServices();
   const mutedCategories = useAirspaceSetting('mutedCategories');
+  const choices = useAirspaceSetting('choices');
   const terrainRevision = useStore(regionCatalog.store, (state) => state.tileRevision);
   return useQuery({
     queryKey: [
@@ -32,6 +33,7 @@ function useFlightCheck(flight, points) {
       flight.id,
       points.length,
       mutedCategories,
+      choices,
       terrainRevision,
     ],
     queryFn: ({ signal }) => flightAirspaceCheck.checkFlight(points, signal),
@@ -45,19 +47,21 @@ function FlightCheckSheet({ result, onOpenPlayer, onClose }) {
   const { fileImport } = useServices();
 
   function renderCard(encounter) {
-    const { title, detail } = describeEncounter(encounter, { formatter, t });
     return (
-      <AirspaceCard airspace={encounter.airspace}>
-        <ListRow
-          {...VERDICT_ICONS[encounter.verdict]}
-          title={title}
-          subtitle={joinDetails([formatter.formatTimeWithSeconds(encounter.time), detail])}
-          trailing={<Icon name="play-circle-outline" size={26} tone="accent" />}
-          onPress={() => {
-            onClose();
-            onOpenPlayer(encounter.time);
-          }}
-        />
+      <AirspaceCard airspace={encounter.airspace} hasChoice={false}>
+        {describeEncounter(encounter, { formatter, t }).map(({ time, title, detail }) => (
+          <ListRow
+            key={time}
+            {...VERDICT_ICONS[encounter.verdict]}
+            title={title}
+            subtitle={joinDetails([formatter.formatTimeWithSeconds(time), detail])}
+            trailing={<Icon name="play-circle-outline" size={26} tone="accent" />}
+            onPress={() => {
+              onClose();
+              onOpenPlayer(time);
+            }}
+          />
+        ))}
       </AirspaceCard>
     );
   }

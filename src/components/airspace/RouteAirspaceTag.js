@@ -1,24 +1,27 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { listRouteCrossings } from '../../domain/airspace/routeCrossings';
-import { useAirspaceLibrary, useAirspaceSetting } from '../../hooks/useAirspace';
+import { startsBelow } from '../../domain/airspace/todayAirspaces';
+import { useAirspaceLibrary, useAirspaceRules, useTopAltitude } from '../../hooks/useAirspace';
 import { useFormatter, useTranslator } from '../../hooks/useSettings';
 import AppPressable from '../AppPressable';
 import Tag from '../Tag';
 import AirspaceCard from './AirspaceCard';
 import AirspaceListSheet from './AirspaceListSheet';
 
-/** Counts the airspaces that the route through `points` crosses, and lists them when pressed. */
+/** Counts the airspaces that the route through `points` crosses within the glider's reach, and lists them when pressed. */
 export default function RouteAirspaceTag({ points }) {
   const t = useTranslator();
-  const { formatDistance } = useFormatter();
+  const { formatAltitude, formatDistance } = useFormatter();
   const { index } = useAirspaceLibrary();
-  const mutedCategories = useAirspaceSetting('mutedCategories');
+  const rules = useAirspaceRules();
   const [isOpen, setIsOpen] = useState(false);
   const deferredPoints = useDeferredValue(points);
-  const crossings = useMemo(
+  const topAltitudeM = useTopAltitude(deferredPoints);
+  const allCrossings = useMemo(
     () => listRouteCrossings(index, deferredPoints),
     [index, deferredPoints],
   );
+  const crossings = allCrossings.filter(({ airspace }) => startsBelow(airspace, topAltitudeM));
   if (crossings.length === 0) {
     return null;
   }
@@ -35,7 +38,7 @@ export default function RouteAirspaceTag({ points }) {
     return <AirspaceCard airspace={airspace} note={{ icon: 'navigate-outline', text }} />;
   }
 
-  const canWarn = crossings.some(({ airspace }) => !mutedCategories.includes(airspace.category));
+  const canWarn = crossings.some(({ airspace }) => rules?.listActiveParts(airspace).length > 0);
   return (
     <>
       <AppPressable
@@ -51,7 +54,7 @@ export default function RouteAirspaceTag({ points }) {
       {isOpen && (
         <AirspaceListSheet
           title={t('airspace.route.title')}
-          message={t('airspace.route.message')}
+          message={t('airspace.route.message', { altitude: formatAltitude(topAltitudeM).text })}
           items={crossings}
           renderCard={renderCard}
           onClose={() => setIsOpen(false)}

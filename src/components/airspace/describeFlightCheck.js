@@ -1,5 +1,5 @@
 import { least } from 'd3-array';
-import { getShortName } from './airspaceText';
+import { getShortName, joinDetails } from '../../i18n/airspaceText';
 
 function describeClearance({ horizontalM, verticalM, direction }, { formatter, t }) {
   return [
@@ -15,20 +15,9 @@ function describeClearance({ horizontalM, verticalM, direction }, { formatter, t
     .join(', ');
 }
 
-/** Returns the `{ title, detail }` of one encounter of a flight check. */
-export function describeEncounter(encounter, { formatter, t }) {
-  if (encounter.verdict === 'clear') {
-    const clearance = describeClearance(encounter.proximity, { formatter, t });
-    return { title: t('airspace.check.clear'), detail: t('airspace.check.closest', { clearance }) };
-  }
-  if (encounter.verdict === 'uncertain') {
-    return {
-      title: t('airspace.check.uncertain'),
-      detail: t(`airspace.check.reasons.${encounter.uncertainty}`),
-    };
-  }
-  const { durationMillis, depthM, isDepthVertical } = encounter;
+function describeEntry({ time, durationMillis, depthM, isDepthVertical }, { formatter, t }) {
   return {
+    time,
     title: t('airspace.check.inside', { duration: formatter.formatDuration(durationMillis).text }),
     detail: isDepthVertical
       ? t('airspace.check.verticalDepth', { depth: formatter.formatAltitude(depthM).text })
@@ -36,19 +25,45 @@ export function describeEncounter(encounter, { formatter, t }) {
   };
 }
 
+/** Returns the rows of one encounter of a flight check, each `{ time, title, detail }`. */
+export function describeEncounter(encounter, { formatter, t }) {
+  const { verdict, time } = encounter;
+  if (verdict === 'inside') {
+    return encounter.entries.map((entry) => describeEntry(entry, { formatter, t }));
+  }
+  const detail =
+    verdict === 'clear'
+      ? t('airspace.check.closest', {
+          clearance: describeClearance(encounter.proximity, { formatter, t }),
+        })
+      : t(`airspace.check.reasons.${encounter.uncertainty}`);
+  return [{ time, title: t(`airspace.check.${verdict}`), detail }];
+}
+
+function describeChoice({ airspace, mode, suspendedAirspaces }, t) {
+  return t(`airspace.check.choices.${mode}`, {
+    name: getShortName(airspace, t),
+    names: suspendedAirspaces.map((suspended) => getShortName(suspended, t)).join(', '),
+  });
+}
+
 function getUncoveredPercent(coveredFraction) {
   return Math.ceil((1 - coveredFraction) * 100);
 }
 
-/** Returns the result of a flight check in one line. */
-export function summarizeFlightCheck({ verdict, coveredFraction, encounters }, { formatter, t }) {
+function summarizeVerdict(
+  { verdict, coveredFraction, encounters, appliedChoices },
+  { formatter, t },
+) {
   if (verdict === 'noData' || verdict === 'partialData') {
     return t(`airspace.check.summary.${verdict}`, {
       percent: getUncoveredPercent(coveredFraction),
     });
   }
   if (encounters.length === 0) {
-    return t('airspace.check.summary.noneApproached');
+    return t(
+      `airspace.check.summary.${appliedChoices.length > 0 ? 'clearByChoice' : 'noneApproached'}`,
+    );
   }
   if (verdict === 'clear') {
     const { airspace, proximity } = least(
@@ -67,15 +82,29 @@ export function summarizeFlightCheck({ verdict, coveredFraction, encounters }, {
   return otherCount > 0 ? t('airspace.check.summary.withOthers', { summary, otherCount }) : summary;
 }
 
+/** Returns the result of a flight check in one line. */
+export function summarizeFlightCheck(result, { formatter, t }) {
+  const count = result.appliedChoices.length;
+  return joinDetails([
+    summarizeVerdict(result, { formatter, t }),
+    count > 0 && t('airspace.check.summary.choiceCount', { count }),
+  ]);
+}
+
 /** Returns the text above the encounters: what was checked, and what could not be. */
-export function explainFlightCheck({ verdict, coveredFraction, encounters }, t) {
+export function explainFlightCheck(result, t) {
+  const { verdict, coveredFraction, isNearBorder, encounters, appliedChoices } = result;
   if (verdict === 'noData') {
     return t('airspace.check.noDataMessage');
   }
   return [
     coveredFraction < 1 &&
       t('airspace.check.partialDataMessage', { percent: getUncoveredPercent(coveredFraction) }),
-    verdict === 'clear' && encounters.length === 0 && t('airspace.check.noneApproachedMessage'),
+    isNearBorder && t('airspace.check.borderMessage'),
+    verdict === 'clear' &&
+      encounters.length + appliedChoices.length === 0 &&
+      t('airspace.check.noneApproachedMessage'),
+    ...appliedChoices.map((choice) => describeChoice(choice, t)),
     t('airspace.check.message'),
   ]
     .filter(Boolean)

@@ -10,25 +10,26 @@ import AirspaceListSheet from './AirspaceListSheet';
  */
 export function useAirspaceInspector() {
   const t = useTranslator();
-  const { airspaceLibrary, live, airspaceSettings } = useServices();
+  const { airspaceLibrary, live, airspaceSettings, terrain } = useServices();
   const [items, setItems] = useState(null);
   const closeSheet = () => setItems(null);
   useCloseOnAirspaceAlert(closeSheet);
 
   const inspectPosition = useCallback(
-    (position) => {
+    async (position) => {
+      const [elevationM] = await terrain.loadElevations([position]).catch(() => [null]);
       const { hiddenCategories, maxFloorM } = airspaceSettings.store.getState();
       const { warnings } = live.store.getState().airspace;
       const isDrawn = (airspace) =>
-        warnings.some((warning) => warning.airspace === airspace) ||
+        warnings.some((warning) => warning.airspace.id === airspace.id) ||
         (!hiddenCategories.includes(airspace.category) &&
           airspace.floorLimit.altitudeM <= (maxFloorM ?? Infinity));
-      const airspaces = airspaceLibrary.store.getState().index.listStacked(position);
+      const airspaces = airspaceLibrary.store.getState().index.listStacked(position, elevationM);
       if (airspaces.some(isDrawn)) {
         setItems(airspaces.map((airspace) => ({ airspace })));
       }
     },
-    [airspaceLibrary, live, airspaceSettings],
+    [airspaceLibrary, live, airspaceSettings, terrain],
   );
 
   const airspaceSheet = items && (

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { useAirspaceSetting } from '../../hooks/useAirspace';
+import { useAirspaceRules, useAirspaceSetting } from '../../hooks/useAirspace';
 import { useMapComponents } from '../../hooks/useMapComponents';
 import { useReadings } from '../../hooks/useReadings';
 import { AIRSPACE_COLORS } from '../../styles/airspaceColors';
@@ -38,32 +38,50 @@ const BAND_STYLE = {
   lineOffset: scaleWithZoom(0, 5),
 };
 
-const WARNING_FILL_STYLE = { fillColor: LINE_COLOR, fillOpacity: 0.12 };
+const FILL_STYLE = { fillColor: LINE_COLOR, fillOpacity: 0.12 };
+const OFF_STYLE = {
+  ...OUTLINE_STYLE,
+  lineColor: AIRSPACE_COLORS.information.line,
+  lineDasharray: [2, 2],
+};
+
+function buildIdFilter(ids) {
+  return ['any', NO_AIRSPACE, ...ids.map((id) => ['==', ['get', 'id'], id])];
+}
+
+function listChosenIds(rules, modes) {
+  return [...(rules?.choices ?? [])]
+    .filter(([, { mode }]) => modes.includes(mode))
+    .map(([{ id }]) => id);
+}
 
 /** Settings and warnings change only these filters, so they never send the shapes to the map again. */
 function AirspaceStyleLayers() {
   const { FillLayer, LineLayer } = useMapComponents();
   const hiddenCategories = useAirspaceSetting('hiddenCategories');
   const maxFloorM = useAirspaceSetting('maxFloorM');
+  const rules = useAirspaceRules();
   const warningIds = useReadings((readings) =>
     (readings.airspace?.warnings ?? []).map(({ airspace }) => airspace.id).sort(),
   );
 
-  const warningFilter = ['any', NO_AIRSPACE, ...warningIds.map((id) => ['==', ['get', 'id'], id])];
+  const warningFilter = buildIdFilter(warningIds);
+  const offFilter = buildIdFilter(listChosenIds(rules, ['offToday', 'alwaysOff']));
+  const openFilter = buildIdFilter(listChosenIds(rules, ['open']));
   const settingsFilter = [
     'all',
     maxFloorM === null ? ANY_AIRSPACE : ['<=', ['get', 'floorM'], maxFloorM],
     ...hiddenCategories.map((category) => ['!=', ['get', 'category'], category]),
   ];
-  const filter = ['any', warningFilter, settingsFilter];
+  const filter = ['any', warningFilter, ['all', settingsFilter, ['!', offFilter]]];
   const layerProps = { sourceID: SOURCE_ID, belowLayerID: LAYER_ANCHORS.areas };
   return (
     <>
       <FillLayer
         {...layerProps}
         id={`${SOURCE_ID}-fill`}
-        filter={warningFilter}
-        style={WARNING_FILL_STYLE}
+        filter={['any', warningFilter, openFilter]}
+        style={FILL_STYLE}
       />
       <LineLayer {...layerProps} id={`${SOURCE_ID}-band`} filter={filter} style={BAND_STYLE} />
       <LineLayer
@@ -71,6 +89,12 @@ function AirspaceStyleLayers() {
         id={`${SOURCE_ID}-outline`}
         filter={filter}
         style={OUTLINE_STYLE}
+      />
+      <LineLayer
+        {...layerProps}
+        id={`${SOURCE_ID}-off`}
+        filter={['all', settingsFilter, offFilter]}
+        style={OFF_STYLE}
       />
     </>
   );
@@ -86,7 +110,10 @@ const AirspaceSource = memo(function AirspaceSource({ shape }) {
   );
 });
 
-/** The imported airspace around the map's view. One that warns is drawn even if its class is hidden. */
+/**
+ * The imported airspace around the map's view. One that warns is shaded, even if its class is hidden,
+ * and so is an open sector. One that is off is a dashed gray line.
+ */
 export default function AirspaceLayer() {
   const { shape } = useAirspacesInView();
   return <AirspaceSource shape={shape} />;

@@ -1,5 +1,5 @@
 import { UNKNOWN_VALUE } from '../../i18n/numberFormat';
-import { getAirspaceName } from '../airspace/airspaceText';
+import { getAirspaceName } from '../../i18n/airspaceText';
 import AirspaceMeter from './AirspaceMeter';
 
 function describeInactiveState(airspace, t) {
@@ -14,7 +14,8 @@ function selectNearestValues({ airspace }, { formatter, t }) {
     return describeInactiveState(airspace, t);
   }
   if (airspace.nearest === null) {
-    return { value: t('airspace.meters.far'), note: t('airspace.meters.noneNearby') };
+    const noteKey = airspace.isNearBorder ? 'nearBorder' : 'noneNearby';
+    return { value: t('airspace.meters.far'), note: t(`airspace.meters.${noteKey}`) };
   }
 
   const { horizontalM, verticalM, separationM, direction, uncertainty } = airspace.nearest;
@@ -47,9 +48,13 @@ function selectClimbLimitValues({ airspace, flightState }, { formatter, t }) {
     const { value, unit } = formatter.formatAltitude(altitudeM);
     return { value, unit, sizingText: '0000', isAlarming: flightState.altitudeM > altitudeM };
   }
+  const note = t(`airspace.meters.climbStatus.${status}`);
+  if (status !== 'unlimited') {
+    return { value: UNKNOWN_VALUE, note };
+  }
   return {
-    value: status === 'unlimited' ? t('airspace.meters.noLimit') : UNKNOWN_VALUE,
-    note: t(`airspace.meters.climbStatus.${status}`),
+    value: t('airspace.meters.noLimit'),
+    note: airspace.isNearBorder ? t('airspace.meters.nearBorder') : note,
   };
 }
 
@@ -67,6 +72,7 @@ export const AIRSPACE_METERS = {
     ...AIRSPACE_METER,
     labelKey: 'airspace.meters.climbLimit',
     group: 'soaring',
+    minSize: { width: 88, height: 52 },
     selectValues: selectClimbLimitValues,
   },
 };

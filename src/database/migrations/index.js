@@ -9,6 +9,7 @@ import createThermals from './008-createThermals';
 import addAirspaceBboxes from './009-addAirspaceBboxes';
 import addBookmarkKinds from './010-addBookmarkKinds';
 import addTasks from './011-addTasks';
+import addAirspaceActivation from './012-addAirspaceActivation';
 
 /** Migration N takes the schema to `user_version` N. A released migration is never edited. */
 export const MIGRATIONS = [
@@ -23,4 +24,5 @@ export const MIGRATIONS = [
   addAirspaceBboxes,
   addBookmarkKinds,
   addTasks,
+  addAirspaceActivation,
 ];

@@ -43,15 +43,52 @@ export function getIcaoClass(cls) {
   return CONTROLLED_CLASSES.includes(letter) || OPEN_CLASSES.includes(letter) ? letter : null;
 }
 
+// From the strictest. A gliding sector and an information region ask nothing of a pilot.
+const CATEGORIES_BY_STRICTNESS = [
+  'prohibited',
+  'restricted',
+  'ctr',
+  ...CONTROLLED_CLASSES,
+  'danger',
+  'military',
+  'trafficZone',
+  'tmz',
+  'rmz',
+  'sport',
+  ...OPEN_CLASSES,
+  'gliding',
+  'information',
+];
+
+const SUSPENDABLE_CATEGORIES = [...CONTROLLED_CLASSES, 'E', 'ctr', 'trafficZone', 'tmz', 'rmz'];
+
+function listCategories({ cls, type }) {
+  return [
+    getIcaoClass(cls) ?? CATEGORY_BY_SPELLING.get(normalizeSpelling(cls)),
+    CATEGORY_BY_SPELLING.get(normalizeSpelling(type ?? '')),
+  ];
+}
+
 /** Where class and type differ, the stricter decides: a restricted area in class G is restricted. */
-export function getCategory({ cls, type }) {
-  const icaoClass = getIcaoClass(cls);
-  const typeCategory = CATEGORY_BY_SPELLING.get(normalizeSpelling(type ?? ''));
-  if (CONTROLLED_CLASSES.includes(icaoClass)) {
-    return ['prohibited', 'restricted', 'ctr'].includes(typeCategory) ? typeCategory : icaoClass;
-  }
-  if (OPEN_CLASSES.includes(icaoClass)) {
-    return [undefined, 'gliding', 'information'].includes(typeCategory) ? icaoClass : typeCategory;
-  }
-  return CATEGORY_BY_SPELLING.get(normalizeSpelling(cls)) ?? typeCategory ?? 'other';
+export function getCategory(airspace) {
+  const categories = listCategories(airspace);
+  return CATEGORIES_BY_STRICTNESS.find((category) => categories.includes(category)) ?? 'other';
+}
+
+/** A gliding or wave sector that is not itself controlled or restricted. */
+export function isGlidingSector(airspace) {
+  return (
+    listCategories(airspace).includes('gliding') &&
+    ['gliding', ...OPEN_CLASSES].includes(getCategory(airspace))
+  );
+}
+
+/** An open sector suspends only controlled airspace, and not a danger or military area of class D. */
+export function canBeSuspended(airspace) {
+  const categories = listCategories(airspace);
+  return (
+    SUSPENDABLE_CATEGORIES.includes(airspace.category) &&
+    !categories.includes('danger') &&
+    !categories.includes('military')
+  );
 }

@@ -1,13 +1,13 @@
+import { sort } from 'd3-array';
 import { wrapLongitude } from '../geo/angles';
 import { METERS_PER_DEGREE } from '../geo/sphere';
 import { createOrigin, isNearBbox } from '../geo/bboxDistance';
-import { isSurrounded } from './isSurrounded';
-import { containsPosition, findClosestPoint } from './outline';
+import { estimateLimitAltitude } from './altitudeLimits';
+import { COVERAGE_REGION_RADIUS_M, estimateCoverage } from './coverage';
+import { containsPosition } from './outline';
 
 export const MAX_SEARCH_RADIUS_M = 20_000;
 
-const COVERAGE_RADIUS_M = 10_000;
-const REGION_RADIUS_M = 100_000;
 const REGION_CELL_DEG = 1;
 const LOCAL_CELL_DEG = 0.04;
 const MAX_CACHED_CELL_COUNT = 2000;
@@ -42,21 +42,22 @@ function filterForCell(airspaces, center, cellDeg, radiusM) {
  */
 export function createAirspaceIndex(airspaces) {
   const listInRegion = memoizeByCell(REGION_CELL_DEG, (center) =>
-    filterForCell(airspaces, center, REGION_CELL_DEG, REGION_RADIUS_M),
+    filterForCell(airspaces, center, REGION_CELL_DEG, COVERAGE_REGION_RADIUS_M),
   );
   const listCandidates = memoizeByCell(LOCAL_CELL_DEG, (center) =>
     filterForCell(listInRegion(center), center, LOCAL_CELL_DEG, MAX_SEARCH_RADIUS_M),
   );
 
-  function isWithinRadius({ outline }, origin, radiusM) {
-    return (
-      isNearBbox(outline.bbox, origin, radiusM) &&
-      (containsPosition(outline, origin) || findClosestPoint(outline, origin).distanceM <= radiusM)
-    );
-  }
+  const getCoverage = memoizeByCell(LOCAL_CELL_DEG, (center) =>
+    estimateCoverage(listInRegion(center), center),
+  );
 
   return {
     airspaces,
+    hasData: airspaces.length > 0,
+
+    /** All airspace is in memory, unlike in an index that loads it by area. */
+    isLoaded: () => true,
 
     /** Returns at least every airspace within MAX_SEARCH_RADIUS_M of a position. */
     listCandidates,
@@ -67,23 +68,16 @@ export function createAirspaceIndex(airspaces) {
       return candidates.filter(({ outline }) => isNearBbox(outline.bbox, origin, radiusM));
     },
 
-    /** Returns the airspaces over a position, from the lowest floor up. */
-    listStacked: (position) =>
-      listCandidates(position)
-        .filter(({ outline }) => containsPosition(outline, position))
-        .sort((first, second) => first.floorLimit.altitudeM - second.floorLimit.altitudeM),
+    /** Returns the airspaces over a position, from the lowest floor up, on terrain at elevationM. */
+    listStacked: (position, elevationM) =>
+      sort(
+        listCandidates(position).filter(({ outline }) => containsPosition(outline, position)),
+        ({ floorLimit }) => estimateLimitAltitude(floorLimit, elevationM),
+      ),
 
-    /**
-     * A file does not say which area it describes, and its bounding box reaches far into other
-     * countries. A position is covered if an airspace is close to it, or there is one on every side.
-     */
-    isCovered: memoizeByCell(
-      LOCAL_CELL_DEG,
-      (center) =>
-        isSurrounded(listInRegion(center), center, REGION_RADIUS_M) ||
-        listCandidates(center).some((airspace) =>
-          isWithinRadius(airspace, center, COVERAGE_RADIUS_M),
-        ),
-    ),
+    /** Returns 'full', 'border' or 'none' for a position; see `estimateCoverage`. */
+    getCoverage,
+
+    isCovered: (position) => getCoverage(position) !== 'none',
   };
 }

@@ -4,6 +4,8 @@ const GROUND_LIMIT = { altitudeM: 0, reference: 'AGL' };
 const UNLIMITED_LIMIT = { altitudeM: Infinity, reference: 'MSL' };
 const FEET_PER_FLIGHT_LEVEL = 100;
 
+export const METERS_PER_FLIGHT_LEVEL = FEET_PER_FLIGHT_LEVEL * METERS_PER_FOOT;
+
 // Just above FL 999. A higher number is a typing error.
 const MAX_ALTITUDE_M = 31_000;
 
@@ -73,6 +75,18 @@ export function isGroundLimit(limit) {
   return limit.altitudeM <= 0;
 }
 
+export function dependsOnTerrain({ floorLimit, ceilingLimit }) {
+  return [floorLimit, ceilingLimit].some(
+    (limit) => limit.reference === 'AGL' && !isGroundLimit(limit),
+  );
+}
+
+/** Returns the altitude of a limit over terrain at elevationM. Unknown terrain counts as sea level. */
+export function estimateLimitAltitude(limit, elevationM) {
+  const followsTerrain = limit.reference === 'AGL' && !isGroundLimit(limit);
+  return limit.altitudeM + (followsTerrain ? (elevationM ?? 0) : 0);
+}
+
 /**
  * Returns the limits that apply to an airspace. An unreadable floor is the ground and an unreadable
  * ceiling unlimited. So are limits that enclose nothing, with which the airspace could never warn.
@@ -95,6 +109,6 @@ function enclosesHeight({ floorLimit, ceilingLimit }) {
     return false;
   }
   // High terrain can lift a ceiling above ground over any floor that is fixed.
-  const dependsOnTerrain = ceilingLimit.reference === 'AGL' && floorLimit.reference !== 'AGL';
-  return dependsOnTerrain || ceilingLimit.altitudeM > floorLimit.altitudeM;
+  const canBeLifted = ceilingLimit.reference === 'AGL' && floorLimit.reference !== 'AGL';
+  return canBeLifted || ceilingLimit.altitudeM > floorLimit.altitudeM;
 }

@@ -1,3 +1,4 @@
+import { least } from 'd3-array';
 import { measureBboxDistance } from '../geo/bboxDistance';
 import { canBeWithin } from './nearbyAirspaces';
 import { findClosestPoint } from './outline';
@@ -5,6 +6,9 @@ import { measureProximity } from './proximity';
 
 /** An airspace was approached within this separation: 2 km beside it, or 400 m below or above. */
 export const APPROACH_SEPARATION_M = 2000;
+
+// A shorter time outside is noise at the boundary, and continues the same entry.
+const MIN_EXIT_MILLIS = 10_000;
 
 /** Returns why a sample may be on either side of the airspace's boundary, or null. */
 function findUncertainty({ horizontalM, gapM, toleranceM, uncertainty }, sample) {
@@ -17,22 +21,56 @@ function findUncertainty({ horizontalM, gapM, toleranceM, uncertainty }, sample)
   return uncertainty ?? (Math.abs(gapM) < toleranceM ? 'flightLevel' : null);
 }
 
+/** The depth is the shortest way out. */
+function measureDepth({ airspace, gapM }, pilot) {
+  const boundaryDistanceM = findClosestPoint(airspace.outline, pilot.origin).distanceM;
+  return { depthM: Math.min(boundaryDistanceM, -gapM), isDepthVertical: -gapM < boundaryDistanceM };
+}
+
 /** Accumulates how one flight, sample by sample, passed one airspace. */
 export function createEncounter(airspace) {
+  // An entry has a `time` from its first sample that is certainly inside.
+  const entries = [];
+  const choices = new Map();
   let closest = null;
   let uncertain = null;
-  let inside = null;
-  let insideMillis = 0;
+  let lastInsideTime = -Infinity;
   let nextPathM = 0;
 
-  function recordInside({ gapM }, pilot, time) {
-    const boundaryDistanceM = findClosestPoint(airspace.outline, pilot.origin).distanceM;
-    inside ??= { time, depthM: 0, isDepthVertical: false };
-    // The depth is the shortest way out.
-    const depthM = Math.min(boundaryDistanceM, -gapM);
-    if (depthM > inside.depthM) {
-      inside.depthM = depthM;
-      inside.isDepthVertical = depthM < boundaryDistanceM;
+  function recordInside(proximity, sample, pilot, isCertain) {
+    const time = sample.point.t;
+    if (time - sample.intervalMillis - lastInsideTime >= MIN_EXIT_MILLIS) {
+      entries.push({ time: null, durationMillis: 0, depthM: 0, isDepthVertical: false });
+    }
+    lastInsideTime = time;
+    const entry = entries[entries.length - 1];
+    entry.durationMillis += sample.intervalMillis;
+    if (isCertain) {
+      entry.time ??= time;
+      const depth = measureDepth(proximity, pilot);
+      Object.assign(entry, depth.depthM > entry.depthM && depth);
+    }
+  }
+
+  function recordProximity(proximity, sample, pilot) {
+    const time = sample.point.t;
+    if (proximity.separationM < (closest?.proximity.separationM ?? APPROACH_SEPARATION_M)) {
+      closest = { time, proximity };
+    }
+    const uncertainty = findUncertainty(proximity, sample);
+    if (uncertainty !== null) {
+      uncertain ??= { time, uncertainty };
+    }
+    if (proximity.separationM === 0) {
+      recordInside(proximity, sample, pilot, uncertainty === null);
+    }
+  }
+
+  function recordChoices(rules) {
+    for (const [chosenAirspace, choice] of rules.choices) {
+      if (chosenAirspace === airspace || choice.suspendedAirspaces.includes(airspace)) {
+        choices.set(chosenAirspace, choice);
+      }
     }
   }
 
@@ -40,7 +78,7 @@ export function createEncounter(airspace) {
     /** Returns whether a sample at pathM along the track could change the result. */
     needsSample: (pathM) => pathM >= nextPathM,
 
-    addSample(sample, pilot) {
+    addSample(sample, pilot, rules) {
       const minSeparationM = closest?.proximity.separationM ?? APPROACH_SEPARATION_M;
       // The pilot cannot come closer than before without flying the difference.
       nextPathM =
@@ -48,31 +86,41 @@ export function createEncounter(airspace) {
       if (!canBeWithin(airspace, pilot, minSeparationM)) {
         return;
       }
-      const time = sample.point.t;
       const proximity = measureProximity(airspace, pilot);
       nextPathM = sample.pathM + proximity.horizontalM - minSeparationM;
-      if (proximity.separationM < minSeparationM) {
-        closest = { time, proximity };
-      }
-      if (proximity.separationM === 0) {
-        insideMillis += sample.intervalMillis;
-      }
-      const uncertainty = findUncertainty(proximity, sample);
-      if (uncertainty !== null) {
-        uncertain ??= { time, uncertainty };
-      } else if (proximity.separationM === 0) {
-        recordInside(proximity, pilot, time);
+      const parts = rules.listActiveParts(airspace);
+      if (parts[0] === airspace) {
+        recordProximity(proximity, sample, pilot);
+      } else if (proximity.separationM <= minSeparationM) {
+        recordChoices(rules);
+        const partProximities = parts.map((part) => measureProximity(part, pilot));
+        if (partProximities.length > 0) {
+          recordProximity(
+            least(partProximities, ({ separationM }) => separationM),
+            sample,
+            pilot,
+          );
+        }
       }
     },
 
+    /** Returns the pilot's choices that took effect on the way, as `[airspace, choice]` pairs. */
+    listAppliedChoices: () => [...choices],
+
     /**
      * Returns null if the airspace was not approached, or else `{ airspace, verdict, time }` and, by
-     * verdict: 'inside' durationMillis, depthM and isDepthVertical; 'uncertain' `uncertainty`; 'clear'
-     * the closest `proximity`.
+     * verdict: 'inside' `entries`, each `{ time, durationMillis, depthM, isDepthVertical }`;
+     * 'uncertain' `uncertainty`; 'clear' the closest `proximity`.
      */
     getResult() {
-      if (inside !== null) {
-        return { airspace, verdict: 'inside', durationMillis: insideMillis, ...inside };
+      const certainEntries = entries.filter(({ time }) => time !== null);
+      if (certainEntries.length > 0) {
+        return {
+          airspace,
+          verdict: 'inside',
+          time: certainEntries[0].time,
+          entries: certainEntries,
+        };
       }
       if (uncertain !== null) {
         return { airspace, verdict: 'uncertain', ...uncertain };

@@ -1,4 +1,5 @@
 import { createOrigin } from '../geo/bboxDistance';
+import { updateAirspaceRules } from './airspaceRules';
 import { APPROACH_SEPARATION_M, createEncounter } from './encounter';
 import { listSamplesTo } from './flightSamples';
 import { createPilot } from './proximity';
@@ -21,14 +22,22 @@ function selectFlightVerdict(encounters, coveredFraction) {
 }
 
 /**
- * Checks a recorded flight against the airspaces outside mutedCategories. The caller passes the track
- * in order, a batch of points at a time: first to `prepareBatch`, then its result to `checkBatch`.
+ * Checks a recorded flight against the rules of ruleSource (see `updateAirspaceRules`), with the altimeter readings of
+ * getAltimeterAltitude(point). The caller passes the track in order, a batch of points at a time:
+ * first to `prepareBatch`, then its result to `checkBatch`.
  */
-export function createFlightCheck({ index, mutedCategories }) {
+export function createFlightCheck({ ruleSource, getAltimeterAltitude }) {
   const encounters = new Map();
+  let currentRules = null;
   let lastSample = null;
   let sampleCount = 0;
   let coveredCount = 0;
+  let isNearBorder = false;
+
+  function getRules(time) {
+    currentRules = updateAirspaceRules(currentRules, ruleSource, time);
+    return currentRules;
+  }
 
   function getEncounter(airspace) {
     if (!encounters.has(airspace)) {
@@ -47,13 +56,15 @@ export function createFlightCheck({ index, mutedCategories }) {
       });
       const origin = createOrigin(samples[0].point);
       const radiusM = lastSample.pathM - samples[0].pathM + APPROACH_SEPARATION_M;
+      const { index, canWarn } = getRules(samples[0].point.t);
       const candidates = index.listNearBbox(origin, radiusM);
       const airspaces = candidates.filter(
-        (airspace) =>
-          !mutedCategories.includes(airspace.category) &&
-          getEncounter(airspace).needsSample(lastSample.pathM),
+        (airspace) => canWarn(airspace) && getEncounter(airspace).needsSample(lastSample.pathM),
       );
-      const needsTerrain = airspaces.some((airspace) => airspace.needsTerrain);
+      // A sector's limit above ground also becomes a limit of the airspace that it suspends.
+      const needsTerrain = [...airspaces, ...candidates.filter(({ isSector }) => isSector)].some(
+        (airspace) => airspace.needsTerrain,
+      );
       return {
         samples,
         airspaces,
@@ -67,22 +78,29 @@ export function createFlightCheck({ index, mutedCategories }) {
       for (let sampleIndex = 0; sampleIndex < samples.length; sampleIndex += 1) {
         const sample = samples[sampleIndex];
         const { point, pathM } = sample;
-        // A track does not store whether its QNH was current, so sea-level limits use GPS altitude.
-        const altitudes = { fix: point, altitudeM: point.gpsAltM, pressureHpa: point.pressureHpa };
+        const rules = getRules(point.t);
+        const altitudes = {
+          fix: point,
+          altitudeM: getAltimeterAltitude(point),
+          pressureHpa: point.pressureHpa,
+        };
         const pilot = createPilot(altitudes, () => elevationsM[sampleIndex]);
         for (const encounter of batchEncounters) {
           if (encounter.needsSample(pathM)) {
-            encounter.addSample(sample, pilot);
+            encounter.addSample(sample, pilot, rules);
           }
         }
-        coveredCount += index.isCovered(point) ? 1 : 0;
+        const coverage = rules.index.getCoverage(point);
+        coveredCount += coverage === 'none' ? 0 : 1;
+        isNearBorder ||= coverage === 'border';
         yield;
       }
       sampleCount += samples.length;
     },
 
     /**
-     * Returns `{ verdict, coveredFraction, encounters }`, the worst encounter first. The verdict is
+     * Returns `{ verdict, coveredFraction, isNearBorder, encounters, appliedChoices }`, the worst
+     * encounter first. A choice is `{ airspace, mode, suspendedAirspaces }`. The verdict is
      * 'inside', 'uncertain', 'noData', 'partialData', or 'clear' only if data covers the whole flight.
      */
     getResult() {
@@ -91,10 +109,15 @@ export function createFlightCheck({ index, mutedCategories }) {
         .filter(Boolean)
         .sort(compareResults);
       const coveredFraction = sampleCount === 0 ? 0 : coveredCount / sampleCount;
+      const choices = new Map(
+        [...encounters.values()].flatMap((encounter) => encounter.listAppliedChoices()),
+      );
       return {
         verdict: selectFlightVerdict(results, coveredFraction),
         coveredFraction,
+        isNearBorder,
         encounters: results,
+        appliedChoices: [...choices].map(([airspace, choice]) => ({ airspace, ...choice })),
       };
     },
   };

@@ -8,16 +8,26 @@ import { subdivideLongEdges } from './subdivideLongEdges';
 // Edges are grouped under common bounds, so that a measurement skips most of a long border.
 const EDGES_PER_GROUP = 8;
 
-/** Returns `{ ring, bbox, edgeGroups }` for a `[lat, lon]` polygon. `ring` is closed, in `[lon, lat]`. */
+/**
+ * Returns `{ rings, bbox, edgeGroups }`. A ring is closed, in continuous `[lon, lat]`, and one that
+ * runs against the ring around it is a hole.
+ */
+export function createOutlineFromRings(rings) {
+  const edgeGroups = [];
+  for (const ring of rings) {
+    for (let startIndex = 0; startIndex < ring.length - 1; startIndex += EDGES_PER_GROUP) {
+      const coordinates = ring.slice(startIndex, startIndex + EDGES_PER_GROUP + 1);
+      edgeGroups.push({ coordinates, bbox: calculateCoordinateBbox(coordinates) });
+    }
+  }
+  return { rings, edgeGroups, bbox: mergeBboxes(edgeGroups.map((group) => group.bbox)) };
+}
+
+/** Returns the outline of a `[lat, lon]` polygon, with its only ring as `ring`. */
 export function createOutline(polygon) {
   const vertices = [...polygon, polygon[0]].map((vertex) => ({ lat: vertex[0], lon: vertex[1] }));
   const ring = buildLineCoordinates(subdivideLongEdges(vertices));
-  const edgeGroups = [];
-  for (let startIndex = 0; startIndex < ring.length - 1; startIndex += EDGES_PER_GROUP) {
-    const coordinates = ring.slice(startIndex, startIndex + EDGES_PER_GROUP + 1);
-    edgeGroups.push({ coordinates, bbox: calculateCoordinateBbox(coordinates) });
-  }
-  return { ring, edgeGroups, bbox: mergeBboxes(edgeGroups.map((group) => group.bbox)) };
+  return { ring, ...createOutlineFromRings([ring]) };
 }
 
 /** Uses the winding number, so that an area where the outline overlaps itself counts as inside. */

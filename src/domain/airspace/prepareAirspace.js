@@ -1,5 +1,5 @@
-import { getCategory } from './airspaceClasses';
-import { isGroundLimit, resolveLimits } from './altitudeLimits';
+import { getCategory, isGlidingSector } from './airspaceClasses';
+import { dependsOnTerrain, resolveLimits } from './altitudeLimits';
 import { createOutline } from './outline';
 
 /** Converts a parsed or stored airspace to the form that all measurements take. */
@@ -8,11 +8,10 @@ export function prepareAirspace({ polygon, ...fields }) {
   return {
     ...fields,
     category: getCategory(fields),
+    isSector: isGlidingSector(fields),
     floorLimit,
     ceilingLimit,
-    needsTerrain: [floorLimit, ceilingLimit].some(
-      (limit) => limit.reference === 'AGL' && !isGroundLimit(limit),
-    ),
+    needsTerrain: dependsOnTerrain({ floorLimit, ceilingLimit }),
     outline: createOutline(polygon),
   };
 }

@@ -25,12 +25,19 @@ export function createPilot({ fix, altitudeM, pressureHpa }, getElevation) {
   };
 }
 
-function getPilotAltitude(reference, pilot, position) {
-  if (reference !== 'AGL') {
-    return reference === 'STD' ? pilot.standardAltM : pilot.altitudeM;
+/** Of the altimeter and GPS altitude, which differ by 125 m on a warm day, selectAltitude picks one. */
+function getPilotAltitude(reference, pilot, position, selectAltitude) {
+  const { altitudeM, gpsAltM } = pilot;
+  if (reference === 'STD') {
+    return pilot.standardAltM;
+  }
+  if (reference === 'MSL') {
+    return altitudeM === null || gpsAltM === null
+      ? (altitudeM ?? gpsAltM)
+      : selectAltitude(altitudeM, gpsAltM);
   }
   const elevationM = pilot.getElevation(position);
-  return elevationM === null || pilot.gpsAltM === null ? null : pilot.gpsAltM - elevationM;
+  return elevationM === null || gpsAltM === null ? null : gpsAltM - elevationM;
 }
 
 /** Returns how far the pilot is below the floor at `position`: negative above it, null if unknown. */
@@ -38,7 +45,7 @@ export function measureFloorGap({ floorLimit }, pilot, position) {
   if (isGroundLimit(floorLimit)) {
     return -Infinity;
   }
-  const altitudeM = getPilotAltitude(floorLimit.reference, pilot, position);
+  const altitudeM = getPilotAltitude(floorLimit.reference, pilot, position, Math.max);
   return altitudeM === null ? null : floorLimit.altitudeM - altitudeM;
 }
 
@@ -47,7 +54,7 @@ export function measureCeilingGap({ ceilingLimit }, pilot, position) {
   if (ceilingLimit.altitudeM === Infinity) {
     return -Infinity;
   }
-  const altitudeM = getPilotAltitude(ceilingLimit.reference, pilot, position);
+  const altitudeM = getPilotAltitude(ceilingLimit.reference, pilot, position, Math.min);
   return altitudeM === null ? null : altitudeM - ceilingLimit.altitudeM;
 }
 
@@ -99,6 +106,7 @@ export function measureProximity(airspace, pilot) {
   const verticalM = Math.max(gapM, 0);
   return {
     airspace,
+    closestPosition: closestPoint ?? origin,
     horizontalM,
     verticalM,
     separationM: Math.hypot(horizontalM, verticalM * VERTICAL_WEIGHT),

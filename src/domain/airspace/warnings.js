@@ -5,6 +5,7 @@ export const WARNING_LEVELS = ['near', 'possiblyInside', 'inside'];
 
 const HORIZONTAL_MARGIN_M = 500;
 const VERTICAL_MARGIN_M = 100;
+const IMMINENT_ENTRY_S = 40;
 
 // Hysteresis: a warning has wider margins once it is on, and a level outlasts its cause. "Near"
 // lasts longer than a thermal circle, so that it does not come and go with each turn.
@@ -36,10 +37,14 @@ function updateWarning(previous, proximity, entryTimeS, now) {
     !isResolved &&
     getSeverity(level) < getSeverity(previous.level) &&
     Math.abs(now - previous.confirmedAt) < HOLD_MILLIS[previous.level];
+  const imminentAt =
+    entryTimeS !== null && entryTimeS <= IMMINENT_ENTRY_S ? now : (previous?.imminentAt ?? null);
+  const isEntryImminent = imminentAt !== null && now - imminentAt < HOLD_MILLIS.near;
+  const warning = { ...proximity, entryTimeS, imminentAt, isEntryImminent };
   if (isHeld) {
-    return { ...proximity, entryTimeS, level: previous.level, confirmedAt: previous.confirmedAt };
+    return { ...warning, level: previous.level, confirmedAt: previous.confirmedAt };
   }
-  return level && { ...proximity, entryTimeS, level, confirmedAt: now };
+  return level && { ...warning, level, confirmedAt: now };
 }
 
 /** An uncertain warning can last a whole flight, so it must not cover a certain one. */
@@ -52,14 +57,20 @@ function compareUrgency(first, second) {
   );
 }
 
+/** An open sector splits an airspace into parts, which share its id and one warning. */
+function isFirstOfAirspace(warning, index, warnings) {
+  return warnings.findIndex(({ airspace }) => airspace.id === warning.airspace.id) === index;
+}
+
 /**
  * Returns the warnings at time `now`, the most urgent first. A warning is a proximity with `level`
- * and entryTimeS, which is null unless entry is predicted within 60 s.
+ * and entryTimeS, which is null unless entry is predicted within 60 s. isEntryImminent is
+ * true from a prediction within 40 s until a thermal circle has passed without one.
  */
 export function updateWarnings(warnings, { proximities, pilot, paths, now }) {
   return proximities
     .map((proximity) => {
-      const previous = warnings.find((warning) => warning.airspace === proximity.airspace);
+      const previous = warnings.find(({ airspace }) => airspace.id === proximity.airspace.id);
       const entryTimeS = predictEntryTime(proximity, pilot, paths);
       const lacksTerrainAhead =
         entryTimeS !== null &&
@@ -72,14 +83,6 @@ export function updateWarnings(warnings, { proximities, pilot, paths, now }) {
       return updateWarning(previous, labelledProximity, entryTimeS, now);
     })
     .filter(Boolean)
-    .sort(compareUrgency);
-}
-
-/** An acknowledgement `{ level, expiresAt }` covers its own level and those below it, never one above. */
-export function isAcknowledged(warning, acknowledgement, now) {
-  return (
-    acknowledgement !== undefined &&
-    now < acknowledgement.expiresAt &&
-    getSeverity(warning.level) <= getSeverity(acknowledgement.level)
-  );
+    .sort(compareUrgency)
+    .filter(isFirstOfAirspace);
 }

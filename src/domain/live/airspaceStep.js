@@ -1,53 +1,96 @@
 import { isAirTransport } from '../../config/transportTypes';
+import { addAcknowledgements, isEscalated, listStackedAlerts } from '../airspace/acknowledgements';
+import { updateAirspaceRules } from '../airspace/airspaceRules';
 import { INITIAL_AIRSPACE_STATE, updateAirspaceState } from '../airspace/airspaceState';
-import { getSeverity, isAcknowledged } from '../airspace/warnings';
+import { selectHeightAboveGround } from './instrumentSteps';
 
-const INPUT_SAMPLE_TYPES = ['fix', 'airspaceLibrary', 'airspaceSettings', 'settings'];
+const INPUT_SAMPLE_TYPES = [
+  'fix',
+  'airspaceLibrary',
+  'airspaceSettings',
+  'airspaceAcknowledgement',
+  'settings',
+];
+
+// A takeoff takes time to detect. Until then, a pilot who is high or fast counts as flying.
+const MAX_GROUND_HEIGHT_M = 150;
+const MAX_GROUND_SPEED_MS = 5;
+
+const INITIAL_VALUE = { ...INITIAL_AIRSPACE_STATE, rules: null, isOnGround: true };
 
 function needsUpdate({ airspace, flightState }, sample) {
-  // Without fixes, ticks expire the position and the acknowledgements.
+  // Without fixes, ticks expire the position and the day's mutes.
   const isExpiring =
     flightState.fix === null && (airspace.status === 'active' || airspace.warnings.length > 0);
   return isExpiring || INPUT_SAMPLE_TYPES.includes(sample.type);
 }
 
+function detectGround(state) {
+  const { airspace, flightState, phase } = state;
+  if (phase.isInFlight || flightState.fix === null) {
+    return !phase.isInFlight && airspace.isOnGround;
+  }
+  const heightM = selectHeightAboveGround(state);
+  if (heightM !== null) {
+    return heightM <= MAX_GROUND_HEIGHT_M;
+  }
+  const { eastMs = 0, northMs = 0 } = airspace.motion?.velocities[1] ?? {};
+  return Math.hypot(eastMs, northMs) <= MAX_GROUND_SPEED_MS;
+}
+
+function applyAcknowledgement({ alerts, acknowledgements }, sample) {
+  return sample.type === 'airspaceAcknowledgement'
+    ? addAcknowledgements(acknowledgements, listStackedAlerts(alerts, sample), sample.t)
+    : acknowledgements;
+}
+
 function updateAirspace(state, sample, context) {
   const { airspaceLibrary, airspaceSettings, settings, getElevation } = context;
-  if (airspaceLibrary.status === 'loading' || !needsUpdate(state, sample)) {
-    return state.airspace;
+  const previous = state.airspace;
+  if (airspaceLibrary.status === 'loading') {
+    return previous;
   }
-  const { mutedCategories, acknowledgements } = airspaceSettings;
-  const airspace = updateAirspaceState(state.airspace, state.flightState, {
-    index: airspaceLibrary.index,
-    mutedCategories,
-    target: state.navigation.target,
-    getElevation,
-  });
-  const warnings = isAirTransport(settings.transport) ? airspace.warnings : [];
-  const alerts = warnings.filter(
-    (warning) => !isAcknowledged(warning, acknowledgements[warning.airspace.id], sample.t),
+  const { mutedCategories, choices, dayMutes } = airspaceSettings;
+  const source = { index: airspaceLibrary.index, mutedCategories, choices };
+  const rules = updateAirspaceRules(previous.rules, source, sample.t);
+  if (rules === previous.rules && !needsUpdate(state, sample)) {
+    return previous;
+  }
+  const isOnGround = detectGround(state);
+  // Dismissing the notice on the ground does not silence the alarm in the air.
+  const hasLeftGround = previous.isOnGround && !isOnGround;
+  const airspace = updateAirspaceState(
+    { ...previous, acknowledgements: hasLeftGround ? [] : applyAcknowledgement(previous, sample) },
+    state.flightState,
+    { rules, dayMutes, target: state.navigation.target, getElevation },
   );
-  return { ...airspace, warnings, alerts };
+  return isAirTransport(settings.transport)
+    ? { ...airspace, rules, isOnGround }
+    : { ...airspace, rules, isOnGround, warnings: [], alerts: [] };
 }
 
-function isNewOrEscalated(alert, previousAlerts) {
-  const previous = previousAlerts.find(({ airspace }) => airspace === alert.airspace);
-  return getSeverity(alert.level) > getSeverity(previous?.level);
+function listAlarms({ alerts, isOnGround }) {
+  return isOnGround ? [] : alerts;
 }
 
-/** The state of `updateAirspaceState` plus `alerts`, the warnings that are not acknowledged. */
+function listAirspaceEvents(state, previousState) {
+  const alarms = listAlarms(state.airspace);
+  const previousAlarms = listAlarms(previousState.airspace);
+  const alert = alarms.find((alarm) => isEscalated(alarm, previousAlarms));
+  if (alert !== undefined) {
+    return [{ type: 'airspaceAlert', alert }];
+  }
+  return alarms.length === 0 && previousAlarms.length > 0 ? [{ type: 'airspaceAlertEnd' }] : [];
+}
+
+/**
+ * The state of `updateAirspaceState`, with its `rules` and isOnGround. On the ground an alert is only
+ * a notice, and raises no event. The sample 'airspaceAcknowledgement' has airspaceId and `level`.
+ */
 export const AIRSPACE_STEP = {
   key: 'airspace',
-  initialValue: { ...INITIAL_AIRSPACE_STATE, alerts: [] },
+  initialValue: INITIAL_VALUE,
   update: updateAirspace,
-  listEvents: ({ airspace }, { airspace: previous }) =>
-    airspace.alerts.some((alert) => isNewOrEscalated(alert, previous.alerts))
-      ? [{ type: 'airspaceAlert' }]
-      : [],
-  getFailedValue: ({ warnings, alerts }) => ({
-    ...INITIAL_AIRSPACE_STATE,
-    status: 'failed',
-    warnings,
-    alerts,
-  }),
+  listEvents: listAirspaceEvents,
+  getFailedValue: (value) => ({ ...value, status: 'failed', nearest: null, climbLimit: null }),
 };

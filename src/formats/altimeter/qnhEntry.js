@@ -9,6 +9,7 @@ export const MIN_ELEVATION_M = -500;
 export const MAX_ELEVATION_M = 9000;
 
 const HECTOPASCALS_PER_INCH_OF_MERCURY = 33.8639;
+const HECTOPASCALS_PER_MILLIMETER_OF_MERCURY = 1.333224;
 
 const DECIMAL_PATTERN = /^[+-]?\d+(\.\d*)?$/;
 // In 1,900 and 1.900 the separator groups digits: no elevation is typed to a millimeter.
@@ -31,13 +32,17 @@ function rejectEntry(error) {
   return { qnhHpa: null, error };
 }
 
-/** Reads hPa or inches of mercury, whose valid ranges do not overlap. */
+/** Reads hPa, or inches or millimeters of mercury, whose valid ranges do not overlap. */
 export function parseQnhEntry(text) {
   const value = parseTypedNumber(text);
   if (value === null) {
     return rejectEntry('notNumber');
   }
-  const qnhHpa = [value, value * HECTOPASCALS_PER_INCH_OF_MERCURY].find(isValidQnh);
+  const qnhHpa = [
+    value,
+    value * HECTOPASCALS_PER_INCH_OF_MERCURY,
+    value * HECTOPASCALS_PER_MILLIMETER_OF_MERCURY,
+  ].find(isValidQnh);
   return qnhHpa === undefined ? rejectEntry('qnhOutOfRange') : { qnhHpa, error: null };
 }
 

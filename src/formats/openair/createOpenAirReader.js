@@ -17,14 +17,15 @@ const HEADER_FIELDS = {
   AF: 'frequency',
   AR: 'frequency',
   AG: 'station',
+  AA: 'activation',
 };
 const REQUIRED_KEYWORDS = ['AN', 'AL', 'AH'];
 
 // Terrain outlines use the geometry records, but are not airspace.
 const TERRAIN_KEYWORDS = ['TO', 'TC'];
 
-// Pen, brush, identifier, activation time and transponder code. An airspace counts as always active.
-const IGNORED_KEYWORDS = ['SP', 'SB', 'AI', 'AA', 'AX'];
+// Pen, brush, identifier and transponder code.
+const IGNORED_KEYWORDS = ['SP', 'SB', 'AI', 'AX'];
 
 function removeComment(text, commentPattern = INLINE_COMMENT_PATTERN) {
   const commentIndex = text.includes('*') || text.includes(';') ? text.search(commentPattern) : -1;
@@ -40,6 +41,7 @@ function createHeader(cls, lineNumber) {
     ceiling: '',
     frequency: null,
     station: null,
+    activation: null,
     lineNumber,
   };
 }
@@ -108,6 +110,9 @@ export function createOpenAirReader() {
       }
       startBlock(createHeader(header.cls, lineNumber));
       hasMissingRecord = true;
+    }
+    if (keyword === 'AA' && header.activation) {
+      header.activation += `, ${value}`;
     }
     header[field] ||= keyword === 'AY' ? value.toUpperCase() : value;
     return true;

@@ -10,6 +10,7 @@ export default {
   emptyMessage:
     'An OpenAir file is a text file that lists a country’s airspace. Most free-flight and gliding associations publish one. Import it to see airspace and get warnings.',
   loadFailed: 'The saved airspace could not be loaded, so warnings may be missing.',
+  damaged: 'A saved airspace is damaged and will not warn. Import its file again.',
   mapHint: 'Tap an airspace for its limits',
   categories: {
     A: 'Class A',
@@ -49,6 +50,10 @@ export default {
     incompleteTitle: 'Incomplete airspace',
     incompleteMessage:
       'Part of each outline, a limit or the name could not be read. They still warn: an unreadable floor counts as the ground and an unreadable ceiling as unlimited. Check them on an official chart.',
+    damagedCount: {
+      one: '%{count} damaged: import the file again',
+      other: '%{count} damaged: import the file again',
+    },
     deleteTitle: 'Delete this file?',
     deleteMessage: 'The airspace in %{fileName} will no longer be shown or give warnings.',
     deleted: 'Airspace file deleted',
@@ -59,7 +64,7 @@ export default {
     warn: 'Warn',
     showLabel: 'Show %{name}',
     warnLabel: 'Warn about %{name}',
-    note: 'A hidden class still warns, and an airspace that warns is always drawn. Warnings show only while Ridgewing is on screen. Every airspace counts as active: check opening hours and NOTAMs yourself.',
+    note: 'A hidden class still warns, and an airspace that warns is always drawn. Every airspace counts as active until you switch it off in Today’s airspace. Check NOTAMs yourself.',
     surfaceNote:
       'Warnings are off for ground and water travel. Choose an aircraft in Settings to get them.',
   },
@@ -71,6 +76,60 @@ export default {
     lower: 'Lower the filter',
     raise: 'Raise the filter',
   },
+  activation: { times: 'Active: %{times}', announced: 'when announced' },
+  choice: {
+    modes: { warn: 'Warn', offToday: 'Off today', alwaysOff: 'Always off', open: 'Open today' },
+    classIsOff: 'This class does not warn. Its switch is in More, Airspace.',
+    openLabel: '%{name} is open today',
+    sector: {
+      closed:
+        'Switch on only if the sector has been opened. The airspace around it warns until then.',
+      open: 'Inside it, the ticked airspace does not warn. You are warned at its edge.',
+      nothingToSuspend: 'No controlled airspace overlaps it, so your warnings stay the same.',
+    },
+  },
+  today: {
+    title: 'Today’s airspace',
+    aroundYou: 'Around you, below %{altitude}.',
+    alongRoute: 'Along %{name}, below %{altitude}.',
+    caution: 'Check what is active before you switch anything off.',
+    partialData: 'Your files do not cover all of this area.',
+    after: 'after %{distance}',
+    sections: {
+      here: 'At your position',
+      route: 'On the route',
+      nearby: 'Nearby',
+      elsewhere: 'Your other choices',
+    },
+    noChoices: 'Open a sector, or switch off what is not active',
+    choiceCounts: {
+      open: { one: '%{count} sector open', other: '%{count} sectors open' },
+      off: { one: '%{count} airspace off', other: '%{count} airspaces off' },
+    },
+    empty: {
+      noPosition: {
+        title: 'Waiting for a position',
+        message: 'Move under open sky, or set a route active, to see its airspace.',
+      },
+      noData: {
+        title: 'No airspace data here',
+        message: 'Import the OpenAir file of the country where you fly.',
+      },
+      noAirspace: {
+        title: 'Nothing that warns here',
+        message:
+          'No airspace in your files warns around you below %{altitude}. Check NOTAMs before you fly.',
+      },
+    },
+  },
+  editions: {
+    title: 'Replace the older file?',
+    message:
+      '%{fileName} repeats most of %{names}. With both, each airspace warns twice and the outdated limits stay. Your choices are kept either way.',
+    replace: 'Replace the older file',
+    keep: 'Keep both',
+    replaced: 'It replaces %{names}.',
+  },
   inspector: {
     title: 'Airspace here',
     message: {
@@ -80,7 +139,7 @@ export default {
   },
   route: {
     title: 'Airspace on the route',
-    message: 'In flying order, at any altitude. Only the files that you imported are checked.',
+    message: 'In flying order, up to %{altitude}. Only the files that you imported are checked.',
     crossing: '%{length} of the route, after %{distance}',
     fromStart: '%{length} of the route, from the start',
   },
@@ -96,8 +155,14 @@ export default {
     byGps: 'level by GPS',
     incomplete: 'incomplete data',
     withOthers: '%{message}, +%{otherCount}\u00A0more',
-    mute: { short: '5 min', day: 'Today' },
-    muteLabels: { short: 'Mute for 5 min', day: 'Mute for today' },
+    outsideSector: 'outside the sector',
+    sectorCeiling: 'Sector top %{distance} above',
+    ground: { inside: 'In airspace here', near: 'Airspace nearby' },
+    hold: 'Hold',
+    holdLabel: 'Hold to acknowledge',
+    acknowledged: 'Quiet until you leave or get closer',
+    muteToday: 'Today',
+    channel: 'Airspace warnings',
   },
   meters: {
     nearest: 'Airspace',
@@ -106,6 +171,7 @@ export default {
     inside: 'Inside',
     possiblyInside: 'Inside?',
     far: 'Far',
+    nearBorder: 'Edge of your data',
     noneNearby: 'None nearby',
     noLimit: 'None',
     status: {
@@ -123,6 +189,11 @@ export default {
     summary: {
       clear: 'Closest: %{name}, %{clearance}',
       noneApproached: 'Clear: no airspace approached',
+      clearByChoice: 'Clear',
+      choiceCount: {
+        one: '%{count} of your choices applied',
+        other: '%{count} of your choices applied',
+      },
       uncertain: 'Uncertain: %{name}',
       inside: 'Inside %{name}',
       withOthers: '%{summary} and %{otherCount} more',
@@ -131,6 +202,13 @@ export default {
     },
     message:
       'Checked against the classes that warn, in the files you have now. Opening hours and NOTAMs are not considered.',
+    choices: {
+      open: '%{name} was open, so inside it %{names} did not count.',
+      offToday: '%{name} was off that day.',
+      alwaysOff: '%{name} is always off.',
+    },
+    borderMessage:
+      'This flight is near the edge of your files. A neighboring country’s airspace is not checked without its file.',
     noneApproachedMessage: 'This flight stayed well away from all airspace.',
     noDataMessage:
       'None of your airspace files covers this flight, so it could not be checked. Import the OpenAir file of the country where you flew.',

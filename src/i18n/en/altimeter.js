@@ -59,6 +59,13 @@ export default {
   forgetTitle: 'Forget %{name}?',
   forgetMessage: 'Ridgewing disconnects from it and goes back to the phone’s own sensors.',
   forgetConfirm: 'Forget',
+  recalibration: {
+    title: 'Calibrate again?',
+    message:
+      'QNH was set before this vario was paired. Its sensor differs from the phone’s, so the altitude may be off by tens of meters.',
+    later: 'Not now',
+    confirm: 'Calibrate',
+  },
   help: {
     title: 'Good to know',
     devicesTitle: 'Which varios work',
@@ -94,9 +101,18 @@ export default {
     elevationLabel: 'Elevation here, %{unit}',
     elevationHint: 'From the sign at launch or a map. This is the most exact way.',
     qnhLabel: 'QNH, %{unit}',
-    qnhHint: 'From a weather report or an airfield. Inches (29.92) work too.',
+    qnhHint: 'From a weather report or an airfield. Inches (29.92) and mmHg (760) work too.',
     set: 'Set QNH',
     saved: 'QNH set to %{pressure}',
+    clear: 'Clear QNH',
+    clearHint: 'The altimeter goes back to GPS altitude',
+    doubt: {
+      title: 'Is %{pressure} right?',
+      offGps: 'With it, the altimeter is %{error} off the GPS altitude here. Check the number.',
+      unusual: 'That is an unusual pressure for a flying day. Check the number.',
+      confirm: 'Set anyway',
+      correct: 'Correct it',
+    },
     noBarometerTitle: 'No air pressure reading',
     noBarometerMessage:
       'This phone has no barometer, or access to its motion sensors is off. Altitude comes from GPS.',

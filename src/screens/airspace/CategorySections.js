@@ -62,11 +62,16 @@ function CategoryRow({ category, count }) {
         value={isVisible}
         onChange={(value) => airspaceSettings.setCategoryVisible(category, value)}
       />
-      <SwitchCell
-        label={t('airspace.classes.warnLabel', { name })}
-        value={isWarning}
-        onChange={(value) => airspaceSettings.setCategoryWarning(category, value)}
-      />
+      {category === 'gliding' ? (
+        // A gliding sector is a permission, and never warns.
+        <View className="w-[66px]" />
+      ) : (
+        <SwitchCell
+          label={t('airspace.classes.warnLabel', { name })}
+          value={isWarning}
+          onChange={(value) => airspaceSettings.setCategoryWarning(category, value)}
+        />
+      )}
     </View>
   );
 }

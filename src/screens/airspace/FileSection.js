@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import AirspaceListSheet from '../../components/airspace/AirspaceListSheet';
-import { joinDetails } from '../../components/airspace/airspaceText';
+import { joinDetails } from '../../i18n/airspaceText';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
@@ -73,12 +73,14 @@ function FileRow({ file }) {
   const countText = joinDetails([
     t('airspace.count', { count: file.airspaceCount }),
     incompleteText,
+    file.damagedCount > 0 && t('airspace.files.damagedCount', { count: file.damagedCount }),
   ]);
   const dateText = t('airspace.files.importedOn', { date: formatter.formatDate(file.importedAt) });
   return (
     <>
       <ListRow
         icon="layers-outline"
+        tone={file.damagedCount > 0 ? 'warning' : undefined}
         title={file.fileName}
         subtitle={`${countText}\n${dateText}`}
         trailing={<Icon name="ellipsis-horizontal" tone="mutedForeground" />}

@@ -25,7 +25,6 @@ export function createAirspaceLibrary({ platform, database, dataChanges, message
   const { clock } = platform;
   const repository = createAirspaceRepository({ database });
   const damagedRowFileIds = new Map();
-  const onDamagedRow = ({ id, fileId }) => damagedRowFileIds.set(id, fileId);
   const loadAirspaces = createAirspaceLoader({ clock, repository, onDamagedRow });
   const enqueueTask = pLimit(1);
   const requestedBboxes = [];
@@ -37,6 +36,13 @@ export function createAirspaceLibrary({ platform, database, dataChanges, message
     files: [],
     index: createOnDemandIndex({ airspaces: [], hasData: false, loadedBboxes: [], requestArea }),
   }));
+
+  function onDamagedRow({ id, fileId }) {
+    if (!damagedRowFileIds.has(id)) {
+      damagedRowFileIds.set(id, fileId);
+      messages.showMessage('airspace.damaged');
+    }
+  }
 
   function requestArea(bbox) {
     if (requestedBboxes.some((requestedBbox) => containsBbox(requestedBbox, bbox))) {
@@ -133,10 +139,10 @@ export function createAirspaceLibrary({ platform, database, dataChanges, message
     },
 
     /** Stores parsed airspaces atomically; resolves with whether they replaced a file of that name. */
-    async saveFile(fileName, parsedAirspaces) {
+    async saveFile(fileName, parsedAirspaces, olderFileIds = []) {
       const { file, airspaces, rows } = await prepareFile(fileName, parsedAirspaces);
       return enqueueTask(async () => {
-        const isReplacement = await repository.replaceFile(file, rows);
+        const isReplacement = await repository.replaceFile(file, rows, olderFileIds);
         await synchronizeStore(airspaces);
         return isReplacement;
       });

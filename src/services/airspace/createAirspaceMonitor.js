@@ -1,39 +1,56 @@
 import dayjs from 'dayjs';
-import { MILLIS_PER_MINUTE } from '../../config/units';
-import { isAcknowledged } from '../../domain/airspace/warnings';
+import { isMuted } from '../../domain/airspace/acknowledgements';
+import { describeWarning } from './describeWarning';
 
-const SHORT_ACKNOWLEDGEMENT_MILLIS = 5 * MILLIS_PER_MINUTE;
+const NOTIFICATION_ID = 'airspace';
 
-function calculateExpiryTime(now, duration) {
-  const shortExpiryTime = now + SHORT_ACKNOWLEDGEMENT_MILLIS;
-  return duration === 'day'
-    ? Math.max(dayjs(now).endOf('day').valueOf(), shortExpiryTime)
-    : shortExpiryTime;
-}
+/** The effects of the pipeline's airspace step, and the pilot's answers to its alerts. */
+export function createAirspaceMonitor({ platform, settings, live, airspaceSettings }) {
+  const { appState, clock, haptics, notifications } = platform;
+  let hasNotification = false;
 
-/** The acknowledgements and the haptics of the pipeline's airspace step. */
-export function createAirspaceMonitor({ platform, live, airspaceSettings }) {
-  const { clock, haptics } = platform;
-  live.addEventListener('airspaceAlert', () => haptics.playFeedback('warning'));
+  function announceAlert({ alert }, { flightState }) {
+    if (appState.isActive()) {
+      return haptics.playFeedback('warning');
+    }
+    const t = settings.getTranslator();
+    const formatter = settings.getFormatter();
+    const { title, message } = describeWarning(alert, flightState.fix !== null, { formatter, t });
+    hasNotification = true;
+    return notifications.showNotification({
+      id: NOTIFICATION_ID,
+      title,
+      body: message,
+      channelName: t('airspace.warning.channel'),
+    });
+  }
+
+  async function dismissNotification() {
+    if (hasNotification) {
+      hasNotification = false;
+      await notifications.dismissNotification(NOTIFICATION_ID);
+    }
+  }
+
+  live.addEventListener('airspaceAlert', announceAlert);
+  live.addEventListener('airspaceAlertEnd', dismissNotification);
 
   return {
-    /**
-     * Silences `level` and the levels below it for one airspace, unless they are silent for longer
-     * already. `duration` is 'short' or 'day'.
-     */
-    async acknowledgeWarning({ airspaceId, level }, duration) {
+    /** Silences the alert that the pilot saw, and those stacked with it, for this encounter. */
+    acknowledgeWarning({ airspaceId, level }) {
+      live.addSample({ type: 'airspaceAcknowledgement', airspaceId, level });
+    },
+
+    /** Silences `level` and the levels below it for one airspace until midnight. */
+    async muteForToday({ airspaceId, level }) {
       const now = clock.getTime();
-      const expiresAt = calculateExpiryTime(now, duration);
-      const { acknowledgements } = airspaceSettings.store.getState();
-      if (isAcknowledged({ level }, acknowledgements[airspaceId], expiresAt)) {
+      const { dayMutes } = airspaceSettings.store.getState();
+      if (isMuted(level, dayMutes[airspaceId], now)) {
         return;
       }
-      const currentEntries = Object.entries(acknowledgements).filter(
-        ([, acknowledgement]) => acknowledgement.expiresAt > now,
-      );
-      await airspaceSettings.setAcknowledgements({
-        ...Object.fromEntries(currentEntries),
-        [airspaceId]: { level, expiresAt },
+      await airspaceSettings.setDayMutes({
+        ...Object.fromEntries(Object.entries(dayMutes).filter(([, mute]) => mute.expiresAt > now)),
+        [airspaceId]: { level, expiresAt: dayjs(now).endOf('day').valueOf() },
       });
     },
   };

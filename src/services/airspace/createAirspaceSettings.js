@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { applyChoice, CHOICE_MODES } from '../../domain/airspace/airspaceChoices';
 import {
   AIRSPACE_CATEGORIES,
   DEFAULT_MUTED_CATEGORIES,
@@ -7,25 +8,44 @@ import { WARNING_LEVELS } from '../../domain/airspace/warnings';
 import { createPersistedStore } from '../settings/createPersistedStore';
 
 const CATEGORIES_SCHEMA = v.array(v.picklist(AIRSPACE_CATEGORIES));
-const ACKNOWLEDGEMENT_SCHEMA = v.object({
+const DAY_MUTE_SCHEMA = v.object({
   level: v.picklist(WARNING_LEVELS),
   expiresAt: v.number(),
+});
+const REFERENCE_SCHEMA = v.object({
+  key: v.string(),
+  bbox: v.pipe(v.array(v.number()), v.length(4)),
+});
+const CHOICE_SCHEMA = v.object({
+  reference: REFERENCE_SCHEMA,
+  mode: v.picklist(CHOICE_MODES),
+  suspendedReferences: v.array(REFERENCE_SCHEMA),
+  chosenAt: v.number(),
+  startsAt: v.number(),
+  endsAt: v.nullable(v.number()),
 });
 
 /**
  * hiddenCategories and maxFloorM change only the drawing, mutedCategories only the warnings.
- * `acknowledgements` are by airspace id.
+ * dayMutes are by airspace id; for `choices` see `applyChoice`.
  */
-export function createAirspaceSettings(services) {
-  const { store, loadValues, updateValues } = createPersistedStore(services, {
-    key: 'airspace',
-    fields: {
-      hiddenCategories: { schema: CATEGORIES_SCHEMA, defaultValue: [] },
-      mutedCategories: { schema: CATEGORIES_SCHEMA, defaultValue: DEFAULT_MUTED_CATEGORIES },
-      maxFloorM: { schema: v.nullable(v.number()), defaultValue: null },
-      acknowledgements: { schema: v.record(v.string(), ACKNOWLEDGEMENT_SCHEMA), defaultValue: {} },
+export function createAirspaceSettings({ platform, messages }) {
+  const { store, loadValues, updateValues } = createPersistedStore(
+    { platform, messages },
+    {
+      key: 'airspace',
+      fields: {
+        hiddenCategories: { schema: CATEGORIES_SCHEMA, defaultValue: [] },
+        mutedCategories: { schema: CATEGORIES_SCHEMA, defaultValue: DEFAULT_MUTED_CATEGORIES },
+        maxFloorM: { schema: v.nullable(v.number()), defaultValue: null },
+        dayMutes: { schema: v.record(v.string(), DAY_MUTE_SCHEMA), defaultValue: {} },
+        choices: { schema: v.array(CHOICE_SCHEMA), defaultValue: [] },
+      },
+      migrations: [
+        ({ acknowledgements = {}, ...values }) => ({ ...values, dayMutes: acknowledgements }),
+      ],
     },
-  });
+  );
 
   function setMembership(field, category, isMember) {
     const otherCategories = store.getState()[field].filter((member) => member !== category);
@@ -40,6 +60,12 @@ export function createAirspaceSettings(services) {
     setCategoryWarning: (category, isWarning) =>
       setMembership('mutedCategories', category, !isWarning),
     setMaxFloor: (maxFloorM) => updateValues({ maxFloorM }),
-    setAcknowledgements: (acknowledgements) => updateValues({ acknowledgements }),
+    setDayMutes: (dayMutes) => updateValues({ dayMutes }),
+
+    /** `request` is `{ airspace, mode, suspendedAirspaces }`; a null mode restores the default. */
+    setChoice: (request) =>
+      updateValues({
+        choices: applyChoice(store.getState().choices, request, platform.clock.getTime()),
+      }),
   };
 }

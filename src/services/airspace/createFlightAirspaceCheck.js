@@ -1,4 +1,5 @@
 import { createFlightCheck } from '../../domain/airspace/flightCheck';
+import { createAltimeterReplay } from '../../domain/instruments/qnhHistory';
 import { runStepsInSlices } from '../../utils/runSteps';
 
 const POINTS_PER_BATCH = 600;
@@ -8,14 +9,21 @@ export function createFlightAirspaceCheck({
   terrain,
   airspaceLibrary,
   airspaceSettings,
+  qnhHistory,
 }) {
   const { clock } = platform;
   return {
     /** Resolves with the result of `createFlightCheck`, or with null once `signal` is aborted. */
     async checkFlight(points, signal) {
       const { index } = await airspaceLibrary.getLoadedState(points);
-      const { mutedCategories } = airspaceSettings.store.getState();
-      const flightCheck = createFlightCheck({ index, mutedCategories });
+      const { mutedCategories, choices } = airspaceSettings.store.getState();
+      const flightCheck = createFlightCheck({
+        ruleSource: { index, mutedCategories, choices },
+        getAltimeterAltitude: createAltimeterReplay(
+          qnhHistory.store.getState().entries,
+          points[0]?.t,
+        ),
+      });
       for (let startIndex = 0; startIndex < points.length; startIndex += POINTS_PER_BATCH) {
         await clock.yieldToEventLoop();
         if (signal?.aborted) {

@@ -36,6 +36,7 @@ export function createOnDemandIndex({ airspaces, hasData, loadedBboxes, requestA
     hasData,
     listCandidates: addRequest(index.listCandidates),
     listStacked: addRequest(index.listStacked),
+    getCoverage: addRequest(index.getCoverage),
     isCovered: addRequest(index.isCovered),
 
     listNearBbox: addRequest((origin, radiusM) => {

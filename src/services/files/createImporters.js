@@ -21,9 +21,11 @@ export function createImporters({
     geo: createGeoImporter({ routeImport, flightImport, bookmarkImport }),
     tasks: { storeItems: ({ routes }) => routeImport.importRoutes(routes) },
     airspace: {
+      // Whether there is a question depends on the parsed file and on the files stored before it.
+      chooseItems: ({ text }, { askQuestion }) => ({ text, askQuestion }),
       // The path keeps France/airspace.txt from replacing Italy/airspace.txt.
-      storeItems: async ({ text }, { filePath }) => [
-        await airspaceImport.importOpenAir({ fileName: filePath, text }),
+      storeItems: async ({ text, askQuestion }, { filePath }) => [
+        await airspaceImport.importOpenAir({ fileName: filePath, text, askQuestion }),
       ],
     },
     region: {

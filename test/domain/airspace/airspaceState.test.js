@@ -14,12 +14,17 @@ describe('limit references', () => {
     expect(nearest.verticalM).toBeCloseTo(505, -1);
   });
 
-  test('compares a sea-level limit with the altimeter', () => {
-    expect(
-      calculateFirstState([{ floor: '2500m' }], { gpsAltM: 2000, altitudeM: 2100 }).nearest
-        .verticalM,
-    ).toBe(400);
-  });
+  test.each([
+    [{ floor: '2500m' }, 2000, 2100],
+    [{ floor: '2500m' }, 2100, 1975],
+    [{ ceiling: '1600m' }, 2000, 2100],
+    [{ ceiling: '1600m' }, 2125, 2000],
+  ])(
+    'compares %j with the nearer of GPS at %d m and the altimeter at %d m',
+    (box, gpsAltM, altitudeM) => {
+      expect(calculateFirstState([box], { gpsAltM, altitudeM }).nearest.verticalM).toBe(400);
+    },
+  );
 
   test('compares a limit above ground with GPS altitude less the terrain', () => {
     const { nearest } = calculateFirstState([{ ceiling: '300m AGL' }], {
@@ -66,6 +71,33 @@ describe('prediction over terrain', () => {
   });
 });
 
+describe('entry prediction', () => {
+  test.each([
+    [0, [expect.closeTo(45, 0)]],
+    [180, []],
+  ])(
+    '900 m south of a zone, at 20 m/s on heading %d°, the entry times are %j',
+    (headingDeg, expected) => {
+      const { warnings } = calculateFirstState([{}], { y: -5900, speedMs: 20, headingDeg });
+
+      expect(warnings.map(({ entryTimeS }) => entryTimeS)).toEqual(expected);
+    },
+  );
+
+  test.each([
+    ['a flight-level ceiling has the margin of GPS', { floor: '1000m', ceiling: 'FL100' }, 1],
+    [
+      'a sea-level ceiling lacks that of its flight-level floor',
+      { floor: 'FL50', ceiling: '3048m' },
+      0,
+    ],
+  ])('120 m above, %s', (_, box, warningCount) => {
+    const { warnings } = calculateFirstState([box], { x: -900, gpsAltM: 3168, speedMs: 20 });
+
+    expect(warnings).toHaveLength(warningCount);
+  });
+});
+
 describe('margins', () => {
   test.each([
     [-490, 2600, 1],
@@ -87,7 +119,14 @@ describe('margins', () => {
     ).toHaveLength(1);
   });
 
-  test.each(['E', 'F', 'G', 'FIR'])('class %s does not warn by default', (cls) => {
+  test.each([
+    [{ floor: '1000m', ceiling: 'FL100' }, 1],
+    [{ floor: 'FL50', ceiling: '3048m' }, 0],
+  ])('200 m above %j without a barometer gives %d warnings', (box, warningCount) => {
+    expect(calculateFirstState([box], { gpsAltM: 3248 }).warnings).toHaveLength(warningCount);
+  });
+
+  test.each(['E', 'F', 'G', 'FIR', 'W'])('class %s does not warn by default', (cls) => {
     expect(calculateFirstState([{ cls }], {}).warnings).toEqual([]);
   });
 
@@ -207,6 +246,12 @@ describe('climb limit', () => {
     expect(
       calculateFirstState([{ floor: '2500m', ceiling: '3000m' }], pilot).climbLimit.status,
     ).toBe('unlimited');
+  });
+
+  test('counts a floor whose flight-level ceiling GPS puts just below the pilot', () => {
+    const boxes = [{ floor: '2500m', ceiling: 'FL100' }];
+
+    expect(calculateFirstState(boxes, { gpsAltM: 3148 }).climbLimit.altitudeM).toBe(2400);
   });
 
   test('is uncertain under a floor above ground without terrain', () => {

@@ -15,6 +15,8 @@ describe('typed QNH', () => {
     ['1090', 1090],
     ['29.92', 1013.21],
     ['30,12', 1019.98],
+    ['760', 1013.25],
+    ['745,5', 993.92],
   ])('reads "%s" as %d hPa', (text, expectedHpa) => {
     expect(parseQnhEntry(text)).toEqual({ qnhHpa: expect.closeTo(expectedHpa, 2), error: null });
   });
@@ -23,7 +25,7 @@ describe('typed QNH', () => {
     expect(parseQnhEntry(text)).toEqual({ qnhHpa: null, error: 'notNumber' });
   });
 
-  test.each(['859.9', '1090,1', '-1013', '760', '101325', '0'])('"%s" is out of range', (text) => {
+  test.each(['859.9', '1090,1', '-1013', '600', '101325', '0'])('"%s" is out of range', (text) => {
     expect(parseQnhEntry(text)).toEqual({ qnhHpa: null, error: 'qnhOutOfRange' });
   });
 });

@@ -53,10 +53,14 @@ test('reports the entry time, duration and depth of a crossing', async () => {
     verdict: 'inside',
     encounters: [
       {
-        time: 301_000,
-        durationMillis: 100_000,
-        depthM: expect.closeTo(495, 0),
-        isDepthVertical: false,
+        entries: [
+          {
+            time: 301_000,
+            durationMillis: 100_000,
+            depthM: expect.closeTo(495, 0),
+            isDepthVertical: false,
+          },
+        ],
       },
     ],
   });
@@ -65,7 +69,9 @@ test('reports the entry time, duration and depth of a crossing', async () => {
 test('measures the depth of a climb through a floor vertically', async () => {
   const { encounters } = await checkTrack([{ floor: '1960m' }]);
 
-  expect(encounters).toMatchObject([{ verdict: 'inside', depthM: 40, isDepthVertical: true }]);
+  expect(encounters).toMatchObject([
+    { verdict: 'inside', entries: [{ depthM: 40, isDepthVertical: true }] },
+  ]);
 });
 
 test('lists the worst encounter first', async () => {

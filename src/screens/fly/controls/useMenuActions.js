@@ -21,6 +21,11 @@ export function useMenuActions({ onEnterMode, onOpenSheet }) {
       onPress: () => navigation.navigate('Preflight'),
     },
     {
+      labelKey: 'airspace.today.title',
+      icon: 'layers-outline',
+      onPress: () => navigation.navigate('TodayAirspace'),
+    },
+    {
       labelKey: 'fly.menu.route',
       icon: 'trail-sign-outline',
       onPress: () => onOpenSheet({ name: 'route' }),

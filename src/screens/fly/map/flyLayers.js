@@ -1,4 +1,5 @@
 import ActiveRouteLayer from '../../../components/map/ActiveRouteLayer';
+import AirspaceLabelLayer from '../../../components/map/AirspaceLabelLayer';
 import AirspaceLayer from '../../../components/map/AirspaceLayer';
 import BookmarkLayer from '../../../components/map/BookmarkLayer';
 import LiveTrackLayer from '../../../components/map/LiveTrackLayer';
@@ -14,6 +15,7 @@ function FlyBookmarkLayer({ onOpenSheet }) {
  */
 export const FLY_LAYERS = [
   { name: 'airspace', Layer: AirspaceLayer },
+  { name: 'airspaceLabels', Layer: AirspaceLabelLayer },
   { name: 'bookmarks', Layer: FlyBookmarkLayer },
   { name: 'route', Layer: ActiveRouteLayer },
   { name: 'track', Layer: LiveTrackLayer },

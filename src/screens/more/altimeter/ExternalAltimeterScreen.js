@@ -7,6 +7,7 @@ import { useExternalAltimeter } from '../../../hooks/useAltimeter';
 import { useTranslator } from '../../../hooks/useSettings';
 import DeviceSearch from './DeviceSearch';
 import PairedDevice from './PairedDevice';
+import RecalibrationDialog from './RecalibrationDialog';
 
 const HELP_ICONS = {
   devices: 'hardware-chip-outline',
@@ -36,6 +37,7 @@ export default function ExternalAltimeterScreen() {
           ))}
         </Card>
       </ScrollContent>
+      <RecalibrationDialog isPaired={isPaired} />
     </>
   );
 }

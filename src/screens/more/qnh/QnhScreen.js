@@ -7,11 +7,13 @@ import ScrollContent from '../../../components/ScrollContent';
 import SectionLabel from '../../../components/SectionLabel';
 import SegmentedControl from '../../../components/SegmentedControl';
 import { useServices } from '../../../context/ServicesContext';
+import { findQnhDoubt } from '../../../domain/instruments/qnhPlausibility';
 import { useReadings } from '../../../hooks/useReadings';
 import { useFormatter, useTranslator } from '../../../hooks/useSettings';
 import NoticeCard from '../NoticeCard';
 import { ElevationForm, QnhForm } from './entryForms';
 import GpsCalibration from './GpsCalibration';
+import QnhDoubtDialog from './QnhDoubtDialog';
 import QnhStatusCard from './QnhStatusCard';
 
 const METHODS = ['gps', 'elevation', 'qnh'];
@@ -20,24 +22,35 @@ const EMPTY_DRAFTS = { elevation: '', qnh: '' };
 export default function QnhScreen({ navigation }) {
   const t = useTranslator();
   const { formatPressure } = useFormatter();
-  const { messages, platform, settings } = useServices();
+  const { live, messages, platform, settings } = useServices();
   const hasPressure = useReadings(({ flightState }) => flightState.pressureHpa !== null);
   const [method, setMethod] = useState('gps');
   const [drafts, setDrafts] = useState(EMPTY_DRAFTS);
+  const [doubt, setDoubt] = useState(null);
 
   function saveQnh(qnhHpa) {
     Keyboard.dismiss();
+    setDoubt(null);
     setDrafts(EMPTY_DRAFTS);
     platform.haptics.playFeedback('success');
     messages.showMessage('altimeter.qnh.saved', { pressure: formatPressure(qnhHpa).text });
     settings.updateSettings({ qnhHpa, qnhSetAt: platform.clock.getTime() });
   }
 
+  function submitQnh(qnhHpa) {
+    const qnhDoubt = findQnhDoubt(qnhHpa, live.store.getState().flightState);
+    if (qnhDoubt === null) {
+      saveQnh(qnhHpa);
+    } else {
+      setDoubt({ ...qnhDoubt, qnhHpa });
+    }
+  }
+
   function renderMethod() {
     const formProps = {
       text: drafts[method],
       onChangeText: (text) => setDrafts({ ...drafts, [method]: text }),
-      onSave: saveQnh,
+      onSave: submitQnh,
     };
     if (method === 'qnh') {
       return <QnhForm {...formProps} />;
@@ -80,6 +93,13 @@ export default function QnhScreen({ navigation }) {
         <SectionLabel>{t('altimeter.qnh.seaLevelPressure')}</SectionLabel>
         <QnhStatusCard />
       </ScrollContent>
+      {doubt && (
+        <QnhDoubtDialog
+          {...doubt}
+          onConfirm={() => saveQnh(doubt.qnhHpa)}
+          onClose={() => setDoubt(null)}
+        />
+      )}
       <UnsavedChangesGuard hasChanges={Boolean(drafts[method]?.trim())} />
     </>
   );

@@ -1,8 +1,11 @@
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
+import ListRow from '../../../components/ListRow';
 import StatGrid from '../../../components/StatGrid';
 import Tag from '../../../components/Tag';
+import { useServices } from '../../../context/ServicesContext';
+import { STANDARD_PRESSURE_HPA } from '../../../domain/instruments/atmosphere';
 import { useQnh } from '../../../hooks/useAltimeter';
 import { useReadings } from '../../../hooks/useReadings';
 import { useFormatter, useTranslator } from '../../../hooks/useSettings';
@@ -11,6 +14,7 @@ import PressureValue from '../PressureValue';
 export default function QnhStatusCard() {
   const t = useTranslator();
   const { formatAltitude, formatPressure, formatTime } = useFormatter();
+  const { settings } = useServices();
   const { qnhHpa, qnhSetAt, state } = useQnh();
   const { baroAltM, gpsAltM, terrainAltM } = useReadings(({ flightState, groundElevationM }) => ({
     baroAltM: flightState.baroAltM,
@@ -38,6 +42,16 @@ export default function QnhStatusCard() {
           ]}
         />
       </View>
+      {state !== 'unset' && (
+        <ListRow
+          icon="close-circle-outline"
+          tone="danger"
+          title={t('altimeter.qnh.clear')}
+          subtitle={t('altimeter.qnh.clearHint')}
+          trailing={null}
+          onPress={() => settings.updateSettings({ qnhHpa: STANDARD_PRESSURE_HPA, qnhSetAt: null })}
+        />
+      )}
     </Card>
   );
 }

@@ -1,14 +1,18 @@
 import { MILLIS_PER_SECOND } from '../../config/units';
 import { VERTICAL_WEIGHT } from '../../domain/airspace/proximity';
-import { getShortName } from './airspaceText';
+import { getShortName } from '../../i18n/airspaceText';
 
-function getTitle({ level, horizontalM, verticalM, direction }, { formatter, t }) {
+function getTitle({ airspace, level, horizontalM, verticalM, direction }, { formatter, t }) {
   if (level !== 'near') {
     return t(`airspace.warning.${level}`);
   }
-  return verticalM * VERTICAL_WEIGHT > horizontalM
-    ? t(`airspace.warning.${direction}`, { distance: formatter.formatAltitude(verticalM).text })
-    : t('airspace.warning.beside', { distance: formatter.formatDistance(horizontalM).text });
+  if (verticalM * VERTICAL_WEIGHT <= horizontalM) {
+    const distance = formatter.formatDistance(horizontalM).text;
+    return t('airspace.warning.beside', { distance });
+  }
+  const isSectorCeiling = airspace.floorLimit === airspace.openSector?.ceilingLimit;
+  const key = isSectorCeiling && direction === 'above' ? 'sectorCeiling' : direction;
+  return t(`airspace.warning.${key}`, { distance: formatter.formatAltitude(verticalM).text });
 }
 
 /** Returns the banner's `{ title, message }`. Without a fix the distances are stale and left out. */
@@ -22,6 +26,7 @@ export function describeWarning(warning, hasFix, { formatter, t }) {
   const dependsOnGpsLevel = toleranceM > 0 && gapM > -toleranceM;
   const details = [
     ...identity,
+    airspace.openSector && t('airspace.warning.outsideSector'),
     hasEntryTime &&
       t('airspace.warning.entryTime', {
         time: formatter.formatDuration(entryTimeS * MILLIS_PER_SECOND).text,

@@ -1,0 +1,25 @@
+import AppDialog from '../../../components/overlays/AppDialog';
+import { useFormatter, useTranslator } from '../../../hooks/useSettings';
+
+/** Questions a QNH before it is set; see `findQnhDoubt` for errorM. */
+export default function QnhDoubtDialog({ qnhHpa, errorM, onConfirm, onClose }) {
+  const t = useTranslator();
+  const { formatAltitude, formatPressure } = useFormatter();
+  return (
+    <AppDialog
+      icon="speedometer-outline"
+      tone="warning"
+      title={t('altimeter.qnh.doubt.title', { pressure: formatPressure(qnhHpa).text })}
+      message={
+        errorM === null
+          ? t('altimeter.qnh.doubt.unusual')
+          : t('altimeter.qnh.doubt.offGps', { error: formatAltitude(errorM).text })
+      }
+      onClose={onClose}
+      actions={[
+        { label: t('altimeter.qnh.doubt.confirm'), variant: 'secondary', onPress: onConfirm },
+        { label: t('altimeter.qnh.doubt.correct'), onPress: onClose },
+      ]}
+    />
+  );
+}
