@@ -19,7 +19,7 @@ function useViewData(entity, loadData) {
   }).data;
 }
 
-/** Returns `{ airspaces, shape }`. The objects are not those of the warnings: compare by `id`. */
+/** Returns `{ airspaces, shape }`. The objects can be copies of the warnings': compare by `id`. */
 export function useAirspacesInView() {
   return useViewData('airspaces', useServices().airspaceLibrary.loadView) ?? NO_AIRSPACES;
 }

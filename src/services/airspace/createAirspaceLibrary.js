@@ -128,7 +128,7 @@ export function createAirspaceLibrary({ platform, database, dataChanges, message
     store,
     loadFiles,
     getLoadedState,
-    loadView: createAirspaceViews({ clock, repository, loadAirspaces }),
+    loadView: createAirspaceViews({ clock, repository, loadAirspaces, store }),
 
     listFileAirspaces: async (fileId) =>
       loadAirspaces(await repository.listIdsInFile(fileId), store.getState().index.airspaces),

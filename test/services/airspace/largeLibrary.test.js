@@ -1,6 +1,7 @@
 import { parseOpenAir } from '../../../src/formats/openair/parseOpenAir';
 import { buildBoxText, createPosition } from '../../support/airspace';
 import { createTestServices, restartApp } from '../../support/createTestServices';
+import { createFix } from '../../support/fixes';
 
 const LAUNCH = createPosition(5000);
 const DISTANT_POSITION = { lat: -30.05, lon: 140.05 };
@@ -99,6 +100,18 @@ test('leaves the index unchanged when a map shows another area', async () => {
   await library.loadView(DISTANT_VIEW);
 
   expect((await library.getLoadedState()).index).toBe(index);
+});
+
+test('warns at the pilot while a map shows another area', async () => {
+  await library.loadView(DISTANT_VIEW);
+  await services.platform.location.emitFix(
+    createFix({ ...LAUNCH, t: services.platform.clock.getTime(), gpsAltM: 2000 }),
+  );
+
+  await library.getLoadedState();
+
+  const { warnings } = services.live.store.getState().airspace;
+  expect(listNames(warnings.map(({ airspace }) => airspace))).toEqual(['BOX']);
 });
 
 test('gives a map only the airspace in its view', async () => {
