@@ -1,8 +1,8 @@
-import { calculatePathLength } from '../domain/geo/sphere';
+import { selectPlausiblePoints } from '../domain/fixFilter/plausiblePoints';
 import { mergeTrackPoints, sortByTime } from '../domain/track/loggingRules';
 import { buildThumbnailPath } from '../domain/track/thumbnail';
-import { EMPTY_SUMMARY, extendSummary, summarizeTrack } from '../domain/track/trackSummary';
-import { insertRows, updateRow } from './statements';
+import { extendRunningSummary, summarizeTrack } from '../domain/track/trackSummary';
+import { updateRow } from './statements';
 import { insertTrackPoints, selectSurroundingPoints, selectTrackPoints } from './trackPointQueries';
 
 /**
@@ -26,45 +26,68 @@ export function createRecordingRepository({ database, dataChanges }) {
       return flight ?? null;
     },
 
-    createFlight: ({ id, name, transport, startedAt }) =>
+    /** Makes a new or interrupted flight the only one in state 'recording', and returns it. */
+    openFlight: ({ id, name, transport, startedAt }, lastFixAt) =>
       changeFlight(async (connection) => {
-        const row = { id, name, transport, startedAt, state: 'recording', lastFixAt: startedAt };
-        await insertRows(connection, 'flights', Object.keys(row), [row]);
-        return { ...row, ...EMPTY_SUMMARY };
+        await interruptRecording(connection);
+        await connection.runStatement(
+          `INSERT INTO flights (id, name, transport, startedAt, lastFixAt, state)
+           VALUES (?, ?, ?, ?, ?, 'recording')
+           ON CONFLICT (id) DO UPDATE
+           SET state = 'recording', endedAt = NULL, lastFixAt = excluded.lastFixAt`,
+          [id, name, transport, startedAt, lastFixAt],
+        );
+        return selectFlight(connection, id);
       }),
 
-    /** Stores the candidates that pass the logging rule, and returns the updated flight. */
-    appendPoints: (flightId, candidates, lastFixAt) =>
+    /**
+     * Stores the candidates that pass the logging rule, and returns the updated flight. Besides the
+     * fields of a track point, a candidate can have isMock, and those of `extendRunningSummary`.
+     */
+    appendPoints: (flightId, candidates, lastFixAt, fixFilter = null) =>
       database.runTransaction(async (connection) => {
         const flight = await selectFlight(connection, flightId);
         const changes = await insertCandidates(connection, flight, sortByTime(candidates));
-        return updateFlight(connection, flight, { ...changes, lastFixAt });
+        const fixFilterJson = fixFilter && JSON.stringify(fixFilter);
+        return updateFlight(connection, flight, { ...changes, lastFixAt, fixFilterJson });
       }),
 
     /** Stores the last accepted fix and the final summary, applies `changes` and returns the flight. */
     closeFlight: (flightId, changes) =>
-      changeFlight(async (connection) => {
-        const flight = await selectFlight(connection, flightId);
-        const points = await selectTrackPoints(connection, flightId);
-        const lastPoint = JSON.parse(flight.lastPointJson);
-        if (lastPoint !== null && lastPoint.t > points[points.length - 1].t) {
-          await insertTrackPoints(connection, flightId, [lastPoint]);
-          points.push(lastPoint);
-        }
-        return updateFlight(connection, flight, {
-          ...summarizeTrack(points),
-          endedAt: lastPoint?.t ?? flight.startedAt,
-          thumbnailPath: buildThumbnailPath(points),
-          ...changes,
-        });
-      }),
+      changeFlight((connection) => closeFlight(connection, flightId, changes)),
 
-    reopenFlight: (flightId, lastFixAt) =>
-      changeFlight(async (connection) => {
-        const flight = await selectFlight(connection, flightId);
-        return updateFlight(connection, flight, { state: 'recording', endedAt: null, lastFixAt });
-      }),
+    /** Closes the flight in state 'recording', if there is one, as 'interrupted'. */
+    interruptRecording: () => changeFlight(interruptRecording),
   };
+}
+
+async function closeFlight(connection, flightId, changes) {
+  const flight = await selectFlight(connection, flightId);
+  const points = await selectTrackPoints(connection, flightId);
+  const lastPoint = JSON.parse(flight.lastPointJson);
+  if (lastPoint !== null && lastPoint.t > points[points.length - 1].t) {
+    await insertTrackPoints(connection, flightId, [lastPoint]);
+    points.push(lastPoint);
+  }
+  const plausiblePoints = selectPlausiblePoints(points);
+  return updateFlight(connection, flight, {
+    ...summarizeTrack(plausiblePoints),
+    pointCount: points.length,
+    lastCountedPointJson: JSON.stringify(plausiblePoints.at(-1) ?? null),
+    endedAt: lastPoint?.t ?? flight.startedAt,
+    thumbnailPath: buildThumbnailPath(plausiblePoints),
+    ...changes,
+  });
+}
+
+async function interruptRecording(connection) {
+  const flights = await connection.selectRows(
+    "SELECT id FROM flights WHERE state = 'recording'",
+    [],
+  );
+  for (const { id } of flights) {
+    await closeFlight(connection, id, { state: 'interrupted' });
+  }
 }
 
 async function selectFlight(connection, flightId) {
@@ -95,11 +118,14 @@ async function insertCandidates(connection, flight, candidates) {
   const { newPoints, mergedPoints } = mergeTrackPoints(storedPoints, candidates);
   await insertTrackPoints(connection, flight.id, newPoints);
 
-  const addedDistanceM = calculatePathLength(mergedPoints) - calculatePathLength(storedPoints);
   const isFirstBatch = flight.pointCount === 0;
   const isLateBatch = !isFirstBatch && newest.t <= JSON.parse(flight.lastPointJson).t;
+  const lastCountedPoint = JSON.parse(flight.lastCountedPointJson ?? flight.lastPointJson);
+  const { summary, lastPoint } = extendRunningSummary(flight, lastCountedPoint, newPoints);
   return {
-    ...extendSummary(flight, newPoints, addedDistanceM),
+    ...summary,
+    lastCountedPointJson: JSON.stringify(lastPoint),
+    hasMockLocation: flight.hasMockLocation || Number(candidates.some((point) => point.isMock)),
     startedAt: isFirstBatch ? mergedPoints[0].t : Math.min(flight.startedAt, mergedPoints[0].t),
     lastPointJson: isLateBatch ? flight.lastPointJson : JSON.stringify(newest),
   };

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
 import { useServices } from '../context/ServicesContext';
+import { canResumeFlight } from '../domain/track/resumeRules';
+import { useLiveState } from './useLiveState';
 
 export function useIsRecording() {
   return useStore(useServices().recorder.store, ({ flight }) => flight !== null);
@@ -16,6 +18,12 @@ export function useCanRecord() {
   const isGpsUncertain = useStore(locationAccess.store, (state) => state.isGpsUncertain);
   const hasTimedOut = useStore(sensorInput.store, ({ signal }) => signal === 'timedOut');
   return problem === null && !(isGpsUncertain && hasTimedOut);
+}
+
+/** `flight` is an interrupted flight or null. The result follows the time. */
+export function useIsResumable(flight) {
+  const { clock } = useServices().platform;
+  return useLiveState(() => flight !== null && canResumeFlight(flight, clock.getTime()));
 }
 
 /** Returns the function that ends a recording or interrupted flight and opens it. */

@@ -31,7 +31,7 @@ function convertMotion({ speed, heading }, { os }) {
  * Converts a location of expo-location to a fix, or to null if its position is invalid.
  * `source` is `{ os, stream }`, with stream 'watcher' or 'task'.
  */
-export function convertLocation({ coords, timestamp }, source) {
+export function convertLocation({ coords, timestamp, mocked }, source) {
   if (coords.accuracy <= 0) {
     return null;
   }
@@ -42,5 +42,7 @@ export function convertLocation({ coords, timestamp }, source) {
     gpsAltM: convertAltitude(coords, source),
     ...convertMotion(coords, source),
     accuracyM: coords.accuracy,
+    // Only Android reports a mock location provider.
+    ...(mocked && { isMock: true }),
   };
 }

@@ -159,8 +159,8 @@ export function createServices(platform) {
   });
   const airspaceMonitor = createAirspaceMonitor({ platform, settings, live, airspaceSettings });
   const warningPermission = createWarningPermission({ platform, settings, live, airspaceLibrary });
-  const flightPhase = createFlightPhase({ platform, live, recorder });
   const thermals = createThermals({ platform, live, recorder, thermalRepository });
+  const flightPhase = createFlightPhase({ platform, messages, settings, live, recorder });
   const positionSharing = createPositionSharing({ platform, messages, settings, live });
 
   // Sensors

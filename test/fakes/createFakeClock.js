@@ -1,10 +1,12 @@
 export const TEST_START_TIME = Date.UTC(2026, 4, 23, 11, 28);
 
-/** A clock that moves only when a test advances it. */
+/** A clock that moves only when a test advances it. As on Android, its timers can be suspended. */
 export function createFakeClock(startTime = TEST_START_TIME) {
   const timers = new Set();
   let monotonicTime = 0;
   let epochOffset = startTime;
+  let isSuspended = false;
+  const suspendedYields = [];
 
   function addTimer(callback, delayMillis, intervalMillis) {
     const timer = { callback, dueAt: monotonicTime + delayMillis, intervalMillis };
@@ -15,9 +17,24 @@ export function createFakeClock(startTime = TEST_START_TIME) {
   }
 
   function findNextTimer(endTime) {
-    return [...timers]
+    return (isSuspended ? [] : [...timers])
       .filter((timer) => timer.dueAt <= endTime)
       .sort((first, second) => first.dueAt - second.dueAt)[0];
+  }
+
+  /** Moves time forward and runs each timer that falls due, in order. An overdue timer runs once. */
+  function advanceTime(durationMillis) {
+    const endTime = monotonicTime + durationMillis;
+    for (let timer = findNextTimer(endTime); timer; timer = findNextTimer(endTime)) {
+      monotonicTime = Math.max(monotonicTime, timer.dueAt);
+      if (timer.intervalMillis === null) {
+        timers.delete(timer);
+      } else {
+        timer.dueAt = monotonicTime + timer.intervalMillis;
+      }
+      timer.callback();
+    }
+    monotonicTime = endTime;
   }
 
   return {
@@ -25,21 +42,18 @@ export function createFakeClock(startTime = TEST_START_TIME) {
     getMonotonicTime: () => monotonicTime,
     startTimeout: (callback, delayMillis) => addTimer(callback, delayMillis, null),
     startInterval: (callback, intervalMillis) => addTimer(callback, intervalMillis, intervalMillis),
-    yieldToEventLoop: () => Promise.resolve(),
+    yieldToEventLoop: () =>
+      isSuspended ? new Promise((resolve) => suspendedYields.push(resolve)) : Promise.resolve(),
 
-    /** Moves time forward and runs each timer that falls due, in order. */
-    advanceTime(durationMillis) {
-      const endTime = monotonicTime + durationMillis;
-      for (let timer = findNextTimer(endTime); timer; timer = findNextTimer(endTime)) {
-        monotonicTime = timer.dueAt;
-        if (timer.intervalMillis === null) {
-          timers.delete(timer);
-        } else {
-          timer.dueAt += timer.intervalMillis;
-        }
-        timer.callback();
+    advanceTime,
+
+    setSuspended(nextIsSuspended) {
+      const isResuming = isSuspended && !nextIsSuspended;
+      isSuspended = nextIsSuspended;
+      if (isResuming) {
+        suspendedYields.splice(0).forEach((resolve) => resolve());
+        advanceTime(0);
       }
-      monotonicTime = endTime;
     },
 
     /** Sets the device time without any time passing. */
@@ -47,6 +61,9 @@ export function createFakeClock(startTime = TEST_START_TIME) {
       epochOffset = time - monotonicTime;
     },
 
-    endProcess: () => timers.clear(),
+    endProcess() {
+      timers.clear();
+      suspendedYields.length = 0;
+    },
   };
 }

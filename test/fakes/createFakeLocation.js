@@ -32,7 +32,7 @@ export function createFakeLocation({ appState }) {
       batch.forEach((fix) => watchers.forEach((watcher) => watcher(fix)));
     }
     if (taskOptions !== null) {
-      await taskCallback(batch);
+      await appState.runTask(() => taskCallback(batch));
     }
   }
 

@@ -32,7 +32,7 @@ export function createFakePlatform({
   mapComponents = null,
 }) {
   const disk = createFakeDisk();
-  const appState = createFakeAppState();
+  const appState = createFakeAppState({ clock });
   const platform = {
     clock,
     disk,

@@ -69,3 +69,9 @@ test.each([
 
   expect(fix.gpsAltM).toBeCloseTo(1000 - geoidHeightM, 1);
 });
+
+test('marks a location from a mock provider', () => {
+  const location = { ...createNativeLocation(), mocked: true };
+
+  expect(convertLocation(location, ANDROID_TASK).isMock).toBe(true);
+});

@@ -10,6 +10,7 @@ import addAirspaceBboxes from './009-addAirspaceBboxes';
 import addBookmarkKinds from './010-addBookmarkKinds';
 import addTasks from './011-addTasks';
 import addAirspaceActivation from './012-addAirspaceActivation';
+import addRecordingState from './013-addRecordingState';
 
 /** Migration N takes the schema to `user_version` N. A released migration is never edited. */
 export const MIGRATIONS = [
@@ -25,4 +26,5 @@ export const MIGRATIONS = [
   addBookmarkKinds,
   addTasks,
   addAirspaceActivation,
+  addRecordingState,
 ];

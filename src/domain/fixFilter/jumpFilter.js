@@ -10,16 +10,11 @@ import { calculateMaxStep, getSpeedLimit } from './jumpRules';
 const SPEED_SMOOTHING_FRACTION = 0.3;
 const MIN_SPEED_INTERVAL_MILLIS = 500;
 
-// A placeholder such as 0°, 0° repeats exactly, and a measurement rarely does.
-const REPEATED_VALUE_WEIGHT = 0.1;
-
 // A run that ended in another jump was more likely an excursion than a correction of the receiver.
 const ENDED_RUN_PENALTY_FACTOR = 10;
 
 const MAX_PREDECESSOR_COUNT = 32;
 
-// In flight, a position is withheld for at most this time, however long the run before it was.
-const MAX_LIVE_WEIGHT_S = 600;
 const MAX_LIVE_RUN_COUNT = 8;
 const MAX_LIVE_RUN_AGE_MILLIS = 30 * MILLIS_PER_MINUTE;
 const MAX_LIVE_DROPOUT_MILLIS = 5 * MILLIS_PER_MINUTE;
@@ -63,7 +58,7 @@ function appendSample(runs, sample, rule) {
     anchor: rule.updateAnchor(run.anchor, sample, distanceM),
     endTime: sample.t,
     speedMs,
-    weightS: run.weightS + (distanceM > 0 ? addedS : addedS * REPEATED_VALUE_WEIGHT),
+    weightS: run.weightS + (distanceM > 0 ? addedS : addedS * rule.repeatedValueWeight),
     hasJumped: run.hasJumped,
   };
 }
@@ -120,7 +115,7 @@ export function updateJumpFilter(filter, sample, rule) {
   const runs = listRecentRuns(filter.runs, sample.t);
   appendSample(runs, sample, rule);
   const run = runs.at(-1);
-  const lastPlausibleRun = selectPlausibleRuns(runs, rule, MAX_LIVE_WEIGHT_S).at(-1);
+  const lastPlausibleRun = selectPlausibleRuns(runs, rule, rule.maxLiveWeightS).at(-1);
   if (runs.length > MAX_LIVE_RUN_COUNT) {
     // The run that later samples will return to must outlast any number of short ones.
     const olderRuns = runs.slice(0, -2);

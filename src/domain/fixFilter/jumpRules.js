@@ -6,6 +6,8 @@ import { calculateDistance } from '../geo/sphere';
 // - toleranceM: the noise of one sample;
 // - minLimitMs, maxLimitMs: the range of the speed limit, which follows the recent speed;
 // - relocationSpeedMs: a lasting jump is accepted after the time that it takes at this speed;
+// - repeatedValueWeight: how much a value counts that repeats exactly, as a placeholder does;
+// - maxLiveWeightS: in flight, a lasting jump is accepted after this time at the latest;
 // - updateAnchor(anchor, sample, distanceM): the sample with which the next one is compared.
 
 const SPEED_LIMIT_FACTOR = 3;
@@ -21,6 +23,8 @@ export const POSITION_RULE = {
   minLimitMs: 50,
   maxLimitMs: 400,
   relocationSpeedMs: 20,
+  repeatedValueWeight: 0.1,
+  maxLiveWeightS: 600,
   // A logger repeats its last position during a dropout, so that position keeps its first time.
   updateAnchor(anchor, sample, distanceM) {
     const isStationary = (sample.speedMs ?? Infinity) < MAX_STATIONARY_SPEED_MS;
@@ -35,6 +39,8 @@ export const ALTITUDE_RULE = {
   minLimitMs: 30,
   maxLimitMs: 150,
   relocationSpeedMs: 10,
+  repeatedValueWeight: 0.1,
+  maxLiveWeightS: 600,
   updateAnchor: (anchor, sample) => sample,
 };
 
@@ -47,7 +53,9 @@ export const ALTITUDE_OFFSET_RULE = {
   toleranceM: 100,
   minLimitMs: 0.5,
   maxLimitMs: 0.5,
-  relocationSpeedMs: 0.5,
+  relocationSpeedMs: 0.3,
+  repeatedValueWeight: 1,
+  maxLiveWeightS: 1800,
   updateAnchor(anchor, { t, altitudeM }) {
     const fraction = Math.min(1, (t - anchor.t) / OFFSET_SMOOTHING_MILLIS);
     return { t, altitudeM: anchor.altitudeM + (altitudeM - anchor.altitudeM) * fraction };

@@ -1,3 +1,5 @@
+import { EMPTY_JUMP_FILTER, updateJumpFilter } from '../fixFilter/jumpFilter';
+import { ALTITUDE_RULE } from '../fixFilter/jumpRules';
 import { calculateBarometricAltitude } from './atmosphere';
 import { appendVarioSample, calculateVerticalSpeed } from './vario';
 
@@ -9,20 +11,38 @@ export const MAX_FIX_AGE_MILLIS = 5000;
 
 export const EMPTY_CHANNELS = { external: null, phone: null, gps: null };
 
-/** A null pressureHpa means that the source has disconnected. */
+/**
+ * A sample's null pressureHpa means that the source has disconnected. The channel's is null during a
+ * spike, and its window restarts at a jump.
+ */
 export function updatePressureChannel(channel, { t, pressureHpa }) {
   if (pressureHpa === null) {
     return null;
   }
   // Standard altitude makes the window independent of QNH changes.
   const altitudeM = calculateBarometricAltitude(pressureHpa);
-  const window = appendVarioSample(channel?.window ?? [], { t, altitudeM });
-  return { updatedAt: t, pressureHpa, window, varioMs: calculateVerticalSpeed(window) };
+  const sample = { t, altitudeM };
+  const filter = updateJumpFilter(channel?.filter ?? EMPTY_JUMP_FILTER, sample, ALTITUDE_RULE);
+  const window = appendVarioSample(
+    channel === null || filter.hasJumped ? [] : channel.window,
+    sample,
+  );
+  return {
+    updatedAt: t,
+    filter,
+    pressureHpa: filter.isPlausible ? pressureHpa : null,
+    window,
+    varioMs: calculateVerticalSpeed(window),
+  };
 }
 
-/** The window restarts when `stream` changes, because location streams differ in their geoid model. */
-export function updateGpsChannel(channel, { t, fix, stream }) {
-  const previousWindow = channel !== null && channel.stream === stream ? channel.window : [];
+/**
+ * The window restarts at a jump of the altitude, and when `stream` changes, because location streams
+ * differ in their geoid model.
+ */
+export function updateGpsChannel(channel, { t, fix, stream }, hasJumped) {
+  const previousWindow =
+    channel !== null && channel.stream === stream && !hasJumped ? channel.window : [];
   const window =
     fix.gpsAltM === null
       ? []

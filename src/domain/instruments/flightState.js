@@ -1,3 +1,4 @@
+import { INITIAL_ALTITUDE_FILTER, updateAltitudeFilter } from '../fixFilter/altitudeFilter';
 import { selectAltitude } from './altimeter';
 import {
   EMPTY_CHANNELS,
@@ -18,6 +19,7 @@ export const INITIAL_FLIGHT_STATE = {
   fixTimeOffsetMillis: 0,
   // `fix` expires after 5 s. `lastFix` and `courseDeg` do not, so that the map keeps its position.
   fix: null,
+  // The gpsAltM of both fixes has passed altitudeFilter.
   lastFix: null,
   courseDeg: null,
   pressureHpa: null,
@@ -27,6 +29,7 @@ export const INITIAL_FLIGHT_STATE = {
   altitudeSource: null,
   varioMs: null,
   channels: EMPTY_CHANNELS,
+  altitudeFilter: INITIAL_ALTITUDE_FILTER,
 };
 
 /**
@@ -37,19 +40,24 @@ export const INITIAL_FLIGHT_STATE = {
  */
 export function updateFlightState(flightState, sample, instrumentConfig) {
   const channels = expireChannels(flightState.channels, sample.t);
-  let { lastFix, fixTimeOffsetMillis } = flightState;
+  let { lastFix, fixTimeOffsetMillis, altitudeFilter } = flightState;
   if (sample.type === 'pressure') {
     channels[sample.source] = updatePressureChannel(channels[sample.source], sample);
   }
+  const pressureSource =
+    ['external', 'phone'].find((source) => channels[source]?.pressureHpa) ?? null;
+  const pressureHpa = channels[pressureSource]?.pressureHpa ?? null;
   if (sample.type === 'fix') {
-    channels.gps = updateGpsChannel(channels.gps, sample);
+    const pressureAltM = pressureHpa === null ? null : calculateBarometricAltitude(pressureHpa);
+    altitudeFilter = updateAltitudeFilter(altitudeFilter, sample.fix, pressureAltM);
+    channels.gps = updateGpsChannel(channels.gps, sample, altitudeFilter.gps.hasJumped);
     fixTimeOffsetMillis = updateTimeOffset(fixTimeOffsetMillis, sample.fix.t - sample.t);
-    lastFix = completeGroundMotion(lastFix, sample.fix, MAX_FIX_AGE_MILLIS);
+    const gpsAltM = altitudeFilter.altitudeM;
+    const filteredFix = gpsAltM === sample.fix.gpsAltM ? sample.fix : { ...sample.fix, gpsAltM };
+    lastFix = completeGroundMotion(lastFix, filteredFix, MAX_FIX_AGE_MILLIS);
   }
 
   const fix = channels.gps === null ? null : lastFix;
-  const pressureSource = ['external', 'phone'].find((source) => channels[source] !== null) ?? null;
-  const pressureHpa = channels[pressureSource]?.pressureHpa ?? null;
   const { qnhHpa, hasCurrentQnh } = instrumentConfig;
   const baroAltM = pressureHpa === null ? null : calculateBarometricAltitude(pressureHpa, qnhHpa);
   const altimeter = selectAltitude({ baroAltM, gpsAltM: fix?.gpsAltM ?? null, hasCurrentQnh });
@@ -66,6 +74,7 @@ export function updateFlightState(flightState, sample, instrumentConfig) {
     altitudeSource: altimeter.altitudeSource,
     varioMs: channels.external?.varioMs ?? channels.phone?.varioMs ?? channels.gps?.varioMs ?? null,
     channels,
+    altitudeFilter,
   };
 }
 
@@ -91,5 +100,6 @@ export function restoreFlightState(flightState, point) {
     altitudeSource: point.gpsAltM === null ? null : 'gps',
     varioMs: point.varioMs,
     channels: EMPTY_CHANNELS,
+    altitudeFilter: INITIAL_ALTITUDE_FILTER,
   };
 }

@@ -1,4 +1,5 @@
 import { isAirTransport } from '../../config/transportTypes';
+import { MIN_FLYING_SPEED_MS } from '../soaring/flightPhase';
 import { selectHeightAboveGround } from './instrumentSteps';
 
 // Exceeds the combined error of GPS altitude and the terrain model on a steep slope.
@@ -16,14 +17,19 @@ function hasLanded(state) {
   return heightM === null || heightM <= MAX_LANDED_HEIGHT_M;
 }
 
+/** Returns null if the fixes began in the air, as they do after a restart of the app. */
 function findTakeoff({ phase, history }) {
-  const { t, lat, lon, gpsAltM } = history.find((sample) => sample.t >= phase.changedAt);
-  return { t, lat, lon, gpsAltM };
+  const index = history.findIndex((sample) => sample.t >= phase.changedAt);
+  const wasOnGround = history
+    .slice(0, index)
+    .some(({ speedMs }) => speedMs !== null && speedMs < MIN_FLYING_SPEED_MS);
+  const { t, lat, lon, gpsAltM } = history[index];
+  return wasOnGround ? { t, lat, lon, gpsAltM } : null;
 }
 
 /**
  * The app's one answer to whether the pilot is in the air; never true for ground or water transport.
- * `takeoff` is the fix at which the current flight began.
+ * `takeoff` is the fix at which the current flight began, or null if that was not observed.
  */
 export const PHASE_STEP = {
   key: 'phase',

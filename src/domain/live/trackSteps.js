@@ -1,4 +1,4 @@
-import { MILLIS_PER_MINUTE } from '../../config/units';
+import { isDropout } from '../fixFilter/dropout';
 import { appendToTrack, buildChunkedTrack, EMPTY_TRACK } from '../track/chunkedTrack';
 import { shouldLogPoint } from '../track/loggingRules';
 import { createTrackPoint } from '../track/trackPoint';
@@ -6,7 +6,7 @@ import { createTrackPoint } from '../track/trackPoint';
 function appendFix({ track, flightState }, isRecording) {
   const previousPoint = track.livePoints.at(-1);
   const point = createTrackPoint(flightState.fix, flightState);
-  const isAfterGap = previousPoint && Math.abs(point.t - previousPoint.t) > MILLIS_PER_MINUTE;
+  const isAfterGap = previousPoint && isDropout(Math.abs(point.t - previousPoint.t));
   if (isAfterGap && !isRecording) {
     return appendToTrack(EMPTY_TRACK, point);
   }
@@ -32,10 +32,9 @@ export const TRACK_STEP = {
   getFailedValue: (track) => track,
 };
 
-/** From its first point on, a flight is timed by its fixes, whose clock can differ from the device's. */
+/** A flight starts at its first point and is timed by its fixes, whose clock can differ from the device's. */
 function calculateElapsedTime(flight, { now, fixTimeOffsetMillis }) {
-  const offsetMillis = flight.pointCount > 0 ? fixTimeOffsetMillis : 0;
-  return Math.max(0, now + offsetMillis - flight.startedAt);
+  return flight.pointCount > 0 ? Math.max(0, now + fixTimeOffsetMillis - flight.startedAt) : 0;
 }
 
 export const TRIP_STEP = {

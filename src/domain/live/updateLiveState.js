@@ -1,6 +1,7 @@
 import { AIRSPACE_STEP } from './airspaceStep';
 import { HIKE_STEP } from './hikeStep';
 import { HEADING_STEP, INSTRUMENT_STEP, SOARING_STEP, TERRAIN_STEP } from './instrumentSteps';
+import { LAUNCH_STEP } from './launchStep';
 import { NAVIGATION_STEP } from './navigationStep';
 import { PHASE_STEP } from './phaseStep';
 import { THERMAL_STEP } from './thermalStep';
@@ -19,6 +20,7 @@ const LIVE_STEPS = [
   TERRAIN_STEP,
   SOARING_STEP,
   PHASE_STEP,
+  LAUNCH_STEP,
   NAVIGATION_STEP,
   AIRSPACE_STEP,
   TRACK_STEP,

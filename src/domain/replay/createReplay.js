@@ -1,5 +1,6 @@
 import { cumsum, pairs } from 'd3-array';
 import { calculateMedian } from '../../utils/calculateMedian';
+import { isDropout } from '../fixFilter/dropout';
 import { calculateAngleDifference, normalizeBearing } from '../geo/angles';
 import { calculateDistance } from '../geo/sphere';
 import { INITIAL_FLIGHT_STATE } from '../instruments/flightState';
@@ -15,19 +16,16 @@ const TRAIL_CHUNK_COUNT = 4;
 // Consecutive chunks share one point.
 const CHUNK_STEP_COUNT = MAX_CHUNK_POINT_COUNT - 1;
 
-// An interval is a gap in the recording if it exceeds both this time and this many usual intervals.
-const MIN_GAP_MILLIS = 30_000;
-const MIN_GAP_INTERVAL_COUNT = 3;
 const NEIGHBOR_COUNT = 10;
 
 function isGapAfter(points, index) {
   const intervalMillis = points[index + 1].t - points[index].t;
-  if (intervalMillis <= MIN_GAP_MILLIS) {
+  if (!isDropout(intervalMillis)) {
     return false;
   }
   const neighbors = points.slice(Math.max(0, index - NEIGHBOR_COUNT), index + NEIGHBOR_COUNT);
   const usualMillis = calculateMedian(pairs(neighbors, (from, to) => to.t - from.t));
-  return intervalMillis > MIN_GAP_INTERVAL_COUNT * usualMillis;
+  return isDropout(intervalMillis, usualMillis);
 }
 
 function listRunningMaxSpeeds(points) {

@@ -1,8 +1,5 @@
-import { MILLIS_PER_SECOND } from '../../config/units';
+import { ALTITUDE_RULE, calculateMaxStep } from '../fixFilter/jumpRules';
 import { calculateBarometricAltitude } from '../instruments/atmosphere';
-
-// A spiral dive reaches 20 m/s. A faster change is a sensor fault.
-const MAX_VERTICAL_SPEED_MS = 30;
 
 // A stored point does not name its barometer, so a change of barometer shows only as a step.
 const MAX_PRESSURE_EXCESS_M = 10;
@@ -20,7 +17,7 @@ export function updateContinuousHeight(previous, { fix, pressureHpa, pressureSou
   const current = { t: fix.t, gpsAltM: fix.gpsAltM, pressureAltM, pressureSource, heightM: 0 };
   if (previous !== null) {
     const changeM = calculateAltitudeChange(previous, current);
-    const maxChangeM = (MAX_VERTICAL_SPEED_MS * (current.t - previous.t)) / MILLIS_PER_SECOND;
+    const maxChangeM = calculateMaxStep(ALTITUDE_RULE, current.t - previous.t, 0);
     current.heightM = previous.heightM + (Math.abs(changeM) > maxChangeM ? 0 : changeM);
   }
   return current;

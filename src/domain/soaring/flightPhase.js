@@ -1,10 +1,11 @@
 import { extent } from 'd3-array';
-import { MILLIS_PER_MINUTE, MILLIS_PER_SECOND } from '../../config/units';
+import { MILLIS_PER_SECOND } from '../../config/units';
+import { isDropout } from '../fixFilter/dropout';
 import { calculateClimbRate } from './averageClimb';
 import { selectWindow } from './sampleHistory';
 
 // Nobody on foot sustains any of these speeds. The vertical ones detect a launch into strong wind.
-const MIN_FLYING_SPEED_MS = 4.5;
+export const MIN_FLYING_SPEED_MS = 4.5;
 const MIN_FLYING_CLIMB_MS = 0.6;
 const MIN_FLYING_SINK_MS = 0.85;
 const MOTION_WINDOW_MILLIS = 8000;
@@ -19,7 +20,6 @@ const LANDING_WINDOW_MILLIS = 30_000;
 
 // A dropout in flight can end at the height at which it began, but hardly at the same position.
 const MAX_LANDED_DISTANCE_M = 150;
-const MIN_DROPOUT_MILLIS = MILLIS_PER_MINUTE;
 
 /** `changedAt` is the time of the last takeoff or landing, which precedes its detection. */
 export const INITIAL_FLIGHT_PHASE = { isAirborne: false, changedAt: null, motionStartTime: null };
@@ -62,7 +62,9 @@ function findLandingTime(history) {
   const isSlow =
     last.t - first.t >= LANDING_WINDOW_MILLIS &&
     calculateMeanSpeed(first, last) < MAX_LANDED_SPEED_MS;
-  if (!isSlow) {
+  // A glider can circle back to the same position during a dropout, but it is then still moving.
+  const isMoving = first.speedMs >= MIN_FLYING_SPEED_MS && last.speedMs >= MIN_FLYING_SPEED_MS;
+  if (!isSlow || isMoving) {
     return null;
   }
   const [minHeightM = 0, maxHeightM = 0] = extent(samples, (sample) => sample.heightM);
@@ -73,6 +75,6 @@ function findLandingTime(history) {
     return null;
   }
   // After a landing during a dropout, the flight ends at its last known position.
-  const followsDropout = history[1].t - history[0].t >= MIN_DROPOUT_MILLIS;
+  const followsDropout = isDropout(history[1].t - history[0].t);
   return followsDropout ? history[0].t : first.t;
 }

@@ -1,10 +1,8 @@
+import { CLOCK_TOLERANCE_MILLIS } from '../fixFilter/clockStep';
 import { INITIAL_CIRCLING, updateCircling } from './circling';
 import { updateContinuousHeight } from './continuousHeight';
 import { INITIAL_FLIGHT_PHASE, updateFlightPhase } from './flightPhase';
 import { appendSample } from './sampleHistory';
-
-// Two location streams overlap when a recording starts. A longer step back is another timeline.
-const MAX_OVERLAP_MILLIS = 5000;
 
 /** The recent samples, and whether they show flight and circling. */
 export const INITIAL_MOTION = {
@@ -18,7 +16,7 @@ export const INITIAL_MOTION = {
 /** `reading` is `{ fix, varioMs, pressureHpa, pressureSource }`, as in the flight state. */
 export function updateMotion(motion, reading) {
   const elapsedMillis = reading.fix.t - (motion.history.at(-1)?.t ?? -Infinity);
-  if (elapsedMillis < -MAX_OVERLAP_MILLIS) {
+  if (elapsedMillis < -CLOCK_TOLERANCE_MILLIS) {
     return applyReading(INITIAL_MOTION, reading);
   }
   return elapsedMillis > 0 ? applyReading(motion, reading) : motion;

@@ -13,6 +13,8 @@ export default {
   stopTitle: 'Save this flight?',
   stopMessage: 'Recording continues until you press Save.',
   keepRecording: 'Keep recording',
+  finishTitle: 'Finish this flight?',
+  finishMessage: 'It is saved as it is, and cannot be resumed.',
   saved: 'Flight saved',
   discarded: 'There was no GPS position to save.',
   notices: {
@@ -44,6 +46,18 @@ export default {
     lostWhileRecording: {
       title: 'GPS signal lost',
       message: 'Recording continues when it returns.',
+    },
+    positionFault: {
+      title: 'GPS position is wrong',
+      message: 'It jumped. The arrow shows your last good position.',
+    },
+    altitudeFault: {
+      title: 'GPS altitude is wrong',
+      message: 'Altitude comes from the barometer for now.',
+    },
+    batteryWarning: {
+      title: 'Recording drains the battery',
+      message: 'GPS stays on until you press Stop.',
     },
     storageFull: {
       title: 'Storage is full',

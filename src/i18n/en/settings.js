@@ -31,6 +31,8 @@ export default {
   autorotate: 'Rotate map with course',
   thermalZoom: 'Zoom in on thermals',
   thermalZoomHint: 'North up while you circle',
+  recordOnTakeoff: 'Record on takeoff',
+  recordOnTakeoffHint: 'While Ridgewing is on screen',
   keepScreenOn: 'Keep screen on',
   sunlightMeters: 'Sunlight meters',
   sunlightMetersHint: 'Black on white',

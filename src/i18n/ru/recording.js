@@ -13,6 +13,8 @@ export default {
   stopTitle: 'Сохранить полёт?',
   stopMessage: 'Запись идёт, пока вы не нажмёте «Сохранить».',
   keepRecording: 'Продолжить запись',
+  finishTitle: 'Завершить полёт?',
+  finishMessage: 'Он сохранится как есть, и продолжить его будет нельзя.',
   saved: 'Полёт сохранён',
   discarded: 'Сохранять нечего: не было ни одной точки GPS.',
   notices: {
@@ -41,6 +43,15 @@ export default {
     lostWhileRecording: {
       title: 'Сигнал GPS потерян',
       message: 'Запись продолжится, когда он вернётся.',
+    },
+    positionFault: {
+      title: 'Позиция GPS неверна',
+      message: 'Стрелка стоит в последней верной точке.',
+    },
+    altitudeFault: { title: 'Высота GPS неверна', message: 'Пока высота идёт по барометру.' },
+    batteryWarning: {
+      title: 'Запись разряжает батарею',
+      message: 'GPS работает, пока вы не нажмёте «Стоп».',
     },
     storageFull: {
       title: 'Память заполнена',

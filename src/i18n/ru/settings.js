@@ -35,6 +35,8 @@ export default {
   autorotate: 'Карта по курсу',
   thermalZoom: 'Приближать в потоке',
   thermalZoomHint: 'В спирали север сверху',
+  recordOnTakeoff: 'Запись при взлёте',
+  recordOnTakeoffHint: 'Пока Ridgewing на экране',
   keepScreenOn: 'Не гасить экран',
   sunlightMeters: 'Светлые приборы',
   sunlightMetersHint: 'Для яркого солнца',

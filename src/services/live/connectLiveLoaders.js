@@ -1,3 +1,4 @@
+import { selectPlausiblePoints } from '../../domain/fixFilter/plausiblePoints';
 import { listGridPositions, padBbox } from '../../domain/geo/bbox';
 
 // Tiles this close to the pilot are decoded ahead, so the value has no gap at a tile's edge.
@@ -26,7 +27,7 @@ export function connectLiveLoaders({
   }
 
   async function loadStoredTrack({ id, startedAt }) {
-    const points = await flightRepository.listTrackPoints(id);
+    const points = selectPlausiblePoints(await flightRepository.listTrackPoints(id));
     if (recorder.store.getState().flight?.id === id) {
       live.addSample({ type: 'storedTrack', points, startedAt });
     }

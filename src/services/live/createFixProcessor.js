@@ -1,82 +1,63 @@
 import { createStore } from 'zustand/vanilla';
-import { advanceFixTimeline, createFixTimeline } from '../../domain/track/fixTimeline';
-import { isFixAccurate, sortByTime } from '../../domain/track/loggingRules';
-import { createTimestampFilter, filterTimestamps } from '../../domain/track/timestampFilter';
+import {
+  filterFixes,
+  INITIAL_FIX_FILTER,
+  restoreFixFilter,
+} from '../../domain/fixFilter/fixFilter';
 import { createTrackPoint } from '../../domain/track/trackPoint';
 
-function getLastDelivery(flight) {
-  if (!flight?.lastPointJson) {
-    return null;
-  }
-  return { t: JSON.parse(flight.lastPointJson).t, receivedAt: flight.lastFixAt };
-}
-
 /**
- * Takes fixes from the watcher and the task to the instruments and the recorder.
- * Its store says whether the clock of the fixes has jumped during the current recording.
+ * Takes fixes from the watcher and the task through the fix filter to the pipeline and the recorder.
+ * Its store says whether the device clock has jumped during the current recording, and whether the
+ * newest position is implausible.
  */
 export function createFixProcessor({ platform, messages, live, recorder, startHeadlessServices }) {
   const { clock } = platform;
-  const store = createStore(() => ({ hasClockJumped: false }));
-  let timestampFilter = createTimestampFilter();
-  let timeline = createFixTimeline();
-  let instrumentTime = -Infinity;
+  const store = createStore(() => ({ hasClockJumped: false, isPositionImplausible: false }));
+  let filter = INITIAL_FIX_FILTER;
   let recordingStartedAt = null;
 
-  function selectUsableFixes(batch) {
-    const now = clock.getTime();
-    const accurateFixes = sortByTime(batch.filter(isFixAccurate));
-    const { filter, fixes } = filterTimestamps(timestampFilter, accurateFixes, {
-      now,
-      // A late batch can be from any part of the recording.
-      maxAgeMillis: Math.max(0, now - (recordingStartedAt ?? now)),
-    });
-    timestampFilter = filter;
-    return fixes;
-  }
-
-  function correctTimes(fixes) {
-    const hadClockJumped = timeline.hasClockJumped;
-    timeline = advanceFixTimeline(timeline, fixes, {
-      now: clock.getTime(),
-      monotonicTime: clock.getMonotonicTime(),
-      skewMillis: timestampFilter.skewMillis,
-    });
-    if (timeline.hasClockJumped && !hadClockJumped && recorder.store.getState().flight !== null) {
-      store.setState({ hasClockJumped: true });
+  /** Returns the point to record. Only a plausible fix moves the instruments, but each is recorded. */
+  function applyResult({ fix, status }, deviceTimeOffsetMillis, stream) {
+    const { isMock } = fix;
+    if (status !== 'plausible') {
+      return Object.assign(createTrackPoint(fix), { isMock, isExcluded: true });
     }
-    return fixes.map((fix) => ({ ...fix, t: fix.t + timeline.offsetMillis }));
-  }
-
-  /** Returns the track point of `fix`. A late fix is stored, but does not move the instruments. */
-  function applyFix(fix, receivedAt, stream) {
-    if (fix.t <= instrumentTime) {
-      return createTrackPoint(fix);
-    }
-    instrumentTime = fix.t;
-    const { flightState } = live.addSample({ type: 'fix', t: receivedAt, fix, stream });
-    // flightState.fix can have a derived speed, with which a position jump would set the maximum.
-    return createTrackPoint(fix, flightState);
+    const t = fix.t + deviceTimeOffsetMillis;
+    const { flightState } = live.addSample({ type: 'fix', t, fix, stream });
+    // flightState.fix can have a derived speed and a corrected altitude, which are not recorded.
+    const plausibleAltM = flightState.fix?.gpsAltM;
+    return Object.assign(createTrackPoint(fix, flightState), { isMock, plausibleAltM });
   }
 
   function processFixes(batch, stream) {
-    const usableFixes = selectUsableFixes(batch);
-    if (usableFixes.length === 0) {
-      return [];
+    const now = clock.getTime();
+    const monotonicTime = clock.getMonotonicTime();
+    const outcome = filterFixes(filter, batch, { now, monotonicTime, recordingStartedAt });
+    filter = outcome.filter;
+    if (outcome.hasDeviceClockStepped && recordingStartedAt !== null) {
+      store.setState({ hasClockJumped: true });
     }
-    const fixes = correctTimes(usableFixes);
-    // GPS time and device time can differ, so a fix's age counts from the newest fix of its batch.
-    const deviceTimeOffset = clock.getTime() - fixes.at(-1).t;
-    return fixes.map((fix) => applyFix(fix, fix.t + deviceTimeOffset, stream));
+    if (filter.position.isPlausible === store.getState().isPositionImplausible) {
+      store.setState({ isPositionImplausible: !filter.position.isPlausible });
+    }
+    // GPS time and device time can differ, so a fix's age counts from the newest fix.
+    const deviceTimeOffsetMillis = now - filter.clock.last?.time;
+    return outcome.results.map((result) => applyResult(result, deviceTimeOffsetMillis, stream));
   }
 
-  // Each recording has its own timeline, which continues after its stored points.
+  /** A stored flight continues after its own points, unless newer fixes have arrived since. */
+  function selectFilter(flight) {
+    const storedFilter = restoreFixFilter(flight);
+    const getLastTime = ({ clock: { last } }) => last?.time ?? -Infinity;
+    return getLastTime(storedFilter) > getLastTime(filter) ? storedFilter : filter;
+  }
+
   recorder.store.subscribe(({ flight }, previous) => {
     if (flight?.id !== previous.flight?.id) {
-      const lastDelivery = getLastDelivery(flight);
-      timestampFilter = createTimestampFilter(lastDelivery);
-      timeline = createFixTimeline(lastDelivery?.t);
-      instrumentTime = lastDelivery?.t ?? -Infinity;
+      // A correction of the clock ends with its recording.
+      filter =
+        flight === null ? { ...filter, clock: INITIAL_FIX_FILTER.clock } : selectFilter(flight);
       // startedAt becomes the time of the first point, which can be ahead of the device clock.
       recordingStartedAt = flight && Math.min(flight.startedAt, flight.lastFixAt);
       store.setState({ hasClockJumped: false });
@@ -88,7 +69,10 @@ export function createFixProcessor({ platform, messages, live, recorder, startHe
     dismissClockJump: () => store.setState({ hasClockJumped: false }),
 
     handleWatcherFix(fix) {
-      processFixes([fix], 'watcher');
+      // The watcher stops a moment after the task has started.
+      if (recordingStartedAt === null) {
+        recorder.bufferPoints(processFixes([fix], 'watcher'));
+      }
     },
 
     /** The location task's callback. It awaits the write, because Android stops timers afterwards. */
@@ -98,7 +82,8 @@ export function createFixProcessor({ platform, messages, live, recorder, startHe
         // After a failure, appendPoints keeps the points and loads the flight again.
         await recorder.loadHeadlessFlight().catch(messages.showError);
       }
-      await recorder.appendPoints(processFixes(fixes, 'task'));
+      const points = processFixes(fixes, 'task');
+      await recorder.appendPoints(points, filter);
     },
   };
 }

@@ -4,6 +4,8 @@ import { MILLIS_PER_MINUTE, MILLIS_PER_SECOND } from '../../config/units';
 
 // A receiver under open sky has a fix well within this time.
 const SEARCH_TIMEOUT_MILLIS = 2 * MILLIS_PER_MINUTE;
+// After a return to the foreground the receiver starts again, or a deferred batch is still due.
+const REACQUISITION_MILLIS = 10_000;
 const ACCESS_CHECK_INTERVAL_MILLIS = 5000;
 
 /**
@@ -20,6 +22,7 @@ export function createSensorInput(dependencies) {
   let stopWatcher = null;
   let isBarometerStarted = false;
   let searchStartedAt = clock.getMonotonicTime();
+  let reacquisitionEndTime = -Infinity;
 
   function hasLocationAccess() {
     return locationAccess.store.getState().problem === null;
@@ -57,8 +60,11 @@ export function createSensorInput(dependencies) {
   }
 
   function getSignal({ fix, lastFix }) {
+    if (fix !== null) {
+      return 'fixed';
+    }
     if (lastFix !== null) {
-      return fix === null ? 'lost' : 'fixed';
+      return clock.getMonotonicTime() < reacquisitionEndTime ? 'searching' : 'lost';
     }
     const hasTimedOut = clock.getMonotonicTime() - searchStartedAt > SEARCH_TIMEOUT_MILLIS;
     return hasTimedOut ? 'timedOut' : 'searching';
@@ -82,7 +88,12 @@ export function createSensorInput(dependencies) {
     }
   }
 
+  function checkAccessAtFix() {
+    return hasLocationAccess() ? null : locationAccess.refreshAccess();
+  }
+
   async function handleAppStateChange(isActive) {
+    reacquisitionEndTime = isActive ? clock.getMonotonicTime() + REACQUISITION_MILLIS : Infinity;
     if (isActive) {
       expireReadings();
       await locationAccess.refreshAccess().catch(messages.showError);
@@ -93,6 +104,7 @@ export function createSensorInput(dependencies) {
   async function startService() {
     await locationAccess.refreshAccess().catch(messages.showError);
     live.store.subscribe(updateSignal);
+    live.addEventListener('fix', checkAccessAtFix);
     settings.store.subscribe(startBarometer);
     appState.addListener(handleAppStateChange);
     locationAccess.store.subscribe(({ problem }, previous) => {

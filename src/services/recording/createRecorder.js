@@ -1,14 +1,15 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { MILLIS_PER_HOUR } from '../../config/units';
-import { isStorageFullError } from '../../utils/isStorageFullError';
+import { getEndTime } from '../../domain/logbook/flightTimes';
+import { canResumeFlight, shouldResumeFlight } from '../../domain/track/resumeRules';
+import { EMPTY_SUMMARY } from '../../domain/track/trackSummary';
+import { createFlightWriter } from './createFlightWriter';
 import { createLocationTask } from './createLocationTask';
+import { createPointBuffer } from './createPointBuffer';
 
 const MAX_CONTINUATION_GAP_MILLIS = 30_000;
 const MAX_HEADLESS_GAP_MILLIS = MILLIS_PER_HOUR;
-
-// Every fix retries a failed write, so its cost must not grow with the number of pending points.
-const MAX_POINTS_PER_WRITE = 60;
 
 /**
  * The flight recorder. Its store holds the `flight` being recorded, the newest `interruptedFlight`,
@@ -20,26 +21,12 @@ export function createRecorder(dependencies) {
   const { clock } = platform;
   const locationTask = createLocationTask(dependencies);
   const store = createStore(() => ({ flight: null, interruptedFlight: null, writeFailure: null }));
+  const writer = createFlightWriter({ platform, store, recordingRepository });
+  const pointBuffer = createPointBuffer();
 
   // Task callbacks overlap each other and the user's actions, so every operation is queued.
   const enqueueTask = pLimit(1);
-  let pendingPoints = [];
   let isRecovered = false;
-
-  async function writePendingPoints(flightId) {
-    try {
-      // Without any point it still runs once, to store lastFixAt.
-      do {
-        const points = pendingPoints.slice(0, MAX_POINTS_PER_WRITE);
-        const flight = await recordingRepository.appendPoints(flightId, points, clock.getTime());
-        pendingPoints.splice(0, points.length);
-        store.setState({ flight, writeFailure: null });
-      } while (pendingPoints.length > 0);
-    } catch (error) {
-      store.setState({ writeFailure: isStorageFullError(error) ? 'storageFull' : 'writeFailed' });
-      throw error;
-    }
-  }
 
   async function loadHeadlessFlight() {
     // While writes fail, lastFixAt is outdated although fixes keep arriving.
@@ -53,17 +40,17 @@ export function createRecorder(dependencies) {
     store.setState({ flight: isRecent ? flight : null });
   }
 
-  async function appendPoints(points) {
-    pendingPoints.push(...points);
+  async function appendPoints(points, fixFilter = null) {
+    writer.addPoints(points, fixFilter);
     await loadHeadlessFlight();
     const { flight } = store.getState();
     if (flight === null) {
-      pendingPoints = [];
+      writer.discardPending();
       await locationTask.stopTask();
       return;
     }
     // A failure is in the store, and the next batch retries the pending points.
-    await writePendingPoints(flight.id).catch(() => {});
+    await writer.writePending(flight);
   }
 
   async function refreshInterruptedFlight() {
@@ -78,16 +65,9 @@ export function createRecorder(dependencies) {
     });
   }
 
-  async function interruptStoredRecording() {
-    const flight = await recordingRepository.findLatestFlight('recording');
-    if (flight !== null) {
-      await recordingRepository.closeFlight(flight.id, { state: 'interrupted' });
-    }
-  }
-
   async function isStillRunning(flight) {
     // While writes fail, the stored lastFixAt is outdated, and an interruption would drop the points.
-    if (pendingPoints.length > 0) {
+    if (writer.hasPendingPoints()) {
       return true;
     }
     const hasRecentFix = clock.getTime() - flight.lastFixAt < MAX_CONTINUATION_GAP_MILLIS;
@@ -104,57 +84,70 @@ export function createRecorder(dependencies) {
     } else {
       store.setState({ flight: null, writeFailure: null });
       await locationTask.stopTask();
-      // A full disk must not keep the app from starting.
-      await interruptStoredRecording().catch(messages.showError);
+      if (flight !== null) {
+        // A full disk must not keep the app from starting.
+        await recordingRepository.interruptRecording().catch(messages.showError);
+      }
     }
     await refreshInterruptedFlight();
     isRecovered = true;
   }
 
-  /** Starts the task before `openFlight` writes, so that a refused start leaves no flight behind. */
-  async function beginRecording(transport, openFlight) {
+  /** Starts the task before it writes, so that a refused start leaves no flight behind. */
+  async function beginRecording(flight, fromTime) {
     if (store.getState().flight === null) {
-      await interruptStoredRecording();
-      await locationTask.startTask(transport);
-      const flight = await openFlight().catch(async (error) => {
-        await locationTask.stopTask();
-        throw error;
-      });
-      store.setState({ flight });
+      await locationTask.startTask(flight.transport);
+      await writer.openFlight(flight, pointBuffer.takePoints(fromTime));
       await refreshInterruptedFlight();
     }
     return store.getState().flight.id;
   }
 
-  function startRecording() {
+  function continueRecording(flight) {
+    return beginRecording(flight, getEndTime(flight) + 1);
+  }
+
+  function startRecording({ fromTime = Infinity } = {}) {
     const { transport } = settings.store.getState();
-    const startedAt = clock.getTime();
-    const name = settings.getFormatter().formatDateTime(startedAt);
-    return beginRecording(transport, () =>
-      recordingRepository.createFlight({ id: platform.createUuid(), name, transport, startedAt }),
-    );
+    const { interruptedFlight } = store.getState();
+    const now = clock.getTime();
+    if (interruptedFlight !== null && shouldResumeFlight(interruptedFlight, { now, transport })) {
+      return continueRecording(interruptedFlight);
+    }
+    const name = settings.getFormatter().formatDateTime(now);
+    const flight = { id: platform.createUuid(), name, transport, startedAt: now, lastFixAt: now };
+    return beginRecording({ ...flight, ...EMPTY_SUMMARY }, fromTime);
   }
 
   async function resumeFlight(flightId) {
     const flight = await flightRepository.getFlight(flightId);
     // A gloved finger can press Finish and Resume together.
-    if (flight !== null && flight.state !== 'finished') {
-      await beginRecording(flight.transport, () =>
-        recordingRepository.reopenFlight(flightId, clock.getTime()),
-      );
+    if (flight !== null && canResumeFlight(flight, clock.getTime())) {
+      await continueRecording(flight);
     }
   }
 
+  async function endRecording() {
+    writer.discardPending();
+    store.setState({ flight: null, writeFailure: null });
+    await locationTask.stopTask();
+  }
+
   async function finishFlight(flightId, name) {
-    const isRecording = store.getState().flight?.id === flightId;
-    if (isRecording) {
-      await writePendingPoints(flightId);
+    const { flight: recordingFlight } = store.getState();
+    const isRecording = recordingFlight?.id === flightId;
+    if (isRecording && writer.isOpeningPending() && recordingFlight.pointCount === 0) {
+      await endRecording();
+      return null;
+    }
+    const writeError = isRecording ? await writer.writePending(recordingFlight) : null;
+    if (writeError !== null) {
+      throw writeError;
     }
     const changes = name ? { state: 'finished', name } : { state: 'finished' };
     const flight = await recordingRepository.closeFlight(flightId, changes);
     if (isRecording) {
-      store.setState({ flight: null });
-      await locationTask.stopTask();
+      await endRecording();
     }
     if (flight.pointCount === 0) {
       await flightRepository.deleteFlight(flightId);
@@ -186,15 +179,20 @@ export function createRecorder(dependencies) {
     store,
     /** Loads the flight that a task without the UI appends to. Does nothing after recoverFlight. */
     loadHeadlessFlight: () => enqueueTask(loadHeadlessFlight),
-    /** Resolves when the points are committed, or queued after a write failure. */
-    appendPoints: (points) => enqueueTask(appendPoints, points),
+    /** Resolves when the points and the fix filter are committed, or queued after a write failure. */
+    appendPoints: (points, fixFilter) => enqueueTask(appendPoints, points, fixFilter),
+    /** Holds points that were measured without a recording, for one that starts soon. */
+    bufferPoints: pointBuffer.addPoints,
     /**
      * Decides whether a stored recording continues or was interrupted. It waits for the user to open
      * the app, because iOS also mounts the UI when it relaunches the app in the background.
      */
     recoverFlight: () => enqueueInForeground(recoverFlight),
-    /** Resolves with the id of the new flight. */
-    startRecording: () => enqueueInForeground(startRecording),
+    /**
+     * Resumes a flight that was just interrupted, or starts one with the buffered points from
+     * `options.fromTime` on. Resolves with the flight's id.
+     */
+    startRecording: (options) => enqueueInForeground(startRecording, options),
     resumeFlight: (flightId) => enqueueInForeground(resumeFlight, flightId),
     /**
      * Ends a recording or interrupted flight and resolves with its id, or with null if it had no

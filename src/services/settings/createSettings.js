@@ -37,6 +37,7 @@ export function createSettings({ platform, messages }) {
         sunlightMeters: defineFlag(false),
         thermalZoom: defineFlag(true),
         thermalMap: defineFlag(false),
+        recordOnTakeoff: defineFlag(true),
         riskAccepted: defineFlag(false),
         batteryWarningAccepted: defineFlag(false),
         gestureHintDismissed: defineFlag(false),

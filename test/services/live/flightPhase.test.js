@@ -15,11 +15,11 @@ function getPrompt({ flightPhase }) {
   return flightPhase.store.getState().prompt;
 }
 
-describe('a takeoff without a recording', () => {
+describe('a takeoff with automatic recording off', () => {
   let services;
 
   beforeEach(async () => {
-    services = await createTestServices();
+    services = await createTestServices({ settings: { recordOnTakeoff: false } });
   });
 
   test('shows the reminder', async () => {

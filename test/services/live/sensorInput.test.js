@@ -51,3 +51,41 @@ test('the search times out after two minutes without any fix', async () => {
 
   expect(sensorInput.store.getState().signal).toBe('timedOut');
 });
+
+describe('on return from another app', () => {
+  async function returnAfterOneMinute() {
+    const services = await createTestServices();
+    const { appState, clock, location } = services.platform;
+    await location.emitFix(createFix());
+    await appState.setActive(false);
+    clock.advanceTime(60_000);
+    await appState.setActive(true);
+    return services;
+  }
+
+  test('the signal is being searched, not lost', async () => {
+    const { sensorInput } = await returnAfterOneMinute();
+
+    expect(sensorInput.store.getState().signal).toBe('searching');
+  });
+
+  test('the signal is lost after 10 s without a fix', async () => {
+    const { platform, sensorInput } = await returnAfterOneMinute();
+
+    platform.clock.advanceTime(10_000);
+
+    expect(sensorInput.store.getState().signal).toBe('lost');
+  });
+});
+
+test('a fix clears the report that location services are off', async () => {
+  const { platform, locationAccess, recorder } = await createTestServices();
+  await recorder.startRecording();
+  platform.location.setAccess({ areServicesEnabled: false });
+  await locationAccess.refreshAccess();
+  platform.location.setAccess({ areServicesEnabled: true });
+
+  await platform.location.emitFix(createFix());
+
+  expect(locationAccess.store.getState().problem).toBeNull();
+});

@@ -72,14 +72,64 @@ describe('a full disk', () => {
     expect(recorder.store.getState().flight.id).toBe(flightId);
   });
 
-  test('leaves no task running when Record fails', async () => {
-    const { platform, recorder } = await createTestServices();
-    platform.disk.setFull(true);
+  test('is logged once', async () => {
+    const { platform } = await recordOntoFullDisk();
 
-    await expect(recorder.startRecording()).rejects.toThrow('disk is full');
-
-    expect(await platform.location.isTaskRegistered()).toBe(false);
+    expect(platform.logger.getErrors()).toHaveLength(1);
   });
+});
+
+describe('Record on a full disk', () => {
+  async function startOnFullDisk(timesS) {
+    const services = await createTestServices();
+    services.platform.disk.setFull(true);
+    const flightId = await services.recorder.startRecording();
+    await emitFixesAt(services, timesS);
+    return { ...services, flightId };
+  }
+
+  test('reports the cause at once', async () => {
+    const { recorder } = await startOnFullDisk([]);
+
+    expect(recorder.store.getState().writeFailure).toBe('storageFull');
+  });
+
+  test('runs the flight timer', async () => {
+    const { live } = await startOnFullDisk([5, 6, 7]);
+
+    expect(live.store.getState().trip.durationMillis).toBe(2000);
+  });
+
+  test('stores every point once there is space', async () => {
+    const services = await startOnFullDisk([0, 1]);
+    services.platform.disk.setFull(false);
+
+    await emitFixesAt(services, [2]);
+
+    expect(await listStoredTimes(services, services.flightId)).toEqual([0, 1, 2]);
+  });
+
+  test('can be stopped before the first fix', async () => {
+    const { recorder, flightId } = await startOnFullDisk([]);
+
+    await recorder.finishFlight(flightId);
+
+    expect(recorder.store.getState()).toMatchObject({ flight: null, writeFailure: null });
+  });
+});
+
+test('Resume on a full disk stores every point once there is space', async () => {
+  const killed = await startTestRecording();
+  await emitFixesAt(killed, [0]);
+  killed.platform.disk.setFull(true);
+  const services = await restartApp(killed);
+  await services.recorder.resumeFlight(killed.flightId);
+  await emitFixesAt(services, [60, 61]);
+  services.platform.disk.setFull(false);
+
+  await services.recorder.finishFlight(killed.flightId);
+
+  expect(await listStoredTimes(services, killed.flightId)).toEqual([0, 60, 61]);
 });
 
 describe('a permission revoked in flight', () => {

@@ -69,12 +69,42 @@ describe('after a kill', () => {
     expect(recorder.store.getState().flight).toBeNull();
   });
 
-  test('a new recording leaves the interrupted flight as it was', async () => {
+  test('Record resumes the flight within 30 minutes', async () => {
     const killed = await recordThreeSeconds();
+    killed.platform.clock.advanceTime(30 * 60_000);
+    const { recorder } = await restartApp(killed);
+
+    expect(await recorder.startRecording()).toBe(killed.flightId);
+  });
+
+  test('Record with another transport starts a new flight', async () => {
+    const killed = await recordThreeSeconds();
+    const { recorder, settings } = await restartApp(killed);
+    await settings.updateSettings({ transport: 'car' });
+
+    expect(await recorder.startRecording()).not.toBe(killed.flightId);
+  });
+
+  test.each([
+    [180, true],
+    [181, false],
+  ])('Resume after %d minutes records: %s', async (minuteCount, isRecording) => {
+    const killed = await recordThreeSeconds();
+    killed.platform.clock.advanceTime(minuteCount * 60_000);
+    const { recorder } = await restartApp(killed);
+
+    await recorder.resumeFlight(killed.flightId);
+
+    expect(recorder.store.getState().flight !== null).toBe(isRecording);
+  });
+
+  test('Record after 31 minutes leaves the interrupted flight as it was', async () => {
+    const killed = await recordThreeSeconds();
+    killed.platform.clock.advanceTime(31 * 60_000);
     const services = await restartApp(killed);
 
     const flightId = await services.recorder.startRecording();
-    await emitFixesAt(services, [90, 91]);
+    await emitFixesAt(services, [1900, 1901]);
     await services.recorder.finishFlight(flightId);
 
     expect(services.recorder.store.getState().interruptedFlight).toMatchObject({

@@ -153,3 +153,11 @@ describe.each([
     expect((await listStoredTimes(services, killed.flightId)).at(-1)).toBe(604);
   });
 });
+
+test('the flight timer waits for the first fix', async () => {
+  const { platform, live } = await startTestRecording();
+
+  platform.clock.advanceTime(5 * MINUTE_MILLIS);
+
+  expect(live.store.getState().trip.durationMillis).toBe(0);
+});

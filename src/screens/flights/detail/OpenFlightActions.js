@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
+import FinishFlightDialog from '../../../components/FinishFlightDialog';
 import { useServices } from '../../../context/ServicesContext';
-import { useCanRecord, useFinishFlight, useIsRecording } from '../../../hooks/useRecording';
+import { useCanRecord, useIsRecording, useIsResumable } from '../../../hooks/useRecording';
 import { useTranslator } from '../../../hooks/useSettings';
 
 function useOpenFly() {
@@ -16,33 +18,34 @@ export function RecordingActions() {
   return <Button label={t('flights.list.goToFly')} onPress={useOpenFly()} />;
 }
 
-/** Resume is offered only when it can work: with GPS, and while no other flight is being recorded. */
+/** Resume is offered only when it can work: with GPS, within 3 hours, and without another recording. */
 export function InterruptedActions({ flight }) {
   const t = useTranslator();
   const { recorder } = useServices();
-  const finishFlight = useFinishFlight();
+  const [isFinishing, setIsFinishing] = useState(false);
+  const isResumable = useIsResumable(flight);
   const canRecord = useCanRecord();
   const isRecording = useIsRecording();
   const resuming = useMutation({
     mutationFn: () => recorder.resumeFlight(flight.id),
     onSuccess: useOpenFly(),
   });
-  const finishing = useMutation({ mutationFn: () => finishFlight(flight.id) });
   return (
-    <ButtonRow>
-      {canRecord && !isRecording && (
-        <Button
-          variant="secondary"
-          label={t('recording.resume')}
-          isBusy={resuming.isPending}
-          onPress={() => resuming.mutate()}
-        />
+    <>
+      <ButtonRow>
+        {isResumable && canRecord && !isRecording && (
+          <Button
+            variant="secondary"
+            label={t('recording.resume')}
+            isBusy={resuming.isPending}
+            onPress={() => resuming.mutate()}
+          />
+        )}
+        <Button label={t('recording.finish')} onPress={() => setIsFinishing(true)} />
+      </ButtonRow>
+      {isFinishing && (
+        <FinishFlightDialog flightId={flight.id} onClose={() => setIsFinishing(false)} />
       )}
-      <Button
-        label={t('recording.finish')}
-        isBusy={finishing.isPending}
-        onPress={() => finishing.mutate()}
-      />
-    </ButtonRow>
+    </>
   );
 }

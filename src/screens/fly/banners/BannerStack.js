@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import AirspaceBanner from '../../../components/airspace/AirspaceBanner';
 import AppPressable from '../../../components/AppPressable';
+import FinishFlightDialog from '../../../components/FinishFlightDialog';
 import Icon from '../../../components/Icon';
 import BottomSheet from '../../../components/overlays/BottomSheet';
 import PartBoundary from '../../../components/PartBoundary';
@@ -32,7 +33,12 @@ function selectWarningKey({ airspace }) {
 export default function BannerStack({ rect, mode }) {
   const { requestRecording, batteryDialog } = useRecordingStart();
   const { requestStop, nameDialog } = useRecordingStop();
-  const notices = useNotices({ requestRecording, requestStop });
+  const [finishingFlightId, setFinishingFlightId] = useState(null);
+  const notices = useNotices({
+    requestRecording,
+    requestStop,
+    requestFinish: setFinishingFlightId,
+  });
   const warningKey = useReadings(selectWarningKey);
   const hasWarning = useIsFocused() && warningKey !== null;
   const isHintDismissed = useSetting('gestureHintDismissed');
@@ -69,6 +75,12 @@ export default function BannerStack({ rect, mode }) {
       {hasWarning ? <Portal key={warningKey}>{stack}</Portal> : stack}
       {batteryDialog}
       {nameDialog}
+      {finishingFlightId && (
+        <FinishFlightDialog
+          flightId={finishingFlightId}
+          onClose={() => setFinishingFlightId(null)}
+        />
+      )}
     </>
   );
 }

@@ -4,27 +4,40 @@ import AppDialog from '../../../components/overlays/AppDialog';
 import { useServices } from '../../../context/ServicesContext';
 import { useSetting, useTranslator } from '../../../hooks/useSettings';
 
-/** Returns `requestRecording`, and the batteryDialog that it opens before the first recording. */
+/**
+ * Returns `requestRecording`, and the batteryDialog that it opens before the first recording. In the air
+ * it opens nothing, and the warning is a banner.
+ */
 export function useRecordingStart() {
   const t = useTranslator();
-  const { locationAccess, recorder, settings } = useServices();
+  const { flightPhase, live, locationAccess, settings } = useServices();
   const isWarningAccepted = useSetting('batteryWarningAccepted');
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   const recordingStart = useMutation({
-    async mutationFn() {
+    async mutationFn({ acceptsWarning }) {
       setIsDialogOpen(false);
       // Recording does not need "Always", so it starts before that prompt and whatever its answer.
-      await recorder.startRecording();
-      if (!isWarningAccepted) {
-        await settings.updateSettings({ batteryWarningAccepted: true });
+      await Promise.all([
+        flightPhase.startRecording(),
+        acceptsWarning && settings.updateSettings({ batteryWarningAccepted: true }),
+      ]);
+      if (acceptsWarning) {
         await locationAccess.requestBackgroundPermission();
       }
     },
   });
 
+  function requestRecording() {
+    if (isWarningAccepted || live.store.getState().phase.isInFlight) {
+      recordingStart.mutate({ acceptsWarning: false });
+    } else {
+      setIsDialogOpen(true);
+    }
+  }
+
   return {
-    requestRecording: () => (isWarningAccepted ? recordingStart.mutate() : setIsDialogOpen(true)),
+    requestRecording,
     batteryDialog: isDialogOpen && (
       <AppDialog
         icon="battery-half-outline"
@@ -37,7 +50,10 @@ export function useRecordingStart() {
             variant: 'secondary',
             onPress: () => setIsDialogOpen(false),
           },
-          { label: t('recording.startRecording'), onPress: () => recordingStart.mutate() },
+          {
+            label: t('recording.startRecording'),
+            onPress: () => recordingStart.mutate({ acceptsWarning: true }),
+          },
         ]}
       />
     ),

@@ -25,6 +25,13 @@ export default function SettingsScreen() {
         <SectionLabel>{t('settings.sections.travel')}</SectionLabel>
         <Card>
           <TransportRow />
+          {isAir && (
+            <FlagSetting
+              name="recordOnTakeoff"
+              icon="radio-button-on-outline"
+              subtitle={t('settings.recordOnTakeoffHint')}
+            />
+          )}
           <View className="gap-3 p-3.5">
             <ChoiceSetting name="units" choices={Object.keys(UNIT_SYSTEMS)} />
             <ChoiceSetting name="compass" choices={['magnetic', 'true', 'gps']} />

@@ -1,0 +1,44 @@
+import { MILLIS_PER_MINUTE } from '../../config/units';
+import { isFreeFlight } from '../soaring/freeFlight';
+import { selectHeightAboveGround } from './instrumentSteps';
+
+const CONFIRMATION_TIMEOUT_MILLIS = MILLIS_PER_MINUTE;
+
+const NO_LAUNCH = { status: 'none', startTime: null };
+
+const EVENTS_BY_STATUS = {
+  confirmed: [{ type: 'launchConfirmed' }],
+  doubtful: [{ type: 'launchDoubtful' }],
+};
+
+function selectStatus(state, startTime) {
+  const { isAirborne, motion } = state.soaring;
+  if (isAirborne && isFreeFlight(motion, selectHeightAboveGround(state))) {
+    return 'confirmed';
+  }
+  return state.flightState.fix.t - startTime < CONFIRMATION_TIMEOUT_MILLIS ? 'pending' : 'doubtful';
+}
+
+/**
+ * Tells a launch from a ride in a car or cable car, which the flight phase takes for a takeoff too.
+ * From a takeoff at startTime, `status` is 'pending', and 'doubtful' after a minute, until it is
+ * 'confirmed'.
+ */
+export const LAUNCH_STEP = {
+  key: 'launch',
+  initialValue: NO_LAUNCH,
+  update(state, sample) {
+    const { launch } = state;
+    if (!state.phase.isInFlight) {
+      return NO_LAUNCH;
+    }
+    if (sample.type !== 'fix' || launch.status === 'confirmed') {
+      return launch;
+    }
+    const startTime = launch.startTime ?? state.soaring.motion.phase.changedAt;
+    const status = selectStatus(state, startTime);
+    return status === launch.status ? launch : { status, startTime };
+  },
+  listEvents: ({ launch }) => EVENTS_BY_STATUS[launch.status] ?? [],
+  getFailedValue: (launch) => launch,
+};
