@@ -6,7 +6,7 @@ import { parsePressureSentence } from '../../src/formats/altimeter/parsePressure
 import { parseQnhEntry } from '../../src/formats/altimeter/qnhEntry';
 import { parseLatitude, parseLongitude } from '../../src/formats/coordinates/parseCoordinate';
 import { splitCoordinatePair } from '../../src/formats/coordinates/splitCoordinatePair';
-import { parseCup } from '../../src/formats/cup/parseCup';
+import { parseCup, parseCupInSteps } from '../../src/formats/cup/parseCup';
 import { parseCupTasks } from '../../src/formats/cup/parseCupTasks';
 import { FormatError } from '../../src/formats/FormatError';
 import { parseGpx } from '../../src/formats/gpx/parseGpx';
@@ -16,6 +16,7 @@ import { parseOpenAir } from '../../src/formats/openair/parseOpenAir';
 import { parseWpt } from '../../src/formats/wpt/parseWpt';
 import { buildXctsk, buildXctskCode } from '../../src/formats/xctsk/buildXctsk';
 import { parseXctsk } from '../../src/formats/xctsk/parseXctsk';
+import { runSteps } from '../../src/utils/runSteps';
 import { buildNmeaLine } from '../fixtures/bluetoothDevices';
 import { wrapKml } from '../fixtures/geoFiles';
 import {
@@ -96,7 +97,7 @@ const PARSERS = [
   { name: 'parseCup', parseText: parseCup, readsFiles: true, seeds: [CUP_FILE] },
   {
     name: 'parseCupTasks',
-    parseText: (text) => parseCupTasks(text, parseCup(text).waypoints),
+    parseText: (text) => parseCupTasks(runSteps(parseCupInSteps(text))),
     readsFiles: true,
     seeds: [CUP_WITH_TASK],
   },

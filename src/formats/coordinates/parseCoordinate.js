@@ -18,6 +18,8 @@ const REPLACEMENTS = [
   [/[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g, ''],
   [/\s+/g, ' '],
   [/[−–—‐‑]/g, '-'],
+  // Phone keyboards add a space after a comma, and nobody gives a position in whole degrees.
+  [/^ ?([+-]?\d+) ?([.,]) (\d+) ?$/, '$1$2$3'],
   [/[º˚*]/g, '°'],
   [/[′’‘´`ʹ]/g, "'"],
   [/[″”“„«»ʺ]|''/g, '"'],

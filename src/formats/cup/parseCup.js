@@ -1,7 +1,10 @@
-import Papa from 'papaparse';
 import { UNIT_SIZES } from '../../config/units';
 import { sanitizeAltitude } from '../../domain/geo/sanitizeAltitude';
+import { runSteps } from '../../utils/runSteps';
 import { FormatError } from '../FormatError';
+import { parseGroupedNumber } from '../parseGroupedNumber';
+import { assertBookmarkCount } from '../sizeLimits';
+import { findChunkEnd, findDelimiter, splitRows, TASK_SECTION_PATTERN } from './splitRows';
 
 // A file without a header has the columns in their original order.
 const COLUMNS = {
@@ -13,6 +16,7 @@ const COLUMNS = {
   style: { titles: ['style'], defaultIndex: 6 },
   frequency: { titles: ['freq', 'frequency'], defaultIndex: 9 },
   description: { titles: ['desc', 'description'], defaultIndex: 10 },
+  pictures: { titles: ['pics'], defaultIndex: -1 },
 };
 
 // 2, 4 and 5 are airfields, 3 is an outlanding field, and 20 and 21 are for paragliders.
@@ -25,84 +29,73 @@ const KINDS_BY_STYLE = {
   21: 'landing',
 };
 
-// A latitude field, whose group is the delimiter after it. Spreadsheets also write ; and tabs.
-const LATITUDE_FIELD_PATTERN = /\b\d{3,4}[.,]\d+ *[NS] *"? *([,;\t|])/i;
-const HEADER_FIELD_PATTERN = /\bcountry *"? *([,;\t|]) *"? *lat(?:itude)?\b/i;
 const ANGLE_PATTERN = /^(\d{1,3})(\d\d(?:[.,]\d+)?) *([NSEW])$/i;
-const ELEVATION_PATTERN = /^([+-]?\d+(?:[.,]\d*)?) *(m|ft?)?$/i;
-export const TASK_SECTION_PATTERN = /^[ "]*-+ *related tasks/im;
-const COMMENT_LINE_PATTERN = /^[ \t]*[*#].*$/gm;
+const ELEVATION_PATTERN = /^(.*?) *(m|ft?)?$/i;
+// What an unquoted comma leaves of 1,460m or 590,5m in the cell after the elevation.
+const ELEVATION_REST_PATTERN = /^\d+(?:\.\d+)? *(?:m|ft)$/i;
 const MINUTES_PER_DEGREE = 60;
-
-export function findDelimiter(text) {
-  return (LATITUDE_FIELD_PATTERN.exec(text) ?? HEADER_FIELD_PATTERN.exec(text))?.[1];
-}
 
 export function isCup(text) {
   return findDelimiter(text) !== undefined;
 }
 
 /**
- * Reads the waypoints of a SeeYou file, in the shape of `parseGpx`.
- * `skippedNames` names the rows whose position is unreadable.
+ * Reads the waypoints of a SeeYou file, in the shape of `parseGpx`. `skippedNames` names the rows whose
+ * position is unreadable.
  */
 export function parseCup(text) {
-  const rows = splitRows(text);
-  const headerIndex = rows.findIndex(isHeaderRow);
-  const columnIndexes = Object.entries(COLUMNS).map(([field, column]) => [
-    field,
-    headerIndex === -1 ? column.defaultIndex : findColumnIndex(rows[headerIndex], column),
-  ]);
-  const records = rows
-    .slice(headerIndex + 1)
-    // Files that were joined repeat the header. A row of one cell is a title or a version line.
-    .filter((row) => !isHeaderRow(row) && row.filter(Boolean).length > 1)
-    .map((row) =>
-      Object.fromEntries(columnIndexes.map(([field, index]) => [field, row[index] ?? ''])),
-    )
-    .map(convertRecord);
-
-  const waypoints = records.filter(hasPosition);
-  if (waypoints.length === 0) {
-    throw new FormatError('invalidCup', 'The CUP text has no row with a readable position');
-  }
-  const skippedNames = records
-    .filter((record) => !hasPosition(record))
-    .map(({ name }) => name ?? '');
+  const { waypoints, skippedNames } = runSteps(parseCupInSteps(text));
   return { waypoints, skippedNames };
 }
 
-function splitRows(text) {
+/** A generator whose result also has the `taskSection` that `parseCupTasks` reads. */
+export function* parseCupInSteps(text) {
   const delimiter = findDelimiter(text) ?? ',';
-  const waypointText = text
-    .split(TASK_SECTION_PATTERN)[0]
-    .replace(/\r\n?/g, '\n')
-    // Some lists start the name of a landing field with * or #.
-    .replace(COMMENT_LINE_PATTERN, (line) => (isUnquotedWaypointLine(line) ? line : ''))
-    // Papa Parse takes a quote as data unless it is the first character of its field.
-    .replace(new RegExp(`(^|[${delimiter}]) +"(?!"[^${delimiter}\\n])`, 'gm'), '$1"');
-  const { data, errors } = Papa.parse(`${waypointText}\n`, { delimiter, newline: '\n' });
-  if (errors.length === 0) {
-    return data.map(trimCells);
+  const document = { waypoints: [], skippedNames: [], columnIndexes: findColumnIndexes(null) };
+  let taskText = '';
+  let startIndex = 0;
+  while (startIndex < text.length && taskText === '') {
+    const chunk = text.slice(startIndex, findChunkEnd(text, startIndex));
+    const [waypointText] = chunk.split(TASK_SECTION_PATTERN);
+    splitRows(waypointText, delimiter).forEach((row) => addRow(document, row));
+    assertBookmarkCount(document.waypoints.length + document.skippedNames.length);
+    taskText = waypointText === chunk ? '' : text.slice(startIndex + waypointText.length);
+    startIndex += chunk.length;
+    yield startIndex / text.length;
   }
-  // An unbalanced quote would swallow the following waypoints, so each line is then read alone.
-  return waypointText
-    .split('\n')
-    .flatMap((line) => Papa.parse(`${closeQuote(line.trimEnd())}\n`, { delimiter }).data)
-    .map(trimCells);
+  const { waypoints, skippedNames } = document;
+  if (waypoints.length === 0) {
+    throw new FormatError('invalidCup', 'The CUP text has no row with a readable position');
+  }
+  return { waypoints, skippedNames, taskSection: { text: taskText, delimiter } };
 }
 
-function isUnquotedWaypointLine(line) {
-  return /^[*#][^\s"]/.test(line) && LATITUDE_FIELD_PATTERN.test(line);
+function addRow(document, row) {
+  // Files that were joined have several headers.
+  if (isHeaderRow(row)) {
+    document.columnIndexes = findColumnIndexes(row);
+    // Rows without a position above the first waypoint are titles.
+    document.skippedNames = document.waypoints.length === 0 ? [] : document.skippedNames;
+    return;
+  }
+  // A row of one cell is a title or a version line.
+  if (row.filter(Boolean).length > 1) {
+    const waypoint = convertRow(row, document.columnIndexes);
+    if (waypoint.lat === null || waypoint.lon === null) {
+      document.skippedNames.push(waypoint.name ?? '');
+    } else {
+      document.waypoints.push(waypoint);
+    }
+  }
 }
 
-function closeQuote(line) {
-  const hasOddQuoteCount = line.split('"').length % 2 === 0;
-  return hasOddQuoteCount && !line.endsWith('"') ? `${line}"` : line;
-}
-
-function trimCells(row) {
-  return row.map((cell) => cell.trim());
+function findColumnIndexes(headerRow) {
+  return Object.fromEntries(
+    Object.entries(COLUMNS).map(([field, column]) => [
+      field,
+      headerRow === null ? column.defaultIndex : findColumnIndex(headerRow, column),
+    ]),
+  );
 }
 
 function findColumnIndex(headerRow, { titles }) {
@@ -113,21 +106,36 @@ function isHeaderRow(row) {
   return findColumnIndex(row, COLUMNS.lat) !== -1 && findColumnIndex(row, COLUMNS.lon) !== -1;
 }
 
-function hasPosition({ lat, lon }) {
-  return lat !== null && lon !== null;
+/** Returns the cells with an elevation joined again that its own comma has split. */
+function joinElevation(row, index) {
+  const isSplit = /^-?\d+$/.test(row[index]) && ELEVATION_REST_PATTERN.test(row[index + 1]);
+  return isSplit
+    ? [...row.slice(0, index), `${row[index]},${row[index + 1]}`, ...row.slice(index + 2)]
+    : row;
 }
 
-function convertRecord({ name, code, lat, lon, elevation, style, frequency, description }) {
-  return {
-    lat: parseAngle(lat, 'NS', 90),
-    lon: parseAngle(lon, 'EW', 180),
-    name: name || code || null,
-    code: code || null,
-    kind: KINDS_BY_STYLE[Number(style)] ?? 'other',
+function convertRow(row, columnIndexes) {
+  const isStyleNext = columnIndexes.style === columnIndexes.elevation + 1;
+  const cells = isStyleNext ? joinElevation(row, columnIndexes.elevation) : row;
+  const getCell = (field) => cells[columnIndexes[field]] ?? '';
+  const elevation = getCell('elevation');
+  const waypoint = {
+    lat: parseAngle(getCell('lat'), 'NS', 90),
+    lon: parseAngle(getCell('lon'), 'EW', 180),
+    name: getCell('name') || getCell('code') || null,
+    code: getCell('code') || null,
+    kind: KINDS_BY_STYLE[Number(getCell('style'))] ?? 'other',
     altM: parseElevation(elevation),
-    description: [description, formatFrequency(frequency)].filter(Boolean).join('\n'),
-    links: [],
+    description: [getCell('description'), formatFrequency(getCell('frequency'))]
+      .filter(Boolean)
+      .join('\n'),
+    links: getCell('pictures')
+      .split(';')
+      .map((name) => name.trim())
+      .filter(Boolean),
   };
+  const isUnclear = waypoint.altM === null && /\d/.test(elevation);
+  return isUnclear ? { ...waypoint, unclearElevation: elevation } : waypoint;
 }
 
 /** Lists write 000.000 for a field without a radio. */
@@ -155,10 +163,8 @@ function parseAngle(text, hemisphereLetters, maxAngleDeg) {
 }
 
 function parseElevation(text) {
-  const match = ELEVATION_PATTERN.exec(text);
-  if (match === null) {
-    return null;
-  }
-  const [, value, unit = 'm'] = match;
-  return sanitizeAltitude(parseNumber(value) * (unit.toLowerCase() === 'm' ? 1 : UNIT_SIZES.ft));
+  const [, numberText = '', unit = 'm'] = ELEVATION_PATTERN.exec(text) ?? [];
+  const value = parseGroupedNumber(numberText);
+  const unitSize = unit.toLowerCase() === 'm' ? 1 : UNIT_SIZES.ft;
+  return value === null ? null : sanitizeAltitude(value * unitSize);
 }

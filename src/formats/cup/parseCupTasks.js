@@ -2,16 +2,14 @@ import Papa from 'papaparse';
 import { MAX_RADIUS_M, MAX_TASK_POINT_COUNT, MIN_ROUTE_POINT_COUNT } from '../../config/limits';
 import { UNIT_SIZES } from '../../config/units';
 import { DEFAULT_RADIUS_M, DEFAULT_TASK } from '../../domain/task/taskModel';
-import { findDelimiter, TASK_SECTION_PATTERN } from './parseCup';
 
 const SETTINGS_ROW_PATTERN = /^(options$|(obszone|point|starts) *=)/i;
 const LENGTH_PATTERN = /^(\d+(?:[.,]\d*)?) *(m|km|nm|ml|ft)?$/;
 const LENGTH_UNITS = { ...UNIT_SIZES, ml: UNIT_SIZES.mi };
 const FULL_CIRCLE_HALF_ANGLE_DEG = 180;
 
-function splitRows(text) {
-  const taskLines = (text.split(TASK_SECTION_PATTERN)[1] ?? '').split(/[\r\n]+/).slice(1);
-  const delimiter = findDelimiter(text) ?? ',';
+function splitRows({ text, delimiter }) {
+  const taskLines = text.split(/[\r\n]+/).slice(1);
   return taskLines
     .filter((line) => !/^\s*[*#]/.test(line))
     .flatMap((line) => Papa.parse(line, { delimiter }).data)
@@ -105,13 +103,15 @@ function readTask({ row, settings }, waypointsByName) {
 }
 
 /**
- * Reads the tasks of a SeeYou file, whose points are among `waypoints`. Each is `{ name, points, task,
+ * Reads the tasks from the result of `parseCupInSteps`. Each is `{ name, points, task,
  * replacedZones, startTimeText }`: the `{ name, shape, radiusM }` of the zones that became cylinders,
  * and the opening of the start, which has no time zone. An unusable task has null for `points`, and
  * the missingName of a point, if that is the cause.
  */
-export function parseCupTasks(text, waypoints) {
-  const groups = groupRows(splitRows(text)).filter(({ row }) => row.filter(Boolean).length > 1);
+export function parseCupTasks({ taskSection, waypoints }) {
+  const groups = groupRows(splitRows(taskSection)).filter(
+    ({ row }) => row.filter(Boolean).length > 1,
+  );
   if (groups.length === 0) {
     return [];
   }

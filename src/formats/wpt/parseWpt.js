@@ -1,7 +1,11 @@
 import { toLatLon } from 'utm';
 import { METERS_PER_FOOT } from '../../config/units';
 import { sanitizeAltitude } from '../../domain/geo/sanitizeAltitude';
+import { mapInSteps } from '../../utils/mapInSteps';
+import { runSteps } from '../../utils/runSteps';
 import { FormatError } from '../FormatError';
+import { parseGroupedNumber } from '../parseGroupedNumber';
+import { assertBookmarkCount } from '../sizeLimits';
 
 const DECIMAL = String.raw`[+-]?\d+(?:[.,]\d*)?`;
 const SEXAGESIMAL = String.raw`(\d{1,3})\s+([0-5]?\d)\s+((?:[0-5]?\d|60)(?:[.,]\d*)?)`;
@@ -62,7 +66,10 @@ function createRowReader(pattern, parsePosition) {
   return (row) => {
     const [, code, ...fields] = pattern.exec(row) ?? [];
     const [altitude, description] = fields.splice(-2);
-    return code && createWaypoint(code, parsePosition(fields), parseNumber(altitude), description);
+    const altitudeM = parseGroupedNumber(altitude ?? '');
+    const waypoint = code && createWaypoint(code, parsePosition(fields), altitudeM, description);
+    const isUnclear = waypoint && altitude !== undefined && altitudeM === null;
+    return isUnclear ? { ...waypoint, unclearElevation: altitude } : waypoint;
   };
 }
 
@@ -123,21 +130,27 @@ export function isWpt(text) {
  * `name` is its description, or else its `code`.
  */
 export function parseWpt(text) {
-  const dialect = DIALECTS.find(({ pattern }) => pattern.test(text));
+  return runSteps(parseWptInSteps(text));
+}
+
+export function* parseWptInSteps(text) {
+  const dialect = DIALECTS.find(({ pattern }) => pattern.test(text.slice(0, MAX_ROW_LENGTH)));
   if (!dialect) {
     throw new FormatError('tasks.errors.invalidWpt', 'The text has no waypoint file header');
   }
-  const lines = text
-    .split(/[\r\n]+/)
-    .map((line) => line.slice(0, MAX_ROW_LENGTH).replace(/\s+/g, ' ').trim())
-    .filter(Boolean);
+  const rawLines = text.split(text.includes('\n') ? '\n' : '\r');
+  const trimLine = (line) => line.slice(0, MAX_ROW_LENGTH).replace(/\s+/g, ' ').trim();
+  const lines = (yield* mapInSteps(rawLines, trimLine)).filter(Boolean);
   const datum = dialect.getDatum(lines);
   if (!WGS84_PATTERN.test(datum)) {
     throw new FormatError('tasks.errors.unknownDatum', `datum ${datum} is not WGS 84`, { datum });
   }
   const waypoints = [];
   const skippedNames = [];
-  for (const row of dialect.listRows(lines)) {
+  const rows = dialect.listRows(lines);
+  assertBookmarkCount(rows.length);
+  for (const row of rows) {
+    yield;
     const waypoint = dialect.readRow(row);
     if (waypoint) {
       waypoints.push(waypoint);

@@ -1,11 +1,11 @@
 import { MAX_ROUTE_POINT_COUNT } from '../../config/limits';
-import { isCup, parseCup } from '../../formats/cup/parseCup';
+import { isCup, parseCupInSteps } from '../../formats/cup/parseCup';
 import { parseGpxInSteps } from '../../formats/gpx/parseGpx';
 import { isIgc, parseIgc } from '../../formats/igc/parseIgc';
 import { parseKmlInSteps } from '../../formats/kml/parseKml';
 import { isOpenAir } from '../../formats/openair/isOpenAir';
 import { assertIgcSize } from '../../formats/sizeLimits';
-import { isWpt, parseWpt } from '../../formats/wpt/parseWpt';
+import { isWpt, parseWptInSteps } from '../../formats/wpt/parseWpt';
 import { isXctsk } from '../../formats/xctsk/parseXctsk';
 import { findRootName } from '../../formats/xml/parseXml';
 import { listSkippedWaypointNotes } from './importNotes';
@@ -63,14 +63,14 @@ function createWaypointPart({ waypoints, skippedNames }, otherNotes = []) {
   return createGeoPart({ waypoints }, { requiredKind: 'bookmarks', notes });
 }
 
-function parseCupFile(file) {
-  const document = parseCup(file.text);
-  const { parts, notes } = readCupTasks(file, document.waypoints);
+async function parseCupFile({ text, fileName, runSteps }) {
+  const document = await runSteps(parseCupInSteps(text));
+  const { parts, notes } = readCupTasks(document, fileName);
   return [createWaypointPart(document, notes), ...parts];
 }
 
-function parseWptFile({ text }) {
-  return [createWaypointPart(parseWpt(text))];
+async function parseWptFile({ text, runSteps }) {
+  return [createWaypointPart(await runSteps(parseWptInSteps(text)))];
 }
 
 /**

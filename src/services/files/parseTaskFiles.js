@@ -15,9 +15,9 @@ function describeSkippedTask({ name, missingName }) {
 }
 
 /** Returns the `parts` for the tasks of a CUP file, and `notes` on those that cannot be used. */
-export function readCupTasks({ text, fileName }, waypoints) {
+export function readCupTasks(document, fileName) {
   const { baseName } = splitFileName(fileName);
-  const tasks = parseCupTasks(text, waypoints).map((task, index) => ({
+  const tasks = parseCupTasks(document).map((task, index) => ({
     ...task,
     name: task.name ?? `${baseName} ${index + 1}`,
   }));

@@ -38,10 +38,17 @@ export function createRouteImport({ platform, settings, routeRepository }) {
 
   /**
    * Stores all of the `{ name, points }` routes, unthinned, or none. Resolves with a report for each.
-   * A task also has `task`, and can have the other fields of `parseCupTasks`.
+   * A name in use gets " (2)". A task also has `task`, and can
+   * have the other fields of `parseCupTasks`.
    */
-  async function importRoutes(routes) {
-    routes.forEach(assertPointCount);
+  async function importRoutes(newRoutes) {
+    newRoutes.forEach(assertPointCount);
+    const usedNames = new Set((await routeRepository.listRoutes()).map(({ name }) => name));
+    const routes = newRoutes.map((route) => {
+      const name = findUniqueName(route.name, (candidate) => usedNames.has(candidate));
+      usedNames.add(name);
+      return { ...route, name };
+    });
     const routeIds = await routeRepository.createRoutes(routes);
     return routes.map((route, index) => createReport(route, routeIds[index]));
   }
@@ -50,11 +57,7 @@ export function createRouteImport({ platform, settings, routeRepository }) {
   async function importTaskText(text) {
     const route = parseXctsk(text);
     const date = settings.getFormatter().formatDayAndMonth(platform.clock.getTime());
-    const routes = await routeRepository.listRoutes();
-    const name = findUniqueName(
-      settings.getTranslator()('tasks.datedName', { date }),
-      (candidate) => routes.some((storedRoute) => storedRoute.name === candidate),
-    );
+    const name = settings.getTranslator()('tasks.datedName', { date });
     return (await importRoutes([{ ...route, name }]))[0];
   }
 

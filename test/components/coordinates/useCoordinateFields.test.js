@@ -50,9 +50,9 @@ test('a typed pair is split when the field loses focus', () => {
 
 test('text that was briefly a pair leaves the other field unchanged', () => {
   const fields = renderFields(POSITION);
-  typeText(fields, 'lat', '47, 3');
+  typeText(fields, 'lat', '47.3, 3');
 
-  act(() => fields.current.changeText('lat', '47,3'));
+  act(() => fields.current.changeText('lat', '47.3'));
 
   expect(fields.current.position).toEqual({ lat: 47.3, lon: 11.987654321 });
 });

@@ -136,3 +136,7 @@ test('reads any degrees, minutes and seconds', () => {
     { seed: 1 },
   );
 });
+
+test('reads a decimal comma with a space after it', () => {
+  expect(parseLatitude('47, 34')).toBe(47.34);
+});

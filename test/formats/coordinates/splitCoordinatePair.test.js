@@ -34,7 +34,7 @@ test.each([
   expect(parsePair(text)).toEqual([expect.closeTo(47.305, 9), expect.closeTo(-11.375, 9)]);
 });
 
-test.each(['47,11', '47 11', '47 11.5', '47 18 18', '47 18,5', '47°18′18″N'])(
+test.each(['47,11', '47, 34', '47 11', '47 11.5', '47 18 18', '47 18,5', '47°18′18″N'])(
   'does not split the single coordinate %j',
   (text) => {
     expect(splitCoordinatePair(text)).toBeNull();

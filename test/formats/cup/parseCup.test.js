@@ -88,3 +88,36 @@ test.each([
 ])('recognizes text %# by its coordinates', (text, expected) => {
   expect(isCup(text)).toBe(expected);
 });
+
+describe('a grouped elevation', () => {
+  const parseRow = (cells) => parseCup(`A,,AT,4738.850N,01225.700E,${cells}`).waypoints[0];
+
+  test.each([
+    ['"1,460m"', '1,460m'],
+    ['1.460m', '1.460m'],
+    ['1,460m', '1,460m'],
+    ['"5,459 ft"', '5,459 ft'],
+  ])('with two readings, %s, is unknown and quoted', (cell, unclearElevation) => {
+    expect(parseRow(`${cell},3`)).toMatchObject({ altM: null, unclearElevation, kind: 'landing' });
+  });
+
+  test.each(['"1,460.0m"', '"1.460,0m"', '1 460 m', '1460,0m'])('%s is 1460 m', (cell) => {
+    expect(parseRow(`${cell},3`).altM).toBe(1460);
+  });
+});
+
+test('keeps descriptions of several lines throughout a long file', () => {
+  const row = 'A,,AT,4738.850N,01225.700E,590m,3,,,,"Cable\nFence\nDitch"\n';
+
+  const { waypoints } = parseCup(row.repeat(1000));
+
+  expect(waypoints.map(({ description }) => description)).toEqual(
+    Array(1000).fill('Cable\nFence\nDitch'),
+  );
+});
+
+test('refuses more than 20,000 waypoints', () => {
+  expect(() => parseCup('A,,AT,4738.850N,01225.700E\n'.repeat(20_001))).toThrow(
+    expect.objectContaining({ code: 'tooManyBookmarks' }),
+  );
+});

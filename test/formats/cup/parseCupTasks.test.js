@@ -1,8 +1,9 @@
-import { parseCup } from '../../../src/formats/cup/parseCup';
+import { parseCupInSteps } from '../../../src/formats/cup/parseCup';
 import { parseCupTasks } from '../../../src/formats/cup/parseCupTasks';
+import { runSteps } from '../../../src/utils/runSteps';
 import { CUP_WITH_TASK } from '../../fixtures/sampleTasks';
 
-const parseTask = (text) => parseCupTasks(text, parseCup(text).waypoints)[0];
+const parseTask = (text) => parseCupTasks(runSteps(parseCupInSteps(text)))[0];
 
 test.each([
   ['a clean file', CUP_WITH_TASK],

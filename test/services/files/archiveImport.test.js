@@ -1,6 +1,7 @@
 import {
   buildRouteElement,
   buildTrackElement,
+  createJpegBytes,
   createZipBytes,
   ROUTE_GPX,
   wrapGpx,
@@ -8,7 +9,12 @@ import {
 } from '../../fixtures/geoFiles';
 import { buildBoxText } from '../../support/airspace';
 import { createTestServices } from '../../support/createTestServices';
-import { answerNextQuestion, closeReport, readCaseText } from '../../support/files';
+import {
+  answerNextQuestion,
+  closeReport,
+  importPickedFile,
+  readCaseText,
+} from '../../support/files';
 
 let services;
 
@@ -77,4 +83,19 @@ test('asks once what the tracks of all entries become', async () => {
   });
 
   expect(results.map(getOutcome)).toEqual(['FlightDetail', 'FlightDetail', 'RouteEditor']);
+});
+
+test('reads a CUPX, whose pictures are in a zip before that of the waypoints', async () => {
+  const points = 'name,code,country,lat,lon,pics\nField,F,AT,4715.000N,01130.000E,field.jpg';
+  const content = Buffer.concat([
+    Buffer.from('CUPX'.padEnd(256, '\0')),
+    await createZipBytes({ 'Pics/field.jpg': createJpegBytes([1, 2, 3]) }),
+    await createZipBytes({ 'POINTS.CUP': points }),
+  ]);
+
+  await importPickedFile(services, 'bookmarks', content, 'Fields.cupx');
+
+  expect(await services.bookmarkRepository.listSets()).toMatchObject([
+    { name: 'Fields', bookmarkCount: 1, coverPhotoName: expect.stringMatching(/jpg$/) },
+  ]);
 });

@@ -123,6 +123,12 @@ describe('routes', () => {
     expect(route.points).toHaveLength(250);
   });
 
+  test('numbers the name of a route that exists', async () => {
+    await importRoute(ROUTE_GPX);
+
+    expect((await importRoute(ROUTE_GPX)).name).toBe('Karwendel loop (2)');
+  });
+
   test('names an unnamed route after its file', async () => {
     expect((await importRoute(readCaseText('antimeridian-route.gpx'), 'Fiji 1.5.gpx')).name).toBe(
       'Fiji 1.5',
