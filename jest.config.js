@@ -1,4 +1,11 @@
-const ES_MODULE_PACKAGES = ['clipper2-ts', 'd3-', 'internmap', '@mapbox/tilebelt', 'make-plural'];
+const ES_MODULE_PACKAGES = [
+  'clipper2-ts',
+  'd3-',
+  '@noble/',
+  'internmap',
+  '@mapbox/tilebelt',
+  'make-plural',
+];
 const REACT_NATIVE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',

@@ -5,6 +5,8 @@ export default {
     await flightImport.importFlights(
       SAMPLE_FLIGHTS.map((sampleFlight) => ({
         name: sampleFlight.name,
+        site: sampleFlight.site,
+        wing: sampleFlight.wing,
         points: simulateSampleFlight(sampleFlight, platform.clock.getTime()),
       })),
     );

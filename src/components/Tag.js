@@ -4,7 +4,7 @@ import AppText from './AppText';
 
 export default function Tag({ label, tone = 'accent' }) {
   return (
-    <View className={`rounded-lg px-2 py-1 ${TINT_TONE_CLASSES[tone]}`}>
+    <View className={`shrink rounded-lg px-2 py-1 ${TINT_TONE_CLASSES[tone]}`}>
       <AppText variant="tag" tone={tone}>
         {label}
       </AppText>

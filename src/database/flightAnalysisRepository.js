@@ -1,4 +1,14 @@
 import { AIR_TRANSPORTS } from '../config/transportTypes';
+import { ANALYSIS_VERSION } from '../domain/soaring/flightAnalysis';
+import { insertRows, updateRow } from './statements';
+import { replaceThermals } from './thermalRepository';
+
+async function insertAnalysis(connection, flightId, analysis) {
+  const { airtimeMillis, bestClimbMs, xcType, xcDistanceM, xcScore, ...details } = analysis;
+  const detailsJson = JSON.stringify(details);
+  const row = { flightId, airtimeMillis, bestClimbMs, xcType, xcDistanceM, xcScore, detailsJson };
+  await insertRows(connection, 'flightAnalyses', Object.keys(row), [row]);
+}
 
 export function createFlightAnalysisRepository({ database, dataChanges }) {
   return {
@@ -13,42 +23,54 @@ export function createFlightAnalysisRepository({ database, dataChanges }) {
         return null;
       }
       const { detailsJson, ...columns } = row;
-      return { ...columns, ...JSON.parse(detailsJson) };
+      // The analysis of an earlier version is shown until its successor is ready.
+      return { legs: [], glides: [], ...columns, ...JSON.parse(detailsJson) };
+    },
+
+    /** Returns the `{ t, lat, lon, altM }` of every landing that a track confirms. */
+    async listLandings() {
+      const rows = await database.selectRows(
+        "SELECT json_extract(detailsJson, '$.landings') AS landingsJson FROM flightAnalyses",
+      );
+      return rows.flatMap((row) => JSON.parse(row.landingsJson) ?? []);
     },
 
     /**
-     * Returns the ids of at most maxCount finished air flights without an analysis, newest first.
+     * Returns the ids of at most maxCount finished flights without current results, newest first.
      * None is pending during a recording, which needs the battery.
      */
     async listPendingFlightIds(maxCount) {
       const rows = await database.selectRows(
         `SELECT id FROM flights
-         WHERE state = 'finished' AND transport IN (${AIR_TRANSPORTS.map(() => '?').join(',')})
-           AND NOT EXISTS (SELECT 1 FROM flightAnalyses WHERE flightId = flights.id)
+         WHERE state = 'finished'
+           AND (analysisVersion < ? OR (
+             transport IN (${AIR_TRANSPORTS.map(() => '?').join(',')})
+             AND NOT EXISTS (SELECT 1 FROM flightAnalyses WHERE flightId = flights.id)))
            AND NOT EXISTS (SELECT 1 FROM flights WHERE state = 'recording')
          ORDER BY startedAt DESC LIMIT ?`,
-        [...AIR_TRANSPORTS, maxCount],
+        [ANALYSIS_VERSION, ...AIR_TRANSPORTS, maxCount],
       );
       return rows.map((row) => row.id);
     },
 
-    /** Stores nothing if the flight has been deleted in the meantime. */
-    async saveAnalysis(flightId, analysis) {
-      const { airtimeMillis, bestClimbMs, xcType, xcDistanceM, xcScore, ...details } = analysis;
-      await database.runStatement(
-        `INSERT OR REPLACE INTO flightAnalyses
-           (flightId, airtimeMillis, bestClimbMs, xcType, xcDistanceM, xcScore, detailsJson)
-         SELECT id, ?, ?, ?, ?, ?, ? FROM flights WHERE id = ?`,
-        [
-          airtimeMillis,
-          bestClimbMs,
-          xcType,
-          xcDistanceM,
-          xcScore,
-          JSON.stringify(details),
-          flightId,
-        ],
-      );
+    /**
+     * Stores `analysis`, which is null for ground and water transport, and the flight's `summary`
+     * columns. It stores nothing if the flight has been deleted in the meantime.
+     */
+    async saveAnalysis(flightId, analysis, summary) {
+      await database.runTransaction(async (connection) => {
+        const rows = await connection.selectRows('SELECT 1 FROM flights WHERE id = ?', [flightId]);
+        if (rows.length === 0) {
+          return;
+        }
+        const changes = { ...summary, analysisVersion: ANALYSIS_VERSION };
+        await updateRow(connection, 'flights', flightId, changes);
+        await connection.runStatement('DELETE FROM flightAnalyses WHERE flightId = ?', [flightId]);
+        if (analysis !== null) {
+          await insertAnalysis(connection, flightId, analysis);
+        }
+        await replaceThermals(connection, flightId, analysis?.thermals ?? []);
+      });
       dataChanges.emitEvent('flights');
     },
   };

@@ -1,7 +1,15 @@
-import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import dayjs from 'dayjs';
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../context/ServicesContext';
+import { selectPlausiblePoints } from '../domain/fixFilter/plausiblePoints';
+import { applyAltitudeSource, trimPoints } from '../domain/logbook/flightTrack';
 
 const LIST_KEY = ['flights', 'list'];
 
@@ -9,25 +17,33 @@ function selectFlights({ pages }) {
   return pages.flatMap((page) => page.flights);
 }
 
-/** The query's data is the flights of all loaded pages, newest first. */
-export function useFlightList() {
+/** The query's data is the flights of all loaded pages that pass `filter`, newest first. */
+export function useFlightList(filter) {
   const { flightRepository } = useServices();
   return useInfiniteQuery({
-    queryKey: LIST_KEY,
-    queryFn: ({ pageParam }) => flightRepository.listFlightPage(pageParam),
+    queryKey: [...LIST_KEY, filter],
+    queryFn: ({ pageParam }) => flightRepository.listFlightPage(pageParam, filter),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     select: selectFlights,
+    // The search field keeps its focus while the next result loads.
+    placeholderData: keepPreviousData,
+    gcTime: 0,
   });
 }
 
 /** Totals the calendar year that starts at yearStartTime. */
-export function useYearTotals(yearStartTime) {
+export function useYearTotals(yearStartTime, filter) {
   const { flightRepository } = useServices();
   return useQuery({
-    queryKey: ['flights', 'totals', yearStartTime],
+    queryKey: ['flights', 'totals', yearStartTime, filter],
     queryFn: () =>
-      flightRepository.calculateTotals(yearStartTime, dayjs(yearStartTime).endOf('year').valueOf()),
+      flightRepository.calculateTotals(
+        yearStartTime,
+        dayjs(yearStartTime).endOf('year').valueOf(),
+        filter,
+      ),
+    placeholderData: keepPreviousData,
   });
 }
 
@@ -40,9 +56,10 @@ export function useFlight(flightId) {
     queryFn: () => flightRepository.getFlight(flightId),
     // The list's row gives the summary in the first frame, even while the database is busy.
     placeholderData: () =>
-      selectFlights(queryClient.getQueryData(LIST_KEY) ?? { pages: [] }).find(
-        (flight) => flight.id === flightId && flight.state === 'finished',
-      ),
+      queryClient
+        .getQueriesData({ queryKey: LIST_KEY })
+        .flatMap(([, list]) => selectFlights(list ?? { pages: [] }))
+        .find((flight) => flight.id === flightId && flight.state === 'finished'),
     // A recording grows without a data change event, so a cached row could be out of date.
     gcTime: 0,
   });
@@ -68,13 +85,25 @@ export function useFlightStatus(flight) {
 }
 
 /** The key does not start with 'flights', so that a rename or an import reloads no points. */
-export function useTrackPoints({ id, pointCount }) {
+export function useUntrimmedPoints({ id, pointCount }, select) {
   const { flightRepository } = useServices();
   return useQuery({
     queryKey: ['trackPoints', id, pointCount],
-    queryFn: () => flightRepository.listTrackPoints(id),
+    queryFn: async () =>
+      applyAltitudeSource(selectPlausiblePoints(await flightRepository.listTrackPoints(id))),
+    select,
     // A long track takes megabytes, so it is neither compared with an older copy nor kept.
     structuralSharing: false,
     gcTime: 0,
   });
+}
+
+/** The query's data is the plausible points that the pilot has not trimmed off. */
+export function useTrackPoints(flight) {
+  const { trimStartTime, trimEndTime } = flight;
+  const selectPoints = useCallback(
+    (points) => trimPoints(points, { trimStartTime, trimEndTime }),
+    [trimStartTime, trimEndTime],
+  );
+  return useUntrimmedPoints(flight, selectPoints);
 }

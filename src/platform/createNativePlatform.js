@@ -10,6 +10,7 @@ import { createCamera } from './createCamera';
 import { createClock } from './createClock';
 import { createFileSystem } from './createFileSystem';
 import { createHaptics } from './createHaptics';
+import { createIgcSigning } from './createIgcSigning';
 import { createLocation } from './createLocation';
 import { createMapComponents } from './createMapComponents';
 import { createNotifications } from './createNotifications';
@@ -48,6 +49,7 @@ export function createNativePlatform() {
     camera: createCamera(),
     haptics: createHaptics(),
     notifications: createNotifications(),
+    igcSigning: createIgcSigning(),
     locale: { getLanguageCode: () => getLocales()[0].languageCode },
     logger: { logError: (error) => console.error(error) },
     createUuid: randomUUID,

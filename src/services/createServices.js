@@ -3,6 +3,7 @@ import { createDatabase } from '../database/createDatabase';
 import { createFlightAnalysisRepository } from '../database/flightAnalysisRepository';
 import { createFlightRepository } from '../database/flightRepository';
 import { createImportedFileRepository } from '../database/importedFileRepository';
+import { createLogbookRepository } from '../database/logbookRepository';
 import { createRecordingRepository } from '../database/recordingRepository';
 import { createRouteRepository } from '../database/routeRepository';
 import { createThermalRepository } from '../database/thermalRepository';
@@ -41,8 +42,11 @@ import { createPositionSharing } from './live/createPositionSharing';
 import { createSensorInput } from './live/createSensorInput';
 import { createThermals } from './live/createThermals';
 import { createFlightAnalyzer } from './logbook/createFlightAnalyzer';
+import { createFlightEditor } from './logbook/createFlightEditor';
+import { createFlightExport } from './logbook/createFlightExport';
 import { createFlightImport } from './logbook/createFlightImport';
 import { createRouteConversion } from './logbook/createRouteConversion';
+import { createTrackSealer } from './logbook/createTrackSealer';
 import { createConnectivity } from './maps/createConnectivity';
 import { createDownloadQueue } from './maps/createDownloadQueue';
 import { createMapSources } from './maps/createMapSources';
@@ -74,6 +78,8 @@ export function createServices(platform) {
   const flightAnalysisRepository = createFlightAnalysisRepository({ database, dataChanges });
   const flightRepository = createFlightRepository({ database, dataChanges });
   const importedFileRepository = createImportedFileRepository({ database });
+  const logbookRepository = createLogbookRepository({ database, dataChanges });
+  const trackSealer = createTrackSealer({ platform });
   const recordingRepository = createRecordingRepository({ database, dataChanges });
   const routeRepository = createRouteRepository({ platform, database, dataChanges });
   const thermalRepository = createThermalRepository({ database });
@@ -211,9 +217,13 @@ export function createServices(platform) {
     platform,
     messages,
     dataChanges,
+    terrain,
     flightRepository,
     flightAnalysisRepository,
+    logbookRepository,
   });
+  const flightEditor = createFlightEditor({ flightRepository, flightAnalyzer });
+  const flightExport = createFlightExport({ platform, settings, trackSealer, flightRepository });
   const flightAirspaceCheck = createFlightAirspaceCheck({
     qnhHistory,
     platform,
@@ -324,6 +334,8 @@ export function createServices(platform) {
     flightAirspaceCheck,
     flightAnalysisRepository,
     flightAnalyzer,
+    flightEditor,
+    flightExport,
     flightImport,
     flightPhase,
     flightRepository,
@@ -334,6 +346,7 @@ export function createServices(platform) {
     importedFileRepository,
     live,
     locationAccess,
+    logbookRepository,
     mapSources,
     messages,
     photoStore,

@@ -8,6 +8,7 @@ import { createFakeClock } from './createFakeClock';
 import { createFakeDisk } from './createFakeDisk';
 import { createFakeFileSystem } from './createFakeFileSystem';
 import { createFakeHaptics } from './createFakeHaptics';
+import { createFakeIgcSigning } from './createFakeIgcSigning';
 import { createFakeKeyValueStorage } from './createFakeKeyValueStorage';
 import { createFakeLocation } from './createFakeLocation';
 import { createFakeLogger } from './createFakeLogger';
@@ -46,6 +47,7 @@ export function createFakePlatform({
     battery: createFakeBattery(),
     haptics: createFakeHaptics(),
     notifications: createFakeNotifications({ appState }),
+    igcSigning: createFakeIgcSigning(),
     locale: { getLanguageCode: () => languageCode },
     logger: createFakeLogger(),
     createUuid: () => crypto.randomUUID(),

@@ -25,7 +25,8 @@ const FORMAT_ICONS = {
 
 /**
  * Exports by share sheet, mail or into the shared directory. `fileName` is user text without an
- * extension. Each of `formats` is `{ extension, title, subtitle, writeFile(fileUri, reportProgress) }`.
+ * extension. Each of `formats` is `{ extension, title, subtitle, writeFile(fileUri, reportProgress) }`,
+ * and can have `loadFileName()`, which resolves with a name of its own.
  */
 export default function ExportSheet({ title, fileName, formats, onClose }) {
   const t = useTranslator();
@@ -36,12 +37,12 @@ export default function ExportSheet({ title, fileName, formats, onClose }) {
   const setFraction = (fraction) => progressStore.setState({ fraction });
   const abortControllerRef = useRef(null);
   const exporting = useMutation({
-    mutationFn(target) {
+    async mutationFn(target) {
       setFraction(null);
       abortControllerRef.current = new AbortController();
       return fileExport.exportFile({
         target,
-        name: fileName,
+        name: (await formats[formatIndex].loadFileName?.()) ?? fileName,
         format: formats[formatIndex],
         onProgress: setFraction,
         signal: abortControllerRef.current.signal,

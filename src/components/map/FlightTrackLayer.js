@@ -12,10 +12,10 @@ function splitTrack(points) {
 }
 
 /** A finished track of any length. */
-export default function FlightTrackLayer({ points }) {
+export default function FlightTrackLayer({ id = 'flight-track', points }) {
   const parts = useMemo(() => splitTrack(points), [points]);
   const partCount = useStagedCount(parts.length);
   return range(partCount).map((index) => (
-    <TrackLayer key={index} id={`flight-track-${index}`} points={parts[index]} />
+    <TrackLayer key={index} id={`${id}-${index}`} points={parts[index]} />
   ));
 }

@@ -1,6 +1,5 @@
-import { max, sum } from 'd3-array';
+import { max, sort } from 'd3-array';
 import { FlatList, View } from 'react-native';
-import { MILLIS_PER_SECOND } from '../../config/units';
 import { getClimbBandIndex } from '../../domain/instruments/climbBand';
 import { useFormatter, useTranslator } from '../../hooks/useSettings';
 import { CLIMB_COLORS, TABULAR_FIGURES } from '../../styles/tokens';
@@ -11,34 +10,73 @@ import BottomSheet from '../overlays/BottomSheet';
 import { CONTENT_STYLE } from '../ScrollContent';
 import StatGrid from '../StatGrid';
 
-/** gainM is the sum over all thermals. */
-export default function ThermalListSheet({ thermals, gainM, onSelect, onClose }) {
+function listStats(summary, { thermals, glides }, t, formatter) {
+  const climbStats = [
+    { label: t('soaring.thermals.gain'), ...formatter.formatAltitude(summary.gainM) },
+    { label: t('soaring.thermals.time'), ...formatter.formatDuration(summary.circlingMillis) },
+    { label: t('soaring.thermals.average'), ...formatter.formatVario(summary.averageClimbMs) },
+  ];
+  const glideStats = [
+    { label: t('logbook.soaring.gliding'), ...formatter.formatDistance(summary.glideDistanceM) },
+    { label: t('logbook.soaring.ratio'), value: formatRatio(summary.glideRatio, formatter) },
+    { label: t('logbook.soaring.speed'), ...formatter.formatSpeed(summary.glideSpeedMs) },
+  ];
+  return [...(thermals.length > 0 ? climbStats : []), ...(glides.length > 0 ? glideStats : [])];
+}
+
+function formatRatio(ratio, { formatNumber }) {
+  return ratio === null ? formatNumber(null) : `${formatNumber(ratio, 1)}:1`;
+}
+
+/** Thermals and glides in the order flown. `summary` is that of `summarizeClimbsAndGlides`. */
+export default function ThermalListSheet({ thermals, glides, summary, onSelect, onClose }) {
   const t = useTranslator();
   const formatter = useFormatter();
-  const durationMillis = sum(thermals, (thermal) => thermal.durationMillis);
-  const averageClimbMs = (gainM * MILLIS_PER_SECOND) / durationMillis;
   const maxClimbMs = max(thermals, (thermal) => thermal.averageClimbMs);
-  const stats = [
-    { label: t('soaring.thermals.gain'), ...formatter.formatAltitude(gainM) },
-    { label: t('soaring.thermals.time'), ...formatter.formatDuration(durationMillis) },
-    { label: t('soaring.thermals.average'), ...formatter.formatVario(averageClimbMs) },
-  ];
+  const renderItem = ({ item }) =>
+    thermals.includes(item) ? (
+      <ThermalCard thermal={item} maxClimbMs={maxClimbMs} onPress={() => onSelect(item)} />
+    ) : (
+      <GlideCard glide={item} onPress={() => onSelect(item)} />
+    );
   return (
-    <BottomSheet title={t('soaring.thermals.title')} isScrollable={false} onClose={onClose}>
+    <BottomSheet title={t('logbook.soaring.title')} isScrollable={false} onClose={onClose}>
       <FlatList
-        data={thermals}
-        keyExtractor={(thermal) => String(thermal.startTime)}
+        data={sort([...thermals, ...glides], (item) => item.startTime)}
+        keyExtractor={(item) => String(item.startTime)}
         contentContainerStyle={CONTENT_STYLE}
         ListHeaderComponent={
           <View className="px-1 pb-1">
-            <StatGrid stats={stats} />
+            <StatGrid stats={listStats(summary, { thermals, glides }, t, formatter)} />
           </View>
         }
-        renderItem={({ item }) => (
-          <ThermalCard thermal={item} maxClimbMs={maxClimbMs} onPress={() => onSelect(item)} />
-        )}
+        renderItem={renderItem}
       />
     </BottomSheet>
+  );
+}
+
+function GlideCard({ glide, onPress }) {
+  const t = useTranslator();
+  const formatter = useFormatter();
+  const { startTime, distanceM, lossM, ratio, speedMs } = glide;
+  const heightChange = formatter.formatAltitude(-lossM, { showPlusSign: true }).text;
+  return (
+    <Card>
+      <ListRow
+        icon="trending-down"
+        tone="info"
+        title={`${formatter.formatDistance(distanceM).text} · ${heightChange}`}
+        subtitle={`${formatter.formatTime(startTime)} · ${formatter.formatSpeed(speedMs).text}`}
+        trailing={
+          <AppText variant="rowTitle" tone="info" style={TABULAR_FIGURES}>
+            {formatRatio(ratio, formatter)}
+          </AppText>
+        }
+        accessibilityHint={t('logbook.soaring.openPlayer')}
+        onPress={onPress}
+      />
+    </Card>
   );
 }
 
@@ -53,7 +91,7 @@ function ThermalCard({ thermal, maxClimbMs, onPress }) {
   return (
     <Card>
       <ListRow
-        icon="play"
+        icon="trending-up"
         title={t('soaring.thermals.row', {
           gain: formatter.formatAltitude(gainM, { showPlusSign: true }).text,
           duration: formatter.formatDuration(durationMillis).text,

@@ -11,6 +11,7 @@ import addBookmarkKinds from './010-addBookmarkKinds';
 import addTasks from './011-addTasks';
 import addAirspaceActivation from './012-addAirspaceActivation';
 import addRecordingState from './013-addRecordingState';
+import extendFlightsForLogbook from './014-extendFlightsForLogbook';
 
 /** Migration N takes the schema to `user_version` N. A released migration is never edited. */
 export const MIGRATIONS = [
@@ -27,4 +28,5 @@ export const MIGRATIONS = [
   addTasks,
   addAirspaceActivation,
   addRecordingState,
+  extendFlightsForLogbook,
 ];

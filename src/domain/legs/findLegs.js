@@ -43,12 +43,13 @@ function measureLeg(leg, samples) {
  * kind of LEG_KINDS. `periods` come from `findMovingPeriods`, `elevations` are `{ t, elevationM }`
  * under `selectTerrainPoints`, and legEdits are the pilot's corrections, oldest first.
  */
-export function findLegs(points, periods, { transport, elevations, legEdits }) {
+export function findLegs(points, periods, { transport, elevations = [], legEdits = [] }) {
   const samples = listTrackSamples(points, SAMPLE_INTERVAL_MILLIS, elevations);
   const wholeTrack = { kind: 'rest', startTime: points[0].t, endTime: points.at(-1).t };
-  const vehicleLegs = findVehicleLegs(periods, samples, transport).reduce(overwriteLegs, [
-    wholeTrack,
-  ]);
+  const vehicleLegs = findVehicleLegs({ points, samples, periods }, transport).reduce(
+    overwriteLegs,
+    [wholeTrack],
+  );
   const legs = listDriveStops(vehicleLegs).reduce(overwriteLegs, vehicleLegs);
   const hikes = legs
     .filter((leg) => leg.kind === 'rest')

@@ -1,3 +1,5 @@
+import { selectTimeRange } from './trackSamples';
+
 export const LEG_KINDS = ['hike', 'flight', 'drive', 'rest'];
 
 function mergeEqualNeighbors(legs) {
@@ -28,4 +30,12 @@ export function overwriteLegs(legs, newLeg) {
     { kind, startTime: Math.max(startTime, newLeg.endTime), endTime },
   ]);
   return mergeEqualNeighbors(parts.filter(({ startTime, endTime }) => endTime > startTime));
+}
+
+/** Returns the points from the first takeoff to the last landing; none without a flight leg. */
+export function selectFlownSpan(points, legs) {
+  const flights = legs.filter((leg) => leg.kind === 'flight');
+  return flights.length === 0
+    ? []
+    : selectTimeRange(points, { startTime: flights[0].startTime, endTime: flights.at(-1).endTime });
 }

@@ -1,5 +1,6 @@
 import { MILLIS_PER_MINUTE, MILLIS_PER_SECOND } from '../../config/units';
 import { calculateDistance, calculatePathLength } from '../geo/sphere';
+import { MIN_GROUND_TIME_MILLIS } from '../soaring/airbornePeriods';
 import {
   exceedsGlide,
   isGroundVehicle,
@@ -16,6 +17,9 @@ const MIN_DRIVE_LENGTH_M = 1000;
 
 // A dropout or a restart of the app in the air. A longer gap has room for a landing and a new launch.
 const MAX_FLIGHT_GAP_MILLIS = 30 * MILLIS_PER_MINUTE;
+
+// The recorder stores no point while the pilot stands, so a top landing is a gap that ends where it began.
+const MIN_GAP_DISPLACEMENT_M = 150;
 
 // The time from the edge of a gap to the first motion that the detector reports.
 const MAX_DETECTION_DELAY_MILLIS = 30_000;
@@ -91,29 +95,34 @@ function classifyUncertainPeriod({ startTime, endTime }, samples, transport, has
   return isDrive ? [{ kind: 'drive', startTime, endTime }] : [];
 }
 
-/** True if the pilot was never seen standing or walking between two flights that are close in time. */
-function isSameFlight(flight, nextFlight, periods, samples) {
+/** True if nothing between two flights shows the pilot on the ground. */
+function isSameFlight(flight, nextFlight, { points, periods, drives }) {
   const between = { startTime: flight.endTime, endTime: nextFlight.startTime };
+  const durationMillis = between.endTime - between.startTime;
+  if (durationMillis < MIN_GROUND_TIME_MILLIS || durationMillis > MAX_FLIGHT_GAP_MILLIS) {
+    return durationMillis < MIN_GROUND_TIME_MILLIS;
+  }
+  const pointsBetween = selectTimeRange(points, between);
   const isMoving = ({ t }) =>
     periods.some(
       ({ startTime, endTime }) => t >= startTime - MAX_DETECTION_DELAY_MILLIS && t <= endTime,
     );
-  const samplesBetween = selectTimeRange(samples, between);
-  const hasGap = [flight.endTime, ...samplesBetween.map(({ t }) => t), nextFlight.startTime].some(
-    (time, index, times) => time - times[index - 1] >= MILLIS_PER_MINUTE,
-  );
+  const isLongDriveBetween = ({ startTime, endTime }) =>
+    startTime >= between.startTime &&
+    endTime <= between.endTime &&
+    endTime - startTime >= MIN_GROUND_TIME_MILLIS;
   return (
-    between.endTime - between.startTime <= MAX_FLIGHT_GAP_MILLIS &&
-    hasGap &&
-    samplesBetween.every(isMoving)
+    calculateDistance(pointsBetween[0], pointsBetween.at(-1)) >= MIN_GAP_DISPLACEMENT_M &&
+    pointsBetween.every(isMoving) &&
+    !drives.some(isLongDriveBetween)
   );
 }
 
-function joinFlightsAcrossGaps(flights, periods, samples) {
+function joinFlightsAcrossGaps(flights, context) {
   const joinedFlights = [];
   for (const flight of flights) {
     const previous = joinedFlights.at(-1);
-    if (previous && isSameFlight(previous, flight, periods, samples)) {
+    if (previous && isSameFlight(previous, flight, context)) {
       previous.endTime = flight.endTime;
     } else {
       joinedFlights.push({ ...flight });
@@ -126,7 +135,7 @@ function joinFlightsAcrossGaps(flights, periods, samples) {
  * Decides which of the moving `periods` are flights and which are drives. Returns `{ kind,
  * startTime, endTime }` with the flights last: a flight across a gap can cover a supposed drive.
  */
-export function findVehicleLegs(periods, samples, transport) {
+export function findVehicleLegs({ points, samples, periods }, transport) {
   const candidates = periods.map((period) => {
     const periodSamples = selectTimeRange(samples, period);
     const runs = splitAtStops(periodSamples);
@@ -140,8 +149,6 @@ export function findVehicleLegs(periods, samples, transport) {
       : classifyUncertainPeriod(period, periodSamples, transport, hasCertainFlight),
   );
   const flights = legs.filter((leg) => leg.kind === 'flight');
-  return [
-    ...legs.filter((leg) => leg.kind === 'drive'),
-    ...joinFlightsAcrossGaps(flights, periods, samples),
-  ];
+  const drives = legs.filter((leg) => leg.kind === 'drive');
+  return [...drives, ...joinFlightsAcrossGaps(flights, { points, periods, drives })];
 }

@@ -3,6 +3,15 @@ export function getEndTime({ startedAt, endedAt, lastPointJson }) {
   return endedAt ?? JSON.parse(lastPointJson ?? null)?.t ?? startedAt;
 }
 
+/** Returns the `{ startTime, endTime }` of the part that the pilot has not trimmed off. */
+export function getTrimmedRange(flight) {
+  return {
+    startTime: flight.trimStartTime ?? flight.startedAt,
+    endTime: flight.trimEndTime ?? getEndTime(flight),
+  };
+}
+
 export function getDurationMillis(flight) {
-  return getEndTime(flight) - flight.startedAt;
+  const { startTime, endTime } = getTrimmedRange(flight);
+  return endTime - startTime;
 }

@@ -4,10 +4,10 @@ import { INITIAL_MOTION, updateMotion } from './motion';
 import { describeThermal, mergeThermal } from './thermal';
 
 // Nobody lands and launches again faster. A shorter rest is a glider hovering in strong wind.
-const MIN_GROUND_TIME_MILLIS = 3 * MILLIS_PER_MINUTE;
+export const MIN_GROUND_TIME_MILLIS = 3 * MILLIS_PER_MINUTE;
 
 // In multiples of the track's mean interval.
-const MIN_DROPOUT_INTERVAL_COUNT = 5;
+const MIN_SKIP_INTERVAL_COUNT = 5;
 
 const POINTS_PER_STEP = 100;
 
@@ -20,7 +20,7 @@ export function* findAirbornePeriods(points) {
     points.length > 0 ? (points.at(-1).t - points[0].t) / points.length : 0;
   const periods = [];
   let motion = INITIAL_MOTION;
-  let dropoutEndTime = -Infinity;
+  let skipEndTime = -Infinity;
   for (let index = 0; index < points.length; index += 1) {
     const fix = points[index];
     const { t, varioMs, pressureHpa } = fix;
@@ -28,11 +28,11 @@ export function* findAirbornePeriods(points) {
     motion = updateMotion(previous, { fix, varioMs, pressureHpa, pressureSource: null });
     recordMotion(periods, previous, motion);
 
-    // Around a dropout the altitude can be hundreds of meters off, which would be the best climb.
-    if (index > 0 && t - points[index - 1].t >= MIN_DROPOUT_INTERVAL_COUNT * meanIntervalMillis) {
-      dropoutEndTime = t;
+    // Around even a few missing fixes the altitude can be hundreds of meters off, which would be the best climb.
+    if (index > 0 && t - points[index - 1].t >= MIN_SKIP_INTERVAL_COUNT * meanIntervalMillis) {
+      skipEndTime = t;
     }
-    if (motion.phase.isAirborne && t - dropoutEndTime >= AVERAGE_CLIMB_WINDOW_MILLIS) {
+    if (motion.phase.isAirborne && t - skipEndTime >= AVERAGE_CLIMB_WINDOW_MILLIS) {
       const period = periods.at(-1);
       period.bestClimbMs = Math.max(period.bestClimbMs, calculateAverageClimb(motion.history) ?? 0);
     }

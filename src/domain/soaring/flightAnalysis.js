@@ -1,26 +1,26 @@
 import { greatest, max, sum } from 'd3-array';
 import { findLegs } from '../legs/findLegs';
+import { findLanding } from '../legs/landing';
 import { findMovingPeriods } from '../legs/movingPeriods';
 import { selectTimeRange } from '../legs/trackSamples';
 import { scoreFlightInSteps } from '../scoring/scoreFlight';
 import { listGlides } from './glides';
+
+/** Raise it with any change to the results, and every stored flight is analyzed again. */
+export const ANALYSIS_VERSION = 1;
 
 // The detected takeoff and landing are a few seconds off, which must not shorten the course.
 const COURSE_MARGIN_MILLIS = 30_000;
 
 /**
  * A generator for `runSteps` that returns `{ legs, airtimeMillis, bestClimbMs, thermals, glides,
- * xcType, xcDistanceM, xcScore, course }`. All but `legs` cover only the flight legs, which also
+ * landings, xcType, xcDistanceM, xcScore, course }`. All but `legs` cover only the flight legs, which also
  * have their own xcType, xcDistanceM and xcScore. The last four are those of the best flight leg,
  * and null without one. The options are those of `findLegs`.
  */
-export function* analyzeFlightInSteps(
-  points,
-  { transport = 'paraglider', elevations = [], legEdits = [] } = {},
-) {
+export function* analyzeFlightInSteps(points, { transport = 'paraglider', ...options } = {}) {
   const periods = points.length > 0 ? yield* findMovingPeriods(points) : [];
-  const legs =
-    points.length > 0 ? findLegs(points, periods, { transport, elevations, legEdits }) : [];
+  const legs = points.length > 0 ? findLegs(points, periods, { transport, ...options }) : [];
   const flights = [];
   for (const [index, leg] of legs.entries()) {
     if (leg.kind === 'flight') {
@@ -37,6 +37,7 @@ export function* analyzeFlightInSteps(
     bestClimbMs: bestClimbMs > 0 ? bestClimbMs : null,
     thermals: flights.flatMap((flight) => flight.thermals),
     glides: flights.flatMap((flight) => flight.glides),
+    landings: flights.map((flight) => flight.landing).filter(Boolean),
     ...extractScore(result),
     course: result ? extractCourse(result) : null,
   };
@@ -68,6 +69,7 @@ function* analyzeFlightLeg(points, allPeriods, legs, index) {
     bestClimbMs: max(periods, (period) => period.bestClimbMs),
     thermals,
     glides: listGlides(points, legs[index], thermals),
+    landing: findLanding(points, legs[index]),
     result: coursePoints.length > 0 ? yield* scoreFlightInSteps(coursePoints) : null,
   };
 }

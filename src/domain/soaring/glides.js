@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { MILLIS_PER_SECOND } from '../../config/units';
 import { calculateDistance, calculatePathLength } from '../geo/sphere';
 import { listTrackSamples, selectTimeRange } from '../legs/trackSamples';
@@ -49,4 +50,22 @@ export function listGlides(points, leg, thermals) {
       describeGlide(points, { startTime, endTime: thermals[index]?.startTime ?? leg.endTime }),
     )
     .filter((glide) => glide !== null);
+}
+
+/** Returns the totals and averages over a flight's thermals and glides. An average of none is null. */
+export function summarizeClimbsAndGlides({ thermals, glides }) {
+  const divideOrNull = (dividend, divisor) => (divisor > 0 ? dividend / divisor : null);
+  const gainM = sum(thermals, (thermal) => thermal.gainM);
+  const circlingMillis = sum(thermals, (thermal) => thermal.durationMillis);
+  const glideDistanceM = sum(glides, (glide) => glide.distanceM);
+  const glideMillis = sum(glides, (glide) => glide.durationMillis);
+  const lossM = sum(glides, (glide) => glide.lossM);
+  return {
+    gainM,
+    circlingMillis,
+    averageClimbMs: divideOrNull(gainM * MILLIS_PER_SECOND, circlingMillis),
+    glideDistanceM,
+    glideRatio: lossM >= MIN_HEIGHT_LOSS_M ? glideDistanceM / lossM : null,
+    glideSpeedMs: divideOrNull(glideDistanceM * MILLIS_PER_SECOND, glideMillis),
+  };
 }

@@ -1,86 +1,64 @@
 import { MILLIS_PER_SECOND } from '../../config/units';
-import { calculateBarometricAltitude } from '../../domain/instruments/atmosphere';
-import { clampNumber } from '../../utils/clampNumber';
+import {
+  buildFixRecord,
+  buildTaskRecords,
+  formatAccuracy,
+  formatDate,
+  formatText,
+  padNumber,
+} from './igcRecords';
 
-const MILLIMINUTES_PER_DEGREE = 60_000;
-const MIN_ALTITUDE_M = -9999;
-const MAX_ALTITUDE_M = 99_999;
-const MAX_ACCURACY_M = 999;
 const CHUNK_POINT_COUNT = 2000;
+
+// The manufacturer code of a recorder that is not registered.
+const UNREGISTERED_CODE = 'XXX';
+const RECORDER_ID = 'RDW';
 
 // Declares the fix accuracy in columns 36 to 38 of each B record.
 const ACCURACY_EXTENSION_RECORD = 'I013638FXA';
-
-function padNumber(value, digitCount) {
-  return String(value).padStart(digitCount, '0');
-}
-
-function joinDigitPairs(values) {
-  return values.map((value) => padNumber(value, 2)).join('');
-}
-
-/** Rounds before it splits, so that minutes never read 60.000. */
-function formatAngle(angleDeg, degreeDigitCount, positiveLetter, negativeLetter) {
-  const milliminutes = Math.round(Math.abs(angleDeg) * MILLIMINUTES_PER_DEGREE);
-  return (
-    padNumber(Math.floor(milliminutes / MILLIMINUTES_PER_DEGREE), degreeDigitCount) +
-    padNumber(milliminutes % MILLIMINUTES_PER_DEGREE, 5) +
-    (angleDeg < 0 ? negativeLetter : positiveLetter)
-  );
-}
-
-/** IGC writes an unknown altitude as 00000. */
-function formatAltitude(altitudeM) {
-  const roundedM = clampNumber(Math.round(altitudeM ?? 0), MIN_ALTITUDE_M, MAX_ALTITUDE_M);
-  return roundedM < 0 ? `-${padNumber(-roundedM, 4)}` : padNumber(roundedM, 5);
-}
-
-function formatAccuracy(accuracyM) {
-  return padNumber(Math.min(Math.round(accuracyM), MAX_ACCURACY_M), 3);
-}
-
-function buildHeaderRecords(startTimeS) {
-  const date = new Date(startTimeS * MILLIS_PER_SECOND);
-  const dateParts = [date.getUTCDate(), date.getUTCMonth() + 1, date.getUTCFullYear() % 100];
-  return [
-    // XXX is the manufacturer code of a recorder that is not registered.
-    'AXXXRDW',
-    `HFDTEDATE:${joinDigitPairs(dateParts)},01`,
-    'HFPLTPILOTINCHARGE:',
-    'HFGTYGLIDERTYPE:',
-    'HFGIDGLIDERID:',
-    'HFDTM100GPSDATUM:WGS-84',
-    'HFFTYFRTYPE:Ridgewing',
-    'HFALGALTGPS:GEO',
-    'HFALPALTPRESSURE:ISA',
-  ];
-}
-
-function buildFixRecord(timeS, { lat, lon, gpsAltM, pressureHpa }) {
-  const date = new Date(timeS * MILLIS_PER_SECOND);
-  return [
-    'B',
-    joinDigitPairs([date.getUTCHours(), date.getUTCMinutes(), date.getUTCSeconds()]),
-    formatAngle(lat, 2, 'N', 'S'),
-    formatAngle(lon, 3, 'E', 'W'),
-    Number.isFinite(gpsAltM) ? 'A' : 'V',
-    // The stored baroAltM depends on the QNH; IGC requires 1013.25 hPa.
-    formatAltitude(pressureHpa ? calculateBarometricAltitude(pressureHpa) : null),
-    formatAltitude(gpsAltM),
-  ].join('');
-}
 
 function roundToSeconds(time) {
   return Math.round(time / MILLIS_PER_SECOND);
 }
 
-/** Builds an unsigned IGC file. The optional `reportProgress(fraction)` is awaited between chunks. */
+function getStartTime(flight, points) {
+  return roundToSeconds(points[0]?.t ?? flight.startedAt) * MILLIS_PER_SECOND;
+}
+
+function buildHeaderRecords(startTime, flight) {
+  const { manufacturerCode = UNREGISTERED_CODE, numberOfDay = 1, pilotName, wing, site } = flight;
+  return [
+    `A${manufacturerCode}${RECORDER_ID}`,
+    `HFDTEDATE:${formatDate(startTime)},${padNumber(numberOfDay, 2)}`,
+    `HFPLTPILOTINCHARGE:${formatText(pilotName)}`,
+    `HFGTYGLIDERTYPE:${formatText(wing)}`,
+    'HFGIDGLIDERID:',
+    'HFDTM100GPSDATUM:WGS-84',
+    'HFFTYFRTYPE:Ridgewing',
+    'HFALGALTGPS:GEO',
+    'HFALPALTPRESSURE:ISA',
+    ...(site ? [`HFSITSITE:${formatText(site)}`] : []),
+  ];
+}
+
+/** Returns the standard long file name without its extension, such as 2026-05-23-XXX-RDW-01. */
+export function buildIgcBaseName({ startedAt, manufacturerCode = UNREGISTERED_CODE, numberOfDay }) {
+  const [date] = new Date(roundToSeconds(startedAt) * MILLIS_PER_SECOND).toISOString().split('T');
+  return [date, manufacturerCode, RECORDER_ID, padNumber(numberOfDay, 2)].join('-');
+}
+
+/**
+ * Builds an IGC file without a G record. `flight` can have a pilotName, wing, site, task,
+ * manufacturerCode and numberOfDay. The optional `reportProgress(fraction)` is awaited between chunks.
+ */
 export async function buildFlightIgc(flight, points, reportProgress) {
   const hasAccuracy = points.every(({ accuracyM }) => Number.isFinite(accuracyM));
-  const records = buildHeaderRecords(roundToSeconds(points[0]?.t ?? flight.startedAt));
-  if (hasAccuracy) {
-    records.push(ACCURACY_EXTENSION_RECORD);
-  }
+  const startTime = getStartTime(flight, points);
+  const records = [
+    ...buildHeaderRecords(startTime, flight),
+    ...(hasAccuracy ? [ACCURACY_EXTENSION_RECORD] : []),
+    ...(flight.task ? buildTaskRecords(flight.task, startTime) : []),
+  ];
   let previousTimeS = -Infinity;
   for (let index = 0; index < points.length; index += 1) {
     const point = points[index];

@@ -10,17 +10,19 @@ const DATE_HEADER_PATTERN = /^[ \t]*H[FOP]DTE(?:DATE|[ :])*(?=\d{6})/im;
 const FIX_RECORD_PATTERN = /^[ \t]*B\d{13}[NS]\d{8}[EW]/im;
 const FIX_RECORD_START_PATTERN = /^[ \t]*B\d/gim;
 const SITE_HEADER_PATTERN = /^[ \t]*H[FOP]SIT[^:\r\n]*:(.*)$/im;
+const WING_HEADER_PATTERN = /^[ \t]*H[FOP]GTY[^:\r\n]*:(.*)$/im;
 const ELLIPSOID_HEADER_PATTERN = /^[ \t]*H[FOP]ALG(?:[^:\r\n]*:)?[ \t]*ELL/im;
 const QNH_HEADER_PATTERN = /^[ \t]*H[FOP]ALP(?:[^:\r\n]*:)?[ \t]*MSL/im;
-const UNKNOWN_SITE_PATTERN = /^(|\?+|-+|none|nil|nkn|unknown|not set)$/i;
+const UNKNOWN_VALUE_PATTERN = /^(|\?+|-+|none|nil|nkn|unknown|not set)$/i;
 
 export function isIgc(text) {
   return DATE_HEADER_PATTERN.test(text) || FIX_RECORD_PATTERN.test(text);
 }
 
 /**
- * Returns `{ name, points, skippedPointCount }`: the launch site or null, and the undamaged records
- * in file order. `gpsAltM` is above sea level, and `baroAltM` is the pressure altitude as written.
+ * Returns `{ name, site, wing, points, skippedPointCount }`. The name is the launch site, and an
+ * unknown text is null. `points` are the undamaged records in file order.
+ * `gpsAltM` is above sea level, and `baroAltM` is the pressure altitude as written.
  */
 export function parseIgc(text) {
   const fixes = readFixes(text);
@@ -32,12 +34,19 @@ export function parseIgc(text) {
   if (points.length === 0) {
     throw new FormatError('invalidIgc', 'The IGC text has no readable B record');
   }
-  const site = SITE_HEADER_PATTERN.exec(text)?.[1].trim() ?? '';
+  const site = readHeader(text, SITE_HEADER_PATTERN);
   return {
-    name: UNKNOWN_SITE_PATTERN.test(site) ? null : site,
+    name: site,
+    site,
+    wing: readHeader(text, WING_HEADER_PATTERN),
     points,
     skippedPointCount: text.match(FIX_RECORD_START_PATTERN).length - points.length,
   };
+}
+
+function readHeader(text, pattern) {
+  const value = pattern.exec(text)?.[1].trim() ?? '';
+  return UNKNOWN_VALUE_PATTERN.test(value) ? null : value;
 }
 
 /** igc-parser needs an A record, upper case, LF line ends and the date header without spaces. */

@@ -14,6 +14,9 @@ export default {
     duration: 'Duration',
     distance: 'Distance',
     maxAltitude: 'Max altitude',
+    maxPressureAltitude: 'Max pressure alt.',
+    xcDistance: 'XC distance',
+    trackLength: 'Track length',
     minAltitude: 'Min altitude',
     maxSpeed: 'Max speed',
     averageSpeed: 'Avg speed',
@@ -45,7 +48,6 @@ export default {
     title: 'Export flight',
     gpx: 'For most apps and online logbooks',
     kml: 'Replays in 3D in Google Earth',
-    igc: 'For flight analysis. Unsigned, so contest sites refuse it',
   },
   player: {
     play: 'Play',
@@ -57,7 +59,7 @@ export default {
     follow: 'Follow the track',
   },
   import: {
-    summary: 'Flight “%{name}” added: %{date}, %{duration}, %{distance}.',
+    summary: 'Flight “%{name}” added: %{date}, %{duration}.',
     duplicate: 'This flight is already in your logbook as “%{name}” (%{date}). Nothing was added.',
     tooFewPoints: 'A flight needs at least 2 valid track points with different times.',
     outliers: {
@@ -68,6 +70,8 @@ export default {
       one: 'An impossible altitude was ignored at %{count} point.',
       other: 'An impossible altitude was ignored at %{count} points.',
     },
-    noAltitude: 'The file has no GPS altitude, so the flight has no elevation graph.',
+    noAltitude: 'The file has no altitude, so the flight has no elevation graph.',
+    pressureAltitude:
+      'The file has no GPS altitude. The flight shows pressure altitude, which can be 100 m or more off.',
   },
 };

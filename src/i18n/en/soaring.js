@@ -34,8 +34,6 @@ export default {
     note: 'An estimate by XContest’s world rules. Seasons and national leagues differ, and a contest accepts only a signed track.',
   },
   thermals: {
-    title: 'Thermals',
-    summary: { one: '%{count} climb · %{gain}', other: '%{count} climbs · %{gain} in total' },
     row: '%{gain} · %{duration}',
     rowDetails: '%{time} · up to %{altitude}',
     openPlayer: 'Opens the player at this thermal',

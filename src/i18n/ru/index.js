@@ -8,6 +8,7 @@ import flights from './flights';
 import fly from './fly';
 import landingFields from './landingFields';
 import live from './live';
+import logbook from './logbook';
 import maps from './maps';
 import meters from './meters';
 import preflight from './preflight';
@@ -32,6 +33,7 @@ export default {
   fly,
   landingFields,
   live,
+  logbook,
   maps,
   meters,
   preflight,

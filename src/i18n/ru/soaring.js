@@ -34,13 +34,6 @@ export default {
     note: 'Оценка по мировым правилам XContest. Правила сезонов и национальных лиг различаются, а к зачёту принимают только подписанный трек.',
   },
   thermals: {
-    title: 'Потоки',
-    summary: {
-      one: '%{count} набор · %{gain}',
-      few: '%{count} набора · всего %{gain}',
-      many: '%{count} наборов · всего %{gain}',
-      other: '%{count} набора · всего %{gain}',
-    },
     row: '%{gain} · %{duration}',
     rowDetails: '%{time} · до %{altitude}',
     openPlayer: 'Открывает плеер на этом потоке',

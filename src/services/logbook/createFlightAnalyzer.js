@@ -1,46 +1,112 @@
 import pLimit from 'p-limit';
+import { isAirTransport } from '../../config/transportTypes';
+import { selectTerrainPoints } from '../../domain/legs/findLegs';
+import { selectTimeRange } from '../../domain/legs/trackSamples';
+import { summarizeFlight } from '../../domain/logbook/flightSummary';
+import {
+  applyAltitudeSource,
+  getAltitudeSource,
+  selectFlightTrack,
+} from '../../domain/logbook/flightTrack';
 import { analyzeFlightInSteps } from '../../domain/soaring/flightAnalysis';
 import { runStepsInSlices } from '../../utils/runSteps';
 
 // The instruments and the map load first.
 const STARTUP_DELAY_MILLIS = 5000;
 
-/** Analyzes each finished air flight once, newest first. It starts no work during a recording. */
-export function createFlightAnalyzer(dependencies) {
-  const { platform, messages, dataChanges, flightRepository, flightAnalysisRepository } =
-    dependencies;
-  const enqueueTask = pLimit(1);
+/** Returns the flight legs that the terrain could still prove to be drives. */
+function listLegsWithoutThermal({ legs, thermals }) {
+  return legs.filter(
+    (leg) =>
+      leg.kind === 'flight' &&
+      !thermals.some(({ startTime }) => startTime >= leg.startTime && startTime <= leg.endTime),
+  );
+}
+
+/**
+ * Calculates the summary of each finished flight, and the analysis of each air flight, newest first.
+ * It starts no work of its own during a recording.
+ */
+export function createFlightAnalyzer({
+  platform,
+  messages,
+  dataChanges,
+  terrain,
+  flightRepository,
+  flightAnalysisRepository,
+  logbookRepository,
+}) {
+  // A change of a flight shares the queue of the analyses, so that none is saved for an older state.
+  const enqueueFlightTask = pLimit(1);
+  const enqueueBacklog = pLimit(1);
   // A failed flight must not block the others. It is tried again at the next launch.
   const failedFlightIds = new Set();
 
+  async function loadElevations(points, legs) {
+    const terrainPoints = selectTerrainPoints(points);
+    const positions = legs.flatMap((leg) => selectTimeRange(terrainPoints, leg));
+    const elevationsM = await terrain.loadElevations(positions);
+    return positions
+      .map(({ t }, index) => ({ t, elevationM: elevationsM[index] }))
+      .filter(({ elevationM }) => elevationM !== null);
+  }
+
+  /** Decoding terrain is slow, so it is loaded only for the legs that the track leaves in doubt. */
+  async function analyzePoints(points, { transport, legEditsJson }) {
+    const options = { transport, legEdits: JSON.parse(legEditsJson) };
+    const runAnalysis = (elevations) =>
+      runStepsInSlices(
+        analyzeFlightInSteps(applyAltitudeSource(points), { ...options, elevations }),
+        platform.clock,
+      );
+    const analysis = await runAnalysis([]);
+    const doubtfulLegs = listLegsWithoutThermal(analysis);
+    if (doubtfulLegs.length === 0 || getAltitudeSource(points) !== 'gps') {
+      return analysis;
+    }
+    const elevations = await loadElevations(points, doubtfulLegs);
+    return elevations.length === 0 ? analysis : runAnalysis(elevations);
+  }
+
   async function analyzeFlight(flightId) {
-    try {
-      const points = await flightRepository.listTrackPoints(flightId);
-      const analysis = await runStepsInSlices(analyzeFlightInSteps(points), platform.clock);
-      await flightAnalysisRepository.saveAnalysis(flightId, analysis);
-    } catch (error) {
+    const flight = await flightRepository.getFlight(flightId);
+    if (flight?.state !== 'finished') {
+      return;
+    }
+    const storedPoints = await flightRepository.listTrackPoints(flightId);
+    const { untrimmedPoints, points } = selectFlightTrack(storedPoints, flight);
+    const analysis = isAirTransport(flight.transport) ? await analyzePoints(points, flight) : null;
+    const summary =
+      points.length > 0 ? summarizeFlight(untrimmedPoints, points, analysis?.legs) : {};
+    await flightAnalysisRepository.saveAnalysis(flightId, analysis, summary);
+    await logbookRepository.assignSites(flightId);
+  }
+
+  /** Resolves with false if no flight was pending. */
+  async function analyzeNextFlight() {
+    const ids = await flightAnalysisRepository.listPendingFlightIds(failedFlightIds.size + 1);
+    const flightId = ids.find((id) => !failedFlightIds.has(id));
+    if (flightId === undefined) {
+      return false;
+    }
+    await analyzeFlight(flightId).catch((error) => {
       failedFlightIds.add(flightId);
       messages.showError(error);
-    }
+    });
+    return true;
   }
 
-  async function findNextFlightId() {
-    const ids = await flightAnalysisRepository.listPendingFlightIds(failedFlightIds.size + 1);
-    return ids.find((id) => !failedFlightIds.has(id)) ?? null;
-  }
-
-  async function analyzePendingFlights() {
-    let flightId = await findNextFlightId();
-    while (flightId !== null) {
-      await analyzeFlight(flightId);
-      await platform.clock.yieldToEventLoop();
-      flightId = await findNextFlightId();
-    }
+  function analyzePendingFlights() {
+    return enqueueBacklog(async () => {
+      while (await enqueueFlightTask(analyzeNextFlight)) {
+        await platform.clock.yieldToEventLoop();
+      }
+    });
   }
 
   function requestAnalysis() {
-    if (enqueueTask.pendingCount === 0) {
-      enqueueTask(analyzePendingFlights).catch(messages.showError);
+    if (enqueueBacklog.pendingCount === 0) {
+      analyzePendingFlights().catch(messages.showError);
     }
   }
 
@@ -50,8 +116,20 @@ export function createFlightAnalyzer(dependencies) {
       dataChanges.addListener((entity) => {
         if (entity === 'flights') {
           requestAnalysis();
+        } else if (entity === 'bookmarks') {
+          logbookRepository.assignSites(null).catch(messages.showError);
         }
       });
     },
+
+    /** Resolves when no flight is pending. */
+    analyzePendingFlights,
+
+    /** Calls writeChange, then analyzes the flight ahead of all pending ones. */
+    changeAndAnalyzeFlight: (flightId, writeChange) =>
+      enqueueFlightTask(async () => {
+        await writeChange();
+        await analyzeFlight(flightId);
+      }),
   };
 }

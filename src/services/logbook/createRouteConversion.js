@@ -1,3 +1,4 @@
+import { selectFlightTrack } from '../../domain/logbook/flightTrack';
 import { createRoutePoint } from '../../domain/route/pointEdits';
 import { simplifyTrack } from '../../domain/route/simplifyTrack';
 
@@ -7,10 +8,10 @@ export function createRouteConversion({ flightRepository, routeRepository }) {
      * Stores a flight's track as a route and resolves with `{ routeId, pointCount }`. The route has no
      * altitudes, because an arrival height would take the flown altitude for the ground.
      */
-    async convertFlight({ id, name }) {
-      const trackPoints = await flightRepository.listTrackPoints(id);
-      const points = simplifyTrack(trackPoints).map((point) => createRoutePoint(point));
-      const routeId = await routeRepository.createRoute({ name, points });
+    async convertFlight(flight) {
+      const track = selectFlightTrack(await flightRepository.listTrackPoints(flight.id), flight);
+      const points = simplifyTrack(track.points).map((point) => createRoutePoint(point));
+      const routeId = await routeRepository.createRoute({ name: flight.name, points });
       return { routeId, pointCount: points.length };
     },
   };

@@ -41,6 +41,7 @@ export function createSettings({ platform, messages }) {
         riskAccepted: defineFlag(false),
         batteryWarningAccepted: defineFlag(false),
         gestureHintDismissed: defineFlag(false),
+        pilotName: { schema: v.string(), defaultValue: '' },
         qnhHpa: {
           schema: v.pipe(v.number(), v.minValue(MIN_QNH_HPA), v.maxValue(MAX_QNH_HPA)),
           defaultValue: STANDARD_PRESSURE_HPA,

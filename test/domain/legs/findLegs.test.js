@@ -147,9 +147,8 @@ describe('a gap', () => {
 
   test('in which the recorder stored nothing of a top landing is not airtime', () => {
     const points = simulateManeuvers([[CIRCLE, 600], [STAND, 900], SLED_RIDE]);
-    const storedPoints = [...points.slice(0, 600), points[900], ...points.slice(1500)];
 
-    expect(getAirtimeMinutes(storedPoints)).toBe(24);
+    expect(getAirtimeMinutes(removeSeconds(points, 600, 1500))).toBe(24);
   });
 });
 
@@ -167,6 +166,22 @@ describe('a correction', () => {
 
   test('to drive removes the score', () => {
     expect(analyzePoints(points, { legEdits: [createEdit('drive', 0, 900)] }).xcScore).toBeNull();
+  });
+});
+
+describe('a landing', () => {
+  const points = simulateManeuvers([SLED_RIDE, WAIT]);
+
+  test('is where the pilot then stands', () => {
+    expect(analyzePoints(points).landings).toMatchObject([{ altM: expect.closeTo(850, -1) }]);
+  });
+
+  test('is unknown if the track ends in the air', () => {
+    expect(analyzePoints(points.slice(0, 800)).landings).toEqual([]);
+  });
+
+  test('is unknown if it falls into a gap', () => {
+    expect(analyzePoints(removeSeconds(points, 700, 1000)).landings).toEqual([]);
   });
 });
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { createStore } from 'zustand';
 import FlightAirspaceCheck from '../../../components/airspace/FlightAirspaceCheck';
@@ -7,15 +7,18 @@ import AppText from '../../../components/AppText';
 import MapBackButton from '../../../components/map/MapBackButton';
 import MapPanelLayout from '../../../components/map/MapPanelLayout';
 import ThermalListRow from '../../../components/soaring/ThermalListRow';
+import { selectFlownSpan } from '../../../domain/legs/legList';
 import { useFlightAnalysis } from '../../../hooks/useFlightAnalysis';
 import { useFlightStatus, useTrackPoints } from '../../../hooks/useFlights';
 import { useTranslator } from '../../../hooks/useSettings';
 import FinishedActions from './FinishedActions';
+import FlightFieldRows from './FlightFieldRows';
 import FlightGraph from './FlightGraph';
 import { FlightSubtitle, FlightTitle } from './FlightHeader';
 import FlightMap from './FlightMap';
 import FlightOverlay from './FlightOverlay';
 import FlightStats from './FlightStats';
+import LegRows from './LegRows';
 import { InterruptedActions, RecordingActions } from './OpenFlightActions';
 import { useTrackActions } from './useTrackActions';
 
@@ -25,22 +28,32 @@ const FOOTERS = {
   recording: RecordingActions,
 };
 
+/** A retrieve through a control zone is no violation, so only the time in the air is checked. */
+function AirspaceRow({ flight, points, legs, onOpenPlayer }) {
+  const checkedPoints = useMemo(() => {
+    const flownPoints = selectFlownSpan(points, legs ?? []);
+    return flownPoints.length > 0 ? flownPoints : points;
+  }, [points, legs]);
+  return <FlightAirspaceCheck flight={flight} points={checkedPoints} onOpenPlayer={onOpenPlayer} />;
+}
+
 export default function FlightDetail({ flight }) {
   const t = useTranslator();
   const navigation = useNavigation();
   const status = useFlightStatus(flight);
   const pointsQuery = useTrackPoints(flight);
   const analysis = useFlightAnalysis(flight.id).data;
-  const [overlayName, setOverlayName] = useState(null);
+  const [overlay, setOverlay] = useState(null);
   // A store, so that scrubbing renders only the graph's cursor and the map's marker.
   const [cursorStore] = useState(() => createStore(() => ({ time: null })));
 
+  const openOverlay = (name, props) => setOverlay({ name, ...props });
   const openPlayer = (startTime) =>
     navigation.navigate('Player', { flightId: flight.id, startTime });
   const trackActions = useTrackActions({
     flight,
     onOpenPlayer: openPlayer,
-    onExport: () => setOverlayName('export'),
+    onExport: () => openOverlay('export'),
   });
   const Footer = FOOTERS[status];
 
@@ -57,7 +70,7 @@ export default function FlightDetail({ flight }) {
           />
         )}
         toolbar={<MapBackButton />}
-        header={<FlightTitle flight={flight} onOpenMenu={() => setOverlayName('menu')} />}
+        header={<FlightTitle flight={flight} onOpenMenu={() => openOverlay('menu')} />}
         footer={<Footer flight={flight} trackActions={trackActions} />}
       >
         <FlightSubtitle flight={flight} status={status} analysis={analysis} />
@@ -69,23 +82,28 @@ export default function FlightDetail({ flight }) {
         <FlightStats flight={flight} analysis={analysis} />
         <FlightGraph flight={flight} pointsQuery={pointsQuery} cursorStore={cursorStore} />
         <View className="-mx-3.5 -my-2">
+          {analysis && <LegRows flight={flight} legs={analysis.legs} onOpen={openOverlay} />}
+          <ThermalListRow analysis={analysis} onOpenPlayer={openPlayer} />
           {pointsQuery.data?.length > 0 && (
-            <FlightAirspaceCheck
+            <AirspaceRow
               flight={flight}
               points={pointsQuery.data}
+              legs={analysis?.legs}
               onOpenPlayer={openPlayer}
             />
           )}
-          <ThermalListRow analysis={analysis} onOpenPlayer={openPlayer} />
+          <FlightFieldRows flight={flight} onOpen={openOverlay} />
         </View>
       </MapPanelLayout>
-      {overlayName !== null && (
+      {overlay !== null && (
         <FlightOverlay
-          name={overlayName}
+          {...overlay}
           flight={flight}
           status={status}
           trackActions={trackActions}
-          onOpen={setOverlayName}
+          onOpen={openOverlay}
+          onOpenPlayer={openPlayer}
+          onClose={() => setOverlay(null)}
         />
       )}
     </>

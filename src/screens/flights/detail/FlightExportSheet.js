@@ -1,25 +1,33 @@
 import ExportSheet from '../../../components/files/ExportSheet';
 import { useServices } from '../../../context/ServicesContext';
-import { buildFlightGpx } from '../../../formats/gpx/buildGpx';
-import { buildFlightIgc } from '../../../formats/igc/buildIgc';
-import { buildFlightKml } from '../../../formats/kml/buildKml';
-import { useTranslator } from '../../../hooks/useSettings';
+import { useIgcDescription } from '../../../hooks/useLogbook';
+import { useSetting, useTranslator } from '../../../hooks/useSettings';
 
-const BUILDERS = { gpx: buildFlightGpx, kml: buildFlightKml, igc: buildFlightIgc };
+function describeIgcFormat(status, pilotName, t) {
+  const text = t(`logbook.igc.${status ?? 'checking'}`);
+  return status === 'signed' && pilotName === '' ? `${text}. ${t('logbook.igc.noPilot')}` : text;
+}
 
 export default function FlightExportSheet({ flight, onClose }) {
   const t = useTranslator();
-  const { flightRepository, platform } = useServices();
-  const formats = Object.entries(BUILDERS).map(([extension, buildText]) => ({
+  const { flightExport } = useServices();
+  const igcQuery = useIgcDescription(flight);
+  const pilotName = useSetting('pilotName');
+  const createFormat = (extension, subtitle) => ({
     extension,
     title: extension.toUpperCase(),
-    subtitle: t(`flights.export.${extension}`),
-    async writeFile(fileUri, reportProgress) {
-      // A recording has more points by now than the screen has loaded.
-      const points = await flightRepository.listTrackPoints(flight.id);
-      await platform.fileSystem.writeText(fileUri, await buildText(flight, points, reportProgress));
+    subtitle,
+    writeFile: (fileUri, reportProgress) =>
+      flightExport.writeFile({ flightId: flight.id, extension, fileUri, reportProgress }),
+  });
+  const formats = [
+    createFormat('gpx', t('flights.export.gpx')),
+    createFormat('kml', t('flights.export.kml')),
+    {
+      ...createFormat('igc', describeIgcFormat(igcQuery.data?.status, pilotName, t)),
+      loadFileName: async () => (igcQuery.data ?? (await igcQuery.refetch()).data)?.baseName,
     },
-  }));
+  ];
   return (
     <ExportSheet
       title={t('flights.export.title')}

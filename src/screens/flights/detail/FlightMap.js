@@ -5,15 +5,34 @@ import Icon from '../../../components/Icon';
 import FlightTrackLayer from '../../../components/map/FlightTrackLayer';
 import ScoreLayer from '../../../components/map/ScoreLayer';
 import { calculateBoundingBox } from '../../../domain/geo/lineCoordinates';
+import { selectTimeRange } from '../../../domain/legs/trackSamples';
 import { interpolatePosition } from '../../../domain/track/trackInterpolation';
 import { COLORS, MAP_BUTTON_SIZE } from '../../../styles/tokens';
 import FlightTrackMap from '../FlightTrackMap';
 import PointMarkerLayer from '../PointMarkerLayer';
+import GroundLegLayer from './GroundLegLayer';
 
 function CursorLayer({ points, cursorStore }) {
   const time = useStore(cursorStore, (cursor) => cursor.time);
   return (
     time !== null && <PointMarkerLayer type="cursor" position={interpolatePosition(points, time)} />
+  );
+}
+
+/** Flights are colored by climb. A track without one is drawn as if it were a flight. */
+function LegLayers({ points, legs }) {
+  const tracks = useMemo(
+    () => legs?.filter((leg) => leg.kind === 'flight').map((leg) => selectTimeRange(points, leg)),
+    [points, legs],
+  );
+  const hasFlight = tracks?.length > 0;
+  return (
+    <>
+      {hasFlight && <GroundLegLayer points={points} legs={legs} />}
+      {(hasFlight ? tracks : [points]).map((track, index) => (
+        <FlightTrackLayer key={index} id={`flight-leg-${index}`} points={track} />
+      ))}
+    </>
   );
 }
 
@@ -24,7 +43,7 @@ function TrackMap({ points, analysis, cursorStore, insets }) {
   return (
     <FlightTrackMap points={points} bbox={bbox} insets={fittingInsets}>
       <ScoreLayer analysis={analysis} />
-      <FlightTrackLayer points={points} />
+      <LegLayers points={points} legs={analysis?.legs} />
       <CursorLayer points={points} cursorStore={cursorStore} />
     </FlightTrackMap>
   );

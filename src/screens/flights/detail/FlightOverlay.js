@@ -4,14 +4,30 @@ import ConfirmDialog from '../../../components/overlays/ConfirmDialog';
 import NameDialog from '../../../components/overlays/NameDialog';
 import TransportSheet from '../../../components/TransportSheet';
 import { useServices } from '../../../context/ServicesContext';
+import { useUntrimmedPoints } from '../../../hooks/useFlights';
 import { useTranslator } from '../../../hooks/useSettings';
 import FlightExportSheet from './FlightExportSheet';
+import { NoteDialog, SiteDialog, WingDialog } from './FlightTextDialogs';
+import LegSheet from './LegSheet';
+import TrimSheet from './TrimSheet';
 
 /** The flight being recorded belongs to the recorder: it is named on Stop, and cannot be deleted. */
 function FlightMenu({ flight, status, trackActions, onOpen, onClose }) {
   const t = useTranslator();
+  const { flightEditor, messages } = useServices();
   const editActions = [
     { icon: 'create-outline', title: t('common.rename'), onPress: () => onOpen('rename') },
+    status === 'finished' &&
+      flight.pointCount > 2 && {
+        icon: 'cut-outline',
+        title: t('logbook.trim.title'),
+        onPress: () => onOpen('trim'),
+      },
+    flight.legEditsJson !== '[]' && {
+      icon: 'arrow-undo-outline',
+      title: t('logbook.legs.reset'),
+      onPress: () => flightEditor.resetLegKinds(flight.id).catch(messages.showError),
+    },
     {
       icon: flight.transport,
       iconSet: 'transport',
@@ -30,16 +46,16 @@ function FlightMenu({ flight, status, trackActions, onOpen, onClose }) {
     ...trackActions
       .filter((action) => action.isAvailable)
       .map(({ icon, title, onPress }) => ({ icon, title, onPress })),
-    ...(status === 'recording' ? [] : editActions),
+    ...(status === 'recording' ? [] : editActions.filter(Boolean)),
   ];
   return <ActionSheet title={flight.name} actions={actions} onClose={onClose} />;
 }
 
 function RenameDialog({ flight, onClose }) {
   const t = useTranslator();
-  const { flightRepository, messages } = useServices();
+  const { flightEditor, messages } = useServices();
   async function renameFlight(name) {
-    await flightRepository.renameFlight(flight.id, name);
+    await flightEditor.renameFlight(flight.id, name);
     messages.showMessage('flights.detail.renamed');
   }
   return (
@@ -54,10 +70,10 @@ function RenameDialog({ flight, onClose }) {
 
 /** A file does not name its transport, and a recording may have started with the wrong setting. */
 function FlightTransportSheet({ flight, onClose }) {
-  const { flightRepository, messages } = useServices();
+  const { flightEditor, messages } = useServices();
   function changeTransport(transport) {
     onClose();
-    flightRepository.changeTransport(flight.id, transport).catch(messages.showError);
+    flightEditor.changeTransport(flight.id, transport).catch(messages.showError);
   }
   return (
     <TransportSheet
@@ -71,9 +87,9 @@ function FlightTransportSheet({ flight, onClose }) {
 function DeleteDialog({ flight, onClose }) {
   const t = useTranslator();
   const navigation = useNavigation();
-  const { flightRepository, messages } = useServices();
+  const { flightEditor, messages } = useServices();
   async function deleteFlight() {
-    await flightRepository.deleteFlight(flight.id);
+    await flightEditor.deleteFlight(flight.id);
     messages.showMessage('flights.detail.deleted');
     navigation.goBack();
   }
@@ -87,16 +103,27 @@ function DeleteDialog({ flight, onClose }) {
   );
 }
 
+/** The detail has loaded the points already, or else shows why it cannot. */
+function FlightTrimSheet(props) {
+  const points = useUntrimmedPoints(props.flight).data;
+  return points?.length > 0 && <TrimSheet {...props} points={points} />;
+}
+
 const OVERLAYS = {
   menu: FlightMenu,
   rename: RenameDialog,
   transport: FlightTransportSheet,
   delete: DeleteDialog,
   export: FlightExportSheet,
+  leg: LegSheet,
+  trim: FlightTrimSheet,
+  site: SiteDialog,
+  wing: WingDialog,
+  note: NoteDialog,
 };
 
-/** The sheet or dialog called `name`. onOpen receives the name of the next one, or null. */
-export default function FlightOverlay({ name, onOpen, ...overlayProps }) {
+/** The sheet or dialog called `name`. Its onOpen receives the name of the next one. */
+export default function FlightOverlay({ name, ...overlayProps }) {
   const Overlay = OVERLAYS[name];
-  return <Overlay {...overlayProps} onOpen={onOpen} onClose={() => onOpen(null)} />;
+  return <Overlay {...overlayProps} />;
 }

@@ -8,12 +8,12 @@ import Icon from '../../../components/Icon';
 import PathThumbnail from '../../../components/PathThumbnail';
 import Tag from '../../../components/Tag';
 import { isAirTransport } from '../../../config/transportTypes';
-import { getDurationMillis } from '../../../domain/logbook/flightTimes';
+import { getDurationMillis, getTrimmedRange } from '../../../domain/logbook/flightTimes';
+import { isFaiTriangle } from '../../../domain/logbook/logbookStatistics';
 import { useFlightStatus, useLiveFlight } from '../../../hooks/useFlights';
 import { useFormatter, useTranslator } from '../../../hooks/useSettings';
+import { getMaxAltitudeName, hasFlightFigures } from '../flightFigures';
 import FlightStatusTag from '../FlightStatusTag';
-
-const FAI_TYPES = ['fai', 'closedFai'];
 
 // On a narrower screen the three figures share a line only without their icons.
 const MIN_ICON_WINDOW_WIDTH = 375;
@@ -36,6 +36,21 @@ export default memo(function FlightCard({ flight: storedFlight }) {
   const navigation = useNavigation();
   const flight = useLiveFlight(storedFlight);
   const status = useFlightStatus(flight);
+  const { startTime } = getTrimmedRange(flight);
+  const details = [
+    formatDay(startTime),
+    formatTime(startTime),
+    flight.site !== flight.name && flight.site,
+  ];
+  const [duration, distance] = hasFlightFigures(flight, flight)
+    ? [
+        { name: 'airtime', value: flight.airtimeMillis },
+        { name: 'xcDistance', value: flight.xcDistanceM },
+      ]
+    : [
+        { name: 'duration', value: getDurationMillis(flight) },
+        { name: 'distance', value: flight.distanceM },
+      ];
   return (
     <Card>
       <AppPressable
@@ -57,30 +72,30 @@ export default memo(function FlightCard({ flight: storedFlight }) {
               {flight.name}
             </AppText>
             <FlightStatusTag status={status} />
-            {FAI_TYPES.includes(flight.xcType) && <Tag label={t('flights.tags.fai')} />}
+            {isFaiTriangle(flight.xcType) && <Tag label={t('flights.tags.fai')} />}
           </View>
           <View className="flex-row items-center gap-1.5">
             {!isAirTransport(flight.transport) && (
               <Icon name={flight.transport} iconSet="transport" size={15} tone="mutedForeground" />
             )}
-            <AppText variant="secondary" className="shrink">
-              {formatDay(flight.startedAt)} · {formatTime(flight.startedAt)}
+            <AppText variant="secondary" numberOfLines={2} className="shrink">
+              {details.filter(Boolean).join(' · ')}
             </AppText>
           </View>
           <View className="max-w-[300px] flex-row flex-wrap justify-between gap-x-2 gap-y-0.5 pt-1.5">
             <FlightFigure
               icon="time-outline"
-              label={t('flights.stats.duration')}
-              text={formatDuration(getDurationMillis(flight)).text}
+              label={t(`flights.stats.${duration.name}`)}
+              text={formatDuration(duration.value).text}
             />
             <FlightFigure
               icon="swap-horizontal"
-              label={t('flights.stats.distance')}
-              text={formatDistance(flight.distanceM).text}
+              label={t(`flights.stats.${distance.name}`)}
+              text={formatDistance(distance.value).text}
             />
             <FlightFigure
               icon="arrow-up"
-              label={t('flights.stats.maxAltitude')}
+              label={t(`flights.stats.${getMaxAltitudeName(flight)}`)}
               text={formatAltitude(flight.maxAltM).text}
             />
           </View>

@@ -14,7 +14,7 @@ function MonthLabel({ time }) {
   return <SectionLabel>{useFormatter().formatMonth(time)}</SectionLabel>;
 }
 
-function renderRow({ item, index }) {
+function renderRow({ item, index }, filter) {
   if (item.type === 'flight') {
     return <FlightCard flight={item.flight} />;
   }
@@ -23,21 +23,24 @@ function renderRow({ item, index }) {
   }
   return (
     <View className={index === 0 ? '' : 'pt-5'}>
-      <YearTotals time={item.time} />
+      <YearTotals time={item.time} filter={filter} />
     </View>
   );
 }
 
-export default function FlightList({ flights, onEndReached }) {
+/** listProps are those of the FlatList: its header, its empty state and onEndReached. */
+export default function FlightList({ flights, filter, ...listProps }) {
   const rows = useMemo(() => buildLogbookRows(flights), [flights]);
   return (
     <FlatList
       data={rows}
-      renderItem={renderRow}
+      renderItem={(row) => renderRow(row, filter)}
       contentContainerStyle={CONTENT_STYLE}
       windowSize={WINDOW_SIZE}
-      onEndReached={onEndReached}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
       onEndReachedThreshold={1}
+      {...listProps}
     />
   );
 }

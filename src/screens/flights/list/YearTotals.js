@@ -7,10 +7,10 @@ import { useFormatter, useTranslator } from '../../../hooks/useSettings';
 import { useIsCurrentYear } from '../useIsCurrentYear';
 
 /** The totals of a year's air flights, or of its trips if it has only ground and water transport. */
-export default function YearTotals({ time }) {
+export default function YearTotals({ time, filter }) {
   const t = useTranslator();
   const { formatDistance, formatDuration, formatNumber } = useFormatter();
-  const totals = useYearTotals(time).data ?? {};
+  const totals = useYearTotals(time, filter).data ?? {};
   const yearLabel = useIsCurrentYear(time)
     ? t('flights.list.thisYear')
     : dayjs(time).format('YYYY');

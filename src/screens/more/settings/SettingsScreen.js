@@ -13,6 +13,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { useSetting, useTranslator } from '../../../hooks/useSettings';
 import { LANGUAGES } from '../../../i18n/translator';
 import AltimeterCard from './AltimeterCard';
+import PilotNameRow from './PilotNameRow';
 import TransportRow from './TransportRow';
 
 export default function SettingsScreen() {
@@ -25,6 +26,7 @@ export default function SettingsScreen() {
         <SectionLabel>{t('settings.sections.travel')}</SectionLabel>
         <Card>
           <TransportRow />
+          <PilotNameRow />
           {isAir && (
             <FlagSetting
               name="recordOnTakeoff"

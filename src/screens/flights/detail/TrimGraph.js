@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import Card from '../../../components/Card';
+import ElevationGraph from '../../../components/graph/ElevationGraph';
+import GraphSlider from '../../../components/graph/GraphSlider';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
+
+const GRAPH_HEIGHT = 150;
+
+function TrimmedArea({ scales: { timeScale, altitudeScale }, fromTime, toTime }) {
+  const left = timeScale(fromTime);
+  const style = { left, width: timeScale(toTime) - left, height: altitudeScale.range()[0] };
+  return <View pointerEvents="none" className="absolute bg-scrim" style={style} />;
+}
+
+/** The whole track, darkened outside `range`. sliderProps are the label, time and onChange of its cursor. */
+export default function TrimGraph({ points, range, ...sliderProps }) {
+  const [size, handleLayout] = useLayoutSize();
+  const renderOverlay = (scales) => (
+    <>
+      <TrimmedArea scales={scales} fromTime={points[0].t} toTime={range.startTime} />
+      <TrimmedArea scales={scales} fromTime={range.endTime} toTime={points.at(-1).t} />
+      <GraphSlider scales={scales} points={points} {...sliderProps} />
+    </>
+  );
+  return (
+    <Card>
+      <View className="m-1.5" style={{ height: GRAPH_HEIGHT }} onLayout={handleLayout}>
+        {size && (
+          <ElevationGraph
+            hasAxes
+            points={points}
+            width={size.width}
+            height={GRAPH_HEIGHT}
+            renderOverlay={renderOverlay}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
