@@ -1,6 +1,7 @@
 import { selectPlausiblePoints } from '../domain/fixFilter/plausiblePoints';
 import { mergeTrackPoints, sortByTime } from '../domain/track/loggingRules';
 import { buildThumbnailPath } from '../domain/track/thumbnail';
+import { addSeals } from '../domain/track/trackSeal';
 import { extendRunningSummary, summarizeTrack } from '../domain/track/trackSummary';
 import { updateRow } from './statements';
 import { insertTrackPoints, selectSurroundingPoints, selectTrackPoints } from './trackPointQueries';
@@ -9,7 +10,7 @@ import { insertTrackPoints, selectSurroundingPoints, selectTrackPoints } from '.
  * Writes the flight in progress. Each operation is one transaction that reads all it needs from
  * SQLite, so the process can end between any two of them.
  */
-export function createRecordingRepository({ database, dataChanges }) {
+export function createRecordingRepository({ database, dataChanges, trackSealer }) {
   async function changeFlight(task) {
     const flight = await database.runTransaction(task);
     dataChanges.emitEvent('flights');
@@ -27,15 +28,15 @@ export function createRecordingRepository({ database, dataChanges }) {
     },
 
     /** Makes a new or interrupted flight the only one in state 'recording', and returns it. */
-    openFlight: ({ id, name, transport, startedAt }, lastFixAt) =>
+    openFlight: ({ id, name, transport, wing = null, startedAt }, lastFixAt) =>
       changeFlight(async (connection) => {
         await interruptRecording(connection);
         await connection.runStatement(
-          `INSERT INTO flights (id, name, transport, startedAt, lastFixAt, state)
-           VALUES (?, ?, ?, ?, ?, 'recording')
+          `INSERT INTO flights (id, name, transport, wing, seal, startedAt, lastFixAt, state)
+           VALUES (?, ?, ?, ?, ?, ?, ?, 'recording')
            ON CONFLICT (id) DO UPDATE
            SET state = 'recording', endedAt = NULL, lastFixAt = excluded.lastFixAt`,
-          [id, name, transport, startedAt, lastFixAt],
+          [id, name, transport, wing, trackSealer.createSeal(), startedAt, lastFixAt],
         );
         return selectFlight(connection, id);
       }),
@@ -47,7 +48,12 @@ export function createRecordingRepository({ database, dataChanges }) {
     appendPoints: (flightId, candidates, lastFixAt, fixFilter = null) =>
       database.runTransaction(async (connection) => {
         const flight = await selectFlight(connection, flightId);
-        const changes = await insertCandidates(connection, flight, sortByTime(candidates));
+        const changes = await insertCandidates(
+          connection,
+          flight,
+          sortByTime(candidates),
+          trackSealer,
+        );
         const fixFilterJson = fixFilter && JSON.stringify(fixFilter);
         return updateFlight(connection, flight, { ...changes, lastFixAt, fixFilterJson });
       }),
@@ -65,14 +71,18 @@ async function closeFlight(connection, flightId, changes) {
   const flight = await selectFlight(connection, flightId);
   const points = await selectTrackPoints(connection, flightId);
   const lastPoint = JSON.parse(flight.lastPointJson);
+  let { seal } = flight;
   if (lastPoint !== null && lastPoint.t > points[points.length - 1].t) {
     await insertTrackPoints(connection, flightId, [lastPoint]);
     points.push(lastPoint);
+    // It was sealed on arrival. Sealing it now would vouch for whatever has been stored there.
+    seal = addSeals(seal, lastPoint.seal);
   }
   const plausiblePoints = selectPlausiblePoints(points);
   return updateFlight(connection, flight, {
     ...summarizeTrack(plausiblePoints),
     pointCount: points.length,
+    seal,
     lastCountedPointJson: JSON.stringify(plausiblePoints.at(-1) ?? null),
     endedAt: lastPoint?.t ?? flight.startedAt,
     thumbnailPath: buildThumbnailPath(plausiblePoints),
@@ -104,7 +114,7 @@ async function updateFlight(connection, flight, changes) {
 }
 
 /** Inserts the ordered candidates that pass the logging rule; returns the flight's changed columns. */
-async function insertCandidates(connection, flight, candidates) {
+async function insertCandidates(connection, flight, candidates, trackSealer) {
   if (candidates.length === 0) {
     return {};
   }
@@ -122,11 +132,17 @@ async function insertCandidates(connection, flight, candidates) {
   const isLateBatch = !isFirstBatch && newest.t <= JSON.parse(flight.lastPointJson).t;
   const lastCountedPoint = JSON.parse(flight.lastCountedPointJson ?? flight.lastPointJson);
   const { summary, lastPoint } = extendRunningSummary(flight, lastCountedPoint, newPoints);
+  const hasMockLocation =
+    flight.hasMockLocation || Number(candidates.some((point) => point.isMock));
+  const sealPoints = (points) => trackSealer.sealPoints({ ...flight, hasMockLocation }, points);
   return {
     ...summary,
     lastCountedPointJson: JSON.stringify(lastPoint),
-    hasMockLocation: flight.hasMockLocation || Number(candidates.some((point) => point.isMock)),
+    hasMockLocation,
+    seal: addSeals(flight.seal, sealPoints(newPoints)),
     startedAt: isFirstBatch ? mergedPoints[0].t : Math.min(flight.startedAt, mergedPoints[0].t),
-    lastPointJson: isLateBatch ? flight.lastPointJson : JSON.stringify(newest),
+    lastPointJson: isLateBatch
+      ? flight.lastPointJson
+      : JSON.stringify({ ...newest, seal: sealPoints([newest]) }),
   };
 }

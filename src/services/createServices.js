@@ -80,7 +80,7 @@ export function createServices(platform) {
   const importedFileRepository = createImportedFileRepository({ database });
   const logbookRepository = createLogbookRepository({ database, dataChanges });
   const trackSealer = createTrackSealer({ platform });
-  const recordingRepository = createRecordingRepository({ database, dataChanges });
+  const recordingRepository = createRecordingRepository({ database, dataChanges, trackSealer });
   const routeRepository = createRouteRepository({ platform, database, dataChanges });
   const thermalRepository = createThermalRepository({ database });
 
@@ -129,6 +129,7 @@ export function createServices(platform) {
     platform,
     messages,
     settings,
+    gliders,
     dataChanges,
     flightRepository,
     recordingRepository,

@@ -1,7 +1,7 @@
 import { calculatePathLength } from '../geo/sphere';
 import { selectCoursePoints } from '../soaring/flightAnalysis';
 import { buildThumbnailPath } from '../track/thumbnail';
-import { EMPTY_SUMMARY, extendSummary } from '../track/trackSummary';
+import { summarizeTrack } from '../track/trackSummary';
 import { applyAltitudeSource, getAltitudeSource } from './flightTrack';
 
 /**
@@ -13,7 +13,7 @@ export function summarizeFlight(untrimmedPoints, points = untrimmedPoints, legs 
     leg.kind === 'flight' ? selectCoursePoints(points, legs, index) : [],
   );
   const mainPoints = applyAltitudeSource(flownPoints.length > 0 ? flownPoints : points);
-  const { maxSpeedMs, maxAltM, minAltM } = extendSummary(EMPTY_SUMMARY, mainPoints, 0);
+  const { maxSpeedMs, maxAltM, minAltM } = summarizeTrack(mainPoints);
   return {
     startedAt: untrimmedPoints[0].t,
     endedAt: untrimmedPoints.at(-1).t,

@@ -1,5 +1,4 @@
 import {
-  addSeals,
   calculateSeal,
   deriveSealKey,
   EMPTY_SEAL,
@@ -14,18 +13,17 @@ export function createTrackSealer({ platform }) {
     return deriveSealKey(getCredentials().privateKeyHex, flightId);
   }
 
-  /** Returns the seal of `points` alone, or null if the flight can no longer be signed. */
-  function sealPoints(flight, points) {
-    const canSeal = getCredentials() !== null && flight.seal !== null && !flight.hasMockLocation;
-    return canSeal ? calculateSeal(getKey(flight.id), points) : null;
-  }
-
   return {
     createSeal: () => (getCredentials() === null ? null : EMPTY_SEAL),
-    sealPoints,
 
-    /** Returns the flight's seal with newPoints, which must come from the sensors and not from storage. */
-    extendSeal: (flight, newPoints) => addSeals(flight.seal, sealPoints(flight, newPoints)),
+    /**
+     * Returns the seal of `points` alone, or null if the flight cannot be signed. The points must come
+     * from the sensors, never from storage.
+     */
+    sealPoints(flight, points) {
+      const canSeal = getCredentials() !== null && flight.seal !== null && !flight.hasMockLocation;
+      return canSeal ? calculateSeal(getKey(flight.id), points) : null;
+    },
 
     /** A generator that returns whether `points` are exactly those that the recorder stored. */
     verifySealInSteps: (flight, points) =>

@@ -116,7 +116,8 @@ export function createRecorder(dependencies) {
     }
     const name = settings.getFormatter().formatDateTime(now);
     const flight = { id: platform.createUuid(), name, transport, startedAt: now, lastFixAt: now };
-    return beginRecording({ ...flight, ...EMPTY_SUMMARY }, fromTime);
+    const wing = dependencies.gliders.getActiveGlider()?.name ?? null;
+    return beginRecording({ ...flight, ...EMPTY_SUMMARY, wing }, fromTime);
   }
 
   async function resumeFlight(flightId) {

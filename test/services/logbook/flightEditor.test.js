@@ -129,7 +129,9 @@ test('a wing of only spaces is no wing', async () => {
 
 describe('the site', () => {
   async function addLaunch(name, lat) {
-    const waypoints = [{ name, description: '', kind: 'launch', lat, lon: 11.377, altM: null }];
+    const waypoints = [
+      { name, description: '', links: [], kind: 'launch', lat, lon: 11.377, altM: null },
+    ];
     await services.bookmarkImport.importWaypoints({ name, waypoints, reportProgress() {} });
   }
 
