@@ -161,11 +161,11 @@ test.describe('the Fly screen', () => {
     });
   }
 
-  for (const [situation, zoom] of [
+  for (const [description, zoom] of [
     ['where its highest zoom has a hole', 12],
     ['below its lowest zoom', 4],
   ]) {
-    test(`shows an imported package ${situation}`, async ({ app, page, t }) => {
+    test(`shows an imported package ${description}`, async ({ app, page, t }) => {
       // The center of the tile 8/136/89, far from the package's only tile of zoom 12.
       const position = { lat: 47.517, lon: 11.953 };
       await app.openApp({ scenario: 'none' });

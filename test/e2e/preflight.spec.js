@@ -11,7 +11,7 @@ async function openPreflight({ app, more }, options) {
   await more.openScreen('preflight.title');
 }
 
-function tapRemedy(more, checkId) {
+function tapActionButton(more, checkId) {
   return more.getCheck(checkId, 'problem').getByRole('button').tap();
 }
 
@@ -19,7 +19,7 @@ test('one tap saves the missing map and terrain', async ({ app, more }) => {
   test.slow();
   await openPreflight({ app, more });
 
-  await tapRemedy(more, 'map');
+  await tapActionButton(more, 'map');
 
   await expect(more.getCheck('map', 'ready')).toBeVisible({ timeout: 90_000 });
 });
@@ -29,7 +29,7 @@ test('importing airspace resolves its problem', async ({ app, page, more }) => {
   const { fileName: name, text } = SAMPLE_AIRSPACE_FILE;
 
   const chooserEvent = page.waitForEvent('filechooser');
-  await tapRemedy(more, 'airspace');
+  await tapActionButton(more, 'airspace');
   await (await chooserEvent).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
 
   await expect(page.getByText('Covers this area · added today')).toBeVisible();
@@ -39,7 +39,7 @@ test('setting QNH resolves its problem', async ({ app, page, more }) => {
   await openPreflight({ app, more });
   await expect(page.getByText('4 things to fix before launch')).toBeVisible();
 
-  await tapRemedy(more, 'qnh');
+  await tapActionButton(more, 'qnh');
   await more.getButton('altimeter.qnh.setFromGps').tap();
   await more.getButton('common.back').tap();
 
@@ -50,7 +50,7 @@ test('setting QNH resolves its problem', async ({ app, page, more }) => {
 test('GPS is ready only after the permission and a fix', async ({ app, more }) => {
   await openPreflight({ app, more }, { access: { permission: 'undetermined' } });
 
-  await tapRemedy(more, 'gps');
+  await tapActionButton(more, 'gps');
   await expect(more.getCheck('gps', 'pending')).toBeVisible();
   await app.advanceSimulation(2);
 
@@ -60,7 +60,7 @@ test('GPS is ready only after the permission and a fix', async ({ app, more }) =
 test('allowing background location resolves its problem', async ({ app, more }) => {
   await openPreflight({ app, more });
 
-  await tapRemedy(more, 'background');
+  await tapActionButton(more, 'background');
 
   await expect(more.getCheck('background', 'ready')).toBeVisible();
 });
@@ -71,7 +71,7 @@ test('refused background location leads to the system settings', async ({ app, m
     platform.location.setPromptAnswers({ background: 'denied' }),
   );
 
-  await tapRemedy(more, 'background');
+  await tapActionButton(more, 'background');
   await more.getButton('settings.title').tap();
 
   await expect.poll(more.getSystemSettingsOpenCount).toBe(1);
@@ -80,7 +80,7 @@ test('refused background location leads to the system settings', async ({ app, m
 test('pairing a vario resolves a missing barometer', async ({ app, more }) => {
   await openPreflight({ app, more }, { conditions: { hasBarometer: false } });
 
-  await tapRemedy(more, 'barometer');
+  await tapActionButton(more, 'barometer');
   await more.getButton('altimeter.search').tap();
   await more.getRow('XC Tracer').tap();
   await app.advanceSimulation(2);
@@ -95,7 +95,7 @@ test('low storage leads to the saved maps', async ({ app, page, more }) => {
   await app.evaluateInPreview(({ platform }) => platform.disk.setFreeBytes(50_000_000));
   await more.openScreen('preflight.title');
 
-  await tapRemedy(more, 'storage');
+  await tapActionButton(more, 'storage');
 
   await expect(page.getByText('Seegrube', { exact: true })).toBeVisible();
 });

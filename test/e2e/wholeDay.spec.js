@@ -38,15 +38,15 @@ test('a pilot prepares, flies through a kill, replays and exports one flight', a
   await test.step('fix each problem of the preflight check', async () => {
     await getButton('fly.menu.title').tap();
     await getButton('fly.menu.preflight').tap();
-    const getRemedy = (checkId) => more.getCheck(checkId, 'problem').getByRole('button');
+    const getActionButton = (checkId) => more.getCheck(checkId, 'problem').getByRole('button');
     const { fileName: name, text: content } = SAMPLE_AIRSPACE_FILE;
-    await chooseFilesWith(getRemedy('airspace'), [{ name, content }]);
+    await chooseFilesWith(getActionButton('airspace'), [{ name, content }]);
     await getDialogButton('common.done').tap();
-    await getRemedy('background').tap();
-    await getRemedy('qnh').tap();
+    await getActionButton('background').tap();
+    await getActionButton('qnh').tap();
     await getButton('altimeter.qnh.setFromGps').tap();
     await getButton('common.back').tap();
-    await getRemedy('map').tap();
+    await getActionButton('map').tap();
     await expect(page.getByText('Everything is ready')).toBeVisible({ timeout: 180_000 });
     await getButton('common.back').tap();
   });

@@ -1,4 +1,4 @@
-import { pairs, range } from 'd3-array';
+import { min, pairs, range } from 'd3-array';
 import { calculateBoundingBox } from '../geo/lineCoordinates';
 import {
   calculateBearing,
@@ -9,6 +9,9 @@ import {
 import { padBbox } from '../geo/bbox';
 
 export const PREFLIGHT_MARGIN_M = 15_000;
+
+// A pilot farther than this from the route is not at its launch.
+const MAX_ROUTE_DISTANCE_M = 20_000;
 
 const MAX_CENTER_DRIFT_M = 1000;
 const MIN_SAMPLE_SPACING_M = 5000;
@@ -35,18 +38,44 @@ function samplePath(points) {
 
 /**
  * Returns the area within 15 km of a route's points or of a single position, as the `bbox` that maps
- * must cover and the `positions` at which airspace data must exist.
+ * must cover and the `positions` at which airspace data must exist. pathPositions lie on the path itself.
  */
 export function createPreflightArea(points) {
+  const pathPositions = samplePath(points);
   return {
+    pathPositions,
     bbox: padBbox(calculateBoundingBox(points), PREFLIGHT_MARGIN_M),
-    positions: samplePath(points).flatMap((center) => [
+    positions: pathPositions.flatMap((center) => [
       center,
       ...RING_BEARINGS_DEG.map((bearingDeg) =>
         calculateDestination(center, bearingDeg, PREFLIGHT_MARGIN_M),
       ),
     ]),
   };
+}
+
+/**
+ * Returns `{ area, distantArea }` for the pilot's position and the active route, each of which may be
+ * null. `area` has both, unless the route is far away: then that is distantArea, with its distanceM.
+ */
+export function selectPreflightAreas(position, route) {
+  if (route === null) {
+    return { area: position && { route, ...createPreflightArea([position]) }, distantArea: null };
+  }
+  const routeArea = { route, ...createPreflightArea(route.points) };
+  if (position === null) {
+    return { area: routeArea, distantArea: null };
+  }
+  const distanceM = min(routeArea.pathPositions, (other) => calculateDistance(position, other));
+  if (distanceM > MAX_ROUTE_DISTANCE_M) {
+    return { ...selectPreflightAreas(position, null), distantArea: { ...routeArea, distanceM } };
+  }
+  // The route's margin already holds a pilot at its launch, and a saved map must stay complete there.
+  const area =
+    distanceM <= MIN_SAMPLE_SPACING_M
+      ? routeArea
+      : { route, ...createPreflightArea([position, ...route.points]) };
+  return { area, distantArea: null };
 }
 
 /** Keeps `center` until the fix is over 1 km from it, so that each fix does not restart the checks. */

@@ -10,6 +10,13 @@ import DownloadProgress from './DownloadProgress';
 const ICONS = {
   map: 'map-outline',
   airspace: 'layers-outline',
+  route: 'trail-sign-outline',
+  routeMap: 'map-outline',
+  routeAirspace: 'layers-outline',
+  notifications: 'notifications-outline',
+  glider: 'paper-plane-outline',
+  landingFields: 'flag-outline',
+  battery: 'battery-half-outline',
   gps: 'locate-outline',
   background: 'moon-outline',
   qnh: 'speedometer-outline',
@@ -24,15 +31,22 @@ const MIN_ICON_ROW_WIDTH = 310;
 const MIN_INLINE_ROW_WIDTH = 260;
 
 const BUTTON_STYLE = { minWidth: 84 };
-const TONES = { problem: 'warning', pending: 'mutedForeground', ready: 'accent' };
+const TONES = { problem: 'warning', pending: 'mutedForeground', note: 'mutedForeground', ready: 'accent' };
 const STATUS_ICONS = {
   ready: { name: 'checkmark-circle', tone: 'success' },
+  problem: { name: 'alert-circle', tone: 'warning' },
   pending: { name: 'time-outline', tone: 'mutedForeground' },
 };
 
 function describeCheck({ reason, values }, t, formatter) {
   return t(`preflight.reasons.${reason}`, {
+    name: values.name,
+    count: values.count,
     percent: values.percent,
+    distance: formatter.formatDistance(values.distanceM).text,
+    error: formatter.formatAltitude(values.errorM).text,
+    glideRatio: formatter.formatNumber(values.glideRatio, 1),
+    classes: values.categories?.map((category) => t(`airspace.categories.${category}`)).join(', '),
     size: formatter.formatFileSize(values.byteCount).text,
     accuracy: formatter.formatAltitude(values.accuracyM).text,
     pressure: formatter.formatPressure(values.pressureHpa).text,
@@ -47,7 +61,7 @@ function describeCheck({ reason, values }, t, formatter) {
 export default function CheckRow({ check, onRunAction }) {
   const t = useTranslator();
   const formatter = useFormatter();
-  const running = useMutation({ mutationFn: async () => onRunAction() });
+  const actionMutation = useMutation({ mutationFn: async () => onRunAction(check) });
   const title = t(`preflight.checks.${check.id}`);
   const [size, handleLayout] = useLayoutSize();
   const { width: windowWidth, fontScale } = useWindowDimensions();
@@ -56,10 +70,11 @@ export default function CheckRow({ check, onRunAction }) {
   const button = check.action && (
     <Button
       label={t(`preflight.actions.${check.action}`)}
+      variant={check.status === 'note' ? 'secondary' : 'primary'}
       isCompact
       style={BUTTON_STYLE}
-      disabled={running.isPending}
-      onPress={() => running.mutate()}
+      disabled={actionMutation.isPending}
+      onPress={() => actionMutation.mutate()}
     />
   );
   const hasInlineButton = button !== null && rowWidth >= MIN_INLINE_ROW_WIDTH;

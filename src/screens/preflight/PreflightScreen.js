@@ -9,29 +9,31 @@ import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useTranslator } from '../../hooks/useSettings';
 import CheckRow from './CheckRow';
 import SummaryCard from './SummaryCard';
+import TodayAirspaceRow from './TodayAirspaceRow';
 import { usePreflightActions } from './usePreflightActions';
-import { usePreflightArea } from './usePreflightArea';
+import { usePreflightAreas } from './usePreflightAreas';
 import { usePreflightChecks } from './usePreflightChecks';
 
-const STATUS_ORDER = ['problem', 'pending', 'ready'];
+const STATUS_ORDER = ['problem', 'pending', 'note', 'ready'];
 
 export default function PreflightScreen() {
   const t = useTranslator();
   const isLandscape = useIsLandscape();
-  const area = usePreflightArea();
-  const actions = usePreflightActions(area);
-  const checksByStatus = group(usePreflightChecks(area), (check) => check.status);
+  const areas = usePreflightAreas();
+  const actions = usePreflightActions(areas);
+  const checksByStatus = group(usePreflightChecks(areas), (check) => check.status);
   return (
     <>
       <Header title={t('preflight.title')} hasBackButton />
       <ScrollContent>
         <View className={isLandscape ? 'flex-row gap-4' : 'gap-2.5'}>
-          <View className={isLandscape ? 'w-[42%]' : 'w-full'}>
+          <View className={isLandscape ? 'w-[42%] gap-2.5' : 'w-full gap-2.5'}>
             <SummaryCard
-              area={area}
+              area={areas.area}
               problemCount={checksByStatus.get('problem')?.length ?? 0}
               pendingCount={checksByStatus.get('pending')?.length ?? 0}
             />
+            <TodayAirspaceRow />
           </View>
           <View className={isLandscape ? 'flex-1 gap-2.5' : 'gap-2.5'}>
             {STATUS_ORDER.filter((status) => checksByStatus.has(status)).map((status) => (

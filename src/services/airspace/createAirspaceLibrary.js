@@ -2,7 +2,7 @@ import { sum } from 'd3-array';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { convertToRow, createAirspaceRepository } from '../../database/airspaceRepository';
-import { createAirspaceIndex } from '../../domain/airspace/airspaceIndex';
+import { measureAreaCoverage } from '../../domain/airspace/areaCoverage';
 import { prepareAirspace } from '../../domain/airspace/prepareAirspace';
 import { summarizeFile } from '../../domain/airspace/summarizeFile';
 import { containsBbox, padBbox } from '../../domain/geo/bbox';
@@ -154,28 +154,7 @@ export function createAirspaceLibrary({ platform, database, dataChanges, message
         await synchronizeStore();
       }),
 
-    /**
-     * Resolves with `{ coveredFraction, importedAt }`: the share of `positions` that has airspace
-     * data, and the import time of the oldest file that covers any of them, or null.
-     */
-    async measureCoverage(positions) {
-      const { files, index } = await getLoadedState(positions);
-      const coveredPositions = positions.filter(index.isCovered);
-      if (coveredPositions.length === 0) {
-        return { coveredFraction: 0, importedAt: null };
-      }
-      const coveringFiles = files.filter((file) => {
-        const airspaces = index.airspaces.filter(({ fileId }) => fileId === file.id);
-        return coveredPositions.some(createAirspaceIndex(airspaces).isCovered);
-      });
-      // A position between two countries can be covered only by their files together.
-      const importTimes = (coveringFiles.length > 0 ? coveringFiles : files).map(
-        (file) => file.importedAt,
-      );
-      return {
-        coveredFraction: coveredPositions.length / positions.length,
-        importedAt: Math.min(...importTimes),
-      };
-    },
+    /** Resolves with the result of `measureAreaCoverage` for a preflight area. */
+    measureCoverage: async (area) => measureAreaCoverage(await getLoadedState(area.positions), area),
   };
 }

@@ -1,4 +1,4 @@
-import { createPreflightArea, updateAreaCenter } from '../../../src/domain/preflight/preflightArea';
+import { createPreflightArea, selectPreflightAreas, updateAreaCenter } from '../../../src/domain/preflight/preflightArea';
 
 // 15 km is 0.1349° of latitude, and twice that in longitude at 60°.
 test('the box of a position extends 15 km each way', () => {
@@ -29,6 +29,25 @@ test('a route of 5,000 points has fewer than 1,000 positions', () => {
   const points = Array.from({ length: 5000 }, (_, index) => ({ lat: 47, lon: index / 100 }));
 
   expect(createPreflightArea(points).positions.length).toBeLessThan(1000);
+});
+
+describe('with an active route', () => {
+  const route = { points: [{ lat: 47, lon: 11 }, { lat: 47, lon: 11.2 }] };
+
+  test('a pilot 170 km away has an area of their own', () => {
+    const position = { lat: 48.53, lon: 11 };
+
+    expect(selectPreflightAreas(position, route)).toMatchObject({
+      area: { route: null, pathPositions: [position] },
+      distantArea: { route, distanceM: expect.closeTo(170_000, -3) },
+    });
+  });
+
+  test('a pilot 17 km away extends the area of the route', () => {
+    const { area } = selectPreflightAreas({ lat: 47.15, lon: 11 }, route);
+
+    expect(area.bbox[3]).toBeCloseTo(47.2849, 3);
+  });
 });
 
 describe('the center of the area', () => {
