@@ -80,7 +80,7 @@ test('refused background location leads to the system settings', async ({ app, m
 test('pairing a vario resolves a missing barometer', async ({ app, more }) => {
   await openPreflight({ app, more }, { conditions: { hasBarometer: false } });
 
-  await tapActionButton(more, 'barometer');
+  await more.getCheck('barometer', 'note').getByRole('button').tap();
   await more.getButton('altimeter.search').tap();
   await more.getRow('XC Tracer').tap();
   await app.advanceSimulation(2);
@@ -118,7 +118,11 @@ test('without a position or a route, map and airspace are not confirmed', async 
   await expect(more.getCheck('airspace', 'pending')).toBeVisible();
 });
 
-test('the active route is checked instead of the position', async ({ app, page, more }) => {
+test('a distant route is pointed out, and checked besides the position', async ({
+  app,
+  page,
+  more,
+}) => {
   await openPreflight({ app, more }, { sampleData: ['airspace'] });
   await expect(more.getCheck('airspace', 'ready')).toBeVisible();
 
@@ -132,6 +136,6 @@ test('the active route is checked instead of the position', async ({ app, page, 
     );
   });
 
-  await expect(page.getByText(/^Himalaya · 3\.6\skm$/)).toBeVisible();
-  await expect(more.getCheck('airspace', 'problem')).toBeVisible();
+  await expect(page.getByText(/^Himalaya is [\d,]+\skm from here$/)).toBeVisible();
+  await expect(more.getCheck('routeAirspace', 'problem')).toBeVisible();
 });

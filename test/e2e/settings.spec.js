@@ -115,6 +115,23 @@ test.describe('QNH at a 1,900 m launch on a 1028.6 hPa day', () => {
     await expect(more.getRow('QNH')).toContainText(/1021\.5\shPa · set at/);
   });
 
+  test('a value that disagrees with GPS is questioned', async ({ app, page, more }) => {
+    await openQnhScreen({ app, more });
+
+    await submitEntry(page, 'Type QNH', '1082');
+
+    await expect(page.getByRole('dialog')).toContainText(/4\d\d\sm off the GPS altitude/);
+  });
+
+  test('it can be cleared', async ({ app, more }) => {
+    await openQnhScreen({ app, more });
+    await more.getButton('altimeter.qnh.setFromGps').tap();
+
+    await more.getRow('Clear QNH').tap();
+
+    expect(await more.getSettings()).toMatchObject({ qnhHpa: 1013.25, qnhSetAt: null });
+  });
+
   test('a known elevation is in the user’s units', async ({ app, page, more }) => {
     await openQnhScreen({ app, more }, { settings: { units: 'imperial' } });
 

@@ -16,6 +16,29 @@ AC Q
 AN Cable car
 `;
 
+const TODAY_TEXT = [
+  { cls: 'W', name: 'Gliding sector Nord', ceiling: '11000ft', westM: -1200, southM: -1500 },
+  {
+    cls: 'CTR\nAF 120.100\nAG Alpina Tower',
+    name: 'CTR Alpina',
+    ceiling: '7000ft',
+    westM: -6000,
+    southM: -9000,
+  },
+  { name: 'TMA Alpina 1', floor: '7000ft', ceiling: 'FL195', westM: -6000, southM: -9500 },
+  { name: 'TMA Alpina 2', floor: 'FL100', ceiling: 'FL195', westM: 4000, eastM: 30_000 },
+  {
+    cls: 'R\nAA Mon–Fri 07–17',
+    name: 'R 7 Firing range',
+    ceiling: 'FL125',
+    westM: 500,
+    eastM: 2500,
+    southM: 1300,
+  },
+]
+  .map(buildBoxText)
+  .join('');
+
 const METER_LAYOUT = ['nearestAirspace', 'climbLimit'].map((type, index) => ({
   id: type,
   type,
@@ -85,7 +108,7 @@ test('a file on the map', async ({ app, page, airspace, captureScreen }) => {
   await captureScreen('airspace-stack');
 });
 
-test('warnings and meters', async ({ app, t, airspace, captureScreen }) => {
+test('warnings and meters', async ({ app, page, t, airspace, captureScreen }) => {
   const values = { airPortrait: METER_LAYOUT, airLandscape: LANDSCAPE_METER_LAYOUT };
   await app.openApp({
     settings: { thermalZoom: false },
@@ -102,7 +125,7 @@ test('warnings and meters', async ({ app, t, airspace, captureScreen }) => {
     .getBanner('ALPINA')
     .getByRole('button', { name: t('common.ok') })
     .tap();
-  await captureScreen('airspace-fly-mute');
+  await captureScreen('airspace-fly-acknowledged');
 
   await airspace.storeText(
     buildBoxText({ cls: 'R', name: LONG_NAME, ceiling: '300m AGL' }) +
@@ -119,6 +142,44 @@ test('warnings and meters', async ({ app, t, airspace, captureScreen }) => {
   await captureScreen('airspace-fly-no-gps');
   await app.openTab('More');
   await captureScreen('airspace-other-tab');
+  await airspace.openAirspaceScreen();
+  await page.getByRole('button', { name: 'zones.txt' }).tap();
+  await captureScreen('airspace-other-tab-sheet');
+});
+
+test('today’s airspace', async ({ app, page, t, airspace, captureScreen }) => {
+  const getCard = (name) => page.getByRole('group', { name });
+  const openFromMenu = async () => {
+    await airspace.getButton('fly.menu.title').tap();
+    await airspace.getDialogButton('airspace.today.title').tap();
+  };
+  await app.openApp({ scenario: 'standing', sampleData: ['maps', 'routes'] });
+  await app.advanceSimulation(2);
+  await openFromMenu();
+  await captureScreen('airspace-today-no-data');
+  await airspace.getButton('common.back').tap();
+
+  await airspace.storeText(TODAY_TEXT);
+  await captureScreen('airspace-fly-ground');
+  await openFromMenu();
+  await captureScreen('airspace-today');
+  await getCard('Nord').getByRole('switch').tap();
+  await captureScreen('airspace-today-open');
+  await getCard('Firing range')
+    .getByRole('radio', { name: t('airspace.choice.modes.offToday') })
+    .tap();
+  await captureScreen('airspace-today-off');
+  await airspace.getButton('common.done').tap();
+  await captureScreen('airspace-fly-choices');
+});
+
+test('the next edition of a file', async ({ app, airspace, captureScreen }) => {
+  await app.openApp();
+  await airspace.storeText(TODAY_TEXT);
+  await airspace.openAirspaceScreen();
+  await airspace.pickFile('Alpina 2026-06-11.txt', TODAY_TEXT);
+  await expect(airspace.getButton('airspace.editions.replace')).toBeVisible();
+  await captureScreen('airspace-edition');
 });
 
 test('airspace on a route', async ({ app, page, airspace, captureScreen }) => {

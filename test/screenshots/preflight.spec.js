@@ -32,6 +32,29 @@ test('preflight check from download to ready', async ({ app, more, captureScreen
   await captureScreen('preflight-ready');
 });
 
+test('preflight check far from the route', async ({ app, more, captureScreen }) => {
+  await app.openApp({
+    ...LAUNCH_OPTIONS,
+    sampleData: ['airspace'],
+    settings: { qnhHpa: 1052, qnhSetAt: TEST_START_TIME },
+  });
+  await app.advanceSimulation(2);
+  await app.evaluateInPreview(
+    async ({ platform, services: { routeGuidance, routeRepository } }) => {
+      const points = [48.8, 48.9].map((lat) => ({ name: 'Jura', lat, lon: 11.4 }));
+      await routeGuidance.activateRoute(
+        await routeRepository.createRoute({ name: 'Altmühl', points }),
+      );
+      platform.battery.setStatus({ levelPercent: 31, isCharging: false });
+    },
+  );
+  await more.openScreen('preflight.title');
+  await expect(more.getCheck('routeMap', 'problem')).toBeVisible();
+  await captureScreen('preflight-distant-route');
+  await more.getCheck('landingFields', 'note').scrollIntoViewIfNeeded();
+  await captureScreen('preflight-notes');
+});
+
 test('preflight check with faults', async ({ app, more, captureScreen }) => {
   await app.openApp({ scenario: 'standing', access: { permission: 'undetermined' } });
   await app.evaluateInPreview(({ platform }) => {

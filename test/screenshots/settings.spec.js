@@ -59,11 +59,27 @@ test('QNH', async ({ app, page, more, captureScreen }) => {
   await more.getButton('altimeter.qnh.set').tap();
   await captureScreen('qnh-error');
 
+  await page.getByRole('textbox').fill('1052');
+  await more.getButton('altimeter.qnh.set').tap();
+  await captureScreen('qnh-doubt');
+  await more.getButton('altimeter.qnh.doubt.correct').tap();
+
   await more.getOption('altimeter.qnh.methods.elevation').tap();
   await page.getByRole('textbox').fill('1900');
   await more.getButton('altimeter.qnh.set').tap();
   await app.advanceSimulation(1);
   await captureScreen('qnh-set');
+});
+
+test('pairing after calibration', async ({ app, more, captureScreen }) => {
+  await app.openApp({
+    scenario: 'standing',
+    settings: { qnhHpa: 1028.6, qnhSetAt: TEST_START_TIME },
+  });
+  await more.openScreen('settings.title', 'altimeter.title');
+  await more.pairAltimeter();
+  await expect(more.getHeading('altimeter.recalibration.title')).toBeVisible();
+  await captureScreen('altimeter-recalibration');
 });
 
 test('altimeter search', async ({ app, more, captureScreen }) => {

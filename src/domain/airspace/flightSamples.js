@@ -10,7 +10,7 @@ function interpolateValue(start, end, fraction) {
   return start === null || end === null ? null : start + (end - start) * fraction;
 }
 
-function interpolatePoint(start, end, fraction) {
+export function interpolatePoint(start, end, fraction) {
   return {
     ...interpolatePosition(start, end, fraction),
     t: Math.round(interpolateValue(start.t, end.t, fraction)),

@@ -62,7 +62,9 @@ export function checkAirspace(coverage, { now, mutedCategories }) {
     return problem;
   }
   if (switchedOffCategories.length > 0) {
-    return reportNote('airspacePartlySilent', 'openAirspace', { categories: switchedOffCategories });
+    return reportNote('airspacePartlySilent', 'openAirspace', {
+      categories: switchedOffCategories,
+    });
   }
   return coverage.isNearBorder
     ? reportNote('airspaceBorder', 'importNeighbor')
@@ -70,5 +72,7 @@ export function checkAirspace(coverage, { now, mutedCategories }) {
 }
 
 export function checkLandingFields(count) {
-  return count > 0 ? reportReady('landingFields', { count }) : reportNote('noLandingFields', 'openBookmarks');
+  return count > 0
+    ? reportReady('landingFields', { count })
+    : reportNote('noLandingFields', 'openBookmarks');
 }

@@ -21,7 +21,8 @@ function checkArea({ mapCoverage, airspaceCoverage }, conditions) {
   return {
     map: checkMeasurement(mapCoverage, (data) => checkMap(data, conditions.isOnline)),
     airspace:
-      conditions.isAir && checkMeasurement(airspaceCoverage, (data) => checkAirspace(data, conditions)),
+      conditions.isAir &&
+      checkMeasurement(airspaceCoverage, (data) => checkAirspace(data, conditions)),
   };
 }
 
@@ -50,13 +51,15 @@ export function evaluatePreflight(conditions) {
     gps: checkGps(conditions),
     // The system grants background access only after foreground access.
     background: conditions.locationProblem === null && checkBackground(conditions),
-    notifications: isAir && conditions.hasAirspace && checkNotifications(conditions.notificationPermission),
+    notifications:
+      isAir && conditions.hasAirspace && checkNotifications(conditions.notificationPermission),
     // Without a pressure sensor, no value depends on QNH.
     qnh: isAir && (isPaired || conditions.pressureHpa !== null) && checkQnh(conditions),
     externalAltimeter: isAir && isPaired && checkExternalAltimeter(conditions),
     barometer: isAir && !isPaired && checkBarometer(conditions),
     glider: glider !== null && checkGlider(glider),
-    landingFields: glider !== null && checkMeasurement(conditions.landingFieldCount, checkLandingFields),
+    landingFields:
+      glider !== null && checkMeasurement(conditions.landingFieldCount, checkLandingFields),
     battery: battery.levelPercent !== null && checkPhoneBattery(battery),
     storage: checkStorage(conditions.freeBytes),
   };

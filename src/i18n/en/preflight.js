@@ -9,7 +9,12 @@ export default {
   aroundPosition: '%{distance} around you',
   noArea: 'No position and no active route',
   regionName: 'Launch area, %{date}',
-  sections: { problem: 'Needs attention', pending: 'Not confirmed yet', note: 'Good to know', ready: 'Ready' },
+  sections: {
+    problem: 'Needs attention',
+    pending: 'Not confirmed yet',
+    note: 'Good to know',
+    ready: 'Ready',
+  },
   actions: {
     downloadMap: 'Save',
     importMap: 'Import',

@@ -16,7 +16,12 @@ export default {
   aroundPosition: '%{distance} вокруг вас',
   noArea: 'Нет ни позиции, ни активного маршрута',
   regionName: 'Старт, %{date}',
-  sections: { problem: 'Требует внимания', pending: 'Пока неизвестно', note: 'К сведению', ready: 'Готово' },
+  sections: {
+    problem: 'Требует внимания',
+    pending: 'Пока неизвестно',
+    note: 'К сведению',
+    ready: 'Готово',
+  },
   actions: {
     downloadMap: 'Скачать',
     importMap: 'Импорт',
@@ -90,7 +95,12 @@ export default {
     qnhDoubtful: 'QNH %{pressure}: расхождение с GPS %{error}',
     gliderChosen: '%{name} · качество %{glideRatio}',
     defaultGlider: 'Стандартное · качество %{glideRatio}',
-    landingFields: { one: '%{count} в этом районе', few: '%{count} в этом районе', many: '%{count} в этом районе', other: '%{count} в этом районе' },
+    landingFields: {
+      one: '%{count} в этом районе',
+      few: '%{count} в этом районе',
+      many: '%{count} в этом районе',
+      other: '%{count} в этом районе',
+    },
     noLandingFields: 'В этом районе их нет, подсказок о посадке не будет',
     batteryCharged: '%{percent}%',
     batteryCharging: '%{percent}% · заряжается',

@@ -31,7 +31,12 @@ const MIN_ICON_ROW_WIDTH = 310;
 const MIN_INLINE_ROW_WIDTH = 260;
 
 const BUTTON_STYLE = { minWidth: 84 };
-const TONES = { problem: 'warning', pending: 'mutedForeground', note: 'mutedForeground', ready: 'accent' };
+const TONES = {
+  problem: 'warning',
+  pending: 'mutedForeground',
+  note: 'mutedForeground',
+  ready: 'accent',
+};
 const STATUS_ICONS = {
   ready: { name: 'checkmark-circle', tone: 'success' },
   problem: { name: 'alert-circle', tone: 'warning' },

@@ -60,7 +60,7 @@ export function usePreflightActions({ area, distantArea }) {
     updateAirspace: importAirspace,
     openAirspace,
     enableWarnings: openAirspace,
-    openBookmarks: () => navigation.navigate('Bookmarks'),
+    openBookmarks: () => navigation.navigate('BookmarkSets'),
     openGliders: () => navigation.navigate('Gliders'),
     clearRoute: () => routeGuidance.clearRoute(),
     retryChecks: () =>

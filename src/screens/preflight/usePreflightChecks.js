@@ -38,7 +38,10 @@ function useAreaCoverage(area) {
 function useLandingFieldCount(area) {
   const { bookmarkRepository } = useServices();
   return useCoverage('bookmarks', area, async () => {
-    const fields = await bookmarkRepository.listNearestFields(getBboxCenter(area.bbox), MAX_FIELD_COUNT);
+    const fields = await bookmarkRepository.listNearestFields(
+      getBboxCenter(area.bbox),
+      MAX_FIELD_COUNT,
+    );
     return fields.filter((field) => containsPosition(area.bbox, field)).length;
   });
 }

@@ -155,6 +155,7 @@ export function createAirspaceLibrary({ platform, database, dataChanges, message
       }),
 
     /** Resolves with the result of `measureAreaCoverage` for a preflight area. */
-    measureCoverage: async (area) => measureAreaCoverage(await getLoadedState(area.positions), area),
+    measureCoverage: async (area) =>
+      measureAreaCoverage(await getLoadedState(area.positions), area),
   };
 }

@@ -1,4 +1,8 @@
-import { createPreflightArea, selectPreflightAreas, updateAreaCenter } from '../../../src/domain/preflight/preflightArea';
+import {
+  createPreflightArea,
+  selectPreflightAreas,
+  updateAreaCenter,
+} from '../../../src/domain/preflight/preflightArea';
 
 // 15 km is 0.1349° of latitude, and twice that in longitude at 60°.
 test('the box of a position extends 15 km each way', () => {
@@ -32,7 +36,12 @@ test('a route of 5,000 points has fewer than 1,000 positions', () => {
 });
 
 describe('with an active route', () => {
-  const route = { points: [{ lat: 47, lon: 11 }, { lat: 47, lon: 11.2 }] };
+  const route = {
+    points: [
+      { lat: 47, lon: 11 },
+      { lat: 47, lon: 11.2 },
+    ],
+  };
 
   test('a pilot 170 km away has an area of their own', () => {
     const position = { lat: 48.53, lon: 11 };

@@ -2,7 +2,14 @@ import { evaluatePreflight } from '../../../src/domain/preflight/preflightChecks
 
 const NOW = Date.UTC(2026, 4, 30, 9);
 const SAVED_MAP = { mapFraction: 1, terrainFraction: 1, missingBytes: 0, isDownloading: false };
-const COVERED = { coveredFraction: 1, importedAt: NOW, isPathCovered: true, isNearBorder: false, isDamaged: false, categories: ['D', 'E', 'restricted', 'gliding'] };
+const COVERED = {
+  coveredFraction: 1,
+  importedAt: NOW,
+  isPathCovered: true,
+  isNearBorder: false,
+  isDamaged: false,
+  categories: ['D', 'E', 'restricted', 'gliding'],
+};
 const READY_CONDITIONS = {
   now: NOW,
   isAir: true,
@@ -107,7 +114,12 @@ test.each([
 });
 
 test('a distant route is a problem, and has its own map check', () => {
-  const distantRoute = { ...READY_CONDITIONS, ...changeMap({ mapFraction: 0 }), name: 'Home', distanceM: 170_000 };
+  const distantRoute = {
+    ...READY_CONDITIONS,
+    ...changeMap({ mapFraction: 0 }),
+    name: 'Home',
+    distanceM: 170_000,
+  };
 
   expect(listUnreadyChecks({ distantRoute })).toMatchObject([
     { id: 'route', status: 'problem', values: { distanceM: 170_000 } },
@@ -122,7 +134,13 @@ test('a nearly complete map reads 99%, not 100%', () => {
 });
 
 test('ground transport has no airspace or altimeter check', () => {
-  expect(listIds({ isAir: false, glider: null })).toEqual(['map', 'gps', 'background', 'battery', 'storage']);
+  expect(listIds({ isAir: false, glider: null })).toEqual([
+    'map',
+    'gps',
+    'background',
+    'battery',
+    'storage',
+  ]);
 });
 
 test('QNH is not checked without any pressure sensor', () => {

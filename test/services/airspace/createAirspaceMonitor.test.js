@@ -1,3 +1,4 @@
+import { createPosition } from '../../support/airspace';
 import { createServicesWithAirspace, hoverAt } from '../../support/airspaceFlights';
 import { createTestServices } from '../../support/createTestServices';
 
@@ -89,5 +90,22 @@ describe('without a position or data', () => {
     await hoverAt(services, FAR);
 
     expect(services.live.store.getState().airspace.status).toBe('noData');
+  });
+});
+
+test('the climb limit includes a floor toward the pilot’s target', async () => {
+  const services = await createServicesWithAirspace([{ floor: '2500m' }]);
+  await services.goTo.setDestination({
+    name: 'East',
+    ...createPosition(20_000),
+    altM: 600,
+    bookmarkId: null,
+  });
+
+  await hoverAt(services, { x: -1500 });
+
+  expect(services.live.store.getState().airspace.climbLimit).toEqual({
+    status: 'limited',
+    altitudeM: 2400,
   });
 });

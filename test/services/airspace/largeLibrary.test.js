@@ -3,6 +3,8 @@ import { buildBoxText, createPosition } from '../../support/airspace';
 import { createTestServices, restartApp } from '../../support/createTestServices';
 import { createFix } from '../../support/fixes';
 
+const createArea = (positions) => ({ positions, pathPositions: positions });
+
 const LAUNCH = createPosition(5000);
 const DISTANT_POSITION = { lat: -30.05, lon: 140.05 };
 const DISTANT_VIEW = { bbox: [139, -31, 146, -24], zoomLevel: 5 };
@@ -91,7 +93,7 @@ test('loads across the antimeridian', async () => {
 });
 
 test('measures the coverage of an area that was not in memory', async () => {
-  expect((await library.measureCoverage([DISTANT_POSITION])).coveredFraction).toBe(1);
+  expect((await library.measureCoverage(createArea([DISTANT_POSITION]))).coveredFraction).toBe(1);
 });
 
 test('leaves the index unchanged when a map shows another area', async () => {
