@@ -1,6 +1,6 @@
 import { createMapTile, createTerrainTile } from './tileImages';
 
-export const CANNED_ELEVATION_M = 600;
+export const FIXTURE_ELEVATION_M = 600;
 
 export const TILE_HOST_FAULTS = [
   'slow',
@@ -9,6 +9,7 @@ export const TILE_HOST_FAULTS = [
   'reset',
   'truncated',
   'html',
+  204,
   404,
   429,
   500,
@@ -22,13 +23,13 @@ export function isTerrainUrl(url) {
   return url.includes('/terrarium/');
 }
 
-function createCannedTile(url) {
-  return isTerrainUrl(url) ? createTerrainTile(() => CANNED_ELEVATION_M) : createMapTile(url);
+function createFixtureTile(url) {
+  return isTerrainUrl(url) ? createTerrainTile(() => FIXTURE_ELEVATION_M) : createMapTile(url);
 }
 
-/** Stands in for every tile host. It serves canned tiles and fails on demand. */
+/** Stands in for every tile host. It serves fixture tiles and fails on demand. */
 export function createFakeTileHost({ clock, network }) {
-  let loadTile = createCannedTile;
+  let loadTile = createFixtureTile;
   let selectFault = () => null;
 
   function waitForResponse(delayMillis, signal) {

@@ -1,3 +1,4 @@
+import CRC32 from 'crc-32';
 import { memo } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { buildTileLayers } from '../../domain/tiles/tileLayers';
@@ -21,11 +22,14 @@ export default memo(function TileLayer({ sourceId }) {
   const tileRevision = useTileRevision();
   const isConnected = useIsConnected();
   const layers = buildTileLayers({ source, regions, getUrlTemplate });
+  // The user can edit a source of their own.
+  const sourceChecksum = CRC32.str(JSON.stringify(source));
 
   return layers.map((layer, index) => {
     // Mapbox applies a source's properties only at creation and stacks layers in the order of their
     // creation, so all get new ids together. A change of the network only hides layers.
-    const id = `tiles-${source.id}-${tileRevision}-${index}-of-${layers.length}`;
+    const id = `tiles-${source.id}-${sourceChecksum}-${tileRevision}-${index}-of-${layers.length}`;
+    const isHidden = isConnected ? layer.isOfflineOnly : layer.isOnline;
     return (
       <RasterSource
         key={id}
@@ -42,7 +46,7 @@ export default memo(function TileLayer({ sourceId }) {
           id={`${id}-layer`}
           belowLayerID={LAYER_ANCHORS.tiles}
           maxZoomLevel={layer.maxCameraZoom ?? MAX_CAMERA_ZOOM}
-          style={layer.isOnline && !isConnected ? HIDDEN_STYLE : VISIBLE_STYLE}
+          style={isHidden ? HIDDEN_STYLE : VISIBLE_STYLE}
         />
       </RasterSource>
     );

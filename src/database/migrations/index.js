@@ -12,6 +12,7 @@ import addTasks from './011-addTasks';
 import addAirspaceActivation from './012-addAirspaceActivation';
 import addRecordingState from './013-addRecordingState';
 import extendFlightsForLogbook from './014-extendFlightsForLogbook';
+import addRegionPriorState from './015-addRegionPriorState';
 
 /** Migration N takes the schema to `user_version` N. A released migration is never edited. */
 export const MIGRATIONS = [
@@ -29,4 +30,5 @@ export const MIGRATIONS = [
   addAirspaceActivation,
   addRecordingState,
   extendFlightsForLogbook,
+  addRegionPriorState,
 ];

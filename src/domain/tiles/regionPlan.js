@@ -11,6 +11,9 @@ export const RESERVED_BYTES = 100 * BYTES_PER_MEGABYTE;
 /** Best first. Zoom 12 matches the 30 m source data; below zoom 10 a pixel would hide a ridge. */
 export const TERRAIN_ZOOMS = [12, 11, 10];
 
+/** A coarser map shows no villages or landing fields. */
+export const MIN_NAVIGATION_ZOOM = 11;
+
 /** These zooms show a whole day's flight as well as its villages. */
 export const DEFAULT_ZOOMS = { minZoom: 8, maxZoom: 13 };
 

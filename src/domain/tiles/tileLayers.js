@@ -1,6 +1,7 @@
-import { sort } from 'd3-array';
+import { min, sort } from 'd3-array';
 import { WORLD_SIZE } from '../geo/webMercator';
 import { splitAtAntimeridian } from '../geo/bbox';
+import { MIN_NAVIGATION_ZOOM } from './regionPlan';
 import { countTilesAtZoom } from './tileGrid';
 import { convertToMapTemplate } from './urlTemplate';
 
@@ -44,6 +45,7 @@ function buildSavedLayers(region, urlTemplate) {
     tileSize: region.tileSize,
     isTms: false,
     isOnline: false,
+    isFinishedDetail: region.state === 'done' && zoomRange.maxZoom >= MIN_NAVIGATION_ZOOM,
   }));
   const reducedLayers = layers[0].minZoom > 1 ? [buildReducedLayer(layers[0])] : [];
   return [...reducedLayers, ...layers].flatMap((layer) =>
@@ -71,9 +73,27 @@ function buildOnlineLayers(source, savedLayers) {
 }
 
 /**
+ * A coarse tile reaches far beyond its region, and enlarged it would cover a sharp map of another
+ * source. Offline, that map is therefore drawn again: above what is coarser, but below each finished
+ * and detailed region of the chosen source, so that the choice still counts.
+ */
+function buildOfflineLayers(fallbackLayers, savedLayers) {
+  const isFullSize = (layer) => layer.maxCameraZoom === undefined;
+  const chosenLayers = savedLayers.filter(isFullSize);
+  const coarsestZoom = min(chosenLayers, (layer) => layer.maxZoom) ?? Infinity;
+  const detailLayers = chosenLayers.filter((layer) => layer.isFinishedDetail);
+  const detailZoom = min(detailLayers, (layer) => layer.maxZoom) ?? Infinity;
+  return fallbackLayers
+    .filter(isFullSize)
+    .map((layer) => ({ ...layer, isOfflineOnly: true, rank: Math.min(layer.maxZoom, detailZoom) }))
+    .filter(({ rank }) => rank > coarsestZoom);
+}
+
+/**
  * Returns the raster layers of a map, bottom to top. Finer tiles lie above coarser ones, and saved
  * tiles above online tiles of the same zoom, so a failing connection never hides or blurs a saved
- * map. Regions of other sources lie at the bottom, where they fill what would be blank.
+ * map. Regions of other sources lie at the bottom, where they fill what would be blank. A layer that
+ * `isOnline` shows only with a connection, and one that `isOfflineOnly` only without.
  */
 export function buildTileLayers({ source, regions, getUrlTemplate }) {
   function collectSavedLayers(isIncluded) {
@@ -82,14 +102,15 @@ export function buildTileLayers({ source, regions, getUrlTemplate }) {
       .flatMap((region) => buildSavedLayers(region, getUrlTemplate(region.id)));
   }
   const savedLayers = collectSavedLayers((region) => region.sourceId === source.id);
-  const fallbackLayers = collectSavedLayers((region) => region.sourceId !== source.id);
-  const onlineLayers = buildOnlineLayers(source, savedLayers);
-  return [
-    ...sort(fallbackLayers, (layer) => layer.maxZoom),
-    ...sort(
-      [...onlineLayers, ...savedLayers],
-      (layer) => layer.maxZoom,
-      (layer) => !layer.isOnline,
-    ),
+  const fallbackLayers = sort(
+    collectSavedLayers((region) => region.sourceId !== source.id),
+    (layer) => layer.maxZoom,
+  );
+  // The sort is stable, so this is the order among layers of one zoom.
+  const upperLayers = [
+    ...buildOnlineLayers(source, savedLayers),
+    ...buildOfflineLayers(fallbackLayers, savedLayers),
+    ...savedLayers,
   ];
+  return [...fallbackLayers, ...sort(upperLayers, (layer) => layer.rank ?? layer.maxZoom)];
 }

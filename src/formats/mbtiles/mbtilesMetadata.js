@@ -12,8 +12,9 @@ function parseBounds(text = '') {
 }
 
 /**
- * Returns `{ name, attribution, bbox, sourceId, isTerrain }`, with null for an absent name, bbox or
- * sourceId. Throws for a package whose tiles the app cannot use.
+ * Returns `{ name, attribution, bbox, sourceId, isTerrain, missingTileCount, lacksOnlyTerrain }`,
+ * with null for an absent name, bbox or sourceId.
+ * Throws for a package whose tiles the app cannot use.
  */
 export function parseMbtilesMetadata(metadata) {
   const { format = '', encoding = '' } = metadata;
@@ -30,12 +31,15 @@ export function parseMbtilesMetadata(metadata) {
     bbox: parseBounds(metadata.ridgewing_bounds ?? metadata.bounds),
     sourceId: metadata.ridgewing_source ?? null,
     isTerrain: encoding.toLowerCase() === 'terrarium',
+    missingTileCount: Number(/^\d{1,6}$/.exec(metadata.ridgewing_missing_tiles)?.[0] ?? 0),
+    lacksOnlyTerrain: metadata.ridgewing_missing_layer === 'terrain',
   };
 }
 
-/** Returns the metadata of a region's package. imageFormat is 'png', 'jpg' or 'webp'. */
-export function buildMbtilesMetadata(region, imageFormat) {
-  const { bbox, sourceId, zoomRanges } = region;
+/** Returns the metadata of a region's package. `contents` describes the tiles that it really has. */
+export function buildMbtilesMetadata(region, contents) {
+  const { bbox, sourceId } = region;
+  const { imageFormat, minZoom, maxZoom, missingTileCount, lacksOnlyTerrain } = contents;
   const center = getBboxCenter(bbox);
   const hasTerrainTable = sourceId !== null && region.terrainZoom !== null;
   // Standard bounds cannot cross the antimeridian.
@@ -46,13 +50,17 @@ export function buildMbtilesMetadata(region, imageFormat) {
     type: 'baselayer',
     attribution: region.attribution,
     bounds: (crossesAntimeridian ? [-180, bbox[1], 180, bbox[3]] : bbox).join(),
-    center: [center.lon, center.lat, region.minZoom].join(),
-    minzoom: zoomRanges[0]?.minZoom ?? region.minZoom,
-    maxzoom: region.maxZoom,
+    center: [center.lon, center.lat, Math.min(region.minZoom, maxZoom)].join(),
+    minzoom: minZoom,
+    maxzoom: maxZoom,
     ...(hasTerrainTable && {
       description: `Table ridgewing_terrain: ${ELEVATION_SOURCE.attribution}`,
     }),
     ridgewing_bounds: bbox.join(),
+    ...(missingTileCount > 0 && {
+      ridgewing_missing_tiles: missingTileCount,
+      ridgewing_missing_layer: lacksOnlyTerrain ? 'terrain' : 'map',
+    }),
     ...(sourceId === null ? { encoding: 'terrarium' } : { ridgewing_source: sourceId }),
   };
 }

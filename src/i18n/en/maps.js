@@ -22,6 +22,11 @@ export default {
     offline: 'Paused: no connection',
     unreachable: 'Paused: no answer from the server. Trying again soon.',
     missingTiles: 'Incomplete: the server lacks some tiles. The rest works.',
+    missingTilesAndTerrain: 'Incomplete: the server lacks some map tiles.',
+    noMapTiles: 'Failed: no map arrived. The source has none here, or its address is wrong.',
+    incompletePackage: 'Incomplete: zoom %{zooms}, %{saved} of %{total} tiles.',
+    damaged: 'Some saved tiles are damaged. Retry to download them again.',
+    damagedPackage: 'Some saved tiles are damaged. Import the package again.',
     rateLimited: 'Failed: the server is busy. Try again later.',
     refused: 'Failed: the server refused the download.',
     notImage: 'Failed: the server sent no map images.',
@@ -45,6 +50,7 @@ export default {
     '“%{name}” will no longer be available offline. Regions that overlap it stay complete.',
   cancelTitle: 'Cancel this download?',
   cancelMessage: 'The tiles of “%{name}” that are already saved will be deleted.',
+  cancelRepairMessage: 'Only this download stops. “%{name}” keeps all that is saved.',
   cancelConfirm: 'Cancel download',
   cancelKeep: 'Keep',
   regionDeleted: 'Region deleted',
@@ -52,6 +58,9 @@ export default {
   regionSaved: '“%{name}” is saved for offline use',
   regionSavedWithoutTerrain: 'The map “%{name}” is saved, but some terrain is missing',
   regionFailed: '“%{name}” could not be saved completely',
+  regionWithoutMap: 'No map arrived for “%{name}”. Check the map source.',
+  incompleteImport:
+    'It was exported before its download had finished, and has %{saved} of %{total} tiles.',
   regionImported: 'The map “%{name}” is saved for offline use: zoom %{zooms}, %{size}.',
   terrainImported: 'The terrain “%{name}” is saved for offline use: %{size}.',
   offer: {
@@ -106,6 +115,7 @@ export default {
     coveringView: 'For this area',
     elsewhere: 'Other areas',
     add: 'Add your own source',
+    edit: 'Edit %{name}',
     delete: 'Delete %{name}',
     deleteTitle: 'Delete this source?',
     deleteMessage: 'Regions saved from “%{name}” stay, but you cannot download from it any more.',
@@ -154,6 +164,7 @@ export default {
     pixels: '%{size} px',
     termsNotice: 'Check that the provider allows saving its maps for offline use.',
     invalidForm: 'Correct the marked fields above.',
+    saved: 'Source saved',
     added: 'Source added',
     errors: {
       nameRequired: 'Enter a name.',
@@ -172,6 +183,7 @@ export default {
     damagedPackage: 'The map package is damaged or was not copied completely.',
     damagedTile:
       'The map package is damaged: tile %{tile} is not a complete PNG, JPEG or WebP image.',
+    nothingToExport: 'This region has no map tiles.',
     noTiles: 'This database holds no map tiles.',
     tooManyTiles:
       'The map package has more than 50,000 tiles. Export a smaller area or fewer zoom levels.',

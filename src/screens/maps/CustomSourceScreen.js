@@ -13,7 +13,7 @@ import { useServices } from '../../context/ServicesContext';
 import { CUSTOM_SOURCE_SCHEMA, TILE_SIZES } from '../../domain/tiles/customSourceSchema';
 import { useTranslator } from '../../hooks/useSettings';
 
-const INITIAL_INPUT = {
+const NEW_SOURCE_INPUT = {
   name: '',
   urlTemplate: '',
   attribution: '',
@@ -22,12 +22,24 @@ const INITIAL_INPUT = {
   tileSize: 256,
 };
 
-/** Adds a source and selects it: for the region selection if `params.isForSelection`, else for Fly. */
+function convertToInput(fields) {
+  return { ...fields, minZoom: String(fields.minZoom), maxZoom: String(fields.maxZoom) };
+}
+
+/**
+ * Edits the source `params.sourceId`. Without one, it adds a source and selects it: for the region
+ * selection if `params.isForSelection`, else for Fly.
+ */
 export default function CustomSourceScreen({ navigation, route }) {
   const t = useTranslator();
   const { mapSources, messages } = useServices();
-  const { isForSelection } = route.params;
-  const [input, setInput] = useState(INITIAL_INPUT);
+  const { sourceId: editedSourceId, isForSelection } = route.params;
+  const [initialInput] = useState(() =>
+    editedSourceId
+      ? convertToInput(mapSources.getCustomSourceInput(editedSourceId))
+      : NEW_SOURCE_INPUT,
+  );
+  const [input, setInput] = useState(initialInput);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { success: isValid, issues } = v.safeParse(CUSTOM_SOURCE_SCHEMA, input);
   const hasVisibleErrors = isSubmitted && !isValid;
@@ -35,6 +47,11 @@ export default function CustomSourceScreen({ navigation, route }) {
 
   const saving = useMutation({
     async mutationFn() {
+      if (editedSourceId) {
+        await mapSources.updateCustomSource(editedSourceId, input);
+        messages.showMessage('maps.customSource.saved');
+        return editedSourceId;
+      }
       const sourceId = await mapSources.addCustomSource(input);
       if (!isForSelection) {
         await mapSources.selectSource(sourceId);
@@ -120,10 +137,14 @@ export default function CustomSourceScreen({ navigation, route }) {
               {t('maps.customSource.invalidForm')}
             </AppText>
           )}
-          <Button label={t('common.save')} isBusy={saving.isPending} onPress={saveSource} />
+          <Button
+            label={t('common.save')}
+            isBusy={saving.isPending || saving.isSuccess}
+            onPress={saveSource}
+          />
         </View>
       </ScrollContent>
-      <UnsavedChangesGuard hasChanges={input !== INITIAL_INPUT && !saving.isSuccess} />
+      <UnsavedChangesGuard hasChanges={input !== initialInput && !saving.isSuccess} />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import IconButton from '../../components/IconButton';
 import { useServices } from '../../context/ServicesContext';
 import { useTranslator } from '../../hooks/useSettings';
-import { isRegionActive } from '../../services/maps/createRegionCatalog';
+import { hasRegionEnded, isRegionActive } from '../../services/maps/createRegionCatalog';
 
 /** The buttons of a region. onOpenDialog receives 'menu' or 'cancel'; see RegionDialogs. */
 export default function RegionControls({ region, onOpenDialog }) {
@@ -22,7 +22,6 @@ export default function RegionControls({ region, onOpenDialog }) {
   }
 
   const resumeDownload = () => tileStore.resumeDownload(id);
-  const hasEnded = state === 'done' || state === 'failed';
   return (
     <View className="flex-row">
       {isRegionActive(region) &&
@@ -31,7 +30,7 @@ export default function RegionControls({ region, onOpenDialog }) {
       {state === 'failed' &&
         origin === 'download' &&
         renderButton('refresh', 'maps.retry', resumeDownload)}
-      {hasEnded
+      {hasRegionEnded(region)
         ? renderButton('ellipsis-horizontal', 'maps.regionActions', () => onOpenDialog('menu'))
         : renderButton('close', 'maps.cancel', () => onOpenDialog('cancel'))}
     </View>

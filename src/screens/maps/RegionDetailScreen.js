@@ -8,6 +8,7 @@ import StatGrid from '../../components/StatGrid';
 import { measureBbox } from '../../domain/geo/bbox';
 import { useRegions } from '../../hooks/useRegions';
 import { useFormatter, useTranslator } from '../../hooks/useSettings';
+import { hasRegionEnded } from '../../services/maps/createRegionCatalog';
 import RegionControls from './RegionControls';
 import RegionDialogs from './RegionDialogs';
 import RegionOutlineLayer from './RegionOutlineLayer';
@@ -31,10 +32,11 @@ export default function RegionDetailScreen({ navigation, route }) {
   }
 
   const { widthM, heightM } = measureBbox(region.bbox);
+  const tileCount = hasRegionEnded(region) ? region.savedTileCount : region.tileCount;
   const stats = [
     { label: t('maps.stats.width'), ...formatter.formatDistance(widthM) },
     { label: t('maps.stats.height'), ...formatter.formatDistance(heightM) },
-    { label: t('maps.stats.tiles'), value: formatter.formatCount(region.tileCount) },
+    { label: t('maps.stats.tiles'), value: formatter.formatCount(tileCount) },
   ];
   return (
     <>

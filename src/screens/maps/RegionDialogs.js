@@ -18,17 +18,20 @@ function RegionMenu({ region, onOpenDialog, onClose }) {
       subtitle: region.sourceName,
       onPress: () => mapSources.selectSource(region.sourceId),
     },
-    isTerrainMissing(region) && {
-      icon: 'cloud-download-outline',
-      title: t('maps.downloadTerrain'),
-      onPress: () => tileStore.resumeDownload(region.id),
-    },
+    region.state === 'done' &&
+      region.origin === 'download' &&
+      isTerrainMissing(region) && {
+        icon: 'cloud-download-outline',
+        title: t('maps.downloadTerrain'),
+        onPress: () => tileStore.resumeDownload(region.id),
+      },
     { icon: 'pencil-outline', title: t('common.rename'), onPress: () => onOpenDialog('rename') },
-    region.savedTileCount > 0 && {
-      icon: 'share-outline',
-      title: t('common.export'),
-      onPress: () => onOpenDialog('export'),
-    },
+    region.savedTileCount > 0 &&
+      region.stopReason !== 'noMapTiles' && {
+        icon: 'share-outline',
+        title: t('common.export'),
+        onPress: () => onOpenDialog('export'),
+      },
     {
       icon: 'trash-outline',
       tone: 'danger',
@@ -84,7 +87,7 @@ function DeleteDialog({ region, onClose }) {
   const { messages, tileStore } = useServices();
 
   async function deleteRegion() {
-    await tileStore.cancelDownload(region.id);
+    await tileStore.deleteRegion(region.id);
     messages.showMessage('maps.regionDeleted');
   }
 
@@ -105,7 +108,9 @@ function CancelDialog({ region, onClose }) {
     <ConfirmDialog
       icon="close-circle-outline"
       title={t('maps.cancelTitle')}
-      message={t('maps.cancelMessage', { name: region.name })}
+      message={t(region.priorState === null ? 'maps.cancelMessage' : 'maps.cancelRepairMessage', {
+        name: region.name,
+      })}
       confirmLabel={t('maps.cancelConfirm')}
       cancelLabel={t('maps.cancelKeep')}
       onConfirm={() => tileStore.cancelDownload(region.id)}

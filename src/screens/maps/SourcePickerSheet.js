@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
@@ -34,6 +35,7 @@ export default function SourcePickerSheet({
   onClose,
 }) {
   const t = useTranslator();
+  const navigation = useNavigation();
   const { mapSources, messages } = useServices();
   const [sourceToDelete, setSourceToDelete] = useState(null);
   const coveringSources = sources.filter(({ bounds }) => containsPosition(bounds, position));
@@ -53,6 +55,11 @@ export default function SourcePickerSheet({
   function openSourceForm() {
     onClose();
     onAdd();
+  }
+
+  function editSource(source) {
+    onClose();
+    navigation.navigate('CustomSource', { sourceId: source.id });
   }
 
   async function deleteSource() {
@@ -89,6 +96,7 @@ export default function SourcePickerSheet({
                   source={source}
                   isSelected={source.id === selectedSourceId}
                   onSelect={() => selectSource(source)}
+                  onEdit={() => editSource(source)}
                   onDelete={() => setSourceToDelete(source)}
                 />
               ))}
@@ -108,7 +116,7 @@ export default function SourcePickerSheet({
   );
 }
 
-function SourceRow({ source, isSelected, onSelect, onDelete }) {
+function SourceRow({ source, isSelected, onSelect, onEdit, onDelete }) {
   const t = useTranslator();
   const { name, category, license } = source;
   return (
@@ -130,12 +138,20 @@ function SourceRow({ source, isSelected, onSelect, onDelete }) {
         />
       </View>
       {category === 'custom' && (
-        <IconButton
-          icon="trash-outline"
-          tone="mutedForeground"
-          label={t('maps.sources.delete', { name })}
-          onPress={onDelete}
-        />
+        <>
+          <IconButton
+            icon="pencil-outline"
+            tone="mutedForeground"
+            label={t('maps.sources.edit', { name })}
+            onPress={onEdit}
+          />
+          <IconButton
+            icon="trash-outline"
+            tone="mutedForeground"
+            label={t('maps.sources.delete', { name })}
+            onPress={onDelete}
+          />
+        </>
       )}
     </View>
   );

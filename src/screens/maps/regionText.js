@@ -7,7 +7,8 @@ export function joinDetails(details) {
 
 /** A region finishes only with a complete map, so any tile that it then lacks is terrain. */
 export function isTerrainMissing(region) {
-  return region.state === 'done' && region.savedTileCount < region.tileCount;
+  const hasFinishedWithout = region.state === 'done' && region.savedTileCount < region.tileCount;
+  return hasFinishedWithout || region.stopReason === 'missingTilesAndTerrain';
 }
 
 /** Returns text: 35.2 × 29.0 km. */
@@ -57,6 +58,10 @@ export function describeRegionState(region, progress, t, formatter) {
     case 'downloading':
       return describeProgress(region, progress, t, formatter);
     default:
-      return t(`maps.stopReasons.${region.stopReason}`);
+      return t(`maps.stopReasons.${region.stopReason}`, {
+        zooms: formatZoomRange(region),
+        saved: formatter.formatCount(region.savedTileCount),
+        total: formatter.formatCount(region.tileCount),
+      });
   }
 }

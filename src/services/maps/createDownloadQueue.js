@@ -37,16 +37,22 @@ export function createDownloadQueue(services) {
       await updateDownloadState(region.id, knownTotals);
     } else if (stopReason === null) {
       await finishDownload(region.id, totals);
-    } else if (stopReason === 'unreachable') {
+    } else if (stopReason === 'unreachable' || stopReason === 'timeout') {
       cancelRetryTimeout?.();
       cancelRetryTimeout = platform.clock.startTimeout(
         resumeNetworkPauses,
         UNREACHABLE_RETRY_MILLIS,
       );
-      await updateDownloadState(region.id, { ...knownTotals, state: 'paused', stopReason });
+      await updateDownloadState(region.id, {
+        ...knownTotals,
+        state: 'paused',
+        stopReason: 'unreachable',
+      });
     } else {
       await updateDownloadState(region.id, { ...knownTotals, state: 'failed', stopReason });
-      messages.showMessage('maps.regionFailed', { name: region.name });
+      const messageKey =
+        stopReason === 'noMapTiles' ? 'maps.regionWithoutMap' : 'maps.regionFailed';
+      messages.showMessage(messageKey, { name: region.name });
     }
   }
 

@@ -68,6 +68,14 @@ export function createMapSources({ platform, messages, regionCatalog }) {
     dependency.store.subscribe(() => store.setState(collectState())),
   );
 
+  async function saveCustomSource(sourceId, input) {
+    const { customSources } = preferences.store.getState();
+    await preferences.updateValues({
+      customSources: { ...customSources, [sourceId]: v.parse(CUSTOM_SOURCE_SCHEMA, input) },
+    });
+    return sourceId;
+  }
+
   return {
     store,
     startService: preferences.loadValues,
@@ -86,14 +94,11 @@ export function createMapSources({ platform, messages, regionCatalog }) {
     dismissOffer: () => preferences.updateValues({ offeredRegionId: null }),
 
     /** Resolves with the new source's id. Rejects if `input` fails CUSTOM_SOURCE_SCHEMA. */
-    async addCustomSource(input) {
-      const sourceId = platform.createUuid();
-      const { customSources } = preferences.store.getState();
-      await preferences.updateValues({
-        customSources: { ...customSources, [sourceId]: v.parse(CUSTOM_SOURCE_SCHEMA, input) },
-      });
-      return sourceId;
-    },
+    addCustomSource: (input) => saveCustomSource(platform.createUuid(), input),
+    updateCustomSource: saveCustomSource,
+
+    /** Returns the fields of a custom source as the user entered them. */
+    getCustomSourceInput: (sourceId) => preferences.store.getState().customSources[sourceId],
 
     /** Regions that were saved from the source stay usable. */
     deleteCustomSource(sourceId) {

@@ -35,6 +35,7 @@ export function createPackageImport({ platform, settings, mapSources, regionCata
     );
     // A package that names no known source becomes a source of its own.
     const source = mapSources.getSource(metadata.sourceId);
+    const isIncomplete = metadata.missingTileCount > 0 && !metadata.lacksOnlyTerrain;
     return {
       ...extent,
       id,
@@ -45,8 +46,8 @@ export function createPackageImport({ platform, settings, mapSources, regionCata
       sourceName: source?.name ?? name,
       attribution: metadata.attribution || name,
       tileSize: source?.tileSize ?? DEFAULT_TILE_SIZE,
-      state: 'done',
-      stopReason: null,
+      state: isIncomplete ? 'failed' : 'done',
+      stopReason: isIncomplete ? 'incompletePackage' : null,
     };
   }
 
@@ -96,7 +97,12 @@ export function createPackageImport({ platform, settings, mapSources, regionCata
     try {
       const totals = await extractTiles({ reader, contents, region, reportProgress });
       // The row comes last. After a kill before it, the next launch deletes the directory.
-      await regionCatalog.addRegion({ ...region, ...totals, savedTileCount: totals.tileCount });
+      await regionCatalog.addRegion({
+        ...region,
+        bytes: totals.bytes,
+        savedTileCount: totals.tileCount,
+        tileCount: totals.tileCount + contents.metadata.missingTileCount,
+      });
     } catch (error) {
       await tileFiles.deleteRegionFiles(region.id);
       throw error;
@@ -107,9 +113,15 @@ export function createPackageImport({ platform, settings, mapSources, regionCata
   function buildReport(region) {
     const key = region.sourceId === null ? 'maps.terrainImported' : 'maps.regionImported';
     const size = settings.getFormatter().formatFileSize(region.bytes).text;
+    const { formatCount } = settings.getFormatter();
+    const values = {
+      saved: formatCount(region.savedTileCount),
+      total: formatCount(region.tileCount),
+    };
+    const noteKey = region.state === 'done' ? 'maps.terrainMissing' : 'maps.incompleteImport';
     return {
       summary: { key, values: { name: region.name, zooms: formatZoomRange(region), size } },
-      details: [],
+      details: region.savedTileCount < region.tileCount ? [{ key: noteKey, values }] : [],
       destination: { name: 'Tabs', params: { screen: 'Maps' } },
     };
   }

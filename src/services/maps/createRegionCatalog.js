@@ -9,6 +9,10 @@ export function isRegionActive(region) {
   return region.state === 'queued' || region.state === 'downloading';
 }
 
+export function hasRegionEnded(region) {
+  return region.state === 'done' || region.state === 'failed';
+}
+
 function describeSavedTiles(regions) {
   return regions
     .map((region) => [region.id, region.savedTileCount, region.state === 'done'])
@@ -24,6 +28,7 @@ export function createRegionCatalog({ platform, database, dataChanges, messages,
   const store = createStore(() => ({ regions: [], tileRevision: 0 }));
 
   const listRegions = () => store.getState().regions;
+  const getRegion = (regionId) => listRegions().find((region) => region.id === regionId) ?? null;
 
   function setRegions(regions) {
     const { tileRevision } = store.getState();
@@ -68,9 +73,19 @@ export function createRegionCatalog({ platform, database, dataChanges, messages,
     store,
     loadRegions,
     listRegions,
-    getRegion: (regionId) => listRegions().find((region) => region.id === regionId) ?? null,
+    getRegion,
     storeCheckpoint,
     updateDownloadState,
+
+    /** Records that lostTileCount tiles were damaged. An unfinished download replaces them anyway. */
+    async markDamaged(regionId, lostTileCount) {
+      const region = getRegion(regionId);
+      if (region !== null && hasRegionEnded(region)) {
+        const savedTileCount = Math.max(region.savedTileCount - lostTileCount, 0);
+        const stopReason = region.origin === 'package' ? 'damagedPackage' : 'damaged';
+        await updateDownloadState(regionId, { state: 'failed', stopReason, savedTileCount });
+      }
+    },
 
     /** Repairs what a kill, or a deletion in the iOS Files app, has left. */
     async startService() {
@@ -96,7 +111,7 @@ export function createRegionCatalog({ platform, database, dataChanges, messages,
 
     async addRegion(region) {
       await repository.insertRegion(region);
-      setRegions([...listRegions(), region]);
+      setRegions([...listRegions(), { priorState: null, priorStopReason: null, ...region }]);
     },
 
     async renameRegion(regionId, name) {

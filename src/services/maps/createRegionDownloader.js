@@ -16,11 +16,13 @@ export function createRegionDownloader({ platform, tileFiles, regionCatalog, map
   async function saveTile({ region, layer, urlTemplate, reusableRegions }, tile, signal) {
     const tileUri = tileFiles.getTileUri(region.id, layer, tile);
     const fileInfo = await fileSystem.getFileInfo(tileUri);
-    if (fileInfo?.size > 0) {
+    // Reading every tile is slow, so only the repair of a region that had ended does it.
+    const isRepair = region.priorState !== null;
+    if (fileInfo?.size > 0 && (!isRepair || (await tileFiles.readImage(tileUri)) !== null)) {
       return { byteCount: fileInfo.size };
     }
     if (fileInfo !== null) {
-      // A power loss can leave a moved file without its content.
+      // A power loss can leave a moved file without its content, or with part of it.
       await fileSystem.deleteEntry(tileUri);
     }
     const overlappingRegions = reusableRegions.filter(({ bbox }) => overlapsTile(bbox, tile));
@@ -99,19 +101,22 @@ export function createRegionDownloader({ platform, tileFiles, regionCatalog, map
     });
   }
 
-  /** A fault of the terrain host is no stop reason: the region then finishes without all terrain. */
-  async function downloadTerrain(job) {
+  function downloadTerrain(job) {
     const { terrainZoom } = job.region;
-    const stopReason = await downloadLayer({
+    return downloadLayer({
       ...job,
       layer: 'terrain',
       urlTemplate: ELEVATION_SOURCE.urlTemplate,
       zooms: terrainZoom === null ? [] : [terrainZoom],
       reusableRegions: job.otherDownloads,
     });
+  }
+
+  /** After any other fault of the terrain host, the region finishes without all terrain. */
+  function stopsRegion(terrainFault) {
     // In the background it is the system that cuts the connection.
-    const isSuspended = stopReason === 'unreachable' && !appState.isActive();
-    return isSuspended || stopReason === 'storageFull' ? stopReason : null;
+    const isSuspended = terrainFault === 'unreachable' && !appState.isActive();
+    return isSuspended || terrainFault === 'timeout' || terrainFault === 'storageFull';
   }
 
   return {
@@ -125,11 +130,22 @@ export function createRegionDownloader({ platform, tileFiles, regionCatalog, map
         .filter(({ id, origin }) => id !== region.id && origin === 'download');
       const job = { region, totals, signal, otherDownloads };
 
-      const mapStopReason = await downloadMap(job);
-      if (mapStopReason !== null && mapStopReason !== 'missingTiles') {
-        return mapStopReason;
+      const mapFault = await downloadMap(job);
+      if (mapFault !== null && mapFault !== 'missingTiles') {
+        return mapFault;
       }
-      return (await downloadTerrain(job)) ?? mapStopReason;
+      const mapTileCount = totals.savedTileCount;
+      const terrainFault = await downloadTerrain(job);
+      if (stopsRegion(terrainFault)) {
+        return terrainFault;
+      }
+      if (mapFault === null) {
+        return null;
+      }
+      if (mapTileCount === 0) {
+        return 'noMapTiles';
+      }
+      return terrainFault === null ? 'missingTiles' : 'missingTilesAndTerrain';
     },
   };
 }

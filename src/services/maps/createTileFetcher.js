@@ -3,8 +3,16 @@ import { detectImageFormat } from '../../domain/tiles/tileImage';
 import { isStorageFullError } from '../../utils/isStorageFullError';
 
 const HTTP_OK = 200;
-const FAILURES_BY_STATUS = { 404: 'missingTiles', 429: 'rateLimited' };
+const FAILURES_BY_STATUS = {
+  204: 'missingTiles',
+  404: 'missingTiles',
+  410: 'missingTiles',
+  429: 'rateLimited',
+};
 const MAX_RETRY_COUNT = 3;
+
+// iOS translates its error messages, so a timeout is recognized by the time that it took.
+const MIN_TIMEOUT_MILLIS = 5000;
 
 // The first delay, which doubles with each retry. A border region can lack thousands of tiles.
 const RETRY_DELAYS_MILLIS = {
@@ -12,10 +20,11 @@ const RETRY_DELAYS_MILLIS = {
   refused: 1000,
   notImage: 1000,
   unreachable: 1000,
+  timeout: 1000,
   rateLimited: 5000,
 };
 
-/** Saves single tiles. A result is `{ byteCount }`, or `{ failure }` with a region's stop reason. */
+/** Saves single tiles. A result is `{ byteCount }`, or `{ failure }` with 'timeout' or a region's stop reason. */
 export function createTileFetcher({ platform, tileFiles }) {
   const { clock, downloads, fileSystem, logger } = platform;
   let responseCount = 0;
@@ -74,11 +83,16 @@ export function createTileFetcher({ platform, tileFiles }) {
         : { failure: FAILURES_BY_STATUS[status] ?? 'refused' };
     }
 
+    const startTime = clock.getMonotonicTime();
+    function handleError(error) {
+      const isTimeout = clock.getMonotonicTime() - startTime >= MIN_TIMEOUT_MILLIS;
+      return describeError(error, isTimeout ? 'timeout' : 'unreachable');
+    }
+
     return runTransfer((fileUri) =>
-      downloads.downloadFile({ url, fileUri, signal }).then(
-        (response) => handleResponse(response, fileUri),
-        (error) => describeError(error, 'unreachable'),
-      ),
+      downloads
+        .downloadFile({ url, fileUri, signal })
+        .then((response) => handleResponse(response, fileUri), handleError),
     );
   }
 
@@ -101,7 +115,8 @@ export function createTileFetcher({ platform, tileFiles }) {
         const delayMillis = RETRY_DELAYS_MILLIS[result.failure];
         // A host that answers other requests meanwhile is slow, which never uses up the retries.
         const isHostSlow =
-          result.failure === 'unreachable' && responseCount > previousResponseCount;
+          ['unreachable', 'timeout'].includes(result.failure) &&
+          responseCount > previousResponseCount;
         const canRetry = delayMillis !== undefined && (isHostSlow || retryCount < MAX_RETRY_COUNT);
         if (!canRetry || signal.aborted) {
           return result;

@@ -1,3 +1,4 @@
+import { detectImageFormat } from '../../domain/tiles/tileImage';
 import { joinUri } from '../../utils/joinUri';
 
 // A URL template has one extension, but a tile set can mix PNG, JPEG and WebP. Mapbox decodes a
@@ -57,6 +58,12 @@ export function createTileFiles({ platform }) {
         }
       }
       return null;
+    },
+
+    /** Resolves with the bytes of a saved tile, or with null unless it is a whole image. */
+    async readImage(tileUri) {
+      const bytes = await fileSystem.readBytes(tileUri);
+      return detectImageFormat(bytes) === null ? null : bytes;
     },
 
     getUrlTemplate: (regionId) => `${getLayerUri(regionId, 'map')}/{z}/{x}/{y}${TILE_EXTENSION}`,

@@ -5,13 +5,16 @@ import {
   DEFAULT_ZOOMS,
   findRefusal,
   fitSelection,
+  MIN_NAVIGATION_ZOOM,
   planRegion,
 } from '../../domain/tiles/regionPlan';
-import { isRegionActive } from './createRegionCatalog';
-import { measureSavedFractions, MIN_NAVIGATION_ZOOM } from './measureSavedFractions';
+import { hasRegionEnded, isRegionActive } from './createRegionCatalog';
+import { measureSavedFractions } from './measureSavedFractions';
 
 // Keeps an area around the pilot covered after the walk to the launch.
 const AREA_MARGIN_M = 2000;
+
+const MISSING_MAP_REASONS = ['missingTiles', 'missingTilesAndTerrain', 'noMapTiles'];
 
 /** The operations on offline regions. A selection is `{ sourceId, bbox, minZoom, maxZoom }`. */
 export function createTileStore(services) {
@@ -60,7 +63,31 @@ export function createTileStore(services) {
     if (!connectivity.store.getState().isConnected) {
       messages.showMessage('maps.waitingForNetwork');
     }
+    const region = regionCatalog.getRegion(regionId);
+    if (hasRegionEnded(region) && region.savedTileCount > 0) {
+      const priorFields = { priorState: region.state, priorStopReason: region.stopReason };
+      await regionCatalog.updateDownloadState(regionId, priorFields);
+    }
     await downloadQueue.enqueueRegion(regionId);
+  }
+
+  async function deleteRegion(regionId) {
+    await downloadQueue.pauseRegion(regionId, 'user');
+    await regionCatalog.deleteRegion(regionId);
+  }
+
+  /** A first download is deleted. A region that was being completed returns to what it was. */
+  async function cancelDownload(regionId) {
+    const { priorState, priorStopReason } = regionCatalog.getRegion(regionId);
+    if (priorState === null) {
+      await deleteRegion(regionId);
+      return;
+    }
+    await downloadQueue.pauseRegion(regionId, 'user');
+    if (!hasRegionEnded(regionCatalog.getRegion(regionId))) {
+      const changes = { state: priorState, stopReason: priorStopReason };
+      await regionCatalog.updateDownloadState(regionId, changes);
+    }
   }
 
   function canSupplyArea(source, bbox) {
@@ -70,7 +97,7 @@ export function createTileStore(services) {
       .some(
         (region) =>
           region.sourceId === source.id &&
-          region.stopReason === 'missingTiles' &&
+          MISSING_MAP_REASONS.includes(region.stopReason) &&
           containsBbox(region.bbox, bbox),
       );
     return (
@@ -114,18 +141,17 @@ export function createTileStore(services) {
     downloadRegion,
     pauseDownload: (regionId) => downloadQueue.pauseRegion(regionId, 'user'),
     resumeDownload,
+    cancelDownload,
+    deleteRegion,
 
-    /** Stops the region's download, if it has one, and deletes the region with its tiles. */
-    async cancelDownload(regionId) {
-      await downloadQueue.pauseRegion(regionId, 'user');
-      await regionCatalog.deleteRegion(regionId);
-    },
-
-    /** Resolves with the bytes of the source's saved tile `{ z, x, y }`, or null. */
+    /**
+     * Resolves with the bytes of the source's saved tile `{ z, x, y }`, or null. Maps read the files by
+     * URL instead; this read, which is independent of their layout, checks the data of earlier releases.
+     */
     async readTile(sourceId, tile) {
       const regions = regionCatalog.listRegions().filter((region) => region.sourceId === sourceId);
       const tileUri = await tileFiles.findTileUri(regions, 'map', tile);
-      return tileUri && fileSystem.readBytes(tileUri);
+      return tileUri && tileFiles.readImage(tileUri);
     },
 
     /**

@@ -101,3 +101,23 @@ describe('a source without a host', () => {
     });
   });
 });
+
+describe('offline, a sharp region of another source', () => {
+  const SHARP_REGION = createRegion({ id: 'sharp', sourceId: 'satellite', maxZoom: 15 });
+
+  const findTopLayer = (chosenRegion) =>
+    buildLayers([SHARP_REGION, createRegion({ id: 'chosen', ...chosenRegion })]).findLast(
+      (layer) => !layer.isOnline,
+    );
+
+  test.each([
+    ['paused', { state: 'paused' }],
+    ['coarse', { maxZoom: 9 }],
+  ])('lies above a %s region of the chosen source', (_, chosenRegion) => {
+    expect(findTopLayer(chosenRegion)).toMatchObject({ urlTemplate: 'sharp', isOfflineOnly: true });
+  });
+
+  test('lies below a finished and detailed region of the chosen source', () => {
+    expect(findTopLayer({ maxZoom: 13 }).urlTemplate).toBe('chosen');
+  });
+});

@@ -142,6 +142,7 @@ describe.each([
 });
 
 describe.each([
+  [204, 'missingTiles'],
   [404, 'missingTiles'],
   [429, 'rateLimited'],
   [500, 'refused'],
@@ -204,6 +205,12 @@ describe('refusals', () => {
   });
 });
 
+test('a source without any tile is reported as no map', async () => {
+  const regionId = await downloadWithFault(404, (url) => !isTerrainUrl(url));
+
+  expect(getRegion(regionId)).toMatchObject({ state: 'failed', stopReason: 'noMapTiles' });
+});
+
 test('a transfer that breaks off leaves no partial file', async () => {
   await downloadWithFault('reset', undefined, 10_000);
 
@@ -215,6 +222,21 @@ describe('a failing terrain host', () => {
     const regionId = await downloadWithFault(fault, isTerrainUrl);
 
     expect(getRegion(regionId)).toMatchObject({ state: 'done', savedTileCount: MAP_TILE_COUNT });
+  });
+
+  test('is not abandoned after ten minutes of timeouts', async () => {
+    const regionId = await downloadWithFault('timeout', isTerrainUrl, 600_000);
+
+    platform.tileHost.setFault(null);
+    await runForDuration(services, 40_000);
+
+    expect(getRegion(regionId)).toMatchObject({ state: 'done', savedTileCount: TOTAL_TILE_COUNT });
+  });
+
+  test('is also named when map tiles are absent', async () => {
+    const regionId = await downloadWithFault(404, (url) => isTerrainUrl(url) || isZoom10Url(url));
+
+    expect(getRegion(regionId).stopReason).toBe('missingTilesAndTerrain');
   });
 
   test('is reported to the user', async () => {

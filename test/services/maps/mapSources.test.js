@@ -45,6 +45,15 @@ describe('the built-in sources', () => {
 });
 
 describe('a custom source', () => {
+  test('keeps its id when its address is corrected', async () => {
+    const sourceId = await mapSources.addCustomSource(CUSTOM_INPUT);
+    const urlTemplate = 'https://corrected.example/{z}/{x}/{y}.png';
+
+    await mapSources.updateCustomSource(sourceId, { ...CUSTOM_INPUT, urlTemplate });
+
+    expect(mapSources.getSource(sourceId).urlTemplate).toBe(urlTemplate);
+  });
+
   test('stays selected after a restart', async () => {
     await mapSources.selectSource(await mapSources.addCustomSource(CUSTOM_INPUT));
 

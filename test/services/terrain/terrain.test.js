@@ -1,4 +1,4 @@
-import { CANNED_ELEVATION_M, isTerrainUrl } from '../../fakes/createFakeTileHost';
+import { FIXTURE_ELEVATION_M, isTerrainUrl } from '../../fakes/createFakeTileHost';
 import {
   createTestServices,
   flushPromises,
@@ -33,7 +33,7 @@ test('gives an elevation inside a region and null outside it', async () => {
   await downloadTestRegion(services);
 
   expect(await services.terrain.loadElevations([LAUNCH_POSITION, OUTSIDE_POSITION])).toEqual([
-    CANNED_ELEVATION_M,
+    FIXTURE_ELEVATION_M,
     null,
   ]);
 });
@@ -44,8 +44,8 @@ test('gives elevations on both sides of 180°', async () => {
   const positions = [179.99, -179.99].map((lon) => ({ lat: -16.87, lon }));
 
   expect(await services.terrain.loadElevations(positions)).toEqual([
-    CANNED_ELEVATION_M,
-    CANNED_ELEVATION_M,
+    FIXTURE_ELEVATION_M,
+    FIXTURE_ELEVATION_M,
   ]);
 });
 
@@ -103,7 +103,7 @@ describe('the ground under the pilot', () => {
   test('has the elevation of the saved terrain', async () => {
     await flyOverSavedTerrain();
 
-    expect(getGroundElevation()).toBe(CANNED_ELEVATION_M);
+    expect(getGroundElevation()).toBe(FIXTURE_ELEVATION_M);
   });
 
   test('is not read from storage while the sample is processed', async () => {
@@ -120,7 +120,7 @@ describe('the ground under the pilot', () => {
 
     addFix({ lat: 47.305, lon: 11.4259 });
 
-    expect(getGroundElevation()).toBe(CANNED_ELEVATION_M);
+    expect(getGroundElevation()).toBe(FIXTURE_ELEVATION_M);
   });
 
   test('is unknown from the first fix outside the region', async () => {
@@ -158,7 +158,7 @@ describe('the ground under the pilot', () => {
     await services.tileStore.resumeDownload(regionId);
     await flushPromises();
 
-    expect(getGroundElevation()).toBe(CANNED_ELEVATION_M);
+    expect(getGroundElevation()).toBe(FIXTURE_ELEVATION_M);
   });
 
   test('is known in a location task without the UI', async () => {
@@ -169,6 +169,6 @@ describe('the ground under the pilot', () => {
     addFix();
     await flushPromises();
 
-    expect(getGroundElevation()).toBe(CANNED_ELEVATION_M);
+    expect(getGroundElevation()).toBe(FIXTURE_ELEVATION_M);
   });
 });
