@@ -53,6 +53,7 @@ export async function createPreviewPlatform({ options, conditions, snapshot }) {
     },
     languageCode: options.language ?? navigator.language.split('-')[0],
     databaseBytes: snapshot?.databaseBytes,
+    storedFiles: snapshot?.files,
     storedItems: snapshot?.storedItems ?? options.storedItems,
   });
   platform.sqlite = wrapSqlite(platform.sqlite, conditions);

@@ -4,8 +4,22 @@ const AUTOSAVE_INTERVAL_MILLIS = 1000;
 
 /** Saves what a phone keeps when it is switched off, and the progress of the simulation. */
 export function createSnapshots({ storage, platform, simulation }) {
-  const { clock, disk, keyValueStorage, location, sqlite } = platform;
+  const { clock, disk, fileSystem, keyValueStorage, location, sqlite } = platform;
   let isErased = false;
+  let savedFiles = null;
+
+  /** Returns null if no file has changed: tiles are too large to be saved with every track point. */
+  function takeChangedFiles() {
+    const files = fileSystem.exportFiles();
+    const isUnchanged =
+      files.length === savedFiles?.length &&
+      files.every(
+        ({ uri, bytes }, index) =>
+          uri === savedFiles[index].uri && bytes === savedFiles[index].bytes,
+      );
+    savedFiles = files;
+    return isUnchanged ? null : files;
+  }
 
   async function saveSnapshot() {
     const access = await location.getAccess();
@@ -15,7 +29,7 @@ export function createSnapshots({ storage, platform, simulation }) {
     if (isErased) {
       return;
     }
-    await storage.writeSnapshot({
+    const snapshot = {
       access,
       time: clock.getTime(),
       databaseBytes: sqlite.exportBytes(),
@@ -24,7 +38,8 @@ export function createSnapshots({ storage, platform, simulation }) {
       features: Object.fromEntries(
         Object.entries(FEATURES).map(([name, feature]) => [name, feature.exportState?.(platform)]),
       ),
-    });
+    };
+    await storage.writeSnapshot(snapshot, takeChangedFiles());
   }
 
   return {
@@ -46,7 +61,7 @@ export function createSnapshots({ storage, platform, simulation }) {
     /** Deletes the snapshot and reloads the page, which gives a first launch. */
     async erasePhone() {
       isErased = true;
-      await storage.writeSnapshot(undefined);
+      await storage.writeSnapshot(undefined, []);
       window.location.reload();
     },
   };

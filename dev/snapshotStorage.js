@@ -1,6 +1,7 @@
 const DATABASE_NAME = 'ridgewing-preview';
 const STORE_NAME = 'snapshots';
 const SNAPSHOT_KEY = 'phone';
+const FILES_KEY = 'files';
 
 function waitForRequest(request) {
   return new Promise((resolve, reject) => {
@@ -17,12 +18,21 @@ export async function openSnapshotStorage() {
   const openStore = () => database.transaction(STORE_NAME, 'readwrite').objectStore(STORE_NAME);
 
   return {
-    readSnapshot: () => waitForRequest(openStore().get(SNAPSHOT_KEY)),
-    writeSnapshot: (snapshot) =>
+    async readSnapshot() {
+      const snapshot = await waitForRequest(openStore().get(SNAPSHOT_KEY));
+      return snapshot && { ...snapshot, files: await waitForRequest(openStore().get(FILES_KEY)) };
+    },
+
+    /** Without changedFiles, the files of the previous snapshot stay. */
+    writeSnapshot: (snapshot, changedFiles) =>
       new Promise((resolve, reject) => {
-        const { transaction } = openStore().put(snapshot, SNAPSHOT_KEY);
-        transaction.oncomplete = () => resolve();
-        transaction.onabort = () => reject(transaction.error);
+        const store = openStore();
+        store.put(snapshot, SNAPSHOT_KEY);
+        if (changedFiles) {
+          store.put(changedFiles, FILES_KEY);
+        }
+        store.transaction.oncomplete = () => resolve();
+        store.transaction.onabort = () => reject(store.transaction.error);
       }),
   };
 }

@@ -26,7 +26,7 @@ export function createImportedFileRepository({ database }) {
         [fingerprint],
       ),
 
-    /** For an import that the user has put off, which says nothing against the file. */
+    /** For an import that was put off or met a full disk, which says nothing against the file. */
     revertAttempt: (fingerprint) =>
       database.runStatement(
         'UPDATE importedFiles SET attemptCount = attemptCount - 1 WHERE fingerprint = ?',

@@ -23,6 +23,7 @@ import { createBookmarkExport } from './bookmarks/createBookmarkExport';
 import { createBookmarkImport } from './bookmarks/createBookmarkImport';
 import { createBookmarks } from './bookmarks/createBookmarks';
 import { createPhotoStore } from './bookmarks/createPhotoStore';
+import { createSetNameTranslation } from './bookmarks/createSetNameTranslation';
 import { createMessages } from './createMessages';
 import { createCompass } from './display/createCompass';
 import { createFlyDisplay } from './display/createFlyDisplay';
@@ -210,6 +211,7 @@ export function createServices(platform) {
     live,
     goTo,
   });
+  const setNameTranslation = createSetNameTranslation({ messages, settings, bookmarkRepository });
   const bookmarkImport = createBookmarkImport({ settings, bookmarkRepository, photoStore });
   const bookmarkExport = createBookmarkExport({ platform, bookmarkRepository, photoStore });
 
@@ -275,6 +277,7 @@ export function createServices(platform) {
     mapSources,
     downloadQueue,
     photoStore,
+    setNameTranslation,
     flightAnalyzer,
     flightPhase,
     sharedDirectory,

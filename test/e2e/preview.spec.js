@@ -34,3 +34,17 @@ for (const action of ['restartApp', 'reloadPage']) {
     expect((await getRecorderState(app)).interruptedFlight).toMatchObject({ id, pointCount });
   });
 }
+
+test('the fake phone keeps its files after a reload', async ({ app }) => {
+  await app.openApp();
+  await app.evaluateInPreview(({ platform: { fileSystem } }) =>
+    fileSystem.writeText(`${fileSystem.privateDirectoryUri}note`, 'kept'),
+  );
+
+  await app.reloadPage();
+
+  const text = await app.evaluateInPreview(({ platform: { fileSystem } }) =>
+    new TextDecoder().decode(fileSystem.getFileBytes(`${fileSystem.privateDirectoryUri}note`)),
+  );
+  expect(text).toBe('kept');
+});

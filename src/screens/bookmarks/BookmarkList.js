@@ -13,11 +13,11 @@ import SectionLabel from '../../components/SectionLabel';
 import { createBookmarkSearch, sortBookmarks } from '../../domain/bookmarks/bookmarkList';
 import { calculateDistance } from '../../domain/geo/sphere';
 import { selectPointElevation } from '../../domain/route/target';
-import { useCoarsePosition } from '../../hooks/useBookmarks';
 import { useElevations } from '../../hooks/useElevations';
 import { useReadings } from '../../hooks/useReadings';
 import { useFormatter, useTranslator } from '../../hooks/useSettings';
 import { COLORS, TABULAR_FIGURES } from '../../styles/tokens';
+import { useSortPosition } from './useSortPosition';
 
 const SEARCH_BAR_STYLE = { backgroundColor: COLORS.control };
 const SEARCH_INPUT_STYLE = { minHeight: 48, color: COLORS.foreground };
@@ -30,7 +30,7 @@ const renderBookmark = ({ item }) => <BookmarkCard bookmark={item} />;
 export default function BookmarkList({ bookmarks }) {
   const t = useTranslator();
   const { formatCount } = useFormatter();
-  const position = useCoarsePosition();
+  const position = useSortPosition(bookmarks.length);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const searchBookmarks = useMemo(() => createBookmarkSearch(bookmarks), [bookmarks]);

@@ -1,8 +1,6 @@
+import { QUICK_SET } from '../../config/appBookmarkSets';
 import { MAX_BOOKMARK_PHOTO_COUNT } from '../../config/limits';
 import { calculateDistance } from '../../domain/geo/sphere';
-
-// The set that collects the bookmarks made on the Fly screen, whatever the user renames it to.
-const QUICK_SET_ID = '00000000-0000-4000-8000-000000000000';
 
 // An imported elevation no longer applies once its bookmark has moved farther than this.
 const MAX_ELEVATION_OFFSET_M = 30;
@@ -74,8 +72,8 @@ export function createBookmarks({ bookmarkRepository, photoStore, live, goTo, se
       const name = settings.getFormatter().formatDateTime(fix.t);
       // The fix's altitude is the pilot's, not the ground's, so it must not become the elevation.
       const { bookmarkIds } = await bookmarkRepository.addToSet({
-        setId: QUICK_SET_ID,
-        name: settings.getTranslator()('bookmarks.quickSetName'),
+        setId: QUICK_SET.id,
+        name: settings.getTranslator()(QUICK_SET.nameKey),
         bookmarks: [{ name, description: '', lat: fix.lat, lon: fix.lon, photoNames: [] }],
       });
       return bookmarkIds[0];

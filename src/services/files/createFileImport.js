@@ -32,15 +32,16 @@ export function createFileImport({
 
   /** A file with a fingerprint is read once, unless it is put off or meets a transient error. */
   async function recordOutcome({ fingerprint }, job, outcome) {
-    if (outcome === 'dismissed' || outcome === 'cancelled') {
+    const isPutOff = outcome === 'dismissed' || outcome === 'cancelled';
+    if (!isPutOff && !job.results.some((result) => result.canRetry)) {
+      await importedFileRepository.markFinished(fingerprint);
+      return;
+    }
+    if (isPutOff || job.results.some(({ failure }) => failure?.key === 'app.storageFull')) {
       dismissedFingerprints.add(fingerprint);
       await importedFileRepository.revertAttempt(fingerprint);
-      await importedFileRepository.markEntriesFinished(fingerprint, job.finishedEntryNames);
-    } else if (job.results.some((result) => result.canRetry)) {
-      await importedFileRepository.markEntriesFinished(fingerprint, job.finishedEntryNames);
-    } else {
-      await importedFileRepository.markFinished(fingerprint);
     }
+    await importedFileRepository.markEntriesFinished(fingerprint, job.finishedEntryNames);
   }
 
   async function importFile(file, job, options) {

@@ -114,3 +114,17 @@ test('logs an error that is not the fault of the file', async () => {
 
   expect(services.platform.logger.getErrors()).toHaveLength(1);
 });
+
+test('imports a shared file however often the disk was too full for it', async () => {
+  const { fileSystem } = services.platform;
+  putSharedFile('a.gpx', buildRouteGpx('A'));
+  const copySpy = jest.spyOn(fileSystem, 'copyFile').mockRejectedValue(new Error('ENOSPC'));
+  for (let count = 0; count < 4; count += 1) {
+    await services.fileImport.scanSharedDirectory();
+  }
+  copySpy.mockRestore();
+
+  await services.fileImport.scanSharedDirectory();
+
+  expect(await listRouteNames(services)).toEqual(['A']);
+});
