@@ -99,7 +99,7 @@ test('search, filters and totals', async ({ app, page, t, logbook, captureScreen
   await captureScreen('logbook-filter');
   await page.getByRole('radio', { name: 'Seegrube' }).tap();
   await captureScreen('logbook-filtered');
-  await page.getByRole('searchbox').fill('Annecy');
+  await page.getByPlaceholder(t('logbook.filter.search')).fill('Annecy');
   await captureScreen('logbook-no-match');
 
   await logbook.getButton('logbook.statistics.title').tap();

@@ -1,5 +1,6 @@
 import { MILLIS_PER_SECOND } from '../../config/units';
 import { calculateBarometricAltitude } from '../../domain/instruments/atmosphere';
+import { findRoleIndexes } from '../../domain/task/taskModel';
 import { clampNumber } from '../../utils/clampNumber';
 
 const MILLIMINUTES_PER_DEGREE = 60_000;
@@ -73,16 +74,18 @@ export function buildFixRecord(timeS, point) {
   ].join('');
 }
 
-/** Returns the C records of `{ name, points }`, or none for a task that IGC cannot declare. */
+/** Returns the C records of a route with a task, or none if IGC cannot declare that many points. */
 export function buildTaskRecords({ name, points }, declarationTime) {
-  if (points.length < 2 || points.length > MAX_TASK_POINT_COUNT) {
+  const hasTakeoff = findRoleIndexes(points).startIndex > 0;
+  const coursePoints = hasTakeoff ? points.slice(1) : points;
+  if (coursePoints.length < 2 || coursePoints.length > MAX_TASK_POINT_COUNT) {
     return [];
   }
   const date = formatDate(declarationTime);
-  const turnpointCount = padNumber(points.length - 2, 2);
+  const turnpointCount = padNumber(coursePoints.length - 2, 2);
   const declaredPoints = [
-    { ...UNKNOWN_POSITION, name: 'TAKEOFF' },
-    ...points,
+    hasTakeoff ? points[0] : { ...UNKNOWN_POSITION, name: 'TAKEOFF' },
+    ...coursePoints,
     { ...UNKNOWN_POSITION, name: 'LANDING' },
   ];
   return [

@@ -4,9 +4,14 @@ import { convertEllipsoidHeight } from '../../domain/geo/geoid';
 import { sanitizeAltitude } from '../../domain/geo/sanitizeAltitude';
 import { calculatePressure } from '../../domain/instruments/atmosphere';
 import { createTrackPoint } from '../../domain/track/trackPoint';
+import { runSteps } from '../../utils/runSteps';
 import { FormatError } from '../FormatError';
 
-const DATE_HEADER_PATTERN = /^[ \t]*H[FOP]DTE(?:DATE|[ :])*(?=\d{6})/im;
+// About 500 records.
+const CHARACTERS_PER_STEP = 20_000;
+
+const EXTENSION_RECORD_PATTERN = /^[ \t]*I\d.*$/im;
+const DATE_HEADER_PATTERN = /^[ \t]*H[FOP]DTE(?:DATE|[ :])*(\d{6})/im;
 const FIX_RECORD_PATTERN = /^[ \t]*B\d{13}[NS]\d{8}[EW]/im;
 const FIX_RECORD_START_PATTERN = /^[ \t]*B\d/gim;
 const SITE_HEADER_PATTERN = /^[ \t]*H[FOP]SIT[^:\r\n]*:(.*)$/im;
@@ -25,12 +30,29 @@ export function isIgc(text) {
  * `gpsAltM` is above sea level, and `baroAltM` is the pressure altitude as written.
  */
 export function parseIgc(text) {
-  const fixes = readFixes(text);
+  return runSteps(parseIgcInSteps(text));
+}
+
+/** `parseIgc` as a generator that yields its progress. */
+export function* parseIgcInSteps(text) {
+  const header = buildChunkHeader(text);
   const datums = {
     isEllipsoidHeight: ELLIPSOID_HEADER_PATTERN.test(text),
     isStandardPressure: !QNH_HEADER_PATTERN.test(text),
   };
-  const points = convertFixes(fixes.filter(hasPosition), datums).filter(hasPlausibleTime);
+  const allPoints = [];
+  let recordCount = 0;
+  let startIndex = 0;
+  while (startIndex < text.length) {
+    const endIndex = findLineEnd(text, startIndex + CHARACTERS_PER_STEP);
+    const chunk = text.slice(startIndex, endIndex);
+    const fixes = readFixes(header, chunk).filter(hasPosition);
+    allPoints.push(...convertFixes(fixes, datums, allPoints.at(-1)?.t));
+    recordCount += chunk.match(FIX_RECORD_START_PATTERN)?.length ?? 0;
+    startIndex = endIndex;
+    yield startIndex / text.length;
+  }
+  const points = allPoints.filter(hasPlausibleTime);
   if (points.length === 0) {
     throw new FormatError('invalidIgc', 'The IGC text has no readable B record');
   }
@@ -40,7 +62,7 @@ export function parseIgc(text) {
     site,
     wing: readHeader(text, WING_HEADER_PATTERN),
     points,
-    skippedPointCount: text.match(FIX_RECORD_START_PATTERN).length - points.length,
+    skippedPointCount: recordCount - points.length,
   };
 }
 
@@ -49,17 +71,25 @@ function readHeader(text, pattern) {
   return UNKNOWN_VALUE_PATTERN.test(value) ? null : value;
 }
 
-/** igc-parser needs an A record, upper case, LF line ends and the date header without spaces. */
-function readFixes(text) {
-  const records = text
-    .toUpperCase()
-    .replace(/\r(?!\n)/g, '\n')
-    .replace(DATE_HEADER_PATTERN, 'HFDTE');
-  try {
-    return IGCParser.parse(`AXXX000\n${records}`, { lenient: true }).fixes;
-  } catch (error) {
-    throw new FormatError('invalidIgc', error.message);
+function findLineEnd(text, fromIndex) {
+  const pattern = /[\r\n]/g;
+  pattern.lastIndex = fromIndex;
+  return pattern.exec(text)?.index ?? text.length;
+}
+
+/** Returns the records that igc-parser needs before any B record: A, the date and the extensions. */
+function buildChunkHeader(text) {
+  const date = DATE_HEADER_PATTERN.exec(text)?.[1];
+  if (date === undefined) {
+    throw new FormatError('invalidIgc', 'The IGC text has no HFDTE record');
   }
+  return ['AXXX000', `HFDTE${date}`, EXTENSION_RECORD_PATTERN.exec(text)?.[0] ?? ''].join('\n');
+}
+
+/** igc-parser needs upper case and LF line ends. */
+function readFixes(header, chunk) {
+  const records = `${header}\n${chunk}`.toUpperCase().replace(/\r(?!\n)/g, '\n');
+  return IGCParser.parse(records, { lenient: true }).fixes;
 }
 
 /** A recorder that has no fix yet writes zeros. */
@@ -73,8 +103,8 @@ function hasPosition({ timestamp, latitude, longitude, valid }) {
  * A record has no date, so it takes the day that puts it nearest to the record before. igc-parser
  * only ever adds days: one wrong time would move the rest of the flight to the next day.
  */
-function convertFixes(fixes, datums) {
-  let t = fixes[0]?.timestamp;
+function convertFixes(fixes, datums, previousTime) {
+  let t = previousTime ?? fixes[0]?.timestamp;
   return fixes.map((fix) => {
     t = fix.timestamp - Math.round((fix.timestamp - t) / MILLIS_PER_DAY) * MILLIS_PER_DAY;
     return createTrackPoint(

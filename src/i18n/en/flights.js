@@ -71,6 +71,10 @@ export default {
       other: 'An impossible altitude was ignored at %{count} points.',
     },
     noAltitude: 'The file has no altitude, so the flight has no elevation graph.',
+    onlyTimeSpan:
+      'It became a route because the file has only a start and an end time, and a flight needs the time of each point. Import the IGC file to log the flight.',
+    noTimes:
+      'It became a route because its points have no times, which a flight needs. Import the IGC file to log the flight.',
     pressureAltitude:
       'The file has no GPS altitude. The flight shows pressure altitude, which can be 100 m or more off.',
   },

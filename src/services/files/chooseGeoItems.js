@@ -129,13 +129,24 @@ async function chooseItems(items, kind, { askQuestion, runSteps }) {
   return indexes.map((index) => items[index]);
 }
 
+/** Explains a route that the user asked to be a flight, or that a vario wrote with only a time span. */
+function listUntimedNotes(document, kind, requestedKind) {
+  const isFlightExpected =
+    requestedKind === 'flight' || (requestedKind !== 'route' && document.hasTimeSpan);
+  const isUnexpectedRoute =
+    kind === 'route' && isFlightExpected && listFlightItems(document).length === 0;
+  const key = document.hasTimeSpan ? 'flights.import.onlyTimeSpan' : 'flights.import.noTimes';
+  return isUnexpectedRoute ? [{ key }] : [];
+}
+
 /**
  * Decides, with the user where needed, what to take from a part whose `document` has the shape of
  * `parseGpx`. Resolves with `{ kind, items, archive, notes }`.
  */
 export async function chooseGeoItems(part, context) {
-  const { document, archive, notes } = part;
+  const { document, archive } = part;
   const kind = await chooseKind(part, context);
+  const notes = [...part.notes, ...listUntimedNotes(document, kind, context.kind)];
   const documentName = document.name ?? splitFileName(context.fileName).baseName;
   const namedItems = ITEM_LISTERS[kind](document).map((item, index, items) => ({
     ...item,

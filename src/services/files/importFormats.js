@@ -1,7 +1,7 @@
 import { MAX_ROUTE_POINT_COUNT } from '../../config/limits';
 import { isCup, parseCupInSteps } from '../../formats/cup/parseCup';
 import { parseGpxInSteps } from '../../formats/gpx/parseGpx';
-import { isIgc, parseIgc } from '../../formats/igc/parseIgc';
+import { isIgc, parseIgcInSteps } from '../../formats/igc/parseIgc';
 import { parseKmlInSteps } from '../../formats/kml/parseKml';
 import { isOpenAir } from '../../formats/openair/isOpenAir';
 import { assertIgcSize } from '../../formats/sizeLimits';
@@ -10,6 +10,8 @@ import { isXctsk } from '../../formats/xctsk/parseXctsk';
 import { findRootName } from '../../formats/xml/parseXml';
 import { listSkippedWaypointNotes } from './importNotes';
 import { parseXctskFile, readCupTasks } from './parseTaskFiles';
+
+const TIME_SPAN_PATTERN = /<(\w+:)?TimeSpan[\s>]/i;
 
 const EMPTY_DOCUMENT = { name: null, routes: [], tracks: [], waypoints: [] };
 
@@ -45,12 +47,15 @@ async function parseKmlFile({ text, runSteps }) {
     ...route,
     allowsThinning: !route.isPlanned || route.points.length > MAX_ROUTE_POINT_COUNT,
   }));
-  return [createGeoPart({ ...document, routes, tracks: joinTrackSegments(document.tracks) })];
+  const tracks = joinTrackSegments(document.tracks);
+  return [
+    createGeoPart({ ...document, routes, tracks, hasTimeSpan: TIME_SPAN_PATTERN.test(text) }),
+  ];
 }
 
-function parseIgcFile({ text, bytes, fileName }) {
+async function parseIgcFile({ text, bytes, fileName, runSteps }) {
   assertIgcSize(bytes.length);
-  const track = { ...parseIgc(text), originalFile: { fileName, bytes } };
+  const track = { ...(await runSteps(parseIgcInSteps(text))), originalFile: { fileName, bytes } };
   return [createGeoPart({ tracks: [track] }, { defaultKind: 'flight' })];
 }
 

@@ -6,6 +6,7 @@ import { buildFlightKml } from '../../../src/formats/kml/buildKml';
 import { parseKml } from '../../../src/formats/kml/parseKml';
 import { TEST_START_TIME } from '../../fakes/createFakeClock';
 import { createTestServices, restartApp } from '../../support/createTestServices';
+import { importPickedFile } from '../../support/files';
 import { createFilePoints } from '../../support/flightTracks';
 import { emitFixesAt, startTestRecording } from '../../support/recording';
 
@@ -147,3 +148,20 @@ test('stores nothing when a later batch of points cannot be written', async () =
   expect(await listFlights(restartedServices)).toEqual([]);
   expect(await restartedServices.database.selectRows('SELECT t FROM trackPoints')).toEqual([]);
 });
+
+test.each([
+  ['only a time span', 'flight', true, ['flights.import.onlyTimeSpan']],
+  ['no time', 'flight', false, ['flights.import.noTimes']],
+  ['only a time span', 'route', true, []],
+])(
+  'a KML line with %s, imported as a %s, has its notes',
+  async (_, kind, hasSpan, expectedKeys) => {
+    const timeSpan = '<TimeSpan><begin>2026-05-23T11:00:00Z</begin></TimeSpan>';
+    const line = '<LineString><coordinates>11.3,47.3 11.4,47.4</coordinates></LineString>';
+    const kml = `<kml><Placemark>${hasSpan ? timeSpan : ''}${line}</Placemark></kml>`;
+
+    const { report } = await importPickedFile(await createTestServices(), kind, kml);
+
+    expect(report.details.map((note) => note.key)).toEqual(expectedKeys);
+  },
+);
