@@ -153,7 +153,15 @@ export function createServices(platform) {
       airspaceSettings,
     },
   });
-  connectLiveLoaders({ messages, dataChanges, live, terrain, recorder, flightRepository });
+  connectLiveLoaders({
+    platform,
+    messages,
+    dataChanges,
+    live,
+    terrain,
+    recorder,
+    flightRepository,
+  });
   const routeGuidance = createRouteGuidance({
     platform,
     messages,

@@ -1,7 +1,7 @@
 import { minIndex } from 'd3-array';
 import { MILLIS_PER_MINUTE, MILLIS_PER_SECOND } from '../../config/units';
-import { isDropout } from './dropout';
-import { calculateMaxStep, getSpeedLimit } from './jumpRules';
+import { isDropout, isLongDropout } from './dropout';
+import { calculateMaxStep } from './jumpRules';
 
 // The filter divides samples into runs without a jump or dropout. The plausible runs are the sequence
 // with the highest score: their duration in seconds, less a penalty for each jump between them.
@@ -14,10 +14,11 @@ const MIN_SPEED_INTERVAL_MILLIS = 500;
 const ENDED_RUN_PENALTY_FACTOR = 10;
 
 const MAX_PREDECESSOR_COUNT = 32;
+const SAMPLES_PER_STEP = 2000;
 
+const MIN_ESTABLISHED_WEIGHT_S = 30;
 const MAX_LIVE_RUN_COUNT = 8;
 const MAX_LIVE_RUN_AGE_MILLIS = 30 * MILLIS_PER_MINUTE;
-const MAX_LIVE_DROPOUT_MILLIS = 5 * MILLIS_PER_MINUTE;
 
 /** `isPlausible` and `hasJumped` describe the newest sample. */
 export const EMPTY_JUMP_FILTER = { runs: [], isPlausible: true, hasJumped: false };
@@ -26,41 +27,52 @@ function createRun(sample, speedMs, hasJumped) {
   return { first: sample, anchor: sample, endTime: sample.t, speedMs, weightS: 1, hasJumped };
 }
 
-function updateSpeed(rule, speedMs, distanceM, intervalMillis) {
-  const intervalS = Math.max(intervalMillis, MIN_SPEED_INTERVAL_MILLIS) / MILLIS_PER_SECOND;
-  const stepSpeedMs = Math.min(distanceM / intervalS, getSpeedLimit(rule, speedMs));
+function smoothSpeed(speedMs, distanceM, intervalMillis) {
+  const spanMillis =
+    intervalMillis > MIN_SPEED_INTERVAL_MILLIS ? intervalMillis : MIN_SPEED_INTERVAL_MILLIS;
+  const stepSpeedMs = (distanceM * MILLIS_PER_SECOND) / spanMillis;
   return speedMs === null
     ? stepSpeedMs
     : speedMs + (stepSpeedMs - speedMs) * SPEED_SMOOTHING_FRACTION;
 }
 
-/** Adds `sample` to the last of `runs`, or a new run for it. Modifies the array but none of its runs. */
+/** The estimate rises with each jump, so that the limit catches up with an aircraft that accelerates. */
+function estimateSpeedAfterJump({ speedMs, hasJumped }, rule, distanceM, intervalMillis) {
+  if (speedMs !== null) {
+    return smoothSpeed(speedMs, calculateMaxStep(rule, intervalMillis, speedMs), intervalMillis);
+  }
+  // One fast step at the start is a poor first fix, and a second one is the speed of an aircraft.
+  return hasJumped ? Math.min(smoothSpeed(null, distanceM, intervalMillis), rule.maxLimitMs) : null;
+}
+
+/** Extends the last of `runs` by `sample`, in place, or adds a run for it. */
 function appendSample(runs, sample, rule) {
-  const run = runs[runs.length - 1];
-  if (!run) {
+  if (runs.length === 0) {
     runs.push(createRun(sample, null, false));
     return;
   }
+  const run = runs[runs.length - 1];
   const distanceM = rule.measureDistance(run.anchor, sample);
   const intervalMillis = sample.t - run.anchor.t;
-  const hasJumped = distanceM > calculateMaxStep(rule, intervalMillis, run.speedMs ?? 0);
-  // One fast step at the start is a poor first fix, and a second one is the speed of an aircraft.
-  const isFirstStep = run.speedMs === null && !run.hasJumped;
-  const speedMs =
-    hasJumped && isFirstStep ? null : updateSpeed(rule, run.speedMs, distanceM, intervalMillis);
-  if (hasJumped || (distanceM > 0 && isDropout(intervalMillis))) {
-    runs.push(createRun(sample, speedMs, hasJumped));
+  if (
+    distanceM > rule.toleranceM &&
+    distanceM > calculateMaxStep(rule, intervalMillis, run.speedMs ?? 0)
+  ) {
+    runs.push(
+      createRun(sample, estimateSpeedAfterJump(run, rule, distanceM, intervalMillis), true),
+    );
+    return;
+  }
+  const speedMs = smoothSpeed(run.speedMs, distanceM, intervalMillis);
+  if (distanceM > 0 && isDropout(intervalMillis)) {
+    runs.push(createRun(sample, speedMs, false));
     return;
   }
   const addedS = (sample.t - run.endTime) / MILLIS_PER_SECOND;
-  runs[runs.length - 1] = {
-    first: run.first,
-    anchor: rule.updateAnchor(run.anchor, sample, distanceM),
-    endTime: sample.t,
-    speedMs,
-    weightS: run.weightS + (distanceM > 0 ? addedS : addedS * rule.repeatedValueWeight),
-    hasJumped: run.hasJumped,
-  };
+  run.weightS += distanceM > 0 ? addedS : addedS * rule.repeatedValueWeight;
+  run.anchor = rule.updateAnchor(run.anchor, sample, distanceM);
+  run.endTime = sample.t;
+  run.speedMs = speedMs;
 }
 
 function calculatePenalty(earlierRun, laterRun, rule) {
@@ -70,8 +82,18 @@ function calculatePenalty(earlierRun, laterRun, rule) {
   return distanceM > maxStepM ? (distanceM - maxStepM) / rule.relocationSpeedMs + 1 : 0;
 }
 
+function calculateStoredScore(previousScore, run) {
+  return previousScore + run.weightS;
+}
+
+function calculateLiveScore(previousScore, { weightS, hasJumped }, rule) {
+  const isEstablished = !hasJumped && weightS >= MIN_ESTABLISHED_WEIGHT_S;
+  const score = previousScore + weightS * (isEstablished ? rule.liveAdvantage : 1);
+  return Math.min(score, rule.maxLiveWeightS);
+}
+
 /** Returns the plausible runs in order. Of two sequences with the same score, the later one wins. */
-function selectPlausibleRuns(runs, rule, maxWeightS = Infinity) {
+function selectPlausibleRuns(runs, rule, calculateScore) {
   if (!runs.some((run) => run.hasJumped)) {
     return runs;
   }
@@ -89,7 +111,7 @@ function selectPlausibleRuns(runs, rule, maxWeightS = Infinity) {
         previousScore = score;
       }
     }
-    const sequence = { run, previous, score: Math.min(previousScore + run.weightS, maxWeightS) };
+    const sequence = { run, previous, score: calculateScore(previousScore, run, rule) };
     sequences.push(sequence);
     if (bestSequence === null || sequence.score >= bestSequence.score) {
       bestSequence = sequence;
@@ -102,12 +124,17 @@ function selectPlausibleRuns(runs, rule, maxWeightS = Infinity) {
   return plausibleRuns.reverse();
 }
 
+/** The last of the returned runs is a copy, which `appendSample` can modify. */
 function listRecentRuns(runs, time) {
   const intervalMillis = time - (runs.at(-1)?.endTime ?? time);
-  if (intervalMillis < 0 || intervalMillis >= MAX_LIVE_DROPOUT_MILLIS) {
+  if (intervalMillis < 0 || isLongDropout(intervalMillis)) {
     return [];
   }
-  return runs.filter((run) => time - run.endTime <= MAX_LIVE_RUN_AGE_MILLIS);
+  const recentRuns = runs.filter((run) => time - run.endTime <= MAX_LIVE_RUN_AGE_MILLIS);
+  if (recentRuns.length > 0) {
+    recentRuns.push({ ...recentRuns.pop() });
+  }
+  return recentRuns;
 }
 
 /** Returns the filter after a live sample, at a cost that does not grow with the flight. */
@@ -115,7 +142,7 @@ export function updateJumpFilter(filter, sample, rule) {
   const runs = listRecentRuns(filter.runs, sample.t);
   appendSample(runs, sample, rule);
   const run = runs.at(-1);
-  const lastPlausibleRun = selectPlausibleRuns(runs, rule, rule.maxLiveWeightS).at(-1);
+  const lastPlausibleRun = selectPlausibleRuns(runs, rule, calculateLiveScore).at(-1);
   if (runs.length > MAX_LIVE_RUN_COUNT) {
     // The run that later samples will return to must outlast any number of short ones.
     const olderRuns = runs.slice(0, -2);
@@ -129,13 +156,19 @@ export function updateJumpFilter(filter, sample, rule) {
   };
 }
 
-/** Returns the plausible ones of `samples`, which are in time order; the same array if all are. */
-export function selectPlausibleSamples(samples, rule) {
+/**
+ * A generator for `runSteps` that returns the plausible ones of `samples`, which are in time order;
+ * the same array if all are.
+ */
+export function* selectPlausibleSamples(samples, rule) {
   const runs = [];
-  for (let index = 0; index < samples.length; index += 1) {
-    appendSample(runs, samples[index], rule);
+  for (let startIndex = 0; startIndex < samples.length; startIndex += SAMPLES_PER_STEP) {
+    samples
+      .slice(startIndex, startIndex + SAMPLES_PER_STEP)
+      .forEach((sample) => appendSample(runs, sample, rule));
+    yield;
   }
-  const plausibleRuns = selectPlausibleRuns(runs, rule);
+  const plausibleRuns = selectPlausibleRuns(runs, rule, calculateStoredScore);
   if (plausibleRuns.length === runs.length) {
     return samples;
   }

@@ -7,6 +7,7 @@ import { calculateDistance } from '../geo/sphere';
 // - minLimitMs, maxLimitMs: the range of the speed limit, which follows the recent speed;
 // - relocationSpeedMs: a lasting jump is accepted after the time that it takes at this speed;
 // - repeatedValueWeight: how much a value counts that repeats exactly, as a placeholder does;
+// - liveAdvantage: in flight, by how many times a jump must outlast the established run before it;
 // - maxLiveWeightS: in flight, a lasting jump is accepted after this time at the latest;
 // - updateAnchor(anchor, sample, distanceM): the sample with which the next one is compared.
 
@@ -24,6 +25,7 @@ export const POSITION_RULE = {
   maxLimitMs: 400,
   relocationSpeedMs: 20,
   repeatedValueWeight: 0.1,
+  liveAdvantage: 5,
   maxLiveWeightS: 600,
   // A logger repeats its last position during a dropout, so that position keeps its first time.
   updateAnchor(anchor, sample, distanceM) {
@@ -40,6 +42,7 @@ export const ALTITUDE_RULE = {
   maxLimitMs: 150,
   relocationSpeedMs: 10,
   repeatedValueWeight: 0.1,
+  liveAdvantage: 1,
   maxLiveWeightS: 600,
   updateAnchor: (anchor, sample) => sample,
 };
@@ -55,6 +58,7 @@ export const ALTITUDE_OFFSET_RULE = {
   maxLimitMs: 0.5,
   relocationSpeedMs: 0.3,
   repeatedValueWeight: 1,
+  liveAdvantage: 1,
   maxLiveWeightS: 1800,
   updateAnchor(anchor, { t, altitudeM }) {
     const fraction = Math.min(1, (t - anchor.t) / OFFSET_SMOOTHING_MILLIS);
@@ -63,7 +67,7 @@ export const ALTITUDE_OFFSET_RULE = {
 };
 
 /** recentSpeedMs is null if it is unknown. */
-export function getSpeedLimit(rule, recentSpeedMs) {
+function getSpeedLimit(rule, recentSpeedMs) {
   const limitMs = SPEED_LIMIT_FACTOR * (recentSpeedMs ?? Infinity);
   return Math.min(Math.max(limitMs, rule.minLimitMs), rule.maxLimitMs);
 }
@@ -75,7 +79,7 @@ export function calculateMaxStep(rule, intervalMillis, recentSpeedMs) {
   );
 }
 
-/** True if nothing that moved at recentSpeedMs can get from the sample `from` to the later `to`. */
+/** True if nothing that moved at recentSpeedMs (null if unknown) can get from the sample `from` to the later `to`. */
 export function isJump(rule, from, to, recentSpeedMs = 0) {
   return rule.measureDistance(from, to) > calculateMaxStep(rule, to.t - from.t, recentSpeedMs);
 }

@@ -1,3 +1,4 @@
+import { runSteps } from '../../utils/runSteps';
 import { sanitizeAltitude } from '../geo/sanitizeAltitude';
 import { calculateBarometricAltitude } from '../instruments/atmosphere';
 import { selectPlausibleSamples } from './jumpFilter';
@@ -14,9 +15,9 @@ function listSamples(altitudesM, points) {
 }
 
 /** Returns altitudesM, which has one value or null for each point, with implausible values as null. */
-function filterAltitudes(altitudesM, points, rule) {
+function* filterAltitudes(altitudesM, points, rule) {
   const samples = listSamples(altitudesM, points);
-  const plausibleSamples = selectPlausibleSamples(samples, rule);
+  const plausibleSamples = yield* selectPlausibleSamples(samples, rule);
   if (plausibleSamples === samples) {
     return altitudesM;
   }
@@ -55,10 +56,11 @@ function listPressureTrend(pressureAltitudesM, points) {
 }
 
 /** Returns the GPS altitudes. Where one is implausible, the barometer continues the last plausible one. */
-function listGpsAltitudes(points, pressureAltitudesM) {
-  const gpsAltitudesM = listPlausibleAltitudes(points, (point) => point.gpsAltM);
+function* listGpsAltitudes(points, pressureAltitudesM) {
+  const gpsAltitudesM = yield* listPlausibleAltitudes(points, (point) => point.gpsAltM);
   const trendM = listPressureTrend(pressureAltitudesM, points);
-  const offsetsM = filterAltitudes(
+  yield;
+  const offsetsM = yield* filterAltitudes(
     gpsAltitudesM.map((altitudeM, index) =>
       altitudeM === null || trendM[index] === null ? null : altitudeM - trendM[index],
     ),
@@ -86,15 +88,21 @@ function correctPoint(point, gpsAltM, pressureAltM) {
   return { ...point, gpsAltM, varioMs: pressureAltM === null ? null : point.varioMs };
 }
 
+/** `selectPlausiblePoints` as a generator for `runStepsInSlices`. */
+export function* selectPlausiblePointsInSteps(trackPoints) {
+  const points = yield* selectPlausibleSamples(trackPoints, POSITION_RULE);
+  const pressureAltitudesM = yield* listPlausibleAltitudes(points, (point) => point.baroAltM);
+  const gpsAltitudesM = yield* listGpsAltitudes(points, pressureAltitudesM);
+  yield;
+  return points.map((point, index) =>
+    correctPoint(point, gpsAltitudesM[index], pressureAltitudesM[index]),
+  );
+}
+
 /**
  * Returns the points of a track in time order that results are calculated from. A point at an
  * impossible position is left out. One with an impossible altitude is replaced by a corrected copy.
  */
 export function selectPlausiblePoints(trackPoints) {
-  const points = selectPlausibleSamples(trackPoints, POSITION_RULE);
-  const pressureAltitudesM = listPlausibleAltitudes(points, (point) => point.baroAltM);
-  const gpsAltitudesM = listGpsAltitudes(points, pressureAltitudesM);
-  return points.map((point, index) =>
-    correctPoint(point, gpsAltitudesM[index], pressureAltitudesM[index]),
-  );
+  return runSteps(selectPlausiblePointsInSteps(trackPoints));
 }

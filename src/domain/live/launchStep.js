@@ -1,8 +1,9 @@
 import { MILLIS_PER_MINUTE } from '../../config/units';
+import { isLongDropout } from '../fixFilter/dropout';
 import { isFreeFlight } from '../soaring/freeFlight';
 import { selectHeightAboveGround } from './instrumentSteps';
 
-const CONFIRMATION_TIMEOUT_MILLIS = MILLIS_PER_MINUTE;
+const CONFIRMATION_TIMEOUT_MILLIS = 2 * MILLIS_PER_MINUTE;
 
 const NO_LAUNCH = { status: 'none', startTime: null };
 
@@ -21,7 +22,7 @@ function selectStatus(state, startTime) {
 
 /**
  * Tells a launch from a ride in a car or cable car, which the flight phase takes for a takeoff too.
- * From a takeoff at startTime, `status` is 'pending', and 'doubtful' after a minute, until it is
+ * From a takeoff at startTime, `status` is 'pending', and 'doubtful' after two minutes, until it is
  * 'confirmed'.
  */
 export const LAUNCH_STEP = {
@@ -32,7 +33,14 @@ export const LAUNCH_STEP = {
     if (!state.phase.isInFlight) {
       return NO_LAUNCH;
     }
-    if (sample.type !== 'fix' || launch.status === 'confirmed') {
+    if (sample.type !== 'fix') {
+      return launch;
+    }
+    // With the screen off there are no fixes, so a landing and the next launch can both be missed.
+    if (isLongDropout(sample.fix.t - state.soaring.motion.history.at(-2)?.t)) {
+      return { status: 'pending', startTime: sample.fix.t };
+    }
+    if (launch.status === 'confirmed') {
       return launch;
     }
     const startTime = launch.startTime ?? state.soaring.motion.phase.changedAt;

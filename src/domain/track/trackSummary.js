@@ -37,7 +37,7 @@ export function extendRunningSummary(summary, lastCountedPoint, newPoints) {
   for (const point of newPoints) {
     if (!point.isExcluded && (lastPoint === null || point.t > lastPoint.t)) {
       // The way from a wrong first position to the right one was not flown.
-      const isFlown = lastPoint !== null && !isJump(POSITION_RULE, lastPoint, point, Infinity);
+      const isFlown = lastPoint !== null && !isJump(POSITION_RULE, lastPoint, point, point.speedMs);
       addedDistanceM += isFlown ? calculateDistance(lastPoint, point) : 0;
       const { t, lat, lon, speedMs, plausibleAltM = point.gpsAltM } = point;
       lastPoint = { t, lat, lon };

@@ -1,11 +1,13 @@
-import { selectPlausiblePoints } from '../../domain/fixFilter/plausiblePoints';
+import { selectPlausiblePointsInSteps } from '../../domain/fixFilter/plausiblePoints';
 import { listGridPositions, padBbox } from '../../domain/geo/bbox';
+import { runStepsInSlices } from '../../utils/runSteps';
 
 // Tiles this close to the pilot are decoded ahead, so the value has no gap at a tile's edge.
 const PREFETCH_DISTANCE_M = 1500;
 
 /** Reads the terrain around the pilot and the recording's stored track for the pipeline. */
 export function connectLiveLoaders({
+  platform,
   messages,
   dataChanges,
   live,
@@ -27,7 +29,11 @@ export function connectLiveLoaders({
   }
 
   async function loadStoredTrack({ id, startedAt }) {
-    const points = selectPlausiblePoints(await flightRepository.listTrackPoints(id));
+    const storedPoints = await flightRepository.listTrackPoints(id);
+    const points = await runStepsInSlices(
+      selectPlausiblePointsInSteps(storedPoints),
+      platform.clock,
+    );
     if (recorder.store.getState().flight?.id === id) {
       live.addSample({ type: 'storedTrack', points, startedAt });
     }

@@ -54,6 +54,15 @@ describe('positions', () => {
     expect(selectPlausiblePoints(points)).toHaveLength(1000);
   });
 
+  test('leaves out later fixes that a wrong clock has merged into the track', () => {
+    const isMerged = (timeS) => isWithin(timeS, [600, 900]) && timeS % 2 === 1;
+    const points = createGlide((point, timeS) =>
+      isMerged(timeS) ? { lat: createFixAt(timeS + 300).lat } : {},
+    );
+
+    expect(selectPlausiblePoints(points)).toEqual(points.filter((_, timeS) => !isMerged(timeS)));
+  });
+
   test('keeps the points after a long dropout', () => {
     const points = createGlide(undefined, [...range(300), ...range(1880, 1900)]);
 
