@@ -67,7 +67,13 @@ test('an imported IGC file appears with its date, duration, distance and maximum
   await expect(page.getByRole('group', { name: 'This year: 1 flight' })).toBeVisible();
 });
 
-for (const format of ['GPX', 'KML', 'IGC']) {
+const EXPORT_FILE_NAMES = {
+  GPX: 'Due north.gpx',
+  KML: 'Due north.kml',
+  IGC: '2026-05-23-XXX-RDW-01.igc',
+};
+
+for (const [format, expectedFileName] of Object.entries(EXPORT_FILE_NAMES)) {
   test(`a flight exported as ${format} is recognized when it is imported`, async ({
     app,
     page,
@@ -87,7 +93,7 @@ for (const format of ['GPX', 'KML', 'IGC']) {
 
     await logbook.importFile(fileName, text);
 
-    expect(fileName).toBe(`Due north.${format.toLowerCase()}`);
+    expect(fileName).toBe(expectedFileName);
     await expect(page.getByText('already in your logbook as “Due north”')).toBeVisible();
   });
 }

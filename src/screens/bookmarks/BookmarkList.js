@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, View } from 'react-native';
-import { Searchbar } from 'react-native-paper';
 import AppPressable from '../../components/AppPressable';
 import AppText from '../../components/AppText';
 import { BOOKMARK_KIND_STYLES } from '../../components/bookmarks/bookmarkKindStyles';
@@ -9,6 +8,7 @@ import PhotoThumbnail from '../../components/bookmarks/PhotoThumbnail';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import { CONTENT_STYLE } from '../../components/ScrollContent';
+import SearchField from '../../components/SearchField';
 import SectionLabel from '../../components/SectionLabel';
 import { createBookmarkSearch, sortBookmarks } from '../../domain/bookmarks/bookmarkList';
 import { calculateDistance } from '../../domain/geo/sphere';
@@ -16,11 +16,8 @@ import { selectPointElevation } from '../../domain/route/target';
 import { useElevations } from '../../hooks/useElevations';
 import { useReadings } from '../../hooks/useReadings';
 import { useFormatter, useTranslator } from '../../hooks/useSettings';
-import { COLORS, TABULAR_FIGURES } from '../../styles/tokens';
+import { TABULAR_FIGURES } from '../../styles/tokens';
 import { useSortPosition } from './useSortPosition';
-
-const SEARCH_BAR_STYLE = { backgroundColor: COLORS.control };
-const SEARCH_INPUT_STYLE = { minHeight: 48, color: COLORS.foreground };
 
 // In screen heights. Every mounted row updates its distance on each fix.
 const WINDOW_SIZE = 5;
@@ -50,16 +47,10 @@ export default function BookmarkList({ bookmarks }) {
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <View className="gap-1.5">
-          <Searchbar
+          <SearchField
+            label={t('bookmarks.list.search')}
+            clearLabel={t('bookmarks.list.clearSearch')}
             value={query}
-            placeholder={t('bookmarks.list.search')}
-            aria-label={t('bookmarks.list.search')}
-            searchAccessibilityLabel={t('bookmarks.list.search')}
-            clearAccessibilityLabel={t('bookmarks.list.clearSearch')}
-            autoCorrect={false}
-            placeholderTextColor={COLORS.mutedForeground}
-            style={SEARCH_BAR_STYLE}
-            inputStyle={SEARCH_INPUT_STYLE}
             onChangeText={setQuery}
           />
           {matches.length > 0 && (

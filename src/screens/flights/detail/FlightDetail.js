@@ -56,6 +56,10 @@ export default function FlightDetail({ flight }) {
     onExport: () => openOverlay('export'),
   });
   const Footer = FOOTERS[status];
+  const legs = analysis?.legs ?? [];
+  const legRows = <LegRows flight={flight} legs={legs} onOpen={openOverlay} />;
+  // A day of several legs is told by them, and a single flight by its graph.
+  const hasSeveralLegs = legs.filter((leg) => leg.kind !== 'rest').length > 1;
 
   return (
     <>
@@ -79,10 +83,12 @@ export default function FlightDetail({ flight }) {
             {t(`flights.detail.${status}`)}
           </AppText>
         )}
-        <FlightStats flight={flight} analysis={analysis} />
+        <FlightStats flight={flight} analysis={analysis}>
+          {hasSeveralLegs && <View className="-mx-3.5 -my-1">{legRows}</View>}
+        </FlightStats>
         <FlightGraph flight={flight} pointsQuery={pointsQuery} cursorStore={cursorStore} />
         <View className="-mx-3.5 -my-2">
-          {analysis && <LegRows flight={flight} legs={analysis.legs} onOpen={openOverlay} />}
+          {!hasSeveralLegs && legRows}
           <ThermalListRow analysis={analysis} onOpenPlayer={openPlayer} />
           {pointsQuery.data?.length > 0 && (
             <AirspaceRow

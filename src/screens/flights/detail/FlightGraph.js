@@ -76,6 +76,11 @@ export default function FlightGraph({ flight, pointsQuery, cursorStore }) {
           />
         )}
       </View>
+      {flight.altitudeSource === 'pressure' && (
+        <AppText variant="secondary" className="px-3.5 py-2">
+          {t('flights.detail.pressureAltitude')}
+        </AppText>
+      )}
     </Card>
   );
 }

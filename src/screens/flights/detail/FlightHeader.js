@@ -46,8 +46,8 @@ export function FlightSubtitle({ flight, status, analysis }) {
       </AppText>
       <FlightStatusTag status={status} />
       {Boolean(flight.wing) && <Tag label={flight.wing} tone="mutedForeground" />}
-      <ScoreTag analysis={analysis} />
       {Boolean(flight.seal) && <SignedTag flight={flight} />}
+      <ScoreTag analysis={analysis} />
       {isTrimmed && <Tag label={t('logbook.tags.trimmed')} tone="mutedForeground" />}
     </View>
   );

@@ -5,7 +5,10 @@ import { useLiveFlight } from '../../../hooks/useFlights';
 import { useFormatter, useTranslator } from '../../../hooks/useSettings';
 import { getMaxAltitudeName, hasFlightFigures } from '../flightFigures';
 
-export default function FlightStats({ flight: storedFlight, analysis }) {
+const HEADLINE_STAT_COUNT = 3;
+
+/** `children` go between the headline figures and the others. */
+export default function FlightStats({ flight: storedFlight, analysis, children }) {
   const t = useTranslator();
   const { formatAltitude, formatDistance, formatDuration, formatSpeed, formatVario } =
     useFormatter();
@@ -34,5 +37,11 @@ export default function FlightStats({ flight: storedFlight, analysis }) {
     label: t(`flights.stats.${name}`),
     ...quantity,
   }));
-  return <StatGrid stats={stats} />;
+  return (
+    <>
+      <StatGrid stats={stats.slice(0, HEADLINE_STAT_COUNT)} />
+      {children}
+      <StatGrid stats={stats.slice(HEADLINE_STAT_COUNT)} />
+    </>
+  );
 }

@@ -36,6 +36,7 @@ export default memo(function FlightCard({ flight: storedFlight }) {
   const navigation = useNavigation();
   const flight = useLiveFlight(storedFlight);
   const status = useFlightStatus(flight);
+  const altitude = formatAltitude(flight.maxAltM).text;
   const { startTime } = getTrimmedRange(flight);
   const details = [
     formatDay(startTime),
@@ -96,7 +97,11 @@ export default memo(function FlightCard({ flight: storedFlight }) {
             <FlightFigure
               icon="arrow-up"
               label={t(`flights.stats.${getMaxAltitudeName(flight)}`)}
-              text={formatAltitude(flight.maxAltM).text}
+              text={
+                flight.altitudeSource === 'pressure'
+                  ? t('flights.list.pressureAltitude', { altitude })
+                  : altitude
+              }
             />
           </View>
         </View>
