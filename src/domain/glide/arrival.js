@@ -2,11 +2,16 @@ import { max } from 'd3-array';
 import { calculateDistance, calculatePathLength } from '../geo/sphere';
 import { projectNearPoint, projectToCells, unprojectFromCells } from '../terrain/terrainCells';
 import { findGroundElevation } from '../terrain/terrainTile';
-import { calculateMargin } from './glideModel';
+import { listDetours } from './detour';
+import { calculateGlideAltitude } from './glideModel';
 import { startTrace, traceLeg } from './glideTrace';
 
 // Terrain that asks for less than this beyond the target's own deficit is just its surroundings.
 const MIN_OBSTACLE_HEIGHT_M = 20;
+
+// The reach found a detour with the full clearance, from cell to cell and some seconds ago. The
+// straightened path from the present position must keep this part of it.
+const DETOUR_CLEARANCE_SHARE = 0.6;
 
 const MAX_REQUIRED_GLIDE_RATIO = 200;
 
@@ -19,16 +24,31 @@ const MAX_REQUIRED_GLIDE_RATIO = 200;
  * - `heightM`: the height above the target after the margin. Unless reachable, it is
  *   `-climbNeededM`. Both are null for 'wind', as are `durationS` and `requiredGlideRatio`;
  * - `isTerrainChecked`: false if terrain is missing anywhere along the path;
- * - `path`: the positions from the origin to the target, and `distanceM` along them;
+ * - `path`: the positions from the origin to the target, around terrain if `reach` has a way, and
+ *   `distanceM` along them;
  * - `rangeM`: the distance along the path at which the glide ends, or null if it does not;
  * - `obstacle`: `{ lat, lon, distanceM }` of the terrain that blocks the path most, or null.
  */
 export function calculateArrival(glide, target) {
-  return calculatePathArrival(glide, [target]);
+  const straightArrival = tracePath(glide, [target], 1);
+  if (straightArrival?.status !== 'blocked' || !glide.reach) {
+    return straightArrival;
+  }
+  for (const turnpoints of listDetours(glide.reach, target)) {
+    const arrival = tracePath(glide, [...turnpoints, target], DETOUR_CLEARANCE_SHARE);
+    if (arrival.isReachable && arrival.isTerrainChecked) {
+      return arrival;
+    }
+  }
+  return straightArrival;
 }
 
 /** Like `calculateArrival`, along straight legs through `points`, of which the last is the target. */
-export function calculatePathArrival(glide, points, clearanceShare = 1) {
+export function calculatePathArrival(glide, points) {
+  return tracePath(glide, points, 1);
+}
+
+function tracePath(glide, points, clearanceShare) {
   const { model, origin, terrain } = glide;
   if (!model || !origin) {
     return null;
@@ -64,7 +84,7 @@ const WIND_OUTCOME = {
 };
 
 function calculateOutcome({ model, startAltitudeM, lengthM, lossM, obstacle }, elevationM) {
-  const targetDeficitM = elevationM - (startAltitudeM - lossM - calculateMargin(lossM));
+  const targetDeficitM = elevationM - calculateGlideAltitude(startAltitudeM, lossM);
   const isLimitedByTerrain = obstacle !== null && obstacle.deficitM > targetDeficitM;
   const limit = isLimitedByTerrain
     ? obstacle

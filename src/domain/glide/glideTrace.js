@@ -5,7 +5,7 @@ import {
   getSafeAltitude,
   sampleGround,
 } from '../terrain/terrainTile';
-import { calculateMargin, listGlideSegments } from './glideModel';
+import { calculateGlideAltitude, listGlideSegments } from './glideModel';
 
 // A pilot soars close to a slope and lands on the ground, so the clearance fades in over this
 // distance from the pilot, and out over the same distance before the end of the glide.
@@ -21,7 +21,7 @@ const GROUND_SAMPLE_STEP_M = 40;
 
 /**
  * Returns the start of a glide of lengthM from `origin`, which `traceLeg` advances. With an
- * infinite lengthM the glide has no target, and ends at its range.
+ * infinite lengthM the glide has no target, and ends at its range or where terrain is missing.
  */
 export function startTrace({ model, terrain = null, origin }, lengthM, clearanceShare = 1) {
   const point = projectToCells(origin);
@@ -94,7 +94,7 @@ function traceCells(trace, leg, visitCell) {
   let segmentIndex = 0;
   let entryM = 0;
   let entryLossM = startLossM;
-  while (entryM < flownM && (hasTarget || entryM < trace.rangeM)) {
+  while (entryM < flownM && (hasTarget || (entryM < trace.rangeM && trace.isTerrainChecked))) {
     const exitM = Math.min(nextEdgeXM, nextEdgeYM, flownM);
     while (segments[segmentIndex].endDistanceM < exitM) {
       segmentIndex += 1;
@@ -108,7 +108,7 @@ function traceCells(trace, leg, visitCell) {
     const safeAltitudeM = tile === null ? NaN : getSafeAltitude(tile, x, y);
     if (Number.isNaN(safeAltitudeM)) {
       trace.isTerrainChecked = false;
-    } else if (exitM > entryM && calculateAltitude(startAltitudeM, exitLossM) < safeAltitudeM) {
+    } else if (exitM > entryM && calculateGlideAltitude(startAltitudeM, exitLossM) < safeAltitudeM) {
       checkCell(trace, leg, { tile, safeAltitudeM, entryM, exitM, entryLossM, exitLossM });
     }
     visitCell?.(x, y, startDistanceM + (entryM + exitM) / 2, (entryLossM + exitLossM) / 2);
@@ -124,14 +124,15 @@ function traceCells(trace, leg, visitCell) {
   }
 }
 
-function calculateAltitude(startAltitudeM, lossM) {
-  return lossM > 0 ? startAltitudeM - lossM - calculateMargin(lossM) : startAltitudeM;
+/** Returns how far the fade-out lets a glide go on from heightM, which is less than clearanceM. */
+export function calculateApproach(heightM, clearanceM) {
+  return heightM > 0 ? (CLEARANCE_FADE_M * heightM) / clearanceM : 0;
 }
 
 /** Compares the glide with the ground at full resolution, in a cell whose safe altitude it misses. */
 function checkCell(trace, leg, { tile, safeAltitudeM, entryM, exitM, entryLossM, exitLossM }) {
   const { point, startAltitudeM, distanceM: startDistanceM } = trace;
-  const maxDeficitM = safeAltitudeM - calculateAltitude(startAltitudeM, exitLossM);
+  const maxDeficitM = safeAltitudeM - calculateGlideAltitude(startAltitudeM, exitLossM);
   const isPastRange = startDistanceM + entryM > trace.rangeM;
   if (isPastRange && maxDeficitM <= (trace.obstacle?.deficitM ?? 0)) {
     return;
@@ -155,13 +156,11 @@ function checkCell(trace, leg, { tile, safeAltitudeM, entryM, exitM, entryLossM,
       distanceM < GROUND_OFFSET_FADE_M
         ? trace.groundOffsetM * (1 - distanceM / GROUND_OFFSET_FADE_M)
         : 0;
-    const heightM = calculateAltitude(startAltitudeM, lossM) - groundM + offsetM;
+    const heightM = calculateGlideAltitude(startAltitudeM, lossM) - groundM + offsetM;
     const clearanceM = (safeAltitudeM - groundM) * trace.clearanceShare;
     const fadeIn = distanceM < CLEARANCE_FADE_M ? distanceM / CLEARANCE_FADE_M : 1;
     if (heightM < fadeIn * clearanceM) {
-      // The fade-out allows a landing this far ahead, and no farther.
-      const approachM = heightM > 0 ? (CLEARANCE_FADE_M * heightM) / clearanceM : 0;
-      trace.rangeM = Math.min(trace.rangeM, distanceM + approachM);
+      trace.rangeM = Math.min(trace.rangeM, distanceM + calculateApproach(heightM, clearanceM));
       trace.clearDistanceM = Math.min(trace.clearDistanceM, distanceM);
       const fadeOut = (trace.lengthM - distanceM) / CLEARANCE_FADE_M;
       const deficitM = Math.min(fadeIn, fadeOut) * clearanceM - heightM;
