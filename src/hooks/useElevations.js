@@ -4,9 +4,10 @@ import { useTileRevision } from './useRegions';
 
 /**
  * Returns the ground elevation in meters under each position, with null where no terrain is saved.
- * Returns null while loading. `positions` must keep its identity between renders.
+ * Returns null while loading. `positions` must keep its identity between renders. isCoarse is that
+ * of `terrain.loadElevations`.
  */
-export function useElevations(positions) {
+export function useElevations(positions, { isCoarse = false } = {}) {
   const { terrain } = useServices();
   const tileRevision = useTileRevision();
   const [result, setResult] = useState(null);
@@ -15,13 +16,13 @@ export function useElevations(positions) {
   useEffect(() => {
     let isCurrent = true;
     terrain
-      .loadElevations(positions)
+      .loadElevations(positions, { isCoarse })
       .catch(() => positions.map(() => null))
       .then((elevationsM) => isCurrent && setResult({ positions, elevationsM }));
     return () => {
       isCurrent = false;
     };
-  }, [terrain, positions, tileRevision]);
+  }, [terrain, positions, isCoarse, tileRevision]);
 
   return result?.positions === positions ? result.elevationsM : null;
 }

@@ -5,6 +5,7 @@ import { getTranslator } from './translator';
 
 const MAX_SHORT_DISTANCE = 1000;
 const FEET_PER_MINUTE_STEP = 10;
+const ESTIMATE_STEP = 10;
 
 function convertToUnit(valueSi, unit) {
   return Number.isFinite(valueSi) ? valueSi / UNIT_SIZES[unit] : NaN;
@@ -35,6 +36,13 @@ export function createUnitFormat(language, unitSystem) {
   return {
     /** `options` is that of `formatNumber`. */
     formatAltitude: (altitudeM, options) => formatInUnit(altitudeM, units.altitude, 0, options),
+
+    /** Rounds to tens of the unit with `round`, which is Math.floor or Math.ceil: the safe side. */
+    formatEstimatedAltitude(altitudeM, round, options) {
+      const altitude = round(convertToUnit(altitudeM, units.altitude) / ESTIMATE_STEP);
+      const value = formatNumber(altitude * ESTIMATE_STEP, 0, options);
+      return createQuantity(value, labels[units.altitude]);
+    },
 
     formatSpeed: (speedMs) => formatInUnit(speedMs, units.speed, 0),
 

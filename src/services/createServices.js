@@ -32,6 +32,7 @@ import { createFileImport } from './files/createFileImport';
 import { createImportDialogs } from './files/createImportDialogs';
 import { createImporters } from './files/createImporters';
 import { createSharedDirectory } from './files/createSharedDirectory';
+import { connectReach } from './glide/connectReach';
 import { createGliders } from './glide/createGliders';
 import { createWidgetLayouts } from './layout/createWidgetLayouts';
 import { connectLiveLoaders } from './live/connectLiveLoaders';
@@ -61,6 +62,7 @@ import { createGoTo } from './routes/createGoTo';
 import { createRouteGuidance } from './routes/createRouteGuidance';
 import { createRouteImport } from './routes/createRouteImport';
 import { createSettings } from './settings/createSettings';
+import { connectTerrainLoader } from './terrain/connectTerrainLoader';
 import { createTerrain } from './terrain/createTerrain';
 
 /**
@@ -149,19 +151,14 @@ export function createServices(platform) {
       settings,
       compass,
       goTo,
+      gliders,
       airspaceLibrary,
       airspaceSettings,
     },
   });
-  connectLiveLoaders({
-    platform,
-    messages,
-    dataChanges,
-    live,
-    terrain,
-    recorder,
-    flightRepository,
-  });
+  connectLiveLoaders({ platform, messages, live, recorder, flightRepository });
+  connectTerrainLoader({ platform, live, terrain, regionCatalog });
+  connectReach({ platform, live, flyDisplay });
   const routeGuidance = createRouteGuidance({
     platform,
     messages,

@@ -24,6 +24,9 @@ export const COLORS = {
   mapBackground: '#E4E6DC',
   sunlightMutedForeground: '#4A4955',
   sunlightControl: '#DEDEE2',
+  sunlightSuccess: '#05753D',
+  sunlightWarning: '#A84B00',
+  sunlightDanger: '#C81E1E',
 };
 
 /** Colors of the climb bands, from strong sink to strong climb; see `getClimbBandIndex`. */

@@ -8,6 +8,8 @@ export function createLiveContext(overrides) {
     compass: { deviceHeading: null },
     goTo: { destination: null },
     airspaceLibrary: { status: 'loading' },
+    gliders: { gliders: [], selectedIds: {} },
+    terrain: null,
     getElevation: () => null,
     ...overrides,
   };

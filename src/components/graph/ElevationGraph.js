@@ -17,7 +17,7 @@ const DEFAULT_COLORS = {
 
 /** Returns `{ t, elevationM }` points. Those of a growing track stay until its next ones have loaded. */
 function useGroundPoints(profilePoints) {
-  const elevationsM = useElevations(profilePoints);
+  const elevationsM = useElevations(profilePoints, { isCoarse: true });
   const [loaded, setLoaded] = useState({ elevationsM: null, groundPoints: [] });
   if (elevationsM !== null && elevationsM !== loaded.elevationsM) {
     const groundPoints = profilePoints.map(({ t }, index) => ({

@@ -1,5 +1,6 @@
 import { AIRSPACE_METERS } from './airspaceMeters';
 import { FLIGHT_METERS } from './flightMeters';
+import { GLIDE_METERS } from './glideMeters';
 import { SOARING_METERS } from './soaringMeters';
 import { TARGET_METERS } from './targetMeters';
 import { THERMAL_METERS } from './thermalMeters';
@@ -22,5 +23,6 @@ export const METERS = {
   ...TRIP_METERS,
   ...THERMAL_METERS,
   ...SOARING_METERS,
+  ...GLIDE_METERS,
   ...AIRSPACE_METERS,
 };

@@ -1,10 +1,5 @@
 import { MILLIS_PER_MINUTE } from '../../config/units';
 import { normalizeBearing } from '../../domain/geo/angles';
-import {
-  calculateArrivalHeight,
-  calculateRequiredGlideRatio,
-  SAFETY_HEIGHT_M,
-} from '../../domain/soaring/finalGlide';
 import { INITIAL_SOARING_STATE } from '../../domain/soaring/soaringState';
 import ValueMeter, { VALUE_METER_MIN_SIZE } from './ValueMeter';
 import WindMeter from './WindMeter';
@@ -43,25 +38,6 @@ export const SOARING_METERS = {
     selectValues: (readings, { formatter }) =>
       formatGlideRatio(selectCurrentSoaring(readings).glideRatio, formatter),
   },
-  requiredGlide: {
-    ...SOARING_METER,
-    labelKey: 'soaring.meters.requiredGlide',
-    nameKey: 'soaring.meters.requiredGlideName',
-    selectValues: (readings, { formatter }) => ({
-      ...formatGlideRatio(calculateRequiredGlideRatio(readings), formatter),
-      caption:
-        readings.navigation.target === null
-          ? ''
-          : formatter.formatAltitude(SAFETY_HEIGHT_M, WITH_SIGN).text,
-    }),
-  },
-  arrivalHeight: {
-    ...SOARING_METER,
-    labelKey: 'soaring.meters.arrivalHeight',
-    nameKey: 'soaring.meters.arrivalHeightName',
-    selectValues: (readings, { formatter }) =>
-      formatHeightChange(calculateArrivalHeight(readings), formatter),
-  },
 };
 
 /** Every soaring value is unknown once the fix has expired. */
@@ -73,7 +49,7 @@ function formatHeightChange(heightM, formatter) {
   return { ...formatter.formatAltitude(heightM, WITH_SIGN), sizingText: '+000' };
 }
 
-function formatGlideRatio(glideRatio, formatter) {
+export function formatGlideRatio(glideRatio, formatter) {
   const decimalCount = glideRatio < MAX_FRACTIONAL_GLIDE_RATIO ? 1 : 0;
   return {
     value: formatter.formatNumber(glideRatio, decimalCount),
@@ -85,7 +61,7 @@ function formatGlideRatio(glideRatio, formatter) {
 /** The caption is the direction of a fresh estimate, and the age of an older one. */
 function selectWindValues(readings, { formatter, t }) {
   const { flightState, mapHeadingDeg = 0 } = readings;
-  const { wind } = selectCurrentSoaring(readings);
+  const wind = flightState.fix === null ? null : readings.wind.current;
   const { value, unit, text: speed } = formatter.formatSpeed(wind?.speedMs);
   if (wind === null) {
     return { value, unit, arrowDeg: null, description: speed };

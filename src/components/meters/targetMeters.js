@@ -1,8 +1,8 @@
-import { normalizeBearing } from '../../domain/geo/angles';
-import { selectForwardDirection } from '../../domain/route/target';
-import { calculateArrivalHeight } from '../../domain/soaring/finalGlide';
+import { calculateBearing } from '../../domain/geo/sphere';
 import { formatTimeToTarget } from '../routes/formatTimeToTarget';
 import { getPointName } from '../routes/getPointName';
+import { calculateArrowAngle } from './calculateArrowAngle';
+import { describeArrival } from './describeArrival';
 import TargetMeter from './TargetMeter';
 import ValueMeter, { VALUE_METER_MIN_SIZE } from './ValueMeter';
 
@@ -14,35 +14,36 @@ function formatTargetName(target, t) {
   return name ? `${pointNumber} · ${name}` : getPointName(target, pointNumber, t);
 }
 
-function calculateArrowAngle({ flightState, deviceHeading, navigation: { target } }) {
-  const forwardDeg = selectForwardDirection(flightState, deviceHeading);
-  const bearingDeg = target?.bearingDeg ?? null;
-  if (forwardDeg === null || bearingDeg === null) {
-    return null;
-  }
-  return Math.round(normalizeBearing(bearingDeg - forwardDeg));
+/** In flight the glide model knows the wind along the way, and does not swing with each circle. */
+function formatTime({ navigation: { target }, glide: { arrival }, phase }, formatter) {
+  const isGliding = phase.isInFlight && arrival !== null;
+  return formatTimeToTarget(isGliding ? { timeToTargetS: arrival.durationS } : target, formatter);
 }
 
 function selectTargetValues(readings, { formatter, t }) {
   const { target, isFinished } = readings.navigation;
   const distance = formatter.formatDistance(target?.distanceM);
-  const time = formatTimeToTarget(target, formatter);
-  const arrivalHeightM = calculateArrivalHeight(readings);
-  const arrival = formatter.formatAltitude(arrivalHeightM, { showPlusSign: true });
+  const time = formatTime(readings, formatter);
+  const { model, arrival } = readings.glide;
+  const arrivalColumn = describeArrival(arrival, { formatter, t });
+  // A detour is flown towards its first turn.
+  const bearingDeg = arrival?.isDetour ? calculateBearing(...arrival.path) : target?.bearingDeg;
   return {
     name: target && formatTargetName(target, t),
     isFinished,
-    arrowDeg: calculateArrowAngle(readings),
+    arrowDeg: calculateArrowAngle(readings, bearingDeg),
     distanceValue: distance.value,
     distanceUnit: distance.unit,
     timeValue: time.value,
     timeUnit: time.unit,
-    arrivalValue: arrival.value,
-    arrivalUnit: arrival.unit,
+    arrivalLabel: model === null ? null : arrivalColumn.label,
+    arrivalValue: arrivalColumn.value,
+    arrivalUnit: arrivalColumn.unit,
+    arrivalTone: arrivalColumn.tone,
   };
 }
 
-/** formatQuantity receives the target, which may be null, and the formatter. */
+/** formatQuantity receives the readings and the formatter. */
 function createValueMeter({ labelKey, nameKey, formatQuantity }) {
   return {
     labelKey,
@@ -51,10 +52,10 @@ function createValueMeter({ labelKey, nameKey, formatQuantity }) {
     sheetName: 'route',
     Renderer: ValueMeter,
     minSize: VALUE_METER_MIN_SIZE,
-    selectValues: ({ navigation: { target, isFinished } }, { formatter, t }) =>
-      isFinished
+    selectValues: (readings, { formatter, t }) =>
+      readings.navigation.isFinished
         ? { value: t('routes.meters.finished') }
-        : { ...formatQuantity(target, formatter), sizingText: '0.0' },
+        : { ...formatQuantity(readings, formatter), sizingText: '0.0' },
   };
 }
 
@@ -70,10 +71,11 @@ export const TARGET_METERS = {
   targetDistance: createValueMeter({
     labelKey: 'routes.meters.distance',
     nameKey: 'routes.meters.distanceName',
-    formatQuantity: (target, formatter) => formatter.formatDistance(target?.distanceM),
+    formatQuantity: ({ navigation }, formatter) =>
+      formatter.formatDistance(navigation.target?.distanceM),
   }),
   targetTime: createValueMeter({
     labelKey: 'routes.meters.timeName',
-    formatQuantity: formatTimeToTarget,
+    formatQuantity: formatTime,
   }),
 };

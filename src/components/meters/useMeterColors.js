@@ -9,6 +9,9 @@ const DARK_COLORS = {
   control: COLORS.control,
   accent: COLORS.accent,
   terrain: COLORS.terrain,
+  success: COLORS.success,
+  warning: COLORS.warning,
+  danger: COLORS.danger,
 };
 const SUNLIGHT_COLORS = {
   background: COLORS.white,
@@ -17,6 +20,9 @@ const SUNLIGHT_COLORS = {
   control: COLORS.sunlightControl,
   accent: COLORS.black,
   terrain: COLORS.sunlightControl,
+  success: COLORS.sunlightSuccess,
+  warning: COLORS.sunlightWarning,
+  danger: COLORS.sunlightDanger,
 };
 
 /** For meters on a dark sheet, where the panel color would hide their outline. */

@@ -2,9 +2,9 @@ import { max } from 'd3-array';
 import { calculateDistance, calculatePathLength } from '../geo/sphere';
 import { projectNearPoint, projectToCells, unprojectFromCells } from '../terrain/terrainCells';
 import { findGroundElevation } from '../terrain/terrainTile';
-import { listDetours } from './detour';
+import { findDetour } from './detour';
 import { calculateGlideAltitude } from './glideModel';
-import { startTrace, traceLeg } from './glideTrace';
+import { MIN_START_HEIGHT_M, startTrace, traceLeg } from './glideTrace';
 
 // Terrain that asks for less than this beyond the target's own deficit is just its surroundings.
 const MIN_OBSTACLE_HEIGHT_M = 20;
@@ -24,8 +24,8 @@ const MAX_REQUIRED_GLIDE_RATIO = 200;
  * - `heightM`: the height above the target after the margin. Unless reachable, it is
  *   `-climbNeededM`. Both are null for 'wind', as are `durationS` and `requiredGlideRatio`;
  * - `isTerrainChecked`: false if terrain is missing anywhere along the path;
- * - `path`: the positions from the origin to the target, around terrain if `reach` has a way, and
- *   `distanceM` along them;
+ * - `path`: the positions from the origin to the target, and `distanceM` along them. If isDetour,
+ *   the straight line is blocked and `reach` has given this way;
  * - `rangeM`: the distance along the path at which the glide ends, or null if it does not;
  * - `obstacle`: `{ lat, lon, distanceM }` of the terrain that blocks the path most, or null.
  */
@@ -34,18 +34,39 @@ export function calculateArrival(glide, target) {
   if (straightArrival?.status !== 'blocked' || !glide.reach) {
     return straightArrival;
   }
-  for (const turnpoints of listDetours(glide.reach, target)) {
-    const arrival = tracePath(glide, [...turnpoints, target], DETOUR_CLEARANCE_SHARE);
-    if (arrival.isReachable && arrival.isTerrainChecked) {
-      return arrival;
-    }
-  }
-  return straightArrival;
+  const traceDetour = (turnpoints) =>
+    tracePath(glide, [...turnpoints, target], DETOUR_CLEARANCE_SHARE);
+  return findDetour(glide, target, traceDetour) ?? straightArrival;
 }
 
 /** Like `calculateArrival`, along straight legs through `points`, of which the last is the target. */
 export function calculatePathArrival(glide, points) {
   return tracePath(glide, points, 1);
+}
+
+/** Returns whether terrain is in the way of the straight line. `arrival` may be null. */
+export function isBehindTerrain(arrival) {
+  return arrival !== null && (arrival.status === 'blocked' || arrival.isDetour);
+}
+
+/**
+ * Returns the lowest altitude over the origin from which the path of `arrival` is flown, or null if
+ * none is. A ridge on the way can ask for more than the target does.
+ */
+export function calculateLeaveAltitude(glide, arrival) {
+  if (arrival === null || arrival.status === 'wind') {
+    return null;
+  }
+  const { origin, terrain } = glide;
+  if (!arrival.isReachable) {
+    return origin.altitudeM + arrival.climbNeededM;
+  }
+  const groundM = findGroundElevation(terrain, projectToCells(origin)) ?? -Infinity;
+  const altitudeM = Math.max(origin.altitudeM - arrival.heightM, groundM + MIN_START_HEIGHT_M);
+  const target = { ...arrival.path.at(-1), elevationM: arrival.elevationM };
+  const points = [...arrival.path.slice(1, -1), target];
+  const { climbNeededM } = tracePath({ ...glide, origin: { ...origin, altitudeM } }, points, 1);
+  return Math.min(origin.altitudeM, altitudeM + (climbNeededM ?? Infinity));
 }
 
 function tracePath(glide, points, clearanceShare) {
@@ -65,6 +86,7 @@ function tracePath(glide, points, clearanceShare) {
   );
   return {
     path,
+    isDetour: false,
     elevationM,
     distanceM: trace.lengthM,
     rangeM: trace.rangeM < trace.lengthM ? trace.rangeM : null,

@@ -13,7 +13,7 @@ const CLEARANCE_FADE_M = 1000;
 
 // A pilot at launch or over a slope can be below the ground of the tiles. The ground nearby is
 // then lowered, so that the glide starts at MIN_START_HEIGHT_M.
-const MIN_START_HEIGHT_M = 30;
+export const MIN_START_HEIGHT_M = 30;
 const MAX_GROUND_OFFSET_M = 150;
 const GROUND_OFFSET_FADE_M = 400;
 
@@ -108,7 +108,10 @@ function traceCells(trace, leg, visitCell) {
     const safeAltitudeM = tile === null ? NaN : getSafeAltitude(tile, x, y);
     if (Number.isNaN(safeAltitudeM)) {
       trace.isTerrainChecked = false;
-    } else if (exitM > entryM && calculateGlideAltitude(startAltitudeM, exitLossM) < safeAltitudeM) {
+    } else if (
+      exitM > entryM &&
+      calculateGlideAltitude(startAltitudeM, exitLossM) < safeAltitudeM
+    ) {
       checkCell(trace, leg, { tile, safeAltitudeM, entryM, exitM, entryLossM, exitLossM });
     }
     visitCell?.(x, y, startDistanceM + (entryM + exitM) / 2, (entryLossM + exitLossM) / 2);

@@ -1,4 +1,5 @@
 import { AIRSPACE_STEP } from './airspaceStep';
+import { DAY_GLIDE_STEP, GLIDE_STEP, WIND_STEP } from './glideSteps';
 import { HIKE_STEP } from './hikeStep';
 import { HEADING_STEP, INSTRUMENT_STEP, SOARING_STEP, TERRAIN_STEP } from './instrumentSteps';
 import { LAUNCH_STEP } from './launchStep';
@@ -21,7 +22,10 @@ const LIVE_STEPS = [
   SOARING_STEP,
   PHASE_STEP,
   LAUNCH_STEP,
+  WIND_STEP,
+  DAY_GLIDE_STEP,
   NAVIGATION_STEP,
+  GLIDE_STEP,
   AIRSPACE_STEP,
   TRACK_STEP,
   TRIP_STEP,

@@ -1,5 +1,6 @@
 import { restoreFlightState } from '../instruments/flightState';
 import { updateSoaringState } from '../soaring/soaringState';
+import { updateWindState } from '../wind/windState';
 
 /**
  * Returns the live state at a stored track point. The active route, the compass and airspace warnings
@@ -7,5 +8,8 @@ import { updateSoaringState } from '../soaring/soaringState';
  */
 export function replayTrackPoint(state, point) {
   const flightState = restoreFlightState(state.flightState, point);
-  return { ...state, flightState, soaring: updateSoaringState(state.soaring, flightState) };
+  const soaring = updateSoaringState(state.soaring, flightState);
+  // A recording does not say how fast its glider is, so only circles give the wind.
+  const wind = updateWindState(state.wind, { fix: point, soaring, trimSpeedMs: null });
+  return { ...state, flightState, soaring, wind };
 }

@@ -1,6 +1,6 @@
 import { calculateHeightChange, selectWindow } from './sampleHistory';
 
-export const MAX_GLIDE_RATIO = 200;
+const MAX_GLIDE_RATIO = 200;
 
 const WINDOW_MILLIS = 30_000;
 const MIN_SPAN_MILLIS = 10_000;

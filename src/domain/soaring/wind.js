@@ -30,13 +30,15 @@ export function updateWind(wind, history, turn) {
   if (circle === null) {
     return wind !== null && isCurrentAge(t - wind.measuredAt) ? wind : null;
   }
-  const { center: velocity, airspeedMs } = circle;
+  return { ...describeWind(circle.center), airspeedMs: circle.airspeedMs, measuredAt: t };
+}
+
+/** Returns `{ fromDeg, speedMs, velocity }` of the air's velocity `{ x, y }` to the east and north. */
+export function describeWind(velocity) {
   return {
     fromDeg: calculatePlaneBearing({ x: -velocity.x, y: -velocity.y }),
     speedMs: Math.hypot(velocity.x, velocity.y),
     velocity,
-    airspeedMs,
-    measuredAt: t,
   };
 }
 

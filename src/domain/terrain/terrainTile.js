@@ -1,4 +1,4 @@
-import { clampToSurface } from './elevationGrid';
+import { clampToSurface } from './clampToSurface';
 import { CELL_ZOOM, unprojectFromCells, WORLD_CELL_COUNT } from './terrainCells';
 
 // Tiles read flat ground within 10 m and sharp summits up to 150 m too low, so the clearance grows
@@ -6,18 +6,22 @@ import { CELL_ZOOM, unprojectFromCells, WORLD_CELL_COUNT } from './terrainCells'
 const MIN_CLEARANCE_M = 30;
 const MAX_CLEARANCE_M = 150;
 
+const OVERVIEW_WIDTH = 32;
+
 /**
  * Yields while it builds the terrain tile of a decoded square grid.
  * `safeAltitudesM` holds the highest elevation of each cell plus the clearance, and
- * NaN where data is missing. `left`, `top` and `cellCount` locate the tile in cells.
+ * NaN where data is missing. `left`, `top` and `cellCount` locate the tile in cells. `bounds` is
+ * null, or the box of cells outside of which its data is not valid.
  */
-export function* buildTerrainTile({ z, x, y }, { width, elevationsM }) {
+export function* buildTerrainTile({ z, x, y }, { width, elevationsM }, bounds = null) {
   const cellCount = 2 ** (CELL_ZOOM - z);
   const safeWidth = Math.max(1, Math.min(cellCount, width));
   const tile = {
     left: x * cellCount,
     top: y * cellCount,
     cellCount,
+    bounds,
     width,
     elevationsM,
     safeWidth,
@@ -68,10 +72,28 @@ function calculateOffsetX(tile, x) {
   return (x - tile.left + WORLD_CELL_COUNT) % WORLD_CELL_COUNT;
 }
 
-export function containsCell(tile, x, y) {
+/** Returns whether a point lies in the box `{ left, top, width, height }`, all in cells. */
+export function isWithinBounds(bounds, x, y) {
   return (
-    y >= tile.top && y < tile.top + tile.cellCount && calculateOffsetX(tile, x) < tile.cellCount
+    y >= bounds.top && y < bounds.top + bounds.height && calculateOffsetX(bounds, x) < bounds.width
   );
+}
+
+export function containsCell(tile, x, y) {
+  const { top, cellCount, bounds } = tile;
+  const isInTile = y >= top && y < top + cellCount && calculateOffsetX(tile, x) < cellCount;
+  return isInTile && (bounds === null || isWithinBounds(bounds, x, y));
+}
+
+/** Returns a tile of 4 KB for `sampleGround`, with a sample about every 200 m at zoom level 12. */
+export function buildOverviewTile(tile) {
+  const { left, top, cellCount } = tile;
+  const step = cellCount / OVERVIEW_WIDTH;
+  const elevationsM = new Float32Array(OVERVIEW_WIDTH * OVERVIEW_WIDTH).map((_, index) => {
+    const x = left + ((index % OVERVIEW_WIDTH) + 0.5) * step;
+    return sampleGround(tile, x, top + (Math.floor(index / OVERVIEW_WIDTH) + 0.5) * step);
+  });
+  return { left, top, cellCount, width: OVERVIEW_WIDTH, elevationsM };
 }
 
 /** Returns the lowest safe altitude over the cell with the integer coordinates x and y, or NaN. */

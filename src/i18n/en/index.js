@@ -6,6 +6,7 @@ import common from './common';
 import files from './files';
 import flights from './flights';
 import fly from './fly';
+import glide from './glide';
 import landingFields from './landingFields';
 import live from './live';
 import logbook from './logbook';
@@ -31,6 +32,7 @@ export default {
   files,
   flights,
   fly,
+  glide,
   landingFields,
   live,
   logbook,

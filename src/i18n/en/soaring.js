@@ -4,7 +4,6 @@ export default {
     glideName: 'Glide ratio',
     requiredGlide: 'Req. glide',
     requiredGlideName: 'Required glide',
-    arrivalHeight: 'Arrival',
     arrivalHeightName: 'Arrival height',
     wind: 'Wind',
     windDescription: '%{speed} from %{direction}, %{age} ago',

@@ -4,7 +4,6 @@ export default {
     glideName: 'Текущее качество',
     requiredGlide: 'Треб. кач.',
     requiredGlideName: 'Требуемое качество',
-    arrivalHeight: 'Долёт',
     arrivalHeightName: 'Высота прибытия',
     wind: 'Ветер',
     windDescription: '%{speed} с направления %{direction}, %{age} назад',

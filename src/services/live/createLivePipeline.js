@@ -4,7 +4,7 @@ import { INITIAL_LIVE_STATE, updateLiveState } from '../../domain/live/updateLiv
 /**
  * Runs `updateLiveState`, publishes its state once per sample, and then runs the effects of its events.
  *
- * The steps' context has `getElevation`, and the state of each service of `inputs` under its name. A
+ * The steps' context has `terrain`, `getElevation`, and the state of each service of `inputs` under its name. A
  * change of that state enters as a sample whose type is the same name. The recorder changes with
  * every fix, so only another flight or write failure is a sample.
  */
@@ -12,7 +12,7 @@ export function createLivePipeline({ platform, recorder, terrain, inputs }) {
   const { clock, logger } = platform;
   const store = createStore(() => INITIAL_LIVE_STATE);
   const listenersByType = {};
-  const context = { getElevation: (position) => terrain.getElevation(position) };
+  const context = { terrain, getElevation: (position) => terrain.getElevation(position) };
 
   /** An exception in one listener must not skip the others. */
   function isolateListener(listener) {

@@ -1,54 +1,92 @@
-import { decodeTerrariumTile } from '../../domain/terrain/elevationGrid';
+import pLimit from 'p-limit';
+import { decodeTerrariumTile } from '../../domain/terrain/decodeTerrariumTile';
+import { buildOverviewTile, buildTerrainTile } from '../../domain/terrain/terrainTile';
 import { detectImageFormat } from '../../domain/tiles/tileImage';
+import { runStepsInSlices } from '../../utils/runSteps';
 
-// The elevation graph reads the whole track every few seconds, so the cache must hold all of its
-// tiles: 128 cover about 600 km at zoom 12. A decoded tile takes 256 KB.
-const MAX_GRID_COUNT = 128;
+// Besides the retained tiles. A tile takes 260 KB, and its overview 4 KB.
+const MAX_TILE_COUNT = 64;
+const MAX_OVERVIEW_COUNT = 2000;
 
-/** Decoded terrain tiles by file URI. The least recently used one is evicted. */
-export function createElevationCache(fileSystem) {
-  const entries = new Map();
+/**
+ * Decoded terrain tiles. A `source` is one tile file: `{ key, tile, bounds, getUri() }`. The oldest
+ * tile that is not retained is evicted; its overview stays, so that a long track is read only once.
+ */
+export function createElevationCache({ fileSystem, clock }) {
+  const tiles = new Map();
+  const overviews = new Map();
+  const pendingLoads = new Map();
+  // Parallel decoding would add up the slices of several tiles in one task.
+  const enqueueDecoding = pLimit(1);
+  let absentKeys = new Set();
+  let retainedKeys = new Set();
 
-  async function readGrid(tileUri) {
+  function* decodeTile({ tile, bounds }, bytes) {
+    return yield* buildTerrainTile(tile, yield* decodeTerrariumTile(bytes), bounds);
+  }
+
+  /** An absent or undecodable tile means an unknown elevation. */
+  async function readTile(source) {
     try {
-      const bytes = await fileSystem.readBytes(tileUri);
-      return detectImageFormat(bytes) === 'png' ? decodeTerrariumTile(bytes) : null;
+      const bytes = await fileSystem.readBytes(source.getUri());
+      if (detectImageFormat(bytes) !== 'png') {
+        return null;
+      }
+      return await enqueueDecoding(async () => {
+        await clock.yieldToEventLoop();
+        return runStepsInSlices(decodeTile(source, bytes), clock);
+      });
     } catch {
-      // An absent or undecodable tile means an unknown elevation.
       return null;
     }
   }
 
+  function storeTile(key, tile) {
+    tiles.set(key, tile);
+    overviews.set(key, buildOverviewTile(tile));
+    const evictableKeys = [...tiles.keys()].filter((other) => !retainedKeys.has(other));
+    evictableKeys.slice(0, -MAX_TILE_COUNT).forEach((other) => tiles.delete(other));
+    if (overviews.size > MAX_OVERVIEW_COUNT) {
+      overviews.delete(overviews.keys().next().value);
+    }
+  }
+
+  async function loadNewTile(source) {
+    const currentAbsentKeys = absentKeys;
+    const tile = await readTile(source);
+    pendingLoads.delete(source.key);
+    if (tile === null) {
+      currentAbsentKeys.add(source.key);
+    } else {
+      storeTile(source.key, tile);
+    }
+    return tile;
+  }
+
   return {
-    /** Returns the grid, null if the tile is absent or damaged, or undefined until it is loaded. */
-    getGrid(tileUri) {
-      const entry = entries.get(tileUri);
-      if (entry !== undefined) {
-        // A Map keeps insertion order, so this marks the entry as the most recently used.
-        entries.delete(tileUri);
-        entries.set(tileUri, entry);
+    getTile: (key) => tiles.get(key) ?? null,
+    getOverview: (key) => overviews.get(key) ?? null,
+    isAbsent: (key) => absentKeys.has(key),
+
+    /** Resolves with the tile, or with null if it is absent or damaged. */
+    async loadTile(source) {
+      const { key } = source;
+      if (tiles.has(key) || absentKeys.has(key)) {
+        return tiles.get(key) ?? null;
       }
-      return entry?.grid;
+      if (!pendingLoads.has(key)) {
+        pendingLoads.set(key, loadNewTile(source));
+      }
+      return pendingLoads.get(key);
     },
 
-    loadGrid(tileUri) {
-      if (!entries.has(tileUri)) {
-        const entry = {};
-        entry.promise = readGrid(tileUri).then((grid) => {
-          entry.grid = grid;
-          return grid;
-        });
-        entries.set(tileUri, entry);
-      }
-      if (entries.size > MAX_GRID_COUNT) {
-        entries.delete(entries.keys().next().value);
-      }
-      return entries.get(tileUri).promise;
+    setRetainedKeys(keys) {
+      retainedKeys = new Set(keys);
     },
 
     /** Forgets which tiles were absent, because they may have been saved since. */
-    deleteAbsentEntries() {
-      entries.forEach((entry, tileUri) => entry.grid || entries.delete(tileUri));
+    clearAbsentKeys() {
+      absentKeys = new Set();
     },
   };
 }

@@ -5,7 +5,6 @@ import { getFormatter } from '../../../src/i18n/formatter';
 import { getTranslator } from '../../../src/i18n/translator';
 import { CIRCLE, GLIDE, simulateManeuvers } from '../../simulator/simulateManeuvers';
 
-const TARGET = { distanceM: 6000, elevationM: 520 };
 const TAILWIND = { fromDeg: 180, speedMs: 5 };
 
 function replayManeuvers(...maneuvers) {
@@ -13,7 +12,6 @@ function replayManeuvers(...maneuvers) {
 }
 
 const CIRCLING_STATE = replayManeuvers([GLIDE, 40], [CIRCLE, 60]);
-// At 1,820 m.
 const GLIDING_STATE = replayManeuvers([GLIDE, 40], [CIRCLE, 60], [GLIDE, 120]);
 
 function expireFix(state) {
@@ -21,10 +19,10 @@ function expireFix(state) {
 }
 
 function selectValues(type, readings) {
-  return SOARING_METERS[type].selectValues(
-    { ...readings, navigation: { target: TARGET } },
-    { formatter: getFormatter('en', 'metric'), t: getTranslator('en') },
-  );
+  return SOARING_METERS[type].selectValues(readings, {
+    formatter: getFormatter('en', 'metric'),
+    t: getTranslator('en'),
+  });
 }
 
 describe.each([
@@ -32,8 +30,6 @@ describe.each([
   ['thermalGain', '+120', CIRCLING_STATE],
   ['wind', '18', CIRCLING_STATE],
   ['glide', '12.0', GLIDING_STATE],
-  ['requiredGlide', '6.0', GLIDING_STATE],
-  ['arrivalHeight', '+800', GLIDING_STATE],
 ])('the %s meter', (type, expectedValue, state) => {
   test(`shows ${expectedValue}`, () => {
     expect(selectValues(type, state).value).toBe(expectedValue);

@@ -22,7 +22,8 @@ function selectValues(type, overrides) {
   return TARGET_METERS[type].selectValues(
     {
       flightState,
-      soaring: { glideRatio: 10 },
+      phase: { isInFlight: false },
+      glide: { model: null, arrival: null },
       deviceHeading: null,
       navigation: { target: TARGET, isFinished: false, ...overrides },
     },
@@ -30,12 +31,11 @@ function selectValues(type, overrides) {
   );
 }
 
-test('the target meter shows the name, distance, time and arrival height', () => {
+test('the target meter shows the name, distance and time', () => {
   expect(selectValues('target')).toMatchObject({
     name: '2 · Hochiss',
     distanceValue: '9.3',
     timeValue: '14',
-    arrivalValue: '−829',
   });
 });
 

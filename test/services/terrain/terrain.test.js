@@ -81,14 +81,32 @@ describe('along a parallel with one position in each tile, 7.5 km apart', () => 
     expect(readBytes).not.toHaveBeenCalled();
   });
 
-  test('keeps only the 128 most recently used tiles decoded', async () => {
+  test('keeps only the 64 newest tiles decoded', async () => {
     const positions = listPositions(140);
 
     await services.terrain.loadElevations(positions);
 
     expect(
       positions.filter((position) => services.terrain.getElevation(position) !== null),
-    ).toEqual(positions.slice(-128));
+    ).toEqual(positions.slice(-64));
+  });
+
+  test('reads no tile again for the coarse profile of a track of 1,000 km', async () => {
+    await services.terrain.loadElevations(listPositions(140), { isCoarse: true });
+    const readBytes = jest.spyOn(services.platform.fileSystem, 'readBytes');
+
+    await services.terrain.loadElevations(listPositions(140), { isCoarse: true });
+
+    expect(readBytes).not.toHaveBeenCalled();
+  });
+
+  test('keeps the tiles around the pilot while a long track is read', async () => {
+    const positions = listPositions(140);
+    await services.terrain.retainTiles(positions[0], { radiusM: 3000, target: null }, () => {});
+
+    await services.terrain.loadElevations(positions);
+
+    expect(services.terrain.getElevation(positions[0])).toBe(FIXTURE_ELEVATION_M);
   });
 });
 

@@ -1,0 +1,70 @@
+import { describeArrival } from './describeArrival';
+import { formatGlideRatio } from './soaringMeters';
+import ValueMeter, { VALUE_METER_MIN_SIZE } from './ValueMeter';
+import WindProfileMeter from './WindProfileMeter';
+
+const GLIDE_METER = { group: 'soaring', Renderer: ValueMeter, minSize: VALUE_METER_MIN_SIZE };
+
+// The wind profile marks the pilot's row, which needs no finer altitude than this.
+const ALTITUDE_STEP_M = 25;
+
+function selectLeaveAltitude({ glide: { arrival, leaveAltitudeM } }, { formatter, t }) {
+  if (leaveAltitudeM === null) {
+    const { value, unit, tone } = describeArrival(arrival, { formatter, t });
+    return { value, unit, tone, sizingText: '0000' };
+  }
+  const { value, unit } = formatter.formatEstimatedAltitude(leaveAltitudeM, Math.ceil);
+  const reachableTone = arrival.isTerrainChecked ? 'success' : 'foreground';
+  return {
+    ...(!arrival.isTerrainChecked && { label: t('glide.meters.leaveUnchecked') }),
+    value,
+    unit,
+    tone: arrival.isReachable ? reachableTone : 'accent',
+    sizingText: '0000',
+  };
+}
+
+function selectWindProfile({ flightState: { fix }, wind, glide, mapHeadingDeg = 0 }) {
+  const altitudeM = fix?.gpsAltM ?? null;
+  return {
+    bands: wind.bands,
+    altitudeM: altitudeM && Math.round(altitudeM / ALTITUDE_STEP_M) * ALTITUDE_STEP_M,
+    airspeedMs: glide.model?.airspeedMs ?? null,
+    mapHeadingDeg,
+  };
+}
+
+export const GLIDE_METERS = {
+  arrivalHeight: {
+    ...GLIDE_METER,
+    labelKey: 'glide.arrival.title',
+    nameKey: 'soaring.meters.arrivalHeightName',
+    selectValues: ({ glide }, options) => ({
+      ...describeArrival(glide.arrival, options),
+      sizingText: '+000',
+    }),
+  },
+  requiredGlide: {
+    ...GLIDE_METER,
+    labelKey: 'soaring.meters.requiredGlide',
+    nameKey: 'soaring.meters.requiredGlideName',
+    selectValues: ({ glide: { arrival } }, options) => ({
+      ...formatGlideRatio(arrival?.requiredGlideRatio ?? null, options.formatter),
+      tone: describeArrival(arrival, options).tone,
+    }),
+  },
+  leaveAltitude: {
+    ...GLIDE_METER,
+    labelKey: 'glide.meters.leaveAltitude',
+    nameKey: 'glide.meters.leaveAltitudeName',
+    selectValues: selectLeaveAltitude,
+  },
+  windProfile: {
+    ...GLIDE_METER,
+    labelKey: 'soaring.meters.wind',
+    nameKey: 'glide.meters.windProfileName',
+    Renderer: WindProfileMeter,
+    minSize: { width: 88, height: 104 },
+    selectValues: selectWindProfile,
+  },
+};

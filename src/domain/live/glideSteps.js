@@ -1,0 +1,94 @@
+import { calculateArrival, calculateLeaveAltitude } from '../glide/arrival';
+import { calculateSinkFactor, INITIAL_DAY_GLIDE, updateDayGlide } from '../glide/dayGlide';
+import { buildGlideModel } from '../glide/glideModel';
+import { selectActiveGlider } from '../glide/glider';
+import { INITIAL_WIND_STATE, updateWindState } from '../wind/windState';
+import { selectHeightAboveGround } from './instrumentSteps';
+
+function selectGlider({ gliders, recorder, settings }) {
+  return selectActiveGlider(gliders, recorder.flight?.transport ?? settings.transport);
+}
+
+export const WIND_STEP = {
+  key: 'wind',
+  initialValue: INITIAL_WIND_STATE,
+  update({ wind, flightState: { fix }, soaring }, sample, context) {
+    if (sample.type !== 'fix' || fix === null) {
+      return wind;
+    }
+    const trimSpeedMs = selectGlider(context)?.trimSpeedMs ?? null;
+    return updateWindState(wind, { fix, soaring, trimSpeedMs });
+  },
+};
+
+export const DAY_GLIDE_STEP = {
+  key: 'dayGlide',
+  initialValue: INITIAL_DAY_GLIDE,
+  update(state, sample) {
+    const { dayGlide, flightState, soaring, phase, wind } = state;
+    if (sample.type !== 'fix' || flightState.fix === null) {
+      return dayGlide;
+    }
+    return updateDayGlide(dayGlide, {
+      sample: soaring.motion.history.at(-1),
+      isGliding: phase.isInFlight && !soaring.isCircling,
+      heightAboveGroundM: selectHeightAboveGround(state),
+      wind: wind.current,
+    });
+  },
+};
+
+/**
+ * The argument of `calculateArrival` for the pilot's position, with `arrival` and leaveAltitudeM
+ * for the navigation's target. `model` is null if the transport does not glide, and `origin` without a GPS altitude.
+ * reachOutline is that of `buildReachOutline`, while the map shows it.
+ */
+const INITIAL_GLIDE = {
+  model: null,
+  origin: null,
+  terrain: null,
+  terrainRevision: 0,
+  reach: null,
+  reachOutline: null,
+  arrival: null,
+  leaveAltitudeM: null,
+  inputs: { glider: null },
+};
+
+function updateGlide({ glide, flightState, navigation, wind, dayGlide }, sample, context) {
+  const glider = selectGlider(context);
+  if (glider === null) {
+    return INITIAL_GLIDE;
+  }
+  const { inputs } = glide;
+  const { fix } = flightState;
+  const { target } = navigation;
+  const winds = wind.layerWinds;
+  const sinkFactor = calculateSinkFactor(dayGlide, glider);
+  const hasSameModel =
+    glider === inputs.glider && winds === inputs.winds && sinkFactor === inputs.sinkFactor;
+  const hasNewData = sample.type === 'reach' || sample.type === 'terrain';
+  if (hasSameModel && fix === inputs.fix && target === inputs.target && !hasNewData) {
+    return glide;
+  }
+  const hasOrigin = fix !== null && fix.gpsAltM !== null;
+  const reachSource = sample.type === 'reach' ? sample.result : glide;
+  const nextGlide = {
+    model: hasSameModel ? glide.model : buildGlideModel(glider, { winds, sinkFactor }),
+    origin: hasOrigin ? { lat: fix.lat, lon: fix.lon, altitudeM: fix.gpsAltM } : null,
+    terrain: context.terrain,
+    terrainRevision: glide.terrainRevision + (sample.type === 'terrain' ? 1 : 0),
+    reach: hasOrigin ? (reachSource?.reach ?? null) : null,
+    reachOutline: hasOrigin ? (reachSource?.reachOutline ?? null) : null,
+    inputs: { glider, winds, sinkFactor, fix, target },
+  };
+  const arrival = target && calculateArrival(nextGlide, target);
+  return { ...nextGlide, arrival, leaveAltitudeM: calculateLeaveAltitude(nextGlide, arrival) };
+}
+
+export const GLIDE_STEP = {
+  key: 'glide',
+  initialValue: INITIAL_GLIDE,
+  update: updateGlide,
+  listEvents: () => [{ type: 'glideChange' }],
+};
