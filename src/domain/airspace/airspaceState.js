@@ -49,7 +49,9 @@ function measureAirspaces(state, flightState, { rules, target, getElevation }) {
   const radiusM = Math.max(CLIMB_LOOKAHEAD_M, ...paths.map((path) => path.lengthM));
   const airspaces = rules.listActivePartsNear(fix);
   const proximities = measureNearbyAirspaces(airspaces, pilot, radiusM);
-  const warnings = updateWarnings(state.warnings, { proximities, pilot, paths, now });
+  // A warning is not held once a choice has replaced the volume that caused it.
+  const previousWarnings = state.warnings.filter(({ airspace }) => airspaces.includes(airspace));
+  const warnings = updateWarnings(previousWarnings, { proximities, pilot, paths, now });
   const coverage = rules.index.getCoverage(fix);
   const isCovered = coverage !== 'none';
   return {

@@ -101,7 +101,7 @@ export default {
       nearby: 'Nearby',
       elsewhere: 'Your other choices',
     },
-    noChoices: 'Open a sector, or switch off what is not active',
+    noChoices: 'Open sectors, switch off what is inactive',
     choiceCounts: {
       open: { one: '%{count} sector open', other: '%{count} sectors open' },
       off: { one: '%{count} airspace off', other: '%{count} airspaces off' },
@@ -125,7 +125,7 @@ export default {
   editions: {
     title: 'Replace the older file?',
     message:
-      '%{fileName} repeats most of %{names}. With both, each airspace warns twice and the outdated limits stay. Your choices are kept either way.',
+      'This file repeats most of %{names}. With both, each airspace warns twice and the outdated limits stay. Your choices are kept either way.',
     replace: 'Replace the older file',
     keep: 'Keep both',
     replaced: 'It replaces %{names}.',
@@ -161,7 +161,7 @@ export default {
     hold: 'Hold',
     holdLabel: 'Hold to acknowledge',
     acknowledged: 'Quiet until you leave or get closer',
-    muteToday: 'Today',
+    muteToday: 'Mute today',
     channel: 'Airspace warnings',
   },
   meters: {

@@ -22,13 +22,13 @@ function joinFileNames(files) {
   return files.map(({ fileName }) => fileName).join(', ');
 }
 
-function buildReplacementQuestion(fileName, olderFiles) {
+function buildReplacementQuestion(olderFiles) {
   return {
     type: 'options',
     title: { key: 'airspace.editions.title' },
     message: {
       key: 'airspace.editions.message',
-      values: { fileName, names: joinFileNames(olderFiles) },
+      values: { names: joinFileNames(olderFiles) },
     },
     options: [
       { value: 'replace', icon: 'swap-horizontal', title: { key: 'airspace.editions.replace' } },
@@ -105,7 +105,7 @@ export function createAirspaceImport({ platform, settings, airspaceLibrary }) {
       const olderFiles = askQuestion ? await listOlderEditions(fileName, result.airspaces) : [];
       const isReplacing =
         olderFiles.length > 0 &&
-        (await askQuestion(buildReplacementQuestion(fileName, olderFiles))) === 'replace';
+        (await askQuestion(buildReplacementQuestion(olderFiles))) === 'replace';
       const replacedFiles = isReplacing ? olderFiles : [];
       const replacedIds = replacedFiles.map(({ id }) => id);
       const isReplacement = await airspaceLibrary.saveFile(fileName, result.airspaces, replacedIds);

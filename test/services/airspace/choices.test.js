@@ -44,6 +44,22 @@ describe('warnings', () => {
     expect(await hoverAt(services, INSIDE)).toBe('inside');
   });
 
+  test('end at once when the sector around the pilot opens', async () => {
+    const services = await createServicesWithAirspace([
+      {},
+      { cls: 'W', name: 'SECTOR', westM: -1000, eastM: 1500 },
+    ]);
+    await hoverAt(services, INSIDE);
+
+    await services.airspaceSettings.setChoice({
+      airspace: findAirspace(services, 'SECTOR'),
+      mode: 'open',
+      suspendedAirspaces: [findAirspace(services, 'BOX')],
+    });
+
+    expect(services.live.store.getState().airspace.warnings).toEqual([]);
+  });
+
   test('stay off after a restart', async () => {
     const services = await restartApp(await createServicesWithChoice('offToday'));
     await services.airspaceLibrary.getLoadedState();
