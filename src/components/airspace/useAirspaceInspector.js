@@ -18,13 +18,14 @@ export function useAirspaceInspector() {
   const inspectPosition = useCallback(
     async (position) => {
       const [elevationM] = await terrain.loadElevations([position]).catch(() => [null]);
+      const { index } = await airspaceLibrary.getLoadedState([position]);
       const { hiddenCategories, maxFloorM } = airspaceSettings.store.getState();
       const { warnings } = live.store.getState().airspace;
       const isDrawn = (airspace) =>
         warnings.some((warning) => warning.airspace.id === airspace.id) ||
         (!hiddenCategories.includes(airspace.category) &&
           airspace.floorLimit.altitudeM <= (maxFloorM ?? Infinity));
-      const airspaces = airspaceLibrary.store.getState().index.listStacked(position, elevationM);
+      const airspaces = index.listStacked(position, elevationM);
       if (airspaces.some(isDrawn)) {
         setItems(airspaces.map((airspace) => ({ airspace })));
       }
