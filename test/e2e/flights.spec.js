@@ -149,6 +149,7 @@ test.describe('an interrupted flight', () => {
 
   test('is analyzed after Finish', async ({ page, logbook }) => {
     await logbook.getButton('recording.finish').tap();
+    await page.getByRole('dialog').getByRole('button', { name: 'Finish' }).tap();
 
     await expect(page.getByRole('group', { name: 'Airtime: 1 min' })).toBeVisible();
   });
