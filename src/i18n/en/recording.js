@@ -53,7 +53,7 @@ export default {
     },
     altitudeFault: {
       title: 'GPS altitude is wrong',
-      message: 'Altitude comes from the barometer for now.',
+      message: 'Using the barometer instead.',
     },
     batteryWarning: {
       title: 'Recording drains the battery',
