@@ -77,3 +77,33 @@ test('the shared directory on Android', async ({ app, page, t, captureScreen }) 
   await directoryRow.scrollIntoViewIfNeeded();
   await captureScreen('files-directory-unavailable');
 });
+
+test('a question about a shared file, and damaged files', async ({
+  app,
+  page,
+  t,
+  captureScreen,
+}) => {
+  await app.openApp();
+  await app.openTab('Routes');
+
+  await app.evaluateInPreview(
+    ({ platform: { fileSystem }, services }, content) => {
+      fileSystem.putFile(`${fileSystem.documentDirectoryUri}track.gpx`, content);
+      services.fileImport.scanSharedDirectory();
+    },
+    wrapGpx(buildTrackElement(5)),
+  );
+  await captureScreen('files-import-shared-question');
+  await page.getByRole('button', { name: t('files.choice.skip') }).tap();
+
+  await app.evaluateInPreview(({ platform, services }, content) => {
+    platform.incomingFiles.setPickedFiles([
+      { name: 'task-3.gpx', content: content.replace('</rte>', '</trk>') },
+      { name: 'Zones.kml', content: '<kml><Placemark><Polygon/></Placemark></kml>' },
+      { name: 'Fields.cup', content: 'Kössen,,AT,4738.850N,01225.700E,1.460m' },
+    ]);
+    return services.fileImport.pickAndImportFile('route');
+  }, ROUTE_GPX);
+  await captureScreen('files-import-damaged');
+});

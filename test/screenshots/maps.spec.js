@@ -217,3 +217,34 @@ test('packages', async ({ app, page, t, captureScreen }) => {
   await page.getByRole('button', { name: t('common.done') }).tap();
   await captureScreen('maps-terrain-only');
 });
+
+test('incomplete regions and the correction of a source', async ({
+  app,
+  page,
+  t,
+  captureScreen,
+}) => {
+  await app.openApp({ scenario: 'standing' });
+  const sourceId = await app.evaluateInPreview(({ services }) =>
+    services.mapSources.addCustomSource({
+      name: 'Club map',
+      urlTemplate: 'https://tiles.example/tpoo/{z}/{x}/{y}.png',
+      attribution: '',
+      tileSize: 256,
+      minZoom: 8,
+      maxZoom: 14,
+    }),
+  );
+  await setHostFault(app, 404, '/tpoo/');
+  await downloadRegion(app, { name: 'Achensee', sourceId, bbox: ACHENSEE_BBOX }, 'failed');
+  await setHostFault(app, 404, '/12/');
+  await downloadRegion(app, { name: 'Stubai', bbox: STUBAI_BBOX }, 'failed');
+  await app.openTab('Maps');
+  await dismissSnackbar(app);
+  await captureScreen('maps-incomplete');
+
+  await page.getByRole('button', { name: t('maps.flySource') }).tap();
+  await captureScreen('maps-sources-custom');
+  await page.getByRole('button', { name: t('maps.sources.edit', { name: 'Club map' }) }).tap();
+  await captureScreen('maps-custom-source-edit');
+});
