@@ -47,17 +47,13 @@ export function createBookmarkRepository({ database, dataChanges, platform }) {
 
   async function insertBookmarks(connection, setId, bookmarks) {
     const createdAt = platform.clock.getTime();
-    const rows = bookmarks.map((bookmark) =>
-      convertToRow({
-        ...bookmark,
-        kind: bookmark.kind ?? 'other',
-        id: platform.createUuid(),
-        setId,
-        createdAt,
-      }),
-    );
-    await insertRows(connection, 'bookmarks', BOOKMARK_COLUMNS, rows);
-    return rows.map((row) => row.id);
+    const ids = [];
+    await insertRows(connection, 'bookmarks', BOOKMARK_COLUMNS, bookmarks, (bookmark) => {
+      const id = platform.createUuid();
+      ids.push(id);
+      return convertToRow({ ...bookmark, kind: bookmark.kind ?? 'other', id, setId, createdAt });
+    });
+    return ids;
   }
 
   async function findUnusedSetName(connection, setId, name) {

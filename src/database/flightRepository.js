@@ -2,6 +2,7 @@ import { AIR_TRANSPORTS } from '../config/transportTypes';
 import { MILLIS_PER_DAY } from '../config/units';
 import { createMatchCriteria, isSameFlight } from '../domain/logbook/flightMatch';
 import { summarizeFlight } from '../domain/logbook/flightSummary';
+import { runSteps } from '../utils/runSteps';
 import { buildFlightFilter } from './flightFilter';
 import { insertRows, updateRow } from './statements';
 import { insertTrackPoints, selectSurroundingPoints, selectTrackPoints } from './trackPointQueries';
@@ -12,8 +13,7 @@ const ANALYZED_FLIGHTS = 'flights LEFT JOIN flightAnalyses ON flightId = id';
 
 const AIR_TRANSPORT_PLACEHOLDERS = AIR_TRANSPORTS.map(() => '?').join(',');
 
-function buildFinishedRow({ id, name, transport, site, wing, points }) {
-  const summary = summarizeFlight(points);
+function buildFinishedRow({ id, name, transport, site, wing, points, summary }) {
   return {
     id,
     name,
@@ -22,7 +22,7 @@ function buildFinishedRow({ id, name, transport, site, wing, points }) {
     wing,
     state: 'finished',
     pointCount: points.length,
-    ...summary,
+    ...(summary ?? runSteps(summarizeFlight(points))),
   };
 }
 
@@ -128,7 +128,10 @@ export function createFlightRepository({ database, dataChanges }) {
       return null;
     },
 
-    /** Stores finished `{ id, name, transport, site, wing, points, originalFile }` flights in one transaction. */
+    /**
+     * Stores finished `{ id, name, transport, site, wing, points, originalFile }` flights in one
+     * transaction. A long flight brings its `summary`, which would block the transaction.
+     */
     async insertFlights(flights) {
       await database.runTransaction(async (connection) => {
         for (const flight of flights) {

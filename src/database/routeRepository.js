@@ -33,15 +33,15 @@ function convertRow({ taskJson, raceJson, ...row }) {
 /** Routes `{ name, points, task }`. A point has POINT_FIELDS, of which only lat and lon are required. */
 export function createRouteRepository({ platform, database, dataChanges }) {
   function insertPoints(connection, routeId, points) {
-    const rows = points.map((point, order) => ({
+    const convertPoint = (point, order) => ({
       ...point,
       id: platform.createUuid(),
       routeId,
       order,
       name: point.name ?? '',
       description: point.description ?? '',
-    }));
-    return insertRows(connection, 'routePoints', POINT_COLUMNS, rows);
+    });
+    return insertRows(connection, 'routePoints', POINT_COLUMNS, points, convertPoint);
   }
 
   async function selectRoute(condition, parameters) {

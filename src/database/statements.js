@@ -1,12 +1,17 @@
 // SQLite allows 32,766 variables; smaller statements keep each native call short.
 const MAX_VARIABLE_COUNT = 5000;
 
-/** Inserts objects with multi-row statements. `table` and `columns` must not come from user input. */
-export async function insertRows(connection, table, columns, rows) {
+/**
+ * Inserts objects with multi-row statements. `table` and `columns` must not come from user input.
+ * `convertToRow(item, index)` runs statement by statement, so that many items cause no long block.
+ */
+export async function insertRows(connection, table, columns, items, convertToRow = (item) => item) {
   const rowPlaceholder = `(${columns.map(() => '?').join(',')})`;
   const batchSize = Math.floor(MAX_VARIABLE_COUNT / columns.length);
-  for (let startIndex = 0; startIndex < rows.length; startIndex += batchSize) {
-    const batch = rows.slice(startIndex, startIndex + batchSize);
+  for (let startIndex = 0; startIndex < items.length; startIndex += batchSize) {
+    const batch = items
+      .slice(startIndex, startIndex + batchSize)
+      .map((item, index) => convertToRow(item, startIndex + index));
     const placeholders = batch.map(() => rowPlaceholder).join(',');
     await connection.runStatement(
       `INSERT INTO ${table} (${quoteColumns(columns).join(',')}) VALUES ${placeholders}`,

@@ -18,8 +18,8 @@ const SELECT_POINTS = `SELECT ${COLUMNS.join(', ')} FROM trackPoints WHERE fligh
 const PAGE_SIZE = 4000;
 
 export function insertTrackPoints(connection, flightId, points) {
-  const rows = points.map((point) => ({ ...point, flightId }));
-  return insertRows(connection, 'trackPoints', ['flightId', ...COLUMNS], rows);
+  const convertToRow = (point) => ({ ...point, flightId });
+  return insertRows(connection, 'trackPoints', ['flightId', ...COLUMNS], points, convertToRow);
 }
 
 export async function selectTrackPoints(connection, flightId) {

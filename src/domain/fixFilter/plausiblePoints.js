@@ -1,3 +1,4 @@
+import { mapInSteps } from '../../utils/mapInSteps';
 import { runSteps } from '../../utils/runSteps';
 import { sanitizeAltitude } from '../geo/sanitizeAltitude';
 import { calculateBarometricAltitude } from '../instruments/atmosphere';
@@ -28,16 +29,18 @@ function* filterAltitudes(altitudesM, points, rule) {
   return plausibleAltitudesM;
 }
 
-function listPlausibleAltitudes(points, getAltitude) {
-  const altitudesM = points.map((point) => sanitizeAltitude(getAltitude(point) ?? NaN));
-  return filterAltitudes(altitudesM, points, ALTITUDE_RULE);
+function* listPlausibleAltitudes(points, getAltitude) {
+  const altitudesM = yield* mapInSteps(points, (point) =>
+    sanitizeAltitude(getAltitude(point) ?? NaN),
+  );
+  return yield* filterAltitudes(altitudesM, points, ALTITUDE_RULE);
 }
 
 /** Removes the lasting steps, such as a change of barometer, which would look like a GPS fault. */
 function listPressureTrend(pressureAltitudesM, points) {
   let previous = null;
   let shiftM = 0;
-  return pressureAltitudesM.map((altitudeM, index) => {
+  return mapInSteps(pressureAltitudesM, (altitudeM, index) => {
     if (altitudeM === null) {
       return null;
     }
@@ -58,8 +61,7 @@ function listPressureTrend(pressureAltitudesM, points) {
 /** Returns the GPS altitudes. Where one is implausible, the barometer continues the last plausible one. */
 function* listGpsAltitudes(points, pressureAltitudesM) {
   const gpsAltitudesM = yield* listPlausibleAltitudes(points, (point) => point.gpsAltM);
-  const trendM = listPressureTrend(pressureAltitudesM, points);
-  yield;
+  const trendM = yield* listPressureTrend(pressureAltitudesM, points);
   const offsetsM = yield* filterAltitudes(
     gpsAltitudesM.map((altitudeM, index) =>
       altitudeM === null || trendM[index] === null ? null : altitudeM - trendM[index],
@@ -68,7 +70,7 @@ function* listGpsAltitudes(points, pressureAltitudesM) {
     ALTITUDE_OFFSET_RULE,
   );
   let offsetM = offsetsM.find((value) => value !== null) ?? null;
-  return gpsAltitudesM.map((altitudeM, index) => {
+  return yield* mapInSteps(gpsAltitudesM, (altitudeM, index) => {
     offsetM = offsetsM[index] ?? offsetM;
     const isFaulty = offsetsM[index] === null && Number.isFinite(points[index].gpsAltM);
     const canContinue = offsetM !== null && trendM[index] !== null;
@@ -93,8 +95,7 @@ export function* selectPlausiblePointsInSteps(trackPoints) {
   const points = yield* selectPlausibleSamples(trackPoints, POSITION_RULE);
   const pressureAltitudesM = yield* listPlausibleAltitudes(points, (point) => point.baroAltM);
   const gpsAltitudesM = yield* listGpsAltitudes(points, pressureAltitudesM);
-  yield;
-  return points.map((point, index) =>
+  return yield* mapInSteps(points, (point, index) =>
     correctPoint(point, gpsAltitudesM[index], pressureAltitudesM[index]),
   );
 }

@@ -1,5 +1,7 @@
+import { mapInSteps } from '../../utils/mapInSteps';
+import { runSteps } from '../../utils/runSteps';
 import { removeClockSteps, removeMisdatedPoints } from '../fixFilter/fileTimes';
-import { selectPlausiblePoints } from '../fixFilter/plausiblePoints';
+import { selectPlausiblePointsInSteps } from '../fixFilter/plausiblePoints';
 import { sortByTime } from '../track/loggingRules';
 import { createTrackPoint } from '../track/trackPoint';
 
@@ -32,10 +34,23 @@ function countCorrectedPoints(points, originalPoints) {
  * with an impossible time or position, and corrects the altitude of altitudeSpikeCount points.
  */
 export function cleanTrack(filePoints) {
-  const orderedPoints = removeRepeatedTimes(sortByTime(removeClockSteps(filePoints)));
-  const points = selectPlausiblePoints(removeMisdatedPoints(orderedPoints));
+  return runSteps(cleanTrackInSteps(filePoints));
+}
+
+export function* cleanTrackInSteps(filePoints) {
+  const continuousPoints = removeClockSteps(filePoints);
+  yield;
+  // Sorting costs as much for ordered points, which nearly every file has.
+  const isOrdered = continuousPoints.every(({ t }, index) => !(t < continuousPoints[index - 1]?.t));
+  const sortedPoints = isOrdered ? continuousPoints : sortByTime(continuousPoints);
+  yield;
+  const orderedPoints = removeRepeatedTimes(sortedPoints);
+  yield;
+  const datedPoints = removeMisdatedPoints(orderedPoints);
+  yield;
+  const points = yield* selectPlausiblePointsInSteps(datedPoints);
   return {
-    points: points.map((point) => createTrackPoint(point, point)),
+    points: yield* mapInSteps(points, (point) => createTrackPoint(point, point)),
     outlierCount: orderedPoints.length - points.length,
     altitudeSpikeCount: countCorrectedPoints(points, orderedPoints),
   };

@@ -1,5 +1,6 @@
-import { pairs } from 'd3-array';
 import { calculateMedian } from '../../utils/calculateMedian';
+import { mapInSteps } from '../../utils/mapInSteps';
+import { runSteps } from '../../utils/runSteps';
 import { isSamePosition } from '../geo/isSamePosition';
 import { calculateBearing } from '../geo/sphere';
 import { appendVarioSample, calculateVerticalSpeed } from '../instruments/vario';
@@ -25,9 +26,13 @@ function calculateLocalMedian(values, index, radius) {
   return calculateMedian(values.slice(Math.max(0, index - radius), index + radius + 1));
 }
 
+function mapPairs(items, convertPair) {
+  return mapInSteps(items.slice(1), (item, index) => convertPair(items[index], item));
+}
+
 /** A logger that skips a position and catches up later shows twice the speed for one step. */
 function replaceSpeedSpikes(speedsMs, positions) {
-  return speedsMs.map((speedMs, index) => {
+  return mapInSteps(speedsMs, (speedMs, index) => {
     const intervalS = calculateIntervalS(positions[index], positions[index + 1]);
     const toleranceMs = SPEED_TOLERANCE_MS + ACCELERATION_TOLERANCE_MS2 * intervalS;
     const isNear = (otherMs) => Math.abs(speedMs - otherMs) <= toleranceMs;
@@ -41,9 +46,10 @@ function replaceSpeedSpikes(speedsMs, positions) {
 }
 
 /** Returns the speed from each of `positions` to the next. */
-function listStepSpeeds(positions) {
-  const speedsMs = replaceSpeedSpikes(pairs(positions, calculateStepSpeed), positions);
-  return speedsMs.map((speedMs, index) => {
+function* listStepSpeeds(positions) {
+  const rawSpeedsMs = yield* mapPairs(positions, calculateStepSpeed);
+  const speedsMs = yield* replaceSpeedSpikes(rawSpeedsMs, positions);
+  return yield* mapInSteps(speedsMs, (speedMs, index) => {
     const first = positions[index - 1];
     const last = positions[index + 2];
     const isDense = first && last && calculateIntervalS(first, last) <= MAX_AVERAGED_SPAN_S;
@@ -52,9 +58,9 @@ function listStepSpeeds(positions) {
 }
 
 /** Returns the vertical speed at each point from one altitude `field`, or null where it is unknown. */
-function listVarios(points, field, toleranceMs) {
+function* listVarios(points, field, toleranceMs) {
   const knownPoints = points.filter((point) => point[field] !== null);
-  const stepsMs = pairs(
+  const stepsMs = yield* mapPairs(
     knownPoints,
     (from, to) => (to[field] - from[field]) / calculateIntervalS(from, to),
   );
@@ -65,7 +71,7 @@ function listVarios(points, field, toleranceMs) {
   const correctedPoints = new Set(knownPoints.slice(1).filter((_, index) => isCorrection(index)));
 
   let window = [];
-  return points.map((point) => {
+  return yield* mapInSteps(points, (point) => {
     if (point[field] === null) {
       return null;
     }
@@ -80,21 +86,25 @@ function listVarios(points, field, toleranceMs) {
  * Points that repeat a position share the step to the next different one.
  */
 export function deriveMotion(points) {
+  return runSteps(deriveMotionInSteps(points));
+}
+
+export function* deriveMotionInSteps(points) {
   const positions = points.filter(
     (point, index) => index === 0 || !isSamePosition(points[index - 1], point),
   );
-  const speedsMs = listStepSpeeds(positions);
-  const headingsDeg = pairs(positions, calculateBearing);
+  const speedsMs = yield* listStepSpeeds(positions);
+  const headingsDeg = yield* mapPairs(positions, calculateBearing);
   // A logger without a barometer can write its GPS altitude into both fields.
   const hasBarometer = points.some(
     ({ baroAltM, gpsAltM }) => gpsAltM !== null && baroAltM !== gpsAltM,
   );
   const pressureToleranceMs = hasBarometer ? PRESSURE_CLIMB_TOLERANCE_MS : GPS_CLIMB_TOLERANCE_MS;
-  const pressureVariosMs = listVarios(points, 'baroAltM', pressureToleranceMs);
-  const gpsVariosMs = listVarios(points, 'gpsAltM', GPS_CLIMB_TOLERANCE_MS);
+  const pressureVariosMs = yield* listVarios(points, 'baroAltM', pressureToleranceMs);
+  const gpsVariosMs = yield* listVarios(points, 'gpsAltM', GPS_CLIMB_TOLERANCE_MS);
 
   let stepIndex = 0;
-  return points.map((point, index) => {
+  return yield* mapInSteps(points, (point, index) => {
     if (point.t > positions[stepIndex + 1]?.t) {
       stepIndex += 1;
     }

@@ -1,5 +1,5 @@
 import { count } from 'd3-array';
-import { selectPlausiblePoints } from '../fixFilter/plausiblePoints';
+import { selectPlausiblePointsInSteps } from '../fixFilter/plausiblePoints';
 import { selectTimeRange } from '../legs/trackSamples';
 
 // A logger that writes only pressure altitude can still have a stray GPS value.
@@ -26,8 +26,8 @@ export function trimPoints(points, { trimStartTime, trimEndTime }) {
   return trimmedPoints.length > 0 ? trimmedPoints : points;
 }
 
-/** Returns the plausible points of a stored track: `untrimmedPoints`, and the `points` that count. */
-export function selectFlightTrack(storedPoints, flight) {
-  const untrimmedPoints = selectPlausiblePoints(storedPoints);
+/** A generator that returns a stored track's plausible `untrimmedPoints`, and the `points` that count. */
+export function* selectFlightTrack(storedPoints, flight) {
+  const untrimmedPoints = yield* selectPlausiblePointsInSteps(storedPoints);
   return { untrimmedPoints, points: trimPoints(untrimmedPoints, flight) };
 }

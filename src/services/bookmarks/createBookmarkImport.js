@@ -4,6 +4,8 @@ import { detectImageFormat } from '../../domain/tiles/tileImage';
 import { assertArchiveEntryCount } from '../../formats/sizeLimits';
 import { createLinkResolver } from '../../formats/zip/createLinkResolver';
 import { splitFileName } from '../../utils/fileNames';
+import { mapInSteps } from '../../utils/mapInSteps';
+import { runSteps as runStepsAtOnce } from '../../utils/runSteps';
 
 const PHOTO_EXTENSIONS = ['jpg', 'jpeg', 'png', 'webp', 'heic'];
 const WEB_LINK_PATTERN = /^(https?:)?\/\//i;
@@ -75,10 +77,12 @@ export function createBookmarkImport({ bookmarkRepository, photoStore, settings 
      * Stores `waypoints`, in the shape of `parseGpx`, as a new set, and resolves with the import
      * report. `archive` is the result of `openArchive` that their links refer to, if there is one.
      */
-    async importWaypoints({ name, waypoints, archive, reportProgress }) {
+    async importWaypoints({ name, waypoints, archive, reportProgress, runSteps = runStepsAtOnce }) {
       const findEntryName = createLinkResolver(archive?.entryNames ?? []);
-      const photoPlans = waypoints.map((waypoint) => planPhotos(waypoint, findEntryName));
-      const bookmarks = waypoints.map(convertWaypoint);
+      const photoPlans = await runSteps(
+        mapInSteps(waypoints, (waypoint) => planPhotos(waypoint, findEntryName)),
+      );
+      const bookmarks = await runSteps(mapInSteps(waypoints, convertWaypoint));
       const photoTasks = photoPlans.flatMap(({ entryNames }, index) =>
         entryNames.map((entryName) => ({ bookmark: bookmarks[index], entryName })),
       );

@@ -1,11 +1,7 @@
-import { range } from 'd3-array';
 import { MIN_ROUTE_POINT_COUNT } from '../../config/limits';
-import { calculatePathLength } from '../../domain/geo/sphere';
-import { buildThumbnailPath } from '../../domain/track/thumbnail';
+import { buildLongThumbnailPath, measureLongPath } from '../../domain/track/longPath';
 import { FormatError } from '../../formats/FormatError';
 import { splitFileName } from '../../utils/fileNames';
-
-const POINTS_PER_STEP = 2000;
 
 function hasEnoughPoints({ points }) {
   return points.length >= MIN_ROUTE_POINT_COUNT;
@@ -100,14 +96,8 @@ async function chooseKind(part, { kind: requestedKind, fileName, askQuestion }) 
 }
 
 function* describeOption({ name, points }) {
-  let distanceM = 0;
-  for (let index = 0; index < points.length; index += POINTS_PER_STEP) {
-    distanceM += calculatePathLength(points.slice(index, index + POINTS_PER_STEP + 1));
-    yield;
-  }
-  const stride = Math.ceil(points.length / POINTS_PER_STEP);
-  const outline = range(0, points.length, stride).map((index) => points[index]);
-  const thumbnailPath = buildThumbnailPath([...outline, points.at(-1)]);
+  const distanceM = yield* measureLongPath(points);
+  const thumbnailPath = buildLongThumbnailPath(points);
   return {
     name,
     pointCount: points.length,

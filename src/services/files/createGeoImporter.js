@@ -51,10 +51,10 @@ export function createGeoImporter({ routeImport, flightImport, bookmarkImport })
     );
   }
 
-  async function storeBookmarks({ items, archive }, { reportProgress }) {
+  async function storeBookmarks({ items, archive }, { reportProgress, runSteps }) {
     const [{ name, points: waypoints }] = items;
     assertBookmarkCount(waypoints.length);
-    const request = { name, waypoints, archive, reportProgress };
+    const request = { name, waypoints, archive, reportProgress, runSteps };
     const report = await bookmarkImport.importWaypoints(request);
     const texts = [name, ...waypoints.map((point) => `${point.name} ${point.description}`)];
     return [appendNotes(report, [...listElevationNotes(waypoints), ...listEncodingNotes(texts)])];

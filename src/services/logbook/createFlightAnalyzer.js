@@ -74,10 +74,18 @@ export function createFlightAnalyzer({
       return;
     }
     const storedPoints = await flightRepository.listTrackPoints(flightId);
-    const { untrimmedPoints, points } = selectFlightTrack(storedPoints, flight);
+    const { untrimmedPoints, points } = await runStepsInSlices(
+      selectFlightTrack(storedPoints, flight),
+      platform.clock,
+    );
     const analysis = isAirTransport(flight.transport) ? await analyzePoints(points, flight) : null;
     const summary =
-      points.length > 0 ? summarizeFlight(untrimmedPoints, points, analysis?.legs) : {};
+      points.length > 0
+        ? await runStepsInSlices(
+            summarizeFlight(untrimmedPoints, points, analysis?.legs),
+            platform.clock,
+          )
+        : {};
     await flightAnalysisRepository.saveAnalysis(flightId, analysis, summary);
     await logbookRepository.assignSites(flightId);
   }

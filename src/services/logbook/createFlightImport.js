@@ -2,9 +2,10 @@ import { isAirTransport } from '../../config/transportTypes';
 import { findLegs } from '../../domain/legs/findLegs';
 import { selectFlownSpan } from '../../domain/legs/legList';
 import { findMovingPeriods } from '../../domain/legs/movingPeriods';
-import { cleanTrack } from '../../domain/logbook/cleanTrack';
-import { deriveMotion } from '../../domain/logbook/deriveMotion';
+import { cleanTrackInSteps } from '../../domain/logbook/cleanTrack';
+import { deriveMotionInSteps } from '../../domain/logbook/deriveMotion';
 import { containsTrack } from '../../domain/logbook/flightMatch';
+import { summarizeFlight } from '../../domain/logbook/flightSummary';
 import { getDurationMillis } from '../../domain/logbook/flightTimes';
 import { FormatError } from '../../formats/FormatError';
 import { runStepsInSlices } from '../../utils/runSteps';
@@ -25,15 +26,14 @@ function listNotes(flight, { outlierCount, altitudeSpikeCount }) {
 }
 
 function* prepareTrack(filePoints) {
-  const { points, ...faultCounts } = cleanTrack(filePoints);
+  const { points, ...faultCounts } = yield* cleanTrackInSteps(filePoints);
   if (points.length < MIN_POINT_COUNT) {
     throw new FormatError(
       'flights.import.tooFewPoints',
       `${points.length} of ${filePoints.length} points are valid; the minimum is ${MIN_POINT_COUNT}`,
     );
   }
-  yield;
-  return { points: deriveMotion(points), faultCounts };
+  return { points: yield* deriveMotionInSteps(points), faultCounts };
 }
 
 function* selectFlownPoints(points, transport) {
@@ -103,7 +103,7 @@ export function createFlightImport({ platform, settings, flightRepository }) {
       };
       const sameFlight = await findSameFlight(flight, newFlights, runSteps);
       if (sameFlight === null) {
-        newFlights.push(flight);
+        newFlights.push({ ...flight, summary: await runSteps(summarizeFlight(points)) });
       }
       results.push({
         flightId: (sameFlight ?? flight).id,
