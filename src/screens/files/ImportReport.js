@@ -3,6 +3,7 @@ import { FlatList, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import IconButton from '../../components/IconButton';
 import IconTile from '../../components/IconTile';
 import AppDialog from '../../components/overlays/AppDialog';
 import BottomSheet from '../../components/overlays/BottomSheet';
@@ -24,23 +25,23 @@ function createNavigationAction({ name, params }) {
 
 export default function ImportReport({ results }) {
   const { closeDialog } = useServices().importDialogs;
+  const navigation = useNavigation();
+
+  function showResult({ report }) {
+    closeDialog();
+    navigation.dispatch(createNavigationAction(report.destination));
+  }
+
   return results.length === 1 ? (
-    <SingleReport result={results[0]} onClose={closeDialog} />
+    <SingleReport result={results[0]} onShow={showResult} onClose={closeDialog} />
   ) : (
-    <BatchReport results={results} onClose={closeDialog} />
+    <BatchReport results={results} onShow={showResult} onClose={closeDialog} />
   );
 }
 
-function SingleReport({ result, onClose }) {
+function SingleReport({ result, onShow, onClose }) {
   const t = useTranslator();
-  const navigation = useNavigation();
   const icon = result.failure ? FAILURE_ICON : SUCCESS_ICON;
-
-  function showResult() {
-    onClose();
-    navigation.dispatch(createNavigationAction(result.report.destination));
-  }
-
   return (
     <AppDialog
       icon={icon.name}
@@ -52,7 +53,7 @@ function SingleReport({ result, onClose }) {
           ? [{ label: t('common.ok'), onPress: onClose }]
           : [
               { label: t('common.done'), variant: 'secondary', onPress: onClose },
-              { label: t('files.report.show'), onPress: showResult },
+              { label: t('files.report.show'), onPress: () => onShow(result) },
             ]
       }
     >
@@ -61,7 +62,7 @@ function SingleReport({ result, onClose }) {
   );
 }
 
-function BatchReport({ results, onClose }) {
+function BatchReport({ results, onShow, onClose }) {
   const t = useTranslator();
   const failures = results.filter((result) => result.failure);
   const successes = results.filter((result) => result.report);
@@ -83,6 +84,16 @@ function BatchReport({ results, onClose }) {
                 {item.failure && <AppText variant="rowTitle">{t('files.report.failed')}</AppText>}
                 <ImportResultText result={item} />
               </View>
+              {item.report && (
+                <View className="-my-0.5 -mr-2">
+                  <IconButton
+                    icon="chevron-forward"
+                    tone="mutedForeground"
+                    label={t('files.report.show')}
+                    onPress={() => onShow(item)}
+                  />
+                </View>
+              )}
             </View>
           </Card>
         )}

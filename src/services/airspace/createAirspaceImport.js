@@ -89,27 +89,38 @@ export function createAirspaceImport({ platform, settings, airspaceLibrary }) {
     return olderFiles;
   }
 
+  /** With askQuestion, it offers to replace the older editions of the parsed `document`. */
+  async function chooseItems({ document }, { filePath, askQuestion }) {
+    if (document.airspaces.length === 0) {
+      throw new FormatError(
+        'airspace.errors.noAirspace',
+        `No airspace of ${filePath} encloses an area`,
+      );
+    }
+    const olderFiles = askQuestion ? await listOlderEditions(filePath, document.airspaces) : [];
+    const isReplacing =
+      olderFiles.length > 0 &&
+      (await askQuestion(buildReplacementQuestion(olderFiles))) === 'replace';
+    return { document, replacedFiles: isReplacing ? olderFiles : [] };
+  }
+
+  // The path keeps France/airspace.txt from replacing Italy/airspace.txt.
+  async function storeItems({ document, replacedFiles }, { filePath }) {
+    const replacedIds = replacedFiles.map(({ id }) => id);
+    const isReplacement = await airspaceLibrary.saveFile(filePath, document.airspaces, replacedIds);
+    return [buildReport(document, isReplacement, replacedFiles)];
+  }
+
   return {
-    /**
-     * Imports all of a file or nothing, and resolves with the import report. With askQuestion, it
-     * first offers to replace the older editions of the file.
-     */
-    async importOpenAir({ fileName, text, askQuestion }) {
-      const result = await runStepsInSlices(parseOpenAirInSteps(text), platform.clock);
-      if (result.airspaces.length === 0) {
-        throw new FormatError(
-          'airspace.errors.noAirspace',
-          `No airspace of ${fileName} encloses an area`,
-        );
-      }
-      const olderFiles = askQuestion ? await listOlderEditions(fileName, result.airspaces) : [];
-      const isReplacing =
-        olderFiles.length > 0 &&
-        (await askQuestion(buildReplacementQuestion(olderFiles))) === 'replace';
-      const replacedFiles = isReplacing ? olderFiles : [];
-      const replacedIds = replacedFiles.map(({ id }) => id);
-      const isReplacement = await airspaceLibrary.saveFile(fileName, result.airspaces, replacedIds);
-      return buildReport(result, isReplacement, replacedFiles);
+    chooseItems,
+    storeItems,
+
+    /** Imports all of a text or nothing, without a question, and resolves with the import report. */
+    async importOpenAir({ fileName, text }) {
+      const document = await runStepsInSlices(parseOpenAirInSteps(text), platform.clock);
+      const context = { filePath: fileName };
+      const [report] = await storeItems(await chooseItems({ document }, context), context);
+      return report;
     },
   };
 }

@@ -90,7 +90,9 @@ export function createImportJob({ platform, importers, importDialogs }, { file, 
     }
     await operation.yieldToUi();
     const localFile = { name: file.name, directoryPath: file.directoryPath ?? '', uri: localUri };
-    for (const source of await listImportSources(localFile, { fileSystem, ...operation })) {
+    const sources = await listImportSources(localFile, { fileSystem, ...operation });
+    for (const [index, source] of sources.entries()) {
+      operation.startSource(index, sources.length);
       if (finishedEntryNames.has(source.entryName)) {
         continue;
       }

@@ -7,6 +7,7 @@ const SLICE_MILLIS = 30;
 export function createImportOperation(clock, onProgress) {
   let interruption = null;
   let reportedFraction = 0;
+  let source = { index: 0, count: 1 };
   let sliceStartTime = clock.getMonotonicTime();
 
   function assertRunning() {
@@ -24,10 +25,11 @@ export function createImportOperation(clock, onProgress) {
     assertRunning();
   }
 
-  /** Without a fraction, the progress bar stays as it is. */
-  async function reportProgress(fraction = reportedFraction) {
+  /** `sourceFraction` is that of the current source. The bar never moves back for a later stage. */
+  async function reportProgress(sourceFraction = 0) {
     assertRunning();
-    if (Math.abs(fraction - reportedFraction) >= MIN_FRACTION_STEP) {
+    const fraction = (source.index + sourceFraction) / source.count;
+    if (fraction - reportedFraction >= MIN_FRACTION_STEP) {
       reportedFraction = fraction;
       onProgress(fraction);
     }
@@ -39,6 +41,10 @@ export function createImportOperation(clock, onProgress) {
   return {
     yieldToUi,
     reportProgress,
+
+    startSource(index, count) {
+      source = { index, count };
+    },
 
     /** Runs a generator, which may yield its progress as a fraction, and resolves with its result. */
     async runSteps(steps) {

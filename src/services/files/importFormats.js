@@ -4,6 +4,7 @@ import { parseGpxInSteps } from '../../formats/gpx/parseGpx';
 import { isIgc, parseIgcInSteps } from '../../formats/igc/parseIgc';
 import { parseKmlInSteps } from '../../formats/kml/parseKml';
 import { isOpenAir } from '../../formats/openair/isOpenAir';
+import { parseOpenAirInSteps } from '../../formats/openair/parseOpenAir';
 import { assertIgcSize } from '../../formats/sizeLimits';
 import { isWpt, parseWptInSteps } from '../../formats/wpt/parseWpt';
 import { isXctsk } from '../../formats/xctsk/parseXctsk';
@@ -59,8 +60,8 @@ async function parseIgcFile({ text, bytes, fileName, runSteps }) {
   return [createGeoPart({ tracks: [track] }, { defaultKind: 'flight' })];
 }
 
-function parseOpenAirFile({ text }) {
-  return [{ type: 'airspace', text }];
+async function parseOpenAirFile({ text, runSteps }) {
+  return [{ type: 'airspace', document: await runSteps(parseOpenAirInSteps(text)) }];
 }
 
 function createWaypointPart({ waypoints, skippedNames }, otherNotes = []) {

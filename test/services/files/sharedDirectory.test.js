@@ -46,7 +46,7 @@ test('imports a file of a subdirectory on return to the foreground', async () =>
 
 test('keeps airspace files of the same name from different subdirectories', async () => {
   putSharedFile('France/airspace.txt', buildBoxText());
-  putSharedFile('Italy/airspace.txt', buildBoxText());
+  putSharedFile('Italy/airspace.txt', buildBoxText({ name: 'ROMA', southM: -500_000 }));
 
   await services.fileImport.scanSharedDirectory();
 
