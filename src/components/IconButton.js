@@ -3,6 +3,7 @@ import SpringPressable from './SpringPressable';
 
 const VARIANTS = {
   plain: { classes: 'h-11 w-11', tone: 'foreground' },
+  large: { classes: 'h-[52px] w-[52px]', tone: 'foreground' },
   header: { classes: 'h-[46px] w-[46px] bg-control', tone: 'accent' },
   map: { classes: 'h-[52px] w-[52px] bg-panel', tone: 'foreground' },
   mapActive: { classes: 'h-[52px] w-[52px] bg-accent', tone: 'onAccent' },

@@ -1,6 +1,7 @@
 import { Portal, Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { useServices } from '../context/ServicesContext';
+import { useFlyDisplay } from '../hooks/useFlyDisplay';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useTranslator } from '../hooks/useSettings';
 import { useSinglePress } from '../hooks/useSinglePress';
@@ -24,11 +25,13 @@ export default function SnackbarHost() {
   const bottom = useIsLandscape() ? LANDSCAPE_OFFSET : PORTRAIT_OFFSET;
   const { messages } = useServices();
   const message = useStore(messages.store, (state) => state.message);
+  const isTouchLocked = useFlyDisplay((state) => state.isLocked);
   const runAction = useSinglePress(message?.action?.onPress);
   if (message === null) {
     return null;
   }
-  const { id, key, values, action } = message;
+  const { id, key, values } = message;
+  const action = isTouchLocked ? undefined : message.action;
   // A new portal for each message places it above any open sheet or dialog.
   return (
     <Portal key={id}>

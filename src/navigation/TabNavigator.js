@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { TAB_ICONS } from '../config/tabs';
 import FlightsScreen from '../screens/flights/FlightsScreen';
 import FlyScreen from '../screens/fly/FlyScreen';
 import MapsScreen from '../screens/maps/MapsScreen';
@@ -10,22 +11,22 @@ import TabBar from './TabBar';
 const Tab = createBottomTabNavigator();
 
 const TABS = [
-  { name: 'Fly', component: FlyScreen, icon: 'navigate', hasMap: true },
-  { name: 'Routes', component: RoutesScreen, icon: 'trail-sign' },
-  { name: 'Flights', component: FlightsScreen, icon: 'albums' },
-  { name: 'Maps', component: MapsScreen, icon: 'map' },
-  { name: 'More', component: MoreScreen, icon: 'ellipsis-horizontal-circle' },
+  { name: 'Fly', component: FlyScreen, hasMap: true },
+  { name: 'Routes', component: RoutesScreen },
+  { name: 'Flights', component: FlightsScreen },
+  { name: 'Maps', component: MapsScreen },
+  { name: 'More', component: MoreScreen },
 ];
 
 export default function TabNavigator() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      {TABS.map(({ name, component, icon, hasMap }) => (
+      {TABS.map(({ name, component, hasMap }) => (
         <Tab.Screen
           key={name}
           name={name}
           component={component}
-          options={{ icon }}
+          options={{ icon: TAB_ICONS[name] }}
           layout={({ children }) => (
             <ScreenFrame hasMap={hasMap} isTab>
               {children}

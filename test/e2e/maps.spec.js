@@ -194,7 +194,7 @@ test('saved terrain gives the height above ground in airplane mode', async ({ ap
   const fix = await app.evaluateInPreview(
     ({ services }) => services.live.store.getState().flightState.fix,
   );
-  const meterText = await page.getByRole('group', { name: 'Above ground' }).innerText();
+  const meterText = await page.getByText(/^\d+ AGL$/).innerText();
   expect(Number(meterText.match(/\d+/))).toBeCloseTo(
     fix.gpsAltM - calculateTerrainElevation(fix),
     -1,
@@ -204,7 +204,7 @@ test('saved terrain gives the height above ground in airplane mode', async ({ ap
 test('the height above ground is unknown without saved terrain', async ({ app, page }) => {
   await openAppAtLaunch(app);
 
-  await expect(page.getByRole('group', { name: 'Above ground' })).toContainText('—');
+  await expect(page.getByText('— AGL')).toBeVisible();
 });
 
 test('a download that a kill has paused finishes when it is resumed', async ({ app, page }) => {

@@ -11,8 +11,8 @@ async function startRecording({ app, page }, options) {
   await expect(getButton(page, 'Stop')).toBeVisible();
 }
 
-async function saveFlight(page, name) {
-  await getButton(page, 'Stop').tap();
+async function saveFlight({ app, page }, name) {
+  await app.tapFlyControl('recording.stop');
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await getButton(page, 'Save').tap();
   await expect(page.getByRole('heading', { name })).toBeVisible();
@@ -34,7 +34,7 @@ test('acceptance 3: a two-minute walk in the background is recorded without a ga
   await app.setBackground(true);
   await app.advanceSimulation(120);
   await app.setBackground(false);
-  await saveFlight(page, 'Walk to launch');
+  await saveFlight({ app, page }, 'Walk to launch');
 
   await expect(page.getByRole('group', { name: 'Duration: 2 min' })).toBeVisible();
   const intervalsMillis = pairs(await listStoredTimes(app), (first, second) => second - first);
@@ -87,10 +87,10 @@ test('Keep recording continues the flight', async ({ app, page }) => {
   await startRecording({ app, page });
   await app.advanceSimulation(60);
 
-  await getButton(page, 'Stop').tap();
+  await app.tapFlyControl('recording.stop');
   await getButton(page, 'Keep recording').tap();
   await app.advanceSimulation(120);
-  await saveFlight(page, 'Seegrube');
+  await saveFlight({ app, page }, 'Seegrube');
 
   await expect(page.getByRole('group', { name: 'Duration: 3 min' })).toBeVisible();
 });
@@ -103,7 +103,7 @@ test('a flight that was killed in the air resumes as one flight', async ({ app, 
   await getButton(page, 'Resume').tap();
   await expect(getButton(page, 'Stop')).toBeVisible();
   await app.advanceSimulation(120);
-  await saveFlight(page, 'Seegrube');
+  await saveFlight({ app, page }, 'Seegrube');
 
   await expect(page.getByRole('group', { name: 'Duration: 4 min' })).toBeVisible();
 });

@@ -44,5 +44,5 @@ test('Clear route ends the guidance', async ({ app, routes }) => {
   await routes.getDialogButton('routes.guidance.clear').tap();
   await routes.getButton('routes.guidance.clearConfirm').tap();
 
-  await expect(routes.targetMeter).toBeHidden();
+  await expect(routes.targetMeter).toHaveAccessibleName('Target: No active route');
 });

@@ -23,7 +23,7 @@ test('every choice survives a restart', async ({ app, page, more }) => {
   await app.openApp();
   await more.openScreen('settings.title');
 
-  for (const name of ['Rotate map', 'Keep screen on', 'Sunlight meters', 'Zoom in on thermals']) {
+  for (const name of ['Rotate map', 'Keep screen on', 'Sunlight meters', 'Thermal page opens']) {
     await page.getByRole('switch', { name }).tap();
   }
   await page.getByRole('radio', { name: 'Imperial' }).tap();

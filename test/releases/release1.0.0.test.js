@@ -129,10 +129,12 @@ test.each([
   [
     'widgetLayouts',
     {
-      airPortrait: [
-        { type: 'vario', x: 0, y: 0, w: 0.5, h: 0.25 },
-        { type: 'maxSpeed', x: 0.5, y: 0, w: 0.5, h: 0.125 },
-      ],
+      airPortrait: {
+        saved: [
+          { type: 'vario', x: 0, y: 0, w: 0.5, h: 0.25 },
+          { type: 'maxSpeed', x: 0.5, y: 0, w: 0.5, h: 0.125 },
+        ],
+      },
     },
   ],
   ['airspaceSettings', { maxFloorM: 4000 }],

@@ -41,7 +41,7 @@ test('a recorded flight along a route', async ({ app, page, t, captureScreen }) 
   await chooseMenuAction({ page, t }, 'darkMeters');
   await captureScreen('fly-glide');
 
-  await page.getByRole('switch', { name: t('fly.fullscreen') }).tap();
+  await app.tapFlyControl('fly.fullscreen');
   await captureScreen('fly-fullscreen');
 });
 
@@ -69,7 +69,7 @@ test('the menu, ruler, rotation and touch lock', async ({ app, page, t, captureS
   await captureScreen('fly-rotation');
   await app.touch.releaseFingers();
 
-  await chooseMenuAction({ page, t }, 'lockTouch');
+  await getButton(page, t('fly.menu.lockTouch')).tap();
   await captureScreen('fly-touch-lock');
 });
 

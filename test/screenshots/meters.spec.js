@@ -53,7 +53,7 @@ for (const [units, sunlightMeters] of [
   }) => {
     const values = { airLandscape: buildSheetLayout() };
     await app.openApp({
-      settings: { units, sunlightMeters, fullscreen: true },
+      settings: { units, sunlightMeters, fullscreen: true, thermalZoom: false },
       sampleData: ['maps', 'routes', 'airspace'],
       storedItems: { widgetLayouts: JSON.stringify({ version: 1, values }) },
       conditions: { hasMapToken: false },

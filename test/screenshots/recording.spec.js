@@ -16,7 +16,7 @@ test('the first recording, up to its landing', async ({ app, page, t, captureScr
 
   await getButton('recording.startRecording').tap();
   await app.advanceSimulation(120);
-  await getButton('recording.stop').tap();
+  await app.tapFlyControl('recording.stop');
   await captureScreen('recording-stop');
 
   await getButton('recording.keepRecording').tap();

@@ -59,8 +59,8 @@ test('resized target meters', async ({ app, captureScreen }) => {
   await app.evaluateInPreview(
     ({ services }, layouts) => services.widgetLayouts.saveLayouts(layouts),
     {
-      airPortrait: widgets,
-      airLandscape: widgets,
+      airPortrait: { glide: widgets },
+      airLandscape: { glide: widgets },
     },
   );
   await app.evaluateInPreview(({ services }) => services.recorder.startRecording());

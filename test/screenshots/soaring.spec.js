@@ -29,10 +29,11 @@ const LAYOUTS = {
 };
 
 function createWidgets(thermalFrame, getValueMeterFrame) {
-  return [
+  const widgets = [
     { id: 'thermal', type: 'thermal', ...thermalFrame },
     ...VALUE_METER_TYPES.map((type, index) => ({ id: type, type, ...getValueMeterFrame(index) })),
   ];
+  return { glide: widgets, thermal: widgets };
 }
 
 test('the soaring meters', async ({ app, captureScreen }) => {

@@ -43,10 +43,12 @@ async function changePreferences(services) {
     qnhSetAt: platform.clock.getTime(),
   });
   await services.widgetLayouts.saveLayouts({
-    airPortrait: [
-      { id: 'first', type: 'vario', x: 0, y: 0, w: 0.5, h: 0.25 },
-      { id: 'second', type: 'maxSpeed', x: 0.5, y: 0, w: 0.5, h: 0.125 },
-    ],
+    airPortrait: {
+      glide: [
+        { id: 'first', type: 'vario', x: 0, y: 0, w: 0.5, h: 0.25 },
+        { id: 'second', type: 'maxSpeed', x: 0.5, y: 0, w: 0.5, h: 0.125 },
+      ],
+    },
   });
   await services.airspaceSettings.setMaxFloor(4000);
   await services.gliders.selectGlider({ transport: 'paraglider', id: null });

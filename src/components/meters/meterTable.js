@@ -14,8 +14,7 @@ import { TRIP_METERS } from './tripMeters';
  *   should be primitives, rounded as displayed, so that the meter renders only when it changes visibly;
  * - `Renderer`, which also receives `label`, `width` and `height`;
  * - `minSize`, in points;
- * - `sheetName`, if a tap on the Fly screen opens that sheet;
- * - `isVisible(readings)`, if the meter appears only in some phases of a flight.
+ * - `sheetName`, if a tap on the Fly screen opens that sheet.
  */
 export const METERS = {
   ...FLIGHT_METERS,

@@ -39,7 +39,6 @@ export const THERMAL_METERS = {
     group: 'soaring',
     Renderer: ThermalMeter,
     minSize: { width: 104, height: 104 },
-    isVisible: ({ flightState, soaring }) => flightState.fix !== null && soaring.isCircling,
     selectValues: selectThermalValues,
   },
   dayTop: {

@@ -57,9 +57,3 @@ export function calculateOverlapArea(first, second) {
   const height = Math.min(getBottom(first), getBottom(second)) - Math.max(first.y, second.y);
   return Math.max(width, 0) * Math.max(height, 0);
 }
-
-/** Returns the column at `index` of columnCount equal columns that are `gap` apart. */
-export function sliceColumn(rect, index, columnCount, gap) {
-  const width = (rect.width + gap) / columnCount - gap;
-  return { ...rect, x: rect.x + index * (width + gap), width };
-}

@@ -1,6 +1,5 @@
-import { cross, least, range, sum } from 'd3-array';
 import { clampNumber } from '../../utils/clampNumber';
-import { calculateOverlapArea, clampRect, getBottom, getRight, insetRect } from './rects';
+import { clampRect, getBottom, getRight } from './rects';
 
 // The functions marked 'worklet' run on the UI thread during a drag. Each must follow its callees.
 
@@ -88,19 +87,4 @@ export function resizeRect(rect, { translationX, translationY }, { corner, minSi
 export function centerRect(size, point, meterArea) {
   const rect = { x: point.x - size.width / 2, y: point.y - size.height / 2, ...size };
   return clampRect(rect, meterArea);
-}
-
-/** Returns the topmost, leftmost rect of `size` that covers the least of occupiedRects. */
-export function findFreeRect(size, occupiedRects, { meterArea, gap }) {
-  const paddedRects = occupiedRects.map((rect) =>
-    insetRect(rect, { top: -gap, right: -gap, bottom: -gap, left: -gap }),
-  );
-  const candidates = cross(
-    range(meterArea.y, getBottom(meterArea), GRID_SIZE),
-    range(meterArea.x, getRight(meterArea), GRID_SIZE),
-    (y, x) => clampRect({ x, y, ...size }, meterArea),
-  );
-  return least(candidates, (candidate) =>
-    sum(paddedRects, (rect) => calculateOverlapArea(candidate, rect)),
-  );
 }

@@ -1,9 +1,7 @@
-import { isAirTransport } from '../../config/transportTypes';
 import { clampNumber } from '../../utils/clampNumber';
-import { calculateOverlapArea, clampRect } from './rects';
+import { clampRect } from './rects';
 
-export function getLayoutKey(transport, isLandscape) {
-  const category = isAirTransport(transport) ? 'air' : 'surface';
+export function getLayoutKey(category, isLandscape) {
   return `${category}${isLandscape ? 'Landscape' : 'Portrait'}`;
 }
 
@@ -27,13 +25,4 @@ export function deserializeWidget({ x, y, w, h, ...widget }, meterArea, minSize)
     height: Math.max(h * meterArea.height, minSize.height),
   };
   return { ...widget, rect: clampRect(rect, meterArea) };
-}
-
-/** Moves a widget that overlaps creditsRect above it. The map licenses require visible credits. */
-export function moveOffCredits(widget, creditsRect, meterArea) {
-  const { rect } = widget;
-  if (calculateOverlapArea(rect, creditsRect) === 0) {
-    return widget;
-  }
-  return { ...widget, rect: clampRect({ ...rect, y: creditsRect.y - rect.height }, meterArea) };
 }

@@ -29,10 +29,10 @@ export default {
   // Each language has its own name, so that it can be found from the other one.
   language: { title: 'Language', en: 'English', ru: 'Русский' },
   autorotate: 'Rotate map with course',
-  thermalZoom: 'Zoom in on thermals',
-  thermalZoomHint: 'North up while you circle',
   recordOnTakeoff: 'Record on takeoff',
   recordOnTakeoffHint: 'While Ridgewing is on screen',
+  thermalZoom: 'Thermal page opens by itself',
+  thermalZoomHint: 'Zoomed in and north up while you circle',
   keepScreenOn: 'Keep screen on',
   sunlightMeters: 'Sunlight meters',
   sunlightMetersHint: 'Black on white',

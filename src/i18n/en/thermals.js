@@ -11,5 +11,5 @@ export default {
   goToLabel: 'Go to the thermal of %{time}',
   empty: 'Each climb of today appears here and on the map once you leave it.',
   map: 'My thermal map',
-  mapHint: 'Where the climbs in your logbook began. Larger spots worked better at this time of day',
+  mapHint: 'Where your climbs began at this time of day',
 };

@@ -1,11 +1,13 @@
 import BookmarkSheet from '../../components/bookmarks/BookmarkSheet';
 import RouteControlSheet from '../../components/routes/RouteControlSheet';
+import DayThermalSheet from '../../components/soaring/DayThermalSheet';
 import FlyMenu from './controls/FlyMenu';
 
 const SHEETS = {
   menu: FlyMenu,
   route: RouteControlSheet,
   bookmark: BookmarkSheet,
+  thermals: DayThermalSheet,
 };
 
 /** `sheet` has the `name` of one of SHEETS, and that sheet's own props. */

@@ -6,6 +6,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import PartBoundary from '../../components/PartBoundary';
 import { useServices } from '../../context/ServicesContext';
 import { useCloseOnAirspaceAlert } from '../../hooks/useAirspace';
+import { useReadings } from '../../hooks/useReadings';
 import { useSetting } from '../../hooks/useSettings';
 import BannerStack from './banners/BannerStack';
 import FlyControls from './controls/FlyControls';
@@ -13,9 +14,13 @@ import StatusChips from './controls/StatusChips';
 import WidgetEditor from './editor/WidgetEditor';
 import FlySheets from './FlySheets';
 import FlyMap from './map/FlyMap';
+import { useFlyPage } from './pages/useFlyPage';
+import { usePageAnnouncement } from './pages/usePageAnnouncement';
+import { useRecordingStart } from './recording/useRecordingStart';
+import { useRecordingStop } from './recording/useRecordingStop';
 import Ruler from './ruler/Ruler';
 import { useRulerGesture } from './ruler/useRulerGesture';
-import { useFlyLayout } from './useFlyLayout';
+import { useFlyFrame, useFlyLayout } from './useFlyLayout';
 import WidgetLayer from './widgets/WidgetLayer';
 
 /** Stacks the screen's layers, bottom to top. `mode` is 'normal', 'editor', 'ruler' or 'locked'. */
@@ -24,14 +29,23 @@ export default function InstrumentPanel({ size, camera }) {
   const { platform, flyDisplay } = useServices();
   const isFocused = useIsFocused();
   const isFullscreen = useSetting('fullscreen');
+  const isInFlight = useReadings(({ phase }) => phase.isInFlight);
   const [mode, setMode] = useState('normal');
   const [sheet, setSheet] = useState(null);
-  const isTabBarHidden = isFullscreen || mode === 'locked';
-  const layout = useFlyLayout(size, isTabBarHidden);
+  // The editor's unsaved changes outlive it when it closes by itself.
+  const [layoutChanges, setLayoutChanges] = useState({});
+  const isTabBarHidden = isInFlight || isFullscreen || mode === 'locked';
+  const flyPage = useFlyPage();
+  const frame = useFlyFrame(size, isTabBarHidden);
+  const layout = useFlyLayout(frame, flyPage);
   const ruler = useRulerGesture(() => enterMode('ruler'));
+  const { requestRecording, batteryDialog } = useRecordingStart();
+  const { requestStop, nameDialog } = useRecordingStop();
+  const recording = { requestRecording, requestStop };
   const leaveMode = () => setMode('normal');
   const closeSheet = () => setSheet(null);
   useCloseOnAirspaceAlert(closeSheet);
+  usePageAnnouncement(flyPage.page, layout.widgets, camera);
 
   useEffect(() => {
     navigation.setOptions({ isTabBarHidden });
@@ -42,10 +56,6 @@ export default function InstrumentPanel({ size, camera }) {
     flyDisplay.setLocked(mode === 'locked');
     return () => flyDisplay.setLocked(false);
   }, [flyDisplay, mode]);
-
-  useEffect(() => {
-    flyDisplay.setPage({ pageKind: 'glide', meterTypes: layout.widgets.map(({ type }) => type) });
-  }, [flyDisplay, layout.widgets]);
 
   function enterMode(nextMode) {
     platform.haptics.playFeedback('impact');
@@ -81,18 +91,24 @@ export default function InstrumentPanel({ size, camera }) {
             />
           </PartBoundary>
           {mode !== 'editor' && (
-            <WidgetLayer layout={layout} onLongPress={handleLongPress} onOpenSheet={setSheet} />
+            <WidgetLayer
+              widgets={layout.widgets}
+              onLongPress={handleLongPress}
+              onOpenSheet={setSheet}
+            />
           )}
         </View>
       </GestureDetector>
       {mode !== 'editor' && (
         <>
           <PartBoundary>
-            <StatusChips rect={layout.controlRects.chips} />
+            <StatusChips rect={layout.controlRects.chips} isInFlight={isInFlight} />
           </PartBoundary>
           <FlyControls
             camera={camera}
             layout={layout}
+            flyPage={flyPage}
+            isInFlight={isInFlight}
             isLocked={mode === 'locked'}
             onLock={() => enterMode('locked')}
             onUnlock={() => enterMode('normal')}
@@ -101,19 +117,37 @@ export default function InstrumentPanel({ size, camera }) {
         </>
       )}
       <PartBoundary key={mode} onError={leaveMode}>
-        {mode === 'editor' && <WidgetEditor layout={layout} onClose={leaveMode} />}
+        {mode === 'editor' && (
+          <WidgetEditor
+            frame={frame}
+            flyPage={flyPage}
+            isInFlight={isInFlight}
+            changes={layoutChanges}
+            onChange={setLayoutChanges}
+            onClose={leaveMode}
+          />
+        )}
         {mode === 'ruler' && (
           <Ruler camera={camera} layout={layout} endsStore={ruler.endsStore} onClose={leaveMode} />
         )}
       </PartBoundary>
       <PartBoundary>
-        <BannerStack rect={layout.controlRects.banners} mode={mode} />
+        <BannerStack rect={layout.controlRects.banners} mode={mode} recording={recording} />
       </PartBoundary>
       {sheet && (
         <PartBoundary onError={closeSheet}>
-          <FlySheets sheet={sheet} onEnterMode={enterMode} onOpenSheet={setSheet} />
+          <FlySheets
+            sheet={sheet}
+            flyPage={flyPage}
+            isInFlight={isInFlight}
+            recording={recording}
+            onEnterMode={enterMode}
+            onOpenSheet={setSheet}
+          />
         </PartBoundary>
       )}
+      {batteryDialog}
+      {nameDialog}
     </>
   );
 }

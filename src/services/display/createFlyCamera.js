@@ -3,11 +3,11 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { isAirTransport } from '../../config/transportTypes';
 import { calculateAngleDifference, normalizeBearing } from '../../domain/geo/angles';
 import { selectMapHeading } from '../../domain/instruments/heading';
+import { getDefaultZoom } from '../../domain/layout/pages';
 import { clampNumber } from '../../utils/clampNumber';
 
-const CRUISE_ZOOM = 12;
-// One level more would enlarge the default map's finest tiles eightfold.
-const THERMAL_ZOOM = 14;
+const CRUISE_ZOOM = getDefaultZoom('glide');
+const THERMAL_ZOOM = getDefaultZoom('thermal');
 const MIN_ZOOM = 2;
 const MAX_ZOOM = 18;
 
@@ -37,8 +37,12 @@ export function createFlyCamera({
   }));
   // A view is the pilot's choice of zoom and heading; a null heading is automatic. A thermal has its
   // own view, so that the map returns to the cruise view afterwards.
-  const cruiseView = { zoomLevel: null, headingDeg: null };
+  const cruiseView = { zoomLevel: CRUISE_ZOOM, headingDeg: null };
   let view = cruiseView;
+  // Without a position the map shows a whole region, whose zoom is of no use afterwards.
+  const overview = { zoomLevel: null };
+  // On the Fly screen the page has the zoom instead of the view.
+  let page = null;
   let connection = null;
   let lastTarget = null;
   let lastGestureAt = -Infinity;
@@ -47,11 +51,19 @@ export function createFlyCamera({
   let isUserControlled = false;
   let wasAutorotating = settingsStore.getState().autorotate;
 
-  function selectView({ flightState: { lastFix }, soaring }, { thermalZoom, transport }) {
-    if (lastFix === null) {
-      return;
+  function getZoomOwner() {
+    return readingsStore.getState().flightState.lastFix === null ? overview : (page ?? view);
+  }
+
+  /** A pinch changes the zoom with every frame, so it is saved when the map next moves. */
+  function savePageZoom() {
+    if (page !== null && page.zoomLevel !== page.savedZoomLevel) {
+      page.savedZoomLevel = page.zoomLevel;
+      page.saveZoom(page.zoomLevel);
     }
-    cruiseView.zoomLevel ??= CRUISE_ZOOM;
+  }
+
+  function selectView({ soaring }, { thermalZoom, transport }) {
     if (!soaring.isCircling || !thermalZoom || !isAirTransport(transport)) {
       view = cruiseView;
     } else if (view === cruiseView) {
@@ -73,12 +85,13 @@ export function createFlyCamera({
     const automaticDeg = settings.autorotate ? selectMapHeading(readings, settings.compass) : 0;
     return {
       position: isFollowing ? readings.flightState.lastFix : null,
-      zoomLevel: view.zoomLevel,
+      zoomLevel: getZoomOwner().zoomLevel,
       headingDeg: view.headingDeg ?? Math.round(automaticDeg),
     };
   }
 
   function moveCamera(durationMillis = animationMillis) {
+    savePageZoom();
     isUserControlled = false;
     lastTarget = calculateTarget();
     const { position, zoomLevel, headingDeg } = lastTarget;
@@ -108,7 +121,7 @@ export function createFlyCamera({
     // A gesture's first event can contain the rest of an autorotation that it interrupted.
     const isTurned = isUserControlled && turnDeg > MIN_HEADING_CHANGE_DEG;
     if (isZoomed) {
-      view.zoomLevel = camera.zoomLevel;
+      getZoomOwner().zoomLevel = camera.zoomLevel;
     }
     if (isTurned) {
       view.headingDeg = camera.headingDeg;
@@ -134,6 +147,13 @@ export function createFlyCamera({
         connection = null;
         unsubscribers.forEach((unsubscribe) => unsubscribe());
       };
+    },
+
+    /** Shows a page at its zoomLevel. saveZoom receives each level that the pilot chooses for it. */
+    showPage({ zoomLevel, saveZoom }) {
+      savePageZoom();
+      page = { zoomLevel, savedZoomLevel: zoomLevel, saveZoom };
+      moveCamera();
     },
 
     /** A stop sent before the map was mounted is lost. */
@@ -163,8 +183,9 @@ export function createFlyCamera({
     },
 
     changeZoom(stepCount) {
-      const zoomLevel = view.zoomLevel ?? store.getState().zoomLevel ?? CRUISE_ZOOM;
-      view.zoomLevel = clampNumber(zoomLevel + stepCount, MIN_ZOOM, MAX_ZOOM);
+      const owner = getZoomOwner();
+      const zoomLevel = owner.zoomLevel ?? store.getState().zoomLevel ?? CRUISE_ZOOM;
+      owner.zoomLevel = clampNumber(zoomLevel + stepCount, MIN_ZOOM, MAX_ZOOM);
       moveCamera();
     },
 

@@ -51,6 +51,24 @@ export async function createAppDriver({ page, pageWatcher, defaultOptions }) {
     await waitForFlyMap();
   }
 
+  async function getAppTranslator() {
+    return getTranslator(
+      await evaluateInPreview(({ services }) => services.settings.store.getState().language),
+    );
+  }
+
+  async function openMenuIfAirborne() {
+    const isAirborneOnFly = await evaluateInPreview(
+      ({ services: { live, flyDisplay } }) =>
+        live.store.getState().phase.isInFlight && flyDisplay.store.getState().isVisible,
+    );
+    if (isAirborneOnFly) {
+      const t = await getAppTranslator();
+      await page.getByRole('button', { name: t('fly.menu.title'), exact: true }).tap();
+    }
+    return isAirborneOnFly;
+  }
+
   return {
     evaluateInPreview,
     touch: await createTouch(page),
@@ -94,14 +112,23 @@ export async function createAppDriver({ page, pageWatcher, defaultOptions }) {
       await connectToPreview();
     },
 
+    /** Taps a button or switch of Fly's bar by its text key. In the air those are in the menu. */
+    async tapFlyControl(labelKey) {
+      const t = await getAppTranslator();
+      const options = { name: t(labelKey), exact: true };
+      const container = (await openMenuIfAirborne()) ? page.getByRole('dialog') : page;
+      await container.getByRole('button', options).or(container.getByRole('switch', options)).tap();
+    },
+
     /** `name` is the tab's route name, whatever the language. */
     async openTab(name) {
-      const language = await evaluateInPreview(
-        ({ services }) => services.settings.store.getState().language,
-      );
+      const t = await getAppTranslator();
+      if (name !== 'Fly') {
+        await openMenuIfAirborne();
+      }
       await page
         .getByRole('tab')
-        .getByText(getTranslator(language)(`app.tabs.${name}`), { exact: true })
+        .getByText(t(`app.tabs.${name}`), { exact: true })
         .tap();
       if (name === 'Fly') {
         await waitForFlyMap();

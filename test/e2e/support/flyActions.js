@@ -31,3 +31,11 @@ export async function openAtLaunch(app, options) {
   await app.advanceSimulation(5);
   await expect.poll(() => app.evaluateInPreview(({ map }) => map?.getZoom())).toBe(12);
 }
+
+export function getRecordingChip(page) {
+  return page.getByRole('group', { name: /^Recording for/ });
+}
+
+export function getPageButton(page, name) {
+  return page.getByRole('radio', { name, exact: true });
+}

@@ -222,3 +222,25 @@ describe('in a thermal', () => {
     expect(map.zoom).toBe(12);
   });
 });
+
+describe('on a page', () => {
+  test("keeps the page's zoom while circling", () => {
+    const { camera, map, emitFix } = createConnectedCamera();
+    camera.showPage({ zoomLevel: 11, saveZoom: jest.fn() });
+
+    emitFix({ isCircling: true });
+
+    expect(map.zoom).toBe(11);
+  });
+
+  test('saves the zoom of a pinch once', () => {
+    const { camera, emitFix, moveTwoFingers } = createConnectedCamera();
+    const saveZoom = jest.fn();
+    camera.showPage({ zoomLevel: 11, saveZoom });
+
+    [12, 13].forEach((zoom) => moveTwoFingers({ zoom }));
+    [47.1, 47.2].forEach((lat) => emitFix({ lat }));
+
+    expect(saveZoom.mock.calls).toEqual([[13]]);
+  });
+});

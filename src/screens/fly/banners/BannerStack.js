@@ -1,18 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import AirspaceBanner from '../../../components/airspace/AirspaceBanner';
 import AppPressable from '../../../components/AppPressable';
 import FinishFlightDialog from '../../../components/FinishFlightDialog';
 import Icon from '../../../components/Icon';
 import BottomSheet from '../../../components/overlays/BottomSheet';
 import PartBoundary from '../../../components/PartBoundary';
+import { getBottom } from '../../../domain/layout/rects';
 import { useReadings } from '../../../hooks/useReadings';
 import { useSetting, useTranslator } from '../../../hooks/useSettings';
 import Chip from '../controls/Chip';
-import { useRecordingStart } from '../recording/useRecordingStart';
-import { useRecordingStop } from '../recording/useRecordingStop';
+import { getRectStyle } from '../rectStyle';
 import GestureHint from './GestureHint';
 import NoticeBanner from './NoticeBanner';
 import { useNotices } from './useNotices';
@@ -20,61 +19,54 @@ import { useNotices } from './useNotices';
 // With its message and a row of buttons.
 const FULL_BANNER_HEIGHT = 112;
 
-/** Identifies the airspace warning that AirspaceBanner shows, or returns null without one. */
-function selectWarningKey({ airspace }) {
-  const [alert] = airspace.alerts;
-  return alert ? `${alert.airspace.id}/${alert.level}` : null;
-}
-
 /**
- * Shows the one or two banners that fit in `rect`, most urgent first, and a button for the others. The airspace
- * warning is first, and is the only one that works in the editor, the ruler and the touch lock.
+ * Shows the one or two banners that fit in `rect`, most urgent first, and a button for the others.
+ * Taller ones grow upwards, away from the position. Under the touch lock only the airspace warning works.
  */
-export default function BannerStack({ rect, mode }) {
-  const { requestRecording, batteryDialog } = useRecordingStart();
-  const { requestStop, nameDialog } = useRecordingStop();
+export default function BannerStack({ rect, mode, recording }) {
   const [finishingFlightId, setFinishingFlightId] = useState(null);
   const notices = useNotices({
-    requestRecording,
-    requestStop,
+    ...recording,
     requestFinish: setFinishingFlightId,
   });
-  const warningKey = useReadings(selectWarningKey);
-  const hasWarning = useIsFocused() && warningKey !== null;
+  const hasAlert = useReadings(({ airspace }) => airspace.alerts.length > 0);
+  const hasWarning = useIsFocused() && hasAlert;
   const isHintDismissed = useSetting('gestureHintDismissed');
   const bannerCount = rect.height >= 2 * FULL_BANNER_HEIGHT ? 2 : 1;
   const noticeCount = hasWarning ? bannerCount - 1 : bannerCount;
-  const showsNotices = (mode === 'normal' || mode === 'locked') && notices.length > 0;
-  const showsHint = mode === 'normal' && !isHintDismissed && !hasWarning && !showsNotices;
+  const isLocked = mode === 'locked';
+  const showsHint = mode === 'normal' && !isHintDismissed && !hasWarning && notices.length === 0;
 
   const stack = (
     <View
       pointerEvents="box-none"
-      className="absolute gap-1.5"
-      style={{ left: rect.x, top: rect.y, width: rect.width }}
+      className="justify-end"
+      style={getRectStyle({ ...rect, y: 0, height: getBottom(rect) })}
     >
-      <PartBoundary>{hasWarning && <AirspaceBanner />}</PartBoundary>
-      {showsNotices && (
-        <View pointerEvents={mode === 'locked' ? 'box-only' : 'box-none'} className="gap-1.5">
+      <View pointerEvents="box-none" style={{ minHeight: rect.height }}>
+        <View pointerEvents="box-none" className="gap-1.5">
+          <PartBoundary>{hasWarning && <AirspaceBanner />}</PartBoundary>
           {notices.slice(0, noticeCount).map((notice) => (
-            <NoticeBanner
-              key={notice.name}
-              {...notice}
-              hasMessage={rect.height >= FULL_BANNER_HEIGHT}
-            />
+            <View key={notice.name} pointerEvents={isLocked ? 'box-only' : 'box-none'}>
+              <NoticeBanner {...notice} hasMessage={rect.height >= FULL_BANNER_HEIGHT} />
+            </View>
           ))}
-          {notices.length > noticeCount && <MoreNotices notices={notices.slice(noticeCount)} />}
+          {showsHint && <GestureHint />}
+          {notices.length > noticeCount && (
+            <View
+              pointerEvents={isLocked ? 'box-only' : 'box-none'}
+              className="absolute top-full pt-1.5"
+            >
+              <MoreNotices notices={notices.slice(noticeCount)} />
+            </View>
+          )}
         </View>
-      )}
-      {showsHint && <GestureHint />}
+      </View>
     </View>
   );
   return (
     <>
-      {/* A new portal for each warning places it above any sheet or dialog that is open. */}
-      {hasWarning ? <Portal key={warningKey}>{stack}</Portal> : stack}
-      {batteryDialog}
-      {nameDialog}
+      {stack}
       {finishingFlightId && (
         <FinishFlightDialog
           flightId={finishingFlightId}
@@ -104,7 +96,7 @@ function MoreNotices({ notices }) {
       <AppPressable
         role="button"
         aria-label={t('fly.moreNotices', { count: notices.length })}
-        className="h-[52px] self-end active:opacity-70"
+        className="h-[52px] active:opacity-70"
         onPress={() => setIsOpen(true)}
       >
         <Chip text={`+${notices.length}`}>

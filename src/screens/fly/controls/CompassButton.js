@@ -17,7 +17,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 export default function CompassButton({ camera, controlRects }) {
   const t = useTranslator();
   const [gestureState, setGestureState] = useState('idle');
-  const rect = { ...controlRects.buttonColumn, height: BUTTON_SIZE };
+  const rect = controlRects.compassButton;
   const mapCenter = getCenter(controlRects.position);
 
   function calculateFingerAngle(x, y) {

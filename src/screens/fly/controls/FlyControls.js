@@ -2,25 +2,30 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import IconButton from '../../../components/IconButton';
 import { useServices } from '../../../context/ServicesContext';
-import { BUTTON_SIZE, calculateColumnHeight } from '../../../domain/layout/flyFrame';
-import { insetRect } from '../../../domain/layout/rects';
+import { BUTTON_SIZE } from '../../../domain/layout/flyFrame';
 import { useSetting, useTranslator } from '../../../hooks/useSettings';
+import PageSwitch from '../pages/PageSwitch';
 import RecordButton from '../recording/RecordButton';
 import { getRectStyle } from '../rectStyle';
 import CompassButton from './CompassButton';
 import TouchLock from './TouchLock';
 
-/** The buttons. If the column is too short for the menu, that replaces the touch lock, which it offers. */
-export default function FlyControls({ camera, layout, isLocked, onLock, onUnlock, onOpenMenu }) {
+/** The buttons. In the air the bar has only the pages, the lock and the menu. */
+export default function FlyControls({
+  camera,
+  layout,
+  flyPage,
+  isInFlight,
+  isLocked,
+  onLock,
+  onUnlock,
+  onOpenMenu,
+}) {
   const t = useTranslator();
   const isFollowing = useStore(camera.store, (state) => state.isFollowing);
   const { gap, isLandscape } = layout.frame;
-  const { buttonBar, buttonColumn } = layout.controlRects;
-  const isMenuInColumn = buttonColumn.height >= calculateColumnHeight(4, gap);
+  const { buttonBar, extraButton } = layout.controlRects;
   const compassButton = <CompassButton camera={camera} controlRects={layout.controlRects} />;
-  const menuButton = (
-    <IconButton variant="map" icon="menu" label={t('fly.menu.title')} onPress={onOpenMenu} />
-  );
 
   if (isLocked) {
     return (
@@ -32,56 +37,92 @@ export default function FlyControls({ camera, layout, isLocked, onLock, onUnlock
       </>
     );
   }
+
+  const menuButton = (
+    <IconButton variant="map" icon="menu" label={t('fly.menu.title')} onPress={onOpenMenu} />
+  );
+  const followButton = (
+    <IconButton
+      variant={isFollowing ? 'mapActive' : 'map'}
+      icon={isFollowing ? 'navigate' : 'navigate-outline'}
+      tone={isInFlight ? 'accent' : undefined}
+      role="switch"
+      aria-checked={isFollowing}
+      label={t('fly.follow')}
+      onPress={camera.toggleFollowing}
+    />
+  );
   return (
     <>
-      <View
-        pointerEvents="box-none"
-        className="justify-end"
-        style={[getRectStyle(insetRect(buttonColumn, { top: BUTTON_SIZE })), { gap }]}
-      >
-        <IconButton
-          variant="map"
-          icon="add"
-          label={t('fly.zoomIn')}
-          isRepeatable
-          onPress={() => camera.changeZoom(1)}
-        />
-        <IconButton
-          variant="map"
-          icon="remove"
-          label={t('fly.zoomOut')}
-          isRepeatable
-          onPress={() => camera.changeZoom(-1)}
-        />
-        {isMenuInColumn && menuButton}
-      </View>
+      <MapButtons camera={camera} layout={layout} />
+      {!(isInFlight && isFollowing) && (
+        <View style={getRectStyle(extraButton)}>{isInFlight ? followButton : menuButton}</View>
+      )}
       <View
         pointerEvents="box-none"
         className="flex-row"
         style={[getRectStyle(buttonBar), { gap }]}
       >
-        <DisplayButtons isLandscape={isLandscape} />
-        <RecordButton width={buttonBar.width - 4 * (BUTTON_SIZE + gap)} />
-        {isMenuInColumn ? (
-          <IconButton
-            variant="map"
-            icon="lock-open-outline"
-            label={t('fly.menu.lockTouch')}
-            onPress={onLock}
-          />
+        {isInFlight ? (
+          <PageSwitch {...flyPage} />
         ) : (
-          menuButton
+          <>
+            <DisplayButtons isLandscape={isLandscape} />
+            <RecordButton width={buttonBar.width - 4 * (BUTTON_SIZE + gap)} />
+          </>
         )}
         <IconButton
-          variant={isFollowing ? 'mapActive' : 'map'}
-          icon={isFollowing ? 'navigate' : 'navigate-outline'}
-          role="switch"
-          aria-checked={isFollowing}
-          label={t('fly.follow')}
-          onPress={camera.toggleFollowing}
+          variant="map"
+          icon="lock-open-outline"
+          label={t('fly.menu.lockTouch')}
+          onPress={onLock}
         />
+        {isInFlight ? menuButton : followButton}
       </View>
       {compassButton}
+    </>
+  );
+}
+
+function MapButtons({ camera, layout: { controlRects, hasFoldedSideView } }) {
+  const t = useTranslator();
+  const { widgetLayouts } = useServices();
+  const { zoomButtons, sideViewButton } = controlRects;
+  return (
+    <>
+      {zoomButtons && (
+        <View
+          pointerEvents="box-none"
+          className="justify-between"
+          style={getRectStyle(zoomButtons)}
+        >
+          <IconButton
+            variant="map"
+            icon="add"
+            label={t('fly.zoomIn')}
+            isRepeatable
+            onPress={() => camera.changeZoom(1)}
+          />
+          <IconButton
+            variant="map"
+            icon="remove"
+            label={t('fly.zoomOut')}
+            isRepeatable
+            onPress={() => camera.changeZoom(-1)}
+          />
+        </View>
+      )}
+      {hasFoldedSideView && (
+        <View style={getRectStyle(sideViewButton)}>
+          <IconButton
+            variant="map"
+            iconSet="material"
+            icon="image-filter-hdr"
+            label={t('fly.showSideView')}
+            onPress={() => widgetLayouts.setSideViewFolded(false)}
+          />
+        </View>
+      )}
     </>
   );
 }

@@ -11,13 +11,16 @@ const MAX_GOOD_ACCURACY_M = 20;
 
 // A narrower row omits the word before the recording time.
 const MIN_FULL_ROW_WIDTH = 320;
+const MIN_BATTERY_ROW_WIDTH = 290;
+const MAX_LOW_BATTERY_PERCENT = 20;
 
-export default function StatusChips({ rect }) {
+export default function StatusChips({ rect, isInFlight }) {
   return (
     <View pointerEvents="none" className="flex-row gap-1" style={getRectStyle(rect)}>
-      <RecordingChip isCompact={rect.width < MIN_FULL_ROW_WIDTH} />
-      <GpsChip />
+      <RecordingChip isCompact={isInFlight || rect.width < MIN_FULL_ROW_WIDTH} />
+      <GpsChip isCompact={isInFlight} />
       <BluetoothChip />
+      {isInFlight && rect.width >= MIN_BATTERY_ROW_WIDTH && <BatteryChip />}
     </View>
   );
 }
@@ -39,7 +42,7 @@ function RecordingChip({ isCompact }) {
   );
 }
 
-function GpsChip() {
+function GpsChip({ isCompact }) {
   const t = useTranslator();
   const { formatAltitude } = useFormatter();
   const { locationAccess, sensorInput } = useServices();
@@ -55,7 +58,10 @@ function GpsChip() {
       return { text: t('meters.sources.gps'), tone: 'success' };
     }
     return {
-      text: t('fly.chips.accuracy', formatAltitude(fix.accuracyM)),
+      text: t(
+        isCompact ? 'fly.chips.compactAccuracy' : 'fly.chips.accuracy',
+        formatAltitude(fix.accuracyM),
+      ),
       tone: fix.accuracyM <= MAX_GOOD_ACCURACY_M ? 'success' : 'warning',
     };
   });
@@ -80,5 +86,25 @@ function BluetoothChip() {
     <Chip label={t('fly.chips.altimeterDisconnected')}>
       <Icon iconSet="material" name="bluetooth-off" size={16} tone="warning" />
     </Chip>
+  );
+}
+
+function BatteryChip() {
+  const t = useTranslator();
+  const { levelPercent = null, isCharging } = useReadings(({ battery }) => battery ?? {});
+  if (levelPercent === null) {
+    return null;
+  }
+  const isLow = levelPercent <= MAX_LOW_BATTERY_PERCENT && !isCharging;
+  return (
+    <View className="ml-auto">
+      <Chip text={`${levelPercent}%`} label={t('fly.chips.battery', { levelPercent })}>
+        <Icon
+          name={isCharging ? 'battery-charging' : 'battery-half'}
+          size={16}
+          tone={isLow ? 'danger' : 'foreground'}
+        />
+      </Chip>
+    </View>
   );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import { isAirTransport } from '../../../config/transportTypes';
 import { useServices } from '../../../context/ServicesContext';
 import { useBookmarkHere } from '../../../hooks/useBookmarkHere';
 import { useMapComponents } from '../../../hooks/useMapComponents';
@@ -12,6 +13,12 @@ export function useMenuActions({ onEnterMode, onOpenSheet }) {
   const sharingMutation = useMutation({ mutationFn: () => positionSharing.sharePosition() });
   const bookmarkHere = useBookmarkHere();
   const sunlightMeters = useSetting('sunlightMeters');
+  const thermalAction = {
+    labelKey: 'thermals.title',
+    icon: 'sync',
+    onPress: () => onOpenSheet({ name: 'thermals' }),
+  };
+  const isAir = isAirTransport(useSetting('transport'));
   const hasMap = useMapComponents() !== null;
 
   return [
@@ -30,6 +37,7 @@ export function useMenuActions({ onEnterMode, onOpenSheet }) {
       icon: 'trail-sign-outline',
       onPress: () => onOpenSheet({ name: 'route' }),
     },
+    ...(isAir ? [thermalAction] : []),
     { labelKey: 'fly.menu.bookmarkHere', icon: 'bookmark-outline', onPress: bookmarkHere },
     {
       labelKey: 'fly.menu.sharePosition',
@@ -48,11 +56,6 @@ export function useMenuActions({ onEnterMode, onOpenSheet }) {
       labelKey: sunlightMeters ? 'fly.menu.darkMeters' : 'fly.menu.sunlightMeters',
       icon: sunlightMeters ? 'moon-outline' : 'sunny-outline',
       onPress: () => settings.updateSettings({ sunlightMeters: !sunlightMeters }),
-    },
-    {
-      labelKey: 'fly.menu.lockTouch',
-      icon: 'lock-closed-outline',
-      onPress: () => onEnterMode('locked'),
     },
   ];
 }

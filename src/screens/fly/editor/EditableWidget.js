@@ -17,7 +17,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 /** A meter that can be dragged and resized on the UI thread. onChange receives its rect afterwards. */
 export default function EditableWidget({
-  widget: { type, rect },
+  widget: { type, rect, isCirclingOnly },
   otherWidgets,
   frame,
   isSelected,
@@ -86,7 +86,12 @@ export default function EditableWidget({
           onAccessibilityAction={onSelect}
           style={[positionStyle, { zIndex: isSelected ? 1 : 0 }]}
         >
-          <IsolatedMeter type={type} width={width} height={height} />
+          <IsolatedMeter
+            type={type}
+            width={width}
+            height={height}
+            {...(isCirclingOnly && { caption: t('widgets.circlingOnly') })}
+          />
           <View
             className={`absolute inset-0 rounded-meter ${isSelected ? 'border-2 border-accent' : 'border border-outline'}`}
           />

@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Defs, Pattern, Rect } from 'react-native-svg';
 import AppText from '../../../components/AppText';
-import Icon from '../../../components/Icon';
 import { useServices } from '../../../context/ServicesContext';
 import { GRID_SIZE } from '../../../domain/layout/widgetEditing';
 import { useTranslator } from '../../../hooks/useSettings';
@@ -56,13 +55,13 @@ export default function EditorBackdrop({
             </AppText>
           </View>
         )}
-        <View
-          className="items-center justify-between rounded-mapButton border border-dashed border-mutedForeground py-3"
-          style={getRectStyle(controlRects.buttonColumn)}
-        >
-          <Icon name="compass-outline" size={24} tone="mutedForeground" />
-          <Icon iconSet="material" name="plus-minus" size={24} tone="mutedForeground" />
-        </View>
+        {[controlRects.extraButton, controlRects.zoomButtons].filter(Boolean).map((rect) => (
+          <View
+            key={`${rect.x}/${rect.y}`}
+            className="rounded-mapButton border border-dashed border-mutedForeground"
+            style={getRectStyle(rect)}
+          />
+        ))}
       </View>
     </GestureDetector>
   );

@@ -1,60 +1,102 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
-import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
 import ConfirmDialog from '../../../components/overlays/ConfirmDialog';
 import DiscardDialog from '../../../components/overlays/DiscardDialog';
+import { useServices } from '../../../context/ServicesContext';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { useTranslator } from '../../../hooks/useSettings';
 import Chip from '../controls/Chip';
+import { getPageName } from '../pages/getPageName';
 import { getRectStyle } from '../rectStyle';
 import EditableWidget from './EditableWidget';
 import EditorBackdrop from './EditorBackdrop';
+import EditorToolbar from './EditorToolbar';
 import MeterPicker from './MeterPicker';
+import PageListSheet from './PageListSheet';
 import { useLayoutDraft } from './useLayoutDraft';
 
-// The toolbar has a fixed width, so larger system text would push Done off the screen.
-const TEXT_BUTTON_PROPS = { style: { flexGrow: 1 }, maxFontSizeMultiplier: 1 };
+// A riser can open the editor, which dims the map.
+const AIRBORNE_IDLE_MILLIS = 20_000;
 
 /** The toolbar takes the place of the button bar, so every meter is edited where it will be shown. */
-export default function WidgetEditor({ layout, onClose }) {
+export default function WidgetEditor({ frame, flyPage, isInFlight, changes, onChange, onClose }) {
   const t = useTranslator();
-  const { frame, controlRects } = layout;
-  const draft = useLayoutDraft(layout);
+  const { platform, messages, widgetLayouts } = useServices();
+  const { category } = flyPage;
+  const [initialPageId] = useState(flyPage.page.id);
+  const draft = useLayoutDraft({ frame, category, initialPageId, changes, onChange });
+  const { controlRects, page } = draft;
   const [selectedId, setSelectedId] = useState(null);
-  // `{ name: 'picker', point }`, `{ name: 'reset' }`, `{ name: 'discard' }` or null.
+  // `{ name: 'picker', point }`, or `{ name }` of 'pages', 'reset' or 'discard'.
   const [overlay, setOverlay] = useState(null);
   const closeOverlay = () => setOverlay(null);
   const requestClose = () => (draft.hasChanges ? setOverlay({ name: 'discard' }) : onClose());
   useBackButton(requestClose, useIsFocused() && overlay === null);
+
+  const closeWhenIdle = useEffectEvent(() => {
+    if (draft.hasChanges) {
+      messages.showMessage('widgets.closedWhenIdle');
+    }
+    onClose();
+  });
+  useEffect(
+    () =>
+      isInFlight
+        ? platform.clock.startTimeout(() => closeWhenIdle(), AIRBORNE_IDLE_MILLIS)
+        : undefined,
+    [platform, isInFlight, changes, selectedId, overlay, page.id],
+  );
+
+  function clearAndClose() {
+    onChange({});
+    onClose();
+  }
+
+  // After a failed write the editor stays open with its changes, so Done can be pressed again.
+  const saveMutation = useMutation({
+    async mutationFn() {
+      if (draft.hasChanges) {
+        if (!(await widgetLayouts.saveLayouts(changes))) {
+          return;
+        }
+        messages.showMessage('widgets.saved');
+      }
+      if (page.id !== initialPageId) {
+        flyPage.choosePage(page.id);
+      }
+      clearAndClose();
+    },
+  });
 
   function addMeter(type) {
     setSelectedId(draft.addWidget(type, overlay.point));
     closeOverlay();
   }
 
-  function saveAndClose() {
-    draft.saveDraft();
-    onClose();
-  }
-
   return (
     <View className="absolute inset-0">
       <EditorBackdrop
         frame={frame}
-        controlRects={draft.controlRects}
+        controlRects={controlRects}
         hasInstructions={selectedId === null && !draft.hasChanges}
         onPress={() => setSelectedId(null)}
         onLongPress={(point) => setOverlay({ name: 'picker', point })}
       />
-      <View pointerEvents="none" className="flex-row" style={getRectStyle(controlRects.chips)}>
+      <View
+        pointerEvents="none"
+        className="flex-row gap-1 overflow-hidden"
+        style={getRectStyle(controlRects.chips)}
+      >
+        <Chip text={getPageName(page, t)} />
         <Chip text={t(frame.isLandscape ? 'widgets.landscapeLayout' : 'widgets.portraitLayout')} />
       </View>
       <View pointerEvents="box-none" collapsable={false} className="absolute inset-0">
         {draft.widgets.map((widget) => (
           <EditableWidget
-            key={widget.id}
+            key={`${page.id}/${widget.id}`}
             widget={widget}
             otherWidgets={draft.widgets.filter((other) => other !== widget)}
             frame={frame}
@@ -65,30 +107,27 @@ export default function WidgetEditor({ layout, onClose }) {
           />
         ))}
       </View>
-      <View className="flex-row" style={[getRectStyle(controlRects.buttonBar), { gap: frame.gap }]}>
-        <Button
-          label={t('common.cancel')}
-          variant="dark"
-          {...TEXT_BUTTON_PROPS}
-          onPress={requestClose}
-        />
+      <View style={getRectStyle(controlRects.compassButton)}>
         <IconButton
-          variant="map"
-          icon="refresh"
-          label={t('widgets.reset')}
-          onPress={() => setOverlay({ name: 'reset' })}
+          variant="mapActive"
+          icon="copy-outline"
+          label={t('widgets.pages.title')}
+          onPress={() => setOverlay({ name: 'pages' })}
         />
-        <IconButton
-          variant="map"
-          icon="add-circle"
-          tone="accent"
-          label={t('widgets.addMeter')}
-          onPress={() => setOverlay({ name: 'picker', point: null })}
-        />
-        <Button label={t('common.done')} {...TEXT_BUTTON_PROPS} onPress={saveAndClose} />
       </View>
+      <EditorToolbar
+        rect={controlRects.buttonBar}
+        gap={frame.gap}
+        onCancel={requestClose}
+        onReset={() => setOverlay({ name: 'reset' })}
+        onAdd={() => setOverlay({ name: 'picker', point: null })}
+        onDone={() => saveMutation.mutate()}
+      />
       {overlay?.name === 'picker' && <MeterPicker onSelect={addMeter} onClose={closeOverlay} />}
-      {overlay?.name === 'discard' && <DiscardDialog onConfirm={onClose} onClose={closeOverlay} />}
+      {overlay?.name === 'pages' && <PageListSheet draft={draft} onClose={closeOverlay} />}
+      {overlay?.name === 'discard' && (
+        <DiscardDialog onConfirm={clearAndClose} onClose={closeOverlay} />
+      )}
       {overlay?.name === 'reset' && (
         <ConfirmDialog
           icon="refresh"

@@ -1,49 +1,66 @@
 import { useMemo, useState } from 'react';
+import { useStore } from 'zustand';
 import { METERS } from '../../../components/meters/meterTable';
 import { useServices } from '../../../context/ServicesContext';
-import { centerRect, findFreeRect } from '../../../domain/layout/widgetEditing';
-import { serializeWidget } from '../../../domain/layout/widgetLayout';
-import { resolveLayout } from '../widgets/resolveLayout';
+import { arrangeLayout, findFreeRect, resolveWidgets } from '../../../domain/layout/resolveLayout';
+import { centerRect } from '../../../domain/layout/widgetEditing';
+import { getLayoutKey, serializeWidget } from '../../../domain/layout/widgetLayout';
 
 // A new widget is this much wider and higher than its minimum.
-const NEW_WIDGET_EXTRA_LENGTH = 24;
+const NEW_WIDGET_EXTRA_SIZE = { width: 24, height: 8 };
+
+function omitKey(record, key) {
+  const { [key]: _omittedValue, ...otherValues } = record;
+  return otherValues;
+}
 
 /**
- * The editor's unsaved changes to `layout`. They are kept per layout key, so turning the phone while
- * editing loses nothing.
+ * Edits the pages of `category`, starting with that of initialPageId. `changes` holds the unsaved
+ * fields of the layout store, so turning the phone or editing another page loses nothing.
  */
-export function useLayoutDraft(layout) {
-  const { platform, messages, widgetLayouts } = useServices();
-  const [drafts, setDrafts] = useState({});
-  const { layoutKey, frame } = layout;
+export function useLayoutDraft({ frame, category, initialPageId, changes, onChange }) {
+  const { platform, widgetLayouts } = useServices();
+  const values = { ...useStore(widgetLayouts.store), ...changes };
+  const [pageId, selectPage] = useState(initialPageId);
+  const pagesKey = `${category}Pages`;
+  const layoutKey = getLayoutKey(category, frame.isLandscape);
+  const pages = values[pagesKey];
+  const page = pages.find(({ id }) => id === pageId) ?? pages[0];
+  const storedWidgets = values[layoutKey][page.id];
   const { widgets, controlRects } = useMemo(
-    () => (layoutKey in drafts ? resolveLayout(drafts[layoutKey], layoutKey, frame) : layout),
-    [drafts, layout, layoutKey, frame],
+    () =>
+      arrangeLayout(
+        resolveWidgets({ storedWidgets, pageKind: page.kind, frame, meters: METERS }),
+        frame,
+      ),
+    [storedWidgets, page.kind, frame],
   );
-  const hasChanges = Object.keys(drafts).length > 0;
+
+  const addChanges = (fields) => onChange({ ...changes, ...fields });
+  const setPages = (nextPages) => addChanges({ [pagesKey]: nextPages });
 
   function setWidgets(nextWidgets) {
-    const storedWidgets = nextWidgets.map((widget) => serializeWidget(widget, frame.meterArea));
-    setDrafts({ ...drafts, [layoutKey]: storedWidgets });
+    const layout = nextWidgets.map((widget) => serializeWidget(widget, frame.meterArea));
+    addChanges({ [layoutKey]: { ...values[layoutKey], [page.id]: layout } });
   }
 
   function placeWidget({ minSize }, point) {
     const size = {
-      width: minSize.width + NEW_WIDGET_EXTRA_LENGTH,
-      height: minSize.height + NEW_WIDGET_EXTRA_LENGTH,
+      width: minSize.width + NEW_WIDGET_EXTRA_SIZE.width,
+      height: minSize.height + NEW_WIDGET_EXTRA_SIZE.height,
     };
-    if (point !== null) {
-      return centerRect(size, point, frame.meterArea);
-    }
-    const { banners, ...permanentRects } = controlRects;
-    const occupiedRects = [...widgets.map(({ rect }) => rect), ...Object.values(permanentRects)];
-    return findFreeRect(size, occupiedRects, frame);
+    return point === null
+      ? findFreeRect(size, widgets, frame)
+      : centerRect(size, point, frame.meterArea);
   }
 
   return {
+    category,
+    pages,
+    page,
     widgets,
     controlRects,
-    hasChanges,
+    hasChanges: Object.keys(changes).length > 0,
 
     /** Adds a meter at `point`, or in a free place if that is null. Returns the widget's id. */
     addWidget(type, point) {
@@ -54,14 +71,24 @@ export function useLayoutDraft(layout) {
     setWidgetRect: (id, rect) =>
       setWidgets(widgets.map((widget) => (widget.id === id ? { ...widget, rect } : widget))),
     removeWidget: (id) => setWidgets(widgets.filter((widget) => widget.id !== id)),
-    resetLayout: () => setDrafts({ ...drafts, [layoutKey]: null }),
+    resetLayout: () => addChanges({ [layoutKey]: omitKey(values[layoutKey], page.id) }),
 
-    saveDraft() {
-      if (hasChanges) {
-        // A failed write replaces this message with its cause.
-        messages.showMessage('widgets.saved');
-        widgetLayouts.saveLayouts(drafts);
-      }
+    selectPage,
+    setPages,
+    addPage(newPage) {
+      setPages([...pages, newPage]);
+      selectPage(newPage.id);
+    },
+    renamePage: (id, name) =>
+      setPages(pages.map((other) => (other.id === id ? { ...other, name } : other))),
+    deletePage(id) {
+      const layoutEntries = [false, true]
+        .map((isLandscape) => getLayoutKey(category, isLandscape))
+        .map((key) => [key, omitKey(values[key], id)]);
+      addChanges({
+        [pagesKey]: pages.filter((other) => other.id !== id),
+        ...Object.fromEntries(layoutEntries),
+      });
     },
   };
 }

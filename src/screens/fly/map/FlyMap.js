@@ -59,13 +59,13 @@ export default function FlyMap({
   );
 
   useEffect(() => {
-    if (!isVisible || isFrozen) {
-      return undefined;
+    const setCamera = (stop) => cameraRef.current?.setCamera(stop);
+    const padding = calculatePadding(getCenter(position), size);
+    if (isFrozen) {
+      // The ruler is anchored at the map's center, which moves when the phone is turned.
+      setCamera({ padding, animationMode: 'none', animationDuration: 0 });
     }
-    return camera.connectMap({
-      setCamera: (stop) => cameraRef.current?.setCamera(stop),
-      padding: calculatePadding(getCenter(position), size),
-    });
+    return isVisible && !isFrozen ? camera.connectMap({ setCamera, padding }) : undefined;
   }, [camera, isVisible, isFrozen, position, size]);
 
   return (

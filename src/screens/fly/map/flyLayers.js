@@ -4,6 +4,9 @@ import AirspaceLayer from '../../../components/map/AirspaceLayer';
 import BookmarkLayer from '../../../components/map/BookmarkLayer';
 import LiveTrackLayer from '../../../components/map/LiveTrackLayer';
 import PositionLayer from '../../../components/map/PositionLayer';
+import { CurrentThermalMapLayer, DayThermalLayer } from './ThermalLayers';
+
+const AIR_PAGE_KINDS = ['glide', 'thermal', 'xc', 'race', 'hike'];
 
 function FlyBookmarkLayer({ onOpenSheet }) {
   return <BookmarkLayer onSelect={(bookmarkId) => onOpenSheet({ name: 'bookmark', bookmarkId })} />;
@@ -16,6 +19,8 @@ function FlyBookmarkLayer({ onOpenSheet }) {
 export const FLY_LAYERS = [
   { name: 'airspace', Layer: AirspaceLayer },
   { name: 'airspaceLabels', Layer: AirspaceLabelLayer },
+  { name: 'thermalMap', Layer: CurrentThermalMapLayer, pageKinds: AIR_PAGE_KINDS },
+  { name: 'dayThermals', Layer: DayThermalLayer, pageKinds: AIR_PAGE_KINDS },
   { name: 'bookmarks', Layer: FlyBookmarkLayer },
   { name: 'route', Layer: ActiveRouteLayer },
   { name: 'track', Layer: LiveTrackLayer },

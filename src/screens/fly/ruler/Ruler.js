@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
@@ -10,12 +10,13 @@ import IconButton from '../../../components/IconButton';
 import { useServices } from '../../../context/ServicesContext';
 import { calculateDistance } from '../../../domain/geo/sphere';
 import { BUTTON_SIZE } from '../../../domain/layout/flyFrame';
-import { getCenter } from '../../../domain/layout/rects';
+import { getBottom, getCenter, getRight } from '../../../domain/layout/rects';
 import { centerRect } from '../../../domain/layout/widgetEditing';
 import { unprojectScreenOffset } from '../../../domain/map/mapScale';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { useFormatter, useTranslator } from '../../../hooks/useSettings';
 import { COLORS, TABULAR_FIGURES } from '../../../styles/tokens';
+import { clampNumber } from '../../../utils/clampNumber';
 import { getRectStyle } from '../rectStyle';
 
 // The map does not follow while the ruler is open, so a forgotten ruler closes itself.
@@ -34,6 +35,20 @@ function measureDistance(ends, mapCenter, cameraState) {
   return calculateDistance(from, to);
 }
 
+/** Moves the ends with the map's center, such as when the phone is turned, and keeps them in `bounds`. */
+function useEndsAnchoring(endsStore, { x: centerX, y: centerY }, bounds) {
+  const previousCenterRef = useRef({ x: centerX, y: centerY });
+  useEffect(() => {
+    const previous = previousCenterRef.current;
+    previousCenterRef.current = { x: centerX, y: centerY };
+    const moveEnd = ({ x, y }) => ({
+      x: clampNumber(x + centerX - previous.x, bounds.x, getRight(bounds)),
+      y: clampNumber(y + centerY - previous.y, bounds.y, getBottom(bounds)),
+    });
+    endsStore.setState(({ ends }) => ({ ends: ends && ends.map(moveEnd) }));
+  }, [endsStore, centerX, centerY, bounds]);
+}
+
 /** The line between the two screen points of endsStore, which also have handles, and its length. */
 export default function Ruler({ camera, layout, endsStore, onClose }) {
   const t = useTranslator();
@@ -41,7 +56,7 @@ export default function Ruler({ camera, layout, endsStore, onClose }) {
   const { clock } = useServices().platform;
   const { size, safeArea } = layout.frame;
   const mapCenter = getCenter(layout.controlRects.position);
-  const storedEnds = useStore(endsStore, (state) => state.ends);
+  const { ends: storedEnds, isTouched } = useStore(endsStore);
   const ends =
     storedEnds ??
     [-1, 1].map((sign) => ({ x: mapCenter.x + sign * DEFAULT_HALF_LENGTH, y: mapCenter.y }));
@@ -49,10 +64,11 @@ export default function Ruler({ camera, layout, endsStore, onClose }) {
 
   const handleTimeout = useEffectEvent(onClose);
   useEffect(
-    () => clock.startTimeout(() => handleTimeout(), IDLE_TIMEOUT_MILLIS),
-    [clock, storedEnds],
+    () => (isTouched ? undefined : clock.startTimeout(() => handleTimeout(), IDLE_TIMEOUT_MILLIS)),
+    [clock, isTouched],
   );
-  useEffect(() => () => endsStore.setState({ ends: null }), [endsStore]);
+  useEffect(() => () => endsStore.setState({ ends: null, isTouched: false }), [endsStore]);
+  useEndsAnchoring(endsStore, mapCenter, safeArea);
   useBackButton(onClose, useIsFocused());
 
   const [start, end] = ends;
@@ -71,6 +87,7 @@ export default function Ruler({ camera, layout, endsStore, onClose }) {
         <RulerHandle
           key={index}
           point={point}
+          onTouch={(isDown) => endsStore.setState({ isTouched: isDown })}
           onMove={(movedPoint) =>
             endsStore.setState({ ends: index === 0 ? [movedPoint, end] : [start, movedPoint] })
           }
@@ -103,11 +120,13 @@ export default function Ruler({ camera, layout, endsStore, onClose }) {
   );
 }
 
-function RulerHandle({ point, onMove }) {
+function RulerHandle({ point, onTouch, onMove }) {
   // The Fly screen starts at the window's origin, so window coordinates are its own.
   const drag = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
+    .onBegin(() => onTouch(true))
+    .onFinalize(() => onTouch(false))
     .onUpdate(({ absoluteX, absoluteY }) => onMove({ x: absoluteX, y: absoluteY }));
   return (
     <GestureDetector gesture={drag}>

@@ -26,7 +26,7 @@ function hasDrifted(startPoints, points) {
  * fingers are at rest. The UI thread sets it, so a busy JavaScript thread cannot take a pinch for a hold.
  */
 function createRulerGesture(holdPoints, isMeasuring) {
-  const endsStore = createStore(() => ({ ends: null }));
+  const endsStore = createStore(() => ({ ends: null, isTouched: false }));
   const holdEvents = createEmitter();
   let isMultiTouch = false;
   let timerId = null;
@@ -35,11 +35,15 @@ function createRulerGesture(holdPoints, isMeasuring) {
     endsStore.setState({ ends });
   }
 
+  function setTouched(isTouched) {
+    endsStore.setState({ isTouched });
+  }
+
   function startMeasuring() {
     const ends = holdPoints.get();
     if (ends !== null) {
       isMeasuring.set(true);
-      setEnds(ends);
+      endsStore.setState({ ends, isTouched: true });
       holdEvents.emitEvent();
     }
   }
@@ -52,6 +56,9 @@ function createRulerGesture(holdPoints, isMeasuring) {
 
   function endHold() {
     'worklet';
+    if (isMeasuring.get()) {
+      scheduleOnRN(setTouched, false);
+    }
     holdPoints.set(null);
     isMeasuring.set(false);
   }

@@ -1,8 +1,6 @@
-import {
-  calculateControlRects,
-  calculateFlyFrame,
-  centerPositionBesideMeter,
-} from '../../../src/domain/layout/flyFrame';
+import { avoidFloatingMeter, calculateControlRects } from '../../../src/domain/layout/controlRects';
+import { calculateFlyFrame } from '../../../src/domain/layout/flyFrame';
+import { arrangeLayout } from '../../../src/domain/layout/resolveLayout';
 
 // Its meter area spans y = 48 to 728.
 const FRAME = calculateFlyFrame({
@@ -39,12 +37,12 @@ test('does not move the controls for a meter in the middle of the map', () => {
   expect(calculateControlRects(FRAME, [createRow(300)])).toEqual(calculateControlRects(FRAME, []));
 });
 
-test('keeps room for the buttons when meters fill the screen', () => {
+test('keeps room for a banner when meters fill the screen', () => {
   const rows = [48, 156, 264, 372, 480, 588].map((y) => createRow(y));
 
-  const { buttonColumn } = calculateControlRects(FRAME, rows);
+  const { banners } = calculateControlRects(FRAME, rows);
 
-  expect(buttonColumn.height).toBeGreaterThanOrEqual(3 * 52 + 2 * 8);
+  expect(banners.height).toBeGreaterThanOrEqual(68);
 });
 
 describe('the position, on a map that spans x = 12 to 336', () => {
@@ -57,8 +55,22 @@ describe('the position, on a map that spans x = 12 to 336', () => {
     ['ignores a meter that is not level with it', { x: 12, y: 48, width: 150 }, 200],
     ['ignores a meter that leaves no space', { x: 12, y, width: 376 }, 200],
   ])('%s', (_behavior, meterRect, expectedCenterX) => {
-    const { x, width } = centerPositionBesideMeter(controlRects, { ...meterRect, height: 150 });
+    const { x, width } = avoidFloatingMeter(controlRects, { ...meterRect, height: 150 }).position;
 
     expect(x + width / 2).toBe(expectedCenterX);
   });
+});
+
+test('ends the banners above a floating assistant', () => {
+  const assistantRect = { x: 12, y: 200, width: 150, height: 150 };
+
+  const { banners } = avoidFloatingMeter(calculateControlRects(FRAME, []), assistantRect);
+
+  expect(banners.y + banners.height).toBe(200);
+});
+
+test('moves a meter that covers the map credits above them', () => {
+  const { widgets } = arrangeLayout([createRow(604)], FRAME);
+
+  expect(widgets[0].rect.y).toBe(728 - 30 - 100);
 });

@@ -1,0 +1,3 @@
+export function getPageName({ id, name }, t) {
+  return name ?? t(`widgets.pages.names.${id}`);
+}

@@ -1,0 +1,101 @@
+import { test } from './support/fixtures';
+
+const CIRCLING_TIME_S = 130;
+const WARNING_TIME_S = 400;
+const GLIDING_TIME_S = 560;
+
+// In the sample flight.
+const REPLAY_CIRCLING_TIME_S = 1480;
+const REPLAY_GLIDING_TIME_S = 3490;
+
+function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+function choosePage({ page, t }, id) {
+  return page.getByRole('radio', { name: t(`widgets.pages.names.${id}`), exact: true }).tap();
+}
+
+async function chooseMenuAction({ page, t }, labelKey) {
+  await getButton(page, t('fly.menu.title')).tap();
+  await getButton(page.getByRole('dialog'), t(labelKey)).tap();
+}
+
+function updateSettings(app, changes) {
+  return app.evaluateInPreview(
+    ({ services }, values) => services.settings.updateSettings(values),
+    changes,
+  );
+}
+
+async function captureInBothThemes({ app, captureScreen }, name) {
+  await captureScreen(name);
+  await updateSettings(app, { sunlightMeters: true });
+  await captureScreen(`${name}-sunlight`);
+  await updateSettings(app, { sunlightMeters: false });
+}
+
+async function startRecording(app, options) {
+  await app.openApp(options);
+  await app.evaluateInPreview(({ services }) => services.recorder.startRecording());
+}
+
+test('the pages in the air', async ({ app, page, t, captureScreen }) => {
+  await startRecording(app, { sampleData: ['maps', 'routes', 'airspace', 'bookmarks'] });
+  await app.advanceSimulation(CIRCLING_TIME_S);
+  await captureInBothThemes({ app, captureScreen }, 'cockpit-thermal');
+
+  await app.advanceSimulation(WARNING_TIME_S - CIRCLING_TIME_S);
+  await captureScreen('cockpit-thermal-warning');
+  await getButton(page.getByRole('alert'), t('common.ok')).tap();
+  await captureScreen('cockpit-thermal-tall-banner');
+
+  await app.advanceSimulation(GLIDING_TIME_S - WARNING_TIME_S);
+  await captureInBothThemes({ app, captureScreen }, 'cockpit-glide');
+
+  await choosePage({ page, t }, 'thermal');
+  await captureScreen('cockpit-thermal-idle');
+
+  await choosePage({ page, t }, 'xc');
+  await captureInBothThemes({ app, captureScreen }, 'cockpit-xc');
+
+  await getButton(page, t('fly.menu.title')).tap();
+  await captureScreen('cockpit-menu');
+  await getButton(page.getByRole('dialog'), t('thermals.title')).tap();
+  await captureScreen('cockpit-thermal-list');
+});
+
+test('the pages on the ground', async ({ app, page, t, captureScreen }) => {
+  await startRecording(app, { scenario: 'walking', sampleData: ['maps'] });
+  await app.advanceSimulation(5);
+  await captureScreen('cockpit-ground');
+
+  await app.advanceSimulation(900);
+  await captureInBothThemes({ app, captureScreen }, 'cockpit-hike');
+
+  await getButton(page, t('fly.menu.title')).tap();
+  await captureScreen('cockpit-ground-menu');
+  await getButton(page, t('common.close')).tap();
+
+  await chooseMenuAction({ page, t }, 'fly.menu.editLayout');
+  await captureScreen('cockpit-editor');
+  await getButton(page, t('widgets.pages.title')).tap();
+  await captureScreen('cockpit-page-list');
+});
+
+test('the pages on the sample flight', async ({ app, page, t, captureScreen }) => {
+  test.skip(!process.env.SAMPLE_DATA_DIRECTORY, 'Needs the real map and flight');
+  await startRecording(app, {
+    scenario: 'replay',
+    sampleData: true,
+    settings: { thermalMap: true },
+  });
+  await app.advanceSimulation(REPLAY_CIRCLING_TIME_S);
+  await captureInBothThemes({ app, captureScreen }, 'cockpit-sample-thermal');
+
+  await app.advanceSimulation(REPLAY_GLIDING_TIME_S - REPLAY_CIRCLING_TIME_S);
+  await captureInBothThemes({ app, captureScreen }, 'cockpit-sample-glide');
+
+  await choosePage({ page, t }, 'xc');
+  await captureInBothThemes({ app, captureScreen }, 'cockpit-sample-xc');
+});
