@@ -10,10 +10,16 @@ export function isQnhCurrent({ qnhSetAt, now, recordingStartedAt = null }) {
   return qnhSetAt !== null && (recordingStartedAt ?? now) - qnhSetAt <= QNH_VALIDITY_MILLIS;
 }
 
-/** The altimeter is barometric only with a current QNH: 1013.25 reads 134 m low on a 1030 hPa day. */
-export function selectAltitude({ baroAltM, gpsAltM, hasCurrentQnh }) {
+/**
+ * The altimeter uses baroAltM only with a current QNH: 1013.25 reads 134 m low on a 1030 hPa day.
+ * isCarried says that the barometer has continued gpsAltM through a GPS fault.
+ */
+export function selectAltitude({ baroAltM, gpsAltM, hasCurrentQnh, isCarried }) {
   if (baroAltM !== null && hasCurrentQnh) {
     return { altitudeM: baroAltM, altitudeSource: 'baro' };
   }
-  return { altitudeM: gpsAltM, altitudeSource: gpsAltM === null ? null : 'gps' };
+  if (gpsAltM === null) {
+    return { altitudeM: null, altitudeSource: null };
+  }
+  return { altitudeM: gpsAltM, altitudeSource: isCarried ? 'baro' : 'gps' };
 }

@@ -60,7 +60,12 @@ export function updateFlightState(flightState, sample, instrumentConfig) {
   const fix = channels.gps === null ? null : lastFix;
   const { qnhHpa, hasCurrentQnh } = instrumentConfig;
   const baroAltM = pressureHpa === null ? null : calculateBarometricAltitude(pressureHpa, qnhHpa);
-  const altimeter = selectAltitude({ baroAltM, gpsAltM: fix?.gpsAltM ?? null, hasCurrentQnh });
+  const altimeter = selectAltitude({
+    baroAltM,
+    gpsAltM: fix?.gpsAltM ?? null,
+    hasCurrentQnh,
+    isCarried: altitudeFilter.carriedSince !== null,
+  });
   return {
     now: sample.t,
     fixTimeOffsetMillis,

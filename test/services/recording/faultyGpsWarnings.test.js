@@ -37,6 +37,9 @@ describe('while the GPS altitude is 800 m low, with a steady barometer and no QN
   test('the barometer carries the altitude', async () => {
     const states = await listStatesInside(fault);
 
-    expect(states.at(-1).flightState.altitudeM).toBeCloseTo(2746);
+    expect(states.at(-1).flightState).toMatchObject({
+      altitudeM: expect.closeTo(2746),
+      altitudeSource: 'baro',
+    });
   });
 });
