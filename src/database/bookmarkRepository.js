@@ -140,6 +140,15 @@ export function createBookmarkRepository({ database, dataChanges, platform }) {
       return rows.map(convertBookmarkRow);
     },
 
+    /** Resolves with the bookmarks of all sets, the newest set first, each with its `setName`. */
+    listAllBookmarks: () =>
+      database.selectRows(
+        `SELECT bookmarks.id, bookmarks.name, code, description, lat, lon, altM,
+           bookmarkSets.name AS setName
+         FROM bookmarks JOIN bookmarkSets ON bookmarkSets.id = setId
+         ORDER BY bookmarkSets.rowid DESC, bookmarks.rowid`,
+      ),
+
     /**
      * Resolves with the bookmarks of the visible sets inside a normalized bbox. Above maxCount, the
      * cells of a grid give up one bookmark each in turn, so that only dense areas are thinned.

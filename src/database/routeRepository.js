@@ -121,7 +121,10 @@ export function createRouteRepository({ platform, database, dataChanges }) {
       changeRoutes((connection) => connection.runStatement(CLEAR_ACTIVE_SQL, [])),
 
     /** Reports no change: only guidance reads the progress, and it already has this value. */
-    saveTargetIndex: (routeId, targetIndex) =>
-      updateRow(database, 'routes', routeId, { targetIndex }),
+    saveProgress: (routeId, targetIndex, race = null) =>
+      updateRow(database, 'routes', routeId, {
+        targetIndex,
+        raceJson: race && JSON.stringify(race),
+      }),
   };
 }

@@ -2,6 +2,7 @@ import { createBookmarkRepository } from '../database/bookmarkRepository';
 import { createDatabase } from '../database/createDatabase';
 import { createFlightAnalysisRepository } from '../database/flightAnalysisRepository';
 import { createFlightRepository } from '../database/flightRepository';
+import { createFlightTaskRepository } from '../database/flightTaskRepository';
 import { createImportedFileRepository } from '../database/importedFileRepository';
 import { createLogbookRepository } from '../database/logbookRepository';
 import { createRecordingRepository } from '../database/recordingRepository';
@@ -58,9 +59,11 @@ import { createRegionCatalog } from './maps/createRegionCatalog';
 import { createTileFiles } from './maps/createTileFiles';
 import { createTileStore } from './maps/createTileStore';
 import { createRecorder } from './recording/createRecorder';
+import { createFlightTasks } from './routes/createFlightTasks';
 import { createGoTo } from './routes/createGoTo';
 import { createRouteGuidance } from './routes/createRouteGuidance';
 import { createRouteImport } from './routes/createRouteImport';
+import { createRouteLibrary } from './routes/createRouteLibrary';
 import { createSettings } from './settings/createSettings';
 import { connectTerrainLoader } from './terrain/connectTerrainLoader';
 import { createTerrain } from './terrain/createTerrain';
@@ -80,6 +83,7 @@ export function createServices(platform) {
   const bookmarkRepository = createBookmarkRepository({ platform, database, dataChanges });
   const flightAnalysisRepository = createFlightAnalysisRepository({ database, dataChanges });
   const flightRepository = createFlightRepository({ database, dataChanges });
+  const flightTaskRepository = createFlightTaskRepository({ database, dataChanges });
   const importedFileRepository = createImportedFileRepository({ database });
   const logbookRepository = createLogbookRepository({ database, dataChanges });
   const trackSealer = createTrackSealer({ platform });
@@ -205,6 +209,16 @@ export function createServices(platform) {
   const widgetLayouts = createWidgetLayouts({ platform, messages });
 
   // Routes
+  const routeLibrary = createRouteLibrary({ routeRepository });
+  const flightTasks = createFlightTasks({
+    platform,
+    messages,
+    settings,
+    live,
+    recorder,
+    routeRepository,
+    flightTaskRepository,
+  });
   const routeImport = createRouteImport({ platform, settings, routeRepository });
 
   // Bookmarks
@@ -348,6 +362,7 @@ export function createServices(platform) {
     flightImport,
     flightPhase,
     flightRepository,
+    flightTasks,
     flyDisplay,
     gliders,
     goTo,
@@ -367,6 +382,7 @@ export function createServices(platform) {
     routeConversion,
     routeGuidance,
     routeImport,
+    routeLibrary,
     routeRepository,
     sensorInput,
     settings,

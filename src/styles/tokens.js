@@ -19,6 +19,7 @@ export const COLORS = {
   white: '#FFFFFF',
   black: '#000000',
   routeLine: '#D6249F',
+  startLine: '#E8590C',
   routeArrow: '#F266CB',
   terrain: '#3B3A4D',
   mapBackground: '#E4E6DC',

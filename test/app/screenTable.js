@@ -18,6 +18,7 @@ export const SCREENS = [
   describeTab('Maps', 'Karwendel'),
   describeTab('More', 'Settings'),
   describeScreen('RouteEditor', 'Lamsenjoch', () => ({ routeId: selectId('routes') })),
+  describeScreen('TaskScan', 'Paste text'),
   describeScreen('FlightDetail', 'Seegrube', getFlightParams),
   describeScreen('Player', '64×', getFlightParams),
   describeScreen('RegionSelection', /Download/),

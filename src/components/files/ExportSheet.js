@@ -19,6 +19,7 @@ const FORMAT_ICONS = {
   gpx: 'navigate-outline',
   kml: 'earth-outline',
   igc: 'document-text-outline',
+  xctsk: 'flag-outline',
   zip: 'images-outline',
   mbtiles: 'map-outline',
 };

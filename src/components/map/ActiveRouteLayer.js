@@ -5,6 +5,8 @@ import { useReadings } from '../../hooks/useReadings';
 import { useRouteGuidance } from '../../hooks/useRoutes';
 import Icon from '../Icon';
 import PointBadge from '../routes/PointBadge';
+import ActiveTaskLayer from './ActiveTaskLayer';
+import CylinderLayer from './CylinderLayer';
 import RouteLineLayer from './RouteLineLayer';
 
 const NO_POINTS = [];
@@ -14,7 +16,10 @@ const PASSED_OPACITY = 0.35;
 
 /** The active route, faded where it has been flown. A fix sends only the active leg to the map. */
 export default memo(function ActiveRouteLayer() {
-  const points = useRouteGuidance(({ activeRoute }) => activeRoute?.points ?? NO_POINTS);
+  const { plainRoute } = useRouteGuidance(({ activeRoute, race }) => ({
+    plainRoute: race ? null : activeRoute,
+  }));
+  const points = plainRoute?.points ?? NO_POINTS;
   const targetIndex = useRouteGuidance((state) => state.targetIndex);
   const [passedPoints, remainingPoints] = useMemo(
     () => [points.slice(0, targetIndex), points.slice(Math.max(0, targetIndex - 1))],
@@ -29,13 +34,17 @@ export default memo(function ActiveRouteLayer() {
         opacity={PASSED_OPACITY}
       />
       <RouteLineLayer id="route-remaining" points={remainingPoints} width={ROUTE_WIDTH} />
-      <ActiveLeg previousPoint={passedPoints.at(-1)} />
+      {plainRoute && (
+        <CylinderLayer id="route-cylinders" route={plainRoute} nextIndex={targetIndex} />
+      )}
+      <ActiveTaskLayer />
+      <ActiveLeg previousPoint={passedPoints.at(-1)} isPlainRoute={plainRoute !== null} />
     </>
   );
 });
 
 /** The line to the target: from the pilot, or before the first fix from the previous route point. */
-function ActiveLeg({ previousPoint }) {
+function ActiveLeg({ previousPoint, isPlainRoute }) {
   const { MarkerView } = useMapComponents();
   const target = useReadings((readings) => readings.navigation.target);
   const position = useReadings(({ flightState }) => target && flightState.lastFix);
@@ -48,15 +57,17 @@ function ActiveLeg({ previousPoint }) {
   return (
     <>
       <RouteLineLayer id="route-active-leg" points={legPoints} width={ACTIVE_LEG_WIDTH} />
-      <MarkerView
-        coordinate={buildLineCoordinates(legPoints).at(-1)}
-        allowOverlap
-        pointerEvents="none"
-      >
-        <PointBadge variant="map">
-          {isGoTo ? <Icon name="flag" size={14} tone="white" /> : target.pointNumber}
-        </PointBadge>
-      </MarkerView>
+      {(isGoTo || isPlainRoute) && (
+        <MarkerView
+          coordinate={buildLineCoordinates(legPoints).at(-1)}
+          allowOverlap
+          pointerEvents="none"
+        >
+          <PointBadge variant="map">
+            {isGoTo ? <Icon name="flag" size={14} tone="white" /> : target.pointNumber}
+          </PointBadge>
+        </MarkerView>
+      )}
     </>
   );
 }

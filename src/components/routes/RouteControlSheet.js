@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
+import { getFirstIndex } from '../../domain/task/attempts';
 import { useRouteGuidance } from '../../hooks/useRoutes';
 import { useTranslator } from '../../hooks/useSettings';
 import AppText from '../AppText';
@@ -104,7 +105,9 @@ function RouteButtons({ onClear }) {
   const t = useTranslator();
   const { routeGuidance } = useServices();
   const isFinished = useRouteGuidance((state) => state.isFinished);
-  const isAtStart = useRouteGuidance(({ targetIndex }) => targetIndex === 0);
+  const isAtStart = useRouteGuidance(
+    ({ targetIndex, race }) => targetIndex === (race ? getFirstIndex(race.course) : 0),
+  );
   return (
     <View className="gap-2">
       <ButtonRow>

@@ -51,6 +51,7 @@ function RoutePointRow({ target }) {
   const t = useTranslator();
   const { formatDistance } = useFormatter();
   const points = useRouteGuidance(({ activeRoute }) => activeRoute?.points);
+  const taskDistanceM = useRouteGuidance(({ task }) => task?.distancesM.at(-1));
   const { pointNumber, distanceM } = target;
   const laterLegsM = useMemo(
     () => calculatePathLength(points.slice(pointNumber - 1)),
@@ -60,11 +61,13 @@ function RoutePointRow({ target }) {
   const remainder =
     distanceM === null
       ? t('routes.guidance.noFix')
-      : t('routes.guidance.toFinish', { distance: formatDistance(distanceM + laterLegsM).text });
+      : t('routes.guidance.toFinish', {
+          distance: formatDistance(taskDistanceM ?? distanceM + laterLegsM).text,
+        });
   return (
     <ListRow
       leading={<PointBadge variant="map">{pointNumber}</PointBadge>}
-      title={getPointName(target, pointNumber, t)}
+      title={getPointName(points[pointNumber - 1], pointNumber, t)}
       subtitle={`${progress} · ${remainder}`}
     />
   );

@@ -3,8 +3,8 @@ import { calculateBearing, calculateDestination, calculateDistance } from '../ge
 
 // Each function returns a new array that shares the unchanged points, which keeps undo cheap.
 
-export function createRoutePoint({ name = '', lat, lon }) {
-  return { name, lat, lon, altM: null };
+export function createRoutePoint({ name = '', description = '', lat, lon, altM = null }) {
+  return { name, description, lat, lon, altM, radiusM: null, role: null };
 }
 
 export function insertPoint(points, index, point) {
@@ -23,11 +23,13 @@ export function deletePoint(points, index) {
   return [...points.slice(0, index), ...points.slice(index + 1)];
 }
 
-/** Applies `changes` to one point. A moved point loses its altM, which belonged to the old position. */
+/** Applies `changes` to one point. A moved point loses its altM, and a renamed one its description. */
 export function updatePoint(points, index, changes) {
   const point = { ...points[index], ...changes };
   const altM = isSamePosition(point, points[index]) ? point.altM : null;
-  return insertPoint(deletePoint(points, index), index, { ...point, altM });
+  const isRenamed = Boolean(point.description) && point.name !== points[index].name;
+  const description = isRenamed ? '' : point.description;
+  return insertPoint(deletePoint(points, index), index, { ...point, altM, description });
 }
 
 export function reorderPoint(points, fromIndex, toIndex) {

@@ -1,18 +1,43 @@
 import { least } from 'd3-array';
 import { clampNumber } from '../../utils/clampNumber';
 import { isSamePosition } from '../geo/isSamePosition';
+import { calculateDistance } from '../geo/sphere';
+import { getNextIndex } from '../task/attempts';
+import { advanceRace, createRace, editRace, restartRace, selectRacePoint } from '../task/race';
 import { advanceTargetIndex, isAtPoint } from './pointAdvance';
 
+// A point that was tapped on the map, or that the pilot meant to fly over, is at most this far off.
+const NEAR_POINT_M = 1000;
+// More than the diameter of a thermal circle.
+const MIN_DEPARTURE_M = 200;
+
 /**
- * `targetIndex` is `points.length` when the route is finished. isWaitingForExit keeps the next fix
- * from undoing Previous while the pilot is still at that point.
+ * `targetIndex` is `points.length` when the route is finished. A task has a `race`, which decides it.
+ * The other fields belong to a plain route: isWaitingForExit keeps the next fix from undoing Previous
+ * while the pilot is still at that point, closestM is the least distance to the target so far, and
+ * hasPassed says that the pilot has come near it and left.
  */
 export const NO_PROGRESS = {
   activeRoute: null,
   targetIndex: 0,
+  race: null,
   previousFix: null,
   isWaitingForExit: false,
+  closestM: Infinity,
+  hasPassed: false,
+  isPassDismissed: false,
 };
+
+function applyRace({ activeRoute }, race) {
+  return { ...NO_PROGRESS, activeRoute, race, targetIndex: getNextIndex(race.attempts) };
+}
+
+function applyTargetIndex(progress, index) {
+  const targetIndex = clampNumber(index, 0, progress.activeRoute.points.length);
+  return targetIndex === progress.targetIndex
+    ? progress
+    : { ...progress, targetIndex, closestM: Infinity, hasPassed: false, isPassDismissed: false };
+}
 
 /** Returns the index in `points` of the position of oldPoints[oldIndex], nearest to oldIndex, or null. */
 function findSamePoint(points, oldPoints, oldIndex) {
@@ -34,46 +59,97 @@ function findIndexAfterEdit({ activeRoute, targetIndex }, points) {
     : passedIndex + 1;
 }
 
+function applyEdit(progress, activeRoute) {
+  const { points, task } = activeRoute;
+  const targetIndex = Math.min(findIndexAfterEdit(progress, points), points.length);
+  if (!task) {
+    return applyTargetIndex({ ...progress, activeRoute, race: null }, targetIndex);
+  }
+  const race = progress.race ?? createRace(activeRoute, null);
+  return applyRace({ activeRoute }, editRace(race, activeRoute, targetIndex));
+}
+
+function serializeRoute({ name, points, task }) {
+  return JSON.stringify([name, points, task]);
+}
+
 /** Takes the route as it was read from the database, or null. An edit keeps the progress. */
 export function loadRoute(progress, activeRoute) {
   if (activeRoute === null) {
     return NO_PROGRESS;
   }
-  const isSameRoute = activeRoute.id === progress.activeRoute?.id;
-  const targetIndex = isSameRoute
-    ? findIndexAfterEdit(progress, activeRoute.points)
-    : activeRoute.targetIndex;
-  return {
-    ...(isSameRoute ? progress : NO_PROGRESS),
-    activeRoute,
-    targetIndex: Math.min(targetIndex, activeRoute.points.length),
-  };
+  if (activeRoute.id === progress.activeRoute?.id) {
+    const isUnchanged = serializeRoute(activeRoute) === serializeRoute(progress.activeRoute);
+    return isUnchanged ? progress : applyEdit(progress, activeRoute);
+  }
+  return activeRoute.task
+    ? applyRace({ activeRoute }, createRace(activeRoute, activeRoute.race))
+    : applyTargetIndex({ ...NO_PROGRESS, activeRoute }, activeRoute.targetIndex);
 }
 
-export function restartRoute({ activeRoute }) {
-  return { ...NO_PROGRESS, activeRoute };
+export function restartRoute({ activeRoute, race }) {
+  return race ? applyRace({ activeRoute }, restartRace(race)) : { ...NO_PROGRESS, activeRoute };
 }
 
 export function selectPoint(progress, index) {
+  const { activeRoute, race, targetIndex } = progress;
+  if (activeRoute === null) {
+    return progress;
+  }
+  return race
+    ? applyRace(progress, selectRacePoint(race, Math.min(index, activeRoute.points.length)))
+    : { ...applyTargetIndex(progress, index), isWaitingForExit: index < targetIndex };
+}
+
+/** Withdraws the offer to skip a passed point, until the pilot passes it again. */
+export function keepPassedPoint(progress) {
+  return { ...progress, closestM: Infinity, hasPassed: false, isPassDismissed: true };
+}
+
+/** A first point near the takeoff counts as reached. */
+export function applyTakeoff(progress, takeoff) {
+  const { activeRoute, targetIndex, race } = progress;
+  const isAtFirstPoint =
+    activeRoute !== null &&
+    race === null &&
+    targetIndex === 0 &&
+    calculateDistance(takeoff, activeRoute.points[0]) <= NEAR_POINT_M;
+  return isAtFirstPoint ? applyTargetIndex(progress, 1) : progress;
+}
+
+/** The last point is never passed, because a pilot circles down around it. */
+function trackApproach(progress, fix) {
+  const { activeRoute, targetIndex } = progress;
+  if (targetIndex >= activeRoute.points.length - 1) {
+    return progress;
+  }
+  const distanceM = calculateDistance(fix, activeRoute.points[targetIndex]);
+  if (progress.isPassDismissed) {
+    return { ...progress, isPassDismissed: distanceM <= NEAR_POINT_M };
+  }
+  const closestM = Math.min(progress.closestM, distanceM);
+  const hasLeft = closestM <= NEAR_POINT_M && distanceM >= closestM + MIN_DEPARTURE_M;
   return {
     ...progress,
-    targetIndex: clampNumber(index, 0, progress.activeRoute?.points.length ?? 0),
-    isWaitingForExit: index < progress.targetIndex,
+    closestM,
+    hasPassed: hasLeft || (progress.hasPassed && distanceM > closestM),
   };
 }
 
-export function advanceProgress(progress, fix) {
-  const { activeRoute, targetIndex, previousFix, isWaitingForExit } = progress;
+/** isUnderway says that the pilot is flying or recording, without which a task does not advance. */
+export function advanceProgress(progress, fix, isUnderway) {
+  const { activeRoute, targetIndex, race, previousFix, isWaitingForExit } = progress;
   const targetPoint = activeRoute?.points[targetIndex];
   if (targetPoint === undefined) {
     return progress;
   }
+  if (race !== null) {
+    return applyRace(progress, advanceRace(race, fix, isUnderway));
+  }
   if (isWaitingForExit) {
     return { ...progress, previousFix: fix, isWaitingForExit: isAtPoint(fix, targetPoint) };
   }
-  return {
-    ...progress,
-    previousFix: fix,
-    targetIndex: advanceTargetIndex(activeRoute.points, targetIndex, previousFix, fix),
-  };
+  const nextIndex = advanceTargetIndex(activeRoute.points, targetIndex, previousFix, fix);
+  const nextProgress = applyTargetIndex({ ...progress, previousFix: fix }, nextIndex);
+  return isUnderway ? trackApproach(nextProgress, fix) : nextProgress;
 }

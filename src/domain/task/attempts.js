@@ -6,8 +6,13 @@ import { findDeadline, findStartTime } from './schedule';
 // attempt, because only the rest of the flight shows whether it was a restart. The list has the
 // leading attempt first, and last the one that waits at the start.
 
-export function createAttempts({ startIndex }) {
-  return [{ startTime: null, crossingTimes: startIndex === 0 ? [] : [null] }];
+/** Returns the index of the first point to cross, which is not the takeoff. */
+export function getFirstIndex({ startIndex }) {
+  return startIndex === 0 ? 0 : 1;
+}
+
+export function createAttempts(course) {
+  return [{ startTime: null, crossingTimes: Array(getFirstIndex(course)).fill(null) }];
 }
 
 /** Returns the index of the point that the leading attempt needs; the point count in goal. */
@@ -83,7 +88,7 @@ export function measureClearance(course, attempts, vector) {
 /** Makes pointIndex the next point of the leading attempt, as the pilot's Next and Previous do. */
 export function selectAttemptPoint(course, attempts, pointIndex) {
   const { startTime, crossingTimes } = attempts[0];
-  const length = Math.max(pointIndex, getNextIndex(createAttempts(course)));
+  const length = Math.max(pointIndex, getFirstIndex(course));
   return mergeAttempts(course, [
     {
       startTime: length > course.startIndex ? startTime : null,

@@ -5,6 +5,7 @@ import { MILLIS_PER_DAY, MILLIS_PER_HOUR, MILLIS_PER_SECOND } from '../../config
 
 // Of a race that lacks a gate or a deadline.
 const ASSUMED_DURATION_MILLIS = 6 * MILLIS_PER_HOUR;
+const MAX_DURATION_MILLIS = 18 * MILLIS_PER_HOUR;
 
 /** Returns the time that is a whole number of days from `time` and nearest to referenceTime. */
 function shiftToNearestDay(time, referenceTime) {
@@ -27,6 +28,15 @@ export function createSchedule({ startType, gateTimesS, deadlineS }) {
     deadline,
     middleTime: (openTime + (deadline ?? openTime + ASSUMED_DURATION_MILLIS)) / 2,
   };
+}
+
+/** A deadline before a gate belongs to the next day, which is a typing error if it is that late. */
+export function hasDeadlineAfterGates(task) {
+  const { gateTimes, deadline } = createSchedule(task);
+  if (gateTimes.length === 0 || deadline === null) {
+    return true;
+  }
+  return deadline > gateTimes.at(-1) && deadline - gateTimes[0] <= MAX_DURATION_MILLIS;
 }
 
 function findMidnight({ middleTime }, time) {

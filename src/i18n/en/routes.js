@@ -62,6 +62,7 @@ export default {
     title: 'Export route',
     gpx: 'For flight instruments and other apps',
     kml: 'For Google Earth',
+    xctsk: 'For XCTrack and other competition instruments',
   },
   import: {
     summary: {

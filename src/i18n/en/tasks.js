@@ -19,7 +19,7 @@ export default {
     makeRoute: 'Make it a plain route',
     radius: 'Radius',
     allRadii: 'Radius of all points',
-    otherRadius: 'Other',
+    otherRadius: 'Other…',
     radiusField: 'Radius in meters',
     radiusError: 'Enter meters from 10 to 500,000, such as 2500 or 2.5 km.',
     lineHint: 'Of a goal line, this is half its length.',
@@ -64,7 +64,6 @@ export default {
     add: 'Add task',
     deniedTitle: 'No access to the camera',
     deniedMessage: 'Allow the camera in Settings to scan a task. You can also paste or type it.',
-    openSettings: 'Open Settings',
     failedTitle: 'The camera did not start',
     failedMessage: 'Another app may be using it. You can also paste or type the task.',
   },
@@ -73,7 +72,6 @@ export default {
     hint: 'Scan it with Ridgewing or XCTrack.',
     tooLong: 'This route has too many points for a QR code. Export it as a file instead.',
   },
-  export: { xctsk: 'For XCTrack and other competition instruments' },
   import: {
     summary: {
       one: 'Task “%{name}”: %{count} point, %{distance} optimized',
@@ -149,6 +147,8 @@ export default {
     checkHint: 'Start, cylinders and distance',
     checkAnother: 'Check another task',
     remove: 'Remove',
+    removeTitle: 'Remove the task from this flight?',
+    removeMessage: 'The flight and the tasks under Routes stay as they are.',
     chooseTitle: 'Choose a task',
     noTasks: 'You have no tasks yet. Scan or import one under Routes.',
     unofficial: 'Unofficial',

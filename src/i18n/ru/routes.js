@@ -77,6 +77,7 @@ export default {
     title: 'Экспорт маршрута',
     gpx: 'Для приборов и других приложений',
     kml: 'Для Google Earth',
+    xctsk: 'Для XCTrack и других спортивных приборов',
   },
   import: {
     summary: {

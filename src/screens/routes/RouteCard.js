@@ -28,7 +28,12 @@ export default function RouteCard({ route, onOpen, onOpenMenu }) {
             <AppText variant="secondary">
               {pointCount} · {formatDistance(route.distanceM).text}
             </AppText>
-            {route.isActive && <Tag label={t('routes.active')} tone="success" />}
+            {(route.isActive || route.task) && (
+              <View className="flex-row gap-1.5">
+                {route.isActive && <Tag label={t('routes.active')} tone="success" />}
+                {route.task && <Tag label={t('tasks.task')} />}
+              </View>
+            )}
           </View>
         </AppPressable>
         <View className="absolute right-1">

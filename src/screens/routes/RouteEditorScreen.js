@@ -1,4 +1,5 @@
 import MapScreenLoader from '../../components/map/MapScreenLoader';
+import { DEFAULT_TASK } from '../../domain/task/taskModel';
 import { useRouteList, useStoredRoute } from '../../hooks/useRoutes';
 import { useTranslator } from '../../hooks/useSettings';
 import { findUniqueName } from '../../utils/findUniqueName';
@@ -10,17 +11,17 @@ export default function RouteEditorScreen({ route: { params } }) {
   return params?.routeId ? (
     <StoredRouteEditor routeId={params.routeId} {...titles} />
   ) : (
-    <NewRouteEditor {...titles} />
+    <NewRouteEditor isTask={Boolean(params?.isTask)} {...titles} />
   );
 }
 
-function NewRouteEditor(titles) {
+function NewRouteEditor({ isTask, ...titles }) {
   const t = useTranslator();
 
   function renderEditor(routes) {
     const isNameTaken = (candidate) => routes.some((route) => route.name === candidate);
-    const name = findUniqueName(t('routes.list.newRoute'), isNameTaken);
-    return <RouteEditor initialRoute={{ name, points: [] }} />;
+    const name = findUniqueName(t(isTask ? 'tasks.newTask' : 'routes.list.newRoute'), isNameTaken);
+    return <RouteEditor initialRoute={{ name, points: [], task: isTask ? DEFAULT_TASK : null }} />;
   }
 
   return (

@@ -14,7 +14,7 @@ import { useRouteActivation } from './useRouteActivation';
 export default function RouteList({ routes }) {
   const t = useTranslator();
   const navigation = useNavigation();
-  const { messages, routeRepository } = useServices();
+  const { messages, routeLibrary, routeRepository } = useServices();
   const { activateRoute, clearRoute } = useRouteActivation();
   // `{ name, route }`: the open sheet or dialog, and the route that it acts on.
   const [overlay, setOverlay] = useState(null);
@@ -28,7 +28,7 @@ export default function RouteList({ routes }) {
   }
 
   async function deleteRoute(route) {
-    await routeRepository.deleteRoute(route.id);
+    await routeLibrary.deleteRoute(route.id);
     messages.showMessage('routes.deleted');
   }
 
@@ -77,6 +77,7 @@ export default function RouteList({ routes }) {
       {overlay?.name === 'export' && (
         <RouteExportSheet
           name={overlay.route.name}
+          isTask={overlay.route.task !== null}
           loadRoute={() => routeRepository.getRoute(overlay.route.id)}
           onClose={closeOverlay}
         />

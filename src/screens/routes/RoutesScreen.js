@@ -30,6 +30,12 @@ export default function RoutesScreen({ navigation }) {
   return (
     <>
       <Header title={t('app.tabs.Routes')}>
+        <IconButton
+          icon="qr-code-outline"
+          variant="header"
+          label={t('tasks.scan.title')}
+          onPress={() => navigation.navigate('TaskScan')}
+        />
         <ImportButton kind="route" />
         <IconButton
           icon="add"

@@ -1,4 +1,5 @@
 import RouteEditorScreen from './RouteEditorScreen';
+import TaskScanScreen from './scan/TaskScanScreen';
 
 export const ROUTE_SCREENS = [
   {
@@ -8,4 +9,5 @@ export const ROUTE_SCREENS = [
     // An imported route opens above an editor with unsaved changes instead of replacing its route.
     getId: ({ params }) => params?.routeId,
   },
+  { name: 'TaskScan', component: TaskScanScreen },
 ];

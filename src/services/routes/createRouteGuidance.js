@@ -41,8 +41,8 @@ export function createRouteGuidance({
 
   live.addEventListener('arrival', () => platform.haptics.playFeedback('success'));
   live.addEventListener('targetChange', loadTargetElevation);
-  live.addEventListener('progress', ({ routeId, targetIndex }) =>
-    routeRepository.saveTargetIndex(routeId, targetIndex).catch(messages.showError),
+  live.addEventListener('progress', ({ routeId, targetIndex, checkpoint }) =>
+    routeRepository.saveProgress(routeId, targetIndex, checkpoint).catch(messages.showError),
   );
 
   recorder.store.subscribe(({ flight, interruptedFlight }, previous) => {
@@ -76,6 +76,7 @@ export function createRouteGuidance({
     },
     clearRoute: routeRepository.clearActiveRoute,
     restartRoute,
+    keepPassedPoint: () => live.addSample({ type: 'passDismissal' }),
     selectNextPoint: () => live.addSample({ type: 'pointSelection', offset: 1 }),
     selectPreviousPoint: () => live.addSample({ type: 'pointSelection', offset: -1 }),
   };

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { createStore, useStore } from 'zustand';
+import CylinderLayer from '../../../components/map/CylinderLayer';
 import RouteLineLayer from '../../../components/map/RouteLineLayer';
 import { calculateAngleDifference } from '../../../domain/geo/angles';
 import { selectMarkerIndexes } from '../../../domain/route/markerSelection';
@@ -20,7 +21,7 @@ export default function EditableRouteLayer({
   onOpenPoint,
   onTouchChange,
 }) {
-  const { route, selectedIndex } = draft;
+  const { route, course, selectedIndex } = draft;
   const [dragStore] = useState(() => createStore(() => ({ drag: null })));
   const markerIndexes = useMemo(
     () => (viewport ? selectMarkerIndexes(route.points, selectedIndex, viewport) : []),
@@ -55,8 +56,12 @@ export default function EditableRouteLayer({
 
   return (
     <>
-      <DraftLines points={route.points} dragStore={dragStore} />
-      {markerIndexes.map(renderMarker)}
+      <CylinderLayer id="draft-cylinders" route={route} course={course} />
+      <DraftLines points={course?.contacts ?? route.points} dragStore={dragStore} />
+      {/* Markers would hide the cylinders of a task. */}
+      {markerIndexes
+        .filter((index) => course === null || index === selectedIndex)
+        .map(renderMarker)}
     </>
   );
 }

@@ -5,23 +5,29 @@ import AppPressable from '../../../components/AppPressable';
 import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
 import Tag from '../../../components/Tag';
-import { MIN_ROUTE_POINT_COUNT } from '../../../config/limits';
+import { MAX_TASK_POINT_COUNT, MIN_ROUTE_POINT_COUNT } from '../../../config/limits';
 import { calculatePathLength } from '../../../domain/geo/sphere';
 import { isFaiTriangleRoute } from '../../../domain/scoring/routeShape';
 import { useFormatter, useTranslator } from '../../../hooks/useSettings';
+import TaskTags from './TaskTags';
 import { useIsNarrowPanel } from './useIsNarrowPanel';
 
 const MAX_LARGE_NAME_LENGTH = 16;
 
-export default function EditorHeader({ route, isComplete, onRename, onExport, onOpenMenu }) {
+export default function EditorHeader({ draft, onOpenOverlay }) {
   const t = useTranslator();
   const { formatDistance } = useFormatter();
   const isNarrow = useIsNarrowPanel();
-  const { name, points } = route;
+  const { route, course, problem, isComplete } = draft;
+  const { name, points, task } = route;
   const hasLargeName = !isNarrow && name.length <= MAX_LARGE_NAME_LENGTH;
   const distanceM = useMemo(() => calculatePathLength(points), [points]);
   // Scoring and the airspace check take longer than a frame, so they follow after an edit is drawn.
-  const deferredPoints = useDeferredValue(points);
+  const deferredPoints = useDeferredValue(course?.contacts ?? points);
+  const pointCount = t('routes.pointCount', { count: points.length });
+  const routeSummary = isComplete
+    ? `${pointCount} · ${formatDistance(distanceM).text}`
+    : pointCount;
   return (
     <View>
       <View className="-mr-2.5 flex-row items-center">
@@ -29,7 +35,7 @@ export default function EditorHeader({ route, isComplete, onRename, onExport, on
           role="button"
           accessibilityHint={t('routes.editor.rename')}
           className="min-h-11 flex-1 justify-center active:opacity-60"
-          onPress={onRename}
+          onPress={() => onOpenOverlay('rename')}
         >
           <AppText variant={hasLargeName ? 'title' : 'heading'} numberOfLines={1}>
             {name}
@@ -40,27 +46,34 @@ export default function EditorHeader({ route, isComplete, onRename, onExport, on
           tone="accent"
           label={t('common.export')}
           disabled={!isComplete}
-          onPress={onExport}
+          onPress={() => onOpenOverlay('export')}
         />
         <IconButton
           icon="ellipsis-horizontal"
           tone="mutedForeground"
           label={t('common.moreActions')}
-          onPress={onOpenMenu}
+          onPress={() => onOpenOverlay('routeMenu')}
         />
       </View>
       <View className="min-h-6 flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <AppText variant={isNarrow ? 'secondary' : 'body'} tone="mutedForeground">
-          {t('routes.pointCount', { count: points.length })}
-          {isComplete && ` · ${formatDistance(distanceM).text}`}
+          {course
+            ? t('tasks.optimized', { distance: formatDistance(course.distanceM).text })
+            : routeSummary}
         </AppText>
-        <RouteTags points={deferredPoints} />
+        {task && <TaskTags task={task} onPress={() => onOpenOverlay('rules')} />}
+        <RouteTags points={deferredPoints} isTask={Boolean(task)} />
       </View>
+      {problem && (
+        <AppText role="alert" variant="secondary" tone="warning" className="pt-1">
+          {t(`tasks.editor.${problem}`, { limit: MAX_TASK_POINT_COUNT })}
+        </AppText>
+      )}
     </View>
   );
 }
 
-const RouteTags = memo(function RouteTags({ points }) {
+const RouteTags = memo(function RouteTags({ points, isTask }) {
   const t = useTranslator();
   const faiLabel = t(useIsNarrowPanel() ? 'flights.tags.fai' : 'routes.editor.faiTriangle');
   if (points.length < MIN_ROUTE_POINT_COUNT) {
@@ -68,7 +81,7 @@ const RouteTags = memo(function RouteTags({ points }) {
   }
   return (
     <>
-      {isFaiTriangleRoute(points) && <Tag label={faiLabel} />}
+      {!isTask && isFaiTriangleRoute(points) && <Tag label={faiLabel} />}
       <RouteAirspaceTag points={points} />
     </>
   );

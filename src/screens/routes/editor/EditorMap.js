@@ -27,7 +27,13 @@ export default function EditorMap({
   function handlePress({ geometry }) {
     const [lon, lat] = geometry.coordinates;
     const position = { lat, lon: wrapLongitude(lon) };
-    const { pointIndex, legIndex } = hitTestRoute(draft.route.points, position, getZoom());
+    const pointHit = hitTestRoute(draft.route.points, position, getZoom());
+    // The line of a task runs through its contact points.
+    const lineHit = draft.course
+      ? hitTestRoute(draft.course.contacts, position, getZoom())
+      : pointHit;
+    const pointIndex = pointHit.pointIndex ?? lineHit.pointIndex;
+    const { legIndex } = lineHit;
     if (pointIndex !== null) {
       onOpenPoint(pointIndex);
       return;

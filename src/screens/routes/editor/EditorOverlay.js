@@ -1,15 +1,19 @@
-import ActionSheet from '../../../components/overlays/ActionSheet';
+import BottomSheet from '../../../components/overlays/BottomSheet';
 import NameDialog from '../../../components/overlays/NameDialog';
-import { MIN_ROUTE_POINT_COUNT } from '../../../config/limits';
+import TaskCodeOverlay from '../../../components/tasks/TaskCodeOverlay';
 import { isSamePosition } from '../../../domain/geo/isSamePosition';
 import { updatePoint } from '../../../domain/route/pointEdits';
 import { useTranslator } from '../../../hooks/useSettings';
 import RouteExportSheet from '../RouteExportSheet';
+import BookmarkPicker from './BookmarkPicker';
 import PointDialog from './PointDialog';
 import PointMenu from './PointMenu';
+import RadiusControl from './RadiusControl';
+import RouteMenu from './RouteMenu';
+import TaskRulesDialog from './TaskRulesDialog';
 
 /** The editor's open sheet or dialog. onChange receives the name of the next one, or null. */
-export default function EditorOverlay({ name, draft, onChange, onShowPoints }) {
+export default function EditorOverlay({ name, draft, onChange, onShowRoute, onShowPoints }) {
   const t = useTranslator();
   const { route, selectedIndex } = draft;
   const closeOverlay = () => onChange(null);
@@ -26,26 +30,33 @@ export default function EditorOverlay({ name, draft, onChange, onShowPoints }) {
     }
   }
 
-  function listRouteActions() {
-    const actions = [
-      { icon: 'create-outline', title: t('common.rename'), onPress: () => onChange('rename') },
-      route.points.length >= MIN_ROUTE_POINT_COUNT && {
-        icon: 'swap-horizontal-outline',
-        title: t('routes.editor.reverse'),
-        onPress: draft.reverseRoute,
-      },
-      route.points.length > 0 && {
-        icon: 'scan-outline',
-        title: t('routes.editor.showAll'),
-        onPress: () => onShowPoints(route.points),
-      },
-    ];
-    return actions.filter(Boolean);
+  function setAllRadii(radiusM) {
+    closeOverlay();
+    draft.setAllRadii(radiusM);
   }
 
   switch (name) {
     case 'routeMenu':
-      return <ActionSheet title={route.name} actions={listRouteActions()} onClose={closeOverlay} />;
+      return <RouteMenu draft={draft} onChange={onChange} onShowRoute={onShowRoute} />;
+    case 'bookmarks':
+      return <BookmarkPicker draft={draft} onAddPoint={addPoint} onClose={closeOverlay} />;
+    case 'code':
+      return <TaskCodeOverlay route={route} onClose={closeOverlay} />;
+    case 'rules':
+      return (
+        <TaskRulesDialog
+          route={route}
+          isComplete={draft.isComplete}
+          onSave={draft.updateTask}
+          onClose={closeOverlay}
+        />
+      );
+    case 'allRadii':
+      return (
+        <BottomSheet title={t('tasks.editor.allRadii')} onClose={closeOverlay}>
+          <RadiusControl radiusM={null} onChange={setAllRadii} />
+        </BottomSheet>
+      );
     case 'rename':
       return (
         <NameDialog
@@ -56,7 +67,14 @@ export default function EditorOverlay({ name, draft, onChange, onShowPoints }) {
         />
       );
     case 'export':
-      return <RouteExportSheet name={route.name} loadRoute={() => route} onClose={closeOverlay} />;
+      return (
+        <RouteExportSheet
+          name={route.name}
+          isTask={Boolean(route.task)}
+          loadRoute={() => route}
+          onClose={closeOverlay}
+        />
+      );
     case 'addPoint':
       return (
         <PointDialog

@@ -3,6 +3,7 @@ import { FlatList, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import AppPressable from '../../../components/AppPressable';
 import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
 import IconTile from '../../../components/IconTile';
 import { MIN_ROUTE_POINT_COUNT } from '../../../config/limits';
 import { reorderPoint } from '../../../domain/route/pointEdits';
@@ -10,6 +11,7 @@ import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useTranslator } from '../../../hooks/useSettings';
 import { clampNumber } from '../../../utils/clampNumber';
 import PointRow from './PointRow';
+import TaskPointRow from './TaskPointRow';
 import { useRowReorder } from './useRowReorder';
 
 const BASE_ROW_HEIGHT = 54;
@@ -17,12 +19,14 @@ const MAX_ROW_SCALE = 1.3;
 
 // The height does not follow the content, so that adding a point never moves the map.
 const VISIBLE_ROW_COUNT = 4;
+const VISIBLE_TASK_ROW_COUNT = 6;
 
 const CONTENT_STYLE = { flexGrow: 1 };
 
 /** The draft's points in order. A tap opens one, and its handle drags it to another index. */
 export default function PointList({ draft, onOpenPoint }) {
-  const { selectedIndex } = draft;
+  const { course, selectedIndex } = draft;
+  const { task } = draft.route;
   const listRef = useRef(null);
   const [size, handleLayout] = useLayoutSize();
   const { fontScale } = useWindowDimensions();
@@ -48,12 +52,24 @@ export default function PointList({ draft, onOpenPoint }) {
 
   function renderRow(index, isSelected) {
     return (
-      <PointRow
-        point={points[index]}
-        previousPoint={points[index - 1]}
-        pointNumber={index + 1}
-        isSelected={isSelected}
-      />
+      <View className="flex-1 flex-row items-center gap-3 px-5">
+        {task ? (
+          <TaskPointRow
+            route={{ points, task }}
+            course={drag ? null : course}
+            index={index}
+            isSelected={isSelected}
+          />
+        ) : (
+          <PointRow
+            point={points[index]}
+            previousPoint={points[index - 1]}
+            pointNumber={index + 1}
+            isSelected={isSelected}
+          />
+        )}
+        <Icon name="reorder-two-outline" tone="mutedForeground" />
+      </View>
     );
   }
 
@@ -66,7 +82,7 @@ export default function PointList({ draft, onOpenPoint }) {
   return (
     <View
       className="shrink grow overflow-hidden"
-      style={{ height: VISIBLE_ROW_COUNT * rowHeight }}
+      style={{ height: (task ? VISIBLE_TASK_ROW_COUNT : VISIBLE_ROW_COUNT) * rowHeight }}
       onLayout={handleLayout}
     >
       <FlatList
@@ -84,7 +100,7 @@ export default function PointList({ draft, onOpenPoint }) {
         getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
         windowSize={5}
         contentContainerStyle={CONTENT_STYLE}
-        ListEmptyComponent={FirstPointPrompt}
+        ListEmptyComponent={<FirstPointPrompt namespace={task ? 'tasks' : 'routes'} />}
         ListFooterComponent={points.length > 0 && <EditHint pointCount={points.length} />}
         scrollEventThrottle={16}
         onScroll={handleScroll}
@@ -133,16 +149,16 @@ function DraggedRow({ top, height, children }) {
   );
 }
 
-function FirstPointPrompt() {
+function FirstPointPrompt({ namespace }) {
   const t = useTranslator();
   return (
     <View className="grow items-center justify-center gap-1 px-5 py-2">
       <IconTile name="gesture-tap" iconSet="material" />
       <AppText variant="rowTitle" className="pt-1 text-center">
-        {t('routes.editor.firstPointTitle')}
+        {t(`${namespace}.editor.firstPointTitle`)}
       </AppText>
       <AppText variant="secondary" className="text-center">
-        {t('routes.editor.firstPointMessage')}
+        {t(`${namespace}.editor.firstPointMessage`)}
       </AppText>
     </View>
   );

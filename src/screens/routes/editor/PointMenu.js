@@ -1,7 +1,9 @@
 import ActionSheet from '../../../components/overlays/ActionSheet';
 import { getPointName } from '../../../components/routes/getPointName';
+import SectionLabel from '../../../components/SectionLabel';
 import { isSamePosition } from '../../../domain/geo/isSamePosition';
 import { useFormatter, useTranslator } from '../../../hooks/useSettings';
+import PointSettings from './PointSettings';
 
 /** The actions on the draft's selected point. Deleting does not ask, because Undo restores it. */
 export default function PointMenu({ draft, onEdit, onClose }) {
@@ -40,6 +42,9 @@ export default function PointMenu({ draft, onEdit, onClose }) {
       title={getPointName(point, index + 1, t)}
       actions={actions.filter(Boolean)}
       onClose={onClose}
-    />
+    >
+      <SectionLabel>{t('tasks.editor.radius')}</SectionLabel>
+      <PointSettings draft={draft} />
+    </ActionSheet>
   );
 }

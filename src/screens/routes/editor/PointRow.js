@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
-import Icon from '../../../components/Icon';
 import { getPointName } from '../../../components/routes/getPointName';
 import PointBadge from '../../../components/routes/PointBadge';
 import { calculateDistance } from '../../../domain/geo/sphere';
@@ -9,10 +8,10 @@ import { useFormatter, useTranslator } from '../../../hooks/useSettings';
 import { useIsNarrowPanel } from './useIsNarrowPanel';
 import { usePointElevation } from './usePointElevation';
 
-/** A point's number, name, position and elevation, and the length of the leg that ends at it. */
+/** A point's number, name, elevation and position or radius, and the length of the leg that ends at it. */
 export default memo(function PointRow({ point, previousPoint, pointNumber, isSelected }) {
   const t = useTranslator();
-  const { formatAltitude, formatCoordinates, formatDistance } = useFormatter();
+  const { formatAltitude, formatCoordinates, formatDistance, formatRadius } = useFormatter();
   const isNarrow = useIsNarrowPanel();
   const elevationM = usePointElevation(point);
   const legLabel = (
@@ -23,7 +22,7 @@ export default memo(function PointRow({ point, previousPoint, pointNumber, isSel
     </AppText>
   );
   return (
-    <View className="flex-1 flex-row items-center gap-3 px-5">
+    <View className="flex-1 flex-row items-center gap-3">
       <PointBadge variant={isSelected ? 'listSelected' : 'list'}>{pointNumber}</PointBadge>
       <View className="flex-1">
         <View className="flex-row items-baseline gap-1.5">
@@ -36,11 +35,12 @@ export default memo(function PointRow({ point, previousPoint, pointNumber, isSel
           {isNarrow && legLabel}
         </View>
         <AppText variant="secondary" numberOfLines={1}>
-          {formatCoordinates(point)}
+          {point.radiusM
+            ? t('tasks.radius', { radius: formatRadius(point.radiusM).text })
+            : formatCoordinates(point)}
         </AppText>
       </View>
       {!isNarrow && legLabel}
-      <Icon name="reorder-two-outline" tone="mutedForeground" />
     </View>
   );
 });

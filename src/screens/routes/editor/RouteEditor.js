@@ -6,9 +6,9 @@ import IconButton from '../../../components/IconButton';
 import MapBackButton from '../../../components/map/MapBackButton';
 import MapPanelLayout from '../../../components/map/MapPanelLayout';
 import UnsavedChangesGuard from '../../../components/overlays/UnsavedChangesGuard';
-import { MIN_ROUTE_POINT_COUNT } from '../../../config/limits';
 import { calculateBoundingBox } from '../../../domain/geo/lineCoordinates';
 import { padBbox } from '../../../domain/geo/bbox';
+import { listOutlines } from '../../../domain/task/outlines';
 import { useTranslator } from '../../../hooks/useSettings';
 import EditorHeader from './EditorHeader';
 import EditorMap from './EditorMap';
@@ -21,6 +21,9 @@ import { useRouteSaving } from './useRouteSaving';
 // Keeps enough map around the first point to tap the second one.
 const SINGLE_POINT_MARGIN_M = 4000;
 
+// A larger cylinder of a task is seen only where the route touches it.
+const MAX_FITTED_RADIUS_M = 10_000;
+
 const CAMERA_ANIMATION = { animationMode: 'easeTo', animationDuration: 300 };
 
 function getBoundingBox(points) {
@@ -31,15 +34,24 @@ function getBoundingBox(points) {
   return points.length === 1 ? padBbox(bbox, SINGLE_POINT_MARGIN_M) : bbox;
 }
 
-/** Edits a copy of initialRoute, which is `{ name, points }` and has an id if it is stored. */
+function listFittedPositions({ route, course }) {
+  if (course === null) {
+    return route.points;
+  }
+  const outlines = listOutlines(route, course).filter(
+    ({ pointIndex }) => route.points[pointIndex].radiusM <= MAX_FITTED_RADIUS_M,
+  );
+  return [...course.contacts, ...outlines.flatMap(({ positions }) => positions)];
+}
+
+/** Edits a copy of initialRoute, which is `{ name, points, task }` and has an id if it is stored. */
 export default function RouteEditor({ initialRoute }) {
   const draft = useRouteDraft(initialRoute);
   const { hasChanges, ...savingState } = useRouteSaving(initialRoute, draft.route);
   const [overlayName, setOverlayName] = useState(null);
   // The map keeps this box in view until the user moves it.
-  const [bbox, setBbox] = useState(() => getBoundingBox(initialRoute.points));
+  const [bbox, setBbox] = useState(() => getBoundingBox(listFittedPositions(draft)));
   const cameraRef = useRef(null);
-  const isComplete = draft.route.points.length >= MIN_ROUTE_POINT_COUNT;
 
   function openPoint(index) {
     draft.selectPoint(index);
@@ -57,7 +69,7 @@ export default function RouteEditor({ initialRoute }) {
   return (
     <>
       <MapPanelLayout
-        maxHeight="54%"
+        maxHeight={draft.route.task ? '62%' : '54%'}
         isScrollable={false}
         renderMap={(insets) => (
           <EditorMap
@@ -69,17 +81,9 @@ export default function RouteEditor({ initialRoute }) {
             onCameraGesture={() => setBbox(undefined)}
           />
         )}
-        toolbar={<EditorToolbar draft={draft} onAddPoint={() => setOverlayName('addPoint')} />}
-        header={
-          <EditorHeader
-            route={draft.route}
-            isComplete={isComplete}
-            onRename={() => setOverlayName('rename')}
-            onExport={() => setOverlayName('export')}
-            onOpenMenu={() => setOverlayName('routeMenu')}
-          />
-        }
-        footer={<EditorFooter isComplete={isComplete} {...savingState} />}
+        toolbar={<EditorToolbar draft={draft} onOpenOverlay={setOverlayName} />}
+        header={<EditorHeader draft={draft} onOpenOverlay={setOverlayName} />}
+        footer={<EditorFooter isComplete={draft.isComplete} {...savingState} />}
       >
         <PointList draft={draft} onOpenPoint={openPointFromList} />
       </MapPanelLayout>
@@ -87,6 +91,7 @@ export default function RouteEditor({ initialRoute }) {
         name={overlayName}
         draft={draft}
         onChange={setOverlayName}
+        onShowRoute={() => setBbox(getBoundingBox(listFittedPositions(draft)))}
         onShowPoints={(points) => setBbox(getBoundingBox(points))}
       />
       <UnsavedChangesGuard hasChanges={hasChanges} />
@@ -94,7 +99,7 @@ export default function RouteEditor({ initialRoute }) {
   );
 }
 
-function EditorToolbar({ draft, onAddPoint }) {
+function EditorToolbar({ draft, onOpenOverlay }) {
   const t = useTranslator();
   return (
     <>
@@ -109,11 +114,27 @@ function EditorToolbar({ draft, onAddPoint }) {
           onPress={draft.undoEdit}
         />
         <IconButton
-          icon="keypad-outline"
+          icon="bookmark-outline"
           variant="map"
-          label={t('routes.editor.addByCoordinates')}
-          onPress={onAddPoint}
+          label={t('tasks.editor.addBookmarks')}
+          onPress={() => onOpenOverlay('bookmarks')}
         />
+        {draft.route.task ? (
+          <IconButton
+            icon="qr-code-outline"
+            variant="map"
+            label={t('tasks.code.title')}
+            disabled={!draft.isComplete}
+            onPress={() => onOpenOverlay('code')}
+          />
+        ) : (
+          <IconButton
+            icon="keypad-outline"
+            variant="map"
+            label={t('routes.editor.addByCoordinates')}
+            onPress={() => onOpenOverlay('addPoint')}
+          />
+        )}
       </View>
     </>
   );

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
+import { MIN_ROUTE_POINT_COUNT } from '../../../config/limits';
 import {
   createRoutePoint,
   deletePoint,
@@ -7,23 +8,47 @@ import {
   splitLeg,
   updatePoint,
 } from '../../../domain/route/pointEdits';
+import { createCourse } from '../../../domain/task/course';
+import {
+  assignRole,
+  completeTaskPoints,
+  convertToPlainRoute,
+  convertToTask,
+  findTaskProblem,
+} from '../../../domain/task/taskEdits';
 
 const MAX_UNDO_COUNT = 200;
 
-/** The route being edited, its selected point, and the edits, each of which can be undone. */
-export function useRouteDraft({ name, points: initialPoints }) {
-  const [history, setHistory] = useState([{ name, points: initialPoints }]);
+/**
+ * The route being edited, its selected point, and the edits, each of which can be undone. isComplete
+ * says that it can be saved, and a complete task has a `course`.
+ */
+export function useRouteDraft({ name, points: initialPoints, task: initialTask }) {
+  const [history, setHistory] = useState([{ name, points: initialPoints, task: initialTask }]);
   const [selectedIndex, setSelectedIndex] = useState(null);
   const route = history.at(-1);
-  const { points } = route;
+  const { points, task } = route;
+  const problem = findTaskProblem(route);
+  const isComplete = points.length >= MIN_ROUTE_POINT_COUNT && problem === null;
+  const course = useMemo(
+    () => (task && isComplete ? createCourse({ points, task }) : null),
+    [points, task, isComplete],
+  );
 
   function applyEdit(changes, nextSelectedIndex) {
-    setHistory([...history.slice(-MAX_UNDO_COUNT), { ...route, ...changes }]);
+    const nextRoute = { ...route, ...changes };
+    if (nextRoute.task && changes.points) {
+      nextRoute.points = completeTaskPoints(changes.points, points.length);
+    }
+    setHistory([...history.slice(-MAX_UNDO_COUNT), nextRoute]);
     setSelectedIndex(nextSelectedIndex);
   }
 
   return {
     route,
+    course,
+    problem,
+    isComplete,
     selectedIndex,
     selectPoint: setSelectedIndex,
 
@@ -43,6 +68,12 @@ export function useRouteDraft({ name, points: initialPoints }) {
     reorderPoint: (fromIndex, toIndex) =>
       applyEdit({ points: reorderPoint(points, fromIndex, toIndex) }, toIndex),
     reverseRoute: () => applyEdit({ points: [...points].reverse() }, null),
-    repeatPoint: (index) => applyEdit({ points: [...points, points[index]] }, points.length),
+    repeatPoint: (index) =>
+      applyEdit({ points: [...points, { ...points[index], role: null }] }, points.length),
+    setAllRadii: (radiusM) =>
+      applyEdit({ points: points.map((point) => ({ ...point, radiusM })) }, null),
+    assignRole: (index, role) => applyEdit({ points: assignRole(points, index, role) }, index),
+    updateTask: (nextTask) => applyEdit({ task: nextTask }, selectedIndex),
+    toggleTask: () => applyEdit(task ? convertToPlainRoute(route) : convertToTask(route), null),
   };
 }

@@ -5,27 +5,31 @@ import { useServices } from '../../../context/ServicesContext';
 import { useRouteGuidance } from '../../../hooks/useRoutes';
 import { useRouteActivation } from '../useRouteActivation';
 
+// Any other screen below the editor can hold unsaved work, so Save returns to it.
+const CLOSABLE_SCREEN_NAMES = ['Tabs', 'FlightDetail'];
+
+function leaveEditor(navigation) {
+  const lowerScreens = navigation.getState().routes.slice(0, -1);
+  if (lowerScreens.every(({ name }) => CLOSABLE_SCREEN_NAMES.includes(name))) {
+    navigation.popTo('Tabs', { screen: 'Routes' });
+  } else {
+    navigation.goBack();
+  }
+}
+
 /** Stores `route`, the current state of the draft. initialRoute has no id if it is new. */
 export function useRouteSaving(initialRoute, route) {
   const navigation = useNavigation();
-  const { messages, routeRepository } = useServices();
+  const { messages, routeLibrary } = useServices();
   const { activateRoute, clearRoute } = useRouteActivation();
   const [savedRoute, setSavedRoute] = useState(initialRoute);
   const isActive = useRouteGuidance(
     ({ activeRoute }) => activeRoute !== null && activeRoute.id === savedRoute.id,
   );
-  const hasPointChanges = route.points !== savedRoute.points;
-  const hasChanges = hasPointChanges || route.name !== savedRoute.name;
+  const hasChanges = ['name', 'points', 'task'].some((field) => route[field] !== savedRoute[field]);
 
   async function saveRoute() {
-    let { id } = savedRoute;
-    if (id === undefined) {
-      id = await routeRepository.createRoute(route);
-    } else if (hasPointChanges) {
-      await routeRepository.updateRoute(id, route);
-    } else if (hasChanges) {
-      await routeRepository.renameRoute(id, route.name);
-    }
+    const id = await routeLibrary.saveRoute(route, savedRoute);
     setSavedRoute({ ...route, id });
     return id;
   }
@@ -42,7 +46,7 @@ export function useRouteSaving(initialRoute, route) {
   const shouldLeave = saving.isSuccess && !hasChanges;
   useEffect(() => {
     if (shouldLeave) {
-      navigation.popTo('Tabs', { screen: 'Routes' });
+      leaveEditor(navigation);
     }
   }, [navigation, shouldLeave]);
 

@@ -1,0 +1,74 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { buildLineCoordinates } from '../../domain/geo/lineCoordinates';
+import { useMapComponents } from '../../hooks/useMapComponents';
+import { useReadings } from '../../hooks/useReadings';
+import { useFormatter, useTranslator } from '../../hooks/useSettings';
+import AppText from '../AppText';
+import { formatCylinderLabel } from '../tasks/taskText';
+import CylinderLayer from './CylinderLayer';
+import RouteLineLayer from './RouteLineLayer';
+
+const LINE_WIDTH = 2.5;
+const LABEL_ANCHOR = { x: 0.5, y: 1 };
+
+/** The cylinders of the active task, and the optimized line beyond the next contact point. */
+export default function ActiveTaskLayer() {
+  const { activeRoute, course, targetIndex } = useReadings(({ navigation: { progress } }) => ({
+    activeRoute: progress.activeRoute,
+    course: progress.race?.course,
+    targetIndex: progress.targetIndex,
+  }));
+  return (
+    course && (
+      <>
+        <CylinderLayer
+          id="task-cylinders"
+          route={activeRoute}
+          course={course}
+          nextIndex={targetIndex}
+        />
+        <OptimizedLine route={activeRoute} targetIndex={targetIndex} />
+      </>
+    )
+  );
+}
+
+function OptimizedLine({ route, targetIndex }) {
+  const t = useTranslator();
+  const formatter = useFormatter();
+  const { MarkerView } = useMapComponents();
+  const { task, hasDestination } = useReadings(({ navigation }) => ({
+    task: navigation.task,
+    hasDestination: navigation.destination !== null,
+  }));
+  const label = useMemo(
+    () =>
+      targetIndex < route.points.length && formatCylinderLabel(route, targetIndex, t, formatter),
+    [route, targetIndex, t, formatter],
+  );
+  if (task === null) {
+    return null;
+  }
+  return (
+    <>
+      <RouteLineLayer id="task-line" points={task.contacts} width={LINE_WIDTH} />
+      {label && !hasDestination && (
+        <MarkerView
+          coordinate={buildLineCoordinates(task.contacts)[0]}
+          anchor={LABEL_ANCHOR}
+          allowOverlap
+          pointerEvents="none"
+        >
+          <View pointerEvents="none" collapsable={false} className="pb-3">
+            <View className="rounded-full bg-panel px-2.5 py-1">
+              <AppText variant="chip" maxFontSizeMultiplier={1} numberOfLines={1}>
+                {label}
+              </AppText>
+            </View>
+          </View>
+        </MarkerView>
+      )}
+    </>
+  );
+}

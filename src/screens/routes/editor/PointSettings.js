@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import SegmentedControl from '../../../components/SegmentedControl';
+import { getArrivalRadius } from '../../../domain/route/pointAdvance';
+import { getPointKind } from '../../../domain/task/taskModel';
+import { useTranslator } from '../../../hooks/useSettings';
+import RadiusControl from './RadiusControl';
+
+/** The radius of the draft's selected point, and in a task its role. */
+export default function PointSettings({ draft }) {
+  const t = useTranslator();
+  const { route, selectedIndex: index } = draft;
+  const point = route.points[index];
+  const plainKind = getPointKind(
+    route.points.map(() => ({ role: null })),
+    index,
+  );
+  const roleOptions = [
+    { value: null, label: t(`tasks.kinds.${plainKind}`) },
+    { value: 'start', label: t('tasks.kinds.start') },
+    index > 0 && { value: 'ess', label: t('tasks.kinds.ess') },
+  ];
+  return (
+    <View className="gap-2.5">
+      <RadiusControl
+        radiusM={getArrivalRadius(point)}
+        onChange={(radiusM) => draft.updatePoint(index, { radiusM })}
+      />
+      {route.task && (
+        <SegmentedControl
+          label={t('tasks.editor.role')}
+          options={roleOptions.filter(Boolean)}
+          value={point.role}
+          onChange={(role) => draft.assignRole(index, role)}
+        />
+      )}
+    </View>
+  );
+}

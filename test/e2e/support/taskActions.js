@@ -1,0 +1,37 @@
+import { parseWpt } from '../../../src/formats/wpt/parseWpt';
+import { GEO_WPT } from '../../fixtures/sampleTasks';
+import { expect } from './fixtures';
+
+/** Steps of the task screens, for the `{ app, page, t }` fixtures of a test. */
+export function createTaskActions({ app, page, t }) {
+  return {
+    storeWaypoints: () =>
+      app.evaluateInPreview(
+        ({ services }, waypoints) =>
+          services.bookmarkImport.importWaypoints({
+            name: 'Tirol Open',
+            waypoints,
+            reportProgress() {},
+          }),
+        parseWpt(GEO_WPT).waypoints,
+      ),
+
+    async openScanner() {
+      await app.openTab('Routes');
+      await page.getByRole('button', { name: t('tasks.scan.title') }).tap();
+    },
+
+    async scanCode(text) {
+      await expect(page.getByTestId('qr-scanner')).toBeVisible();
+      await app.evaluateInPreview(({ platform }, code) => platform.camera.emitCode(code), text);
+    },
+
+    /** Needs the open bookmark picker. */
+    async addByCode(code) {
+      const field = page.getByLabel(t('tasks.editor.search'));
+      await field.fill(code);
+      await field.press('Enter');
+      await expect(page.getByRole('status').filter({ hasText: code })).toBeVisible();
+    },
+  };
+}

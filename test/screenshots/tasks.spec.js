@@ -1,0 +1,62 @@
+import { buildXctskCode } from '../../src/formats/xctsk/buildXctsk';
+import { createRouteActions } from '../e2e/support/routeActions';
+import { createTaskActions } from '../e2e/support/taskActions';
+import { SAMPLE_TASK } from '../fixtures/sampleTasks';
+import { expect, test } from './support/fixtures';
+
+test('task editor', async ({ app, page, t, captureScreen }) => {
+  const routes = createRouteActions({ app, page, t });
+  await app.openApp();
+  await routes.storeRoute(SAMPLE_TASK);
+  await app.openTab('Routes');
+  await captureScreen('task-list');
+
+  await routes.openRoute(SAMPLE_TASK.name);
+  await captureScreen('task-editor');
+
+  await page.getByText('B12 Halltal').tap();
+  await captureScreen('task-point');
+
+  await routes.getDialogButton('common.close').tap();
+  await routes.getButton('common.moreActions').tap();
+  await captureScreen('task-menu');
+
+  await routes.getDialogButton('tasks.rules.title').tap();
+  await captureScreen('task-rules');
+
+  await routes.getDialogButton('common.cancel').tap();
+  await routes.getButton('tasks.code.title').tap();
+  await captureScreen('task-code');
+});
+
+test('adding a task', async ({ app, page, t, captureScreen }) => {
+  const routes = createRouteActions({ app, page, t });
+  const tasks = createTaskActions({ app, page, t });
+  await app.openApp();
+  await tasks.storeWaypoints();
+  await tasks.openScanner();
+  await tasks.scanCode('https://example.com');
+  await expect(page.getByText(t('tasks.errors.noTask'))).toBeVisible();
+  await captureScreen('task-scan');
+
+  await routes.getButton('tasks.scan.paste').tap();
+  await page.getByLabel(t('tasks.scan.pasteField')).fill(buildXctskCode(SAMPLE_TASK).slice(0, 200));
+  await routes.getDialogButton('tasks.scan.add').tap();
+  await captureScreen('task-paste');
+
+  await routes.getDialogButton('common.cancel').tap();
+  await routes.getButton('tasks.scan.type').tap();
+  await captureScreen('task-new');
+
+  await routes.getButton('tasks.editor.addBookmarks').tap();
+  await tasks.addByCode('D01');
+  await tasks.addByCode('B12');
+  await captureScreen('task-picker');
+});
+
+test('task scanner without the camera', async ({ app, page, t, captureScreen }) => {
+  await app.openApp();
+  await app.evaluateInPreview(({ platform }) => platform.photos.setCameraAccess(false));
+  await createTaskActions({ app, page, t }).openScanner();
+  await captureScreen('task-scan-denied');
+});
