@@ -11,7 +11,7 @@ export default function Chip({ label, trailingIcon, isSelected = false, ...press
     <SpringPressable
       aria-label={label}
       style={CHIP_STYLE}
-      className={`min-h-[44px] flex-row items-center gap-1 rounded-full px-3.5 ${isSelected ? 'bg-accent' : 'bg-control'}`}
+      className={`min-h-[44px] flex-row items-center gap-1 rounded-full px-3 ${isSelected ? 'bg-accent' : 'bg-control'}`}
       {...pressableProps}
     >
       <AppText variant="chip" tone={tone} numberOfLines={1} className="shrink">

@@ -26,6 +26,13 @@ function buildFinishedRow({ id, name, transport, site, wing, points, summary }) 
   };
 }
 
+function insertOriginalFile(connection, flightId, { fileName, bytes }) {
+  return connection.runStatement(
+    'INSERT OR IGNORE INTO flightFiles (flightId, fileName, bytes) VALUES (?, ?, ?)',
+    [flightId, fileName, bytes],
+  );
+}
+
 /** Reads and edits the flight log. `recordingRepository` writes the flight in progress. */
 export function createFlightRepository({ database, dataChanges }) {
   async function getFlight(flightId) {
@@ -91,6 +98,10 @@ export function createFlightRepository({ database, dataChanges }) {
       return file ?? null;
     },
 
+    /** Does nothing if the flight has a file already. */
+    addOriginalFile: (flightId, originalFile) =>
+      insertOriginalFile(database, flightId, originalFile),
+
     /** Resolves with the number of the flight among those of its UTC day, from 1. */
     async getNumberOfDay({ id, startedAt }) {
       const [{ earlierCount }] = await database.selectRows(
@@ -139,13 +150,7 @@ export function createFlightRepository({ database, dataChanges }) {
           await insertRows(connection, 'flights', Object.keys(row), [row]);
           await insertTrackPoints(connection, flight.id, flight.points);
           if (flight.originalFile) {
-            const fileRow = { flightId: flight.id, ...flight.originalFile };
-            await insertRows(
-              connection,
-              'flightFiles',
-              ['flightId', 'fileName', 'bytes'],
-              [fileRow],
-            );
+            await insertOriginalFile(connection, flight.id, flight.originalFile);
           }
         }
       });

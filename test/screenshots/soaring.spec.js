@@ -81,7 +81,7 @@ for (const [shape, sampleFlight] of [
     await captureScreen(`soaring-${shape}-score`);
     await logbook.getButton('common.close').tap();
 
-    await page.getByRole('button', { name: t('soaring.thermals.title') }).tap();
+    await page.getByRole('button', { name: t('logbook.soaring.title') }).tap();
     await captureScreen(`soaring-${shape}-thermals`);
   });
 }

@@ -11,6 +11,7 @@ import { FormatError } from '../FormatError';
 const CHARACTERS_PER_STEP = 20_000;
 
 const EXTENSION_RECORD_PATTERN = /^[ \t]*I\d.*$/im;
+const SIGNATURE_RECORD_PATTERN = /^G\w/m;
 const DATE_HEADER_PATTERN = /^[ \t]*H[FOP]DTE(?:DATE|[ :])*(\d{6})/im;
 const FIX_RECORD_PATTERN = /^[ \t]*B\d{13}[NS]\d{8}[EW]/im;
 const FIX_RECORD_START_PATTERN = /^[ \t]*B\d/gim;
@@ -25,7 +26,7 @@ export function isIgc(text) {
 }
 
 /**
- * Returns `{ name, site, wing, points, skippedPointCount }`. The name is the launch site, and an
+ * Returns `{ name, site, wing, isSigned, points, skippedPointCount }`. The name is the launch site, and an
  * unknown text is null. `points` are the undamaged records in file order.
  * `gpsAltM` is above sea level, and `baroAltM` is the pressure altitude as written.
  */
@@ -60,6 +61,7 @@ export function* parseIgcInSteps(text) {
   return {
     name: site,
     site,
+    isSigned: SIGNATURE_RECORD_PATTERN.test(text),
     wing: readHeader(text, WING_HEADER_PATTERN),
     points,
     skippedPointCount: recordCount - points.length,

@@ -17,6 +17,7 @@ export default {
     maxAltitude: 'Max altitude',
     maxPressureAltitude: 'Max baro alt.',
     xcDistance: 'XC distance',
+    xcSpeed: 'XC speed',
     trackLength: 'Track length',
     minAltitude: 'Min altitude',
     maxSpeed: 'Max speed',

@@ -70,6 +70,7 @@ export default {
   },
   statistics: {
     title: 'Totals and bests',
+    flights: 'Flights',
     totalXc: 'Total XC',
     bests: 'Personal bests',
     totals: 'Totals',

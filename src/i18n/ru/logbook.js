@@ -77,6 +77,7 @@ export default {
   },
   statistics: {
     title: 'Итоги и рекорды',
+    flights: 'Полётов',
     totalXc: 'Всего XC',
     bests: 'Личные рекорды',
     totals: 'Итоги',

@@ -22,7 +22,7 @@ function Statistics({ statistics }) {
   const [groupName, setGroupName] = useState('year');
   const { totals, bests } = statistics;
   const stats = [
-    { label: t('app.tabs.Flights'), value: formatCount(totals.flightCount) },
+    { label: t('logbook.statistics.flights'), value: formatCount(totals.flightCount) },
     { label: t('flights.list.airtime'), ...formatDuration(totals.airtimeMillis) },
     { label: t('logbook.statistics.totalXc'), ...formatDistance(totals.xcDistanceM) },
   ];

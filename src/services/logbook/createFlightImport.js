@@ -36,6 +36,16 @@ function* prepareTrack(filePoints) {
   return { points: yield* deriveMotionInSteps(points), faultCounts };
 }
 
+/** Release 1.0 kept no imported file, so importing a signed one again brings back its signature. */
+function isSourceOfFlight({ isSigned, points }, storedFlight) {
+  return (
+    isSigned &&
+    storedFlight.seal === null &&
+    storedFlight.startedAt === points[0].t &&
+    storedFlight.endedAt === points.at(-1).t
+  );
+}
+
 function* selectFlownPoints(points, transport) {
   const periods = yield* findMovingPeriods(points);
   return selectFlownSpan(points, findLegs(points, periods, { transport }));
@@ -104,6 +114,8 @@ export function createFlightImport({ platform, settings, flightRepository }) {
       const sameFlight = await findSameFlight(flight, newFlights, runSteps);
       if (sameFlight === null) {
         newFlights.push({ ...flight, summary: await runSteps(summarizeFlight(points)) });
+      } else if (isSourceOfFlight(flight, sameFlight)) {
+        await flightRepository.addOriginalFile(sameFlight.id, track.originalFile);
       }
       results.push({
         flightId: (sameFlight ?? flight).id,

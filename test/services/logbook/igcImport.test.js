@@ -72,3 +72,15 @@ test('an imported file exports as its original bytes, whatever the pilot has edi
     bytes: Array.from(bytes),
   });
 });
+
+test('a flight that was stored without its signed file gets it from a second import', async () => {
+  const services = await createTestServices();
+  const text = `${await buildFlightIgc({}, POINTS)}G0123ABC`;
+  await importPickedFile(services, 'flight', text);
+  await services.database.runStatement('DELETE FROM flightFiles');
+
+  await importPickedFile(services, 'flight', text);
+
+  const [{ id }] = await listFlights(services);
+  expect((await services.flightExport.describeIgcFile(id)).status).toBe('original');
+});

@@ -7,6 +7,12 @@ import { getMaxAltitudeName, hasFlightFigures } from '../flightFigures';
 
 const HEADLINE_STAT_COUNT = 3;
 
+/** Returns the XC distance over the time of the flight leg that scored it, or null. */
+function calculateXcSpeed(analysis) {
+  const leg = analysis?.legs.find(({ xcScore }) => xcScore === analysis.xcScore);
+  return leg ? (leg.xcDistanceM * MILLIS_PER_SECOND) / (leg.endTime - leg.startTime) : null;
+}
+
 /** `children` go between the headline figures and the others. */
 export default function FlightStats({ flight: storedFlight, analysis, children }) {
   const t = useTranslator();
@@ -24,6 +30,9 @@ export default function FlightStats({ flight: storedFlight, analysis, children }
         trackLength: formatDistance(flight.distanceM),
         bestClimb: formatVario(analysis?.bestClimbMs),
         maxSpeed: formatSpeed(flight.maxSpeedMs),
+        duration: formatDuration(durationMillis),
+        xcSpeed: formatSpeed(calculateXcSpeed(analysis)),
+        minAltitude: formatAltitude(flight.minAltM),
       }
     : {
         duration: formatDuration(durationMillis),

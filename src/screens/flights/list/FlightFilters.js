@@ -54,7 +54,7 @@ export default function FlightFilters({ filter, onChange }) {
         value={filter.text}
         onChangeText={(text) => onChange({ ...filter, text })}
       />
-      <View className="min-h-[44px] flex-row flex-wrap gap-2">
+      <View className="min-h-[44px] flex-row gap-2">
         {names.map((name) => (
           <Chip
             key={name}
