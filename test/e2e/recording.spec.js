@@ -92,7 +92,7 @@ test('Keep recording continues the flight', async ({ app, page }) => {
   await app.advanceSimulation(120);
   await saveFlight({ app, page }, 'Seegrube');
 
-  await expect(page.getByRole('group', { name: 'Duration: 3 min' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Airtime: 3 min' })).toBeVisible();
 });
 
 test('a flight that was killed in the air resumes as one flight', async ({ app, page }) => {
@@ -105,7 +105,7 @@ test('a flight that was killed in the air resumes as one flight', async ({ app, 
   await app.advanceSimulation(120);
   await saveFlight({ app, page }, 'Seegrube');
 
-  await expect(page.getByRole('group', { name: 'Duration: 4 min' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Airtime: 4 min' })).toBeVisible();
 });
 
 test('a flight that was killed can be finished', async ({ app, page }) => {
@@ -114,8 +114,20 @@ test('a flight that was killed can be finished', async ({ app, page }) => {
 
   await app.restartApp();
   await getButton(page, 'Finish').tap();
+  await getButton(page.getByRole('dialog'), 'Finish').tap();
 
-  await expect(page.getByRole('group', { name: 'Duration: 2 min' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Airtime: 2 min' })).toBeVisible();
+});
+
+test('a takeoff resumes a flight that was killed in the air', async ({ app, page }) => {
+  await app.openApp();
+  await app.advanceSimulation(120);
+
+  await app.restartApp();
+  await app.advanceSimulation(120);
+  await saveFlight({ app, page }, 'Seegrube');
+
+  await expect(page.getByRole('group', { name: 'Airtime: 4 min' })).toBeVisible();
 });
 
 test('a full disk in flight shows its banner', async ({ app, page }) => {

@@ -72,7 +72,7 @@ test('a pilot prepares, flies through a kill, replays and exports one flight', a
     await app.advanceSimulation(900);
     await page.getByRole('alert').getByRole('button', { name: 'Stop' }).tap();
     await getDialogButton('common.save').tap();
-    await expect(page.getByRole('group', { name: 'Duration: 30 min' })).toBeVisible();
+    await expect(page.getByRole('group', { name: 'Airtime: 19 min' })).toBeVisible();
   });
 
   await test.step('replay', async () => {

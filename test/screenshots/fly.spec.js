@@ -46,7 +46,7 @@ test('a recorded flight along a route', async ({ app, page, t, captureScreen }) 
 });
 
 test('the menu, ruler, rotation and touch lock', async ({ app, page, t, captureScreen }) => {
-  await app.openApp({ settings: { gestureHintDismissed: false } });
+  await app.openApp({ settings: { gestureHintDismissed: false, recordOnTakeoff: false } });
   await captureScreen('fly-hint-no-fix');
   await getButton(page, t('fly.hint.dismiss')).tap();
 

@@ -2,6 +2,7 @@ import { range } from 'd3-array';
 import { selectPlausiblePoints } from '../../../src/domain/fixFilter/plausiblePoints';
 import { calculateDestination } from '../../../src/domain/geo/sphere';
 import { createTrackPoint } from '../../../src/domain/track/trackPoint';
+import { createGlideFix, isWithin } from '../../support/faultyFlights';
 import { createFixAt } from '../../support/fixes';
 
 const FLIGHT_DURATION_S = 1900;
@@ -9,12 +10,10 @@ const FLIGHT_DURATION_S = 1900;
 /** A glide at 10 m/s that sinks 1 m/s from 3,000 m. `change(point, timeS)` returns changed fields. */
 function createGlide(change = () => ({}), timesS = range(FLIGHT_DURATION_S)) {
   return timesS.map((timeS) => {
-    const point = createTrackPoint(createFixAt(timeS, { gpsAltM: 3000 - timeS }));
+    const point = createTrackPoint(createGlideFix(timeS));
     return { ...point, ...change(point, timeS) };
   });
 }
-
-const isWithin = (timeS, [fromS, toS]) => timeS >= fromS && timeS < toS;
 
 describe('positions', () => {
   test.each([
