@@ -165,16 +165,23 @@ export function createBookmarkRepository({ database, dataChanges, platform }) {
         [west, south, east, north, Math.floor(Math.sqrt(maxCount)) - 1, maxCount],
       ),
 
-    /** Resolves with at most maxCount landing fields of the visible sets, nearest first. */
-    listNearestFields: ({ lat, lon }, maxCount) =>
+    /** Resolves with at most maxCount landing fields, nearest first. */
+    listNearestFields: ({ lat, lon }, maxCount, { includesHidden = false } = {}) =>
       database.selectRows(
         `SELECT id, name, lat, lon, altM,
            (lat - ?1) AS northDeg, min(abs(lon - ?2), 360 - abs(lon - ?2)) * ?3 AS eastDeg
          FROM bookmarks
          WHERE kind = 'landing' AND lat BETWEEN ?1 - ?4 AND ?1 + ?4 AND eastDeg <= ?4
-           AND setId IN (SELECT id FROM bookmarkSets WHERE isVisible)
+           AND setId IN (SELECT id FROM bookmarkSets WHERE isVisible OR ?6)
          ORDER BY northDeg * northDeg + eastDeg * eastDeg LIMIT ?5`,
-        [lat, lon, calculateLonScale(lat), FIELD_SEARCH_RADIUS_DEG, maxCount],
+        [
+          lat,
+          lon,
+          calculateLonScale(lat),
+          FIELD_SEARCH_RADIUS_DEG,
+          maxCount,
+          Number(includesHidden),
+        ],
       ),
 
     /** Resolves with the bookmark and its `setName`, or with null. */

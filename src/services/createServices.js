@@ -23,6 +23,7 @@ import { createQnhHistory } from './altimeter/createQnhHistory';
 import { createBookmarkExport } from './bookmarks/createBookmarkExport';
 import { createBookmarkImport } from './bookmarks/createBookmarkImport';
 import { createBookmarks } from './bookmarks/createBookmarks';
+import { createLandingFields } from './bookmarks/createLandingFields';
 import { createPhotoStore } from './bookmarks/createPhotoStore';
 import { createSetNameTranslation } from './bookmarks/createSetNameTranslation';
 import { createMessages } from './createMessages';
@@ -37,6 +38,7 @@ import { connectReach } from './glide/connectReach';
 import { createGliders } from './glide/createGliders';
 import { createWidgetLayouts } from './layout/createWidgetLayouts';
 import { connectLiveLoaders } from './live/connectLiveLoaders';
+import { connectSideView } from './live/connectSideView';
 import { createFixProcessor } from './live/createFixProcessor';
 import { createFlightPhase } from './live/createFlightPhase';
 import { createLivePipeline } from './live/createLivePipeline';
@@ -147,6 +149,13 @@ export function createServices(platform) {
   const goTo = createGoTo({ platform, messages });
   const flyDisplay = createFlyDisplay({ platform, messages, settings });
   const compass = createCompass({ platform, messages, settings, locationAccess, flyDisplay });
+  const landingFields = createLandingFields({
+    messages,
+    settings,
+    dataChanges,
+    bookmarkRepository,
+    flightAnalysisRepository,
+  });
   const live = createLivePipeline({
     platform,
     recorder,
@@ -155,6 +164,8 @@ export function createServices(platform) {
       settings,
       compass,
       goTo,
+      flyDisplay,
+      landingFields,
       gliders,
       airspaceLibrary,
       airspaceSettings,
@@ -162,6 +173,10 @@ export function createServices(platform) {
   });
   connectLiveLoaders({ platform, messages, live, recorder, flightRepository });
   connectTerrainLoader({ platform, live, terrain, regionCatalog });
+  live.addEventListener('fix', (_event, { flightState }) =>
+    landingFields.followPosition(flightState.lastFix),
+  );
+  connectSideView({ platform, live, terrain, flyDisplay });
   connectReach({ platform, live, flyDisplay });
   const routeGuidance = createRouteGuidance({
     platform,
@@ -368,6 +383,7 @@ export function createServices(platform) {
     goTo,
     importDialogs,
     importedFileRepository,
+    landingFields,
     live,
     locationAccess,
     logbookRepository,

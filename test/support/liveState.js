@@ -6,6 +6,8 @@ export function createLiveContext(overrides) {
     settings: { transport: 'paraglider', qnhHpa: 1013.25, qnhSetAt: null },
     recorder: { flight: null, writeFailure: null },
     compass: { deviceHeading: null },
+    flyDisplay: { isVisible: false },
+    landingFields: { nearbyFields: [] },
     goTo: { destination: null },
     airspaceLibrary: { status: 'loading' },
     gliders: { gliders: [], selectedIds: {} },

@@ -15,16 +15,27 @@ import { LAYER_ANCHORS } from './mapStyle';
 import { useMapView } from './mapViewContext';
 import { useBookmarksInView } from './useViewData';
 
+const NO_IDS = [];
 const LABEL_ANCHOR = { x: 0.5, y: 0 };
 const CIRCLE_STYLE = {
   circleRadius: ['interpolate', ['linear'], ['zoom'], 6, 3, 11, 7],
-  circleColor: COLORS.accent,
+  circleColor: [
+    'match',
+    ['get', 'kind'],
+    'launch',
+    COLORS.info,
+    'thermal',
+    COLORS.warning,
+    'landing',
+    COLORS.mutedForeground,
+    COLORS.accent,
+  ],
   circleStrokeColor: COLORS.panel,
   circleStrokeWidth: ['interpolate', ['linear'], ['zoom'], 6, 1, 11, 2.5],
 };
 
 /** The bookmarks of the visible sets around the map's view, with names on those nearest to the pilot. */
-export default function BookmarkLayer({ onSelect }) {
+export default function BookmarkLayer({ unlabeledIds = NO_IDS, onSelect }) {
   const bookmarks = useBookmarksInView();
   // A new onSelect must not render the source again, which would serialize every bookmark.
   const selectBookmark = useStableCallback(onSelect);
@@ -35,7 +46,7 @@ export default function BookmarkLayer({ onSelect }) {
   return (
     <>
       <BookmarkCircles bookmarks={bookmarks} onSelect={selectBookmark} />
-      <NearestLabels bookmarks={bookmarks} />
+      <NearestLabels bookmarks={bookmarks} unlabeledIds={unlabeledIds} />
     </>
   );
 }
@@ -43,7 +54,9 @@ export default function BookmarkLayer({ onSelect }) {
 const BookmarkCircles = memo(function BookmarkCircles({ bookmarks, onSelect }) {
   const { CircleLayer, ShapeSource } = useMapComponents();
   const shape = buildFeatureCollection(
-    bookmarks.map((bookmark) => buildPointFeature(bookmark, { bookmarkId: bookmark.id })),
+    bookmarks.map((bookmark) =>
+      buildPointFeature(bookmark, { bookmarkId: bookmark.id, kind: bookmark.kind }),
+    ),
   );
 
   function selectNearestFeature({ features, coordinates: { latitude, longitude } }) {
@@ -65,14 +78,15 @@ const BookmarkCircles = memo(function BookmarkCircles({ bookmarks, onSelect }) {
   );
 });
 
-const NearestLabels = memo(function NearestLabels({ bookmarks }) {
+const NearestLabels = memo(function NearestLabels({ bookmarks, unlabeledIds }) {
   const { MarkerView } = useMapComponents();
   const pilotPosition = useCoarsePosition();
   const { bbox } = useMapView();
   const nearestBookmarks = useMemo(() => {
     const isPilotInView = pilotPosition !== null && containsPosition(bbox, pilotPosition);
-    return selectLabeledBookmarks(bookmarks, isPilotInView ? pilotPosition : getBboxCenter(bbox));
-  }, [bookmarks, pilotPosition, bbox]);
+    const candidates = bookmarks.filter(({ id }) => !unlabeledIds.includes(id));
+    return selectLabeledBookmarks(candidates, isPilotInView ? pilotPosition : getBboxCenter(bbox));
+  }, [bookmarks, unlabeledIds, pilotPosition, bbox]);
   return nearestBookmarks.map(({ id, name, lat, lon }) => (
     <MarkerView key={id} coordinate={[lon, lat]} anchor={LABEL_ANCHOR} pointerEvents="none">
       <View pointerEvents="none" className="pt-3">

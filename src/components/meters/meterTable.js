@@ -1,6 +1,7 @@
 import { AIRSPACE_METERS } from './airspaceMeters';
 import { FLIGHT_METERS } from './flightMeters';
 import { GLIDE_METERS } from './glideMeters';
+import { LANDING_METERS } from './landingMeters';
 import { SOARING_METERS } from './soaringMeters';
 import { TARGET_METERS } from './targetMeters';
 import { THERMAL_METERS } from './thermalMeters';
@@ -21,6 +22,7 @@ export const METERS = {
   ...TARGET_METERS,
   ...TRIP_METERS,
   ...THERMAL_METERS,
+  ...LANDING_METERS,
   ...SOARING_METERS,
   ...GLIDE_METERS,
   ...AIRSPACE_METERS,

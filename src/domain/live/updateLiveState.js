@@ -2,9 +2,11 @@ import { AIRSPACE_STEP } from './airspaceStep';
 import { DAY_GLIDE_STEP, GLIDE_STEP, WIND_STEP } from './glideSteps';
 import { HIKE_STEP } from './hikeStep';
 import { HEADING_STEP, INSTRUMENT_STEP, SOARING_STEP, TERRAIN_STEP } from './instrumentSteps';
+import { LANDING_FIELD_STEP } from './landingFieldStep';
 import { LAUNCH_STEP } from './launchStep';
 import { NAVIGATION_STEP } from './navigationStep';
 import { PHASE_STEP } from './phaseStep';
+import { SIDE_VIEW_STEP } from './sideViewStep';
 import { THERMAL_STEP } from './thermalStep';
 import { TRACK_STEP, TRIP_STEP } from './trackSteps';
 
@@ -26,7 +28,9 @@ const LIVE_STEPS = [
   DAY_GLIDE_STEP,
   NAVIGATION_STEP,
   GLIDE_STEP,
+  LANDING_FIELD_STEP,
   AIRSPACE_STEP,
+  SIDE_VIEW_STEP,
   TRACK_STEP,
   TRIP_STEP,
   THERMAL_STEP,

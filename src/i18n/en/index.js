@@ -16,6 +16,7 @@ import preflight from './preflight';
 import recording from './recording';
 import routes from './routes';
 import settings from './settings';
+import sideView from './sideView';
 import soaring from './soaring';
 import tasks from './tasks';
 import thermals from './thermals';
@@ -42,6 +43,7 @@ export default {
   recording,
   routes,
   settings,
+  sideView,
   soaring,
   tasks,
   thermals,

@@ -1,4 +1,5 @@
 export default {
+  letter: 'L',
   kind: 'Kind',
   kinds: { launch: 'Launch', landing: 'Landing', thermal: 'Thermal', other: 'Other' },
   setKind: {
@@ -17,15 +18,12 @@ export default {
     },
     undo: 'Undo',
   },
-  meter: { label: 'Landing', name: 'Best landing', noFields: 'No fields' },
+  meter: { label: 'Landing', name: 'Best landing' },
   list: {
     title: 'Landing fields',
     launch: 'Today’s launch',
     goTo: 'Go to %{name}',
-    unchecked: 'terrain not checked',
     noElevation: 'elevation unknown',
-    blocked: 'behind a ridge',
-    wind: 'wind too strong',
     noFix: 'Waiting for a GPS position and altitude.',
     empty: 'No landing fields near you. Import a waypoint file, or mark a bookmark as a landing.',
     importFile: 'Import waypoints',

@@ -1,4 +1,5 @@
 export default {
+  letter: 'П',
   kind: 'Тип',
   kinds: { launch: 'Старт', landing: 'Посадка', thermal: 'Поток', other: 'Другое' },
   setKind: {
@@ -17,15 +18,12 @@ export default {
     },
     undo: 'Отменить',
   },
-  meter: { label: 'Посадка', name: 'Лучшая посадка', noFields: 'Нет' },
+  meter: { label: 'Посадка', name: 'Лучшая посадка' },
   list: {
     title: 'Посадочные площадки',
     launch: 'Сегодняшний старт',
     goTo: 'Вести к «%{name}»',
-    unchecked: 'рельеф не проверен',
     noElevation: 'высота неизвестна',
-    blocked: 'за хребтом',
-    wind: 'слишком сильный ветер',
     noFix: 'Ждём координаты и высоту по GPS.',
     empty: 'Рядом нет площадок. Импортируйте файл точек или отметьте закладку как посадку.',
     importFile: 'Импортировать точки',

@@ -8,6 +8,7 @@ import EmptyState from '../../components/EmptyState';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
 import ImportButton from '../../components/ImportButton';
+import AddLandingsButton from '../../components/landingFields/AddLandingsButton';
 import ListRow from '../../components/ListRow';
 import NameDialog from '../../components/overlays/NameDialog';
 import QueryContent from '../../components/QueryContent';
@@ -39,12 +40,14 @@ export default function BookmarkSetsScreen({ navigation }) {
         >
           <Button label={t('bookmarks.sets.createFirst')} onPress={startNaming} />
           <Button variant="text" label={t('bookmarks.sets.importFirst')} onPress={importFile} />
+          <AddLandingsButton variant="text" />
         </EmptyState>
       );
     }
     return (
       <FlatList
         data={sets}
+        ListFooterComponent={<AddLandingsButton variant="text" />}
         contentContainerStyle={CONTENT_STYLE}
         renderItem={({ item }) => <SetCard set={item} onPress={() => openSet(item.id)} />}
       />

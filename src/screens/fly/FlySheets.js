@@ -1,4 +1,5 @@
 import BookmarkSheet from '../../components/bookmarks/BookmarkSheet';
+import LandingFieldSheet from '../../components/landingFields/LandingFieldSheet';
 import RouteControlSheet from '../../components/routes/RouteControlSheet';
 import DayThermalSheet from '../../components/soaring/DayThermalSheet';
 import FlyMenu from './controls/FlyMenu';
@@ -7,6 +8,7 @@ const SHEETS = {
   menu: FlyMenu,
   route: RouteControlSheet,
   bookmark: BookmarkSheet,
+  landingFields: LandingFieldSheet,
   thermals: DayThermalSheet,
 };
 

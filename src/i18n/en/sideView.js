@@ -1,0 +1,11 @@
+export default {
+  label: 'Side view',
+  floor: '%{name} · %{limit}',
+  ceiling: '%{name} · up to %{limit}',
+  outcomes: {
+    reachable: 'The glide reaches the target',
+    ends: 'The glide ends ahead',
+    continues: 'The glide is clear ahead',
+    unchecked: 'Terrain is missing',
+  },
+};

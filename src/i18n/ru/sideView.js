@@ -1,0 +1,11 @@
+export default {
+  label: 'Вид сбоку',
+  floor: '%{name} · %{limit}',
+  ceiling: '%{name} · до %{limit}',
+  outcomes: {
+    reachable: 'Долёт до цели есть',
+    ends: 'Впереди планирование заканчивается',
+    continues: 'Впереди свободно',
+    unchecked: 'Нет данных о рельефе',
+  },
+};
