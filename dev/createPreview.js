@@ -4,6 +4,7 @@ import { createPreviewPlatform } from './createPreviewPlatform';
 import { createSimulation } from './createSimulation';
 import { createSnapshots } from './createSnapshots';
 import { FEATURES } from './features';
+import { loadStartingScene } from './loadStartingScene';
 import { enableLocalImages } from './localImages';
 import { mapComponents } from './map/mapComponents';
 import { mountedMaps } from './map/mapContext';
@@ -105,6 +106,9 @@ export async function createPreview(options) {
       await launchApp(snapshot ? null : options.settings);
       if (options.sampleData && !snapshot) {
         await loadSampleData(options.sampleData === true ? undefined : options.sampleData);
+      }
+      if (options.hasStartingScene && !snapshot) {
+        await loadStartingScene(store.getState().services);
       }
       simulation.runContinuously();
     },

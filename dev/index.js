@@ -11,7 +11,7 @@ const MIN_DESKTOP_WIDTH = 900;
 const isTest = window.previewOptions !== undefined;
 const hasPanel = !isTest && window.frameElement === null;
 
-async function startPhone(options = {}) {
+async function startPhone(options = { hasStartingScene: true }) {
   suppressGhostClicks();
   const preview = await createPreview(options);
   preview.setSafeAreaInsets(options.insets);

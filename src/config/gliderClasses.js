@@ -1,3 +1,7 @@
+import { UNIT_SIZES } from './units';
+
+const convertSpeeds = (speedsKmh) => speedsKmh.map((speedKmh) => speedKmh * UNIT_SIZES.kmh);
+
 /**
  * The trim speed and the glide ratio at that speed of each class. The paraglider values follow
  * XCSoar's polars; the others are typical of their class. A transport's `isDefault` class
@@ -22,9 +26,9 @@ export const GLIDER_CLASSES = {
 
 /** The range of a typed trim speed and glide ratio, for each transport that glides. */
 export const GLIDER_LIMITS = {
-  paraglider: { trimSpeedMs: [25 / 3.6, 70 / 3.6], glideRatio: [3, 13] },
-  hangGlider: { trimSpeedMs: [25 / 3.6, 90 / 3.6], glideRatio: [5, 28] },
-  sailplane: { trimSpeedMs: [50 / 3.6, 180 / 3.6], glideRatio: [12, 70] },
+  paraglider: { trimSpeedMs: convertSpeeds([25, 70]), glideRatio: [3, 13] },
+  hangGlider: { trimSpeedMs: convertSpeeds([25, 90]), glideRatio: [5, 28] },
+  sailplane: { trimSpeedMs: convertSpeeds([50, 180]), glideRatio: [12, 70] },
 };
 
 export const GLIDING_TRANSPORTS = Object.keys(GLIDER_LIMITS);

@@ -6,6 +6,7 @@ import { AIRSPACE_SCREENS } from '../screens/airspace/airspaceScreens';
 import { BOOKMARK_SCREENS } from '../screens/bookmarks/bookmarkScreens';
 import FileDialogHost from '../screens/files/FileDialogHost';
 import { FLIGHT_SCREENS } from '../screens/flights/flightScreens';
+import { GLIDER_SCREENS } from '../screens/gliders/gliderScreens';
 import { MAP_SCREENS } from '../screens/maps/mapScreens';
 import { MORE_SCREENS } from '../screens/more/moreScreens';
 import { PREFLIGHT_SCREENS } from '../screens/preflight/preflightScreens';
@@ -24,6 +25,7 @@ const DETAIL_SCREENS = [
   ...FLIGHT_SCREENS,
   ...MAP_SCREENS,
   ...MORE_SCREENS,
+  ...GLIDER_SCREENS,
   ...AIRSPACE_SCREENS,
   ...BOOKMARK_SCREENS,
   ...PREFLIGHT_SCREENS,

@@ -27,11 +27,21 @@ export function createTerrainFromFunction(getElevation) {
   const tiles = new Map();
 
   function buildTile(x, y) {
-    const elevationsM = Float32Array.from({ length: TILE_WIDTH ** 2 }, (_, index) => {
-      const cellX = (x + ((index % TILE_WIDTH) + 0.5) / TILE_WIDTH) * TILE_CELL_COUNT;
-      const cellY = (y + (Math.floor(index / TILE_WIDTH) + 0.5) / TILE_WIDTH) * TILE_CELL_COUNT;
-      return getElevation(unprojectFromCells({ x: cellX, y: cellY })) ?? NaN;
+    // A pixel's latitude depends only on its row, and its longitude on its column.
+    const diagonal = Array.from({ length: TILE_WIDTH }, (_, index) => {
+      const offset = (index + 0.5) / TILE_WIDTH;
+      return unprojectFromCells({
+        x: (x + offset) * TILE_CELL_COUNT,
+        y: (y + offset) * TILE_CELL_COUNT,
+      });
     });
+    const elevationsM = new Float32Array(TILE_WIDTH ** 2);
+    diagonal.forEach(({ lat }, row) =>
+      elevationsM.set(
+        diagonal.map(({ lon }) => getElevation({ lat, lon }) ?? NaN),
+        row * TILE_WIDTH,
+      ),
+    );
     return runSteps(buildTerrainTile({ z: TILE_ZOOM, x, y }, { width: TILE_WIDTH, elevationsM }));
   }
 

@@ -6,6 +6,7 @@ import { COLORS } from '../../styles/tokens';
  */
 export const LAYER_ANCHORS = {
   tiles: 'anchor-tiles',
+  reach: 'anchor-reach',
   areas: 'anchor-areas',
   route: 'anchor-route',
   trackCasing: 'anchor-track-casing',

@@ -10,7 +10,10 @@ const MAX_AGE_MILLIS = 2 * MILLIS_PER_HOUR;
 
 // A measurement's weight falls to 1/e in this time, and to a quarter this far above or below it.
 const AGE_SCALE_MILLIS = 12 * MILLIS_PER_MINUTE;
-const ALTITUDE_SCALE_M = 300;
+const ALTITUDE_SCALE_M = 400;
+
+// A thermal's own circulation reads as a wind of about this speed, which a glide does not meet.
+const NOISE_MS = 1;
 
 // The layers of the glide model reach this far above the highest measurement.
 const TOP_LAYER_MARGIN_M = 500;
@@ -70,8 +73,15 @@ export function listLayerWinds(bands) {
       max(bands, (band) => band.altitudeM),
     ) + TOP_LAYER_MARGIN_M;
   return range(WIND_LAYER_HEIGHT_M / 2, topM, WIND_LAYER_HEIGHT_M).map((altitudeM) =>
-    estimateWind(bands, altitudeM),
+    shrinkWind(estimateWind(bands, altitudeM)),
   );
+}
+
+/** Halves a wind of NOISE_MS, and takes 2% from one of 25 km/h. */
+function shrinkWind({ x, y }) {
+  const squaredSpeed = x * x + y * y;
+  const share = squaredSpeed / (squaredSpeed + NOISE_MS * NOISE_MS);
+  return { x: share * x, y: share * y };
 }
 
 /** Returns the multiples of stepM that are nearest to a measurement, highest first. */

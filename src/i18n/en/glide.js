@@ -19,6 +19,8 @@ export default {
   lastExit: {
     title: 'Last exit: %{name}',
     message: '%{direction}, %{distance}. Out of reach within a minute.',
+    snackbar: '%{title}. %{message}',
+    goTo: 'Go to',
     channelName: 'Last exit',
     directions: {
       ahead: 'Ahead',
@@ -52,6 +54,7 @@ export default {
     figuresHint: 'Use what you fly in still air, hands up. Brochure figures are usually too good.',
     outOfRange: 'Enter %{min} to %{max}.',
     duplicateName: 'You already have a glider with this name.',
+    invalidForm: 'Check the fields marked above.',
     saved: 'Glider saved',
     deleted: 'Glider deleted',
     delete: 'Delete glider',

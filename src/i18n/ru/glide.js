@@ -19,6 +19,8 @@ export default {
   lastExit: {
     title: 'Крайняя площадка: %{name}',
     message: '%{direction}, %{distance}. Через минуту не долететь.',
+    snackbar: '%{title}. %{message}',
+    goTo: 'Туда',
     channelName: 'Крайняя площадка',
     directions: {
       ahead: 'Впереди',
@@ -53,6 +55,7 @@ export default {
       'Укажите то, что получается в спокойном воздухе на балансировочной скорости. Паспортные данные обычно завышены.',
     outOfRange: 'Введите от %{min} до %{max}.',
     duplicateName: 'Крыло с таким названием уже есть.',
+    invalidForm: 'Проверьте отмеченные поля выше.',
     saved: 'Крыло сохранено',
     deleted: 'Крыло удалено',
     delete: 'Удалить крыло',

@@ -3,10 +3,13 @@ import Header from '../../components/Header';
 import ListRow from '../../components/ListRow';
 import ScrollContent from '../../components/ScrollContent';
 import SectionLabel from '../../components/SectionLabel';
-import { useTranslator } from '../../hooks/useSettings';
+import { GLIDING_TRANSPORTS } from '../../config/gliderClasses';
+import { useSetting, useTranslator } from '../../hooks/useSettings';
 
 export default function MoreScreen({ navigation }) {
   const t = useTranslator();
+  const transport = useSetting('transport');
+  const isGliding = GLIDING_TRANSPORTS.includes(transport);
   return (
     <>
       <Header title={t('app.tabs.More')} />
@@ -21,6 +24,15 @@ export default function MoreScreen({ navigation }) {
         </Card>
         <SectionLabel>{t('settings.more.dataSection')}</SectionLabel>
         <Card>
+          {isGliding && (
+            <ListRow
+              icon={transport}
+              iconSet="transport"
+              title={t('glide.gliders.title')}
+              subtitle={t('glide.gliders.moreHint')}
+              onPress={() => navigation.navigate('Gliders')}
+            />
+          )}
           <ListRow
             icon="layers-outline"
             title={t('airspace.title')}

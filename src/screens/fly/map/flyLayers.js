@@ -4,6 +4,8 @@ import AirspaceLayer from '../../../components/map/AirspaceLayer';
 import BookmarkLayer from '../../../components/map/BookmarkLayer';
 import LiveTrackLayer from '../../../components/map/LiveTrackLayer';
 import PositionLayer from '../../../components/map/PositionLayer';
+import ReachLayer from '../../../components/map/ReachLayer';
+import { REACH_PAGE_KINDS } from '../../../services/glide/connectReach';
 import { CurrentThermalMapLayer, DayThermalLayer } from './ThermalLayers';
 
 const AIR_PAGE_KINDS = ['glide', 'thermal', 'xc', 'race', 'hike'];
@@ -17,6 +19,7 @@ function FlyBookmarkLayer({ onOpenSheet }) {
  * mounted only on those pages.
  */
 export const FLY_LAYERS = [
+  { name: 'reach', Layer: ReachLayer, pageKinds: REACH_PAGE_KINDS },
   { name: 'airspace', Layer: AirspaceLayer },
   { name: 'airspaceLabels', Layer: AirspaceLabelLayer },
   { name: 'thermalMap', Layer: CurrentThermalMapLayer, pageKinds: AIR_PAGE_KINDS },

@@ -1,0 +1,26 @@
+import { normalizeBearing } from '../domain/geo/angles';
+
+// Clockwise from straight ahead.
+const DIRECTIONS = [
+  'ahead',
+  'aheadRight',
+  'right',
+  'behindRight',
+  'behind',
+  'behindLeft',
+  'left',
+  'aheadLeft',
+];
+const SECTOR_DEG = 360 / DIRECTIONS.length;
+
+/** Returns `{ title, message }` for the last field in reach, as seen along courseDeg. */
+export function describeLastExit({ name, bearingDeg, distanceM }, courseDeg, { formatter, t }) {
+  const sector = Math.round(normalizeBearing(bearingDeg - courseDeg) / SECTOR_DEG);
+  return {
+    title: t('glide.lastExit.title', { name }),
+    message: t('glide.lastExit.message', {
+      direction: t(`glide.lastExit.directions.${DIRECTIONS[sector % DIRECTIONS.length]}`),
+      distance: formatter.formatDistance(distanceM).text,
+    }),
+  };
+}

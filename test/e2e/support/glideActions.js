@@ -1,0 +1,42 @@
+import { calculateDestination } from '../../../src/domain/geo/sphere';
+import { expect } from './fixtures';
+
+/** At this time the simulated glider is low on its first glide, between ridges. */
+export const LOW_GLIDE_TIME_S = 900;
+
+export function waitForReach(app) {
+  return expect
+    .poll(async () => {
+      await app.advanceSimulation(4);
+      return app.evaluateInPreview(({ services }) => {
+        const { reachOutline } = services.live.store.getState().glide;
+        return reachOutline !== null;
+      });
+    })
+    .toBe(true);
+}
+
+/** Goes to the nearest position around the pilot that is 'blocked' by terrain, or needs a 'detour'. */
+export async function goBehindTerrain(app, expectedKind) {
+  const origin = await app.evaluateInPreview(
+    ({ services }) => services.live.store.getState().glide.origin,
+  );
+  const positions = [3000, 4000, 5000, 6500, 8000].flatMap((distanceM) =>
+    Array.from({ length: 36 }, (_, index) => calculateDestination(origin, index * 10, distanceM)),
+  );
+  const isFound = await app.evaluateInPreview(
+    ({ services: { goTo, live } }, options) =>
+      window.batchRenders(async () =>
+        options.positions.some((position) => {
+          goTo.setDestination({ name: 'Eng', ...position });
+          const { arrival } = live.store.getState().glide;
+          const straightM = live.store.getState().navigation.target.distanceM;
+          return options.expectedKind === 'blocked'
+            ? arrival?.obstacle?.distanceM < 0.7 * straightM && arrival.climbNeededM > 150
+            : arrival?.isDetour && arrival.distanceM > 1.05 * straightM && arrival.heightM > 60;
+        }),
+      ),
+    { positions, expectedKind },
+  );
+  expect(isFound).toBe(true);
+}

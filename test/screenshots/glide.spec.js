@@ -1,0 +1,76 @@
+import { getButton } from '../e2e/support/flyActions';
+import { goBehindTerrain, LOW_GLIDE_TIME_S, waitForReach } from '../e2e/support/glideActions';
+import { test as screenshotTest } from './support/fixtures';
+
+function updateSettings(app, changes) {
+  return app.evaluateInPreview(
+    ({ services }, values) => services.settings.updateSettings(values),
+    changes,
+  );
+}
+
+test('the glide computer', async ({ app, page, t, captureScreen }) => {
+  await app.openApp({ hasStartingScene: true });
+  await waitForReach(app);
+  await captureScreen('glide-launch');
+
+  await app.advanceSimulation(400);
+  await captureScreen('glide-wind-profile');
+
+  await app.advanceSimulation(LOW_GLIDE_TIME_S - 400);
+  for (let count = 0; count < 2; count += 1) {
+    await getButton(page, t('fly.zoomOut')).tap();
+  }
+  await waitForReach(app);
+  await captureScreen('glide-reach');
+
+  await goBehindTerrain(app, 'blocked');
+  await captureScreen('glide-blocked');
+
+  await updateSettings(app, { sunlightMeters: true });
+  await captureScreen('glide-blocked-sunlight');
+
+  await goBehindTerrain(app, 'detour');
+  await captureScreen('glide-detour-sunlight');
+});
+
+test('the glide computer without terrain', async ({ app, captureScreen }) => {
+  await app.openApp();
+  await app.evaluateInPreview(({ services }) =>
+    services.goTo.setDestination({ name: 'Hötting', lat: 47.278, lon: 11.382, altM: 700 }),
+  );
+  await app.advanceSimulation(40);
+  await captureScreen('glide-unchecked');
+});
+
+test('the gliders', async ({ app, page, t, captureScreen }) => {
+  await app.openApp({ scenario: 'standing' });
+  await app.openTab('More');
+  await page.getByRole('button', { name: t('glide.gliders.title') }).tap();
+  await captureScreen('gliders-default');
+
+  await getButton(page, t('glide.gliders.add')).tap();
+  await captureScreen('gliders-new');
+
+  await page.getByRole('radio', { name: t('glide.gliders.custom') }).tap();
+  await page.getByLabel(t('glide.gliders.glideRatio'), { exact: true }).fill('95');
+  await getButton(page, t('common.save')).tap();
+  await getButton(page, t('common.save')).scrollIntoViewIfNeeded();
+  await captureScreen('gliders-errors');
+
+  await page.getByLabel(t('glide.gliders.glideRatio'), { exact: true }).fill('9,4');
+  await page.getByLabel(t('common.name'), { exact: true }).fill('Skylark 4 Light');
+  await getButton(page, t('common.save')).tap();
+  const editButton = getButton(page, t('glide.gliders.edit', { name: 'Skylark 4 Light' }));
+  await editButton.waitFor();
+  await captureScreen('gliders-list');
+
+  await editButton.tap();
+  await getButton(page, t('glide.gliders.delete')).tap();
+  await captureScreen('gliders-delete');
+
+  await getButton(page, t('common.delete')).tap();
+  await getButton(page, t('glide.gliders.add')).waitFor();
+  await updateSettings(app, { transport: 'balloon' });
+  await captureScreen('gliders-not-gliding');
+});
