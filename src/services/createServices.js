@@ -69,6 +69,8 @@ import { createRouteLibrary } from './routes/createRouteLibrary';
 import { createSettings } from './settings/createSettings';
 import { connectTerrainLoader } from './terrain/connectTerrainLoader';
 import { createTerrain } from './terrain/createTerrain';
+import { createLiveScore } from './xc/createLiveScore';
+import { createSavedXc } from './xc/createSavedXc';
 
 /**
  * Builds every service on `platform`, without I/O. The location task starts the headless services;
@@ -156,6 +158,7 @@ export function createServices(platform) {
     bookmarkRepository,
     flightAnalysisRepository,
   });
+  const savedXc = createSavedXc({ platform, messages });
   const live = createLivePipeline({
     platform,
     recorder,
@@ -171,7 +174,7 @@ export function createServices(platform) {
       airspaceSettings,
     },
   });
-  connectLiveLoaders({ platform, messages, live, recorder, flightRepository });
+  connectLiveLoaders({ platform, messages, live, recorder, savedXc, flightRepository });
   connectTerrainLoader({ platform, live, terrain, regionCatalog });
   live.addEventListener('fix', (_event, { flightState }) =>
     landingFields.followPosition(flightState.lastFix),
@@ -193,6 +196,7 @@ export function createServices(platform) {
   const warningPermission = createWarningPermission({ platform, settings, live, airspaceLibrary });
   const thermals = createThermals({ platform, live, recorder, thermalRepository });
   const flightPhase = createFlightPhase({ platform, messages, settings, live, recorder });
+  const liveScore = createLiveScore({ platform, live, terrain, flyDisplay, savedXc });
   const positionSharing = createPositionSharing({ platform, messages, settings, live });
 
   // Sensors
@@ -295,7 +299,14 @@ export function createServices(platform) {
   const fileExport = createFileExport({ platform, messages, sharedDirectory });
 
   // Both lists start in order. The live pipeline needs only the first.
-  const headlessServices = [gliders, airspaceSettings, airspaceLibrary, goTo, routeGuidance];
+  const headlessServices = [
+    savedXc,
+    gliders,
+    airspaceSettings,
+    airspaceLibrary,
+    goTo,
+    routeGuidance,
+  ];
   const uiServices = [
     sensorInput,
     qnhHistory,
@@ -385,6 +396,7 @@ export function createServices(platform) {
     importedFileRepository,
     landingFields,
     live,
+    liveScore,
     locationAccess,
     logbookRepository,
     mapSources,
@@ -400,6 +412,7 @@ export function createServices(platform) {
     routeImport,
     routeLibrary,
     routeRepository,
+    savedXc,
     sensorInput,
     settings,
     sharedDirectory,

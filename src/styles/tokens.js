@@ -21,6 +21,7 @@ export const COLORS = {
   routeLine: '#D6249F',
   startLine: '#E8590C',
   routeArrow: '#F266CB',
+  sectorLine: '#8A6D00',
   terrain: '#3B3A4D',
   mapBackground: '#E4E6DC',
   sunlightMutedForeground: '#4A4955',

@@ -6,6 +6,7 @@ import { SOARING_METERS } from './soaringMeters';
 import { TARGET_METERS } from './targetMeters';
 import { THERMAL_METERS } from './thermalMeters';
 import { TRIP_METERS } from './tripMeters';
+import { XC_METERS } from './xcMeters';
 
 /**
  * Every meter, by type. An entry has:
@@ -15,7 +16,8 @@ import { TRIP_METERS } from './tripMeters';
  *   should be primitives, rounded as displayed, so that the meter renders only when it changes visibly;
  * - `Renderer`, which also receives `label`, `width` and `height`;
  * - `minSize`, in points;
- * - `sheetName`, if a tap on the Fly screen opens that sheet.
+ * - `sheetName`, if a tap on the Fly screen opens that sheet, or else
+ *   `handlePress({ services, onOpenSheet, formatter, t })`.
  */
 export const METERS = {
   ...FLIGHT_METERS,
@@ -25,5 +27,6 @@ export const METERS = {
   ...LANDING_METERS,
   ...SOARING_METERS,
   ...GLIDE_METERS,
+  ...XC_METERS,
   ...AIRSPACE_METERS,
 };

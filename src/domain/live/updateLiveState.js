@@ -9,6 +9,7 @@ import { PHASE_STEP } from './phaseStep';
 import { SIDE_VIEW_STEP } from './sideViewStep';
 import { THERMAL_STEP } from './thermalStep';
 import { TRACK_STEP, TRIP_STEP } from './trackSteps';
+import { XC_STEP } from './xcStep';
 
 /**
  * The steps in their order; each sees the new values of those before it. A step has:
@@ -34,6 +35,7 @@ const LIVE_STEPS = [
   TRACK_STEP,
   TRIP_STEP,
   THERMAL_STEP,
+  XC_STEP,
   HIKE_STEP,
 ];
 

@@ -2,7 +2,7 @@ import { maxIndex, range } from 'd3-array';
 import { measureDistance } from './scoringPlane';
 
 // From the start over three turnpoints to the finish.
-const LEG_COUNT = 4;
+export const LEG_COUNT = 4;
 
 const NODES_PER_STEP = 64;
 

@@ -42,7 +42,8 @@ function* projectPoints(points) {
   return vertices;
 }
 
-function describeCourse({ type, distanceM, scoreM, vertices }, points) {
+/** Converts a course of the searches, whose vertices index `points`, to the result of `scoreFlight`. */
+export function describeCourse({ type, distanceM, scoreM, vertices }, points) {
   const start = vertices[0];
   const corners = vertices.slice(1, -1);
   const finish = vertices.at(-1);

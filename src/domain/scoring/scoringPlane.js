@@ -1,5 +1,5 @@
 import { RADIANS_PER_DEGREE } from '../geo/angles';
-import { EARTH_RADIUS_M } from '../geo/sphere';
+import { calculateDestination, EARTH_RADIUS_M } from '../geo/sphere';
 
 // Contests measure on WGS84, from which the sphere differs by up to 0.56%.
 const SEMI_MAJOR_AXIS_M = 6_378_137;
@@ -24,6 +24,22 @@ export function createProjection(origin) {
     const scale = tangentM === 0 ? 1 : arcM / tangentM;
     return { x: eastM * scale, y: northM * scale };
   };
+}
+
+/** Returns the inverse of `createProjection(origin)`, exact to a few meters in 100 km. */
+export function createInverseProjection(origin) {
+  const projectPosition = createProjection(origin);
+  const locateOnSphere = (x, y) =>
+    calculateDestination(origin, Math.atan2(x, y) / RADIANS_PER_DEGREE, Math.hypot(x, y));
+  return ({ x, y }) => {
+    const estimate = projectPosition(locateOnSphere(x, y));
+    return locateOnSphere(2 * x - estimate.x, 2 * y - estimate.y);
+  };
+}
+
+/** Returns the point at `fraction` of the way from `from` to `to`. */
+export function interpolateVertex(from, to, fraction) {
+  return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
 }
 
 /** Math.hypot is several times slower, and the searches spend most of their time here. */

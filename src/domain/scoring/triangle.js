@@ -11,16 +11,21 @@ const NEGLIGIBLE_GAP_RATIO = 0.0002;
 const MAX_BRANCH_COUNT = 5000;
 
 /**
- * Returns the best triangle, or knownCourse if that scores at least as much.
+ * Returns the best triangle that finishes at firstFinishIndex or later, or knownCourse if that
+ * scores at least as much.
  *
  * This is a branch-and-bound search. A branch stands for all triangles with one corner in each of
  * its three cells, and has the smallest closing gap that any of them can have. A branch whose bound
  * cannot beat the best course is dropped; otherwise its largest cell is halved.
  */
-export function* searchTriangle(vertices, knownCourse) {
+export function* searchTriangle(vertices, knownCourse, firstFinishIndex = 0) {
   const rootCell = createCell(vertices);
-  const findClosing = createClosingFinder(rootCell, knownCourse.scoreM * NEGLIGIBLE_GAP_RATIO);
+  const findAnyClosing = createClosingFinder(rootCell, knownCourse.scoreM * NEGLIGIBLE_GAP_RATIO);
   let best = knownCourse;
+
+  function findClosing(maxStartIndex, minFinishIndex, widerClosing) {
+    return findAnyClosing(maxStartIndex, Math.max(minFinishIndex, firstFinishIndex), widerClosing);
+  }
 
   function canExceedBestScore(boundM) {
     return boundM > best.scoreM * SEARCH_TOLERANCE;
@@ -51,7 +56,7 @@ export function* searchTriangle(vertices, knownCourse) {
     return { cells, closing, boundM: calculateTriangleBound(cells, closing.gapM) };
   }
 
-  let branches = [createBranch([rootCell, rootCell, rootCell], findClosing(0, 0))];
+  let branches = [createBranch([rootCell, rootCell, rootCell], findAnyClosing(0, 0))];
   while (branches.length > 0) {
     const children = [];
     for (const { cells, closing } of branches) {

@@ -10,7 +10,7 @@ import { listGlides } from './glides';
 export const ANALYSIS_VERSION = 1;
 
 // The detected takeoff and landing are a few seconds off, which must not shorten the course.
-const COURSE_MARGIN_MILLIS = 30_000;
+export const COURSE_MARGIN_MILLIS = 30_000;
 
 /**
  * A generator for `runSteps` that returns `{ legs, airtimeMillis, bestClimbMs, thermals, glides,

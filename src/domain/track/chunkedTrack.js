@@ -27,3 +27,12 @@ export function buildChunkedTrack(points) {
   }
   return { chunks, livePoints: points.slice(startIndex) };
 }
+
+/** Returns the points after `time`, at a cost that depends only on their number. */
+export function listPointsAfter({ chunks, livePoints }, time) {
+  const parts = [livePoints];
+  for (let index = chunks.length - 1; index >= 0 && parts[0][0].t > time; index -= 1) {
+    parts.unshift(chunks[index].slice(0, -1));
+  }
+  return parts.flat().filter(({ t }) => t > time);
+}

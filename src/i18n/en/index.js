@@ -23,6 +23,7 @@ import thermals from './thermals';
 import units from './units';
 import welcome from './welcome';
 import widgets from './widgets';
+import xc from './xc';
 
 export default {
   airspace,
@@ -50,4 +51,5 @@ export default {
   units,
   welcome,
   widgets,
+  xc,
 };

@@ -1,16 +1,25 @@
 import { selectPlausiblePointsInSteps } from '../../domain/fixFilter/plausiblePoints';
 import { runStepsInSlices } from '../../utils/runSteps';
 
-/** Reads the recording's stored track for the pipeline. */
-export function connectLiveLoaders({ platform, messages, live, recorder, flightRepository }) {
+/** Reads the recording's stored track, and which part of it is scored, for the pipeline. */
+export function connectLiveLoaders({
+  platform,
+  messages,
+  live,
+  recorder,
+  savedXc,
+  flightRepository,
+}) {
   async function loadStoredTrack({ id, startedAt }) {
     const storedPoints = await flightRepository.listTrackPoints(id);
     const points = await runStepsInSlices(
       selectPlausiblePointsInSteps(storedPoints),
       platform.clock,
     );
+    await savedXc.startService().catch(messages.showError);
+    const savedPeriod = savedXc.store.getState().period;
     if (recorder.store.getState().flight?.id === id) {
-      live.addSample({ type: 'storedTrack', points, startedAt });
+      live.addSample({ type: 'storedTrack', points, startedAt, savedPeriod });
     }
   }
 

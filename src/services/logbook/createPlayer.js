@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { createReplay } from '../../domain/replay/createReplay';
+import { createScoreTimeline } from '../../domain/xc/scoreTimeline';
 import { clampNumber } from '../../utils/clampNumber';
 import { runStepsInSlices } from '../../utils/runSteps';
 
@@ -20,6 +21,7 @@ export function createPlayer({ points, initialTime, speedFactor, clock, terrain 
   let isOpen = false;
   let isScrubbing = false;
   let isLoadingTerrain = false;
+  let scoreTimeline = null;
   const store = createStore(() => ({ time, speedFactor, isPlaying: true }));
   const frameStore = createStore(calculateReadings);
   const readingsStore = createStore(() => frameStore.getState());
@@ -28,7 +30,8 @@ export function createPlayer({ points, initialTime, speedFactor, clock, terrain 
     const readings = replay.getReadings(time);
     const { fix } = readings.flightState;
     const groundElevationM = fix && terrain.getElevation(fix);
-    return { ...readings, groundElevationM };
+    const score = scoreTimeline?.getScore(time) ?? null;
+    return { ...readings, groundElevationM, xc: { ...readings.xc, score } };
   }
 
   /** Decodes the terrain under the shown point, and repeats if that point has changed meanwhile. */
@@ -70,6 +73,18 @@ export function createPlayer({ points, initialTime, speedFactor, clock, terrain 
     }
   }
 
+  function* buildScores(timeline) {
+    const steps = timeline.buildEntries();
+    let isDone = false;
+    while (isOpen && scoreTimeline === timeline && !isDone) {
+      isDone = steps.next().done;
+      if (timeline.getScore(time) !== frameStore.getState().xc.score) {
+        updateFrame();
+      }
+      yield;
+    }
+  }
+
   function moveTo(requestedTime) {
     time = clampNumber(requestedTime, startTime, endTime);
     updateFrame();
@@ -103,6 +118,12 @@ export function createPlayer({ points, initialTime, speedFactor, clock, terrain 
       isOpen = true;
       loadMissingTerrain();
       return runStepsInSlices(buildCheckpoints(), clock);
+    },
+
+    /** Scores the flight legs among the analysis's `legs` in the background, like `openPlayer`. */
+    scoreLegs(legs) {
+      scoreTimeline = createScoreTimeline(points, legs);
+      return runStepsInSlices(buildScores(scoreTimeline), clock);
     },
 
     closePlayer() {

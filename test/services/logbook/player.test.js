@@ -100,3 +100,13 @@ test('loads the ground elevation under the shown point', async () => {
 
   expect(player.frameStore.getState().groundElevationM).toBe(600);
 });
+
+test('has the score of the played moment once the legs are scored', async () => {
+  const player = createTestPlayer({ initialTime: points[300].t });
+  player.togglePlayback();
+  await player.openPlayer();
+
+  await player.scoreLegs([{ kind: 'flight', startTime: START_TIME, endTime: END_TIME }]);
+
+  expect(player.readingsStore.getState().xc.score.finish.t).toBeLessThanOrEqual(points[300].t);
+});

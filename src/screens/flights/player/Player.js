@@ -5,9 +5,11 @@ import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
 import MapPanelLayout from '../../../components/map/MapPanelLayout';
 import { ReadingsContext } from '../../../context/ReadingsContext';
+import { useFlightAnalysis } from '../../../hooks/useFlightAnalysis';
 import { useTranslator } from '../../../hooks/useSettings';
 import { PlayerClock, PlayerControls } from './PlayerControls';
 import PlayerMap from './PlayerMap';
+import PlayerScore from './PlayerScore';
 import PlayerTimeline from './PlayerTimeline';
 import { usePlayer } from './usePlayer';
 
@@ -43,7 +45,8 @@ function PlayerToolbar({ name, camera }) {
 }
 
 export default function Player({ flight, points, startTime }) {
-  const { player, camera } = usePlayer(points, startTime);
+  const { data: analysis } = useFlightAnalysis(flight.id);
+  const { player, camera } = usePlayer(points, startTime, analysis?.legs);
   return (
     <ReadingsContext value={player.readingsStore}>
       <MapPanelLayout
@@ -58,7 +61,12 @@ export default function Player({ flight, points, startTime }) {
           />
         )}
         toolbar={<PlayerToolbar name={flight.name} camera={camera} />}
-        header={<PlayerClock player={player} />}
+        header={
+          <>
+            <PlayerClock player={player} />
+            {analysis?.xcType && <PlayerScore />}
+          </>
+        }
         footer={<PlayerControls player={player} />}
       >
         <PlayerTimeline player={player} points={points} />

@@ -18,8 +18,8 @@ const MIN_FRAME_MILLIS = 30;
 // No frames run in the background, and that time is not played.
 const MAX_FRAME_MILLIS = 500;
 
-/** Returns the `player` of `points`, and the `camera` that follows it. */
-export function usePlayer(points, initialTime) {
+/** Returns the `player` of `points`, and the `camera` that follows it. With `legs`, it scores them. */
+export function usePlayer(points, initialTime, legs) {
   const { messages, platform, terrain } = useServices();
   const [{ player, camera }] = useState(() => {
     const { clock } = platform;
@@ -39,6 +39,12 @@ export function usePlayer(points, initialTime) {
     player.openPlayer().catch(messages.showError);
     return player.closePlayer;
   }, [messages, player]);
+
+  useEffect(() => {
+    if (legs !== undefined) {
+      player.scoreLegs(legs).catch(messages.showError);
+    }
+  }, [messages, player, legs]);
 
   usePlayback(player);
 

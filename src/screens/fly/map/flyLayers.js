@@ -6,6 +6,7 @@ import LiveTrackLayer from '../../../components/map/LiveTrackLayer';
 import PositionLayer from '../../../components/map/PositionLayer';
 import ReachLayer from '../../../components/map/ReachLayer';
 import { REACH_PAGE_KINDS } from '../../../services/glide/connectReach';
+import TriangleLayer from '../../../components/xc/TriangleLayer';
 import { CurrentThermalMapLayer, DayThermalLayer } from './ThermalLayers';
 
 const AIR_PAGE_KINDS = ['glide', 'thermal', 'xc', 'race', 'hike'];
@@ -22,6 +23,7 @@ export const FLY_LAYERS = [
   { name: 'reach', Layer: ReachLayer, pageKinds: REACH_PAGE_KINDS },
   { name: 'airspace', Layer: AirspaceLayer },
   { name: 'airspaceLabels', Layer: AirspaceLabelLayer },
+  { name: 'triangle', Layer: TriangleLayer, pageKinds: ['xc'] },
   { name: 'thermalMap', Layer: CurrentThermalMapLayer, pageKinds: AIR_PAGE_KINDS },
   { name: 'dayThermals', Layer: DayThermalLayer, pageKinds: AIR_PAGE_KINDS },
   { name: 'bookmarks', Layer: FlyBookmarkLayer },

@@ -1,17 +1,23 @@
 import AppPressable from '../../../components/AppPressable';
 import { METERS } from '../../../components/meters/meterTable';
 import { useServices } from '../../../context/ServicesContext';
+import { useFormatter, useTranslator } from '../../../hooks/useSettings';
 import { getRectStyle } from '../rectStyle';
 import IsolatedMeter from './IsolatedMeter';
 
 export default function WidgetLayer({ widgets, onLongPress, onOpenSheet }) {
-  const { widgetLayouts } = useServices();
+  const services = useServices();
+  const formatter = useFormatter();
+  const t = useTranslator();
 
   function getPressHandler(type) {
     if (type === 'sideView') {
-      return () => widgetLayouts.setSideViewFolded(true);
+      return () => services.widgetLayouts.setSideViewFolded(true);
     }
-    const { sheetName } = METERS[type];
+    const { sheetName, handlePress } = METERS[type];
+    if (handlePress) {
+      return () => handlePress({ services, onOpenSheet, formatter, t });
+    }
     return sheetName && (() => onOpenSheet({ name: sheetName }));
   }
 

@@ -1,0 +1,80 @@
+import { range } from 'd3-array';
+import { LEG_COUNT } from '../scoring/longestPaths';
+import { measureDistance } from '../scoring/scoringPlane';
+
+// A leg is at most 2.8° from one of these directions, which loses at most 0.12% of its length.
+const DIRECTION_COUNT = 64;
+
+const ANGLES_RAD = range(DIRECTION_COUNT).map((index) => (2 * Math.PI * index) / DIRECTION_COUNT);
+const DIRECTION_XS = Float64Array.from(ANGLES_RAD, Math.sin);
+const DIRECTION_YS = Float64Array.from(ANGLES_RAD, Math.cos);
+
+function createFrontier() {
+  return { paths: [], leadsM: new Float64Array(DIRECTION_COUNT).fill(-Infinity) };
+}
+
+/** A path's lead is its length less the distance that its end has already covered in a direction. */
+function addPath({ paths, leadsM }, path) {
+  const { lengthM, vertex } = path;
+  const { x, y } = vertex;
+  for (let index = 0; index < DIRECTION_COUNT; index += 1) {
+    const leadM = lengthM - x * DIRECTION_XS[index] - y * DIRECTION_YS[index];
+    if (leadM > leadsM[index]) {
+      leadsM[index] = leadM;
+      paths[index] = path;
+    }
+  }
+}
+
+function extendBestPath({ paths }, vertex) {
+  const best = { lengthM: -1, vertex, previous: null };
+  for (let index = 0; index < DIRECTION_COUNT; index += 1) {
+    const path = paths[index];
+    if (index === 0 || path !== paths[index - 1]) {
+      const lengthM = path.lengthM + measureDistance(path.vertex, vertex);
+      if (lengthM > best.lengthM) {
+        best.lengthM = lengthM;
+        best.previous = path;
+      }
+    }
+  }
+  return best;
+}
+
+function listPathVertices(path) {
+  return path === null ? [] : [...listPathVertices(path.previous), path.vertex];
+}
+
+/**
+ * The longest paths of `findLongestCourse` for a track that grows, in constant time and memory.
+ * For each number of legs it keeps only the path from which a next leg in each direction is best.
+ */
+export function createFreeCourseFinder() {
+  const frontiers = range(LEG_COUNT).map(createFrontier);
+
+  return {
+    addVertex(vertex) {
+      addPath(frontiers[0], { lengthM: 0, vertex, previous: null });
+      for (let legCount = 1; legCount < LEG_COUNT; legCount += 1) {
+        addPath(frontiers[legCount], extendBestPath(frontiers[legCount - 1], vertex));
+      }
+    },
+
+    /** Returns the best free flight that finishes at `vertex`, after at least one `addVertex`. */
+    findCourse(vertex) {
+      const path = extendBestPath(frontiers[LEG_COUNT - 1], vertex);
+      const { lengthM } = path;
+      return {
+        type: 'free',
+        distanceM: lengthM,
+        scoreM: lengthM,
+        vertices: listPathVertices(path),
+      };
+    },
+
+    listHullVertices: () => frontiers[0].paths.map(({ vertex }) => vertex),
+
+    /** Returns the vertices that can still become part of the best free flight. */
+    listExtremeVertices: () => frontiers.flatMap(({ paths }) => paths.map(({ vertex }) => vertex)),
+  };
+}
