@@ -12,6 +12,8 @@ const MAX_REST_MILLIS = 30 * MILLIS_PER_DAY;
 const MIN_DATE_ERROR_MILLIS = 12 * MILLIS_PER_HOUR;
 const MAX_MISDATED_POINT_COUNT = 60;
 
+const POINTS_PER_STEP = 1000;
+
 /** Returns by how much the clock stepped before the point at `index`, or 0. */
 function measureClockStep(points, index, offsetMillis) {
   const previous = points[index - 1];
@@ -34,14 +36,17 @@ function measureClockStep(points, index, offsetMillis) {
   return isReturn ? offsetMillis : stepMillis;
 }
 
-/** Returns points in file order with the steps of their clock removed. Most points keep their time. */
-export function removeClockSteps(points) {
+/** A generator that returns points in file order without the steps of their clock. Most keep their time. */
+export function* removeClockSteps(points) {
   const sections = [{ startIndex: 0, offsetMillis: 0 }];
   for (let index = 2; index < points.length; index += 1) {
     const { offsetMillis } = sections[sections.length - 1];
     const stepMillis = measureClockStep(points, index, offsetMillis);
     if (stepMillis !== 0) {
       sections.push({ startIndex: index, offsetMillis: offsetMillis - stepMillis });
+    }
+    if (index % POINTS_PER_STEP === 0) {
+      yield;
     }
   }
   if (sections.length === 1) {
@@ -65,12 +70,16 @@ export function removeClockSteps(points) {
 /** Returns points in time order without the short groups that have another date than the rest. */
 export function removeMisdatedPoints(points) {
   const groups = [];
-  points.forEach((point, index) => {
-    if (index === 0 || point.t - points[index - 1].t > MIN_DATE_ERROR_MILLIS) {
-      groups.push([]);
+  let startIndex = 0;
+  for (let index = 1; index <= points.length; index += 1) {
+    if (index === points.length || points[index].t - points[index - 1].t > MIN_DATE_ERROR_MILLIS) {
+      groups.push(points.slice(startIndex, index));
+      startIndex = index;
     }
-    groups[groups.length - 1].push(point);
-  });
+  }
+  if (groups.length === 1) {
+    return points;
+  }
   const longestGroup = greatest(groups, (group) => group.length);
   return groups
     .filter((group) => group === longestGroup || group.length > MAX_MISDATED_POINT_COUNT)

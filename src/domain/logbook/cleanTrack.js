@@ -1,4 +1,4 @@
-import { mapInSteps } from '../../utils/mapInSteps';
+import { filterInSteps, mapInSteps } from '../../utils/mapInSteps';
 import { runSteps } from '../../utils/runSteps';
 import { removeClockSteps, removeMisdatedPoints } from '../fixFilter/fileTimes';
 import { selectPlausiblePointsInSteps } from '../fixFilter/plausiblePoints';
@@ -19,14 +19,14 @@ function removeRepeatedTimes(sortedPoints) {
 }
 
 /** `points` is a subsequence of originalPoints, in which a corrected point is a copy. */
-function countCorrectedPoints(points, originalPoints) {
+function listCorrectedPoints(points, originalPoints) {
   let originalIndex = 0;
-  return points.filter((point) => {
+  return filterInSteps(points, (point) => {
     while (originalPoints[originalIndex].t < point.t) {
       originalIndex += 1;
     }
     return originalPoints[originalIndex] !== point;
-  }).length;
+  });
 }
 
 /**
@@ -38,8 +38,7 @@ export function cleanTrack(filePoints) {
 }
 
 export function* cleanTrackInSteps(filePoints) {
-  const continuousPoints = removeClockSteps(filePoints);
-  yield;
+  const continuousPoints = yield* removeClockSteps(filePoints);
   // Sorting costs as much for ordered points, which nearly every file has.
   const isOrdered = continuousPoints.every(({ t }, index) => !(t < continuousPoints[index - 1]?.t));
   const sortedPoints = isOrdered ? continuousPoints : sortByTime(continuousPoints);
@@ -52,6 +51,6 @@ export function* cleanTrackInSteps(filePoints) {
   return {
     points: yield* mapInSteps(points, (point) => createTrackPoint(point, point)),
     outlierCount: orderedPoints.length - points.length,
-    altitudeSpikeCount: countCorrectedPoints(points, orderedPoints),
+    altitudeSpikeCount: (yield* listCorrectedPoints(points, orderedPoints)).length,
   };
 }

@@ -1,5 +1,5 @@
 import { calculateMedian } from '../../utils/calculateMedian';
-import { mapInSteps } from '../../utils/mapInSteps';
+import { filterInSteps, mapInSteps } from '../../utils/mapInSteps';
 import { runSteps } from '../../utils/runSteps';
 import { isSamePosition } from '../geo/isSamePosition';
 import { calculateBearing } from '../geo/sphere';
@@ -59,7 +59,7 @@ function* listStepSpeeds(positions) {
 
 /** Returns the vertical speed at each point from one altitude `field`, or null where it is unknown. */
 function* listVarios(points, field, toleranceMs) {
-  const knownPoints = points.filter((point) => point[field] !== null);
+  const knownPoints = yield* filterInSteps(points, (point) => point[field] !== null);
   const stepsMs = yield* mapPairs(
     knownPoints,
     (from, to) => (to[field] - from[field]) / calculateIntervalS(from, to),
@@ -68,7 +68,9 @@ function* listVarios(points, field, toleranceMs) {
     Math.abs(stepsMs[index]) > toleranceMs &&
     Math.abs(stepsMs[index] - calculateLocalMedian(stepsMs, index, CLIMB_MEDIAN_RADIUS)) >
       toleranceMs;
-  const correctedPoints = new Set(knownPoints.slice(1).filter((_, index) => isCorrection(index)));
+  const correctedPoints = new Set(
+    yield* filterInSteps(knownPoints.slice(1), (_, index) => isCorrection(index)),
+  );
 
   let window = [];
   return yield* mapInSteps(points, (point) => {
@@ -90,7 +92,8 @@ export function deriveMotion(points) {
 }
 
 export function* deriveMotionInSteps(points) {
-  const positions = points.filter(
+  const positions = yield* filterInSteps(
+    points,
     (point, index) => index === 0 || !isSamePosition(points[index - 1], point),
   );
   const speedsMs = yield* listStepSpeeds(positions);

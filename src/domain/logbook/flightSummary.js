@@ -14,6 +14,7 @@ export function* summarizeFlight(untrimmedPoints, points = untrimmedPoints, legs
   const mainPoints = applyAltitudeSource(flownPoints.length > 0 ? flownPoints : points);
   yield;
   const maxSpeedMs = max(mainPoints, (point) => point.speedMs) ?? null;
+  yield;
   const [minAltM = null, maxAltM = null] = extent(mainPoints, (point) => point.gpsAltM);
   const distanceM = yield* measureLongPath(points);
   return {

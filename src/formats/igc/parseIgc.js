@@ -4,11 +4,14 @@ import { convertEllipsoidHeight } from '../../domain/geo/geoid';
 import { sanitizeAltitude } from '../../domain/geo/sanitizeAltitude';
 import { calculatePressure } from '../../domain/instruments/atmosphere';
 import { createTrackPoint } from '../../domain/track/trackPoint';
+import { filterInSteps } from '../../utils/mapInSteps';
 import { runSteps } from '../../utils/runSteps';
 import { FormatError } from '../FormatError';
 
 // About 500 records.
 const CHARACTERS_PER_STEP = 20_000;
+// Searching all of a long file for an absent header would block.
+const MAX_HEADER_LENGTH = 64 * 1024;
 
 const EXTENSION_RECORD_PATTERN = /^[ \t]*I\d.*$/im;
 const SIGNATURE_RECORD_PATTERN = /^G\w/m;
@@ -36,13 +39,15 @@ export function parseIgc(text) {
 
 /** `parseIgc` as a generator that yields its progress. */
 export function* parseIgcInSteps(text) {
-  const header = buildChunkHeader(text);
+  const headerText = text.slice(0, MAX_HEADER_LENGTH);
+  const header = buildChunkHeader(headerText);
   const datums = {
-    isEllipsoidHeight: ELLIPSOID_HEADER_PATTERN.test(text),
-    isStandardPressure: !QNH_HEADER_PATTERN.test(text),
+    isEllipsoidHeight: ELLIPSOID_HEADER_PATTERN.test(headerText),
+    isStandardPressure: !QNH_HEADER_PATTERN.test(headerText),
   };
   const allPoints = [];
   let recordCount = 0;
+  let isSigned = false;
   let startIndex = 0;
   while (startIndex < text.length) {
     const endIndex = findLineEnd(text, startIndex + CHARACTERS_PER_STEP);
@@ -50,19 +55,20 @@ export function* parseIgcInSteps(text) {
     const fixes = readFixes(header, chunk).filter(hasPosition);
     allPoints.push(...convertFixes(fixes, datums, allPoints.at(-1)?.t));
     recordCount += chunk.match(FIX_RECORD_START_PATTERN)?.length ?? 0;
+    isSigned ||= SIGNATURE_RECORD_PATTERN.test(chunk);
     startIndex = endIndex;
     yield startIndex / text.length;
   }
-  const points = allPoints.filter(hasPlausibleTime);
+  const points = yield* filterInSteps(allPoints, hasPlausibleTime);
   if (points.length === 0) {
     throw new FormatError('invalidIgc', 'The IGC text has no readable B record');
   }
-  const site = readHeader(text, SITE_HEADER_PATTERN);
+  const site = readHeader(headerText, SITE_HEADER_PATTERN);
   return {
     name: site,
     site,
-    isSigned: SIGNATURE_RECORD_PATTERN.test(text),
-    wing: readHeader(text, WING_HEADER_PATTERN),
+    isSigned,
+    wing: readHeader(headerText, WING_HEADER_PATTERN),
     points,
     skippedPointCount: recordCount - points.length,
   };

@@ -92,13 +92,15 @@ export function* splitXml(text, { rootName, atomicNames, onFragment }) {
   /** The parser would copy a long text, such as the coordinates of a track, letter by letter. */
   function* passLongText(endIndex) {
     const plainText = text.slice(index, endIndex);
-    if (!plainText.includes('&')) {
-      yield* endFragment();
-      yield* assertNoZeros(plainText);
-      onFragment({ plainText, depth: openNames.length });
-      startIndex = endIndex;
-      yield;
+    yield;
+    if (plainText.includes('&')) {
+      return;
     }
+    yield* endFragment();
+    yield* assertNoZeros(plainText);
+    onFragment({ plainText, depth: openNames.length });
+    startIndex = endIndex;
+    yield;
   }
 
   const canEndFragment = () => !openNames.some((name) => atomicNames.has(getLocalName(name)));

@@ -136,6 +136,7 @@ function listUntimedNotes(document, kind, requestedKind) {
 export async function chooseGeoItems(part, context) {
   const { document, archive } = part;
   const kind = await chooseKind(part, context);
+  await context.reportProgress();
   const notes = [...part.notes, ...listUntimedNotes(document, kind, context.kind)];
   const documentName = document.name ?? splitFileName(context.fileName).baseName;
   const namedItems = ITEM_LISTERS[kind](document).map((item, index, items) => ({

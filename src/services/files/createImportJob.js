@@ -65,6 +65,7 @@ export function createImportJob({ platform, importers, importDialogs }, { file, 
       kind,
       fileName,
       filePath,
+      reportProgress,
       runSteps,
       askQuestion: (question) => askQuestion(question, fileName),
     };

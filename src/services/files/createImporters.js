@@ -3,8 +3,8 @@ import { createGeoImporter } from './createGeoImporter';
 /**
  * Returns the importer for each `type` of part that a format can yield.
  *
- * - `chooseItems(part, { kind, fileName, filePath, askQuestion, runSteps })`, which is optional,
- *   resolves with a selection and stores nothing. Without it the part is the selection.
+ * - `chooseItems(part, context)`, which is optional, resolves with a selection and stores nothing.
+ *   Its context also has `kind` and `askQuestion`. Without it the part is the selection.
  * - `storeItems(selection, { fileName, filePath, reportProgress, runSteps })` stores all of it or
  *   nothing, and resolves with one `{ summary, details, destination }` report per item.
  *
