@@ -45,6 +45,7 @@ const IOS_BACKGROUND_MODES = ['bluetooth-central', 'fetch', 'location'];
 const IOS_FILE_EXTENSIONS = [
   'air',
   'cup',
+  'cupx',
   'gpx',
   'igc',
   'kml',

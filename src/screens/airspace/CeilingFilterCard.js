@@ -39,6 +39,7 @@ export default function CeilingFilterCard() {
               <IconButton
                 variant="header"
                 icon="remove"
+                isRepeatable
                 label={t('airspace.filter.lower')}
                 disabled={maxFloorM <= stepM}
                 onPress={() => setRoundedAltitude(maxFloorM - stepM)}
@@ -46,6 +47,7 @@ export default function CeilingFilterCard() {
               <IconButton
                 variant="header"
                 icon="add"
+                isRepeatable
                 label={t('airspace.filter.raise')}
                 disabled={maxFloorM >= MAX_ALTITUDE_M}
                 onPress={() => setRoundedAltitude(maxFloorM + stepM)}
