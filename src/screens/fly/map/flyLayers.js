@@ -2,6 +2,7 @@ import ActiveRouteLayer from '../../../components/map/ActiveRouteLayer';
 import AirspaceLabelLayer from '../../../components/map/AirspaceLabelLayer';
 import AirspaceLayer from '../../../components/map/AirspaceLayer';
 import BookmarkLayer from '../../../components/map/BookmarkLayer';
+import LandingFieldLayer, { useLandingFieldIds } from '../../../components/map/LandingFieldLayer';
 import LiveTrackLayer from '../../../components/map/LiveTrackLayer';
 import PositionLayer from '../../../components/map/PositionLayer';
 import ReachLayer from '../../../components/map/ReachLayer';
@@ -12,7 +13,12 @@ import { CurrentThermalMapLayer, DayThermalLayer } from './ThermalLayers';
 const AIR_PAGE_KINDS = ['glide', 'thermal', 'xc', 'race', 'hike'];
 
 function FlyBookmarkLayer({ onOpenSheet }) {
-  return <BookmarkLayer onSelect={(bookmarkId) => onOpenSheet({ name: 'bookmark', bookmarkId })} />;
+  return (
+    <BookmarkLayer
+      unlabeledIds={useLandingFieldIds()}
+      onSelect={(bookmarkId) => onOpenSheet({ name: 'bookmark', bookmarkId })}
+    />
+  );
 }
 
 /**
@@ -27,6 +33,7 @@ export const FLY_LAYERS = [
   { name: 'thermalMap', Layer: CurrentThermalMapLayer, pageKinds: AIR_PAGE_KINDS },
   { name: 'dayThermals', Layer: DayThermalLayer, pageKinds: AIR_PAGE_KINDS },
   { name: 'bookmarks', Layer: FlyBookmarkLayer },
+  { name: 'landingFields', Layer: LandingFieldLayer },
   { name: 'route', Layer: ActiveRouteLayer },
   { name: 'track', Layer: LiveTrackLayer },
   { name: 'position', Layer: PositionLayer },
