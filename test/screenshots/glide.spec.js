@@ -1,6 +1,6 @@
 import { getButton } from '../e2e/support/flyActions';
 import { goBehindTerrain, LOW_GLIDE_TIME_S, waitForReach } from '../e2e/support/glideActions';
-import { test as screenshotTest } from './support/fixtures';
+import { test } from './support/fixtures';
 
 function updateSettings(app, changes) {
   return app.evaluateInPreview(
