@@ -21,7 +21,13 @@ async function locateField(terrain, { name, bearingDeg, distanceM }) {
   const bbox = padBbox([lon, lat, lon, lat], SEARCH_DISTANCE_M);
   const positions = listGridPositions(bbox, SEARCH_SIDE_COUNT);
   const index = minIndex(await terrain.loadElevations(positions));
-  return { name, kind: 'landing', description: '', ...(positions[index] ?? { lat, lon }) };
+  return {
+    name,
+    kind: 'landing',
+    description: '',
+    photoNames: [],
+    ...(positions[index] ?? { lat, lon }),
+  };
 }
 
 /** Gives a new fake phone terrain, landing fields and a target, so that the glide computer shows. */

@@ -34,7 +34,9 @@ import { createFileImport } from './files/createFileImport';
 import { createImportDialogs } from './files/createImportDialogs';
 import { createImporters } from './files/createImporters';
 import { createSharedDirectory } from './files/createSharedDirectory';
+import { connectLastExit } from './glide/connectLastExit';
 import { connectReach } from './glide/connectReach';
+import { connectStoredWind } from './glide/connectStoredWind';
 import { createGliders } from './glide/createGliders';
 import { createWidgetLayouts } from './layout/createWidgetLayouts';
 import { connectLiveLoaders } from './live/connectLiveLoaders';
@@ -181,6 +183,8 @@ export function createServices(platform) {
   );
   connectSideView({ platform, live, terrain, flyDisplay });
   connectReach({ platform, live, flyDisplay });
+  connectLastExit({ platform, messages, settings, live, flyDisplay });
+  connectStoredWind({ platform, live });
   const routeGuidance = createRouteGuidance({
     platform,
     messages,

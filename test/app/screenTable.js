@@ -25,6 +25,8 @@ export const SCREENS = [
   describeScreen('RegionDetail', 'Karwendel', () => ({ regionId: selectId('offlineRegions') })),
   describeScreen('CustomSource', 'Name'),
   describeScreen('Settings', 'Sailplane'),
+  describeScreen('Gliders', /Club class/),
+  describeScreen('GliderEditor', 'Club class', () => ({ gliderId: null })),
   describeScreen('Qnh', /1028\.6/),
   describeScreen('ExternalAltimeter', /XC.Tracer/),
   describeScreen('About', 'You fly at your own risk'),

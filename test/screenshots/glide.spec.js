@@ -1,5 +1,10 @@
 import { getButton } from '../e2e/support/flyActions';
-import { goBehindTerrain, LOW_GLIDE_TIME_S, waitForReach } from '../e2e/support/glideActions';
+import {
+  flyToLastExit,
+  goBehindTerrain,
+  LOW_GLIDE_TIME_S,
+  waitForReach,
+} from '../e2e/support/glideActions';
 import { test } from './support/fixtures';
 
 function updateSettings(app, changes) {
@@ -41,6 +46,12 @@ test('the glide computer without terrain', async ({ app, captureScreen }) => {
   );
   await app.advanceSimulation(40);
   await captureScreen('glide-unchecked');
+});
+
+test('the last exit', async ({ app, captureScreen }) => {
+  await app.openApp({ sampleData: ['maps'] });
+  await flyToLastExit(app);
+  await captureScreen('glide-last-exit');
 });
 
 test('the gliders', async ({ app, page, t, captureScreen }) => {

@@ -7,11 +7,11 @@ import Icon from '../Icon';
 import PointBadge from '../routes/PointBadge';
 import ActiveTaskLayer from './ActiveTaskLayer';
 import CylinderLayer from './CylinderLayer';
+import GlideLegLayer from './GlideLegLayer';
 import RouteLineLayer from './RouteLineLayer';
 
 const NO_POINTS = [];
 const ROUTE_WIDTH = 2.5;
-const ACTIVE_LEG_WIDTH = 5;
 const PASSED_OPACITY = 0.35;
 
 /** The active route, faded where it has been flown. A fix sends only the active leg to the map. */
@@ -56,7 +56,7 @@ function ActiveLeg({ previousPoint, isPlainRoute }) {
   const legPoints = start ? [start, target] : [target];
   return (
     <>
-      <RouteLineLayer id="route-active-leg" points={legPoints} width={ACTIVE_LEG_WIDTH} />
+      <GlideLegLayer points={legPoints} />
       {(isGoTo || isPlainRoute) && (
         <MarkerView
           coordinate={buildLineCoordinates(legPoints).at(-1)}

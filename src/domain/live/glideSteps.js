@@ -2,22 +2,48 @@ import { calculateArrival, calculateLeaveAltitude } from '../glide/arrival';
 import { calculateSinkFactor, INITIAL_DAY_GLIDE, updateDayGlide } from '../glide/dayGlide';
 import { buildGlideModel } from '../glide/glideModel';
 import { selectActiveGlider } from '../glide/glider';
-import { INITIAL_WIND_STATE, updateWindState } from '../wind/windState';
+import { INITIAL_WIND_STATE, restoreWindBands, updateWindState } from '../wind/windState';
 import { selectHeightAboveGround } from './instrumentSteps';
 
 function selectGlider({ gliders, recorder, settings }) {
   return selectActiveGlider(gliders, recorder.flight?.transport ?? settings.transport);
 }
 
+/**
+ * The hairpins and level roads of a drive to the launch would read as wind and as a fine glide. Until
+ * a launch is confirmed, a step therefore keeps its value from before the takeoff as `rollbackValue`,
+ * and returns to it at the landing.
+ */
+function discardRides({ phase, launch }, value, nextValue) {
+  if (!phase.isInFlight) {
+    return value.rollbackValue ?? nextValue;
+  }
+  const rollbackValue = launch.status === 'confirmed' ? undefined : (value.rollbackValue ?? value);
+  return rollbackValue === nextValue.rollbackValue ? nextValue : { ...nextValue, rollbackValue };
+}
+
 export const WIND_STEP = {
   key: 'wind',
   initialValue: INITIAL_WIND_STATE,
-  update({ wind, flightState: { fix }, soaring }, sample, context) {
-    if (sample.type !== 'fix' || fix === null) {
+  update(state, sample, context) {
+    const { wind, flightState, soaring } = state;
+    if (sample.type === 'storedTrack') {
+      // A new object makes the pipeline ask for this sample's events.
+      return { ...wind };
+    }
+    if (sample.type === 'storedWind') {
+      return restoreWindBands(wind, sample.result ?? []);
+    }
+    if (sample.type !== 'fix' || flightState.fix === null) {
       return wind;
     }
     const trimSpeedMs = selectGlider(context)?.trimSpeedMs ?? null;
-    return updateWindState(wind, { fix, soaring, trimSpeedMs });
+    const nextWind = updateWindState(wind, { fix: flightState.fix, soaring, trimSpeedMs });
+    return discardRides(state, wind, nextWind);
+  },
+  listEvents({ wind }, _previousState, { type, points }) {
+    const isWindless = type === 'storedTrack' && wind.bands.length === 0 && points.length > 0;
+    return isWindless ? [{ type: 'windlessTrack', points }] : [];
   },
 };
 
@@ -29,12 +55,13 @@ export const DAY_GLIDE_STEP = {
     if (sample.type !== 'fix' || flightState.fix === null) {
       return dayGlide;
     }
-    return updateDayGlide(dayGlide, {
+    const nextDayGlide = updateDayGlide(dayGlide, {
       sample: soaring.motion.history.at(-1),
       isGliding: phase.isInFlight && !soaring.isCircling,
       heightAboveGroundM: selectHeightAboveGround(state),
       wind: wind.current,
     });
+    return discardRides(state, dayGlide, nextDayGlide);
   },
 };
 

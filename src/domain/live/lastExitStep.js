@@ -3,7 +3,7 @@ import { isBehindTerrain } from '../glide/arrival';
 import { assessLastExit } from '../glide/lastExit';
 
 // One gust is no reason to speak.
-const CONFIRMATION_MILLIS = 2000;
+const CONFIRMATION_MILLIS = 2500;
 
 const ALERT_MILLIS = 20_000;
 
@@ -55,7 +55,9 @@ function updateLastExit({ lastExit, landingFields, phase, soaring }, sample) {
     return lastExit;
   }
   const status = assessLastExit(evaluation.glide, fields, soaring.motion.history);
-  const statusTime = status === lastExit.status ? (lastExit.statusTime ?? t) : t;
+  // A new status began after the previous evaluation, which is seconds ago with the screen off.
+  const statusTime =
+    status === lastExit.status ? lastExit.statusTime : (lastExit.evaluation?.t ?? t);
   const statusMillis = Math.abs(t - statusTime);
   const isArmed = lastExit.isArmed || (status === 'open' && statusMillis >= REARM_MILLIS);
   const isAlerting = isArmed && status === 'closing' && statusMillis >= CONFIRMATION_MILLIS;

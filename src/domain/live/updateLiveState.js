@@ -3,6 +3,7 @@ import { DAY_GLIDE_STEP, GLIDE_STEP, WIND_STEP } from './glideSteps';
 import { HIKE_STEP } from './hikeStep';
 import { HEADING_STEP, INSTRUMENT_STEP, SOARING_STEP, TERRAIN_STEP } from './instrumentSteps';
 import { LANDING_FIELD_STEP } from './landingFieldStep';
+import { LAST_EXIT_STEP } from './lastExitStep';
 import { LAUNCH_STEP } from './launchStep';
 import { NAVIGATION_STEP } from './navigationStep';
 import { PHASE_STEP } from './phaseStep';
@@ -30,6 +31,7 @@ const LIVE_STEPS = [
   NAVIGATION_STEP,
   GLIDE_STEP,
   LANDING_FIELD_STEP,
+  LAST_EXIT_STEP,
   AIRSPACE_STEP,
   SIDE_VIEW_STEP,
   TRACK_STEP,

@@ -23,6 +23,14 @@ export const INITIAL_WIND_STATE = {
   checkedAt: -Infinity,
 };
 
+/** Adds the bands of a replayed recording below the newer ones that have been measured since. */
+export function restoreWindBands(windState, storedBands) {
+  const isMeasured = ({ altitudeM }) =>
+    windState.bands.some((band) => band.altitudeM === altitudeM);
+  const bands = [...storedBands.filter((band) => !isMeasured(band)), ...windState.bands];
+  return { ...windState, bands, layerWinds: listLayerWinds(bands) };
+}
+
 /** Returns the wind state after `fix`. trimSpeedMs is null if the transport does not glide. */
 export function updateWindState(windState, { fix, soaring, trimSpeedMs }) {
   const isDue = Math.abs(fix.t - windState.checkedAt) >= MEASUREMENT_INTERVAL_MILLIS;

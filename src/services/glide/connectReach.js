@@ -28,11 +28,8 @@ export function connectReach({ platform, live, flyDisplay }) {
   function selectDemand({ glide, landingFields, lastExit }) {
     const { isVisible, pageKind } = flyDisplay.store.getState();
     const isShown = isVisible && REACH_PAGE_KINDS.includes(pageKind);
-    const arrivals = [
-      glide.arrival,
-      ...(landingFields?.fields ?? []).map(({ arrival }) => arrival),
-    ];
-    const isNeeded = isShown || (isVisible ? arrivals.some(isBehindTerrain) : lastExit?.needsReach);
+    const arrivals = [glide.arrival, ...landingFields.fields.map(({ arrival }) => arrival)];
+    const isNeeded = isShown || (isVisible ? arrivals.some(isBehindTerrain) : lastExit.needsReach);
     return {
       isShown,
       isNeeded: isNeeded && glide.origin !== null,

@@ -1,6 +1,6 @@
 import { estimateWind } from '../../../src/domain/wind/windProfile';
-import { CIRCLE, GLIDE, simulateManeuvers } from '../../simulator/simulateManeuvers';
-import { listLiveStates, listPointSamples } from '../../support/liveState';
+import { CIRCLE, GLIDE, simulateManeuvers, STAND } from '../../simulator/simulateManeuvers';
+import { createLiveContext, listLiveStates, listPointSamples } from '../../support/liveState';
 
 const WEST_WIND = { fromDeg: 270, speedMs: 5 };
 const NORTH_WIND = { fromDeg: 0, speedMs: 5 };
@@ -69,4 +69,17 @@ describe('soaring a ridge without a circle', () => {
   test('gives the wind from the reversals', () => {
     expect(current.velocity).toEqual({ x: expect.closeTo(0, -0.3), y: expect.closeTo(-5, -0.3) });
   });
+});
+
+test('discards what the hairpins of a drive gave, once the car has stopped', () => {
+  const hairpin = (turnRateDegS) => [
+    [LEVEL, 20],
+    [{ ...LEVEL, turnRateDegS }, 10],
+  ];
+  const points = simulateManeuvers([...hairpin(18), ...hairpin(-18), [LEVEL, 20], [STAND, 60]]);
+  const context = createLiveContext({ getElevation: ({ gpsAltM }) => gpsAltM });
+
+  const states = listLiveStates(points.flatMap(listPointSamples), context);
+
+  expect([states[79], states.at(-1)].map(({ wind }) => wind.bands.length)).toEqual([1, 0]);
 });

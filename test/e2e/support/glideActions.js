@@ -40,3 +40,18 @@ export async function goBehindTerrain(app, expectedKind) {
   );
   expect(isFound).toBe(true);
 }
+
+/** Saves one field south of the launch, and flies away from it until the last exit is announced. */
+export async function flyToLastExit(app) {
+  await app.evaluateInPreview(async ({ services, simulation }) => {
+    const field = { name: 'Club field', kind: 'landing', lat: 47.28, lon: 11.385 };
+    const bookmarks = [{ ...field, description: '', photoNames: [] }];
+    await services.bookmarkRepository.addToSet({ name: 'Fields', bookmarks });
+    await window.batchRenders(async () => {
+      const hasAlert = () => services.live.store.getState().lastExit.alert !== null;
+      while (!hasAlert() && simulation.getProgress().stepCount < 10_000) {
+        await simulation.advanceTime(2);
+      }
+    });
+  });
+}

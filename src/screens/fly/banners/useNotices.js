@@ -7,11 +7,13 @@ import {
   useLocationNotice,
   useWriteFailureNotice,
 } from './recordingNotices';
+import { useLastExitNotice } from './useLastExitNotice';
 import { useStepFailureNotice } from './useStepFailureNotice';
 
 /** Returns the props of a NoticeBanner for each current notice, most urgent first. */
 export function useNotices(recordingActions) {
   return [
+    useLastExitNotice(),
     useWriteFailureNotice(),
     useStepFailureNotice(),
     useLocationNotice(),
