@@ -198,6 +198,25 @@ test.describe('warnings', () => {
     await expect(banner).toBeHidden();
   });
 
+  for (const [holdMillis, isVisible] of [
+    [100, true],
+    [1200, false],
+  ]) {
+    test(`under the touch lock, a press of ${holdMillis} ms ${isVisible ? 'leaves' : 'silences'} a warning`, async ({
+      app,
+      page,
+      airspace,
+    }) => {
+      await app.openApp({ sampleData: ['airspace'] });
+      await page.getByRole('button', { name: 'Touch lock' }).tap();
+      await app.advanceSimulation(NEAR_TIME_S);
+
+      await app.touch.longPress(airspace.getButton('airspace.warning.holdLabel'), { holdMillis });
+
+      await expect(airspace.getBanner('TMA ALPINA 2')).toBeVisible({ visible: isVisible });
+    });
+  }
+
   test('opening the sector at launch ends the notice of its control zone', async ({
     app,
     page,

@@ -51,22 +51,17 @@ test.describe('display', () => {
     await expect(getButton(page, 'Touch lock')).toBeVisible();
   });
 
-  for (const [layer, buttonNames] of [
-    ['touch lock', ['Touch lock']],
-    ['meter picker', ['Flight menu', 'Edit layout', 'Add a meter']],
-  ]) {
-    test(`lets an airspace warning be answered above the ${layer}`, async ({ app, page }) => {
-      await openAtLaunch(app, { sampleData: ['airspace'] });
-      for (const name of buttonNames) {
-        await getButton(page, name).tap();
-      }
-      await app.advanceSimulation(WARNING_TIME_S);
+  test('lets an airspace warning be answered above the meter picker', async ({ app, page }) => {
+    await openAtLaunch(app, { sampleData: ['airspace'] });
+    for (const name of ['Flight menu', 'Edit layout', 'Add a meter']) {
+      await getButton(page, name).tap();
+    }
+    await app.advanceSimulation(WARNING_TIME_S);
 
-      await getButton(page.getByRole('alert'), 'OK').tap();
+    await getButton(page.getByRole('alert'), 'OK').tap();
 
-      await expect(page.getByRole('alert').getByText('5 min')).toBeVisible();
-    });
-  }
+    await expect(page.getByText('TMA ALPINA 2, Class D')).toBeHidden();
+  });
 });
 
 test.describe('flight menu', () => {

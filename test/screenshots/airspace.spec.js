@@ -173,6 +173,14 @@ test('today’s airspace', async ({ app, page, t, airspace, captureScreen }) => 
   await captureScreen('airspace-fly-choices');
 });
 
+test('a warning under the touch lock', async ({ app, airspace, captureScreen }) => {
+  await app.openApp();
+  await airspace.storeText(SAMPLE_AIRSPACE_FILE.text);
+  await airspace.getButton('fly.menu.lockTouch').tap();
+  await app.advanceSimulation(394);
+  await captureScreen('airspace-fly-locked');
+});
+
 test('the next edition of a file', async ({ app, airspace, captureScreen }) => {
   await app.openApp();
   await airspace.storeText(TODAY_TEXT);
