@@ -12,9 +12,10 @@ const PROBE_BEARINGS_DEG = [0, 180, 90, 270];
 
 // In screen points.
 const SEARCH_RADIUS = 320;
-const PROBE_DISTANCE = 130;
+const PROBE_DISTANCE = 85;
 const EDGE_OFFSET = 36;
 const MIN_SPACING = 80;
+const MIN_PILOT_DISTANCE = 55;
 
 /** Returns a position just inside the edge that is closest to `probe`. */
 function findInnerPosition(outline, probe, offsetM) {
@@ -45,9 +46,8 @@ export function placeFloorLabels(airspaces, position, metersPerPoint) {
   );
   const labels = [];
   const isClear = (candidate) =>
-    [position, ...labels].every(
-      (other) => calculateDistance(candidate, other) >= MIN_SPACING * metersPerPoint,
-    );
+    calculateDistance(candidate, position) >= MIN_PILOT_DISTANCE * metersPerPoint &&
+    labels.every((label) => calculateDistance(candidate, label) >= MIN_SPACING * metersPerPoint);
   for (const { airspace } of sortedItems.slice(0, MAX_AIRSPACE_COUNT)) {
     const labelPosition = [position, ...probes]
       .map((probe) => findInnerPosition(airspace.outline, probe, EDGE_OFFSET * metersPerPoint))
