@@ -1,7 +1,6 @@
 import { sum } from 'd3-array';
 import { View } from 'react-native';
 import Meter from '../../../components/meters/Meter';
-import { METERS } from '../../../components/meters/meterTable';
 import { isAirTransport } from '../../../config/transportTypes';
 import { useReadings } from '../../../hooks/useReadings';
 
@@ -33,7 +32,9 @@ export function selectMeterLayout(transport, freeHeight) {
 }
 
 function ThermalAssistant() {
-  const isVisible = useReadings(METERS.thermal.isVisible);
+  const isVisible = useReadings(
+    ({ flightState, soaring }) => flightState.fix !== null && soaring.isCircling,
+  );
   return (
     isVisible && <Meter type="thermal" width={THERMAL_METER_SIZE} height={THERMAL_METER_SIZE} />
   );
