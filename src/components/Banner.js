@@ -12,6 +12,12 @@ const TONES = {
     iconTone: 'onAccent',
     button: 'bg-panel',
   },
+  success: {
+    surface: 'bg-success',
+    textTone: 'onAccent',
+    iconTone: 'onAccent',
+    button: 'bg-panel',
+  },
   danger: { surface: 'bg-danger', textTone: 'onAccent', iconTone: 'onAccent', button: 'bg-panel' },
 };
 

@@ -69,3 +69,24 @@ test('saving an imported task returns to the unsaved route below it', async ({
 
   await expect(page.getByText('B12 Halltal')).toBeHidden();
 });
+
+test('a race flown with the screen off and a kill ends with its result', async ({
+  app,
+  page,
+  t,
+}) => {
+  const tasks = createTaskActions({ app, page, t });
+  await app.openApp();
+  await tasks.startRace();
+
+  await app.advanceSimulation(500);
+  await app.restartApp({ keepsTask: true });
+  await app.setBackground(true);
+  await app.advanceSimulation(360);
+  await app.setBackground(false);
+  await app.advanceSimulation(15);
+  await expect(page.getByRole('alert').filter({ hasText: 'Goal!' })).toContainText('0:04:1');
+  await tasks.stopRecording();
+
+  await expect(page.getByText(/^In goal in 0:04:1\d · unofficial$/)).toBeVisible();
+});

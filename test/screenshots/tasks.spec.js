@@ -1,7 +1,7 @@
 import { buildXctskCode } from '../../src/formats/xctsk/buildXctsk';
 import { createRouteActions } from '../e2e/support/routeActions';
 import { createTaskActions } from '../e2e/support/taskActions';
-import { SAMPLE_TASK } from '../fixtures/sampleTasks';
+import { SAMPLE_TASK, SHORT_RACE } from '../fixtures/sampleTasks';
 import { expect, test } from './support/fixtures';
 
 test('task editor', async ({ app, page, t, captureScreen }) => {
@@ -59,4 +59,59 @@ test('task scanner without the camera', async ({ app, page, t, captureScreen }) 
   await app.evaluateInPreview(({ platform }) => platform.photos.setCameraAccess(false));
   await createTaskActions({ app, page, t }).openScanner();
   await captureScreen('task-scan-denied');
+});
+
+test('race in flight and its result', async ({ app, page, t, captureScreen }) => {
+  const tasks = createTaskActions({ app, page, t });
+  await app.openApp({ settings: { thermalZoom: false } });
+  await tasks.startRace();
+  await app.evaluateInPreview(({ services }) => services.flyPage.choosePage('race'));
+  await app.advanceSimulation(230);
+  await captureScreen('race-before-start');
+
+  await app.advanceSimulation(252);
+  await captureScreen('race-started');
+
+  await app.advanceSimulation(130);
+  await captureScreen('race-final-glide');
+
+  await app.advanceSimulation(265);
+  await captureScreen('race-goal');
+
+  await tasks.stopRecording();
+  const row = page.getByRole('button', { name: SHORT_RACE.name });
+  await row.scrollIntoViewIfNeeded();
+  await captureScreen('race-result-row');
+
+  await row.tap();
+  await captureScreen('race-result');
+
+  await page.getByRole('button', { name: t('tasks.result.checkAnother') }).tap();
+  await captureScreen('race-result-chooser');
+});
+
+test('early start, with sunlight meters', async ({ app, page, t, captureScreen }) => {
+  await app.openApp({ settings: { thermalZoom: false, sunlightMeters: true } });
+  await createTaskActions({ app, page, t }).startRace({ gateTimesS: [42_000, 42_900] });
+  await app.evaluateInPreview(({ services }) => services.flyPage.choosePage('race'));
+  await app.advanceSimulation(484);
+  await captureScreen('race-early');
+});
+
+test('passed point of a plain route', async ({ app, page, t, captureScreen }) => {
+  const points = [
+    { name: 'Hafelekar', lat: 47.312, lon: 11.385 },
+    { name: 'Rofan', lat: 47.455, lon: 11.765 },
+  ];
+  await app.openApp({ settings: { thermalZoom: false } });
+  const routeId = await createRouteActions({ app, page, t }).storeRoute({
+    name: 'Ridge',
+    points: [SHORT_RACE.points[0], ...points],
+  });
+  await app.evaluateInPreview(
+    ({ services }, id) => services.routeGuidance.activateRoute(id),
+    routeId,
+  );
+  await app.advanceSimulation(480);
+  await captureScreen('race-passed-point');
 });

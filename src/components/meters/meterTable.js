@@ -2,6 +2,7 @@ import { AIRSPACE_METERS } from './airspaceMeters';
 import { FLIGHT_METERS } from './flightMeters';
 import { GLIDE_METERS } from './glideMeters';
 import { LANDING_METERS } from './landingMeters';
+import { RACE_METERS } from './raceMeters';
 import { SOARING_METERS } from './soaringMeters';
 import { TARGET_METERS } from './targetMeters';
 import { THERMAL_METERS } from './thermalMeters';
@@ -22,6 +23,7 @@ import { XC_METERS } from './xcMeters';
 export const METERS = {
   ...FLIGHT_METERS,
   ...TARGET_METERS,
+  ...RACE_METERS,
   ...TRIP_METERS,
   ...THERMAL_METERS,
   ...LANDING_METERS,

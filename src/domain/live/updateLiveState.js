@@ -8,6 +8,7 @@ import { LAUNCH_STEP } from './launchStep';
 import { NAVIGATION_STEP } from './navigationStep';
 import { PHASE_STEP } from './phaseStep';
 import { SIDE_VIEW_STEP } from './sideViewStep';
+import { RACE_STEP } from './raceStep';
 import { THERMAL_STEP } from './thermalStep';
 import { TRACK_STEP, TRIP_STEP } from './trackSteps';
 import { XC_STEP } from './xcStep';
@@ -32,6 +33,7 @@ const LIVE_STEPS = [
   GLIDE_STEP,
   LANDING_FIELD_STEP,
   LAST_EXIT_STEP,
+  RACE_STEP,
   AIRSPACE_STEP,
   SIDE_VIEW_STEP,
   TRACK_STEP,

@@ -1,5 +1,5 @@
 import { parseWpt } from '../../../src/formats/wpt/parseWpt';
-import { GEO_WPT } from '../../fixtures/sampleTasks';
+import { GEO_WPT, SHORT_RACE } from '../../fixtures/sampleTasks';
 import { expect } from './fixtures';
 
 /** Steps of the task screens, for the `{ app, page, t }` fixtures of a test. */
@@ -15,6 +15,24 @@ export function createTaskActions({ app, page, t }) {
           }),
         parseWpt(GEO_WPT).waypoints,
       ),
+
+    /** The simulator crosses the start after 476 s, and the goal after 870 s. */
+    async startRace(task) {
+      await app.evaluateInPreview(
+        async ({ services }, route) => {
+          await services.routeGuidance.activateRoute(
+            await services.routeRepository.createRoute(route),
+          );
+          await services.recorder.startRecording();
+        },
+        { ...SHORT_RACE, task: { ...SHORT_RACE.task, ...task } },
+      );
+    },
+
+    async stopRecording() {
+      await app.tapFlyControl('recording.stop');
+      await page.getByRole('button', { name: t('common.save'), exact: true }).tap();
+    },
 
     async openScanner() {
       await app.openTab('Routes');

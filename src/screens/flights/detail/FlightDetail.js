@@ -20,6 +20,7 @@ import FlightOverlay from './FlightOverlay';
 import FlightStats from './FlightStats';
 import LegRows from './LegRows';
 import { InterruptedActions, RecordingActions } from './OpenFlightActions';
+import TaskResultRow from './TaskResultRow';
 import { useTrackActions } from './useTrackActions';
 
 const FOOTERS = {
@@ -28,13 +29,18 @@ const FOOTERS = {
   recording: RecordingActions,
 };
 
-/** A retrieve through a control zone is no violation, so only the time in the air is checked. */
-function AirspaceRow({ flight, points, legs, onOpenPlayer }) {
+/** A retrieve neither violates a control zone nor reaches a goal, so only the time in the air is checked. */
+function FlownSpanRows({ flight, points, legs, onOpenPlayer }) {
   const checkedPoints = useMemo(() => {
     const flownPoints = selectFlownSpan(points, legs ?? []);
     return flownPoints.length > 0 ? flownPoints : points;
   }, [points, legs]);
-  return <FlightAirspaceCheck flight={flight} points={checkedPoints} onOpenPlayer={onOpenPlayer} />;
+  return (
+    <>
+      <TaskResultRow flight={flight} fixes={checkedPoints} />
+      <FlightAirspaceCheck flight={flight} points={checkedPoints} onOpenPlayer={onOpenPlayer} />
+    </>
+  );
 }
 
 export default function FlightDetail({ flight }) {
@@ -91,7 +97,7 @@ export default function FlightDetail({ flight }) {
           {!hasSeveralLegs && legRows}
           <ThermalListRow analysis={analysis} onOpenPlayer={openPlayer} />
           {pointsQuery.data?.length > 0 && (
-            <AirspaceRow
+            <FlownSpanRows
               flight={flight}
               points={pointsQuery.data}
               legs={analysis?.legs}

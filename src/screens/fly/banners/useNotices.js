@@ -8,6 +8,7 @@ import {
   useWriteFailureNotice,
 } from './recordingNotices';
 import { useLastExitNotice } from './useLastExitNotice';
+import { usePassedPointNotice, useRaceNotice } from './routeNotices';
 import { useStepFailureNotice } from './useStepFailureNotice';
 
 /** Returns the props of a NoticeBanner for each current notice, most urgent first. */
@@ -15,11 +16,13 @@ export function useNotices(recordingActions) {
   return [
     useLastExitNotice(),
     useWriteFailureNotice(),
+    useRaceNotice(),
     useStepFailureNotice(),
     useLocationNotice(),
     useAltitudeNotice(),
     useInterruptionNotice(recordingActions),
     useFlightPhaseNotice(recordingActions),
+    usePassedPointNotice(),
     useClockNotice(),
     useBatteryWarningNotice(),
   ].filter((notice) => notice !== null);
