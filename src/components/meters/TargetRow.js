@@ -88,7 +88,7 @@ export default function TargetRow({ label, columns, status = null, width, height
 }
 
 /** Without arrowDeg no arrow is drawn, as it would mislead. */
-function TargetSymbol({ arrowDeg, arrowTone, icon = 'trail-sign-outline', iconTone, size }) {
+export function TargetSymbol({ arrowDeg, arrowTone, icon = 'trail-sign-outline', iconTone, size }) {
   const isSunlight = useSetting('sunlightMeters');
   const colors = useMeterColors();
   if (arrowDeg === null) {

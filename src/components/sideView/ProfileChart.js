@@ -24,7 +24,7 @@ const OVERSHOOT = 4;
 /** Returns the volume and the limit that lie nearest to altitudeM, among those in view. */
 function findLabelledLimit(volumes, altitudeM, [minAltitudeM, maxAltitudeM]) {
   const candidates = volumes.flatMap(({ airspace, limits: [{ floorM, ceilingM }] }) => {
-    const isFloor = floorM > altitudeM && !isGroundLimit(airspace.floorLimit);
+    const isFloor = ceilingM > altitudeM && !isGroundLimit(airspace.floorLimit);
     const limit = isFloor ? airspace.floorLimit : airspace.ceilingLimit;
     const gapM = Math.max(floorM - altitudeM, altitudeM - ceilingM, 0);
     const isInView = floorM <= maxAltitudeM && ceilingM >= minAltitudeM;
@@ -52,7 +52,8 @@ export default function ProfileChart({
   const { lengthM, samples, volumes } = profile;
   const x = scaleLinear([0, lengthM], [SIDE_PADDING, width - SIDE_PADDING]);
   const y = scaleLinear(altitudeRangeM, [height - BOTTOM_PADDING, TOP_PADDING]);
-  const colorName = colors.background === COLORS.white ? 'line' : 'tint';
+  const isSunlight = colors.background === COLORS.white;
+  const colorName = isSunlight ? 'line' : 'tint';
   const labelled = findLabelledLimit(volumes, referenceAltitudeM, altitudeRangeM);
 
   /** The first and the last sample extend through the padding. */
@@ -89,11 +90,14 @@ export default function ProfileChart({
             strokeWidth={1.5}
           />
         ))}
-        <Path d={buildGroundPath(samples) ?? ''} fill={colors.terrain} />
+        <Path
+          d={buildGroundPath(samples) ?? ''}
+          fill={isSunlight ? COLORS.mutedForeground : COLORS.outline}
+        />
         {children({ x, y })}
       </Svg>
       {labelled && (
-        <View className="absolute left-8 right-3 top-px items-end">
+        <View className="absolute left-8 right-3 top-0.5 items-end">
           <MeterText
             fontSize={LABEL_FONT_SIZE}
             color={AIRSPACE_COLORS[labelled.airspace.category][colorName]}

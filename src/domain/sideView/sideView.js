@@ -64,7 +64,8 @@ function calculateAltitudeRange({ samples, volumes }, glidePoints, altitudeM) {
 /**
  * Returns the side view of a live state whose glide has a model and an origin: toward the target, or
  * without one along courseDeg. The result is `{ profile, altitudeRangeM, glidePoints, outcome,
- * hasTarget }`; outcome is 'reachable' (the target), 'ends' (within the view) or 'continues'.
+ * hasTarget }`; outcome is 'reachable' (the target), 'ends' (within the view), 'continues' or
+ * 'unchecked'.
  */
 export function* buildSideViewInSteps(state, { courseDeg, getElevation }) {
   const { glide, flightState, airspace } = state;
@@ -91,9 +92,12 @@ export function* buildSideViewInSteps(state, { courseDeg, getElevation }) {
   };
 }
 
-function selectOutcome({ isReachable, rangeM }, hasTarget) {
-  if (hasTarget) {
-    return isReachable ? 'reachable' : 'ends';
+function selectOutcome({ isReachable, isTerrainChecked, rangeM }, hasTarget) {
+  if (hasTarget ? !isReachable : rangeM !== null) {
+    return 'ends';
   }
-  return rangeM === null ? 'continues' : 'ends';
+  if (!isTerrainChecked) {
+    return 'unchecked';
+  }
+  return hasTarget ? 'reachable' : 'continues';
 }

@@ -13,7 +13,7 @@ export function connectSideView({ platform, live, terrain, flyDisplay }) {
     return isVisible && meterTypes.includes('sideView');
   }
 
-  function refreshSideView() {
+  async function refreshSideView() {
     const state = live.store.getState();
     const { glide, flightState, soaring, navigation } = state;
     if (!isShown() || glide.model === null || glide.origin === null) {
@@ -24,6 +24,7 @@ export function connectSideView({ platform, live, terrain, flyDisplay }) {
     const isCurrent =
       state.sideView !== null &&
       lastBuild.status === status &&
+      lastBuild.terrainRevision === glide.terrainRevision &&
       lastBuild.targetPoint === navigation.targetPoint &&
       time - lastBuild.time < REFRESH_INTERVAL_MILLIS;
     if (isCurrent || job.isRunning()) {
@@ -32,18 +33,29 @@ export function connectSideView({ platform, live, terrain, flyDisplay }) {
     // While circling, the view keeps the direction in which the pilot arrived.
     const heldCourseDeg = soaring.isCircling ? lastBuild?.courseDeg : null;
     const courseDeg = heldCourseDeg ?? flightState.courseDeg ?? 0;
-    lastBuild = { time, status, targetPoint: navigation.targetPoint, courseDeg };
-    job.startJob(buildSideViewInSteps(state, { courseDeg, getElevation: terrain.getElevation }));
+    lastBuild = {
+      time,
+      status,
+      terrainRevision: glide.terrainRevision,
+      targetPoint: navigation.targetPoint,
+      courseDeg,
+    };
+    await job.startJob(
+      buildSideViewInSteps(state, { courseDeg, getElevation: terrain.getElevation }),
+    );
+    // The arrival can have changed meanwhile.
+    if (live.store.getState().glide !== glide) {
+      await refreshSideView();
+    }
   }
 
-  live.addEventListener('fix', refreshSideView);
-  live.addEventListener('targetChange', refreshSideView);
+  live.addEventListener('glideChange', refreshSideView);
   flyDisplay.store.subscribe(() => {
     // A view that was hidden would otherwise return with the terrain of another position.
     if (!isShown() && live.store.getState().sideView !== null) {
       job.cancelJob();
       live.addSample({ type: 'sideView', result: null });
     }
-    refreshSideView();
+    refreshSideView().catch(platform.logger.logError);
   });
 }

@@ -82,6 +82,7 @@ test('the glide line stops before a ridge that blocks the target', () => {
 test.each([
   ['reachable', getPlain, locatePosition(0, 6000)],
   ['ends', getRidge, locatePosition(0, 6000)],
+  ['unchecked', ({ y }) => (y > 2000 && y < 4000 ? null : 500), locatePosition(0, 6000)],
   ['continues', getPlain, undefined],
 ])('the outcome can be "%s"', (expected, getGround, targetPosition) => {
   expect(buildSideView({ getGround, targetPosition }).outcome).toBe(expected);
