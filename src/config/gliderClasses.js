@@ -3,12 +3,12 @@ import { UNIT_SIZES } from './units';
 const convertSpeeds = (speedsKmh) => speedsKmh.map((speedKmh) => speedKmh * UNIT_SIZES.kmh);
 
 /**
- * The trim speed and the glide ratio at that speed of each class. The paraglider values follow
+ * The trim speed and the glide ratio at that speed of each class. EN A to EN D follow
  * XCSoar's polars; the others are typical of their class. A transport's `isDefault` class
  * applies until the pilot adds a glider.
  */
 export const GLIDER_CLASSES = {
-  enA: { transport: 'paraglider', trimSpeedMs: 9.7, glideRatio: 7.5 },
+  enA: { transport: 'paraglider', trimSpeedMs: 9.5, glideRatio: 7.3 },
   enB: { transport: 'paraglider', trimSpeedMs: 10.3, glideRatio: 8.6, isDefault: true },
   enC: { transport: 'paraglider', trimSpeedMs: 10.8, glideRatio: 9 },
   enD: { transport: 'paraglider', trimSpeedMs: 11.4, glideRatio: 9.5 },

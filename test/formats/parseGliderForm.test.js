@@ -26,7 +26,7 @@ test.each(['25', '70'])('accepts the limit of %s km/h', (trimSpeedMs) => {
 });
 
 test('a class replaces the typed figures', () => {
-  expect(parseForm({ gliderClass: 'enA', glideRatio: 'x' }).glider.glideRatio).toBe(7.5);
+  expect(parseForm({ gliderClass: 'enA', glideRatio: 'x' }).glider.glideRatio).toBe(7.3);
 });
 
 test.each([

@@ -15,7 +15,7 @@ const EDGES_PER_STEP = 300;
 /**
  * Yields while it outlines a reach grid, and returns `{ rings, possibleRings, areaM2 }`. Both are
  * the rings of a GeoJSON polygon. possibleRings adds what may be in reach where terrain is missing,
- * and is null if none is. d3-contour would do the same in one call, too long for a slice.
+ * and is null if none is. d3-contour does this in one call of 10 ms or more, too long a step.
  */
 export function* buildReachOutline(reach) {
   const { rings, squareCount } = yield* tracePolygon(reach, UNKNOWN_TERRAIN);

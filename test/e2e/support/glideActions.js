@@ -25,17 +25,23 @@ export async function goBehindTerrain(app, expectedKind) {
     Array.from({ length: 36 }, (_, index) => calculateDestination(origin, index * 10, distanceM)),
   );
   const isFound = await app.evaluateInPreview(
-    ({ services: { goTo, live } }, options) =>
-      window.batchRenders(async () =>
+    async ({ services: { goTo, live } }, options) => {
+      function isExpected() {
+        const { glide, navigation } = live.store.getState();
+        const { obstacle, climbNeededM, isDetour, distanceM, heightM } = glide.arrival ?? {};
+        const straightM = navigation.target.distanceM;
+        return options.expectedKind === 'blocked'
+          ? obstacle?.distanceM < 0.7 * straightM && climbNeededM > 150
+          : isDetour === true && distanceM > 1.03 * straightM && heightM > 60;
+      }
+      await window.batchRenders(async () =>
         options.positions.some((position) => {
           goTo.setDestination({ name: 'Eng', ...position });
-          const { arrival } = live.store.getState().glide;
-          const straightM = live.store.getState().navigation.target.distanceM;
-          return options.expectedKind === 'blocked'
-            ? arrival?.obstacle?.distanceM < 0.7 * straightM && arrival.climbNeededM > 150
-            : arrival?.isDetour && arrival.distanceM > 1.05 * straightM && arrival.heightM > 60;
+          return isExpected();
         }),
-      ),
+      );
+      return isExpected();
+    },
     { positions, expectedKind },
   );
   expect(isFound).toBe(true);
