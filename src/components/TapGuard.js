@@ -6,30 +6,28 @@ import { TapGuardContext } from '../context/TapGuardContext';
 const DOUBLE_TAP_MILLIS = 400;
 const DOUBLE_TAP_RADIUS = 36;
 
-function isNear(first, second) {
-  return Math.max(Math.abs(first.x - second.x), Math.abs(first.y - second.y)) <= DOUBLE_TAP_RADIUS;
+function isDoubleTap(first, second) {
+  const distance = Math.max(Math.abs(first.x - second.x), Math.abs(first.y - second.y));
+  return distance <= DOUBLE_TAP_RADIUS && second.timestamp - first.timestamp < DOUBLE_TAP_MILLIS;
 }
 
 /**
  * Makes a double tap one action. After a press, an invisible view covers the spot for a moment, so the
  * second tap reaches neither that control nor the button or map that has appeared in its place. A tap
- * that arrives before that view is drawn is refused by `acceptPress`.
+ * that misses that view, because JavaScript is busy, is refused by `acceptPress` from its timestamp.
  */
 export default function TapGuard({ children }) {
   const rootRef = useRef(null);
   const originRef = useRef({ x: 0, y: 0 });
   const touchPointRef = useRef(null);
-  const guardedPointRef = useRef(null);
+  const pressedPointRef = useRef(null);
   const [guardedPoint, setGuardedPoint] = useState(null);
 
   useEffect(() => {
     if (guardedPoint === null) {
       return undefined;
     }
-    const timerId = setTimeout(() => {
-      guardedPointRef.current = null;
-      setGuardedPoint(null);
-    }, DOUBLE_TAP_MILLIS);
+    const timerId = setTimeout(() => setGuardedPoint(null), DOUBLE_TAP_MILLIS);
     return () => clearTimeout(timerId);
   }, [guardedPoint]);
 
@@ -40,10 +38,10 @@ export default function TapGuard({ children }) {
     if (point === null) {
       return true;
     }
-    if (guardedPointRef.current !== null && isNear(point, guardedPointRef.current)) {
+    if (pressedPointRef.current !== null && isDoubleTap(pressedPointRef.current, point)) {
       return false;
     }
-    guardedPointRef.current = point;
+    pressedPointRef.current = point;
     setGuardedPoint(point);
     return true;
   }, []);
@@ -54,8 +52,9 @@ export default function TapGuard({ children }) {
     });
   }
 
-  function recordTouch({ nativeEvent: { pageX, pageY } }) {
-    touchPointRef.current = { x: pageX - originRef.current.x, y: pageY - originRef.current.y };
+  function recordTouch({ nativeEvent: { pageX, pageY, timestamp } }) {
+    const origin = originRef.current;
+    touchPointRef.current = { x: pageX - origin.x, y: pageY - origin.y, timestamp };
     return false;
   }
 
