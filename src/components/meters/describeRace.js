@@ -137,6 +137,9 @@ export function describeRace(readings, language) {
   const { progress } = readings.navigation;
   const { startIndex, essIndex, goalIndex, schedule } = progress.race.course;
   const now = selectGpsTime(readings);
+  if (now === null) {
+    return { title: progress.activeRoute.name, main: { value: t('tasks.meters.noFix') } };
+  }
   const clock = describeClock(progress, now, language);
   const footer = progress.activeRoute.name;
   if (progress.targetIndex > goalIndex) {

@@ -53,6 +53,8 @@ export function selectShownPage(offeredPages, choice, activity) {
     (isAutomatic ? findPage(activity.kind) : undefined) ??
     findPage(choice.pageId) ??
     findPage(ALTERNATE_KINDS[choice.pageId]) ??
+    // Until the pilot chooses a page, an active task shows its own.
+    (choice.pageId === null ? findPage('race') : undefined) ??
     offeredPages.find((page) => !isConditionalPage(page)) ??
     offeredPages[0]
   );

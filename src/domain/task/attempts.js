@@ -87,7 +87,9 @@ export function measureClearance(course, attempts, vector) {
 
 /** Makes pointIndex the next point of the leading attempt, as the pilot's Next and Previous do. */
 export function selectAttemptPoint(course, attempts, pointIndex) {
-  const { startTime, crossingTimes } = attempts[0];
+  // After a restart, going back to a point continues the later attempt, with its own start time.
+  const { startTime, crossingTimes } =
+    attempts.find((attempt) => attempt.crossingTimes.length === pointIndex) ?? attempts[0];
   const length = Math.max(pointIndex, getFirstIndex(course));
   return mergeAttempts(course, [
     {

@@ -104,7 +104,7 @@ const DIALECTS = [
   { ...FS_DIALECT, pattern: /^\s*\$FormatGEO/i, readRow: readGeoRow },
   { ...FS_DIALECT, pattern: /^\s*\$FormatUTM/i, readRow: readUtmRow },
   {
-    pattern: /^\s*OziExplorer Waypoint File/i,
+    pattern: /^\s*OziExplorer\sWaypoint\sFile/i,
     listRows: (lines) =>
       lines.filter((line, index) => index >= OZI_HEADER_LINE_COUNT || /^-?\d+ ?,/.test(line)),
     getDatum: (lines) => lines[1] ?? '',

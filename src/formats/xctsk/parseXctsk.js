@@ -5,7 +5,9 @@ import { readRouteCode, readTaskCode } from './taskCode';
 import { assertRoute, createDamagedError } from './taskFields';
 import { readTaskFile, readWaypointList } from './taskFile';
 
-const PREFIX_PATTERN = /^\s*XCTSK(Z?):/i;
+const PREFIX_PATTERN = /^\s*XCTSKZ?:/i;
+// A pasted message can have words around the code.
+const CODE_PATTERN = /XCTSK(Z?):([\s\S]*)/i;
 const JSON_PATTERN = /^\s*\{/;
 const TASK_KEY_PATTERN = /"(?:taskType|turnpoints)"\s*:|"T"\s*:\s*"W"/;
 
@@ -50,21 +52,31 @@ function inflateText(base64) {
   return new TextDecoder().decode(bytes);
 }
 
+function extractJson(text) {
+  const [, compression, payload = text] = CODE_PATTERN.exec(text) ?? [];
+  if (compression) {
+    // The base64 can be wrapped, and ends at a space or an empty line.
+    return inflateText(
+      payload
+        .trim()
+        .replace(/\r?\n(?=\S)/g, '')
+        .split(/\s/)[0],
+    );
+  }
+  // Mail programs break long lines, and JSON has no line break that carries meaning.
+  return payload.slice(0, payload.lastIndexOf('}') + 1).replace(/[\r\n]/g, '');
+}
+
 /**
  * Reads an .xctsk file or the text of a QR code. Returns `{ points, task }`, where `task` is null
  * for a route without cylinders.
  */
 export function parseXctsk(text) {
-  if (!isXctsk(text)) {
+  if (!isXctsk(text) && !CODE_PATTERN.test(text)) {
     throw new FormatError('tasks.errors.noTask', 'The text has no XCTSK prefix and no task JSON');
   }
   assertLength(text.length, MAX_TASK_TEXT_BYTES);
-  const isCompressed = Boolean(PREFIX_PATTERN.exec(text)?.[1]);
-  const payload = text.replace(PREFIX_PATTERN, '').trim();
-  // Mail programs break long lines, and JSON has no line break that carries meaning.
-  const jsonText = isCompressed
-    ? inflateText(payload.replace(/\s/g, ''))
-    : payload.replace(/[\r\n]/g, '');
+  const jsonText = extractJson(text).trim();
   const json = runDecoder(() => JSON.parse(jsonText));
   const version = json?.version ?? json?.V;
   if (typeof version !== 'number') {

@@ -40,6 +40,8 @@ export const TEXT = v.pipe(v.nullish(v.union([v.string(), v.number()]), ''), v.t
 export function createCodeSchema(valuesByCode, defaultValue) {
   return v.pipe(
     TEXT,
+    v.trim(),
+    v.toUpperCase(),
     v.picklist(['', ...Object.keys(valuesByCode)]),
     v.transform((code) => valuesByCode[code] ?? defaultValue),
   );

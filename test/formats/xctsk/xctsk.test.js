@@ -31,6 +31,8 @@ test.each([
   ['a code', CODE],
   ['a file after the prefix', `XCTSK:${FILE}`],
   ['a compressed code', compressText(CODE.slice('XCTSK:'.length))],
+  ['a message', `Today's task: ${CODE} Briefing at 10.`],
+  ['a compressed code in a message', `Task 3\n${compressText(FILE)}\n\nGood luck`],
   ['a code that a mail program has wrapped', `\n${CODE.replace(/.{72}/g, '$&\r\n')}\n`],
 ])('returns the same task from %s', (_, text) => {
   expect(parseXctsk(text)).toEqual(ROUTE);

@@ -77,6 +77,15 @@ test('moves the start time to the later gate on a restart', async () => {
   expect(getStartTime(services)).toBe(TEST_START_TIME + 60_000);
 });
 
+test('continues a restart from beyond a turnpoint on Previous', async () => {
+  const services = await activateTask({ gateTimesS: [START_S, START_S + 600] });
+  await flyThrough(services, [800, 4100, 900]);
+
+  services.routeGuidance.selectPreviousPoint();
+
+  expect(getStartTime(services)).toBe(TEST_START_TIME + 600_000);
+});
+
 test('takes back a start when the gate is postponed', async () => {
   const services = await activateTask({ gateTimesS: [START_S] });
   await flyThrough(services, [800, 1200]);
