@@ -1,5 +1,6 @@
 import { createBookmarkSearch } from '../../src/domain/bookmarks/bookmarkList';
 import { parseCup } from '../../src/formats/cup/parseCup';
+import { decodeText } from '../../src/formats/decodeText';
 import { buildFlightGpx, buildRouteGpx } from '../../src/formats/gpx/buildGpx';
 import { parseGpx } from '../../src/formats/gpx/parseGpx';
 import { buildFlightIgc } from '../../src/formats/igc/buildIgc';
@@ -9,6 +10,7 @@ import { parseKml } from '../../src/formats/kml/parseKml';
 import { buildArchive } from '../../src/formats/zip/buildArchive';
 import { openArchive } from '../../src/formats/zip/openArchive';
 import { sanitizeBaseName } from '../../src/utils/fileNames';
+import { runSteps } from '../../src/utils/runSteps';
 
 const NAME = 'Kössen <Юца> & 🪂 \u0001\uD800';
 const CUP_TEXT = 'name,lat,lon,elev\n"Kössen, Nord",4737.800N,01225.800E,4921ft';
@@ -22,6 +24,8 @@ export async function runCheck(fixtures) {
   const gpxBytes = new TextEncoder().encode(buildRouteGpx(route));
   const archive = await openArchive(await buildArchive([{ name: 'a.gpx', bytes: gpxBytes }]));
   return {
+    // Its letters of two bytes lie across the boundaries of the decoder's chunks.
+    longText: runSteps(decodeText(new TextEncoder().encode(`\uFEFF${'Юц'.repeat(5000)}`))),
     gpxDocuments: gpxNames.map((fileName) => parseGpx(readText(fileName))),
     archivedRoute: parseGpx(new TextDecoder().decode(await archive.readBytes('a.gpx'))),
     kmlRoute: parseKml(buildRouteKml(route)),
