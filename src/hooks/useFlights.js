@@ -8,8 +8,9 @@ import dayjs from 'dayjs';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../context/ServicesContext';
-import { selectPlausiblePoints } from '../domain/fixFilter/plausiblePoints';
+import { selectPlausiblePointsInSteps } from '../domain/fixFilter/plausiblePoints';
 import { applyAltitudeSource, trimPoints } from '../domain/logbook/flightTrack';
+import { runStepsInSlices } from '../utils/runSteps';
 
 const LIST_KEY = ['flights', 'list'];
 
@@ -86,11 +87,13 @@ export function useFlightStatus(flight) {
 
 /** The key does not start with 'flights', so that a rename or an import reloads no points. */
 export function useUntrimmedPoints({ id, pointCount }, select) {
-  const { flightRepository } = useServices();
+  const { flightRepository, platform } = useServices();
   return useQuery({
     queryKey: ['trackPoints', id, pointCount],
-    queryFn: async () =>
-      applyAltitudeSource(selectPlausiblePoints(await flightRepository.listTrackPoints(id))),
+    async queryFn() {
+      const steps = selectPlausiblePointsInSteps(await flightRepository.listTrackPoints(id));
+      return applyAltitudeSource(await runStepsInSlices(steps, platform.clock));
+    },
     select,
     // A long track takes megabytes, so it is neither compared with an older copy nor kept.
     structuralSharing: false,

@@ -224,7 +224,7 @@ test('scrolling loads older flights and the totals of their year', async ({
   await app.openApp();
   for (let weekCount = 0; weekCount < 45; weekCount += 1) {
     const getChanges = (_, { t }) => ({ t: t - weekCount * 7 * 86_400_000 });
-    const points = createFilePoints({ count: 2, getChanges });
+    const points = createFilePoints({ count: 30, getChanges });
     await logbook.storeFlight({ name: `Week ${weekCount}`, points });
   }
   await app.openTab('Flights');

@@ -2,6 +2,9 @@ import { extent, median, pairs, quantile, sum } from 'd3-array';
 import { MILLIS_PER_SECOND } from '../../config/units';
 import { calculateDistance, calculatePathLength } from '../geo/sphere';
 
+// These rules prove, with hindsight, that a whole period was on the ground. In flight `isFreeFlight`
+// proves the opposite from the last 30 s. Each leaves the doubtful cases to the harmless side.
+
 // What each wing does over the ground in a tailwind. Other air transport needs no descent.
 const GLIDE_LIMITS = {
   paraglider: { maxSpeedMs: 16, maxGlideRatio: 18 },
@@ -29,6 +32,11 @@ const ROAD_HEIGHT_QUANTILE = 0.9;
 const MIN_TERRAIN_COVERAGE = 0.8;
 const MIN_ROAD_DISPLACEMENT_M = 1000;
 const MIN_ROAD_ALTITUDE_RANGE_M = 150;
+
+// A wing is this steep only in strong wind, and then never straight from its launch to its landing.
+const MIN_CABLE_GRADIENT = 0.3;
+const MAX_CABLE_GRADIENT = 1.2;
+const MIN_CABLE_STRAIGHTNESS = 0.98;
 
 // Every function takes `samples`: at least two `{ t, lat, lon, altM, aglM }` without a thermal, in
 // time order. altM and aglM, the height above the terrain, are null where they are unknown.
@@ -111,7 +119,22 @@ export function isTooFastForGlider(samples, transport) {
   );
 }
 
+function isCableCar(samples) {
+  const heightM = Math.abs(measureHeightLoss(samples));
+  const gradient = heightM / measureDisplacement(samples);
+  return (
+    heightM >= MIN_ASCENT_M &&
+    gradient >= MIN_CABLE_GRADIENT &&
+    gradient <= MAX_CABLE_GRADIENT &&
+    measureStraightness(samples) >= MIN_CABLE_STRAIGHTNESS
+  );
+}
+
 /** True if no flight with `transport` explains the samples. */
 export function isGroundVehicle(samples, transport) {
-  return followsTerrain(samples) || isTooFastForGlider(samples, transport);
+  return (
+    followsTerrain(samples) ||
+    isTooFastForGlider(samples, transport) ||
+    (transport in GLIDE_LIMITS && isCableCar(samples))
+  );
 }

@@ -52,6 +52,16 @@ const RIDGE_SOARING = createZigzag({ ...GLIDE, climbMs: 0 }, 60, 180, 10);
 
 test.each([
   ['a hike, a flight and a retrieve', [HIKE, WAIT, SLED_RIDE, WAIT, HIGHWAY], 'hike flight drive'],
+  [
+    'a cable car up and down again',
+    [
+      [{ ...STAND, airspeedMs: 6, climbMs: 2.4 }, 400],
+      WAIT,
+      [{ ...STAND, airspeedMs: 6, climbMs: -2.4 }, 400],
+      WAIT,
+    ],
+    'drive',
+  ],
   ['a drive alone', [WAIT, HIGHWAY, WAIT], 'drive'],
   ['a retrieve after a stop of 20 s', [SLED_RIDE, [STAND, 20], HIGHWAY], 'flight drive'],
   [
