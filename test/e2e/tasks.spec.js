@@ -82,7 +82,7 @@ test('a race flown with the screen off and a kill ends with its result', async (
   await app.advanceSimulation(500);
   await app.restartApp({ keepsTask: true });
   await app.setBackground(true);
-  await app.advanceSimulation(360);
+  await app.advanceSimulation(210);
   await app.setBackground(false);
   await app.advanceSimulation(15);
   await expect(page.getByRole('alert').filter({ hasText: 'Goal!' })).toContainText('0:04:1');

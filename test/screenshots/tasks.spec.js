@@ -74,7 +74,7 @@ test('race in flight and its result', async ({ app, page, t, captureScreen }) =>
   await app.advanceSimulation(130);
   await captureScreen('race-final-glide');
 
-  await app.advanceSimulation(265);
+  await app.advanceSimulation(113);
   await captureScreen('race-goal');
 
   await tasks.stopRecording();

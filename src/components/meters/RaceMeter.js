@@ -10,31 +10,19 @@ import { useMeterColors } from './useMeterColors';
 
 const GAP = 12;
 const FOOTER_HEIGHT = 18;
-const MIN_FOOTER_FONT_SIZE = 9;
-const MAX_FOOTER_FONT_SIZE = 13;
+const MIN_FONT_SIZE = 9;
+const MAX_FONT_SIZE = 13;
 const FOOTER_STYLE = { fontFamily: FONTS.semibold };
 const MAX_WORD_HEIGHT = 40;
 
 // Beside the countdown. Two labelled figures share the width equally.
 const SIDE_FRACTION = 0.36;
 
-// A lower meter gives the footer's line to labelled figures.
-const MIN_HEIGHT_WITH_FOOTER = 84;
-
 /** The start's countdown, and after the start the glide to ESS and goal; see `describeRace`. */
-export default function RaceMeter({
-  label,
-  width,
-  height,
-  title = label,
-  caption,
-  footer,
-  ...values
-}) {
-  const colors = useMeterColors();
-  const { mainLabel, mainValue, mainUnit, mainTone, sideLabel, sideValue, sideUnit, sideTone } =
-    values;
-  const parts = [
+export default function RaceMeter({ label, width, height, title, caption, footer, ...values }) {
+  const { mainLabel, mainValue, mainUnit, mainTone } = values;
+  const { sideLabel, sideValue, sideUnit, sideTone } = values;
+  const texts = [
     title,
     caption,
     mainLabel,
@@ -47,21 +35,19 @@ export default function RaceMeter({
   ];
 
   function renderContent(content) {
-    const hasFooter = Boolean(footer) && (!mainLabel || content.height >= MIN_HEIGHT_WITH_FOOTER);
-    const rowHeight = content.height - LABEL_HEIGHT - (hasFooter ? FOOTER_HEIGHT : 0);
-    const sideFraction = mainLabel ? 0.5 : SIDE_FRACTION;
-    const sideWidth = sideLabel ? (content.width - GAP) * sideFraction : -GAP;
-    const fittingFontSize = content.width / estimateTextWidth(footer || ' ');
+    const rowHeight = content.height - (title ? LABEL_HEIGHT : 0) - (footer ? FOOTER_HEIGHT : 0);
+    const sideWidth = (content.width - GAP) * (mainLabel ? 0.5 : SIDE_FRACTION);
+    const mainWidth = sideLabel ? content.width - GAP - sideWidth : content.width;
     return (
       <>
-        <MeterLabel label={title} caption={caption} width={content.width} />
-        <View className="flex-row items-end" style={{ height: rowHeight, gap: GAP }}>
+        {Boolean(title) && <MeterLabel label={title} caption={caption} width={content.width} />}
+        <View className="flex-row" style={{ gap: GAP }}>
           <Figure
             label={mainLabel}
             value={mainValue}
             unit={mainUnit}
             tone={mainTone}
-            width={content.width - sideWidth - GAP}
+            width={mainWidth}
             height={rowHeight}
           />
           {Boolean(sideLabel) && (
@@ -75,16 +61,13 @@ export default function RaceMeter({
             />
           )}
         </View>
-        {hasFooter && (
-          <View style={{ height: FOOTER_HEIGHT }}>
-            <MeterText
-              fontSize={clampNumber(fittingFontSize, MIN_FOOTER_FONT_SIZE, MAX_FOOTER_FONT_SIZE)}
-              color={colors.muted}
-              style={FOOTER_STYLE}
-            >
-              {footer}
-            </MeterText>
-          </View>
+        {Boolean(footer) && (
+          <TextLine
+            text={footer}
+            width={content.width}
+            height={FOOTER_HEIGHT}
+            style={FOOTER_STYLE}
+          />
         )}
       </>
     );
@@ -92,12 +75,25 @@ export default function RaceMeter({
 
   return (
     <MeterFrame
-      description={`${label}: ${parts.filter(Boolean).join(', ')}`}
+      description={`${label}: ${texts.filter(Boolean).join(', ')}`}
       width={width}
       height={height}
     >
       {renderContent}
     </MeterFrame>
+  );
+}
+
+/** Unlike a MeterLabel it keeps the case, because the text has units. */
+function TextLine({ text, width, height, style }) {
+  const colors = useMeterColors();
+  const fontSize = clampNumber(width / estimateTextWidth(text), MIN_FONT_SIZE, MAX_FONT_SIZE);
+  return (
+    <View style={{ height }}>
+      <MeterText fontSize={fontSize} color={colors.muted} style={style}>
+        {text}
+      </MeterText>
+    </View>
   );
 }
 
@@ -107,7 +103,7 @@ function Figure({ label, value, unit, tone, width, height }) {
   const valueHeight = /\d/.test(value) ? freeHeight : Math.min(freeHeight, MAX_WORD_HEIGHT);
   return (
     <View className="justify-center" style={{ width, height }}>
-      {Boolean(label) && <MeterLabel label={label} width={width} />}
+      {Boolean(label) && <TextLine text={label} width={width} height={LABEL_HEIGHT} />}
       <View className="justify-end" style={{ height: valueHeight }}>
         <MeterValue
           value={value}

@@ -1,4 +1,4 @@
-import { MILLIS_PER_SECOND } from '../../config/units';
+import { MILLIS_PER_HOUR, MILLIS_PER_SECOND } from '../../config/units';
 import { selectGpsTime } from '../../domain/live/raceStep';
 import { findDeadline, listGateTimes } from '../../domain/task/schedule';
 import { formatStartTime } from '../../i18n/describeRaceNotice';
@@ -92,8 +92,8 @@ function describeLeg(name, leg, language) {
   return { label: `${name} · ${distance.text}`, value, unit, tone: isBlocked ? 'danger' : tone };
 }
 
-/** Returns the most urgent of: a ridge, wind, a gate for a restart, unknown terrain, the deadline. */
-function describeCourseFooter({ navigation: { progress }, race: { goal } }, now, { formatter, t }) {
+/** Returns the first that applies: a gate for a restart, a ridge, wind, unknown terrain, a near deadline. */
+function describeCourseNote({ navigation: { progress }, race: { goal } }, now, { formatter, t }) {
   const { schedule, startIndex } = progress.race.course;
   const gate = progress.targetIndex === startIndex + 1 ? findNextGate(schedule, now) : null;
   const deadline = findDeadline(schedule, now);
@@ -109,7 +109,7 @@ function describeCourseFooter({ navigation: { progress }, race: { goal } }, now,
   if (goal.arrival?.isReachable && !goal.arrival.isTerrainChecked) {
     return t('tasks.meters.unchecked');
   }
-  return deadline === Infinity
+  return deadline - now > MILLIS_PER_HOUR
     ? ''
     : t('tasks.meters.deadline', { time: formatter.formatTime(deadline) });
 }
@@ -155,10 +155,10 @@ export function describeRace(readings, language) {
   }
   const goal = describeLeg(t('tasks.meters.goal'), readings.race.goal, language);
   const hasEss = essIndex < goalIndex && progress.targetIndex <= essIndex;
+  const note = describeCourseNote(readings, now, language);
   return {
-    ...clock,
     main: hasEss ? describeLeg(t('tasks.meters.ess'), readings.race.ess, language) : goal,
     side: hasEss ? goal : null,
-    footer: describeCourseFooter(readings, now, language),
+    footer: [clock.caption, note || clock.title].filter(Boolean).join(' · '),
   };
 }

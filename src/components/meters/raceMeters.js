@@ -8,7 +8,11 @@ import RaceTargetMeter from './RaceTargetMeter';
 function selectRaceValues(readings, language) {
   const { t } = language;
   if (readings.navigation.task === null) {
-    return { mainValue: t('tasks.meters.noTask'), footer: t('tasks.meters.noTaskHint') };
+    return {
+      title: t('tasks.meters.race'),
+      mainValue: t('tasks.meters.noTask'),
+      footer: t('tasks.meters.noTaskHint'),
+    };
   }
   const { title, caption, main, side, footer } = describeRace(readings, language);
   return {

@@ -20,9 +20,9 @@ export function formatCylinderName({ points }, index, t) {
   return points[index].name || t('routes.pointName', { number: index + 1 });
 }
 
-/** Returns "Start · 6 km", the label of the next contact point on the map. */
+/** Returns "Start · R 6 km", the label of the next contact point on the map. */
 export function formatCylinderLabel(route, index, t, { formatRadius }) {
   const name = formatCylinderName(route, index, t);
   const isLine = index === route.points.length - 1 && route.task.goalType === 'line';
-  return isLine ? name : `${name} · ${formatRadius(route.points[index].radiusM).text}`;
+  return isLine ? name : `${name} · R ${formatRadius(route.points[index].radiusM).text}`;
 }

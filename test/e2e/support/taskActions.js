@@ -16,7 +16,7 @@ export function createTaskActions({ app, page, t }) {
         parseWpt(GEO_WPT).waypoints,
       ),
 
-    /** The simulator crosses the start after 476 s, and the goal after 870 s. */
+    /** The simulator crosses the start after 476 s, and the goal after 720 s. */
     async startRace(task) {
       await app.evaluateInPreview(
         async ({ services }, route) => {

@@ -73,6 +73,7 @@ export default function FlightDetail({ flight }) {
         maxHeight="68%"
         renderMap={(insets) => (
           <FlightMap
+            flightId={flight.id}
             pointsQuery={pointsQuery}
             analysis={analysis}
             cursorStore={cursorStore}

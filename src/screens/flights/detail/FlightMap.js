@@ -10,6 +10,7 @@ import { interpolatePosition } from '../../../domain/track/trackInterpolation';
 import { COLORS, MAP_BUTTON_SIZE } from '../../../styles/tokens';
 import FlightTrackMap from '../FlightTrackMap';
 import PointMarkerLayer from '../PointMarkerLayer';
+import FlightTaskLayer from './FlightTaskLayer';
 import GroundLegLayer from './GroundLegLayer';
 
 function CursorLayer({ points, cursorStore }) {
@@ -36,12 +37,13 @@ function LegLayers({ points, legs }) {
   );
 }
 
-function TrackMap({ points, analysis, cursorStore, insets }) {
+function TrackMap({ flightId, points, analysis, cursorStore, insets }) {
   const bbox = useMemo(() => calculateBoundingBox(points), [points]);
   // The toolbar has only the back button, so the margin around the track may reach into its row.
   const fittingInsets = { ...insets, top: insets.top - MAP_BUTTON_SIZE / 2 };
   return (
     <FlightTrackMap points={points} bbox={bbox} insets={fittingInsets}>
+      <FlightTaskLayer flightId={flightId} />
       <ScoreLayer analysis={analysis} />
       <LegLayers points={points} legs={analysis?.legs} />
       <CursorLayer points={points} cursorStore={cursorStore} />

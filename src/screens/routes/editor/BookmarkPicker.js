@@ -130,7 +130,7 @@ function AddedPoint({ draft }) {
       <AppText role="status" variant="chip" tone="success" numberOfLines={1}>
         {t('tasks.editor.added', { number, name })}
       </AppText>
-      <PointSettings draft={draft} />
+      <PointSettings draft={draft} isAppending />
     </View>
   );
 }

@@ -1,19 +1,17 @@
 import { View } from 'react-native';
 import SegmentedControl from '../../../components/SegmentedControl';
 import { getArrivalRadius } from '../../../domain/route/pointAdvance';
-import { getPointKind } from '../../../domain/task/taskModel';
 import { useTranslator } from '../../../hooks/useSettings';
 import RadiusControl from './RadiusControl';
 
-/** The radius of the draft's selected point, and in a task its role. */
-export default function PointSettings({ draft }) {
+/** The radius of the draft's selected point, and in a task its role. With isAppending, more points follow. */
+export default function PointSettings({ draft, isAppending = false }) {
   const t = useTranslator();
   const { route, selectedIndex: index } = draft;
   const point = route.points[index];
-  const plainKind = getPointKind(
-    route.points.map(() => ({ role: null })),
-    index,
-  );
+  const isGoal = !isAppending && index === route.points.length - 1;
+  const laterKind = isGoal ? 'goal' : 'turnpoint';
+  const plainKind = index === 0 ? 'takeoff' : laterKind;
   const roleOptions = [
     { value: null, label: t(`tasks.kinds.${plainKind}`) },
     { value: 'start', label: t('tasks.kinds.start') },
