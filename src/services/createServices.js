@@ -72,6 +72,7 @@ import { createSettings } from './settings/createSettings';
 import { connectTerrainLoader } from './terrain/connectTerrainLoader';
 import { createTerrain } from './terrain/createTerrain';
 import { createLiveScore } from './xc/createLiveScore';
+import { createRoutePlanner } from './xc/createRoutePlanner';
 import { createSavedXc } from './xc/createSavedXc';
 
 /**
@@ -232,6 +233,7 @@ export function createServices(platform) {
   const widgetLayouts = createWidgetLayouts({ platform, messages });
 
   // Routes
+  const routePlanner = createRoutePlanner({ platform, terrain, bookmarkRepository });
   const routeLibrary = createRouteLibrary({ routeRepository });
   const flightTasks = createFlightTasks({
     platform,
@@ -415,6 +417,7 @@ export function createServices(platform) {
     routeGuidance,
     routeImport,
     routeLibrary,
+    routePlanner,
     routeRepository,
     savedXc,
     sensorInput,

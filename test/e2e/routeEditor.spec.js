@@ -67,7 +67,7 @@ test.describe('a route of three points', () => {
     await routes.getMarker(1).tap();
     await routes.getDialogButton('routes.point.returnHere').tap();
 
-    await expect(page.getByText('FAI triangle')).toBeVisible();
+    await expect(page.getByText(/^Closed FAI · \d+ pts$/).last()).toBeVisible();
   });
 
   test('dragging a handle reorders the points', async ({ app, routes }) => {

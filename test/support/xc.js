@@ -1,7 +1,8 @@
 import { pairs, range } from 'd3-array';
+import { calculateBearing } from '../../src/domain/geo/sphere';
 import { createInverseProjection } from '../../src/domain/scoring/scoringPlane';
 import { TEST_START_TIME } from '../fakes/createFakeClock';
-import { LAUNCH_POSITION } from './fixes';
+import { createFix, LAUNCH_POSITION } from './fixes';
 
 const locateVertex = createInverseProjection(LAUNCH_POSITION);
 
@@ -22,4 +23,15 @@ export function buildCourseTrack(cornersKm, spacingM = 100) {
     ...position,
     t: TEST_START_TIME + index * spacingM * 100,
   }));
+}
+
+/** Like `buildCourseTrack`, with the fixes of a glider that sinks 400 m and climbs them again. */
+export function buildCourseFixes(cornersKm) {
+  const spacingM = 50;
+  const points = buildCourseTrack(cornersKm, spacingM);
+  return points.map((point, index) => {
+    const lossM = 400 - Math.abs((((index * spacingM) / 8) % 800) - 400);
+    const headingDeg = calculateBearing(...points.slice(Math.min(index, points.length - 2)));
+    return createFix({ ...point, gpsAltM: 3100 - lossM, headingDeg });
+  });
 }

@@ -17,7 +17,7 @@ import { useBookmarksInView } from './useViewData';
 
 const NO_IDS = [];
 const LABEL_ANCHOR = { x: 0.5, y: 0 };
-const CIRCLE_STYLE = {
+const createCircleStyle = (landingColor) => ({
   circleRadius: ['interpolate', ['linear'], ['zoom'], 6, 3, 11, 7],
   circleColor: [
     'match',
@@ -27,15 +27,19 @@ const CIRCLE_STYLE = {
     'thermal',
     COLORS.warning,
     'landing',
-    COLORS.mutedForeground,
+    landingColor,
     COLORS.accent,
   ],
   circleStrokeColor: COLORS.panel,
   circleStrokeWidth: ['interpolate', ['linear'], ['zoom'], 6, 1, 11, 2.5],
-};
+});
 
 /** The bookmarks of the visible sets around the map's view, with names on those nearest to the pilot. */
-export default function BookmarkLayer({ unlabeledIds = NO_IDS, onSelect }) {
+export default function BookmarkLayer({
+  unlabeledIds = NO_IDS,
+  landingColor = COLORS.mutedForeground,
+  onSelect,
+}) {
   const bookmarks = useBookmarksInView();
   // A new onSelect must not render the source again, which would serialize every bookmark.
   const selectBookmark = useStableCallback(onSelect);
@@ -45,13 +49,17 @@ export default function BookmarkLayer({ unlabeledIds = NO_IDS, onSelect }) {
   }
   return (
     <>
-      <BookmarkCircles bookmarks={bookmarks} onSelect={selectBookmark} />
+      <BookmarkCircles
+        bookmarks={bookmarks}
+        landingColor={landingColor}
+        onSelect={selectBookmark}
+      />
       <NearestLabels bookmarks={bookmarks} unlabeledIds={unlabeledIds} />
     </>
   );
 }
 
-const BookmarkCircles = memo(function BookmarkCircles({ bookmarks, onSelect }) {
+const BookmarkCircles = memo(function BookmarkCircles({ bookmarks, landingColor, onSelect }) {
   const { CircleLayer, ShapeSource } = useMapComponents();
   const shape = buildFeatureCollection(
     bookmarks.map((bookmark) =>
@@ -72,7 +80,7 @@ const BookmarkCircles = memo(function BookmarkCircles({ bookmarks, onSelect }) {
       <CircleLayer
         id="bookmark-circles"
         belowLayerID={LAYER_ANCHORS.markers}
-        style={CIRCLE_STYLE}
+        style={createCircleStyle(landingColor)}
       />
     </ShapeSource>
   );

@@ -101,6 +101,7 @@ export default function ProfileChart({
           <MeterText
             fontSize={LABEL_FONT_SIZE}
             color={AIRSPACE_COLORS[labelled.airspace.category][colorName]}
+            style={{ backgroundColor: colors.background, borderRadius: 4, paddingHorizontal: 3 }}
           >
             {t(labelled.isFloor ? 'sideView.floor' : 'sideView.ceiling', {
               name: getShortName(labelled.airspace, t),

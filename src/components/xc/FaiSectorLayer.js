@@ -4,7 +4,7 @@ import { useMapComponents } from '../../hooks/useMapComponents';
 import { COLORS } from '../../styles/tokens';
 import { LAYER_ANCHORS } from '../map/mapStyle';
 
-const FILL_STYLE = { fillColor: COLORS.accent, fillOpacity: 0.3 };
+const FILL_STYLE = { fillColor: COLORS.accent, fillOpacity: 0.25 };
 const LINE_STYLE = { lineColor: COLORS.sectorLine, lineWidth: 1.75, lineJoin: 'round' };
 
 /** `sectors` are outlines from `listFaiSectors`. */

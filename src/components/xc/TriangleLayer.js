@@ -21,7 +21,11 @@ import FaiSectorLayer from './FaiSectorLayer';
 const CIRCLE_POINT_COUNT = 72;
 
 const LEG_STYLE = { lineColor: COLORS.panel, lineWidth: 1.75, lineDasharray: [2, 2] };
-const CIRCLE_FILL_STYLE = { fillColor: COLORS.success, fillOpacity: 0.2 };
+const CIRCLE_FILL_STYLE = { fillColor: COLORS.success, fillOpacity: ['get', 'opacity'] };
+
+// The wide circle often fills the screen, so it only tints the map.
+const CIRCLE_OPACITIES = [0.3, 0.08];
+
 const CIRCLE_LINE_STYLE = { lineColor: COLORS.sunlightSuccess, lineWidth: 1.75 };
 const MOVE_STYLE = {
   circleRadius: 7,
@@ -43,7 +47,11 @@ function ClosingCircles({ closingPoint, circles }) {
   const { formatNumber } = useFormatter();
   const { FillLayer, LineLayer, MarkerView, ShapeSource } = useMapComponents();
   const outlines = circles.map(({ radiusM }) => buildCircleOutline(closingPoint, radiusM));
-  const shape = buildFeatureCollection(outlines.map((outline) => buildPolygonFeature(outline)));
+  const shape = buildFeatureCollection(
+    outlines.map((outline, index) =>
+      buildPolygonFeature(outline, { opacity: CIRCLE_OPACITIES[index] }),
+    ),
+  );
   return (
     <>
       <ShapeSource id="xc-closing" shape={shape}>

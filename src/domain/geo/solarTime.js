@@ -22,3 +22,8 @@ export function findSunsetTime(time, position) {
   }
   return cachedSunset.time;
 }
+
+/** Like `findSunsetTime`, for the sunrise. */
+export function findSunriseTime(time, { lat, lon }) {
+  return getTimes(new Date(time), lat, lon).sunrise?.getTime() ?? null;
+}

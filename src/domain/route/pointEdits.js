@@ -7,6 +7,11 @@ export function createRoutePoint({ name = '', description = '', lat, lon, altM =
   return { name, description, lat, lon, altM, radiusM: null, role: null };
 }
 
+/** A waypoint is known by its code, and its name then describes it. */
+export function convertBookmarkToPoint({ name, code, lat, lon, altM }) {
+  return { name: code || name, description: code && code !== name ? name : '', lat, lon, altM };
+}
+
 export function insertPoint(points, index, point) {
   return [...points.slice(0, index), point, ...points.slice(index)];
 }
@@ -30,6 +35,26 @@ export function updatePoint(points, index, changes) {
   const isRenamed = Boolean(point.description) && point.name !== points[index].name;
   const description = isRenamed ? '' : point.description;
   return insertPoint(deletePoint(points, index), index, { ...point, altM, description });
+}
+
+export function isClosedRoute(points) {
+  return points.length > 2 && isSamePosition(points[0], points.at(-1));
+}
+
+/** Returns the indexes that move with `index`: the start and finish of a closed route are one. */
+export function listLinkedIndexes(points, index) {
+  const endIndexes = [0, points.length - 1];
+  return endIndexes.includes(index) && isClosedRoute(points) ? endIndexes : [index];
+}
+
+/** Like `updatePoint` with `changes` that have a position, but a closed route stays closed. */
+export function movePoint(points, index, changes) {
+  const { lat, lon } = changes;
+  return listLinkedIndexes(points, index).reduce(
+    (movedPoints, linkedIndex) =>
+      updatePoint(movedPoints, linkedIndex, linkedIndex === index ? changes : { lat, lon }),
+    points,
+  );
 }
 
 export function reorderPoint(points, fromIndex, toIndex) {

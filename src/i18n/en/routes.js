@@ -28,7 +28,6 @@ export default {
     reverse: 'Reverse direction',
     showAll: 'Show whole route',
     start: 'Start',
-    faiTriangle: 'FAI triangle',
     firstPointTitle: 'Tap the map to add the start',
     firstPointMessage: 'A route needs at least two points.',
     secondPointHint: 'Tap the map again: a route needs at least two points.',

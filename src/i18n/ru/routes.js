@@ -33,7 +33,6 @@ export default {
     reverse: 'В обратном порядке',
     showAll: 'Показать весь маршрут',
     start: 'Старт',
-    faiTriangle: 'Треугольник FAI',
     firstPointTitle: 'Отметьте старт на карте',
     firstPointMessage: 'Нужны хотя бы две точки.',
     secondPointHint: 'Коснитесь карты ещё раз: нужны хотя бы две точки.',

@@ -11,15 +11,12 @@ import { getPointName } from '../../../components/routes/getPointName';
 import TextField from '../../../components/TextField';
 import { useServices } from '../../../context/ServicesContext';
 import { createBookmarkSearch } from '../../../domain/bookmarks/bookmarkList';
+import { convertBookmarkToPoint } from '../../../domain/route/pointEdits';
 import { useFormatter, useTranslator } from '../../../hooks/useSettings';
 import PointSettings from './PointSettings';
 
 // The sheet keeps its height, so that the field stays under the finger while the matches change.
 const CONTENT_STYLE = { height: 520 };
-
-function convertToPoint({ name, code, lat, lon, altM }) {
-  return { name: code || name, description: code && code !== name ? name : '', lat, lon, altM };
-}
 
 /** Appends bookmarks to the draft, one after another, each with its radius and role. */
 export default function BookmarkPicker({ draft, onAddPoint, onClose }) {
@@ -76,7 +73,7 @@ function BookmarkSearch({ bookmarks, draft, onAddPoint }) {
   }, [searchBookmarks, text]);
 
   function addBookmark(bookmark) {
-    onAddPoint(convertToPoint(bookmark));
+    onAddPoint(convertBookmarkToPoint(bookmark));
     setText('');
     setAddedIndex(draft.route.points.length);
   }
@@ -108,7 +105,7 @@ function BookmarkSearch({ bookmarks, draft, onAddPoint }) {
         renderItem={({ item }) => (
           <ListRow
             icon="bookmark-outline"
-            title={getPointName(convertToPoint(item), 0, t)}
+            title={getPointName(convertBookmarkToPoint(item), 0, t)}
             subtitle={[item.altM !== null && formatAltitude(item.altM).text, item.setName]
               .filter(Boolean)
               .join(' · ')}

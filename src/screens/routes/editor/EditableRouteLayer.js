@@ -1,9 +1,10 @@
-import { useMemo, useState } from 'react';
-import { createStore, useStore } from 'zustand';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
 import CylinderLayer from '../../../components/map/CylinderLayer';
 import RouteLineLayer from '../../../components/map/RouteLineLayer';
 import { calculateAngleDifference } from '../../../domain/geo/angles';
 import { selectMarkerIndexes } from '../../../domain/route/markerSelection';
+import { isClosedRoute, listLinkedIndexes } from '../../../domain/route/pointEdits';
 import { offsetPosition } from '../../../domain/route/screenProjection';
 import PointMarker from './PointMarker';
 
@@ -16,13 +17,13 @@ const DIMMED_OPACITY = 0.35;
  */
 export default function EditableRouteLayer({
   draft,
+  dragStore,
   viewport,
   getZoom,
   onOpenPoint,
   onTouchChange,
 }) {
   const { route, course, selectedIndex } = draft;
-  const [dragStore] = useState(() => createStore(() => ({ drag: null })));
   const markerIndexes = useMemo(
     () => (viewport ? selectMarkerIndexes(route.points, selectedIndex, viewport) : []),
     [route.points, selectedIndex, viewport],
@@ -33,8 +34,15 @@ export default function EditableRouteLayer({
     onTouchChange(isTouched);
   }
 
+  /** Markers would hide the cylinders of a task, and the finish of a closed route its start. */
+  function hasMarker(index) {
+    const isClosingPoint = index === route.points.length - 1 && isClosedRoute(route.points);
+    return index === selectedIndex || (course === null && !isClosingPoint);
+  }
+
   function renderMarker(index) {
     const point = route.points[index];
+    const indexes = route.task ? [index] : listLinkedIndexes(route.points, index);
     const getDragPosition = (offset) => offsetPosition(point, offset, getZoom());
     return (
       <DraggableMarker
@@ -47,9 +55,9 @@ export default function EditableRouteLayer({
         onPress={() => onOpenPoint(index)}
         onTouchChange={handleTouchChange}
         onDrag={(offset) =>
-          dragStore.setState({ drag: { index, position: getDragPosition(offset) } })
+          dragStore.setState({ drag: { index, indexes, position: getDragPosition(offset) } })
         }
-        onDrop={(offset) => draft.updatePoint(index, getDragPosition(offset))}
+        onDrop={(offset) => draft.movePoint(index, getDragPosition(offset))}
       />
     );
   }
@@ -58,10 +66,7 @@ export default function EditableRouteLayer({
     <>
       <CylinderLayer id="draft-cylinders" route={route} course={course} />
       <DraftLines points={course?.contacts ?? route.points} dragStore={dragStore} />
-      {/* Markers would hide the cylinders of a task. */}
-      {markerIndexes
-        .filter((index) => course === null || index === selectedIndex)
-        .map(renderMarker)}
+      {markerIndexes.filter(hasMarker).map(renderMarker)}
     </>
   );
 }
@@ -69,7 +74,7 @@ export default function EditableRouteLayer({
 function DraftLines({ points, dragStore }) {
   const { drag } = useStore(dragStore);
   const draggedLegPoints = drag
-    ? [points[drag.index - 1], drag.position, points[drag.index + 1]].filter(Boolean)
+    ? [points[drag.indexes.at(-1) - 1], drag.position, points[drag.indexes[0] + 1]].filter(Boolean)
     : NO_POINTS;
   return (
     <>
@@ -81,7 +86,7 @@ function DraftLines({ points, dragStore }) {
 
 function DraggableMarker({ index, point, centerLon, dragStore, isSelected, ...markerProps }) {
   const dragPosition = useStore(dragStore, ({ drag }) =>
-    drag?.index === index ? drag.position : null,
+    drag?.indexes.includes(index) ? drag.position : null,
   );
   const { lat, lon } = dragPosition ?? point;
   // Next to the antimeridian, the marker belongs on the copy of the world that is in view.

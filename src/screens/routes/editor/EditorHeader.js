@@ -6,15 +6,17 @@ import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
 import Tag from '../../../components/Tag';
 import { MAX_TASK_POINT_COUNT, MIN_ROUTE_POINT_COUNT } from '../../../config/limits';
+import { isAirTransport } from '../../../config/transportTypes';
 import { calculatePathLength } from '../../../domain/geo/sphere';
-import { isFaiTriangleRoute } from '../../../domain/scoring/routeShape';
-import { useFormatter, useTranslator } from '../../../hooks/useSettings';
+import { scoreFlight } from '../../../domain/scoring/scoreFlight';
+import { useFormatter, useSetting, useTranslator } from '../../../hooks/useSettings';
+import { formatRouteScore } from '../plan/formatRouteScore';
 import TaskTags from './TaskTags';
 import { useIsNarrowPanel } from './useIsNarrowPanel';
 
-const MAX_LARGE_NAME_LENGTH = 16;
+const MAX_LARGE_NAME_LENGTH = 14;
 
-export default function EditorHeader({ draft, onOpenOverlay }) {
+export default function EditorHeader({ draft, showsPlan, onTogglePlan, onOpenOverlay }) {
   const t = useTranslator();
   const { formatDistance } = useFormatter();
   const isNarrow = useIsNarrowPanel();
@@ -24,10 +26,12 @@ export default function EditorHeader({ draft, onOpenOverlay }) {
   const distanceM = useMemo(() => calculatePathLength(points), [points]);
   // Scoring and the airspace check take longer than a frame, so they follow after an edit is drawn.
   const deferredPoints = useDeferredValue(course?.contacts ?? points);
-  const pointCount = t('routes.pointCount', { count: points.length });
-  const routeSummary = isComplete
-    ? `${pointCount} · ${formatDistance(distanceM).text}`
-    : pointCount;
+  const routeSummary = [
+    !showsPlan && t('routes.pointCount', { count: points.length }),
+    isComplete && formatDistance(distanceM).text,
+  ]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <View>
       <View className="-mr-2.5 flex-row items-center">
@@ -41,6 +45,15 @@ export default function EditorHeader({ draft, onOpenOverlay }) {
             {name}
           </AppText>
         </AppPressable>
+        {!task && (
+          <IconButton
+            icon={showsPlan ? 'list-outline' : 'analytics-outline'}
+            tone="accent"
+            label={t(showsPlan ? 'xc.plan.showPoints' : 'xc.plan.showPlan')}
+            disabled={!isComplete}
+            onPress={onTogglePlan}
+          />
+        )}
         <IconButton
           icon="share-outline"
           tone="accent"
@@ -75,13 +88,14 @@ export default function EditorHeader({ draft, onOpenOverlay }) {
 
 const RouteTags = memo(function RouteTags({ points, isTask }) {
   const t = useTranslator();
-  const faiLabel = t(useIsNarrowPanel() ? 'flights.tags.fai' : 'routes.editor.faiTriangle');
+  const formatter = useFormatter();
+  const isScored = isAirTransport(useSetting('transport')) && !isTask;
   if (points.length < MIN_ROUTE_POINT_COUNT) {
     return null;
   }
   return (
     <>
-      {!isTask && isFaiTriangleRoute(points) && <Tag label={faiLabel} />}
+      {isScored && <Tag label={formatRouteScore(scoreFlight(points), { formatter, t })} />}
       <RouteAirspaceTag points={points} />
     </>
   );

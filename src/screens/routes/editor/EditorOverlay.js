@@ -24,7 +24,7 @@ export default function EditorOverlay({ name, draft, onChange, onShowRoute, onSh
   }
 
   function editPoint(values) {
-    draft.updatePoint(selectedIndex, values);
+    draft.movePoint(selectedIndex, values);
     if (!isSamePosition(values, route.points[selectedIndex])) {
       onShowPoints(updatePoint(route.points, selectedIndex, values));
     }

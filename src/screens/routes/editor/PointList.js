@@ -23,14 +23,19 @@ const VISIBLE_TASK_ROW_COUNT = 6;
 
 const CONTENT_STYLE = { flexGrow: 1 };
 
+export function usePointListSize(task) {
+  const { fontScale } = useWindowDimensions();
+  const rowHeight = Math.round(BASE_ROW_HEIGHT * clampNumber(fontScale, 1, MAX_ROW_SCALE));
+  return { rowHeight, listHeight: (task ? VISIBLE_TASK_ROW_COUNT : VISIBLE_ROW_COUNT) * rowHeight };
+}
+
 /** The draft's points in order. A tap opens one, and its handle drags it to another index. */
 export default function PointList({ draft, onOpenPoint }) {
   const { course, selectedIndex } = draft;
   const { task } = draft.route;
   const listRef = useRef(null);
   const [size, handleLayout] = useLayoutSize();
-  const { fontScale } = useWindowDimensions();
-  const rowHeight = Math.round(BASE_ROW_HEIGHT * clampNumber(fontScale, 1, MAX_ROW_SCALE));
+  const { rowHeight, listHeight } = usePointListSize(task);
   const { drag, rowTop, handleScroll, responderProps } = useRowReorder({
     listRef,
     listHeight: size?.height,
@@ -82,7 +87,7 @@ export default function PointList({ draft, onOpenPoint }) {
   return (
     <View
       className="shrink grow overflow-hidden"
-      style={{ height: (task ? VISIBLE_TASK_ROW_COUNT : VISIBLE_ROW_COUNT) * rowHeight }}
+      style={{ height: listHeight }}
       onLayout={handleLayout}
     >
       <FlatList

@@ -8,12 +8,14 @@ import MapPanelLayout from '../../../components/map/MapPanelLayout';
 import UnsavedChangesGuard from '../../../components/overlays/UnsavedChangesGuard';
 import { calculateBoundingBox } from '../../../domain/geo/lineCoordinates';
 import { padBbox } from '../../../domain/geo/bbox';
+import { isClosedRoute } from '../../../domain/route/pointEdits';
 import { listOutlines } from '../../../domain/task/outlines';
 import { useTranslator } from '../../../hooks/useSettings';
+import PlanPanel from '../plan/PlanPanel';
 import EditorHeader from './EditorHeader';
 import EditorMap from './EditorMap';
 import EditorOverlay from './EditorOverlay';
-import PointList from './PointList';
+import PointList, { usePointListSize } from './PointList';
 import { useIsNarrowPanel } from './useIsNarrowPanel';
 import { useRouteDraft } from './useRouteDraft';
 import { useRouteSaving } from './useRouteSaving';
@@ -52,6 +54,9 @@ export default function RouteEditor({ initialRoute }) {
   // The map keeps this box in view until the user moves it.
   const [bbox, setBbox] = useState(() => getBoundingBox(listFittedPositions(draft)));
   const cameraRef = useRef(null);
+  const [prefersPlan, setPrefersPlan] = useState(() => isClosedRoute(initialRoute.points));
+  const showsPlan = prefersPlan && draft.isComplete && !draft.route.task;
+  const { listHeight } = usePointListSize(draft.route.task);
 
   function openPoint(index) {
     draft.selectPoint(index);
@@ -82,10 +87,21 @@ export default function RouteEditor({ initialRoute }) {
           />
         )}
         toolbar={<EditorToolbar draft={draft} onOpenOverlay={setOverlayName} />}
-        header={<EditorHeader draft={draft} onOpenOverlay={setOverlayName} />}
+        header={
+          <EditorHeader
+            draft={draft}
+            showsPlan={showsPlan}
+            onTogglePlan={() => setPrefersPlan(!showsPlan)}
+            onOpenOverlay={setOverlayName}
+          />
+        }
         footer={<EditorFooter isComplete={draft.isComplete} {...savingState} />}
       >
-        <PointList draft={draft} onOpenPoint={openPointFromList} />
+        {showsPlan ? (
+          <PlanPanel points={draft.route.points} height={listHeight} />
+        ) : (
+          <PointList draft={draft} onOpenPoint={openPointFromList} />
+        )}
       </MapPanelLayout>
       <EditorOverlay
         name={overlayName}

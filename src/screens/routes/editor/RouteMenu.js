@@ -1,9 +1,12 @@
 import ActionSheet from '../../../components/overlays/ActionSheet';
-import { useTranslator } from '../../../hooks/useSettings';
+import { useServices } from '../../../context/ServicesContext';
+import { useSetting, useTranslator } from '../../../hooks/useSettings';
 
 /** The actions on the whole draft. onChange receives the name of the next overlay, or null. */
 export default function RouteMenu({ draft, onChange, onShowRoute }) {
   const t = useTranslator();
+  const { settings } = useServices();
+  const showsThermalMap = useSetting('thermalMap');
   const { route, isComplete } = draft;
   const hasPoints = route.points.length > 0;
   const createLink = (icon, titleKey, overlayName) => ({
@@ -34,6 +37,11 @@ export default function RouteMenu({ draft, onChange, onShowRoute }) {
     createLink('create-outline', 'common.rename', 'rename'),
     hasPoints && { icon: 'scan-outline', title: t('routes.editor.showAll'), onPress: onShowRoute },
     hasPoints && createLink('radio-button-on-outline', 'tasks.editor.allRadii', 'allRadii'),
+    {
+      icon: 'flame-outline',
+      title: t(showsThermalMap ? 'xc.plan.hideThermalMap' : 'xc.plan.showThermalMap'),
+      onPress: () => settings.updateSettings({ thermalMap: !showsThermalMap }),
+    },
     ...(route.task ? taskActions : plainRouteActions),
   ];
   return (

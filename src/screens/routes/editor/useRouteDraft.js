@@ -4,6 +4,7 @@ import {
   createRoutePoint,
   deletePoint,
   insertPoint,
+  movePoint,
   reorderPoint,
   splitLeg,
   updatePoint,
@@ -64,6 +65,9 @@ export function useRouteDraft({ name, points: initialPoints, task: initialTask }
     splitLeg: (index) => applyEdit({ points: splitLeg(points, index) }, index + 1),
     updatePoint: (index, changes) =>
       applyEdit({ points: updatePoint(points, index, changes) }, index),
+    // The takeoff and the goal of a task are separate turnpoints, also at one position.
+    movePoint: (index, changes) =>
+      applyEdit({ points: (task ? updatePoint : movePoint)(points, index, changes) }, index),
     deletePoint: (index) => applyEdit({ points: deletePoint(points, index) }, null),
     reorderPoint: (fromIndex, toIndex) =>
       applyEdit({ points: reorderPoint(points, fromIndex, toIndex) }, toIndex),
