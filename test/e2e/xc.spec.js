@@ -41,10 +41,10 @@ test.describe('a closed route', () => {
   });
 
   test('gets a tapped bookmark as a point', async ({ app, routes }) => {
-    await routes.addPointAt(await app.getMapPoint(PLANNING_FIELDS[4]), 5);
+    await routes.addPointAt(await app.getMapPoint(PLANNING_FIELDS[3]), 5);
     await routes.saveRoute();
 
-    expect((await routes.getStoredPoints())[4]).toMatchObject(PLANNING_FIELDS[4]);
+    expect((await routes.getStoredPoints())[4]).toMatchObject(PLANNING_FIELDS[3]);
   });
 
   test('shows its duration at a typed pace', async ({ page, routes }) => {
