@@ -96,7 +96,7 @@ test.describe('flight menu', () => {
 
 test.describe('in flight', () => {
   test('starts recording from the takeoff reminder', async ({ app, page }) => {
-    await openAtLaunch(app);
+    await openAtLaunch(app, { settings: { recordOnTakeoff: false } });
     await app.advanceSimulation(45);
 
     await getButton(page.getByRole('alert'), 'Record').tap();
@@ -105,7 +105,7 @@ test.describe('in flight', () => {
   });
 
   test('offers Resume ahead of the takeoff reminder after a restart', async ({ app, page }) => {
-    await openAtLaunch(app);
+    await openAtLaunch(app, { settings: { recordOnTakeoff: false } });
     await getButton(page, 'Record').tap();
     await app.advanceSimulation(60);
 

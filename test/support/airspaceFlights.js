@@ -1,3 +1,4 @@
+import { projectToPlane } from '../../src/domain/geo/localPlane';
 import { calculateBearing, calculateDistance } from '../../src/domain/geo/sphere';
 import { calculatePressure } from '../../src/domain/instruments/atmosphere';
 import { buildBoxText, createPosition } from './airspace';
@@ -19,8 +20,29 @@ export async function createServicesWithAirspace(boxes, options) {
 export function takeOff(services) {
   return flyPath(services, {
     durationS: 60,
-    getLocation: (timeS) => ({ x: -3000, y: 10 * timeS - 600, altitudeM: 2060 - timeS }),
+    getLocation: (timeS) => ({ x: -1500, y: 10 * timeS - 600, altitudeM: 2060 - timeS }),
   });
+}
+
+/** Flies from the last fix to `location` at 12 m/s or 4 m/s of climb, and hovers there for durationS. */
+export async function flyTo(services, location, durationS = 1) {
+  const { lastFix } = services.live.store.getState().flightState;
+  const start = projectToPlane(createPosition(0), lastFix);
+  const { x, y = 0, altitudeM = 2000 } = location;
+  const startAltitudeM = lastFix.gpsAltM ?? altitudeM;
+  const climbM = altitudeM === null ? 0 : altitudeM - startAltitudeM;
+  const travelS = Math.ceil(
+    Math.max(Math.hypot(x - start.x, y - start.y) / 12, Math.abs(climbM) / 4),
+  );
+  await flyPath(services, {
+    durationS: travelS,
+    getLocation: (timeS) => ({
+      x: start.x + ((x - start.x) * timeS) / travelS,
+      y: start.y + ((y - start.y) * timeS) / travelS,
+      altitudeM: altitudeM && startAltitudeM + (climbM * timeS) / travelS,
+    }),
+  });
+  return hoverAt(services, location, durationS);
 }
 
 export function findAirspace({ airspaceLibrary }, name) {

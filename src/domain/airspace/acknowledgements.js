@@ -46,8 +46,8 @@ export function listStackedAlerts(alerts, { airspaceId, level }) {
   );
 }
 
-/** Returns `acknowledgements`, each `{ airspaceId, urgency, confirmedAt }`, with those of `warnings`. */
-export function addAcknowledgements(acknowledgements, warnings, now) {
+/** Returns `acknowledgements`, each `{ airspaceId, urgency, confirmedAt, isOnGround }`, with those of `warnings`. */
+export function addAcknowledgements(acknowledgements, warnings, { now, isOnGround }) {
   return [
     ...acknowledgements.filter(({ airspaceId }) =>
       warnings.every(({ airspace }) => airspace.id !== airspaceId),
@@ -57,6 +57,7 @@ export function addAcknowledgements(acknowledgements, warnings, now) {
       // A pilot who has just seen the warning needs no second one as the entry draws near.
       urgency: getUrgency({ ...warning, isEntryImminent: true }),
       confirmedAt: now,
+      isOnGround,
     })),
   ];
 }
@@ -112,8 +113,17 @@ export function isMuted(level, dayMute, now) {
   );
 }
 
-/** Returns whether `alert` is new, or more urgent than it was among previousAlerts. */
+/**
+ * Returns whether `alert` is new, or more urgent than it was among previousAlerts. An entry that
+ * becomes imminent soon after the warning began is still the same approach.
+ */
 export function isEscalated(alert, previousAlerts) {
   const previous = previousAlerts.find(({ airspace }) => airspace.id === alert.airspace.id);
-  return previous === undefined || getUrgency(alert) > getUrgency(previous);
+  if (previous === undefined || getSeverity(alert.level) > getSeverity(previous.level)) {
+    return true;
+  }
+  return (
+    getUrgency(alert) > getUrgency(previous) &&
+    alert.imminentAt - alert.startedAt >= DEESCALATION_MILLIS
+  );
 }

@@ -40,7 +40,8 @@ function updateWarning(previous, proximity, entryTimeS, now) {
   const imminentAt =
     entryTimeS !== null && entryTimeS <= IMMINENT_ENTRY_S ? now : (previous?.imminentAt ?? null);
   const isEntryImminent = imminentAt !== null && now - imminentAt < HOLD_MILLIS.near;
-  const warning = { ...proximity, entryTimeS, imminentAt, isEntryImminent };
+  const startedAt = previous?.startedAt ?? now;
+  const warning = { ...proximity, entryTimeS, startedAt, imminentAt, isEntryImminent };
   if (isHeld) {
     return { ...warning, level: previous.level, confirmedAt: previous.confirmedAt };
   }

@@ -12,9 +12,10 @@ const INPUT_SAMPLE_TYPES = [
   'settings',
 ];
 
-// A takeoff takes time to detect. Until then, a pilot who is high or fast counts as flying.
+// A takeoff takes time to detect. Until then, a pilot who is high, fast or climbing counts as flying.
 const MAX_GROUND_HEIGHT_M = 150;
 const MAX_GROUND_SPEED_MS = 5;
+const MAX_GROUND_CLIMB_MS = 0.7;
 
 const INITIAL_VALUE = { ...INITIAL_AIRSPACE_STATE, rules: null, isOnGround: true };
 
@@ -34,14 +35,19 @@ function detectGround(state) {
   if (heightM !== null) {
     return heightM <= MAX_GROUND_HEIGHT_M;
   }
-  const { eastMs = 0, northMs = 0 } = airspace.motion?.velocities[1] ?? {};
-  return Math.hypot(eastMs, northMs) <= MAX_GROUND_SPEED_MS;
+  const { eastMs = 0, northMs = 0, climbMs = 0 } = airspace.motion?.velocities[1] ?? {};
+  return (
+    Math.hypot(eastMs, northMs) <= MAX_GROUND_SPEED_MS && Math.abs(climbMs) <= MAX_GROUND_CLIMB_MS
+  );
 }
 
-function applyAcknowledgement({ alerts, acknowledgements }, sample) {
-  return sample.type === 'airspaceAcknowledgement'
-    ? addAcknowledgements(acknowledgements, listStackedAlerts(alerts, sample), sample.t)
-    : acknowledgements;
+/** Dismissing the notice on the ground does not silence the alarm in the air. */
+function listAcknowledgements({ alerts, acknowledgements }, sample, isOnGround) {
+  if (sample.type === 'airspaceAcknowledgement') {
+    const stackedAlerts = listStackedAlerts(alerts, sample);
+    return addAcknowledgements(acknowledgements, stackedAlerts, { now: sample.t, isOnGround });
+  }
+  return acknowledgements.filter((acknowledgement) => isOnGround || !acknowledgement.isOnGround);
 }
 
 function updateAirspace(state, sample, context) {
@@ -57,10 +63,8 @@ function updateAirspace(state, sample, context) {
     return previous;
   }
   const isOnGround = detectGround(state);
-  // Dismissing the notice on the ground does not silence the alarm in the air.
-  const hasLeftGround = previous.isOnGround && !isOnGround;
   const airspace = updateAirspaceState(
-    { ...previous, acknowledgements: hasLeftGround ? [] : applyAcknowledgement(previous, sample) },
+    { ...previous, acknowledgements: listAcknowledgements(previous, sample, isOnGround) },
     state.flightState,
     { rules, dayMutes, target: state.navigation.target, getElevation },
   );
