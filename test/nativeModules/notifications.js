@@ -1,3 +1,5 @@
+import permissionsModule from 'expo-notifications/build/NotificationPermissionsModule';
+
 // jest-expo lacks the modules that exist only on Android.
 export const channelModule = { setNotificationChannelAsync: jest.fn(async () => null) };
 
@@ -6,3 +8,6 @@ Object.assign(globalThis.expo.modules, {
   ExpoNotificationChannelGroupManager: {},
   ExpoTopicSubscriptionModule: {},
 });
+
+// jest-expo's stub resolves with undefined, which no phone does.
+permissionsModule.getPermissionsAsync.mockResolvedValue({ status: 'granted' });
