@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useServices } from '../context/ServicesContext';
 import { useFlyDisplay } from '../hooks/useFlyDisplay';
 import { useIsLandscape } from '../hooks/useIsLandscape';
+import { useLiveState } from '../hooks/useLiveState';
 import { useTranslator } from '../hooks/useSettings';
 import { useSinglePress } from '../hooks/useSinglePress';
 import { COLORS, RADII } from '../styles/tokens';
@@ -12,6 +13,10 @@ const DURATION_MILLIS = 5000;
 // Both offsets clear the tab bar. In portrait there is room to clear a screen's action buttons too.
 const PORTRAIT_OFFSET = 124;
 const LANDSCAPE_OFFSET = 44;
+
+// In the air, Fly has one row of buttons and no tabs.
+const AIRBORNE_OFFSET = 60;
+
 const SNACKBAR_STYLE = {
   borderColor: COLORS.outline,
   borderRadius: RADII.mapButton,
@@ -22,7 +27,10 @@ const SNACKBAR_STYLE = {
 
 export default function SnackbarHost() {
   const t = useTranslator();
-  const bottom = useIsLandscape() ? LANDSCAPE_OFFSET : PORTRAIT_OFFSET;
+  const isFlyVisible = useFlyDisplay((state) => state.isVisible);
+  const isInFlight = useLiveState(({ phase }) => phase.isInFlight);
+  const groundOffset = useIsLandscape() ? LANDSCAPE_OFFSET : PORTRAIT_OFFSET;
+  const bottom = isFlyVisible && isInFlight ? AIRBORNE_OFFSET : groundOffset;
   const { messages } = useServices();
   const message = useStore(messages.store, (state) => state.message);
   const isTouchLocked = useFlyDisplay((state) => state.isLocked);

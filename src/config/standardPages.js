@@ -10,6 +10,7 @@ const ASSISTANT_CELLS = [{ types: ['thermal'], weight: 2.3 }, 'windProfile'];
  *
  * A cell is a meter type, or a column `{ types, weight }` whose weight is its share of the width.
  * A tablet adds tabletCells. A screen that is too short omits the rows with an omissionOrder.
+ * A page that hasSmallMap has no map scale, and on a phone no zoom buttons.
  */
 export const STANDARD_PAGES = {
   glide: {
@@ -46,20 +47,32 @@ export const STANDARD_PAGES = {
       { size: 'value', cells: [...THERMAL_VALUES, 'thermalGain'] },
       { size: 'value', cells: ['target'], isBelowMap: true, omissionOrder: 1 },
     ],
-    hasScale: false,
+    hasSmallMap: true,
   },
   xc: {
     rows: [
       WIDE_MAIN_ROW,
       { size: 'card', cells: ['xcScore'], tabletCells: ['target'] },
-      { size: 'value', cells: ['nextMove'], tabletCells: ['bestLanding'], isBelowMap: true },
+      {
+        size: 'value',
+        cells: ['nextMove'],
+        tabletCells: ['bestLanding'],
+        isBelowMap: true,
+        omissionOrder: 1,
+      },
     ],
   },
   race: {
     rows: [
       WIDE_MAIN_ROW,
       { size: 'card', cells: ['race'], tabletCells: ['sideView'] },
-      { size: 'value', cells: ['raceTarget'], tabletCells: ['bestLanding'], isBelowMap: true },
+      {
+        size: 'value',
+        cells: ['raceTarget'],
+        tabletCells: ['bestLanding'],
+        isBelowMap: true,
+        omissionOrder: 1,
+      },
     ],
   },
   hike: {

@@ -98,6 +98,16 @@ test.describe('in the air', () => {
     await expect(page.getByText(/^THERMAL \+\d/)).toBeVisible();
   });
 
+  test('a tap folds the side view away, and a button brings it back', async ({ app, page }) => {
+    await flyFor(app, AIRBORNE_TIME_S);
+    await getMeter(page, 'Side view').tap();
+    await expect(getMeter(page, 'Side view')).toBeHidden();
+
+    await getButton(page, 'Show the side view').tap();
+
+    await expect(getMeter(page, 'Side view')).toBeVisible();
+  });
+
   test('an editor that opened by accident shows banners', async ({ app, page }) => {
     await flyFor(app, AIRBORNE_TIME_S);
     await app.touch.longPress(MAP_POINT);

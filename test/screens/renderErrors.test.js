@@ -42,6 +42,14 @@ async function launchInFlight() {
   return services;
 }
 
+/** The fixes of earlier tests can add up to a takeoff, after which Stop is in the menu. */
+async function pressStop() {
+  if (screen.queryByRole('button', { name: 'Stop' }) === null) {
+    await pressButton('Flight menu');
+  }
+  await pressButton('Stop');
+}
+
 /** Delivers a fix 11 m from the previous one, and returns the number of points that it added. */
 async function recordNextFix({ recorder }) {
   const { pointCount } = recorder.store.getState().flight;
@@ -107,7 +115,7 @@ describe.each([
     'dialog',
     async () => {
       breakComponent(textFieldModule);
-      await pressButton('Stop');
+      await pressStop();
     },
   ],
   [
@@ -136,7 +144,7 @@ describe.each([
     await openFaultyOverlay(await launchInFlight());
     faultSpy?.mockRestore();
 
-    await pressButton('Stop');
+    await pressStop();
 
     expect(screen.getByText('Save this flight?')).toBeOnTheScreen();
   });

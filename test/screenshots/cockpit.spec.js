@@ -47,11 +47,13 @@ test('the pages in the air', async ({ app, page, t, captureScreen }) => {
 
   await app.advanceSimulation(WARNING_TIME_S - CIRCLING_TIME_S);
   await captureScreen('cockpit-thermal-warning');
-  await getButton(page.getByRole('alert'), t('common.ok')).tap();
-  await captureScreen('cockpit-thermal-tall-banner');
 
   await app.advanceSimulation(GLIDING_TIME_S - WARNING_TIME_S);
   await captureInBothThemes({ app, captureScreen }, 'cockpit-glide');
+
+  const sideView = page.getByRole('group', { name: new RegExp(`^${t('sideView.label')}`) });
+  await sideView.tap();
+  await captureScreen('cockpit-glide-folded');
 
   await choosePage({ page, t }, 'thermal');
   await captureScreen('cockpit-thermal-idle');
@@ -63,6 +65,14 @@ test('the pages in the air', async ({ app, page, t, captureScreen }) => {
   await captureScreen('cockpit-menu');
   await getButton(page.getByRole('dialog'), t('thermals.title')).tap();
   await captureScreen('cockpit-thermal-list');
+});
+
+test('a tall banner on the Thermal page', async ({ app, captureScreen }) => {
+  await startRecording(app, { settings: { recordOnTakeoff: false } });
+  await app.advanceSimulation(CIRCLING_TIME_S);
+  await app.restartApp();
+  await app.advanceSimulation(60);
+  await captureScreen('cockpit-thermal-tall-banner');
 });
 
 test('the pages on the ground', async ({ app, page, t, captureScreen }) => {
@@ -87,7 +97,7 @@ test('the pages on the sample flight', async ({ app, page, t, captureScreen }) =
   test.skip(!process.env.SAMPLE_DATA_DIRECTORY, 'Needs the real map and flight');
   await startRecording(app, {
     scenario: 'replay',
-    sampleData: true,
+    sampleData: ['maps', 'routes', 'bookmarks', 'flights'],
     settings: { thermalMap: true },
   });
   await app.advanceSimulation(REPLAY_CIRCLING_TIME_S);

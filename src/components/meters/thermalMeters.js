@@ -9,7 +9,7 @@ const IDLE_VALUES = { description: UNKNOWN_VALUE, trail: null, core: null };
 
 function selectThermalValues({ flightState, soaring, mapHeadingDeg = 0 }, { formatter, t }) {
   if (flightState.fix === null || !soaring.isCircling) {
-    return IDLE_VALUES;
+    return { ...IDLE_VALUES, caption: flightState.fix === null ? '' : t('thermals.notCircling') };
   }
   const { thermalGainM, thermalTrail, thermalCore: core, motion } = soaring;
   const gain = formatter.formatAltitude(thermalGainM, { showPlusSign: true }).text;

@@ -2,6 +2,7 @@ import { MILLIS_PER_MINUTE, MILLIS_PER_SECOND } from '../../config/units';
 import { calculateDistance } from '../geo/sphere';
 import { calculateClimbRate } from '../soaring/averageClimb';
 import { updateContinuousHeight } from '../soaring/continuousHeight';
+import { selectWindow } from '../soaring/sampleHistory';
 
 const SAMPLE_INTERVAL_MILLIS = 15_000;
 
@@ -67,7 +68,7 @@ export function updateHike(hike, reading, isInFlight) {
     const start = { walkStart: sample, ascentReference: sample, samples: [sample], height };
     return { ...INITIAL_HIKE, ...start, ascentM: hike.ascentM };
   }
-  const samples = [...hike.samples.filter((other) => t - other.t <= RATE_WINDOW_MILLIS), sample];
+  const samples = selectWindow(hike.samples.concat(sample), RATE_WINDOW_MILLIS);
   const hasRate = t - samples[0].t >= MIN_RATE_SPAN_MILLIS;
   return {
     ...addAscent(hike, sample),

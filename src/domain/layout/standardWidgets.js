@@ -1,7 +1,13 @@
 import { STANDARD_PAGES } from '../../config/standardPages';
 import { clampNumber } from '../../utils/clampNumber';
 import { calculateControlRects } from './controlRects';
-import { BUTTON_SIZE, CHIP_HEIGHT, MIN_BAR_WIDTH, MIN_MAP_SIZE } from './flyFrame';
+import {
+  BUTTON_SIZE,
+  CHIP_HEIGHT,
+  CREDITS_ROW_HEIGHT,
+  MIN_BAR_WIDTH,
+  MIN_MAP_SIZE,
+} from './flyFrame';
 import {
   calculateStackHeight,
   divideLength,
@@ -13,9 +19,9 @@ import { calculateOverlapArea, getBottom, insetRect } from './rects';
 
 // Each height is a fraction of the meter area's longer side, within limits in points.
 const ROW_HEIGHTS = {
-  main: { fraction: 0.13, min: 64, max: 136 },
+  main: { fraction: 0.13, min: 60, max: 136 },
   value: { fraction: 0.091, min: 52, max: 96 },
-  graph: { fraction: 0.13, min: 64, max: 160 },
+  graph: { fraction: 0.13, min: 56, max: 160 },
   card: { fraction: 0.165, min: 84, max: 140 },
   assistant: { fraction: 0.39, min: 130, max: 400 },
 };
@@ -56,7 +62,10 @@ function stackAtBottom(rows, area, gap) {
 
 function buildPortraitWidgets(page, frame, meters) {
   const { meterArea, gap } = frame;
-  const rowArea = insetRect(meterArea, { bottom: MIN_MAP_SIZE.height + gap });
+  // The compass and the two zoom buttons, above the credits.
+  const fullMapHeight = 3 * BUTTON_SIZE + 2 * gap + CREDITS_ROW_HEIGHT;
+  const mapHeight = page.hasSmallMap ? MIN_MAP_SIZE.height : fullMapHeight;
+  const rowArea = insetRect(meterArea, { bottom: mapHeight + gap });
   const rows = fitRows(page.rows, rowArea, { frame, meters });
   return [
     ...stackRows(
@@ -117,6 +126,6 @@ export function buildStandardWidgets(pageKind, frame, meters) {
   const page = STANDARD_PAGES[pageKind];
   const buildWidgets = frame.isLandscape ? buildLandscapeWidgets : buildPortraitWidgets;
   const widgets = buildWidgets(page, frame, meters);
-  const scaleWidgets = page.hasScale === false ? [] : buildScaleWidgets(widgets, frame);
+  const scaleWidgets = page.hasSmallMap ? [] : buildScaleWidgets(widgets, frame);
   return [...widgets, ...scaleWidgets].map(({ type, rect }) => ({ id: type, type, rect }));
 }

@@ -1,5 +1,6 @@
 export default {
   climb: '%{gain} · avg %{average}',
+  notCircling: 'Not circling',
   dayTop: 'Top today',
   dayTopName: 'Highest climb today',
   title: 'Thermals',

@@ -1,5 +1,6 @@
 export default {
   climb: '%{gain} · ср. %{average}',
+  notCircling: 'Не в спирали',
   dayTop: 'Макс. дня',
   dayTopName: 'Высший набор за день',
   title: 'Потоки',

@@ -73,6 +73,13 @@ export async function createTouch(page) {
       await page.touchscreen.tap(x, y);
     },
 
+    /** The moves are queued behind the touch, because a pause on a busy machine would be a hold. */
+    async pinch(startPoints, endPoints) {
+      await waitForTapGuard();
+      await Promise.all([dispatchTouches('touchStart', startPoints), moveFingers(endPoints)]);
+      await releaseFingers();
+    },
+
     async longPress(target, options) {
       await holdFingers([target], options);
       await releaseFingers();

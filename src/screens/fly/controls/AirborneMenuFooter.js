@@ -8,6 +8,7 @@ import { useCanRecord, useIsRecording } from '../../../hooks/useRecording';
 import { useTranslator } from '../../../hooks/useSettings';
 
 const OTHER_TABS = Object.entries(TAB_ICONS).filter(([name]) => name !== 'Fly');
+const LABEL_STYLE = { fontSize: 11 };
 const BUTTON_STYLE = { flexGrow: 1, minWidth: 52 };
 
 /** The other tabs, and Record or Stop. They stay in view while the menu scrolls. */
@@ -55,7 +56,7 @@ function FooterButton({ icon, tone, label, ...pressableProps }) {
       {...pressableProps}
     >
       <Icon name={icon} size={22} tone={tone} />
-      <AppText variant="tag" numberOfLines={1} allowFontScaling={false}>
+      <AppText variant="tag" style={LABEL_STYLE} numberOfLines={1} allowFontScaling={false}>
         {label}
       </AppText>
     </SpringPressable>

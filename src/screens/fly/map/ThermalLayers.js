@@ -7,6 +7,7 @@ import { LAYER_ANCHORS } from '../../../components/map/mapStyle';
 import ThermalMapLayer from '../../../components/map/ThermalMapLayer';
 import { MILLIS_PER_MINUTE } from '../../../config/units';
 import { buildFeatureCollection, buildPointFeature } from '../../../domain/geo/geoJson';
+import { calculateDistance } from '../../../domain/geo/sphere';
 import { useMapComponents } from '../../../hooks/useMapComponents';
 import { useReadings } from '../../../hooks/useReadings';
 import { useFormatter } from '../../../hooks/useSettings';
@@ -16,6 +17,7 @@ const THERMAL_MAP_INTERVAL_MILLIS = 30 * MILLIS_PER_MINUTE;
 
 // Each label is a native view, so only the latest thermals have one.
 const MAX_LABEL_COUNT = 15;
+const MIN_LABEL_DISTANCE = 44;
 const LABEL_ANCHOR = { x: 0.5, y: 1 };
 const CIRCLE_STYLE = {
   circleRadius: 5,
@@ -23,6 +25,14 @@ const CIRCLE_STYLE = {
   circleStrokeColor: COLORS.panel,
   circleStrokeWidth: 2,
 };
+
+/** A label is drawn above the map, so one beside the pilot would hide the position arrow. */
+function selectLabeledThermals({ thermals, flightState: { lastFix }, metersPerPoint }) {
+  const minDistanceM = MIN_LABEL_DISTANCE * (metersPerPoint ?? 0);
+  return thermals.list
+    .slice(-MAX_LABEL_COUNT)
+    .filter((thermal) => lastFix === null || calculateDistance(lastFix, thermal) >= minDistanceM);
+}
 
 export function CurrentThermalMapLayer() {
   const time = useReadings(
@@ -37,6 +47,7 @@ export const DayThermalLayer = memo(function DayThermalLayer({ onOpenSheet }) {
   const { CircleLayer, MarkerView, ShapeSource } = useMapComponents();
   const { formatVario } = useFormatter();
   const thermals = useReadings((readings) => readings.thermals.list);
+  const labeledThermals = useReadings(selectLabeledThermals);
   if (thermals.length === 0) {
     return null;
   }
@@ -63,7 +74,7 @@ export const DayThermalLayer = memo(function DayThermalLayer({ onOpenSheet }) {
           style={CIRCLE_STYLE}
         />
       </ShapeSource>
-      {thermals.slice(-MAX_LABEL_COUNT).map(({ startTime, lat, lon, averageClimbMs }) => (
+      {labeledThermals.map(({ startTime, lat, lon, averageClimbMs }) => (
         <MarkerView
           key={startTime}
           coordinate={[lon, lat]}

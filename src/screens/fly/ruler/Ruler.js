@@ -65,7 +65,7 @@ export default function Ruler({ camera, layout, endsStore, onClose }) {
   const handleTimeout = useEffectEvent(onClose);
   useEffect(
     () => (isTouched ? undefined : clock.startTimeout(() => handleTimeout(), IDLE_TIMEOUT_MILLIS)),
-    [clock, isTouched],
+    [clock, isTouched, storedEnds],
   );
   useEffect(() => () => endsStore.setState({ ends: null, isTouched: false }), [endsStore]);
   useEndsAnchoring(endsStore, mapCenter, safeArea);
