@@ -9,6 +9,7 @@ import {
   MAP_POINT,
   openAtLaunch,
 } from './support/flyActions';
+import { createTaskActions } from './support/taskActions';
 
 const AIRBORNE_TIME_S = 35;
 const WARNING_TIME_S = 400;
@@ -128,6 +129,26 @@ test.describe('in the air', () => {
 
     await expect(getButton(page, 'Done')).toBeHidden();
   });
+});
+
+test('Race replaces XC while a task is active', async ({ app, page, t }) => {
+  await app.openApp();
+  await createTaskActions({ app, page, t }).startRace();
+
+  await app.advanceSimulation(AIRBORNE_TIME_S);
+
+  await expect(page.getByRole('radio')).toHaveText(['Glide', 'Thermal', 'Race']);
+});
+
+test('a layout of release 1.0 is the first page', async ({ app, page }) => {
+  const values = { airPortrait: [{ id: 'a', type: 'clock', x: 0, y: 0, w: 0.5, h: 0.2 }] };
+
+  await openAtLaunch(app, {
+    storedItems: { widgetLayouts: JSON.stringify({ version: 1, values }) },
+  });
+
+  // Half of the 366 pt between the margins.
+  expect(await getMeter(page, 'Clock').boundingBox()).toMatchObject({ x: 12, width: 183 });
 });
 
 test('a recording on foot shows the Hike page', async ({ app, page }) => {

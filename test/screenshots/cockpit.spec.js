@@ -1,4 +1,4 @@
-import { test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
 const CIRCLING_TIME_S = 130;
 const WARNING_TIME_S = 400;
@@ -91,6 +91,23 @@ test('the pages on the ground', async ({ app, page, t, captureScreen }) => {
   await captureScreen('cockpit-editor');
   await getButton(page, t('widgets.pages.title')).tap();
   await captureScreen('cockpit-page-list');
+});
+
+test('the personal thermal map', async ({ app, page, t, captureScreen }) => {
+  await app.openApp({
+    scenario: 'standing',
+    sampleData: ['maps', 'flights'],
+    settings: { thermalMap: true },
+  });
+  await app.advanceSimulation(10);
+  await getButton(page, t('fly.zoomOut')).tap();
+  await expect
+    .poll(() => app.evaluateInPreview(({ map }) => map.querySourceFeatures('thermal-spots').length))
+    .toBeGreaterThan(0);
+  await captureScreen('cockpit-thermal-map');
+
+  await chooseMenuAction({ page, t }, 'thermals.title');
+  await captureScreen('cockpit-thermal-list-empty');
 });
 
 test('the pages on the sample flight', async ({ app, page, t, captureScreen }) => {
