@@ -17,9 +17,12 @@ const SECTOR_DEG = 360 / DIRECTIONS.length;
 export function describeLastExit({ name, bearingDeg, distanceM }, courseDeg, { formatter, t }) {
   const sector = Math.round(normalizeBearing(bearingDeg - courseDeg) / SECTOR_DEG);
   return {
-    title: t('glide.lastExit.title', { name }),
-    message: t('glide.lastExit.message', {
+    // A small screen shows only the title.
+    title: t('glide.lastExit.title', {
       direction: t(`glide.lastExit.directions.${DIRECTIONS[sector % DIRECTIONS.length]}`),
+    }),
+    message: t('glide.lastExit.message', {
+      name,
       distance: formatter.formatDistance(distanceM).text,
     }),
   };

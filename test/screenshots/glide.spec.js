@@ -2,7 +2,7 @@ import { getButton } from '../e2e/support/flyActions';
 import {
   flyToLastExit,
   goBehindTerrain,
-  LOW_GLIDE_TIME_S,
+  SECOND_GLIDE_TIME_S,
   waitForReach,
 } from '../e2e/support/glideActions';
 import { test } from './support/fixtures';
@@ -16,16 +16,16 @@ function updateSettings(app, changes) {
 
 test('the glide computer', async ({ app, page, t, captureScreen }) => {
   await app.openApp({ hasStartingScene: true });
+  for (let count = 0; count < 2; count += 1) {
+    await getButton(page, t('fly.zoomOut')).tap();
+  }
   await waitForReach(app);
   await captureScreen('glide-launch');
 
   await app.advanceSimulation(400);
   await captureScreen('glide-wind-profile');
 
-  await app.advanceSimulation(LOW_GLIDE_TIME_S - 400);
-  for (let count = 0; count < 2; count += 1) {
-    await getButton(page, t('fly.zoomOut')).tap();
-  }
+  await app.advanceSimulation(SECOND_GLIDE_TIME_S - 400);
   await waitForReach(app);
   await captureScreen('glide-reach');
 
@@ -48,9 +48,10 @@ test('the glide computer without terrain', async ({ app, captureScreen }) => {
   await captureScreen('glide-unchecked');
 });
 
-test('the last exit', async ({ app, captureScreen }) => {
+test('the last exit', async ({ app, page, t, captureScreen }) => {
   await app.openApp({ sampleData: ['maps'] });
   await flyToLastExit(app);
+  await getButton(page, t('glide.lastExit.goTo')).waitFor();
   await captureScreen('glide-last-exit');
 });
 

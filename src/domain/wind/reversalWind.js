@@ -1,9 +1,13 @@
+import { extent } from 'd3-array';
 import { calculateAngleDifference, RADIANS_PER_DEGREE } from '../geo/angles';
 
 // A larger change of course is a circle, which has its own fit.
 const MIN_TURN_DEG = 150;
 const MAX_TURN_DEG = 330;
 const MIN_SAMPLE_COUNT = 6;
+
+// Of the diameter of the circle that the velocities of a full turn lie on.
+const MIN_SPAN_SHARE = 0.7;
 
 // Half a circle leaves the radius uncertain, so the usual airspeed counts with this weight.
 const AIRSPEED_PRIOR_WEIGHT = 0.3;
@@ -24,6 +28,13 @@ function measureCourseRange(samples) {
     maxDeg = Math.max(maxDeg, turnDeg);
   }
   return maxDeg - minDeg;
+}
+
+function spansCircle(velocities, airspeedMs) {
+  return ['x', 'y'].every((axis) => {
+    const [minMs, maxMs] = extent(velocities, (velocity) => velocity[axis]);
+    return maxMs - minMs >= MIN_SPAN_SHARE * 2 * airspeedMs;
+  });
 }
 
 /** Returns the means of the airspeed, its square and the unit heading vector in `wind`. */
@@ -52,7 +63,7 @@ export function fitReversalWind(history, usualAirspeedMs) {
     ({ speedMs, courseDeg }) => speedMs !== null && courseDeg !== null,
   );
   const turnDeg = measureCourseRange(samples);
-  if (samples.length < MIN_SAMPLE_COUNT || turnDeg < MIN_TURN_DEG || turnDeg > MAX_TURN_DEG) {
+  if (samples.length < MIN_SAMPLE_COUNT || turnDeg > MAX_TURN_DEG) {
     return null;
   }
   const meanVelocity = { x: 0, y: 0 };
@@ -63,7 +74,12 @@ export function fitReversalWind(history, usualAirspeedMs) {
     meanVelocity.y += y / samples.length;
     return { x, y };
   });
-  let wind = { x: 0, y: 0 };
+  // In a wind faster than the glider, even a full circle turns the course only a little.
+  const isReversal = turnDeg >= MIN_TURN_DEG;
+  if (!isReversal && !spansCircle(velocities, usualAirspeedMs)) {
+    return null;
+  }
+  let wind = isReversal ? { x: 0, y: 0 } : meanVelocity;
   let airspeedMs = usualAirspeedMs;
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration += 1) {
     const air = summarizeAirMotion(velocities, wind);

@@ -22,9 +22,15 @@ function calculateAgeWeight(band, time) {
   return band.weight * Math.exp((band.t - time) / AGE_SCALE_MILLIS);
 }
 
-export function addWindMeasurement(bands, { altitudeM, weight, x, y, t }) {
+/** A measurement that isInferred is a guess across the heading, and gives way to a real one near it. */
+export function addWindMeasurement(allBands, { altitudeM, weight, x, y, t, isInferred = false }) {
+  const isSuperseded = (band) =>
+    band.isInferred && !isInferred && Math.abs(band.altitudeM - altitudeM) < ALTITUDE_SCALE_M;
+  const bands = allBands.filter((band) => !isSuperseded(band));
   const bandAltitudeM = Math.round(altitudeM / BAND_HEIGHT_M) * BAND_HEIGHT_M;
-  const previous = bands.find((band) => band.altitudeM === bandAltitudeM);
+  const previous = bands.find(
+    (band) => band.altitudeM === bandAltitudeM && band.isInferred === isInferred,
+  );
   const totalWeight = weight + (previous ? calculateAgeWeight(previous, t) : 0);
   const blend = (value, previousValue = value) =>
     previousValue + ((value - previousValue) * weight) / totalWeight;
@@ -36,6 +42,7 @@ export function addWindMeasurement(bands, { altitudeM, weight, x, y, t }) {
       x: blend(x, previous?.x),
       y: blend(y, previous?.y),
       t,
+      isInferred,
     },
   ];
 }

@@ -1,12 +1,18 @@
 import { describeWind } from '../soaring/wind';
+import { inferHeadwind } from './headwind';
 import { fitReversalWind } from './reversalWind';
 import { addWindMeasurement, estimateWind, expireWindBands, listLayerWinds } from './windProfile';
 
 const MEASUREMENT_INTERVAL_MILLIS = 10_000;
-const REVERSAL_WINDOW_MILLIS = 45_000;
+const WINDOW_MILLIS = 45_000;
 
 // On real flights a reversal differs from the circles around it by 1.5 m/s in the median.
 const REVERSAL_WEIGHT = 0.3;
+
+// It lasts as long as three measurements of a circle, and shows that the older ones are wrong here.
+const HEADWIND_WEIGHT = 3;
+
+const CALM = { x: 0, y: 0 };
 
 // The share of each circle in the mean airspeed.
 const AIRSPEED_SMOOTHING_WEIGHT = 0.1;
@@ -42,7 +48,6 @@ export function updateWindState(windState, { fix, soaring, trimSpeedMs }) {
 function measureWind(windState, { fix, soaring, trimSpeedMs }) {
   let bands = expireWindBands(windState.bands, fix.t);
   let circlingAirspeedMs = bands.length === 0 ? null : windState.circlingAirspeedMs;
-  const lastTime = bands.at(-1)?.t ?? -Infinity;
   const circle = soaring.wind;
   const altitudeM = fix.gpsAltM;
   if (altitudeM !== null && circle !== null && circle.measuredAt > windState.checkedAt) {
@@ -50,17 +55,36 @@ function measureWind(windState, { fix, soaring, trimSpeedMs }) {
     circlingAirspeedMs ??= circle.airspeedMs;
     circlingAirspeedMs += AIRSPEED_SMOOTHING_WEIGHT * (circle.airspeedMs - circlingAirspeedMs);
   } else if (altitudeM !== null && trimSpeedMs !== null && !soaring.isCircling) {
-    const { phase, history } = soaring.motion;
-    const startTime = Math.max(lastTime, fix.t - REVERSAL_WINDOW_MILLIS, phase.changedAt);
-    const samples = soaring.isAirborne ? history.filter(({ t }) => t >= startTime) : [];
-    const velocity = fitReversalWind(samples, circlingAirspeedMs ?? trimSpeedMs);
-    if (velocity !== null) {
-      const measurement = { ...velocity, altitudeM, weight: REVERSAL_WEIGHT, t: fix.t };
-      bands = addWindMeasurement(bands, measurement);
-    }
+    const measurement = measureWithoutCircle(bands, {
+      soaring,
+      altitudeM,
+      trimSpeedMs,
+      circlingAirspeedMs,
+    });
+    bands = measurement
+      ? addWindMeasurement(bands, { ...measurement, altitudeM, t: fix.t })
+      : bands;
   }
   const layerWinds = bands === windState.bands ? windState.layerWinds : listLayerWinds(bands);
   return { ...windState, bands, layerWinds, circlingAirspeedMs, checkedAt: fix.t };
+}
+
+/** Returns `{ x, y, weight }` from the flight since the last measurement, or null. */
+function measureWithoutCircle(bands, { soaring, altitudeM, trimSpeedMs, circlingAirspeedMs }) {
+  const { phase, history } = soaring.motion;
+  if (!soaring.isAirborne) {
+    return null;
+  }
+  const lastTime = bands.at(-1)?.t ?? -Infinity;
+  const startTime = Math.max(lastTime, history.at(-1).t - WINDOW_MILLIS, phase.changedAt);
+  const samples = history.filter(({ t }) => t >= startTime);
+  const reversalWind = fitReversalWind(samples, circlingAirspeedMs ?? trimSpeedMs);
+  if (reversalWind !== null) {
+    return { ...reversalWind, weight: REVERSAL_WEIGHT };
+  }
+  const knownWind = bands.length === 0 ? CALM : estimateWind(bands, altitudeM);
+  const headwind = inferHeadwind(samples, { knownWind, trimSpeedMs });
+  return headwind && { ...headwind, weight: HEADWIND_WEIGHT, isInferred: true };
 }
 
 /** While circling this is the last circle, which also drifts the thermal assistant. */

@@ -83,3 +83,28 @@ test('discards what the hairpins of a drive gave, once the car has stopped', () 
 
   expect([states[79], states.at(-1)].map(({ wind }) => wind.bands.length)).toEqual([1, 0]);
 });
+
+test('measures a wind faster than the glider, in which the track closes no circle', () => {
+  const { wind } = flyPoints(simulateManeuvers(CLIMB, { fromDeg: 270, speedMs: 13 }));
+
+  expect(wind.current.speedMs).toBeCloseTo(13, 0);
+});
+
+test('notices a strong headwind in straight flight', () => {
+  const { wind } = flyPoints(simulateManeuvers([[GLIDE, 90]], { fromDeg: 0, speedMs: 7 }));
+
+  expect(wind.current.velocity.y).toBeLessThan(-6);
+});
+
+test('does not take the walk after a landing for a headwind', () => {
+  const walk = { ...STAND, airspeedMs: 2.2 };
+
+  const { wind } = flyPoints(
+    simulateManeuvers([
+      [GLIDE, 60],
+      [walk, 120],
+    ]),
+  );
+
+  expect(wind.current).toBeNull();
+});

@@ -1,19 +1,21 @@
-import { calculateDestination } from '../../../src/domain/geo/sphere';
+import { calculateDestination, calculateDistance } from '../../../src/domain/geo/sphere';
 import { expect } from './fixtures';
 
-/** At this time the simulated glider is low on its first glide, between ridges. */
-export const LOW_GLIDE_TIME_S = 900;
+/** At this time the simulated glider has just left its second thermal, among ridges. */
+export const SECOND_GLIDE_TIME_S = 900;
 
+/** Simulates until the map has a reach from near the pilot. Terrain and reach need real time. */
 export function waitForReach(app) {
   return expect
     .poll(async () => {
-      await app.advanceSimulation(4);
-      return app.evaluateInPreview(({ services }) => {
-        const { reachOutline } = services.live.store.getState().glide;
-        return reachOutline !== null;
+      await app.advanceSimulation(2);
+      const { origin, reach } = await app.evaluateInPreview(({ services }) => {
+        const { glide } = services.live.store.getState();
+        return { origin: glide.origin, reach: glide.reachOutline && glide.reach.origin };
       });
+      return reach === null ? Infinity : calculateDistance(origin, reach);
     })
-    .toBe(true);
+    .toBeLessThan(100);
 }
 
 /** Goes to the nearest position around the pilot that is 'blocked' by terrain, or needs a 'detour'. */
@@ -45,18 +47,23 @@ export async function goBehindTerrain(app, expectedKind) {
     { positions, expectedKind },
   );
   expect(isFound).toBe(true);
+  await app.advanceSimulation(1);
 }
 
 /** Saves one field south of the launch, and flies away from it until the last exit is announced. */
 export async function flyToLastExit(app) {
-  await app.evaluateInPreview(async ({ services, simulation }) => {
+  await app.evaluateInPreview(async ({ services }) => {
     const field = { name: 'Club field', kind: 'landing', lat: 47.28, lon: 11.385 };
     const bookmarks = [{ ...field, description: '', photoNames: [] }];
     await services.bookmarkRepository.addToSet({ name: 'Fields', bookmarks });
+  });
+  await waitForReach(app);
+  await app.evaluateInPreview(async ({ services, simulation }) => {
     await window.batchRenders(async () => {
       const hasAlert = () => services.live.store.getState().lastExit.alert !== null;
-      while (!hasAlert() && simulation.getProgress().stepCount < 10_000) {
-        await simulation.advanceTime(2);
+      while (!hasAlert() && simulation.getProgress().stepCount < 7000) {
+        await simulation.advanceTime(5);
+        await services.platform.clock.yieldToEventLoop();
       }
     });
   });
