@@ -48,6 +48,12 @@ test('the glide computer without terrain', async ({ app, captureScreen }) => {
   await captureScreen('glide-unchecked');
 });
 
+test('a balloon has no glide computer', async ({ app, captureScreen }) => {
+  await app.openApp({ settings: { transport: 'balloon' } });
+  await app.advanceSimulation(40);
+  await captureScreen('glide-balloon');
+});
+
 test('the last exit', async ({ app, page, t, captureScreen }) => {
   await app.openApp({ sampleData: ['maps'] });
   await flyToLastExit(app);

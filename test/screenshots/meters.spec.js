@@ -7,6 +7,7 @@ const METER_TYPES = [
   ...['maxSpeed', 'compass', 'scale', 'distance', 'duration', 'clock'],
   ...['target', 'targetDistance', 'targetTime', 'nearestAirspace', 'climbLimit'],
   ...['thermal', 'wind', 'averageClimb', 'thermalGain', 'glide', 'requiredGlide', 'arrivalHeight'],
+  ...['leaveAltitude', 'windProfile'],
 ];
 const SIZE = { width: 2200, height: 1100 };
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };

@@ -3,7 +3,12 @@ import { formatGlideRatio } from './soaringMeters';
 import ValueMeter, { VALUE_METER_MIN_SIZE } from './ValueMeter';
 import WindProfileMeter from './WindProfileMeter';
 
-const GLIDE_METER = { group: 'soaring', Renderer: ValueMeter, minSize: VALUE_METER_MIN_SIZE };
+const GLIDE_METER = {
+  group: 'soaring',
+  needsGlider: true,
+  Renderer: ValueMeter,
+  minSize: VALUE_METER_MIN_SIZE,
+};
 
 // The wind profile marks the pilot's row, which needs no finer altitude than this.
 const ALTITUDE_STEP_M = 25;
@@ -63,6 +68,7 @@ export const GLIDE_METERS = {
     ...GLIDE_METER,
     labelKey: 'soaring.meters.wind',
     nameKey: 'glide.meters.windProfileName',
+    needsGlider: false,
     Renderer: WindProfileMeter,
     minSize: { width: 88, height: 104 },
     selectValues: selectWindProfile,

@@ -36,6 +36,7 @@ export const LANDING_METERS = {
     labelKey: 'landingFields.meter.label',
     nameKey: 'landingFields.meter.name',
     group: 'soaring',
+    needsGlider: true,
     sheetName: 'landingFields',
     Renderer: BestLandingMeter,
     minSize: { width: 88, height: 52 },
@@ -44,6 +45,7 @@ export const LANDING_METERS = {
   sideView: {
     labelKey: 'sideView.label',
     group: 'soaring',
+    needsGlider: true,
     Renderer: SideViewMeter,
     minSize: { width: 160, height: 56 },
     selectValues: ({ sideView }) => ({ sideView }),

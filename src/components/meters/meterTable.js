@@ -17,6 +17,7 @@ import { XC_METERS } from './xcMeters';
  *   should be primitives, rounded as displayed, so that the meter renders only when it changes visibly;
  * - `Renderer`, which also receives `label`, `width` and `height`;
  * - `minSize`, in points;
+ * - `needsGlider`, if it is hidden for transport that does not glide;
  * - `sheetName`, if a tap on the Fly screen opens that sheet, or else
  *   `handlePress({ services, onOpenSheet, formatter, t })`.
  */

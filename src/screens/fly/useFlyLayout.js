@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { METERS } from '../../components/meters/meterTable';
+import { useAvailableMeters } from '../../components/meters/useAvailableMeters';
 import { useServices } from '../../context/ServicesContext';
 import { avoidFloatingMeter } from '../../domain/layout/controlRects';
 import { calculateFlyFrame } from '../../domain/layout/flyFrame';
@@ -23,6 +23,7 @@ export function useFlyFrame(size, isTabBarHidden) {
 /** Returns `{ frame, widgets, controlRects, hasFoldedSideView }`, with only the visible widgets. */
 export function useFlyLayout(frame, { category, page }) {
   const { store } = useServices().widgetLayouts;
+  const meters = useAvailableMeters();
   const layoutKey = getLayoutKey(category, frame.isLandscape);
   const storedWidgets = useStore(store, (state) => state[layoutKey][page.id]);
   const isFolded = useStore(store, (state) => state.isSideViewFolded);
@@ -37,7 +38,7 @@ export function useFlyLayout(frame, { category, page }) {
       storedWidgets,
       pageKind: page.kind,
       frame,
-      meters: METERS,
+      meters,
     });
     const unfoldedWidgets = pageWidgets.filter(({ type }) => !isFolded || type !== 'sideView');
     const { widgets, controlRects } = arrangeLayout(unfoldedWidgets, frame);
@@ -51,5 +52,5 @@ export function useFlyLayout(frame, { category, page }) {
       controlRects: assistant ? avoidFloatingMeter(controlRects, assistant.rect) : controlRects,
       hasFoldedSideView: unfoldedWidgets.length < pageWidgets.length,
     };
-  }, [frame, page.kind, storedWidgets, isFolded, showsCirclingWidget]);
+  }, [frame, meters, page.kind, storedWidgets, isFolded, showsCirclingWidget]);
 }

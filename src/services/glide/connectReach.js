@@ -53,7 +53,9 @@ export function connectReach({ platform, live, flyDisplay }) {
     }
     // The first terrain under the pilot gives a reach without waiting for the interval.
     const hasWaited = Math.abs(platform.clock.getTime() - lastRun.t) >= intervalMillis;
-    return !job.isRunning() && (hasWaited || glide.reach === null) && hasChanged(glide);
+    const hasFirstTerrain =
+      glide.reach === null && glide.terrainRevision !== lastRun.glide.terrainRevision;
+    return !job.isRunning() && (hasWaited || hasFirstTerrain) && hasChanged(glide);
   }
 
   async function updateReach() {

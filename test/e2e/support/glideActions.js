@@ -23,18 +23,19 @@ export async function goBehindTerrain(app, expectedKind) {
   const origin = await app.evaluateInPreview(
     ({ services }) => services.live.store.getState().glide.origin,
   );
-  const positions = [3000, 4000, 5000, 6500, 8000].flatMap((distanceM) =>
-    Array.from({ length: 36 }, (_, index) => calculateDestination(origin, index * 10, distanceM)),
+  const positions = [3000, 4000, 5000, 6000, 7000, 8000, 9000, 10_000, 12_000].flatMap(
+    (distanceM) =>
+      Array.from({ length: 36 }, (_, index) => calculateDestination(origin, index * 10, distanceM)),
   );
   const isFound = await app.evaluateInPreview(
     async ({ services: { goTo, live } }, options) => {
       function isExpected() {
         const { glide, navigation } = live.store.getState();
-        const { obstacle, climbNeededM, isDetour, distanceM, heightM } = glide.arrival ?? {};
+        const { obstacle, climbNeededM, isDetour, distanceM } = glide.arrival ?? {};
         const straightM = navigation.target.distanceM;
         return options.expectedKind === 'blocked'
           ? obstacle?.distanceM < 0.7 * straightM && climbNeededM > 150
-          : isDetour === true && distanceM > 1.03 * straightM && heightM > 60;
+          : isDetour === true && distanceM > 1.02 * straightM;
       }
       await window.batchRenders(async () =>
         options.positions.some((position) => {

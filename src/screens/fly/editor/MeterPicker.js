@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import { METERS } from '../../../components/meters/meterTable';
+import { useAvailableMeters } from '../../../components/meters/useAvailableMeters';
 import { CARD_COLORS, MeterColorsContext } from '../../../components/meters/useMeterColors';
 import BottomSheet from '../../../components/overlays/BottomSheet';
 import SectionLabel from '../../../components/SectionLabel';
@@ -38,7 +39,8 @@ export default function MeterPicker({ onSelect, onClose }) {
 
 function MeterGroup({ group, onSelect }) {
   const [size, handleLayout] = useLayoutSize();
-  const types = Object.keys(METERS).filter((type) => METERS[type].group === group);
+  const meters = useAvailableMeters();
+  const types = Object.keys(meters).filter((type) => meters[type].group === group);
   return (
     <View className="flex-row flex-wrap" style={{ gap: TILE_GAP }} onLayout={handleLayout}>
       {size &&
