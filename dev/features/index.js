@@ -7,6 +7,7 @@ import files from './files';
 import flights from './flights';
 import maps from './maps';
 import routes from './routes';
+import tasks from './tasks';
 
 /**
  * What each feature adds to the preview. Every member is optional:
@@ -23,6 +24,7 @@ export const FEATURES = {
   files,
   maps,
   routes,
+  tasks,
   airspace,
   bookmarks,
   flights,

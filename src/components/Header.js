@@ -8,7 +8,12 @@ import IconButton from './IconButton';
 const MAX_LARGE_TITLE_LENGTH = 16;
 
 /** A screen's title row. `children` are its actions: IconButtons of variant "header". */
-export default function Header({ title = '', hasBackButton = false, children }) {
+export default function Header({
+  title = '',
+  hasBackButton = false,
+  hasSmallTitle = false,
+  children,
+}) {
   const t = useTranslator();
   const navigation = useNavigation();
   return (
@@ -24,7 +29,7 @@ export default function Header({ title = '', hasBackButton = false, children }) 
       )}
       <AppText
         role="heading"
-        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'title'}
+        variant={hasSmallTitle || title.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'title'}
         numberOfLines={2}
         className="flex-1 pl-1"
       >

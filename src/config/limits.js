@@ -18,7 +18,7 @@ export const MAX_TASK_POINT_COUNT = 100;
 export const MAX_GATE_COUNT = 100;
 export const MAX_RADIUS_M = 500_000;
 // Also of a compressed task after it is inflated.
-export const MAX_TASK_TEXT_BYTES = BYTES_PER_MEGABYTE;
+export const MAX_TASK_TEXT_BYTES = 1 * BYTES_PER_MEGABYTE;
 
 // Slightly beyond the lowest and highest sea-level pressures on record.
 export const MIN_QNH_HPA = 860;

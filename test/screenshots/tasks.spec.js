@@ -91,7 +91,10 @@ test('race in flight and its result', async ({ app, page, t, captureScreen }) =>
 
 test('early start, with sunlight meters', async ({ app, page, t, captureScreen }) => {
   await app.openApp({ settings: { thermalZoom: false, sunlightMeters: true } });
-  await createTaskActions({ app, page, t }).startRace({ gateTimesS: [42_000, 42_900] });
+  await createTaskActions({ app, page, t }).startRace({
+    gateTimesS: [42_000, 42_900],
+    goalType: 'line',
+  });
   await app.advanceSimulation(484);
   await captureScreen('race-early');
 });

@@ -102,17 +102,15 @@ function Figure({ label, value, unit, tone, width, height }) {
   const freeHeight = height - (label ? LABEL_HEIGHT : 0);
   const valueHeight = /\d/.test(value) ? freeHeight : Math.min(freeHeight, MAX_WORD_HEIGHT);
   return (
-    <View className="justify-center" style={{ width, height }}>
+    <View className={label ? 'justify-between' : 'justify-center'} style={{ width, height }}>
       {Boolean(label) && <TextLine text={label} width={width} height={LABEL_HEIGHT} />}
-      <View className="justify-end" style={{ height: valueHeight }}>
-        <MeterValue
-          value={value}
-          unit={unit}
-          color={colors[tone]}
-          width={width}
-          height={valueHeight}
-        />
-      </View>
+      <MeterValue
+        value={value}
+        unit={unit}
+        color={colors[tone]}
+        width={width}
+        height={valueHeight}
+      />
     </View>
   );
 }

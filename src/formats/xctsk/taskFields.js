@@ -64,7 +64,7 @@ export function parseFields(schema, json) {
   return output;
 }
 
-export function assertTaskPointCount(pointCount) {
+function assertTaskPointCount(pointCount) {
   if (pointCount > MAX_TASK_POINT_COUNT) {
     throw new FormatError(
       'tasks.errors.tooManyPoints',

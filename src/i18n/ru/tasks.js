@@ -51,8 +51,8 @@ export default {
   scan: {
     title: 'Новое задание',
     hint: 'Наведите камеру на QR-код задания.',
-    paste: 'Вставить текст',
-    type: 'Ввести вручную',
+    paste: 'Вставить',
+    type: 'Ввести',
     pasteField: 'Текст задания',
     pasteHint: 'Он начинается с XCTSK: или XCTSKZ:',
     add: 'Добавить',

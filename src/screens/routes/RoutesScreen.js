@@ -7,11 +7,13 @@ import QueryContent from '../../components/QueryContent';
 import { useServices } from '../../context/ServicesContext';
 import { useRouteList } from '../../hooks/useRoutes';
 import { useTranslator } from '../../hooks/useSettings';
+import { useIsNarrowPanel } from './editor/useIsNarrowPanel';
 import RouteList from './RouteList';
 
 export default function RoutesScreen({ navigation }) {
   const t = useTranslator();
   const { fileImport } = useServices();
+  const isNarrow = useIsNarrowPanel();
   const query = useRouteList();
   const createRoute = () => navigation.navigate('RouteEditor');
   const importFile = () => fileImport.pickAndImportFile('route');
@@ -29,7 +31,7 @@ export default function RoutesScreen({ navigation }) {
 
   return (
     <>
-      <Header title={t('app.tabs.Routes')}>
+      <Header title={t('app.tabs.Routes')} hasSmallTitle={isNarrow}>
         <IconButton
           icon="qr-code-outline"
           variant="header"
