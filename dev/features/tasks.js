@@ -7,7 +7,7 @@ export default {
   controls: [
     {
       // The race lies on the simulator's first leg.
-      label: 'Hold a task code before the scanner',
+      label: 'Show the camera a sample race',
       runAction({ platform: { camera, clock } }) {
         const gateTimeS = (Math.floor(clock.getTime() / 60_000 + GATE_DELAY_MINUTES) * 60) % 86_400;
         const task = { ...SHORT_RACE.task, gateTimesS: [gateTimeS], deadlineS: null };

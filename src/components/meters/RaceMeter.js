@@ -15,6 +15,9 @@ const MAX_FONT_SIZE = 13;
 const FOOTER_STYLE = { fontFamily: FONTS.semibold };
 const MAX_WORD_HEIGHT = 40;
 
+// Keeps a value, which its width limits, next to its label in a tall meter.
+const MAX_HEIGHT_PER_WIDTH = 0.5;
+
 // Beside the countdown. Two labelled figures share the width equally.
 const SIDE_FRACTION = 0.36;
 
@@ -100,9 +103,10 @@ function TextLine({ text, width, height, style }) {
 function Figure({ label, value, unit, tone, width, height }) {
   const colors = useMeterColors();
   const freeHeight = height - (label ? LABEL_HEIGHT : 0);
-  const valueHeight = /\d/.test(value) ? freeHeight : Math.min(freeHeight, MAX_WORD_HEIGHT);
+  const maxHeight = /\d/.test(value) ? width * MAX_HEIGHT_PER_WIDTH : MAX_WORD_HEIGHT;
+  const valueHeight = Math.min(freeHeight, maxHeight);
   return (
-    <View className={label ? 'justify-between' : 'justify-center'} style={{ width, height }}>
+    <View className="justify-center" style={{ width, height }}>
       {Boolean(label) && <TextLine text={label} width={width} height={LABEL_HEIGHT} />}
       <MeterValue
         value={value}

@@ -1,7 +1,7 @@
 import { createCircle, createContact, projectToCircle } from './circle';
 import { calculateGeodesic, convertToPosition, EARTH_MODELS } from './earthModel';
 import { createSchedule } from './schedule';
-import { findShortestPath, sampleCircles } from './shortestPath';
+import { EXACT_SEARCH, findShortestPath, PER_FIX_SEARCH, sampleCircles } from './shortestPath';
 import { findRoleIndexes } from './taskModel';
 
 const MIN_LAST_LEG_M = 1;
@@ -36,7 +36,11 @@ function optimizeTask({ points, task }) {
     const isLine = index === points.length - 1 && task.goalType === 'line';
     return createCircle(earth, point, isTakeoff || isLine ? 0 : point.radiusM);
   });
-  const path = findShortestPath(createOrigin(earth, points[0]), sampleCircles(circles));
+  const path = findShortestPath(
+    createOrigin(earth, points[0]),
+    sampleCircles(circles),
+    EXACT_SEARCH,
+  );
   return { earth, circles, path };
 }
 
@@ -91,6 +95,10 @@ export function createCourse(route) {
 
 /** Like `measureTask`, from `position` through the points from pointIndex on. */
 export function measureRemainingPath({ earth, layers }, position, pointIndex) {
-  const path = findShortestPath(createOrigin(earth, position), layers.slice(pointIndex), 1);
+  const path = findShortestPath(
+    createOrigin(earth, position),
+    layers.slice(pointIndex),
+    PER_FIX_SEARCH,
+  );
   return describePath(earth, path);
 }

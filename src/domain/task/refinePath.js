@@ -4,7 +4,6 @@ import { createContact } from './circle';
 const SMOOTHING_M2 = 0.25;
 
 const MIN_GAIN_M = 0.02;
-const MAX_ITERATION_COUNT = 60;
 const INITIAL_DAMPING = 0.05;
 const CONVERGED_DAMPING = 0.02;
 const MAX_DAMPING = 1000;
@@ -98,11 +97,11 @@ function applyStep(path, rows) {
  * Moves all contacts at once to the nearest minimum of the length, and returns `{ path, lengthM }`
  * with the summed chords. The first contact is fixed: its circle must have radius 0.
  */
-export function refinePath(initialPath) {
+export function refinePath(initialPath, maxIterationCount) {
   let path = initialPath;
   let lengthM = measureLength(path);
   let damping = INITIAL_DAMPING;
-  for (let count = 0; count < MAX_ITERATION_COUNT && damping < MAX_DAMPING; count += 1) {
+  for (let count = 0; count < maxIterationCount && damping < MAX_DAMPING; count += 1) {
     const nextPath = applyStep(path, buildEquations(path, damping));
     const gainM = nextPath === null ? -Infinity : lengthM - measureLength(nextPath);
     if (gainM > 0) {

@@ -12,6 +12,11 @@ const SAMPLE_SPACING_M = 2500;
 // Sampling can make the best path look longer than another by this part of the largest radius.
 const SAMPLING_ERROR_RATIO = 0.1;
 
+// Other local minima are tried at the first branchCount circles. Most paths converge in 6 iterations,
+// but one through an intersection of two circles gains its last meters slowly.
+export const EXACT_SEARCH = { branchCount: Infinity, maxIterationCount: 60 };
+export const PER_FIX_SEARCH = { branchCount: 1, maxIterationCount: 18 };
+
 function countSamples({ radiusM }) {
   const sampleCount = Math.ceil((2 * Math.PI * radiusM) / SAMPLE_SPACING_M);
   return radiusM === 0 ? 1 : Math.min(Math.max(sampleCount, MIN_SAMPLE_COUNT), MAX_SAMPLE_COUNT);
@@ -82,10 +87,9 @@ function appendSamples(path, firstSample) {
 
 /**
  * Returns the contacts of the shortest path from `origin`, a contact of a circle with radius 0, that
- * touches the circle of each layer in order. The path starts with `origin`. Other local minima are
- * tried at the first branchCount circles.
+ * touches the circle of each layer in order. The path starts with `origin`.
  */
-export function findShortestPath(origin, layers, branchCount = layers.length) {
+export function findShortestPath(origin, layers, { branchCount, maxIterationCount }) {
   const maxRadiusM = Math.max(...layers.map(([sample]) => sample.contact.circle.radiusM));
   const marginM = SAMPLING_ERROR_RATIO * maxRadiusM;
   const prefix = [origin];
@@ -101,7 +105,7 @@ export function findShortestPath(origin, layers, branchCount = layers.length) {
     prefix.push(bestSample.contact);
   }
   const { path } = guesses
-    .map(refinePath)
+    .map((guess) => refinePath(guess, maxIterationCount))
     .reduce((best, candidate) => (candidate.lengthM < best.lengthM ? candidate : best));
 
   // A straight leg through a circle meets it twice at the same length. The pilot needs the first.

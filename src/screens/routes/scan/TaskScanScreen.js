@@ -6,6 +6,7 @@ import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import Header from '../../../components/Header';
 import { useServices } from '../../../context/ServicesContext';
+import { useIsLandscape } from '../../../hooks/useIsLandscape';
 import { useTranslator } from '../../../hooks/useSettings';
 import { describeError } from '../../../services/describeError';
 import PasteDialog from './PasteDialog';
@@ -15,6 +16,7 @@ import Viewfinder from './Viewfinder';
 export default function TaskScanScreen({ navigation }) {
   const t = useTranslator();
   const { platform, messages, routeImport } = useServices();
+  const isLandscape = useIsLandscape();
   const [isPasting, setIsPasting] = useState(false);
   const importMutation = useMutation({
     mutationFn: (text) => routeImport.importTaskText(text),
@@ -43,23 +45,29 @@ export default function TaskScanScreen({ navigation }) {
   return (
     <>
       <Header title={t('tasks.scan.title')} hasBackButton />
-      <View className="w-full max-w-content flex-1 gap-3 self-center px-4 pb-3">
-        <Viewfinder onScan={(text) => !isPasting && importText(text)} />
-        {errorText && !isPasting && <Banner title={errorText} />}
-        <ButtonRow>
-          <Button
-            label={t('tasks.scan.paste')}
-            icon="clipboard-outline"
-            variant="secondary"
-            onPress={() => showPasteDialog(true)}
-          />
-          <Button
-            label={t('tasks.scan.type')}
-            icon="create-outline"
-            variant="secondary"
-            onPress={() => navigation.replace('RouteEditor', { isTask: true })}
-          />
-        </ButtonRow>
+      <View
+        className={`w-full max-w-content flex-1 gap-3 self-center px-4 pb-3 ${isLandscape ? 'flex-row' : 'flex-col'}`}
+      >
+        <View className="flex-1 gap-3">
+          <Viewfinder onScan={(text) => !isPasting && importText(text)} />
+        </View>
+        <View className={`justify-center gap-3 ${isLandscape ? 'w-[220px]' : 'w-full'}`}>
+          {errorText && !isPasting && <Banner title={errorText} />}
+          <ButtonRow>
+            <Button
+              label={t('tasks.scan.paste')}
+              icon="clipboard-outline"
+              variant="secondary"
+              onPress={() => showPasteDialog(true)}
+            />
+            <Button
+              label={t('tasks.scan.type')}
+              icon="create-outline"
+              variant="secondary"
+              onPress={() => navigation.replace('RouteEditor', { isTask: true })}
+            />
+          </ButtonRow>
+        </View>
       </View>
       {isPasting && !importMutation.isSuccess && (
         <PasteDialog
