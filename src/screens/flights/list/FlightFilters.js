@@ -5,6 +5,7 @@ import Icon from '../../../components/Icon';
 import ListRow from '../../../components/ListRow';
 import BottomSheet from '../../../components/overlays/BottomSheet';
 import SearchField from '../../../components/SearchField';
+import { useIsLandscape } from '../../../hooks/useIsLandscape';
 import { useFilterValues } from '../../../hooks/useLogbook';
 import { useTranslator } from '../../../hooks/useSettings';
 
@@ -37,6 +38,7 @@ function FilterSheet({ name, values, selectedValue, onSelect, onClose }) {
 /** The search field, and a chip for each of year, site and wing that the logbook has values of. */
 export default function FlightFilters({ filter, onChange }) {
   const t = useTranslator();
+  const isLandscape = useIsLandscape();
   const values = useFilterValues().data;
   const [openName, setOpenName] = useState(null);
   const names = FILTER_NAMES.filter((name) => filter[name] !== null || values?.[name].length > 0);
@@ -47,14 +49,16 @@ export default function FlightFilters({ filter, onChange }) {
   }
 
   return (
-    <View className="gap-2">
-      <SearchField
-        label={t('logbook.filter.search')}
-        clearLabel={t('logbook.filter.clearSearch')}
-        value={filter.text}
-        onChangeText={(text) => onChange({ ...filter, text })}
-      />
-      <View className="min-h-[44px] flex-row gap-2">
+    <View className={`gap-2 ${isLandscape ? 'flex-row items-center' : 'flex-col'}`}>
+      <View className={isLandscape ? 'min-w-[220px] flex-1' : ''}>
+        <SearchField
+          label={t('logbook.filter.search')}
+          clearLabel={t('logbook.filter.clearSearch')}
+          value={filter.text}
+          onChangeText={(text) => onChange({ ...filter, text })}
+        />
+      </View>
+      <View className="min-h-[44px] shrink flex-row gap-2">
         {names.map((name) => (
           <Chip
             key={name}
