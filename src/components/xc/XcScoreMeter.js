@@ -15,6 +15,7 @@ const MAX_DISTANCE_WIDTH = 92;
 const MAX_DISTANCE_HEIGHT = 30;
 const MIN_LABELED_ROW_HEIGHT = 38;
 const MIN_DETAILED_HEIGHT = 62;
+const COLUMN_GAP = 12;
 const SEPARATOR = ' · ';
 
 /** Joins as many of `details` as fit `width` at a readable size. */
@@ -54,7 +55,7 @@ export default function XcScoreMeter({ label, points, width, height, ...values }
             value={points}
             unit={unit}
             sizingText="00.0"
-            width={content.width - distanceWidth}
+            width={content.width - distanceWidth - COLUMN_GAP}
             height={rowHeight}
           />
           <View style={{ width: distanceWidth, marginBottom: hasDistanceLabel ? 3 : 0 }}>

@@ -9,7 +9,7 @@ const GAP_SHARE = 0.99;
 const SECTOR_SIDE_RATIO = MIN_FAI_SIDE_RATIO + 0.002;
 
 /** The closing gaps at which the multiplier rises, as fractions of the perimeter, widest first. */
-export const GAP_RATIOS = [...new Set(TRIANGLE_RULES.map((rule) => rule.maxGapRatio))].reverse();
+const GAP_RATIOS = [...new Set(TRIANGLE_RULES.map((rule) => rule.maxGapRatio))].reverse();
 
 export function measurePerimeter(corners) {
   return sum(pairs([...corners, corners[0]], measureDistance));

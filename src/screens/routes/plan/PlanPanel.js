@@ -73,7 +73,7 @@ export default function PlanPanel({ points: currentPoints, height }) {
           className="gap-1.5 px-5 pt-1 active:opacity-70"
           onPress={() => setIsDialogOpen(true)}
         >
-          <StatGrid stats={stats} />
+          <StatGrid stats={stats} isSpread />
           <RouteProfile points={points} {...routeProfile} />
           <View className="flex-row items-center gap-2">
             <AppText variant="chip" tone={reach.tone ?? 'mutedForeground'} className="flex-1">
