@@ -1,5 +1,4 @@
 import { min, sort } from 'd3-array';
-import { MIN_MAP_SIZE } from './flyFrame';
 import { getBottom, insetRect } from './rects';
 
 // A meter this close to an edge, or to a meter at the edge, moves the controls inwards.
@@ -7,6 +6,9 @@ const MAX_DOCKING_DISTANCE = 20;
 
 // Five buttons side by side.
 const MIN_VIEWPORT_WIDTH = 292;
+
+// Less than a standard page leaves, because a layout that was edited in the air shrinks above the tabs.
+const MIN_VIEWPORT_HEIGHT = 120;
 
 /** Returns the part of `area` between the widgets that are docked at the two ends of `axis`. */
 function excludeDockedWidgets(area, widgets, { axis, length, minLength, gap }) {
@@ -33,7 +35,7 @@ function isFooter({ rect }, meterArea) {
   return (
     rect.width >= MIN_VIEWPORT_WIDTH &&
     rect.x - meterArea.x > MAX_DOCKING_DISTANCE &&
-    rect.y - meterArea.y >= MIN_MAP_SIZE.height &&
+    rect.y - meterArea.y >= MIN_VIEWPORT_HEIGHT &&
     getBottom(meterArea) - getBottom(rect) <= MAX_DOCKING_DISTANCE
   );
 }
@@ -41,7 +43,7 @@ function isFooter({ rect }, meterArea) {
 /** Returns the part of the meter area that the docked widgets leave to the map and its controls. */
 export function calculateMapViewport({ meterArea, isLandscape, gap }, widgets) {
   if (!isLandscape) {
-    const direction = { axis: 'y', length: 'height', minLength: MIN_MAP_SIZE.height, gap };
+    const direction = { axis: 'y', length: 'height', minLength: MIN_VIEWPORT_HEIGHT, gap };
     return excludeDockedWidgets(meterArea, widgets, direction);
   }
   const footers = widgets.filter((widget) => isFooter(widget, meterArea));

@@ -25,7 +25,7 @@ export function getDefaultZoom(pageKind) {
   return DEFAULT_ZOOMS[pageKind] ?? CRUISE_ZOOM;
 }
 
-export function isConditionalPage({ kind }) {
+function isConditionalPage({ kind }) {
   return CONDITIONAL_KINDS.includes(kind);
 }
 

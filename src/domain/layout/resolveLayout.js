@@ -47,9 +47,12 @@ export function arrangeLayout(widgets, frame) {
 
 function calculateCoveredArea(rect, widgets, frame) {
   const { sideViewButton, ...controlRects } = calculateControlRects(frame, [...widgets, { rect }]);
-  const controlArea = sum(Object.values(controlRects), (other) =>
-    calculateOverlapArea(rect, other),
-  );
+  // The new widget can move the controls onto the others. The scale is small, and easily moved.
+  const meterRects = [
+    rect,
+    ...widgets.filter(({ type }) => type !== 'scale').map((widget) => widget.rect),
+  ];
+  const controlArea = sum(cross(meterRects, Object.values(controlRects), calculateOverlapArea));
   const meterArea = sum(widgets, (widget) => calculateOverlapArea(rect, widget.rect));
   return Math.round(CONTROL_OVERLAP_WEIGHT * controlArea + meterArea);
 }

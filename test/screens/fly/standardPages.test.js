@@ -142,3 +142,17 @@ describe('the Glide page of an airborne phone', () => {
     expect(listOverlaps({ ...meters, ...controls })).toEqual([]);
   });
 });
+
+test('keeps the banners off the assistant when a meter is added to a full Thermal page', () => {
+  const frame = calculateFlyFrame({
+    size: { width: 320, height: 568 },
+    insets: { top: 20, right: 0, bottom: 0, left: 0 },
+    isLandscape: false,
+  });
+  const { widgets, meters } = layOutPage('thermal', frame);
+  const rect = findFreeRect({ width: 112, height: 60 }, widgets, frame);
+
+  const { controlRects } = arrangeLayout([...widgets, { type: 'clock', rect }], frame);
+
+  expect(calculateOverlapArea(controlRects.banners, meters.thermal)).toBe(0);
+});

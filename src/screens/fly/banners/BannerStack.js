@@ -32,10 +32,12 @@ export default function BannerStack({ rect, mode, recording }) {
   const hasAlert = useReadings(({ airspace }) => airspace.alerts.length > 0);
   const hasWarning = useIsFocused() && hasAlert;
   const isHintDismissed = useSetting('gestureHintDismissed');
+  const isInFlight = useReadings(({ phase }) => phase.isInFlight);
   const bannerCount = rect.height >= 2 * FULL_BANNER_HEIGHT ? 2 : 1;
   const noticeCount = hasWarning ? bannerCount - 1 : bannerCount;
   const isLocked = mode === 'locked';
-  const showsHint = mode === 'normal' && !isHintDismissed && !hasWarning && notices.length === 0;
+  const showsHint =
+    mode === 'normal' && !isHintDismissed && !isInFlight && !hasWarning && notices.length === 0;
 
   const stack = (
     <View

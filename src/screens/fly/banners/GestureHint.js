@@ -11,7 +11,7 @@ export default function GestureHint() {
   const t = useTranslator();
   const { updateSettings } = useServices().settings;
   return (
-    <View className="gap-1.5 rounded-meter bg-panel pb-3 pl-3 pr-2 pt-2">
+    <View className="gap-0.5 rounded-meter bg-panel pb-2 pl-3 pr-1 pt-1">
       <View className="flex-row items-center justify-between gap-2">
         <AppText role="heading" variant="button" className="shrink" maxFontSizeMultiplier={1.15}>
           {t('fly.hint.title')}

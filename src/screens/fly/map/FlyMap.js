@@ -10,9 +10,6 @@ import { FLY_LAYERS } from './flyLayers';
 // BaseMap keeps the credits this far from their insets; here they align with the meters.
 const CREDITS_OUTSET = { left: -8, right: -8 };
 
-// In a build without a map, its notice takes this area around the position.
-const NOTICE_OUTSET = { top: -40, right: -70, bottom: -40, left: -100 };
-
 /** Returns the camera padding that puts the map's center at `point`. Android takes only integers. */
 function calculatePadding(point, { width, height }) {
   const offsetX = Math.round(2 * point.x - width);
@@ -52,7 +49,7 @@ export default function FlyMap({
   const isFollowing = useStore(camera.store, (state) => state.isFollowing);
   const { inspectPosition, airspaceSheet } = useAirspaceInspector();
   const { size } = layout.frame;
-  const { position, credits } = layout.controlRects;
+  const { position, credits, banners } = layout.controlRects;
   const gestureSettings = useMemo(
     () => buildGestureSettings(isFrozen, isFollowing),
     [isFrozen, isFollowing],
@@ -72,7 +69,7 @@ export default function FlyMap({
     <>
       <BaseMap
         cameraRef={cameraRef}
-        insets={calculateInsets(insetRect(position, NOTICE_OUTSET), size)}
+        insets={calculateInsets(banners, size)}
         creditInsets={calculateInsets(insetRect(credits, CREDITS_OUTSET), size)}
         rotateEnabled={!isFrozen}
         gestureSettings={gestureSettings}
