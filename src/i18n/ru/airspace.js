@@ -204,7 +204,7 @@ export default {
     noLimit: 'Нет',
     status: {
       loading: 'Загрузка…',
-      noData: 'Нет данных о зонах',
+      noData: 'Нет данных',
       noFix: 'Нет GPS',
       failed: 'Сбой проверки',
     },
