@@ -48,6 +48,17 @@ export default {
       },
     },
     {
+      label: 'Restart with another database file',
+      async runAction({ platform, killApp, restartApp }) {
+        const [file] = await chooseFiles();
+        if (file) {
+          await killApp();
+          platform.sqlite.loadBytes(new Uint8Array(file.content));
+          await restartApp({ keepsTask: false });
+        }
+      },
+    },
+    {
       label: 'Download the shared directory',
       async runAction({ platform: { fileSystem } }) {
         const entries = await fileSystem.listDirectory(fileSystem.documentDirectoryUri);

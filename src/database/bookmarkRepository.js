@@ -1,5 +1,6 @@
 import { calculateLonScale } from '../domain/geo/sphere';
 import { findUniqueName } from '../utils/findUniqueName';
+import { parseStoredJson } from '../utils/parseStoredJson';
 import { insertRows, updateRow } from './statements';
 
 const BOOKMARK_COLUMNS = [
@@ -23,7 +24,8 @@ const SELECT_SETS = `
   SELECT id, name, isVisible,
     (SELECT count(*) FROM bookmarks WHERE setId = bookmarkSets.id) AS bookmarkCount,
     (SELECT photoNamesJson ->> 0 FROM bookmarks
-      WHERE setId = bookmarkSets.id AND photoNamesJson != '[]' ORDER BY rowid LIMIT 1) AS coverPhotoName
+      WHERE setId = bookmarkSets.id AND photoNamesJson != '[]' AND json_valid(photoNamesJson)
+      ORDER BY rowid LIMIT 1) AS coverPhotoName
   FROM bookmarkSets`;
 
 function convertSetRow(row) {
@@ -31,7 +33,7 @@ function convertSetRow(row) {
 }
 
 function convertBookmarkRow({ photoNamesJson, ...row }) {
-  return { ...row, photoNames: JSON.parse(photoNamesJson) };
+  return { ...row, photoNames: parseStoredJson(photoNamesJson, [], Array.isArray) };
 }
 
 function convertToRow({ photoNames, ...bookmark }) {
@@ -213,7 +215,7 @@ export function createBookmarkRepository({ database, dataChanges, platform }) {
 
     async listUsedPhotoNames() {
       const rows = await database.selectRows(
-        'SELECT value FROM bookmarks, json_each(photoNamesJson)',
+        'SELECT value FROM bookmarks, json_each(iif(json_valid(photoNamesJson), photoNamesJson, NULL))',
       );
       return new Set(rows.map((row) => row.value));
     },

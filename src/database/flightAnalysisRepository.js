@@ -1,5 +1,6 @@
 import { AIR_TRANSPORTS } from '../config/transportTypes';
 import { ANALYSIS_VERSION } from '../domain/soaring/flightAnalysis';
+import { parseStoredJson } from '../utils/parseStoredJson';
 import { insertRows, updateRow } from './statements';
 import { replaceThermals } from './thermalRepository';
 
@@ -23,14 +24,22 @@ export function createFlightAnalysisRepository({ database, dataChanges }) {
         return null;
       }
       const { detailsJson, ...columns } = row;
+      const details = parseStoredJson(detailsJson);
+      if (details === null) {
+        // The analyzer replaces a missing analysis.
+        await database.runStatement('DELETE FROM flightAnalyses WHERE flightId = ?', [flightId]);
+        dataChanges.emitEvent('flights');
+        return null;
+      }
       // The analysis of an earlier version is shown until its successor is ready.
-      return { legs: [], glides: [], ...columns, ...JSON.parse(detailsJson) };
+      return { legs: [], glides: [], ...columns, ...details };
     },
 
     /** Returns the `{ t, lat, lon, altM }` of every landing that a track confirms. */
     async listLandings() {
       const rows = await database.selectRows(
-        "SELECT json_extract(detailsJson, '$.landings') AS landingsJson FROM flightAnalyses",
+        `SELECT json_extract(detailsJson, '$.landings') AS landingsJson FROM flightAnalyses
+         WHERE json_valid(detailsJson)`,
       );
       return rows.flatMap((row) => JSON.parse(row.landingsJson) ?? []);
     },

@@ -1,3 +1,5 @@
+import { parseStoredJson } from '../utils/parseStoredJson';
+
 /** The copy of the task `{ name, points, task }` that a flight is scored against. */
 export function createFlightTaskRepository({ database, dataChanges }) {
   async function changeData(sql, parameters) {
@@ -11,7 +13,7 @@ export function createFlightTaskRepository({ database, dataChanges }) {
         'SELECT routeJson FROM flightTasks WHERE flightId = ?',
         [flightId],
       );
-      return row ? JSON.parse(row.routeJson) : null;
+      return parseStoredJson(row?.routeJson);
     },
 
     /** Does nothing if the flight has been deleted. */

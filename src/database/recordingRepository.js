@@ -1,10 +1,15 @@
 import { selectPlausiblePoints } from '../domain/fixFilter/plausiblePoints';
 import { mergeTrackPoints, sortByTime } from '../domain/track/loggingRules';
+import { parseStoredPoint } from '../domain/track/storedPoint';
 import { buildThumbnailPath } from '../domain/track/thumbnail';
 import { addSeals } from '../domain/track/trackSeal';
 import { extendRunningSummary, summarizeTrack } from '../domain/track/trackSummary';
 import { updateRow } from './statements';
-import { insertTrackPoints, selectSurroundingPoints, selectTrackPoints } from './trackPointQueries';
+import {
+  insertMissingPoints,
+  selectSurroundingPoints,
+  selectTrackPoints,
+} from './trackPointQueries';
 
 /**
  * Writes the flight in progress. Each operation is one transaction that reads all it needs from
@@ -70,10 +75,10 @@ export function createRecordingRepository({ database, dataChanges, trackSealer }
 async function closeFlight(connection, flightId, changes) {
   const flight = await selectFlight(connection, flightId);
   const points = await selectTrackPoints(connection, flightId);
-  const lastPoint = JSON.parse(flight.lastPointJson);
+  const lastPoint = parseStoredPoint(flight.lastPointJson);
   let { seal } = flight;
-  if (lastPoint !== null && lastPoint.t > points[points.length - 1].t) {
-    await insertTrackPoints(connection, flightId, [lastPoint]);
+  if (lastPoint !== null && lastPoint.t > (points.at(-1)?.t ?? -Infinity)) {
+    await insertMissingPoints(connection, flightId, [lastPoint]);
     points.push(lastPoint);
     // It was sealed on arrival. Sealing it now would vouch for whatever has been stored there.
     seal = addSeals(seal, lastPoint.seal);
@@ -84,7 +89,8 @@ async function closeFlight(connection, flightId, changes) {
     pointCount: points.length,
     seal,
     lastCountedPointJson: JSON.stringify(plausiblePoints.at(-1) ?? null),
-    endedAt: lastPoint?.t ?? flight.startedAt,
+    lastPointJson: lastPoint && flight.lastPointJson,
+    endedAt: points.at(-1)?.t ?? flight.startedAt,
     thumbnailPath: buildThumbnailPath(plausiblePoints),
     ...changes,
   });
@@ -126,11 +132,12 @@ async function insertCandidates(connection, flight, candidates, trackSealer) {
     newest.t,
   );
   const { newPoints, mergedPoints } = mergeTrackPoints(storedPoints, candidates);
-  await insertTrackPoints(connection, flight.id, newPoints);
+  await insertMissingPoints(connection, flight.id, newPoints);
 
   const isFirstBatch = flight.pointCount === 0;
-  const isLateBatch = !isFirstBatch && newest.t <= JSON.parse(flight.lastPointJson).t;
-  const lastCountedPoint = JSON.parse(flight.lastCountedPointJson ?? flight.lastPointJson);
+  const lastFix = parseStoredPoint(flight.lastPointJson);
+  const isLateBatch = lastFix !== null && newest.t <= lastFix.t;
+  const lastCountedPoint = parseStoredPoint(flight.lastCountedPointJson ?? flight.lastPointJson);
   const { summary, lastPoint } = extendRunningSummary(flight, lastCountedPoint, newPoints);
   const hasMockLocation =
     flight.hasMockLocation || Number(candidates.some((point) => point.isMock));

@@ -1,15 +1,18 @@
+import { parseStoredJson } from '../utils/parseStoredJson';
 import { insertRows, updateRow } from './statements';
 
+const parseArray = (text) => parseStoredJson(text, null, Array.isArray);
+
 function convertToRegion({ bboxJson, zoomRangesJson, ...columns }) {
-  return { ...columns, bbox: JSON.parse(bboxJson), zoomRanges: JSON.parse(zoomRangesJson) };
+  return { ...columns, bbox: parseArray(bboxJson), zoomRanges: parseArray(zoomRangesJson) };
 }
 
 export function createRegionRepository({ database }) {
   return {
-    /** Resolves with the regions in the order of their creation. */
+    /** Resolves with the undamaged regions in the order of their creation. */
     async listRegions() {
       const rows = await database.selectRows('SELECT * FROM offlineRegions ORDER BY rowid');
-      return rows.map(convertToRegion);
+      return rows.map(convertToRegion).filter(({ bbox, zoomRanges }) => bbox && zoomRanges);
     },
 
     insertRegion({ bbox, zoomRanges, ...columns }) {

@@ -1,6 +1,7 @@
 import { MIN_ROUTE_POINT_COUNT } from '../config/limits';
 import { measureRouteDistance } from '../domain/route/routeDistance';
 import { buildThumbnailPath } from '../domain/track/thumbnail';
+import { parseStoredJson } from '../utils/parseStoredJson';
 import { insertRows, updateRow } from './statements';
 
 const POINT_FIELDS = ['name', 'description', 'lat', 'lon', 'altM', 'radiusM', 'role'];
@@ -25,8 +26,8 @@ function convertRow({ taskJson, raceJson, ...row }) {
   return {
     ...row,
     isActive: row.isActive === 1,
-    task: JSON.parse(taskJson),
-    race: JSON.parse(raceJson),
+    task: parseStoredJson(taskJson),
+    race: parseStoredJson(raceJson),
   };
 }
 

@@ -5,7 +5,16 @@ const MAX_VARIABLE_COUNT = 5000;
  * Inserts objects with multi-row statements. `table` and `columns` must not come from user input.
  * `convertToRow(item, index)` runs statement by statement, so that many items cause no long block.
  */
-export async function insertRows(connection, table, columns, items, convertToRow = (item) => item) {
+export function insertRows(connection, table, columns, items, convertToRow = (item) => item) {
+  return runInserts(connection, `INSERT INTO ${table}`, columns, items, convertToRow);
+}
+
+/** Like `insertRows`, but skips each row whose key exists or that violates a constraint. */
+export function insertMissingRows(connection, table, columns, rows) {
+  return runInserts(connection, `INSERT OR IGNORE INTO ${table}`, columns, rows, (row) => row);
+}
+
+async function runInserts(connection, command, columns, items, convertToRow) {
   const rowPlaceholder = `(${columns.map(() => '?').join(',')})`;
   const batchSize = Math.floor(MAX_VARIABLE_COUNT / columns.length);
   for (let startIndex = 0; startIndex < items.length; startIndex += batchSize) {
@@ -14,7 +23,7 @@ export async function insertRows(connection, table, columns, items, convertToRow
       .map((item, index) => convertToRow(item, startIndex + index));
     const placeholders = batch.map(() => rowPlaceholder).join(',');
     await connection.runStatement(
-      `INSERT INTO ${table} (${quoteColumns(columns).join(',')}) VALUES ${placeholders}`,
+      `${command} (${quoteColumns(columns).join(',')}) VALUES ${placeholders}`,
       batch.flatMap((row) => columns.map((column) => row[column] ?? null)),
     );
   }

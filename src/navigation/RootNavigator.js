@@ -3,6 +3,7 @@ import PartBoundary from '../components/PartBoundary';
 import { useServices } from '../context/ServicesContext';
 import { useSetting } from '../hooks/useSettings';
 import { AIRSPACE_SCREENS } from '../screens/airspace/airspaceScreens';
+import { BACKUP_SCREENS } from '../screens/backup/backupScreens';
 import { BOOKMARK_SCREENS } from '../screens/bookmarks/bookmarkScreens';
 import FileDialogHost from '../screens/files/FileDialogHost';
 import { FLIGHT_SCREENS } from '../screens/flights/flightScreens';
@@ -25,6 +26,7 @@ const DETAIL_SCREENS = [
   ...FLIGHT_SCREENS,
   ...MAP_SCREENS,
   ...MORE_SCREENS,
+  ...BACKUP_SCREENS,
   ...GLIDER_SCREENS,
   ...AIRSPACE_SCREENS,
   ...BOOKMARK_SCREENS,

@@ -17,10 +17,24 @@ function describeFile(file) {
   return { size: file.size, modifiedAt: file.lastModified || null };
 }
 
-function readFirstBytes(file, byteCount) {
+function readRange(file, offset, byteCount) {
   const handle = file.open(FileMode.ReadOnly);
   try {
+    handle.offset = offset;
     return handle.readBytes(byteCount);
+  } finally {
+    handle.close();
+  }
+}
+
+// On iOS, `write` with the append option meets a full disk with an exception that ends the process.
+function appendToFile(file, bytes) {
+  if (!file.exists) {
+    file.create();
+  }
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(bytes);
   } finally {
     handle.close();
   }
@@ -71,14 +85,15 @@ export function createFileSystem() {
       }));
     },
 
-    /** maxByteCount needs a file of the app's own, because a handle cannot open another app's. */
-    async readBytes(uri, maxByteCount = null) {
+    /** maxByteCount and offset need a file of the app's own: a handle cannot open another app's. */
+    async readBytes(uri, maxByteCount = null, offset = 0) {
       const file = new File(uri);
-      return maxByteCount === null ? file.bytes() : readFirstBytes(file, maxByteCount);
+      return maxByteCount === null ? file.bytes() : readRange(file, offset, maxByteCount);
     },
 
     createDirectory: async (uri) => createDirectory(uri),
     writeBytes: (uri, bytes) => writeFile(uri, (file) => file.write(bytes)),
+    appendBytes: (uri, bytes) => writeFile(uri, (file) => appendToFile(file, bytes)),
     writeText: (uri, text) => writeFile(uri, (file) => file.write(text)),
 
     /** Rejects if destinationUri exists. */

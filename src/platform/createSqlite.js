@@ -24,8 +24,21 @@ export async function openSqliteConnection(fileUri) {
 
 /** The app's database is in the private directory, where the iOS Files app cannot delete it. */
 export function createSqlite(fileSystem) {
+  const databaseUri = joinUri(fileSystem.privateDirectoryUri, DATABASE_FILE_NAME);
   return {
-    openConnection: () =>
-      openSqliteConnection(joinUri(fileSystem.privateDirectoryUri, DATABASE_FILE_NAME)),
+    openConnection: () => openSqliteConnection(databaseUri),
+
+    /** Moves the closed database. Its log goes first: SQLite deletes a log that has no database. */
+    async moveDatabase(destinationUri) {
+      await fileSystem.deleteEntry(`${databaseUri}-shm`);
+      for (const suffix of ['-wal', '']) {
+        const isPresent = (await fileSystem.getFileInfo(databaseUri + suffix)) !== null;
+        // After a kill between the two moves, the log that counts is already there.
+        const isMoved = (await fileSystem.getFileInfo(destinationUri + suffix)) !== null;
+        if (isPresent && !isMoved) {
+          await fileSystem.moveFile(databaseUri + suffix, destinationUri + suffix);
+        }
+      }
+    },
   };
 }

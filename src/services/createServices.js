@@ -20,6 +20,8 @@ import { createAltimeterScanner } from './altimeter/createAltimeterScanner';
 import { createBluetoothAccess } from './altimeter/createBluetoothAccess';
 import { createExternalAltimeter } from './altimeter/createExternalAltimeter';
 import { createQnhHistory } from './altimeter/createQnhHistory';
+import { createBackupServices } from './backup/createBackupServices';
+import { createDamagedFiles } from './backup/createDamagedFiles';
 import { createBookmarkExport } from './bookmarks/createBookmarkExport';
 import { createBookmarkImport } from './bookmarks/createBookmarkImport';
 import { createBookmarks } from './bookmarks/createBookmarks';
@@ -86,7 +88,8 @@ export function createServices(platform) {
 
   // Repositories emit the name of a changed entity, which is the first element of its query keys.
   const dataChanges = createEmitter();
-  const database = createDatabase(platform.sqlite);
+  const damagedFiles = createDamagedFiles({ platform });
+  const database = createDatabase(platform.sqlite, damagedFiles);
   const bookmarkRepository = createBookmarkRepository({ platform, database, dataChanges });
   const flightAnalysisRepository = createFlightAnalysisRepository({ database, dataChanges });
   const flightRepository = createFlightRepository({ database, dataChanges });
@@ -247,7 +250,7 @@ export function createServices(platform) {
   const routeImport = createRouteImport({ platform, settings, routeRepository });
 
   // Bookmarks
-  const photoStore = createPhotoStore({ platform, bookmarkRepository });
+  const photoStore = createPhotoStore({ platform, database, bookmarkRepository });
   const bookmarks = createBookmarks({
     settings,
     bookmarkRepository,
@@ -270,7 +273,13 @@ export function createServices(platform) {
     logbookRepository,
   });
   const flightEditor = createFlightEditor({ flightRepository, flightAnalyzer });
-  const flightExport = createFlightExport({ platform, settings, trackSealer, flightRepository });
+  const flightExport = createFlightExport({
+    platform,
+    settings,
+    trackSealer,
+    flightRepository,
+    flightTaskRepository,
+  });
   const flightAirspaceCheck = createFlightAirspaceCheck({
     qnhHistory,
     platform,
@@ -281,6 +290,32 @@ export function createServices(platform) {
   const flightImport = createFlightImport({ platform, settings, flightRepository });
   const routeConversion = createRouteConversion({ flightRepository, routeRepository });
 
+  // Backup
+  const { backup, logbookExport, rescue, restore } = createBackupServices({
+    platform,
+    messages,
+    settings,
+    database,
+    dataChanges,
+    damagedFiles,
+    photoStore,
+    regionCatalog,
+    tileFiles,
+    airspaceLibrary,
+    flightExport,
+    recorder,
+    live,
+    persistedStores: [
+      settings,
+      airspaceSettings,
+      qnhHistory,
+      gliders,
+      widgetLayouts,
+      mapSources,
+      savedXc,
+    ].map((service) => service.persistedStore),
+  });
+
   // Files
   const sharedDirectory = createSharedDirectory({ platform, messages, importedFileRepository });
   const importDialogs = createImportDialogs();
@@ -289,6 +324,7 @@ export function createServices(platform) {
     bookmarkImport,
     flightImport,
     regionPackages,
+    restore,
     routeImport,
   });
   const fileImport = createFileImport({
@@ -331,6 +367,9 @@ export function createServices(platform) {
     setNameTranslation,
     flightAnalyzer,
     flightPhase,
+    backup,
+    restore,
+    rescue,
     sharedDirectory,
     fileImport,
     fileExport,
@@ -358,7 +397,7 @@ export function createServices(platform) {
   /** Rejects, and can be called again, if the settings or the database cannot be opened. */
   async function startServices() {
     await settings.loadSettings();
-    await database.openDatabase();
+    await rescue.openDatabase();
     await recorder.recoverFlight();
     await startHeadlessOnce();
     await startEachService(uiServices);
@@ -372,6 +411,7 @@ export function createServices(platform) {
     airspaceMonitor,
     airspaceSettings,
     altimeterScanner,
+    backup,
     bluetoothAccess,
     bookmarkExport,
     bookmarkImport,
@@ -404,6 +444,7 @@ export function createServices(platform) {
     live,
     liveScore,
     locationAccess,
+    logbookExport,
     logbookRepository,
     mapSources,
     messages,
@@ -413,6 +454,8 @@ export function createServices(platform) {
     recorder,
     regionCatalog,
     regionPackages,
+    rescue,
+    restore,
     routeConversion,
     routeGuidance,
     routeImport,

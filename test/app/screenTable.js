@@ -29,6 +29,8 @@ export const SCREENS = [
   describeScreen('GliderEditor', 'Club class', () => ({ gliderId: null })),
   describeScreen('Qnh', /1028\.6/),
   describeScreen('ExternalAltimeter', /XC.Tracer/),
+  describeScreen('Backup', 'Back up everything'),
+  describeScreen('Rescue', 'Restore a backup'),
   describeScreen('About', 'You fly at your own risk'),
   describeScreen('Airspace', /Alpina/),
   describeScreen('TodayAirspace', 'Today’s airspace'),

@@ -43,20 +43,21 @@ export function createFakeFileSystem({ disk, clock, initialFiles = [] }) {
   }
 
   /** Takes two disk writes: a phone's write is not atomic, so a kill can leave a partial file. */
-  async function writeFile(uri, bytes) {
+  async function writeFile(uri, bytes, keptByteCount = 0) {
     assertOwnUri(uri);
+    const newByteCount = bytes.length - keptByteCount;
     await disk.beginWrite({ needsSpace: false });
-    storeBytes(uri, bytes.subarray(0, Math.floor(bytes.length / 2)));
+    storeBytes(uri, bytes.subarray(0, keptByteCount + Math.floor(newByteCount / 2)));
     try {
       await disk.beginWrite();
-      if (bytes.length > disk.getFreeBytes()) {
-        throw new Error(`ENOSPC: no space left on device for ${bytes.length} bytes`);
+      if (newByteCount > disk.getFreeBytes()) {
+        throw new Error(`ENOSPC: no space left on device for ${newByteCount} bytes`);
       }
     } catch (error) {
       deleteNode(uri);
       throw error;
     }
-    disk.setFreeBytes(disk.getFreeBytes() - bytes.length);
+    disk.setFreeBytes(disk.getFreeBytes() - newByteCount);
     storeBytes(uri, bytes);
   }
 
@@ -75,11 +76,11 @@ export function createFakeFileSystem({ disk, clock, initialFiles = [] }) {
         return { name, uri: joinUri(uri, isDirectory ? `${name}/` : name), isDirectory };
       });
     },
-    async readBytes(uri, maxByteCount = null) {
+    async readBytes(uri, maxByteCount = null, offset = 0) {
       if (maxByteCount !== null) {
         assertOwnUri(uri);
       }
-      return getFile(uri).bytes.slice(0, maxByteCount ?? Infinity);
+      return getFile(uri).bytes.slice(offset, offset + (maxByteCount ?? Infinity));
     },
     async createDirectory(uri) {
       assertOwnUri(uri);
@@ -93,6 +94,13 @@ export function createFakeFileSystem({ disk, clock, initialFiles = [] }) {
         throw new TypeError(`bytes for ${uri} is not a Uint8Array`);
       }
       await writeFile(uri, new Uint8Array(bytes));
+    },
+    async appendBytes(uri, bytes) {
+      const storedBytes = tree.findFile(uri)?.bytes ?? new Uint8Array();
+      const allBytes = new Uint8Array(storedBytes.length + bytes.length);
+      allBytes.set(storedBytes);
+      allBytes.set(bytes, storedBytes.length);
+      await writeFile(uri, allBytes, storedBytes.length);
     },
     writeText: (uri, text) => writeFile(uri, convertToBytes(text)),
     async copyFile(sourceUri, destinationUri) {

@@ -34,14 +34,15 @@ export function createFakePlatform({
 }) {
   const disk = createFakeDisk();
   const appState = createFakeAppState({ clock });
+  const fileSystem = createFakeFileSystem({ disk, clock, initialFiles: storedFiles });
   const platform = {
     clock,
     disk,
     appState,
     backButton: createFakeBackButton(),
-    sqlite: createFakeSqlite({ SQL, disk, initialBytes: databaseBytes }),
+    sqlite: createFakeSqlite({ SQL, disk, fileSystem, initialBytes: databaseBytes }),
     keyValueStorage: createFakeKeyValueStorage({ disk, initialItems: storedItems }),
-    fileSystem: createFakeFileSystem({ disk, clock, initialFiles: storedFiles }),
+    fileSystem,
     location: createFakeLocation({ appState }),
     barometer: createFakeBarometer({ appState, clock }),
     battery: createFakeBattery(),

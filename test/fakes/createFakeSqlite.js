@@ -27,27 +27,56 @@ export function createSqlJsConnection(database, disk) {
 }
 
 /** Real SQLite in memory. `SQL` is the initialized sql.js module. */
-export function createFakeSqlite({ SQL, disk, initialBytes }) {
-  let database = new SQL.Database(initialBytes);
-  const openDatabases = [database];
+export function createFakeSqlite({ SQL, disk, fileSystem, initialBytes }) {
+  const openDatabases = [];
+  let database;
+  // The file as it was loaded, until the first write. sql.js cannot export a damaged database.
+  let unchangedBytes;
+
+  function loadBytes(bytes) {
+    // sql.js writes into the array that it is given.
+    database = new SQL.Database(bytes?.slice());
+    unchangedBytes = bytes;
+    openDatabases.push(database);
+  }
+
+  function beginWrite(options) {
+    unchangedBytes = undefined;
+    return disk.beginWrite(options);
+  }
 
   /** sql.js reopens the database to export it, which resets the connection's settings. */
   function exportBytes() {
+    if (unchangedBytes !== undefined) {
+      return unchangedBytes;
+    }
     const [[foreignKeys]] = database.exec('PRAGMA foreign_keys')[0].values;
     const bytes = database.export();
     database.exec(`PRAGMA foreign_keys = ${foreignKeys}`);
     return bytes;
   }
 
+  loadBytes(initialBytes);
   return {
-    openConnection: async () => createSqlJsConnection(database, disk),
+    openConnection: async () => ({
+      ...createSqlJsConnection(database, { beginWrite }),
+      closeConnection: async () => {},
+    }),
+    async moveDatabase(destinationUri) {
+      await disk.beginWrite({ needsSpace: false });
+      fileSystem.putFile(destinationUri, exportBytes());
+      loadBytes(undefined);
+    },
 
     exportBytes,
+    /** Replaces the file of the database, for the next process. */
+    loadBytes,
     endProcess() {
-      // The savepoint opens a transaction if there is none, so that ROLLBACK always succeeds.
-      database.exec('SAVEPOINT processEnd; ROLLBACK');
-      database = new SQL.Database(exportBytes());
-      openDatabases.push(database);
+      if (unchangedBytes === undefined) {
+        // The savepoint opens a transaction if there is none, so that ROLLBACK always succeeds.
+        database.exec('SAVEPOINT processEnd; ROLLBACK');
+      }
+      loadBytes(exportBytes());
     },
     /** Frees the WebAssembly memory, which is not garbage-collected. */
     closeDatabases: () => openDatabases.splice(0).forEach((entry) => entry.close()),

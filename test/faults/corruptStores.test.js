@@ -4,6 +4,7 @@ import { emitFixesAt, listStoredTimes, startTestRecording } from '../support/rec
 
 const STORE_KEYS = [
   'airspace',
+  'backup',
   'externalAltimeter',
   'gliders',
   'goTo',
@@ -12,6 +13,7 @@ const STORE_KEYS = [
   'settings',
   'sharedDirectory',
   'widgetLayouts',
+  'xc',
 ];
 
 function replaceValues(text, value) {

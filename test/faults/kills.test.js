@@ -15,7 +15,6 @@ import {
   createTestServices,
   flushPromises,
   launchHeadless,
-  restartApp,
 } from '../support/createTestServices';
 import { importPickedFile } from '../support/files';
 import { createFixAt } from '../support/fixes';
@@ -23,32 +22,7 @@ import { buildMbtiles, createTileRow } from '../support/mbtiles';
 import { listStoredTimes } from '../support/recording';
 import { downloadTestRegion, readRegionFiles } from '../support/regions';
 import { getRunOptions } from './getRunOptions';
-
-// The share of an operation's writes that happen before the kill.
-const KILL_FRACTION = fc.noBias(fc.nat(9999)).map((value) => value / 10_000);
-
-let previousPlatforms = [];
-
-/** Runs the operation on one phone to its end, and on another until it is killed; restarts both. */
-async function runWithKill({ prepareServices = createTestServices, runOperation }, killFraction) {
-  previousPlatforms.forEach(({ sqlite }) => sqlite.closeDatabases());
-  const completed = await prepareServices();
-  const initialWriteCount = completed.platform.disk.getWriteCount();
-  await runOperation(completed);
-  await flushPromises();
-  const writeCount = completed.platform.disk.getWriteCount() - initialWriteCount;
-
-  const killed = await prepareServices();
-  previousPlatforms = [completed.platform, killed.platform];
-  const kill = killed.platform.disk.killAfterWrites(Math.floor(killFraction * writeCount));
-  runOperation(killed);
-  await kill;
-  await flushPromises();
-
-  const outcomes = { completed: await restartApp(completed), killed: await restartApp(killed) };
-  await flushPromises();
-  return outcomes;
-}
+import { KILL_FRACTION, runWithKill } from './runWithKill';
 
 async function countStoredItems({ database, platform }) {
   const tables = await database.selectRows("SELECT name FROM sqlite_master WHERE type = 'table'");

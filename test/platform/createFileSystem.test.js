@@ -37,6 +37,19 @@ describe.each([
     expect([...(await fileSystem.readBytes(getUri('a.bin'), 2))]).toEqual([1, 2]);
   });
 
+  test('reads from an offset', async () => {
+    await fileSystem.writeBytes(getUri('a.bin'), Uint8Array.of(1, 2, 3, 4));
+
+    expect([...(await fileSystem.readBytes(getUri('a.bin'), 2, 1))]).toEqual([2, 3]);
+  });
+
+  test('appends to a file that the first call creates', async () => {
+    await fileSystem.appendBytes(getUri('a.bin'), Uint8Array.of(1));
+    await fileSystem.appendBytes(getUri('a.bin'), Uint8Array.of(2, 3));
+
+    expect([...(await fileSystem.readBytes(getUri('a.bin')))]).toEqual([1, 2, 3]);
+  });
+
   test('rejects reading an absent file', async () => {
     await expect(fileSystem.readBytes(getUri('absent'))).rejects.toThrow('does not exist');
   });

@@ -43,3 +43,16 @@ test('closes the native handle', async () => {
 
   expect(nativeDatabases.at(-1).isClosed).toBe(true);
 });
+
+test('moves the database together with its log', async () => {
+  const fileSystem = createFileSystem();
+  const directoryUri = fileSystem.privateDirectoryUri;
+  for (const suffix of ['', '-wal', '-shm']) {
+    await fileSystem.writeText(`${directoryUri}ridgewing.db${suffix}`, 'content');
+  }
+
+  await createSqlite(fileSystem).moveDatabase(`${directoryUri}old.db`);
+
+  const entries = await fileSystem.listDirectory(directoryUri);
+  expect(entries.map(({ name }) => name).sort()).toEqual(['old.db', 'old.db-wal']);
+});

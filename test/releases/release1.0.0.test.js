@@ -1,13 +1,8 @@
 // Users have this data on their phones. If a test fails, add a migration; never rewrite the fixture.
 import { createJpegBytes } from '../fixtures/geoFiles';
-import {
-  createTestPlatform,
-  createTestServices,
-  flushPromises,
-  launchHeadless,
-} from '../support/createTestServices';
+import { createTestServices } from '../support/createTestServices';
 import { importPickedFile } from '../support/files';
-import { installReleaseFiles, readReleaseFile } from '../support/releaseFixtures';
+import { openRelease, readReleaseFile } from '../support/releaseFixtures';
 
 const VERSION = '1.0.0';
 const EXPECTED_BOOKMARK = {
@@ -19,16 +14,6 @@ const EXPECTED_BOOKMARK = {
   altM: 580,
   photos: [createJpegBytes([1]), createJpegBytes([2])],
 };
-
-async function openRelease() {
-  const databaseBytes = readReleaseFile(VERSION, 'ridgewing.db');
-  const platform = await createTestPlatform({ databaseBytes });
-  await installReleaseFiles(platform, VERSION);
-  const services = launchHeadless(platform);
-  await services.startServices();
-  await flushPromises();
-  return services;
-}
 
 async function getOnlyFlight({ flightRepository }) {
   return (await flightRepository.listFlightPage()).flights[0];
@@ -44,13 +29,13 @@ async function readOnlyBookmark({ platform, bookmarkRepository, photoStore }) {
 }
 
 test('the app starts without an error or a notice of damaged settings', async () => {
-  const { messages } = await openRelease();
+  const { messages } = await openRelease(VERSION);
 
   expect(messages.store.getState().message).toBeNull();
 });
 
 test('the flight has its summary', async () => {
-  expect(await getOnlyFlight(await openRelease())).toMatchObject({
+  expect(await getOnlyFlight(await openRelease(VERSION))).toMatchObject({
     name: 'Seegrube',
     transport: 'paraglider',
     state: 'finished',
@@ -60,21 +45,21 @@ test('the flight has its summary', async () => {
 });
 
 test('the flight has all its points', async () => {
-  const services = await openRelease();
+  const services = await openRelease(VERSION);
   const { id } = await getOnlyFlight(services);
 
   expect(await services.flightRepository.listTrackPoints(id)).toHaveLength(470);
 });
 
 test('the flight has its analysis', async () => {
-  const services = await openRelease();
+  const services = await openRelease(VERSION);
   const { id } = await getOnlyFlight(services);
 
   expect((await services.flightAnalysisRepository.getAnalysis(id)).thermals).toHaveLength(1);
 });
 
 test('the route is active with all its points', async () => {
-  const { live } = await openRelease();
+  const { live } = await openRelease(VERSION);
 
   expect(live.store.getState().navigation.progress.activeRoute).toMatchObject({
     name: 'Home triangle',
@@ -88,7 +73,7 @@ test('the route is active with all its points', async () => {
 });
 
 test('the airspace file has all its airspaces', async () => {
-  const { airspaceLibrary } = await openRelease();
+  const { airspaceLibrary } = await openRelease(VERSION);
 
   const { files } = await airspaceLibrary.getLoadedState();
 
@@ -96,7 +81,7 @@ test('the airspace file has all its airspaces', async () => {
 });
 
 test('the region covers its area with map and terrain', async () => {
-  const { tileStore } = await openRelease();
+  const { tileStore } = await openRelease(VERSION);
 
   expect(await tileStore.measureCoverage([11.37, 47.3, 11.38, 47.31])).toMatchObject({
     mapFraction: 1,
@@ -105,7 +90,7 @@ test('the region covers its area with map and terrain', async () => {
 });
 
 test('a saved tile can be read', async () => {
-  const { tileStore } = await openRelease();
+  const { tileStore } = await openRelease(VERSION);
 
   const bytes = await tileStore.readTile('topplusopen', { z: 12, x: 2177, y: 1435 });
 
@@ -113,7 +98,7 @@ test('a saved tile can be read', async () => {
 });
 
 test('the bookmark has its fields and photos', async () => {
-  expect(await readOnlyBookmark(await openRelease())).toMatchObject(EXPECTED_BOOKMARK);
+  expect(await readOnlyBookmark(await openRelease(VERSION))).toMatchObject(EXPECTED_BOOKMARK);
 });
 
 test('the bookmark archive imports on another phone', async () => {
@@ -146,7 +131,7 @@ test.each([
   ],
   ['sharedDirectory', { pickedDirectory: { name: 'Flying', uri: 'content://storage/Flying/' } }],
 ])('%s has its stored values', async (serviceName, expectedState) => {
-  const services = await openRelease();
+  const services = await openRelease(VERSION);
 
   expect(services[serviceName].store.getState()).toMatchObject(expectedState);
 });

@@ -1,12 +1,30 @@
+import { buildClassGlider, listGliderClasses } from '../../src/domain/glide/glider';
 import { createJpegBytes } from '../fixtures/geoFiles';
 import { SAMPLE_AIRSPACE_FILE } from '../fixtures/sampleAirspace';
 import { SAMPLE_ROUTES } from '../fixtures/sampleRoutes';
 import { simulateFlight } from '../simulator/simulateFlight';
 import { createPairedServices } from './altimeter';
+import { exportBackup } from './backup';
 import { flushPromises } from './createTestServices';
+import { importPickedFile } from './files';
 import { downloadTestRegion } from './regions';
+import { createStraightTask } from './tasks';
 
 const LANDING_FIELD = { name: 'Посадка «Höttinger Au»', lat: 47.262, lon: 11.363, altM: 580 };
+
+/** A constant test key, so that later releases can verify the seal in a release fixture. */
+export const FIXTURE_CREDENTIALS = { privateKeyHex: '01'.repeat(32), manufacturerCode: 'XRW' };
+
+export const IMPORTED_IGC = [
+  'AXXX001',
+  'HFDTE010525',
+  ...Array.from(
+    { length: 30 },
+    (_, index) => `B1000${10 + index}47180${10 + index}N01122000EA0190001900`,
+  ),
+  'G0123ABCD',
+  '',
+].join('\r\n');
 
 async function recordFlight({ platform, recorder }) {
   const { clock } = platform;
@@ -20,6 +38,29 @@ async function recordFlight({ platform, recorder }) {
     }
   }
   await recorder.finishFlight(flightId, 'Seegrube');
+  return flightId;
+}
+
+async function editFlight(
+  { flightEditor, flightRepository, flightTasks, routeRepository },
+  flightId,
+) {
+  const { startedAt } = await flightRepository.getFlight(flightId);
+  const task = createStraightTask();
+  await flightTasks.assignTask(flightId, await routeRepository.createRoute(task));
+  await flightEditor.changeSite(flightId, 'Nordkette');
+  await flightEditor.changeWing(flightId, 'Rush 6');
+  await flightEditor.changeNote(flightId, 'Strong wind, "rough" lee');
+  const leg = { startTime: startedAt, endTime: startedAt + 20_000 };
+  await flightEditor.changeLegKind(flightId, leg, 'hike');
+  await flightEditor.trimFlight(flightId, { trimStartTime: startedAt + 5000, trimEndTime: null });
+}
+
+/** Switches the first airspace off for good, and the second for today. */
+async function chooseAirspace({ airspaceLibrary, airspaceSettings }) {
+  const [first, second] = (await airspaceLibrary.getLoadedState()).index.airspaces;
+  await airspaceSettings.setChoice({ airspace: first, mode: 'alwaysOff' });
+  await airspaceSettings.setChoice({ airspace: second, mode: 'offToday' });
 }
 
 async function saveBookmarks({ bookmarkRepository, photoStore }) {
@@ -29,7 +70,15 @@ async function saveBookmarks({ bookmarkRepository, photoStore }) {
   ];
   await bookmarkRepository.addToSet({
     name: 'Inn valley',
-    bookmarks: [{ ...LANDING_FIELD, description: 'Power line <east> & cows', photoNames }],
+    bookmarks: [
+      {
+        ...LANDING_FIELD,
+        kind: 'landing',
+        code: 'L01',
+        description: 'Power line <east> & cows',
+        photoNames,
+      },
+    ],
   });
 }
 
@@ -38,6 +87,7 @@ async function changePreferences(services) {
   await services.settings.updateSettings({
     transport: 'sailplane',
     units: 'nautical',
+    pilotName: 'Zoë Müller',
     batteryWarningAccepted: true,
     qnhHpa: 1028.6,
     qnhSetAt: platform.clock.getTime(),
@@ -51,7 +101,11 @@ async function changePreferences(services) {
     },
   });
   await services.airspaceSettings.setMaxFloor(4000);
-  await services.gliders.selectGlider({ transport: 'paraglider', id: null });
+  await services.gliders.saveGlider({
+    ...buildClassGlider(listGliderClasses('paraglider')[0]),
+    name: 'Rush 6',
+  });
+  await services.savedXc.updateValues({ paceMs: 7 });
   await services.goTo.setDestination(LANDING_FIELD);
   await mapSources.addCustomSource({
     name: 'Club map',
@@ -69,12 +123,17 @@ async function changePreferences(services) {
 export async function createPopulatedServices() {
   const { services } = await createPairedServices();
   const { routeGuidance, routeRepository } = services;
-  await recordFlight(services);
+  services.platform.igcSigning.setCredentials(FIXTURE_CREDENTIALS);
+  await editFlight(services, await recordFlight(services));
+  await importPickedFile(services, 'flight', IMPORTED_IGC, 'club.igc');
   await routeGuidance.activateRoute(await routeRepository.createRoute(SAMPLE_ROUTES.activeRoute));
   await services.airspaceImport.importOpenAir(SAMPLE_AIRSPACE_FILE);
+  await chooseAirspace(services);
   await saveBookmarks(services);
   await downloadTestRegion(services, { bbox: [11.37, 47.3, 11.38, 47.31] });
   await changePreferences(services);
+  await services.flightAnalyzer.analyzePendingFlights();
+  await exportBackup(services);
   await flushPromises();
   return services;
 }

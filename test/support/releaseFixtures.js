@@ -1,8 +1,22 @@
 import { readFileSync } from 'node:fs';
 import JSZip from 'jszip';
+import { createTestPlatform, flushPromises, launchHeadless } from './createTestServices';
 
 export function readReleaseFile(version, fileName) {
   return new Uint8Array(readFileSync(`test/fixtures/releases/${version}/${fileName}`));
+}
+
+/** Starts the app on a phone with the data of a release. databaseBytes replace the release's. */
+export async function openRelease(
+  version,
+  databaseBytes = readReleaseFile(version, 'ridgewing.db'),
+) {
+  const platform = await createTestPlatform({ databaseBytes });
+  await installReleaseFiles(platform, version);
+  const services = launchHeadless(platform);
+  await services.startServices();
+  await flushPromises();
+  return services;
 }
 
 /** Writes the key-value items, tiles and photos of scripts/writeReleaseFixture.js to a platform. */

@@ -27,7 +27,7 @@ const FORMAT_ICONS = {
 /**
  * Exports by share sheet, mail or into the shared directory. `fileName` is user text without an
  * extension. Each of `formats` is `{ extension, title, subtitle, writeFile(fileUri, reportProgress) }`,
- * and can have `loadFileName()`, which resolves with a name of its own.
+ * and can have an `icon` and `loadFileName()`, which resolves with a name of its own.
  */
 export default function ExportSheet({ title, fileName, formats, onClose }) {
   const t = useTranslator();
@@ -104,7 +104,7 @@ function FormatRow({ format, isSelected, ...rowProps }) {
       {...rowProps}
       role="radio"
       aria-checked={isSelected}
-      icon={FORMAT_ICONS[format.extension]}
+      icon={format.icon ?? FORMAT_ICONS[format.extension]}
       tone={isSelected ? 'accent' : 'mutedForeground'}
       title={format.title}
       subtitle={format.subtitle}

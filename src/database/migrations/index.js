@@ -13,6 +13,7 @@ import addAirspaceActivation from './012-addAirspaceActivation';
 import addRecordingState from './013-addRecordingState';
 import extendFlightsForLogbook from './014-extendFlightsForLogbook';
 import addRegionPriorState from './015-addRegionPriorState';
+import addRecoveryTables from './016-addRecoveryTables';
 
 /** Migration N takes the schema to `user_version` N. A released migration is never edited. */
 export const MIGRATIONS = [
@@ -31,4 +32,5 @@ export const MIGRATIONS = [
   addRecordingState,
   extendFlightsForLogbook,
   addRegionPriorState,
+  addRecoveryTables,
 ];

@@ -1,5 +1,7 @@
 import { MILLIS_PER_SECOND } from '../../config/units';
+import { parseStoredJson } from '../../utils/parseStoredJson';
 import { isFixAccurate, sortByTime } from '../track/loggingRules';
+import { parseStoredPoint } from '../track/storedPoint';
 import { isClockStep } from './clockStep';
 import { INITIAL_FIX_CLOCK, updateFixClock } from './fixClock';
 import { EMPTY_JUMP_FILTER, updateJumpFilter } from './jumpFilter';
@@ -12,16 +14,21 @@ export const INITIAL_FIX_FILTER = { clock: INITIAL_FIX_CLOCK, position: EMPTY_JU
 
 /** Returns the filter with which a stored recording continues in another process. */
 export function restoreFixFilter({ fixFilterJson, lastPointJson, lastFixAt }) {
-  if (fixFilterJson) {
-    const { clock, position } = JSON.parse(fixFilterJson);
+  const storedFilter = parseStoredJson(
+    fixFilterJson,
+    null,
+    ({ clock, position }) => clock && position,
+  );
+  if (storedFilter !== null) {
+    const { clock, position } = storedFilter;
     const last = clock.last && { ...clock.last, monotonicTime: null };
     return { clock: { ...clock, last }, position };
   }
-  if (!lastPointJson) {
+  // Release 1.0 stored no filter.
+  const fix = parseStoredPoint(lastPointJson);
+  if (fix === null) {
     return INITIAL_FIX_FILTER;
   }
-  // Release 1.0 stored no filter.
-  const fix = JSON.parse(lastPointJson);
   const deviceTimes = { deliveredAt: lastFixAt, measuredAt: lastFixAt, monotonicTime: null };
   const last = { fix, time: fix.t, ...deviceTimes };
   return { ...INITIAL_FIX_FILTER, clock: { ...INITIAL_FIX_CLOCK, last } };

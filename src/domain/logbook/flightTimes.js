@@ -1,6 +1,8 @@
+import { parseStoredPoint } from '../track/storedPoint';
+
 /** Returns the time of the flight's last point. A flight that is being recorded has no endedAt yet. */
 export function getEndTime({ startedAt, endedAt, lastPointJson }) {
-  return endedAt ?? JSON.parse(lastPointJson ?? null)?.t ?? startedAt;
+  return endedAt ?? parseStoredPoint(lastPointJson)?.t ?? startedAt;
 }
 
 /** Returns the `{ startTime, endTime }` of the part that the pilot has not trimmed off. */

@@ -4,22 +4,13 @@ import { FormatError } from '../FormatError';
 import { assertArchiveEntryCount, assertArchiveSize } from '../sizeLimits';
 import { listChecksums } from './listChecksums';
 import { splitArchives } from './splitArchives';
+import { joinBytes } from './zipBytes';
 
 // macOS adds a resource file named "._NAME" for each file that it compresses.
 const RESOURCE_FORK_PATTERN = /(^|\/)\._[^/]*$/;
 
 function createArchiveError(error) {
   return new FormatError('invalidArchive', error.message);
-}
-
-function concatenateChunks(chunks, byteCount) {
-  const bytes = new Uint8Array(byteCount);
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
 
 /**
@@ -50,7 +41,7 @@ function inflateEntry(entry, { assertSize, reportProgress }) {
       work.then(() => pendingWork === work && stream.resume(), reject);
     }
 
-    const finishEntry = () => resolve({ bytes: concatenateChunks(chunks, byteCount), checksum });
+    const finishEntry = () => resolve({ bytes: joinBytes(chunks), checksum });
 
     stream
       .on('data', handleChunk)

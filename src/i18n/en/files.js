@@ -46,7 +46,7 @@ export default {
   errors: {
     empty: 'The file is empty. Copy or download it again.',
     unknownFormat:
-      'This is not a GPX, KML, KMZ, IGC, CUP, WPT, XCTSK, OpenAir or MBTiles file, or a bookmark set. A text file must be saved as UTF-8.',
+      'This is not a GPX, KML, KMZ, IGC, CUP, WPT, XCTSK, OpenAir or MBTiles file, a bookmark set or a backup. A text file must be saved as UTF-8.',
     truncated: 'The end of the file is missing. Copy or download it again.',
     invalidXml: 'The file is damaged. Export it again from the program that made it.',
     malformedXml:
@@ -68,7 +68,8 @@ export default {
     archiveWithoutDocument:
       'The archive has no route, flight, waypoint or airspace file. Unpack a map package before you import it.',
     textTooLarge: 'It is larger than %{limitMb} MB, the limit for a text file.',
-    archiveTooLarge: 'Unpacked, it is larger than %{limitMb} MB, the limit for an archive.',
+    archiveTooLarge:
+      'Unpacked, it is larger than %{limitMb} MB, the limit for an archive. Restore a larger backup under More, Backup.',
     tooManyEntries: 'It holds more than %{limit} files, the limit for an archive.',
     tooLargeToOpen:
       'Another app cannot hand over more than %{limitMb} MB. Use Import file in Ridgewing instead.',

@@ -1,6 +1,7 @@
 import airspace from './airspace';
 import altimeter from './altimeter';
 import app from './app';
+import backup from './backup';
 import bookmarks from './bookmarks';
 import common from './common';
 import files from './files';
@@ -29,6 +30,7 @@ export default {
   airspace,
   altimeter,
   app,
+  backup,
   bookmarks,
   common,
   files,

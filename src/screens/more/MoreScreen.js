@@ -5,6 +5,8 @@ import ScrollContent from '../../components/ScrollContent';
 import SectionLabel from '../../components/SectionLabel';
 import { GLIDING_TRANSPORTS } from '../../config/gliderClasses';
 import { useSetting, useTranslator } from '../../hooks/useSettings';
+import BackupRow from '../backup/BackupRow';
+import RescueCard from '../backup/RescueCard';
 
 export default function MoreScreen({ navigation }) {
   const t = useTranslator();
@@ -14,6 +16,7 @@ export default function MoreScreen({ navigation }) {
     <>
       <Header title={t('app.tabs.More')} />
       <ScrollContent>
+        <RescueCard />
         <Card>
           <ListRow
             icon="checkmark-done"
@@ -45,6 +48,7 @@ export default function MoreScreen({ navigation }) {
             subtitle={t('settings.more.bookmarksHint')}
             onPress={() => navigation.navigate('BookmarkSets')}
           />
+          <BackupRow />
         </Card>
         <SectionLabel>{t('settings.sections.app')}</SectionLabel>
         <Card>

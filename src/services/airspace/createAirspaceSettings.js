@@ -30,7 +30,7 @@ const CHOICE_SCHEMA = v.object({
  * dayMutes are by airspace id; for `choices` see `applyChoice`.
  */
 export function createAirspaceSettings({ platform, messages }) {
-  const { store, loadValues, updateValues } = createPersistedStore(
+  const persistedStore = createPersistedStore(
     { platform, messages },
     {
       key: 'airspace',
@@ -46,6 +46,7 @@ export function createAirspaceSettings({ platform, messages }) {
       ],
     },
   );
+  const { store, loadValues, updateValues } = persistedStore;
 
   function setMembership(field, category, isMember) {
     const otherCategories = store.getState()[field].filter((member) => member !== category);
@@ -54,6 +55,7 @@ export function createAirspaceSettings({ platform, messages }) {
 
   return {
     store,
+    persistedStore,
     startService: loadValues,
     setCategoryVisible: (category, isVisible) =>
       setMembership('hiddenCategories', category, !isVisible),

@@ -6,10 +6,11 @@ const ENTRY_SCHEMA = v.object({ qnhHpa: v.nullable(v.number()), qnhSetAt: v.numb
 
 /** Keeps every QNH that the pilot sets or clears, for the after-flight airspace check. */
 export function createQnhHistory({ platform, messages, settings }) {
-  const { store, loadValues, updateValues } = createPersistedStore(
+  const persistedStore = createPersistedStore(
     { platform, messages },
     { key: 'qnhHistory', fields: { entries: { schema: v.array(ENTRY_SCHEMA), defaultValue: [] } } },
   );
+  const { store, loadValues, updateValues } = persistedStore;
 
   function recordQnh({ qnhHpa, qnhSetAt }) {
     const { entries } = store.getState();
@@ -25,6 +26,7 @@ export function createQnhHistory({ platform, messages, settings }) {
 
   return {
     store,
+    persistedStore,
     async startService() {
       await loadValues();
       settings.store.subscribe(recordQnh);

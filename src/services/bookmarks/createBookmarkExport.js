@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { buildWaypointsGpx } from '../../formats/gpx/buildGpx';
 import {
   assertArchiveEntryCount,
@@ -31,15 +32,18 @@ export function createBookmarkExport({ platform, bookmarkRepository, photoStore 
       await fileSystem.writeText(fileUri, buildWaypointsGpx(name, waypoints));
     },
 
-    /** Writes a zip of one GPX file, whose waypoints link to the photos beside it. */
+    /** Writes a zip of one GPX file, whose waypoints link to the photos that still exist. */
     async writeSetArchive(setId, fileUri, reportProgress) {
       const { name, bookmarks } = await readSet(setId);
-      const photoNames = bookmarks.flatMap((bookmark) => bookmark.photoNames);
-      assertArchiveEntryCount(photoNames.length + 1);
+      assertArchiveEntryCount(sum(bookmarks, ({ photoNames }) => photoNames.length) + 1);
+      const storedNames = new Set(await photoStore.listPhotoNames());
+      const listStoredNames = (bookmark) =>
+        bookmark.photoNames.filter((photoName) => storedNames.has(photoName));
+      const photoNames = bookmarks.flatMap(listStoredNames);
 
       const waypoints = bookmarks.map((bookmark) => ({
         ...bookmark,
-        links: bookmark.photoNames.map(getPhotoEntryName),
+        links: listStoredNames(bookmark).map(getPhotoEntryName),
       }));
       const gpxBytes = new TextEncoder().encode(buildWaypointsGpx(name, waypoints));
       assertTextSize(gpxBytes.length);

@@ -1,3 +1,4 @@
+import { createDisposableFileRepository } from '../../database/disposableFileRepository';
 import { joinUri } from '../../utils/joinUri';
 
 // Sharp on a phone's screen, at about 400 kB, so a set of 350 photos fits in one archive.
@@ -5,13 +6,17 @@ const DOWNSCALE_OPTIONS = { maxSidePixels: 1600, quality: 0.8 };
 
 /**
  * The photo files. A file is written before the row that names it and deleted after it, so a kill
- * can leave only an unused file, which the next launch deletes.
+ * can leave only an unused file that is marked as disposable, which the next launch deletes.
  */
-export function createPhotoStore({ platform, bookmarkRepository }) {
+export function createPhotoStore({ platform, database, bookmarkRepository }) {
   const { fileSystem, photos } = platform;
+  const disposableFiles = createDisposableFileRepository({ database }, 'photo');
   const directoryUri = joinUri(fileSystem.privateDirectoryUri, 'photos/');
   const getPhotoUri = (photoName) => joinUri(directoryUri, photoName);
   const createPhotoName = (extension) => `${platform.createUuid()}.${extension}`;
+
+  const listPhotoNames = async () =>
+    (await fileSystem.listDirectory(directoryUri)).map(({ name }) => name);
 
   /** Deletes those of photoNames that no bookmark has. */
   async function deleteUnusedPhotos(photoNames) {
@@ -32,6 +37,9 @@ export function createPhotoStore({ platform, bookmarkRepository }) {
   async function storePickedPhotos(uris) {
     const photoNames = uris.map(() => createPhotoName('jpg'));
     try {
+      if (photoNames.length > 0) {
+        await disposableFiles.markFiles(photoNames);
+      }
       for (const [index, uri] of uris.entries()) {
         const downscaledUri = await photos.downscalePhoto(uri, DOWNSCALE_OPTIONS);
         await fileSystem.moveFile(downscaledUri, getPhotoUri(photoNames[index]));
@@ -58,10 +66,25 @@ export function createPhotoStore({ platform, bookmarkRepository }) {
 
   return {
     getPhotoUri,
+    listPhotoNames,
     deleteUnusedPhotos,
+
+    /** Resolves with the names of the files of which the database knows nothing. */
+    async listUnlistedNames() {
+      const names = await disposableFiles.selectUnmarkedNames(await listPhotoNames());
+      const usedNames = names.length > 0 ? await bookmarkRepository.listUsedPhotoNames() : null;
+      return names.filter((name) => !usedNames.has(name));
+    },
+
+    /** Moves a complete file here under the name that a backup gives it. */
+    async adoptPhoto(fileUri, photoName) {
+      await disposableFiles.markFiles([photoName]);
+      await fileSystem.moveFile(fileUri, getPhotoUri(photoName));
+    },
 
     async storePhotoBytes(bytes, extension) {
       const photoName = createPhotoName(extension);
+      await disposableFiles.markFiles([photoName]);
       await fileSystem.writeBytes(getPhotoUri(photoName), bytes);
       return photoName;
     },
@@ -88,8 +111,7 @@ export function createPhotoStore({ platform, bookmarkRepository }) {
 
     async startService() {
       await deleteFiles(photos.temporaryDirectoryUris);
-      const entries = await fileSystem.listDirectory(directoryUri);
-      await deleteUnusedPhotos(entries.map((entry) => entry.name));
+      await disposableFiles.sweepFiles(deleteUnusedPhotos);
     },
   };
 }

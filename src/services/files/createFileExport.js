@@ -14,11 +14,22 @@ export function createFileExport({ platform, messages, sharedDirectory }) {
   async function writeTemporaryFile({ fileName, format, onProgress, signal, workDirectoryUri }) {
     const fileUri = joinUri(workDirectoryUri, fileName);
     await fileSystem.createDirectory(workDirectoryUri);
-    await format.writeFile(fileUri, createProgressReporter(clock, onProgress));
-    if (signal?.aborted) {
-      throw new Error(`The export of ${fileName} was aborted`);
+    function assertRunning() {
+      if (signal?.aborted) {
+        throw new Error(`The export of ${fileName} was aborted`);
+      }
     }
-    assertFileSize(format.extension, (await fileSystem.getFileInfo(fileUri)).size);
+    const reportProgress = createProgressReporter(clock, onProgress);
+    await format.writeFile(fileUri, async (fraction) => {
+      await reportProgress(fraction);
+      if (format.isStreamed) {
+        assertRunning();
+      }
+    });
+    assertRunning();
+    if (!format.isStreamed) {
+      assertFileSize(format.extension, (await fileSystem.getFileInfo(fileUri)).size);
+    }
     return fileUri;
   }
 
@@ -60,16 +71,21 @@ export function createFileExport({ platform, messages, sharedDirectory }) {
     /**
      * `target` is 'share', 'mail' or 'save', `name` is user text without an extension, and `format`
      * is `{ extension, writeFile(fileUri, reportProgress) }`. Resolves with false if the user
-     * cancels the choice of a directory. Once `signal` is aborted, nothing is sent or saved.
+     * cancels the choice of a directory. Once `signal` is aborted, nothing is sent or saved. A format
+     * with `isStreamed` has no size limit and its reportProgress then rejects; `onExported()` is optional.
      */
     async exportFile({ target, name, format, onProgress = () => {}, signal }) {
       const workDirectoryUri = joinUri(exportsDirectoryUri, `${platform.createUuid()}/`);
       const baseName = sanitizeBaseName(name) || DEFAULT_BASE_NAME;
       const request = { baseName, format, onProgress, signal, workDirectoryUri };
       try {
-        return await (target === 'save'
+        const isExported = await (target === 'save'
           ? saveFile(request)
           : sendFile({ ...request, target, name }));
+        if (isExported) {
+          await format.onExported?.();
+        }
+        return isExported;
       } catch (error) {
         await fileSystem.deleteEntry(workDirectoryUri);
         throw error;

@@ -128,7 +128,7 @@ export function createFileImport({
       queue.isInFlight() ? importDialogs.hideDialogs() : importDialogs.hideProgress(),
 
     /**
-     * `kind` is what the user asked for: 'route', 'flight', 'region', 'airspace' or 'bookmarks'.
+     * `kind` is what the user asked for: 'route', 'flight', 'region', 'airspace', 'bookmarks' or 'backup'.
      * It settles what a file with several uses becomes; any other file still goes where it belongs.
      */
     pickAndImportFile: (kind) =>

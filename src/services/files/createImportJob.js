@@ -1,4 +1,5 @@
 import { BYTES_PER_MEGABYTE, MAX_ARCHIVE_BYTES } from '../../config/limits';
+import { BACKUP_BASE_NAME } from '../../formats/backup/backupEntries';
 import { FormatError } from '../../formats/FormatError';
 import { assertFileSize } from '../../formats/sizeLimits';
 import { splitFileName } from '../../utils/fileNames';
@@ -7,12 +8,14 @@ import { ImportInterruption } from './ImportInterruption';
 import { listImportSources } from './listImportSources';
 
 /** Another app's file can change or lose its permission, so the import works on its own copy. */
-async function copyToLocalFile(fileSystem, { name, uri, access, size }, localUri) {
+async function copyToLocalFile(fileSystem, { name, uri, access, size }, { kind, localUri }) {
   if (access === 'temporary') {
     return fileSystem.moveFile(uri, localUri);
   }
   // The start of another app's file cannot be read alone, so its name decides whether to copy it.
-  assertFileSize(splitFileName(name).extension, size);
+  if (kind !== 'backup' && !name.startsWith(BACKUP_BASE_NAME)) {
+    assertFileSize(splitFileName(name).extension, size);
+  }
   if (access === 'copyable') {
     return fileSystem.copyFile(uri, localUri);
   }
@@ -87,7 +90,7 @@ export function createImportJob({ platform, importers, importDialogs }, { file, 
 
   async function importSources(operation) {
     if ((await fileSystem.getFileInfo(localUri)) === null) {
-      await copyToLocalFile(fileSystem, file, localUri);
+      await copyToLocalFile(fileSystem, file, { kind, localUri });
     }
     await operation.yieldToUi();
     const localFile = { name: file.name, directoryPath: file.directoryPath ?? '', uri: localUri };

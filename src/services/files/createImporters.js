@@ -16,11 +16,13 @@ export function createImporters({
   bookmarkImport,
   airspaceImport,
   regionPackages,
+  restore,
 }) {
   return {
     geo: createGeoImporter({ routeImport, flightImport, bookmarkImport }),
     tasks: { storeItems: ({ routes }) => routeImport.importRoutes(routes) },
     airspace: airspaceImport,
+    backup: restore,
     region: {
       storeItems: async ({ fileUri }, { fileName, reportProgress }) => [
         await regionPackages.importPackage({ fileName, fileUri, reportProgress }),

@@ -1,12 +1,15 @@
 import { TEXT_EXTENSIONS } from '../../config/fileTypes';
+import { MANIFEST_NAME } from '../../formats/backup/backupEntries';
 import { decodeText } from '../../formats/decodeText';
 import { FormatError } from '../../formats/FormatError';
 import { assertArchiveSize, assertTextSize } from '../../formats/sizeLimits';
 import { openArchive } from '../../formats/zip/openArchive';
+import { startsWithEntry } from '../../formats/zip/openZipFile';
 import { splitFileName } from '../../utils/fileNames';
 import { hasSignature } from '../../utils/hasSignature';
 import { TEXT_FORMATS } from './importFormats';
 
+const HEADER_LENGTH = 64;
 const SQLITE_SIGNATURE = 'SQLite format 3\0';
 // An archive without entries starts with its end record, and a CUPX with a header of its own.
 const ARCHIVE_SIGNATURES = ['PK\x03\x04', 'PK\x05\x06', 'CUPX\0'];
@@ -76,7 +79,7 @@ function listEntrySources(archive, file, runSteps) {
 export async function listImportSources(file, { fileSystem, reportProgress, runSteps }) {
   const { name, uri, directoryPath } = file;
   const { size } = await fileSystem.getFileInfo(uri);
-  const header = await fileSystem.readBytes(uri, SQLITE_SIGNATURE.length);
+  const header = await fileSystem.readBytes(uri, HEADER_LENGTH);
   const source = {
     entryName: '',
     fileName: name,
@@ -86,6 +89,9 @@ export async function listImportSources(file, { fileSystem, reportProgress, runS
 
   if (hasSignature(header, SQLITE_SIGNATURE)) {
     return [{ ...source, parseParts: async () => [{ type: 'region', fileUri: uri }] }];
+  }
+  if (startsWithEntry(header, MANIFEST_NAME)) {
+    return [{ ...source, parseParts: async () => [{ type: 'backup', fileUri: uri }] }];
   }
   if (ARCHIVE_SIGNATURES.some((signature) => hasSignature(header, signature))) {
     assertArchiveSize(size);

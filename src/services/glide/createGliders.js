@@ -5,7 +5,7 @@ import { createPersistedStore } from '../settings/createPersistedStore';
 
 /** The pilot's wings. Its store holds `gliders`, and `selectedIds` by transport. */
 export function createGliders({ platform, messages, settings }) {
-  const { store, loadValues, updateValues } = createPersistedStore(
+  const persistedStore = createPersistedStore(
     { platform, messages },
     {
       key: 'gliders',
@@ -18,6 +18,7 @@ export function createGliders({ platform, messages, settings }) {
       },
     },
   );
+  const { store, loadValues, updateValues } = persistedStore;
 
   function buildSelectedIds({ transport, id }) {
     return { ...store.getState().selectedIds, [transport]: id };
@@ -25,6 +26,7 @@ export function createGliders({ platform, messages, settings }) {
 
   return {
     store,
+    persistedStore,
     startService: loadValues,
 
     /** Returns null if the transport does not glide. A default glider has a null id and name. */

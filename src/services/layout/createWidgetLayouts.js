@@ -32,7 +32,7 @@ function definePagesField(category) {
 
 /** Its store holds the pages of each category of transport, and their layouts by `getLayoutKey`. */
 export function createWidgetLayouts({ platform, messages }) {
-  const { store, loadValues, updateValues } = createPersistedStore(
+  const persistedStore = createPersistedStore(
     { platform, messages },
     {
       key: 'widgetLayouts',
@@ -49,9 +49,11 @@ export function createWidgetLayouts({ platform, messages }) {
       migrations: [migrateLayoutsToPages],
     },
   );
+  const { store, loadValues, updateValues } = persistedStore;
 
   return {
     store,
+    persistedStore,
     startService: loadValues,
 
     /** Resolves with whether `changes` were written. If not, the user is told and nothing changes. */

@@ -9,6 +9,7 @@ import {
   selectFlightTrack,
 } from '../../domain/logbook/flightTrack';
 import { analyzeFlightInSteps } from '../../domain/soaring/flightAnalysis';
+import { parseStoredJson } from '../../utils/parseStoredJson';
 import { runStepsInSlices } from '../../utils/runSteps';
 
 // The instruments and the map load first.
@@ -53,7 +54,7 @@ export function createFlightAnalyzer({
 
   /** Decoding terrain is slow, so it is loaded only for the legs that the track leaves in doubt. */
   async function analyzePoints(points, { transport, legEditsJson }) {
-    const options = { transport, legEdits: JSON.parse(legEditsJson) };
+    const options = { transport, legEdits: parseStoredJson(legEditsJson, [], Array.isArray) };
     const runAnalysis = (elevations) =>
       runStepsInSlices(
         analyzeFlightInSteps(applyAltitudeSource(points), { ...options, elevations }),

@@ -1,3 +1,5 @@
+import { parseStoredJson } from '../../utils/parseStoredJson';
+
 /** Returns a typed name without surplus white space, or null for an empty one. */
 function normalizeName(text) {
   return text.replace(/\s+/g, ' ').trim() || null;
@@ -9,7 +11,10 @@ export function createFlightEditor({ flightRepository, flightAnalyzer }) {
 
   async function appendLegEdit(flightId, legEdit) {
     const { legEditsJson } = await flightRepository.getFlight(flightId);
-    await flightRepository.changeLegEdits(flightId, [...JSON.parse(legEditsJson), legEdit]);
+    await flightRepository.changeLegEdits(flightId, [
+      ...parseStoredJson(legEditsJson, [], Array.isArray),
+      legEdit,
+    ]);
   }
 
   return {

@@ -78,6 +78,7 @@ export function createMapSources({ platform, messages, regionCatalog }) {
 
   return {
     store,
+    persistedStore: preferences,
     startService: preferences.loadValues,
     getSource: (sourceId) => store.getState().sources.find((source) => source.id === sourceId),
 

@@ -94,6 +94,7 @@ export function createPackageImport({ platform, settings, mapSources, regionCata
       });
     }
     const region = describeRegion(contents, fileName);
+    await regionCatalog.reserveRegion(region.id);
     try {
       const totals = await extractTiles({ reader, contents, region, reportProgress });
       // The row comes last. After a kill before it, the next launch deletes the directory.

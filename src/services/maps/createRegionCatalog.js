@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
+import { createDisposableFileRepository } from '../../database/disposableFileRepository';
 import { createRegionRepository } from '../../database/regionRepository';
 import { memoizeSuccess } from '../../utils/memoizeSuccess';
 
@@ -25,6 +26,7 @@ function describeSavedTiles(regions) {
  */
 export function createRegionCatalog({ platform, database, dataChanges, messages, tileFiles }) {
   const repository = createRegionRepository({ database });
+  const disposableFiles = createDisposableFileRepository({ database }, 'region');
   const store = createStore(() => ({ regions: [], tileRevision: 0 }));
 
   const listRegions = () => store.getState().regions;
@@ -59,12 +61,11 @@ export function createRegionCatalog({ platform, database, dataChanges, messages,
     return storeCheckpoint(regionId, changes);
   }
 
-  async function deleteOrphans(directoryNames) {
-    // On iOS the user can put directories of their own here, which must stay.
-    const orphanIds = directoryNames.filter(
-      (name) => v.is(REGION_ID_SCHEMA, name) && !listRegions().some(({ id }) => id === name),
-    );
-    for (const regionId of orphanIds) {
+  /** On iOS the user can put directories of their own among the regions, which must stay. */
+  const isUnlisted = (name) => v.is(REGION_ID_SCHEMA, name) && getRegion(name) === null;
+
+  async function deleteUnlistedFiles(regionIds) {
+    for (const regionId of regionIds.filter(isUnlisted)) {
       await tileFiles.deleteRegionFiles(regionId);
     }
   }
@@ -76,6 +77,20 @@ export function createRegionCatalog({ platform, database, dataChanges, messages,
     getRegion,
     storeCheckpoint,
     updateDownloadState,
+    deleteUnlistedFiles,
+
+    /** Resolves with the ids of the tile directories of which the database knows nothing. */
+    listUnlistedIds: async () =>
+      disposableFiles.selectUnmarkedNames((await tileFiles.listRegionIds()).filter(isUnlisted)),
+
+    /** Adds the regions that a restore or a rescue has stored. The others can have newer progress. */
+    async loadNewRegions() {
+      const regions = await repository.listRegions();
+      setRegions(regions.map((region) => getRegion(region.id) ?? region));
+    },
+
+    /** Lets the next launch delete the tiles of regionId, unless `addRegion` follows. */
+    reserveRegion: (regionId) => disposableFiles.markFiles([regionId]),
 
     /** Records that lostTileCount tiles were damaged. An unfinished download replaces them anyway. */
     async markDamaged(regionId, lostTileCount) {
@@ -106,7 +121,7 @@ export function createRegionCatalog({ platform, database, dataChanges, messages,
         }
       }
       // Not awaited: a large directory takes seconds to delete.
-      deleteOrphans(directoryNames).catch(messages.showError);
+      disposableFiles.sweepFiles(deleteUnlistedFiles).catch(messages.showError);
     },
 
     async addRegion(region) {

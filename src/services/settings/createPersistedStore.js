@@ -54,7 +54,17 @@ export function createPersistedStore({ platform, messages }, { key, fields, migr
     }
   }
 
-  return { store, loadValues, updateValues };
+  /** Returns the valid fields of an item from another phone, in the current version. */
+  function parseItem(item) {
+    const values = parseStoredValues(JSON.stringify(item), migrations) ?? {};
+    return Object.fromEntries(
+      Object.entries(values).filter(
+        ([name, value]) => fields[name]?.schema && v.is(fields[name].schema, value),
+      ),
+    );
+  }
+
+  return { key, version, store, loadValues, updateValues, parseItem };
 }
 
 const ENVELOPE_SCHEMA = v.pipe(

@@ -18,7 +18,7 @@ function defineChoice(options, defaultValue) {
 
 export function createSettings({ platform, messages }) {
   const deviceLanguage = platform.locale.getLanguageCode();
-  const { store, loadValues, updateValues } = createPersistedStore(
+  const persistedStore = createPersistedStore(
     { platform, messages },
     {
       key: 'settings',
@@ -50,6 +50,7 @@ export function createSettings({ platform, messages }) {
       },
     },
   );
+  const { store, loadValues, updateValues } = persistedStore;
 
   async function loadSettings() {
     const isDamaged = await loadValues();
@@ -61,6 +62,7 @@ export function createSettings({ platform, messages }) {
 
   return {
     store,
+    persistedStore,
     updateSettings: updateValues,
 
     /** Reads storage once, whether the UI or the location task asks first. */

@@ -23,6 +23,7 @@ const STORAGE = {
  * altitude that the pilot has typed for planning. While those are null, defaults apply.
  */
 export function createSavedXc({ platform, messages }) {
-  const { store, loadValues, updateValues } = createPersistedStore({ platform, messages }, STORAGE);
-  return { store, startService: memoizeSuccess(loadValues), updateValues };
+  const persistedStore = createPersistedStore({ platform, messages }, STORAGE);
+  const { store, loadValues, updateValues } = persistedStore;
+  return { store, persistedStore, startService: memoizeSuccess(loadValues), updateValues };
 }

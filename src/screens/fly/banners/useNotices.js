@@ -9,6 +9,7 @@ import {
 } from './recordingNotices';
 import { useLastExitNotice } from './useLastExitNotice';
 import { usePassedPointNotice, useRaceNotice } from './routeNotices';
+import { useRescueNotice } from './useRescueNotice';
 import { useStepFailureNotice } from './useStepFailureNotice';
 
 /** Returns the props of a NoticeBanner for each current notice, most urgent first. */
@@ -23,6 +24,7 @@ export function useNotices(recordingActions) {
     useInterruptionNotice(recordingActions),
     useFlightPhaseNotice(recordingActions),
     usePassedPointNotice(),
+    useRescueNotice(),
     useClockNotice(),
     useBatteryWarningNotice(),
   ].filter((notice) => notice !== null);

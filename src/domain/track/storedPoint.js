@@ -1,0 +1,19 @@
+import { parseStoredJson } from '../../utils/parseStoredJson';
+
+export const POINT_FIELDS = [
+  't',
+  'lat',
+  'lon',
+  'gpsAltM',
+  'baroAltM',
+  'pressureHpa',
+  'speedMs',
+  'headingDeg',
+  'accuracyM',
+  'varioMs',
+];
+
+/** Returns the track point in a JSON column of a flight, or null if it is absent or damaged. */
+export function parseStoredPoint(text) {
+  return parseStoredJson(text, null, ({ t, lat, lon }) => [t, lat, lon].every(Number.isFinite));
+}
