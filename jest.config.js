@@ -50,6 +50,7 @@ function createPhoneProject(platform, testDirectories) {
     testMatch: [`${testDirectories}**/*.test.js`],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setRenderingTimeout.js'],
     transform: { '\\.mjs$': 'babel-jest' },
     moduleNameMapper: { '\\.css$': '<rootDir>/test/support/emptyStylesheet.js' },
     transformIgnorePatterns: [
@@ -61,8 +62,7 @@ function createPhoneProject(platform, testDirectories) {
 }
 
 module.exports = {
-  // The first rendering test compiles React Native, which takes minutes with an empty cache.
-  testTimeout: 240_000,
+  testTimeout: 20_000,
   projects: [
     logicProject,
     createPhoneProject('ios', REACT_NATIVE_TEST_DIRECTORIES),

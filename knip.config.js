@@ -4,7 +4,7 @@ module.exports = {
       entry: [
         '*.config.js',
         'dev/{index,*.config}.js',
-        'dev/server/serveExport.js',
+        'dev/server/{exportPreview,serveExport}.js',
         'plugins/*.js',
         'scripts/*.js',
         'scripts/{nativeChecks,hermesChecks}/*.js',

@@ -1,8 +1,8 @@
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 import { isStorageFullError } from '../src/utils/isStorageFullError';
-import { createFakeClock } from '../test/fakes/createFakeClock';
 import { createFakePlatform } from '../test/fakes/createFakePlatform';
+import { createPreviewClock } from './createPreviewClock';
 
 /** Adds the startup failure, and tracks transactions because an export would roll one back. */
 function wrapSqlite(sqlite, conditions) {
@@ -47,10 +47,7 @@ export async function createPreviewPlatform({ options, conditions, snapshot }) {
   const startTime = Math.max(options.startTime ?? Date.now(), snapshot?.time ?? 0);
   const platform = createFakePlatform({
     SQL: await initSqlJs({ locateFile: () => wasmUrl }),
-    clock: {
-      ...createFakeClock(startTime),
-      yieldToEventLoop: () => new Promise((resolve) => setTimeout(resolve)),
-    },
+    clock: createPreviewClock(startTime),
     languageCode: options.language ?? navigator.language.split('-')[0],
     databaseBytes: snapshot?.databaseBytes,
     storedFiles: snapshot?.files,

@@ -11,6 +11,8 @@ import { readSampleFile } from './tileHost';
 export const REPLAY_FILE_NAME = 'flight.igc';
 
 const BACKGROUND_BATCH_SIZE = 10;
+// Sliced jobs run only between batches of steps. Each pause also costs a frame of the map.
+const MAX_BATCH_STEP_COUNT = 60 * STEPS_PER_SECOND;
 
 async function createSampleSource(options) {
   if (options.scenario === 'none') {
@@ -31,7 +33,7 @@ export function createSimulation(platform, conditions) {
   let progress = null;
   let truth = null;
 
-  async function advanceStep() {
+  function advanceStep() {
     clock.advanceTime(STEP_MILLIS);
     progress.stepCount += 1;
     const t = clock.getTime();
@@ -47,14 +49,25 @@ export function createSimulation(platform, conditions) {
     if (conditions.hasSignal && fix !== null) {
       pendingFixes.push(fix);
     }
-    if (pendingFixes.length >= (appState.isActive() ? 1 : BACKGROUND_BATCH_SIZE)) {
-      await location.emitFixes(pendingFixes.splice(0));
+  }
+
+  /** Awaits only the delivery of fixes, so React renders once per fix and not per pressure sample. */
+  async function advanceSteps(stepCount) {
+    for (let index = 0; index < stepCount; index += 1) {
+      advanceStep();
+      if (pendingFixes.length >= (appState.isActive() ? 1 : BACKGROUND_BATCH_SIZE)) {
+        await location.emitFixes(pendingFixes.splice(0));
+      }
     }
   }
 
-  async function advanceSteps(stepCount) {
-    for (let index = 0; index < stepCount; index += 1) {
-      await advanceStep();
+  /** Resolves when durationS has been simulated, its fixes are stored and the sliced jobs have ended. */
+  async function advanceTime(durationS) {
+    let remainingStepCount = Math.round(durationS * STEPS_PER_SECOND);
+    while (remainingStepCount > 0) {
+      await advanceSteps(Math.min(remainingStepCount, MAX_BATCH_STEP_COUNT));
+      await clock.waitForSlicedJobs();
+      remainingStepCount -= MAX_BATCH_STEP_COUNT;
     }
   }
 
@@ -77,8 +90,7 @@ export function createSimulation(platform, conditions) {
       }
     },
 
-    /** Resolves when durationS has been simulated and the delivered fixes are stored. */
-    advanceTime: (durationS) => advanceSteps(Math.round(durationS * STEPS_PER_SECOND)),
+    advanceTime,
     startLanding: () => source.startLanding?.(),
     getTruth: () => truth,
     /** Returns the options with which `startScenario` continues from the current step. */

@@ -27,28 +27,28 @@ DP 47:17:15 N 011:22:30 E
 // The simulated flight is then climbing toward the floor of the sample file's TMA ALPINA 2.
 const NEAR_TIME_S = 392;
 
-test('acceptance 8: a file with a circle and a polygon shows two shapes, and hiding the class removes them', async ({
-  app,
-  page,
-  airspace,
-}) => {
-  await app.openApp({ scenario: 'standing' });
-  await app.advanceSimulation(2);
-  await airspace.openAirspaceScreen();
+test(
+  'a file with a circle and a polygon shows two shapes, and hiding the class removes them',
+  { tag: '@acceptance' },
+  async ({ app, page, airspace }) => {
+    await app.openApp({ scenario: 'standing' });
+    await app.advanceSimulation(2);
+    await airspace.openAirspaceScreen();
 
-  await airspace.pickFile('zones.txt', CIRCLE_AND_POLYGON);
-  await expect(page.getByText('2 airspaces imported')).toBeVisible();
-  await airspace.getDialogButton('common.done').tap();
-  await airspace.getButton('common.back').tap();
-  await app.openTab('Fly');
-  await expect.poll(airspace.countDrawnAirspaces).toBe(2);
+    await airspace.pickFile('zones.txt', CIRCLE_AND_POLYGON);
+    await expect(page.getByText('2 airspaces imported')).toBeVisible();
+    await airspace.getDialogButton('common.done').tap();
+    await airspace.getButton('common.back').tap();
+    await app.openTab('Fly');
+    await expect.poll(airspace.countDrawnAirspaces).toBe(2);
 
-  await airspace.openAirspaceScreen();
-  await airspace.getCategorySwitch('show', 'restricted').tap();
-  await airspace.getButton('common.back').tap();
-  await app.openTab('Fly');
-  await expect.poll(airspace.countDrawnAirspaces).toBe(0);
-});
+    await airspace.openAirspaceScreen();
+    await airspace.getCategorySwitch('show', 'restricted').tap();
+    await airspace.getButton('common.back').tap();
+    await app.openTab('Fly');
+    await expect.poll(airspace.countDrawnAirspaces).toBe(0);
+  },
+);
 
 test.describe('files', () => {
   test('a file placed in the shared directory appears without further steps', async ({
@@ -141,7 +141,7 @@ test.describe('map', () => {
   test('only a change of the view sends the shapes to the map again', async ({ app, airspace }) => {
     await app.openApp({ sampleData: ['airspace'] });
     await app.advanceSimulation(2);
-    await expect.poll(airspace.countDrawnAirspaces).toBeGreaterThan(0);
+    await airspace.waitForDrawnAirspace();
     await app.evaluateInPreview(({ map }) => {
       const sourceId = Object.keys(map.getStyle().sources).find((id) => id.startsWith('airspace-'));
       const source = map.getSource(sourceId);
@@ -151,7 +151,7 @@ test.describe('map', () => {
 
     await app.advanceSimulation(NEAR_TIME_S);
 
-    await expect(airspace.getBanner('TMA ALPINA 2')).toBeVisible();
+    await airspace.getBanner('TMA ALPINA 2').waitFor();
     // The view changes when the map zooms in on a thermal.
     expect(await app.evaluateInPreview(() => window.shapeUpdateCount)).toBeLessThanOrEqual(3);
   });

@@ -27,25 +27,25 @@ for (const deviceName of ['XC Tracer', 'BlueFly-4102']) {
   });
 }
 
-test('the Fly screen falls back to the phone and returns to the vario', async ({
-  app,
-  page,
-  more,
-}) => {
-  await app.openApp({ ...LAUNCH_OPTIONS, settings: { qnhSetAt: TEST_START_TIME } });
-  await more.pairAltimeter();
-  await expect(page.getByRole('group', { name: /^Altitude: 1915\sm/ })).toBeVisible();
+test.describe('after the vario has left the range, the Fly screen', () => {
+  test.beforeEach(async ({ app, more }) => {
+    await app.openApp({ ...LAUNCH_OPTIONS, settings: { qnhSetAt: TEST_START_TIME } });
+    await more.pairAltimeter();
+    await more.controlBluetooth('removeDevice', XC_TRACER.id);
+  });
 
-  await more.controlBluetooth('removeDevice', XC_TRACER.id);
+  test('falls back to the phone', async ({ page }) => {
+    await expect(page.getByLabel('External altimeter disconnected')).toBeVisible();
+    await expect(page.getByRole('group', { name: /^Altitude: 1900\sm/ })).toBeVisible();
+  });
 
-  await expect(page.getByLabel('External altimeter disconnected')).toBeVisible();
-  await expect(page.getByRole('group', { name: /^Altitude: 1900\sm/ })).toBeVisible();
+  test('uses the vario again when it returns', async ({ app, page, more }) => {
+    await more.controlBluetooth('addDevice', XC_TRACER);
+    await app.advanceSimulation(5);
 
-  await more.controlBluetooth('addDevice', XC_TRACER);
-  await app.advanceSimulation(5);
-
-  await expect(page.getByLabel('External altimeter connected')).toBeVisible();
-  await expect(page.getByRole('group', { name: /^Altitude: 1915\sm/ })).toBeVisible();
+    await expect(page.getByLabel('External altimeter connected')).toBeVisible();
+    await expect(page.getByRole('group', { name: /^Altitude: 1915\sm/ })).toBeVisible();
+  });
 });
 
 test('a paired vario reconnects after a restart', async ({ app, more }) => {
@@ -92,7 +92,7 @@ test('the search starts when Bluetooth is switched on', async ({ app, more }) =>
   await app.openApp(LAUNCH_OPTIONS);
   await more.controlBluetooth('setState', 'off');
   await searchDevices(more);
-  await expect(more.getHeading('altimeter.problems.off.title')).toBeVisible();
+  await more.getHeading('altimeter.problems.off.title').waitFor();
 
   await more.controlBluetooth('setState', 'on');
 
@@ -112,7 +112,7 @@ test('a denied permission leads to the system settings', async ({ app, more }) =
 test('leaving the screen stops the search', async ({ app, more }) => {
   await app.openApp(LAUNCH_OPTIONS);
   await searchDevices(more);
-  await expect(more.getRow('XC Tracer')).toBeVisible();
+  await more.getRow('XC Tracer').waitFor();
 
   await more.getButton('common.back').tap();
 

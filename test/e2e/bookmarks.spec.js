@@ -60,48 +60,46 @@ function getTargetName(app) {
   );
 }
 
-test('acceptance 12: a set with 2 photos arrives unchanged on another device', async ({
-  app,
-  page,
-  t,
-  browser,
-  baseURL,
-}) => {
-  const setName = 'Кавказ <2026> & 🏔';
-  const bookmarkName = 'Юца "южный" </name> 🪂';
-  const sender = createBookmarkActions({ app, page, t });
-  await app.openApp();
-  await sender.openBookmarks();
-  await sender.getButton('bookmarks.sets.createFirst').tap();
-  await sender.getField('common.name').fill(setName);
-  await sender.getButton('common.save').tap();
-  await sender.getButton('bookmarks.list.addFirst').tap();
-  await sender.getField('common.name').fill(bookmarkName);
-  await sender.getField('bookmarks.form.description').fill('Ветер < 6 м/с\n]]> &amp;');
-  await sender.getField('routes.coordinates.lat.label').fill('43.9612, 43.0123');
-  await chooseFilesWith(sender.getButton('bookmarks.photos.sources.library'), PHOTO_FILES);
-  await expect(page.getByText('Photos · 2 of 10')).toBeVisible();
-  await sender.getButton('common.save').tap();
-  await sender.getButton('common.moreActions').tap();
-  await sender.getButton('bookmarks.share.title').tap();
-  const sharedFile = await downloadFileWith(sender.getButton('common.share'));
+test(
+  'a set with 2 photos arrives unchanged on another device',
+  { tag: '@acceptance' },
+  async ({ app, page, t, browser, baseURL }) => {
+    const setName = 'Кавказ <2026> & 🏔';
+    const bookmarkName = 'Юца "южный" </name> 🪂';
+    const sender = createBookmarkActions({ app, page, t });
+    await app.openApp();
+    await sender.openBookmarks();
+    await sender.getButton('bookmarks.sets.createFirst').tap();
+    await sender.getField('common.name').fill(setName);
+    await sender.getButton('common.save').tap();
+    await sender.getButton('bookmarks.list.addFirst').tap();
+    await sender.getField('common.name').fill(bookmarkName);
+    await sender.getField('bookmarks.form.description').fill('Ветер < 6 м/с\n]]> &amp;');
+    await sender.getField('routes.coordinates.lat.label').fill('43.9612, 43.0123');
+    await chooseFilesWith(sender.getButton('bookmarks.photos.sources.library'), PHOTO_FILES);
+    await expect(page.getByText('Photos · 2 of 10')).toBeVisible();
+    await sender.getButton('common.save').tap();
+    await sender.getButton('common.moreActions').tap();
+    await sender.getButton('bookmarks.share.title').tap();
+    const sharedFile = await downloadFileWith(sender.getButton('common.share'));
 
-  const secondApp = await openSecondApp({ browser, baseURL, t });
-  const receiver = createBookmarkActions(secondApp);
-  await receiver.openBookmarks();
-  await chooseFilesWith(receiver.getButton('bookmarks.sets.importFirst'), [sharedFile]);
-  await receiver.getButton('files.report.show').tap();
-  await receiver.getRow(bookmarkName).tap();
+    const secondApp = await openSecondApp({ browser, baseURL, t });
+    const receiver = createBookmarkActions(secondApp);
+    await receiver.openBookmarks();
+    await chooseFilesWith(receiver.getButton('bookmarks.sets.importFirst'), [sharedFile]);
+    await receiver.getButton('files.report.show').tap();
+    await receiver.getRow(bookmarkName).tap();
 
-  const firstPhoto = receiver.getRow('Photo 1 of 2').locator('img');
-  await expect(firstPhoto).toHaveJSProperty('naturalWidth', 1600);
-  const receivedSets = await readSets(secondApp.app);
-  expect(receivedSets).toMatchObject([
-    { setName, bookmarks: [{ name: bookmarkName, lat: 43.9612, lon: 43.0123 }] },
-  ]);
-  expect(receivedSets).toEqual(await readSets(app));
-  await secondApp.page.context().close();
-});
+    const firstPhoto = receiver.getRow('Photo 1 of 2').locator('img');
+    await expect(firstPhoto).toHaveJSProperty('naturalWidth', 1600);
+    const receivedSets = await readSets(secondApp.app);
+    expect(receivedSets).toMatchObject([
+      { setName, bookmarks: [{ name: bookmarkName, lat: 43.9612, lon: 43.0123 }] },
+    ]);
+    expect(receivedSets).toEqual(await readSets(app));
+    await secondApp.page.context().close();
+  },
+);
 
 test('discarding a form deletes its new photo', async ({ app, page, t }) => {
   const { getButton, openBookmarks } = createBookmarkActions({ app, page, t });
@@ -109,7 +107,7 @@ test('discarding a form deletes its new photo', async ({ app, page, t }) => {
   const initialFileCount = await countFiles(app);
   await openBookmarks('House thermals', 'New bookmark');
   await getButton('bookmarks.photos.sources.camera').tap();
-  await expect(page.getByText('Photos · 1 of 10')).toBeVisible();
+  await page.getByText('Photos · 1 of 10').waitFor();
 
   await getButton('common.back').tap();
   await getButton('common.discard').tap();
@@ -125,10 +123,10 @@ test('an edited bookmark shows its new name and position', async ({ app, page, t
 
   await getField('common.name').fill('Old quarry');
   await getButton('bookmarks.position.pick').tap();
-  await expect(page.getByRole('dialog').locator('canvas')).toBeVisible();
+  await page.getByRole('dialog').locator('canvas').waitFor();
   await app.waitForMap();
   await app.touch.tap(await app.getMapPoint({ lat: 47.3555, lon: 11.4955 }));
-  await expect(page.getByRole('dialog')).toContainText('47.355');
+  await page.getByRole('dialog').filter({ hasText: '47.355' }).waitFor();
   await getButton('bookmarks.position.confirm').tap();
   await getButton('common.save').tap();
 
@@ -143,7 +141,7 @@ test('a swipe in the photo viewer shows the next photo', async ({ app, page, t }
     'Seegrube',
     'Photo 1 of 3',
   );
-  await expect(page.getByRole('img', { name: 'Photo 1 of 3' })).toBeVisible();
+  await page.getByRole('img', { name: 'Photo 1 of 3' }).waitFor();
 
   await app.touch.drag({ x: 320, y: 400 }, { x: 60, y: 400 });
 
@@ -153,33 +151,37 @@ test('a swipe in the photo viewer shows the next photo', async ({ app, page, t }
 test('hiding a set takes its bookmarks off the Fly map', async ({ app, page, t }) => {
   const { getButton, openBookmarks } = createBookmarkActions({ app, page, t });
   await app.openApp({ sampleData: ['bookmarks'] });
-  await expect.poll(() => countDrawnBookmarks(app)).toBe(9);
   await openBookmarks();
 
   await page.getByRole('switch', { name: 'Karwendel launches' }).tap();
   await getButton('common.back').tap();
   await app.openTab('Fly');
 
+  // The hidden set has four of the nine sample bookmarks.
   await expect.poll(() => countDrawnBookmarks(app)).toBe(5);
 });
 
-test('a bookmark tapped on Fly becomes the target until that is cancelled', async ({
-  app,
-  page,
-  t,
-}) => {
-  const { getButton } = createBookmarkActions({ app, page, t });
-  await app.openApp({ sampleData: ['bookmarks'], scenario: 'standing' });
-  await app.advanceSimulation(3);
-  await app.waitForMap();
+test.describe('a bookmark tapped on Fly', () => {
+  test.beforeEach(async ({ app, page, t }) => {
+    await app.openApp({ sampleData: ['bookmarks'], scenario: 'standing' });
+    await app.advanceSimulation(3);
+    await app.waitForMap();
+    await app.touch.tap(await app.getMapPoint(LANDING_FIELD));
+    await page.getByRole('button', { name: t('bookmarks.goTo'), exact: true }).tap();
+  });
 
-  await app.touch.tap(await app.getMapPoint(LANDING_FIELD));
-  await getButton('bookmarks.goTo').tap();
-  await expect.poll(() => getTargetName(app)).toBe('Club landing field');
-  await app.touch.tap(await app.getMapPoint(LANDING_FIELD));
-  await getButton('bookmarks.cancelGoTo').tap();
+  test('becomes the target after Go to', async ({ app }) => {
+    await expect.poll(() => getTargetName(app)).toBe('Club landing field');
+  });
 
-  await expect.poll(() => getTargetName(app)).toBeNull();
+  test('offers to cancel its Go to', async ({ app, page, t }) => {
+    await page.getByRole('dialog').waitFor({ state: 'hidden' });
+    await app.touch.tap(await app.getMapPoint(LANDING_FIELD));
+
+    await createBookmarkActions({ app, page, t }).getButton('bookmarks.cancelGoTo').tap();
+
+    await expect.poll(() => getTargetName(app)).toBeNull();
+  });
 });
 
 test('one action on Fly bookmarks the current position', async ({ app, page, t }) => {
@@ -194,24 +196,30 @@ test('one action on Fly bookmarks the current position', async ({ app, page, t }
   await expect.poll(() => countDrawnBookmarks(app)).toBe(1);
 });
 
-test('5,000 bookmarks mount only a few labels and rows', async ({ app, page, t }) => {
-  await app.openApp();
-  await app.advanceSimulation(3);
-
-  await app.evaluateInPreview(({ services }) => {
-    const bookmarks = Array.from({ length: 5000 }, (_, index) => ({
-      name: `Field ${index}`,
-      description: '',
-      lat: 46.5 + (index % 100) / 50,
-      lon: 10 + index / 2000,
-      photoNames: [],
-    }));
-    return services.bookmarkRepository.addToSet({ name: 'All fields', bookmarks });
+test.describe('a set of 5,000 bookmarks', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.openApp();
+    await app.advanceSimulation(3);
+    await app.evaluateInPreview(({ services }) => {
+      const bookmarks = Array.from({ length: 5000 }, (_, index) => ({
+        name: `Field ${index}`,
+        description: '',
+        lat: 46.5 + (index % 100) / 50,
+        lon: 10 + index / 2000,
+        photoNames: [],
+      }));
+      return services.bookmarkRepository.addToSet({ name: 'All fields', bookmarks });
+    });
   });
 
-  await expect.poll(() => countDrawnBookmarks(app)).toBe(5000);
-  await expect(page.getByText(/^Field \d+$/)).toHaveCount(8);
-  await createBookmarkActions({ app, page, t }).openBookmarks('All fields');
-  await expect(page.getByText('Nearest first · 5,000')).toBeVisible();
-  expect(await page.getByRole('button', { name: /^Field \d+/ }).count()).toBeLessThan(50);
+  test('mounts eight labels on the map', async ({ page }) => {
+    await expect(page.getByText(/^Field \d+$/)).toHaveCount(8);
+  });
+
+  test('mounts fewer than 50 rows in its list', async ({ app, page, t }) => {
+    await createBookmarkActions({ app, page, t }).openBookmarks('All fields');
+
+    await expect(page.getByText('Nearest first · 5,000')).toBeVisible();
+    expect(await page.getByRole('button', { name: /^Field \d+/ }).count()).toBeLessThan(50);
+  });
 });

@@ -50,7 +50,7 @@ test('an open report gives way to the instruments at takeoff', async ({ app, pag
   );
   await app.restartApp();
   const report = page.getByRole('dialog', { name: 'Import finished' });
-  await expect(report).toBeVisible();
+  await report.waitFor();
 
   await app.advanceSimulation(90);
 

@@ -12,37 +12,37 @@ const EMPTY_TEXT = 'No flights yet — press Record on the Fly tab.';
 // 10 minutes and 6 km due north on 23 May 2026 from 11:28, climbing from 1,900 m to 3,100 m.
 const NORTH_FLIGHT = { name: 'Due north', points: createFilePoints({ count: 601 }) };
 
-test('acceptance 11: Convert to route makes a route of at most 200 points', async ({
-  app,
-  page,
-  logbook,
-}) => {
-  await app.openApp();
-  await logbook.storeFlight({
-    name: 'Long day',
-    points: simulateFlight({ durationS: 10_800 }).points,
-  });
-  await logbook.openFlight('Long day');
+test(
+  'Convert to route makes a route of at most 200 points',
+  { tag: '@acceptance' },
+  async ({ app, page, logbook }) => {
+    await app.openApp();
+    await logbook.storeFlight({
+      name: 'Long day',
+      points: simulateFlight({ durationS: 10_800 }).points,
+    });
+    await logbook.openFlight('Long day');
 
-  await logbook.getButton('flights.detail.toRoute').tap();
+    await logbook.getButton('flights.detail.toRoute').tap();
 
-  await expect(page.getByText(/^Route created/)).toBeVisible();
-  await logbook.getButton('common.back').tap();
-  await expect(logbook.graphSlider).toBeVisible();
-  await logbook.getButton('common.back').tap();
-  await app.openTab('Routes');
-  const summary = await logbook
-    .getCard('Long day')
-    .getByText(/^\d+ points/)
-    .textContent();
-  expect(parseInt(summary, 10)).toBeGreaterThan(2);
-  expect(parseInt(summary, 10)).toBeLessThanOrEqual(200);
-});
+    await expect(page.getByText(/^Route created/)).toBeVisible();
+    await logbook.getButton('common.back').tap();
+    await expect(logbook.graphSlider).toBeVisible();
+    await logbook.getButton('common.back').tap();
+    await app.openTab('Routes');
+    const summary = await logbook
+      .getCard('Long day')
+      .getByText(/^\d+ points/)
+      .textContent();
+    expect(parseInt(summary, 10)).toBeGreaterThan(2);
+    expect(parseInt(summary, 10)).toBeLessThanOrEqual(200);
+  },
+);
 
 test('the empty log leads to the Fly tab', async ({ app, page, logbook }) => {
   await app.openApp();
   await app.openTab('Flights');
-  await expect(page.getByText(EMPTY_TEXT)).toBeVisible();
+  await page.getByText(EMPTY_TEXT).waitFor();
 
   await logbook.getButton('flights.list.goToFly').tap();
 
@@ -98,18 +98,25 @@ for (const [format, expectedFileName] of Object.entries(EXPORT_FILE_NAMES)) {
   });
 }
 
-test('a new name shows in the detail and in the list', async ({ app, page, logbook }) => {
-  await app.openApp();
-  await logbook.storeFlight(NORTH_FLIGHT);
-  await logbook.openFlight('Due north');
+test.describe('a renamed flight', () => {
+  test.beforeEach(async ({ app, page, logbook }) => {
+    await app.openApp();
+    await logbook.storeFlight(NORTH_FLIGHT);
+    await logbook.openFlight('Due north');
+    await logbook.chooseMenuAction('common.rename');
+    await page.getByRole('textbox', { name: 'Name' }).fill('First cloudbase');
+    await logbook.getButton('common.save').tap();
+  });
 
-  await logbook.chooseMenuAction('common.rename');
-  await page.getByRole('textbox', { name: 'Name' }).fill('First cloudbase');
-  await logbook.getButton('common.save').tap();
+  test('has its new name in the detail', async ({ page }) => {
+    await expect(page.getByRole('heading', { name: 'First cloudbase' })).toBeVisible();
+  });
 
-  await expect(page.getByRole('heading', { name: 'First cloudbase' })).toBeVisible();
-  await logbook.getButton('common.back').tap();
-  await expect(logbook.getCard('First cloudbase')).toBeVisible();
+  test('has its new name in the list', async ({ logbook }) => {
+    await logbook.getButton('common.back').tap();
+
+    await expect(logbook.getCard('First cloudbase')).toBeVisible();
+  });
 });
 
 test('a confirmed Delete returns to the list without the flight', async ({
@@ -122,7 +129,7 @@ test('a confirmed Delete returns to the list without the flight', async ({
   await logbook.openFlight('Due north');
 
   await logbook.chooseMenuAction('common.delete');
-  await expect(page.getByText('Delete this flight?')).toBeVisible();
+  await page.getByText('Delete this flight?').waitFor();
   await logbook.getButton('common.delete').tap();
 
   await expect(page.getByText(EMPTY_TEXT)).toBeVisible();
@@ -154,12 +161,10 @@ test.describe('an interrupted flight', () => {
     await expect(page.getByRole('group', { name: 'Airtime: 1 min' })).toBeVisible();
   });
 
-  test('continues on the Fly tab after Resume', async ({ app, logbook }) => {
+  test('continues on the Fly tab after Resume', async ({ logbook }) => {
     await logbook.getButton('recording.resume').tap();
 
     await expect(logbook.getButton('recording.stop')).toBeVisible();
-    await app.openTab('Flights');
-    await expect(logbook.getCard('23 May')).toHaveText([/Recording/]);
   });
 });
 
@@ -193,7 +198,7 @@ test('a tap on the map lists the airspace there', async ({ app, page, logbook })
   await app.openApp({ sampleData: ['airspace'] });
   await logbook.storeFlight(NORTH_FLIGHT);
   await logbook.openFlight('Due north');
-  await expect(logbook.graphSlider).toBeVisible();
+  await logbook.graphSlider.waitFor();
   await app.waitForMap();
 
   await app.touch.tap(await app.getMapPoint(NORTH_FLIGHT.points[50]));

@@ -146,9 +146,7 @@ test.describe('in flight', () => {
     await openAtLaunch(app);
     await getButton(page, 'Flight menu').tap();
     await getButton(page, 'Bookmark here').tap();
-    await expect
-      .poll(() => app.evaluateInPreview(({ map }) => Boolean(map.getSource('bookmarks'))))
-      .toBe(true);
+    await app.waitInPreview(({ map }) => map.getSource('bookmarks') !== undefined);
     await app.waitForMap();
 
     await app.touch.tap(await app.getMapPoint(LAUNCH_POSITION));

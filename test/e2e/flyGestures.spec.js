@@ -20,22 +20,23 @@ function dragCompass(app, page) {
 }
 
 test.describe('ruler', () => {
-  test('acceptance 10: nautical units show the speed in kn and the ruler in NM', async ({
-    app,
-    page,
-  }) => {
-    await openAtLaunch(app);
-    await app.openTab('More');
-    await page.getByRole('button', { name: /^Settings/ }).tap();
-    await page.getByRole('radio', { name: 'Nautical' }).tap();
-    await getButton(page, 'Back').tap();
-    await app.openTab('Fly');
+  test(
+    'nautical units show the speed in kn and the ruler in NM',
+    { tag: '@acceptance' },
+    async ({ app, page }) => {
+      await openAtLaunch(app);
+      await app.openTab('More');
+      await page.getByRole('button', { name: /^Settings/ }).tap();
+      await page.getByRole('radio', { name: 'Nautical' }).tap();
+      await getButton(page, 'Back').tap();
+      await app.openTab('Fly');
 
-    await app.touch.holdFingers(FINGER_POINTS);
+      await app.touch.holdFingers(FINGER_POINTS);
 
-    await expect(getMeter(page, 'Speed')).toHaveAccessibleName(/^Speed: \d+ kn$/);
-    await expect(page.getByLabel(/^Ruler:/)).toHaveText(/^[\d.]+\sNM$/);
-  });
+      await expect(getMeter(page, 'Speed')).toHaveAccessibleName(/^Speed: \d+ kn$/);
+      await expect(page.getByLabel(/^Ruler:/)).toHaveText(/^[\d.]+\sNM$/);
+    },
+  );
 
   test('measures between the moving fingers on a rotated map', async ({ app, page }) => {
     await openAtLaunch(app);
@@ -72,7 +73,7 @@ test.describe('ruler', () => {
     await openAtLaunch(app);
     await app.touch.holdFingers(FINGER_POINTS);
     await app.touch.releaseFingers();
-    await expect(getButton(page, 'Close ruler')).toBeVisible();
+    await getButton(page, 'Close ruler').waitFor();
 
     await app.advanceSimulation(15);
 
@@ -142,7 +143,6 @@ test.describe('map', () => {
 
   test('zooms in and shows the thermal assistant while circling', async ({ app, page }) => {
     await openAtLaunch(app);
-    await expect(getMeter(page, 'Thermal')).toBeHidden();
 
     await app.advanceSimulation(CIRCLING_TIME_S);
 

@@ -144,7 +144,7 @@ test.describe('a route of 3,000 points', () => {
 
     await app.touch.holdFingers([handle], { holdMillis: 0 });
     await app.touch.moveFingers([routes.getButton('common.save')]);
-    await expect(page.getByText('Point 3', { exact: true }).first()).not.toBeInViewport();
+    await routes.waitUntilRowIsScrolledOut('Point 3');
     await app.touch.releaseFingers();
     await routes.saveRoute();
 

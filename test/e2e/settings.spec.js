@@ -4,19 +4,22 @@ import { SETTINGS_FIXTURES } from './support/settingsActions';
 
 const test = appTest.extend(SETTINGS_FIXTURES);
 
-test('a language change applies at once, also to the screens behind', async ({
-  app,
-  page,
-  more,
-}) => {
-  await app.openApp();
-  await more.openScreen('settings.title');
+test.describe('a language change', () => {
+  test.beforeEach(async ({ app, page, more }) => {
+    await app.openApp();
+    await more.openScreen('settings.title');
+    await page.getByRole('radio', { name: 'Русский' }).tap();
+  });
 
-  await page.getByRole('radio', { name: 'Русский' }).tap();
+  test('applies at once', async ({ page }) => {
+    await expect(page.getByRole('heading', { name: 'Настройки' })).toBeVisible();
+  });
 
-  await expect(page.getByRole('heading', { name: 'Настройки' })).toBeVisible();
-  await page.getByRole('button', { name: 'Назад' }).tap();
-  await expect(page.getByRole('tab', { name: 'Маршруты' })).toBeVisible();
+  test('applies to the screens behind', async ({ page }) => {
+    await page.getByRole('button', { name: 'Назад' }).tap();
+
+    await expect(page.getByRole('tab', { name: 'Маршруты' })).toBeVisible();
+  });
 });
 
 test('every choice survives a restart', async ({ app, page, more }) => {

@@ -1,22 +1,26 @@
 import { CIRCLE, GLIDE, simulateManeuvers } from '../simulator/simulateManeuvers';
 import { test as appTest, expect } from './support/fixtures';
+import { getMeter } from './support/flyActions';
 import { LOGBOOK_FIXTURES } from './support/logbookActions';
 
 const test = appTest.extend(LOGBOOK_FIXTURES);
 
-test('the wind meter shows the simulated wind until the GPS signal is lost', async ({
-  app,
-  page,
-}) => {
-  const windMeter = page.getByRole('group', { name: /^Wind:/ });
-  await app.openApp();
-  await app.advanceSimulation(130);
-  await expect(windMeter).toHaveAccessibleName(/^Wind: 11\skm\/h from 250°/);
+test.describe('the wind meter', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.openApp();
+    await app.advanceSimulation(130);
+  });
 
-  await app.setConditions({ hasSignal: false });
-  await app.advanceSimulation(7);
+  test('shows the simulated wind', async ({ page }) => {
+    await expect(getMeter(page, 'Wind')).toHaveAccessibleName(/^Wind: 11\skm\/h from 250°/);
+  });
 
-  await expect(windMeter).toHaveAccessibleName('Wind: —');
+  test('shows no wind once the GPS signal is lost', async ({ app, page }) => {
+    await app.setConditions({ hasSignal: false });
+    await app.advanceSimulation(7);
+
+    await expect(getMeter(page, 'Wind')).toHaveAccessibleName('Wind: —');
+  });
 });
 
 /** Runs in the page. The player plays as soon as it opens, so polling can miss its first position. */

@@ -12,6 +12,17 @@ export function createAirspaceActions({ app, page, t }) {
       .last()
       .getByRole('button', { name: new RegExp(`^${t(key)}`) });
 
+  /** Resolves with the number of airspaces whose outline is on screen. */
+  async function countDrawnAirspaces() {
+    await app.waitForMap();
+    return app.evaluateInPreview(({ map }) => {
+      const outlines = map
+        .queryRenderedFeatures()
+        .filter(({ layer }) => /^airspace-.*-outline$/.test(layer.id));
+      return new Set(outlines.map(({ properties }) => properties.id)).size;
+    });
+  }
+
   return {
     getButton,
     getDialogButton,
@@ -53,16 +64,8 @@ export function createAirspaceActions({ app, page, t }) {
       await app.waitForMap();
     },
 
-    /** Resolves with the number of airspaces whose outline is on screen. */
-    async countDrawnAirspaces() {
-      await app.waitForMap();
-      return app.evaluateInPreview(({ map }) => {
-        const outlines = map
-          .queryRenderedFeatures()
-          .filter(({ layer }) => /^airspace-.*-outline$/.test(layer.id));
-        return new Set(outlines.map(({ properties }) => properties.id)).size;
-      });
-    },
+    countDrawnAirspaces,
+    waitForDrawnAirspace: () => expect.poll(countDrawnAirspaces).toBeGreaterThan(0),
 
     async openSimulatedFlight(durationS) {
       const flight = { name: FLIGHT_NAME, points: simulateFlight({ durationS }).points };

@@ -1,7 +1,6 @@
 import { getTranslator } from '../../../src/i18n/translator';
 import { TEST_START_TIME } from '../../fakes/createFakeClock';
 import { createTouch } from './createTouch';
-import { installRenderBatching } from './installRenderBatching';
 
 const RETURNING_USER_SETTINGS = {
   riskAccepted: true,
@@ -71,12 +70,13 @@ export async function createAppDriver({ page, pageWatcher, defaultOptions }) {
 
   return {
     evaluateInPreview,
+    /** Resolves when predicate(preview) is true in the page. */
+    waitInPreview: (predicate) => page.waitForFunction(predicate, previewHandle),
     touch: await createTouch(page),
     allowConsoleMessage: pageWatcher.allowMessage,
 
     /** Opens the app, once per test, with the simulation paused before its first sample. */
     async openApp(options) {
-      await page.addInitScript(installRenderBatching);
       await page.addInitScript(
         (previewOptions) => Object.assign(window, { previewOptions }),
         createPreviewOptions({ ...defaultOptions, ...options }),
@@ -85,10 +85,10 @@ export async function createAppDriver({ page, pageWatcher, defaultOptions }) {
       await connectToPreview();
     },
 
-    /** Simulates durationS, renders once, and resolves with the simulator's ground truth. */
+    /** Simulates durationS, lets the sliced jobs finish, and resolves with the simulator's ground truth. */
     advanceSimulation: (durationS) =>
       evaluateInPreview(async ({ simulation }, seconds) => {
-        await window.batchRenders(() => simulation.advanceTime(seconds));
+        await simulation.advanceTime(seconds);
         return simulation.getTruth();
       }, durationS),
 

@@ -6,7 +6,14 @@ export const ROOT_DIRECTORY = path.resolve(__dirname, '../../..');
 
 const EXPORT_PORT = 8790;
 const EXPORT_TIMEOUT_MILLIS = 15 * 60_000;
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+// The headless shell opens a page without a browser window, which takes less CPU time.
+const CHROMIUM_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'chrome',
+];
 const CHROMIUM_ARGUMENTS = [
   '--disable-gpu',
   '--disable-quic',
@@ -29,11 +36,14 @@ function findChromium() {
   return executablePath;
 }
 
-/** Tests run against the server at PREVIEW_URL or, without it, against a fresh static export. */
+/** Tests run against the server at PREVIEW_URL or, without it, against a static export. */
 export function createBaseConfig() {
   const previewUrl = process.env.PREVIEW_URL;
+  const serveCommand = `node dev/server/serveExport.js ${EXPORT_PORT}`;
   const exportServer = {
-    command: `node dev/server/serveExport.js ${EXPORT_PORT}`,
+    command: process.env.IS_PREVIEW_EXPORTED
+      ? serveCommand
+      : `node dev/server/exportPreview.js && ${serveCommand}`,
     cwd: ROOT_DIRECTORY,
     url: `http://127.0.0.1:${EXPORT_PORT}`,
     timeout: EXPORT_TIMEOUT_MILLIS,
@@ -46,9 +56,8 @@ export function createBaseConfig() {
     outputDir: path.join(ROOT_DIRECTORY, 'test-results', process.env.TEST_RUN_ID),
     reporter: 'list',
     forbidOnly: Boolean(process.env.CI),
-    // Software rendering on a shared machine can stall a gesture. A retried test is listed as flaky.
-    retries: process.env.CI ? 1 : 0,
-    workers: previewUrl ? 1 : '50%',
+    fullyParallel: true,
+    workers: previewUrl ? 1 : '100%',
     timeout: 120_000,
     expect: { timeout: 15_000 },
     webServer: previewUrl ? undefined : exportServer,

@@ -28,7 +28,7 @@ export async function goBehindTerrain(app, expectedKind) {
       Array.from({ length: 36 }, (_, index) => calculateDestination(origin, index * 10, distanceM)),
   );
   const isFound = await app.evaluateInPreview(
-    async ({ services: { goTo, live } }, options) => {
+    ({ services: { goTo, live } }, options) => {
       function isExpected() {
         const { glide, navigation } = live.store.getState();
         const { obstacle, climbNeededM, isDetour, distanceM } = glide.arrival ?? {};
@@ -37,13 +37,10 @@ export async function goBehindTerrain(app, expectedKind) {
           ? obstacle?.distanceM < 0.7 * straightM && climbNeededM > 150
           : isDetour === true && distanceM > 1.02 * straightM;
       }
-      await window.batchRenders(async () =>
-        options.positions.some((position) => {
-          goTo.setDestination({ name: 'Eng', ...position });
-          return isExpected();
-        }),
-      );
-      return isExpected();
+      return options.positions.some((position) => {
+        goTo.setDestination({ name: 'Eng', ...position });
+        return isExpected();
+      });
     },
     { positions, expectedKind },
   );
@@ -60,12 +57,9 @@ export async function flyToLastExit(app) {
   });
   await waitForReach(app);
   await app.evaluateInPreview(async ({ services, simulation }) => {
-    await window.batchRenders(async () => {
-      const hasAlert = () => services.live.store.getState().lastExit.alert !== null;
-      while (!hasAlert() && simulation.getProgress().stepCount < 7000) {
-        await simulation.advanceTime(5);
-        await services.platform.clock.yieldToEventLoop();
-      }
-    });
+    const hasAlert = () => services.live.store.getState().lastExit.alert !== null;
+    while (!hasAlert() && simulation.getProgress().stepCount < 7000) {
+      await simulation.advanceTime(5);
+    }
   });
 }

@@ -21,7 +21,7 @@ export async function downloadRegion(app, selection = {}, expectedState = 'done'
 }
 
 /** Advances the clock, on which retries wait, until the region is in expectedState. */
-export async function waitForRegionState(app, regionId, expectedState) {
+async function waitForRegionState(app, regionId, expectedState) {
   await expect
     .poll(
       () =>

@@ -74,6 +74,9 @@ export function createRouteActions({ app, page, t }) {
       return { x: x + width - 30, y: y + height / 2 };
     },
 
+    waitUntilRowIsScrolledOut: (pointName) =>
+      expect(page.getByText(pointName, { exact: true }).first()).not.toBeInViewport(),
+
     async openRoute(name) {
       await app.openTab('Routes');
       await page.getByText(name, { exact: true }).tap();

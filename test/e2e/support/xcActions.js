@@ -35,15 +35,11 @@ export function storeFields(app, fields) {
 
 /** Delivers `fixes` to an app opened with the scenario 'none', and waits for their score. */
 export function flyFixes(app, fixes) {
-  return app.evaluateInPreview(
-    ({ platform: { clock, location }, services }, values) =>
-      window.batchRenders(async () => {
-        for (const fix of values) {
-          clock.advanceTime(Math.max(0, fix.t - clock.getTime()));
-          await location.emitFix(fix);
-        }
-        await services.liveScore.waitUntilScored();
-      }),
-    fixes,
-  );
+  return app.evaluateInPreview(async ({ platform: { clock, location }, services }, values) => {
+    for (const fix of values) {
+      clock.advanceTime(Math.max(0, fix.t - clock.getTime()));
+      await location.emitFix(fix);
+    }
+    await services.liveScore.waitUntilScored();
+  }, fixes);
 }
