@@ -104,7 +104,7 @@ test.describe('map', () => {
     await airspace.openAirspaceScreen();
     await airspace.showFileOnMap('zones.txt');
 
-    await app.touch.tap(await app.getMapPoint({ lat: 47.3167, lon: 11.3667 }));
+    await app.touch.tapTarget(await app.getMapPoint({ lat: 47.3167, lon: 11.3667 }));
 
     await expect(page.getByRole('dialog')).toContainText(
       /CIRCLE.*Restricted.*914\sm MSL.*3000ft AMSL.*2896\sm STD.*FL95.*123\.455/,
@@ -211,7 +211,9 @@ test.describe('warnings', () => {
       await page.getByRole('button', { name: 'Touch lock' }).tap();
       await app.advanceSimulation(NEAR_TIME_S);
 
-      await app.touch.longPress(airspace.getButton('airspace.warning.holdLabel'), { holdMillis });
+      await app.touch.longPressTarget(airspace.getButton('airspace.warning.holdLabel'), {
+        holdMillis,
+      });
 
       await expect(airspace.getBanner('TMA ALPINA 2')).toBeVisible({ visible: isVisible });
     });

@@ -125,7 +125,7 @@ test('an edited bookmark shows its new name and position', async ({ app, page, t
   await getButton('bookmarks.position.pick').tap();
   await page.getByRole('dialog').locator('canvas').waitFor();
   await app.waitForMap();
-  await app.touch.tap(await app.getMapPoint({ lat: 47.3555, lon: 11.4955 }));
+  await app.touch.tapTarget(await app.getMapPoint({ lat: 47.3555, lon: 11.4955 }));
   await page.getByRole('dialog').filter({ hasText: '47.355' }).waitFor();
   await getButton('bookmarks.position.confirm').tap();
   await getButton('common.save').tap();
@@ -143,7 +143,7 @@ test('a swipe in the photo viewer shows the next photo', async ({ app, page, t }
   );
   await page.getByRole('img', { name: 'Photo 1 of 3' }).waitFor();
 
-  await app.touch.drag({ x: 320, y: 400 }, { x: 60, y: 400 });
+  await app.touch.dragFinger({ x: 320, y: 400 }, { x: 60, y: 400 });
 
   await expect(page.getByRole('img', { name: 'Photo 2 of 3' })).toBeVisible();
 });
@@ -166,7 +166,7 @@ test.describe('a bookmark tapped on Fly', () => {
     await app.openApp({ sampleData: ['bookmarks'], scenario: 'standing' });
     await app.advanceSimulation(3);
     await app.waitForMap();
-    await app.touch.tap(await app.getMapPoint(LANDING_FIELD));
+    await app.touch.tapTarget(await app.getMapPoint(LANDING_FIELD));
     await page.getByRole('button', { name: t('bookmarks.goTo'), exact: true }).tap();
   });
 
@@ -176,7 +176,7 @@ test.describe('a bookmark tapped on Fly', () => {
 
   test('offers to cancel its Go to', async ({ app, page, t }) => {
     await page.getByRole('dialog').waitFor({ state: 'hidden' });
-    await app.touch.tap(await app.getMapPoint(LANDING_FIELD));
+    await app.touch.tapTarget(await app.getMapPoint(LANDING_FIELD));
 
     await createBookmarkActions({ app, page, t }).getButton('bookmarks.cancelGoTo').tap();
 

@@ -62,7 +62,7 @@ test.describe('in the air', () => {
   test('Follow appears once the map is in Free', async ({ app, page }) => {
     await flyFor(app, AIRBORNE_TIME_S);
 
-    await app.touch.drag(MAP_POINT, { x: 100, y: 260 });
+    await app.touch.dragFinger(MAP_POINT, { x: 100, y: 260 });
 
     await expect(getFollowSwitch(page)).toBeVisible();
   });
@@ -117,7 +117,7 @@ test.describe('in the air', () => {
 
   test('an editor that opened by accident shows banners', async ({ app, page }) => {
     await flyFor(app, AIRBORNE_TIME_S);
-    await app.touch.longPress(MAP_POINT);
+    await app.touch.longPressTarget(MAP_POINT);
 
     await app.setConditions({ hasSignal: false });
     await app.advanceSimulation(12);
@@ -128,7 +128,7 @@ test.describe('in the air', () => {
 
   test('an idle editor closes', async ({ app, page }) => {
     await flyFor(app, AIRBORNE_TIME_S);
-    await app.touch.longPress(MAP_POINT);
+    await app.touch.longPressTarget(MAP_POINT);
     await getButton(page, 'Done').waitFor();
 
     await app.advanceSimulation(20);
@@ -230,7 +230,7 @@ test.describe('the editor', () => {
     await page.setViewportSize(LANDSCAPE_VIEWPORT);
     await openEditor(app, page);
 
-    await app.touch.drag(getButton(page, 'Wind'), getButton(page, 'Add a meter'));
+    await app.touch.dragFinger(getButton(page, 'Wind'), getButton(page, 'Add a meter'));
     await tapButtons(page, 'Variometer', 'Wind');
 
     await expect(getButton(page, 'Remove Wind')).toBeVisible();

@@ -10,17 +10,17 @@ test.beforeEach(async ({ app, routes }) => {
 });
 
 test('a double tap in a sheet does not reach the button beneath it', async ({ app, routes }) => {
-  await app.touch.tap(routes.getMarker(2));
+  await app.touch.tapTarget(routes.getMarker(2));
   await routes.getDialogButton('routes.point.delete').tap({ trial: true });
 
-  await app.touch.doubleTap(routes.getDialogButton('routes.point.delete'));
+  await app.touch.doubleTapTarget(routes.getDialogButton('routes.point.delete'));
   await routes.getButton('routes.editor.undo').tap();
 
   await expect(routes.getMarker(3)).toBeVisible();
 });
 
 test('a double tap on a toggling button acts once', async ({ app, routes }) => {
-  await app.touch.doubleTap(routes.getButton('routes.setActive'));
+  await app.touch.doubleTapTarget(routes.getButton('routes.setActive'));
 
   await expect(routes.getButton('routes.clearActive')).toBeVisible();
 });

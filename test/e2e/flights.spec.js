@@ -201,7 +201,7 @@ test('a tap on the map lists the airspace there', async ({ app, page, logbook })
   await logbook.graphSlider.waitFor();
   await app.waitForMap();
 
-  await app.touch.tap(await app.getMapPoint(NORTH_FLIGHT.points[50]));
+  await app.touch.tapTarget(await app.getMapPoint(NORTH_FLIGHT.points[50]));
 
   await expect(page.getByText('TMA ALPINA 2', { exact: true })).toBeVisible();
 });

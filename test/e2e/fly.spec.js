@@ -37,7 +37,7 @@ test.describe('display', () => {
     const expectedCamera = await getCamera(app);
 
     await getButton(page, 'Hold to unlock').tap();
-    await app.touch.drag(MAP_POINT, { x: 100, y: 260 });
+    await app.touch.dragFinger(MAP_POINT, { x: 100, y: 260 });
 
     expect(await getCamera(app)).toEqual(expectedCamera);
   });
@@ -46,7 +46,7 @@ test.describe('display', () => {
     await openAtLaunch(app);
     await getButton(page, 'Touch lock').tap();
 
-    await app.touch.longPress(getButton(page, 'Hold to unlock'), { holdMillis: 1600 });
+    await app.touch.longPressTarget(getButton(page, 'Hold to unlock'), { holdMillis: 1600 });
 
     await expect(getButton(page, 'Touch lock')).toBeVisible();
   });
@@ -149,7 +149,7 @@ test.describe('in flight', () => {
     await app.waitInPreview(({ map }) => map.getSource('bookmarks') !== undefined);
     await app.waitForMap();
 
-    await app.touch.tap(await app.getMapPoint(LAUNCH_POSITION));
+    await app.touch.tapTarget(await app.getMapPoint(LAUNCH_POSITION));
 
     await expect(getButton(page.getByRole('dialog'), 'Go to')).toBeVisible();
   });
@@ -159,7 +159,7 @@ test.describe('in flight', () => {
     const { lat, lon } = await app.advanceSimulation(WARNING_TIME_S);
     await app.waitForMap();
 
-    await app.touch.tap(await app.getMapPoint({ lat, lon }));
+    await app.touch.tapTarget(await app.getMapPoint({ lat, lon }));
 
     await expect(page.getByRole('dialog').getByText('TMA ALPINA 2')).toBeVisible();
   });

@@ -2,7 +2,7 @@ import { expect, test } from './support/fixtures';
 import { getButton, getMeter, MAP_POINT, openAtLaunch } from './support/flyActions';
 
 async function openEditor(app, page) {
-  await app.touch.longPress(MAP_POINT);
+  await app.touch.longPressTarget(MAP_POINT);
   await expect(page.getByText('Portrait layout')).toBeVisible();
 }
 
@@ -13,7 +13,7 @@ test.describe('widget editor', () => {
     async ({ app, page }) => {
       await openAtLaunch(app);
       await openEditor(app, page);
-      await app.touch.longPress(MAP_POINT);
+      await app.touch.longPressTarget(MAP_POINT);
       await getButton(page, 'Max speed').tap();
       await getButton(page, 'Done').tap();
 
@@ -26,7 +26,7 @@ test.describe('widget editor', () => {
   test('opens after a long press on a meter', async ({ app, page }) => {
     await openAtLaunch(app);
 
-    await app.touch.longPress(getMeter(page, 'Vario'));
+    await app.touch.longPressTarget(getMeter(page, 'Vario'));
 
     await expect(page.getByText('Portrait layout')).toBeVisible();
   });
@@ -35,7 +35,7 @@ test.describe('widget editor', () => {
     await openAtLaunch(app);
     await openEditor(app, page);
 
-    await app.touch.drag(getButton(page, 'Variometer'), { x: 100, y: 280 });
+    await app.touch.dragFinger(getButton(page, 'Variometer'), { x: 100, y: 280 });
     await getButton(page, 'Done').tap();
 
     const { y, height } = await getMeter(page, 'Vario').boundingBox();
@@ -47,7 +47,7 @@ test.describe('widget editor', () => {
     await openEditor(app, page);
     await getButton(page, 'Variometer').tap();
 
-    await app.touch.drag(page.getByTestId('handle-bottom-right'), { x: 20, y: 90 });
+    await app.touch.dragFinger(page.getByTestId('handle-bottom-right'), { x: 20, y: 90 });
     await getButton(page, 'Done').tap();
 
     expect(await getMeter(page, 'Vario').boundingBox()).toMatchObject({ width: 120, height: 52 });

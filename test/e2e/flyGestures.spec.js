@@ -16,7 +16,7 @@ const FINGER_POINTS = [
 ];
 
 function dragCompass(app, page) {
-  return app.touch.drag(getButton(page, 'North up'), { x: 310, y: 420 });
+  return app.touch.dragFinger(getButton(page, 'North up'), { x: 310, y: 420 });
 }
 
 test.describe('ruler', () => {
@@ -93,7 +93,7 @@ test.describe('map', () => {
   test('switches to Free when one finger pans', async ({ app, page }) => {
     await openAtLaunch(app);
 
-    await app.touch.drag(MAP_POINT, { x: 100, y: 260 });
+    await app.touch.dragFinger(MAP_POINT, { x: 100, y: 260 });
 
     await expect(getFollowSwitch(page)).not.toBeChecked();
   });
@@ -101,7 +101,7 @@ test.describe('map', () => {
   test('stays in Follow at the zoom of a pinch', async ({ app, page }) => {
     await openAtLaunch(app);
 
-    await app.touch.pinch(FINGER_POINTS, [
+    await app.touch.pinchFingers(FINGER_POINTS, [
       { x: 30, y: 540 },
       { x: 380, y: 280 },
     ]);

@@ -61,7 +61,7 @@ test('Follow returns a panned map to the arrow', async ({ app, logbook }) => {
   await openPausedAt({ app, logbook }, 0.7);
   const position = await logbook.getMarkerPosition('position');
   const followedPoint = await app.getMapPoint(position);
-  await app.touch.drag({ x: 100, y: 450 }, { x: 300, y: 450 });
+  await app.touch.dragFinger({ x: 100, y: 450 }, { x: 300, y: 450 });
   await app.waitForMap();
 
   await logbook.getButton('flights.player.follow').tap();

@@ -22,7 +22,7 @@ test.describe('a route of three points', () => {
   test('a drag without a long press moves a point', async ({ app, routes }) => {
     const { lat, lon } = createPointAt(10_000, 15_000);
 
-    await app.touch.drag(routes.getMarker(2), await app.getMapPoint({ lat, lon }));
+    await app.touch.dragFinger(routes.getMarker(2), await app.getMapPoint({ lat, lon }));
     await routes.saveRoute();
 
     expect((await routes.getStoredPoints())[1]).toMatchObject({
@@ -34,7 +34,7 @@ test.describe('a route of three points', () => {
   test('dragging a point does not pan the map', async ({ app, routes }) => {
     const screenPoint = await app.getMapPoint(POINTS[0]);
 
-    await app.touch.drag(routes.getMarker(2), { x: 250, y: 280 });
+    await app.touch.dragFinger(routes.getMarker(2), { x: 250, y: 280 });
 
     expect(await app.getMapPoint(POINTS[0])).toEqual(screenPoint);
   });
@@ -71,7 +71,10 @@ test.describe('a route of three points', () => {
   });
 
   test('dragging a handle reorders the points', async ({ app, routes }) => {
-    await app.touch.drag(await routes.getRowHandle('Alpha'), await routes.getRowHandle('Charlie'));
+    await app.touch.dragFinger(
+      await routes.getRowHandle('Alpha'),
+      await routes.getRowHandle('Charlie'),
+    );
 
     expect(await saveAndListNames(routes)).toEqual(['Bravo', 'Charlie', 'Alpha']);
   });
@@ -120,7 +123,10 @@ test('a point dragged across the antimeridian gets a valid longitude', async ({ 
   await routes.storeRoute({ name: 'Taveuni', points });
   await routes.openRoute('Taveuni');
 
-  await app.touch.drag(routes.getMarker(1), await app.getMapPoint({ lat: -16.79, lon: -179.97 }));
+  await app.touch.dragFinger(
+    routes.getMarker(1),
+    await app.getMapPoint({ lat: -16.79, lon: -179.97 }),
+  );
   await routes.saveRoute();
 
   expect((await routes.getStoredPoints())[0].lon).toBeCloseTo(-179.97, 2);

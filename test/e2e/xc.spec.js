@@ -16,7 +16,7 @@ test('a tap on the next move makes it the target', async ({ app, page }) => {
   );
   await getPageButton(page, 'XC').tap();
 
-  await app.touch.tap(getMeter(page, 'Next move').filter({ hasText: 'CLOSE FOR' }));
+  await app.touch.tapTarget(getMeter(page, 'Next move').filter({ hasText: 'CLOSE FOR' }));
   await getPageButton(page, 'Glide').tap();
 
   await expect(getMeter(page, 'Target')).toContainText('CLOSE FOR ×1.4');
@@ -33,7 +33,7 @@ test.describe('a closed route', () => {
   test('stays closed when its start is dragged', async ({ app, routes }) => {
     const { lat, lon } = locateKm([8, 12]);
 
-    await app.touch.drag(routes.getMarker(1), await app.getMapPoint({ lat, lon }));
+    await app.touch.dragFinger(routes.getMarker(1), await app.getMapPoint({ lat, lon }));
     await routes.saveRoute();
 
     const expected = { lat: expect.closeTo(lat, 1), lon: expect.closeTo(lon, 1) };

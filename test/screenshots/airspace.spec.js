@@ -103,7 +103,7 @@ test('a file on the map', async ({ app, page, airspace, captureScreen }) => {
   await airspace.showFileOnMap('Alpina');
   await captureScreen('airspace-map');
 
-  await app.touch.tap(await app.getMapPoint({ lat: 47.25, lon: 11.35 }));
+  await app.touch.tapTarget(await app.getMapPoint({ lat: 47.25, lon: 11.35 }));
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen('airspace-stack');
 });

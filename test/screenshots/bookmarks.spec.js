@@ -23,7 +23,7 @@ test('first set and bookmark form', async ({ app, page, t, captureScreen }) => {
   await app.advanceSimulation(3);
   await getButton('bookmarks.position.pick').tap();
   await captureScreen('bookmarks-map-pick-empty');
-  await app.touch.tap(await app.getMapPoint({ lat: 47.315, lon: 11.39 }));
+  await app.touch.tapTarget(await app.getMapPoint({ lat: 47.315, lon: 11.39 }));
   await captureScreen('bookmarks-map-pick');
   await getButton('bookmarks.position.confirm').tap();
 
@@ -98,7 +98,7 @@ test('one bookmark', async ({ app, page, t, captureScreen }) => {
   await app.openApp({ sampleData: ['maps', 'bookmarks'], scenario: 'standing' });
   await app.advanceSimulation(3);
   await captureScreen('bookmarks-fly');
-  await app.touch.tap(await app.getMapPoint({ lat: 47.306, lon: 11.379 }));
+  await app.touch.tapTarget(await app.getMapPoint({ lat: 47.306, lon: 11.379 }));
   await captureScreen('bookmarks-fly-sheet');
 
   await getButton('bookmarks.details').tap();

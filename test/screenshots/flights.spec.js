@@ -34,7 +34,7 @@ test('flight list, detail and player', async ({ app, page, t, logbook, captureSc
   await captureScreen('flights-player-thermal');
 
   await logbook.tapSlider(logbook.timeSlider, 0.99);
-  await app.touch.drag({ x: 150, y: 270 }, { x: 210, y: 250 });
+  await app.touch.dragFinger({ x: 150, y: 270 }, { x: 210, y: 250 });
   await captureScreen('flights-player-end');
 });
 

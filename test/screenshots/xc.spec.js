@@ -22,7 +22,7 @@ test('the XC page', async ({ app, page, t, captureScreen }) => {
   await flyFixes(app, fixes.slice(420, -90));
   await captureScreen('xc-close');
 
-  await app.touch.tap(getMeter(page, t('xc.move.title')));
+  await app.touch.tapTarget(getMeter(page, t('xc.move.title')));
   await app.evaluateInPreview(({ services }) =>
     services.settings.updateSettings({ sunlightMeters: true }),
   );
@@ -45,7 +45,7 @@ test('planning a triangle', async ({ app, page, t, captureScreen }) => {
   await captureScreen('xc-plan');
 
   const { x, y } = await app.getMapPoint(PLANNED_TRIANGLE.points[2]);
-  await app.touch.drag(routes.getMarker(3), { x: x + 24, y: y + 16 });
+  await app.touch.dragFinger(routes.getMarker(3), { x: x + 24, y: y + 16 });
   await captureScreen('xc-plan-sectors');
 
   await page.getByText(t('xc.plan.launchBy')).tap();

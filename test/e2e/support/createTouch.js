@@ -60,32 +60,32 @@ export async function createTouch(page) {
     releaseFingers,
 
     /** Both taps are queued at once, so that a busy machine cannot stretch the time between them. */
-    async doubleTap(target) {
+    async doubleTapTarget(target) {
       await waitForTapGuard();
       const { x, y } = await resolvePoint(target);
       await Promise.all([page.touchscreen.tap(x, y), page.touchscreen.tap(x, y)]);
       await waitForTapGuard();
     },
 
-    async tap(target) {
+    async tapTarget(target) {
       await waitForTapGuard();
       const { x, y } = await resolvePoint(target);
       await page.touchscreen.tap(x, y);
     },
 
     /** The moves are queued behind the touch, because a pause on a busy machine would be a hold. */
-    async pinch(startPoints, endPoints) {
+    async pinchFingers(startPoints, endPoints) {
       await waitForTapGuard();
       await Promise.all([dispatchTouches('touchStart', startPoints), moveFingers(endPoints)]);
       await releaseFingers();
     },
 
-    async longPress(target, options) {
+    async longPressTarget(target, options) {
       await holdFingers([target], options);
       await releaseFingers();
     },
 
-    async drag(from, to, { holdMillis = 0 } = {}) {
+    async dragFinger(from, to, { holdMillis = 0 } = {}) {
       await holdFingers([from], { holdMillis });
       await moveFingers([to]);
       await waitForDuration(REST_MILLIS);

@@ -58,9 +58,10 @@ function createLogbookActions({ app, page, t }) {
         .tap();
     },
 
-    tapSlider: async (slider, fraction) => app.touch.tap(await getSliderPoint(slider, fraction)),
+    tapSlider: async (slider, fraction) =>
+      app.touch.tapTarget(await getSliderPoint(slider, fraction)),
     dragSlider: async (slider, fromFraction, toFraction) =>
-      app.touch.drag(
+      app.touch.dragFinger(
         await getSliderPoint(slider, fromFraction),
         await getSliderPoint(slider, toFraction),
       ),

@@ -90,5 +90,5 @@ export async function dragZoomThumb({ app, page }, label, zoom) {
   const highThumb = await readThumb(page.getByRole('slider').last());
   const stepWidth = (highThumb.x - lowThumb.x) / (highThumb.zoom - lowThumb.zoom);
   const target = { x: lowThumb.x + (zoom - lowThumb.zoom) * stepWidth, y: lowThumb.y };
-  await app.touch.drag(page.getByRole('slider', { name: label }), target);
+  await app.touch.dragFinger(page.getByRole('slider', { name: label }), target);
 }

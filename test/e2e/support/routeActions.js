@@ -29,7 +29,7 @@ export function createRouteActions({ app, page, t }) {
 
   return {
     targetMeter,
-    openControlSheet: () => app.touch.tap(targetMeter.or(distanceMeter).first()),
+    openControlSheet: () => app.touch.tapTarget(targetMeter.or(distanceMeter).first()),
     openNewRoute,
     getButton,
     getDialogButton,
@@ -61,7 +61,7 @@ export function createRouteActions({ app, page, t }) {
 
     /** Taps the map, and waits until the route has pointCount points. */
     async addPointAt(screenPoint, pointCount) {
-      await app.touch.tap(screenPoint);
+      await app.touch.tapTarget(screenPoint);
       await expect(getMarker(pointCount)).toBeVisible();
     },
 
