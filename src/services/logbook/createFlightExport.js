@@ -9,7 +9,13 @@ import { runStepsInSlices } from '../../utils/runSteps';
 const XML_BUILDERS = { gpx: buildFlightGpx, kml: buildFlightKml };
 
 /** Builds the files of a flight. Each has every stored point, whatever the pilot has trimmed. */
-export function createFlightExport({ platform, settings, trackSealer, flightRepository }) {
+export function createFlightExport({
+  platform,
+  settings,
+  trackSealer,
+  flightRepository,
+  flightTaskRepository,
+}) {
   const { clock, fileSystem, igcSigning } = platform;
 
   async function checkSeal(flight, loadPoints) {
@@ -33,6 +39,7 @@ export function createFlightExport({ platform, settings, trackSealer, flightRepo
     return {
       ...flight,
       pilotName: settings.store.getState().pilotName,
+      task: await flightTaskRepository.getFlightTask(flight.id),
       numberOfDay: await flightRepository.getNumberOfDay(flight),
       // A contest would report an unsigned file under the registered code as a forgery.
       ...(status === 'signed' && {

@@ -1,3 +1,4 @@
+import { DEFAULT_TASK } from '../../../src/domain/task/taskModel';
 import { verifyIgcSignature } from '../../../src/formats/igc/igcSignature';
 import { TEST_START_TIME } from '../../fakes/createFakeClock';
 import { createTestServices, restartApp } from '../../support/createTestServices';
@@ -53,6 +54,32 @@ describe('a recorded flight', () => {
         'HFSITSITE:Seegrube',
       ]),
     );
+  });
+
+  test('declares its task', async () => {
+    const points = [
+      { name: 'B12', lat: 47.325, lon: 11.5, radiusM: 400, role: 'start' },
+      { name: 'A02', lat: 47.3, lon: 11.55, radiusM: 400, role: null },
+    ];
+    const routeId = await services.routeRepository.createRoute({
+      name: 'Task 3',
+      points,
+      task: DEFAULT_TASK,
+    });
+    await services.flightTasks.assignTask(flightId, routeId);
+
+    expect((await finishAndExport()).text).toContain('C4719500N01130000EB12\r\n');
+  });
+
+  test('names the glider that was selected at its start', async () => {
+    await services.recorder.finishFlight(flightId);
+    const { gliders } = services;
+    await gliders.saveGlider({ ...gliders.getActiveGlider(), id: null, name: 'Zeno 2' });
+
+    flightId = await services.recorder.startRecording();
+    await emitFixesAt(services, [20, 21]);
+
+    expect((await finishAndExport()).text).toContain('HFGTYGLIDERTYPE:Zeno 2\r\n');
   });
 
   test('gets no fix from a line break in the name of the pilot', async () => {
