@@ -16,9 +16,6 @@ function updateSettings(app, changes) {
 
 test('the glide computer', async ({ app, page, t, captureScreen }) => {
   await app.openApp({ hasStartingScene: true });
-  for (let count = 0; count < 2; count += 1) {
-    await getButton(page, t('fly.zoomOut')).tap();
-  }
   await waitForReach(app);
   await captureScreen('glide-launch');
 
@@ -27,6 +24,9 @@ test('the glide computer', async ({ app, page, t, captureScreen }) => {
 
   await app.advanceSimulation(SECOND_GLIDE_TIME_S - 400);
   await waitForReach(app);
+  for (let count = 0; count < 2; count += 1) {
+    await getButton(page, t('fly.zoomOut')).tap();
+  }
   await captureScreen('glide-reach');
 
   await goBehindTerrain(app, 'blocked');
