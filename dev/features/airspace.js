@@ -1,4 +1,4 @@
-import { SAMPLE_AIRSPACE_FILE } from '../../test/fixtures/sampleAirspace';
+import { SAMPLE_AIRSPACE_FILE } from '../sampleData/sampleAirspace';
 
 const SAMPLE_DIRECTORY_FILE_NAME = 'airspace.txt';
 

@@ -1,5 +1,5 @@
-import { drawPhoto } from '../photos/drawPhoto';
-import { SAMPLE_BOOKMARK_SETS } from '../photos/sampleBookmarkSets';
+import { drawPhoto } from '../scenery/drawPhoto';
+import { SAMPLE_BOOKMARK_SETS } from '../sampleData/sampleBookmarkSets';
 import { chooseFiles } from '../chooseFiles';
 
 async function encodeJpeg(canvas, quality) {

@@ -1,4 +1,4 @@
-import { SAMPLE_FLIGHTS, simulateSampleFlight } from '../../test/fixtures/sampleFlights';
+import { SAMPLE_FLIGHTS, simulateSampleFlight } from '../sampleData/sampleFlights';
 
 export default {
   async loadSampleData({ flightImport, platform }) {

@@ -1,4 +1,4 @@
-import { SAMPLE_ROUTES } from '../../test/fixtures/sampleRoutes';
+import { SAMPLE_ROUTES } from '../sampleData/sampleRoutes';
 
 export default {
   async loadSampleData({ routeGuidance, routeRepository }) {

@@ -1,5 +1,5 @@
 import { buildXctskCode } from '../../src/formats/xctsk/buildXctsk';
-import { SHORT_RACE } from '../../test/fixtures/sampleTasks';
+import { SHORT_RACE } from '../sampleData/sampleTasks';
 
 const GATE_DELAY_MINUTES = 7;
 

@@ -5,7 +5,7 @@ const {
   LAKE_ELEVATION_M,
   sampleOctave,
   WORLD_WIDTH_M,
-} = require('../../test/simulator/terrain');
+} = require('../scenery/terrain');
 
 const TILE_SIZE = 256;
 // One more row and column give the last pixels their slope.

@@ -7,7 +7,7 @@ import { parseWpt } from '../../src/formats/wpt/parseWpt';
 import { buildXctsk, buildXctskCode } from '../../src/formats/xctsk/buildXctsk';
 import { parseXctsk } from '../../src/formats/xctsk/parseXctsk';
 import { runSteps } from '../../src/utils/runSteps';
-import * as samples from '../../test/fixtures/sampleTasks';
+import * as samples from '../../dev/sampleData/sampleTasks';
 
 const BASE64_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789+/';
 

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { TapGuardContext } from '../context/TapGuardContext';
 
-// Android's double tap allows 300 ms between its taps. A gloved finger is slower.
+// Android's double tap allows 300 ms between its taps. Taps in gloves are slower.
 const DOUBLE_TAP_MILLIS = 400;
 const DOUBLE_TAP_RADIUS = 36;
 

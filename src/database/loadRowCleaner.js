@@ -25,7 +25,7 @@ const CHECKS_BY_COLUMN = {
   polygonJson: isText,
 };
 
-// For columns without a default in the schema, whose damage must not cost the row.
+// For columns without a default in the schema, whose damage must not invalidate the row.
 const FALLBACK_VALUES = {
   name: '',
   description: '',

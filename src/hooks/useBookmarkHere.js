@@ -6,7 +6,7 @@ import { useServices } from '../context/ServicesContext';
 export function useBookmarkHere() {
   const navigation = useNavigation();
   const { bookmarks, messages } = useServices();
-  const bookmarking = useMutation({
+  const bookmarkMutation = useMutation({
     mutationFn: bookmarks.bookmarkCurrentPosition,
     onSuccess(bookmarkId) {
       if (bookmarkId === null) {
@@ -21,5 +21,5 @@ export function useBookmarkHere() {
       );
     },
   });
-  return () => bookmarking.mutate();
+  return () => bookmarkMutation.mutate();
 }

@@ -1,5 +1,5 @@
 import { PNG } from 'pngjs';
-import { calculateTerrainElevation } from '../simulator/terrain';
+import { calculateTerrainElevation } from '../../dev/scenery/terrain';
 import { buildMbtiles, createTileRow } from '../support/mbtiles';
 import { expect, test } from './support/fixtures';
 import {

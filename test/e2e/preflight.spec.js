@@ -1,4 +1,4 @@
-import { SAMPLE_AIRSPACE_FILE } from '../fixtures/sampleAirspace';
+import { SAMPLE_AIRSPACE_FILE } from '../../dev/sampleData/sampleAirspace';
 import { expect, test as appTest } from './support/fixtures';
 import { downloadRegion, setConnected } from './support/regions';
 import { SETTINGS_FIXTURES } from './support/settingsActions';

@@ -2,7 +2,7 @@ import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 import { buildXctskCode } from '../../src/formats/xctsk/buildXctsk';
 import { parseXctsk } from '../../src/formats/xctsk/parseXctsk';
-import { SAMPLE_TASK } from '../fixtures/sampleTasks';
+import { SAMPLE_TASK } from '../../dev/sampleData/sampleTasks';
 import { expect, test } from './support/routeFixtures';
 import { createTaskActions } from './support/taskActions';
 

@@ -1,5 +1,5 @@
 import { parseIgc } from '../../src/formats/igc/parseIgc';
-import { SAMPLE_AIRSPACE_FILE } from '../fixtures/sampleAirspace';
+import { SAMPLE_AIRSPACE_FILE } from '../../dev/sampleData/sampleAirspace';
 import { chooseFilesWith, downloadFileWith } from './support/fileActions';
 import { setConnected } from './support/regions';
 import { expect, test as routeTest } from './support/routeFixtures';

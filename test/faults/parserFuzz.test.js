@@ -26,7 +26,7 @@ import {
   OZI_WPT,
   SAMPLE_TASK,
   UTM_WPT,
-} from '../fixtures/sampleTasks';
+} from '../../dev/sampleData/sampleTasks';
 import { readCaseText } from '../support/files';
 import { getRunOptions } from './getRunOptions';
 

@@ -1,5 +1,5 @@
 import { createAirspaceActions } from '../e2e/support/airspaceActions';
-import { SAMPLE_AIRSPACE_FILE } from '../fixtures/sampleAirspace';
+import { SAMPLE_AIRSPACE_FILE } from '../../dev/sampleData/sampleAirspace';
 import { buildBoxText } from '../support/airspace';
 import { test as screenshotTest, expect } from './support/fixtures';
 

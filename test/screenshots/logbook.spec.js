@@ -1,7 +1,7 @@
 import { calculateDestination } from '../../src/domain/geo/sphere';
 import { buildFlightIgc } from '../../src/formats/igc/buildIgc';
 import { LOGBOOK_FIXTURES } from '../e2e/support/logbookActions';
-import { SAMPLE_FLIGHTS, simulateSampleFlight } from '../fixtures/sampleFlights';
+import { SAMPLE_FLIGHTS, simulateSampleFlight } from '../../dev/sampleData/sampleFlights';
 import { simulateFlight } from '../simulator/simulateFlight';
 import { createIgcKeys } from '../support/igcKeys';
 import { test as screenshotTest, expect } from './support/fixtures';

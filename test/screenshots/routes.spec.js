@@ -1,5 +1,5 @@
 import { createRouteActions } from '../e2e/support/routeActions';
-import { SAMPLE_ROUTES } from '../fixtures/sampleRoutes';
+import { SAMPLE_ROUTES } from '../../dev/sampleData/sampleRoutes';
 import { createLongRoute } from '../support/routes';
 import { test } from './support/fixtures';
 

@@ -1,5 +1,5 @@
 import { LOGBOOK_FIXTURES } from '../e2e/support/logbookActions';
-import { SAMPLE_FLIGHTS, simulateSampleFlight } from '../fixtures/sampleFlights';
+import { SAMPLE_FLIGHTS, simulateSampleFlight } from '../../dev/sampleData/sampleFlights';
 import { TEST_START_TIME } from '../fakes/createFakeClock';
 import { test as screenshotTest } from './support/fixtures';
 

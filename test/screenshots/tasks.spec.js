@@ -1,7 +1,7 @@
 import { buildXctskCode } from '../../src/formats/xctsk/buildXctsk';
 import { createRouteActions } from '../e2e/support/routeActions';
 import { createTaskActions } from '../e2e/support/taskActions';
-import { SAMPLE_TASK, SHORT_RACE } from '../fixtures/sampleTasks';
+import { SAMPLE_TASK, SHORT_RACE } from '../../dev/sampleData/sampleTasks';
 import { expect, test } from './support/fixtures';
 
 test('task editor', async ({ app, page, t, captureScreen }) => {

@@ -9,7 +9,7 @@ import { calculatePressure, STANDARD_PRESSURE_HPA } from '../../src/domain/instr
 import { LAUNCH_POSITION } from '../support/fixes';
 import { createThermal, FLIGHT_PHASES } from './flightPhases';
 import { createRandom } from './random.mjs';
-import { calculateTerrainElevation } from './terrain';
+import { calculateTerrainElevation } from '../../dev/scenery/terrain';
 
 export const STEPS_PER_SECOND = 5;
 export const STEP_MILLIS = MILLIS_PER_SECOND / STEPS_PER_SECOND;

@@ -6,7 +6,7 @@ import {
 } from '../../src/domain/geo/sphere';
 import { calculatePlaneBearing } from '../../src/domain/soaring/planeBearing';
 import { clampNumber } from '../../src/utils/clampNumber';
-import { calculateTerrainElevation } from './terrain';
+import { calculateTerrainElevation } from '../../dev/scenery/terrain';
 
 const TAKEOFF_TIME_S = 10;
 const FIRST_THERMAL_TIME_S = 50;

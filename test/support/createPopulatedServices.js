@@ -1,7 +1,7 @@
 import { buildClassGlider, listGliderClasses } from '../../src/domain/glide/glider';
 import { createJpegBytes } from '../fixtures/geoFiles';
-import { SAMPLE_AIRSPACE_FILE } from '../fixtures/sampleAirspace';
-import { SAMPLE_ROUTES } from '../fixtures/sampleRoutes';
+import { SAMPLE_AIRSPACE_FILE } from '../../dev/sampleData/sampleAirspace';
+import { SAMPLE_ROUTES } from '../../dev/sampleData/sampleRoutes';
 import { simulateFlight } from '../simulator/simulateFlight';
 import { createPairedServices } from './altimeter';
 import { exportBackup } from './backup';

@@ -37,7 +37,7 @@ export default function ExportSheet({ title, fileName, formats, onClose }) {
   const [progressStore] = useState(() => createStore(() => ({ fraction: null })));
   const setFraction = (fraction) => progressStore.setState({ fraction });
   const abortControllerRef = useRef(null);
-  const exporting = useMutation({
+  const exportMutation = useMutation({
     async mutationFn(target) {
       setFraction(null);
       abortControllerRef.current = new AbortController();
@@ -51,7 +51,7 @@ export default function ExportSheet({ title, fileName, formats, onClose }) {
     },
     meta: { showsOwnError: true },
   });
-  const cause = exporting.isError ? describeError(exporting.error) : null;
+  const cause = exportMutation.isError ? describeError(exportMutation.error) : null;
 
   function cancelExport() {
     abortControllerRef.current?.abort();
@@ -59,7 +59,7 @@ export default function ExportSheet({ title, fileName, formats, onClose }) {
   }
 
   function startExport(target) {
-    exporting.mutate(target, { onSuccess: (isExported) => isExported && onClose() });
+    exportMutation.mutate(target, { onSuccess: (isExported) => isExported && onClose() });
   }
 
   return (
@@ -67,7 +67,7 @@ export default function ExportSheet({ title, fileName, formats, onClose }) {
       title={title}
       onClose={cancelExport}
       footer={
-        exporting.isPending ? (
+        exportMutation.isPending ? (
           <ExportProgress progressStore={progressStore} />
         ) : (
           <TargetButtons onSelect={startExport} />
@@ -88,7 +88,7 @@ export default function ExportSheet({ title, fileName, formats, onClose }) {
               key={format.extension}
               format={format}
               isSelected={index === formatIndex}
-              disabled={exporting.isPending}
+              disabled={exportMutation.isPending}
               onPress={() => setFormatIndex(index)}
             />
           ))}

@@ -30,7 +30,7 @@ function PickedDirectoryRow() {
     // Other apps can delete the directory at any time.
     staleTime: 0,
   });
-  const picking = useMutation({
+  const pickMutation = useMutation({
     mutationFn: sharedDirectory.pickDirectory,
     onSuccess() {
       uriQuery.refetch();
@@ -54,8 +54,8 @@ function PickedDirectoryRow() {
       tone={isUnavailable ? 'warning' : 'accent'}
       title={t('files.sharedDirectory.title')}
       subtitle={getSubtitle()}
-      disabled={picking.isPending}
-      onPress={() => picking.mutate()}
+      disabled={pickMutation.isPending}
+      onPress={() => pickMutation.mutate()}
     />
   );
 }

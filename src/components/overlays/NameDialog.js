@@ -16,7 +16,7 @@ export default function NameDialog({
 }) {
   const t = useTranslator();
   const [name, setName] = useState(initialName);
-  const saving = useMutation({
+  const saveMutation = useMutation({
     mutationFn: async () => onSave(name.trim()),
     onSuccess: () => onClose(),
     meta: { showsOwnError: true },
@@ -24,8 +24,8 @@ export default function NameDialog({
   const isEmpty = name.trim() === '';
 
   function saveName() {
-    if (!isEmpty && !saving.isPending) {
-      saving.mutate();
+    if (!isEmpty && !saveMutation.isPending) {
+      saveMutation.mutate();
     }
   }
 
@@ -33,7 +33,7 @@ export default function NameDialog({
     if (isEmpty && name !== initialName) {
       return t('common.nameRequired');
     }
-    const cause = saving.isError ? describeError(saving.error) : null;
+    const cause = saveMutation.isError ? describeError(saveMutation.error) : null;
     return cause && t(cause.key, cause.values);
   }
 
@@ -45,7 +45,12 @@ export default function NameDialog({
       onClose={name === initialName ? onClose : undefined}
       actions={[
         { label: cancelLabel ?? t('common.cancel'), variant: 'secondary', onPress: onClose },
-        { label: t('common.save'), disabled: isEmpty, isBusy: saving.isPending, onPress: saveName },
+        {
+          label: t('common.save'),
+          disabled: isEmpty,
+          isBusy: saveMutation.isPending,
+          onPress: saveName,
+        },
       ]}
     >
       <TextField

@@ -13,7 +13,7 @@ export default function DamagedFileSection({ file }) {
   const { rescue } = useServices();
   const size = useFormatter().formatFileSize(file.size).text;
   const [isConfirming, setIsConfirming] = useState(false);
-  const sharing = useMutation({ mutationFn: () => rescue.shareFile(file) });
+  const shareMutation = useMutation({ mutationFn: () => rescue.shareFile(file) });
   return (
     <>
       <SectionLabel>{t('backup.rescue.file.section')}</SectionLabel>
@@ -22,8 +22,8 @@ export default function DamagedFileSection({ file }) {
           icon="share-outline"
           title={t('backup.rescue.file.share')}
           subtitle={file.name}
-          disabled={sharing.isPending}
-          onPress={() => sharing.mutate()}
+          disabled={shareMutation.isPending}
+          onPress={() => shareMutation.mutate()}
         />
         {file.result !== null && (
           <ListRow

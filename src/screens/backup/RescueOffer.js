@@ -14,8 +14,11 @@ export default function RescueOffer({ problem }) {
   const t = useTranslator();
   const { rescue } = useServices();
   const fraction = useStore(rescue.store, (state) => state.fraction);
-  const rescuing = useMutation({ mutationFn: rescue.rescueData, meta: { showsOwnError: true } });
-  const cause = rescuing.isError ? describeError(rescuing.error) : null;
+  const rescueMutation = useMutation({
+    mutationFn: rescue.rescueData,
+    meta: { showsOwnError: true },
+  });
+  const cause = rescueMutation.isError ? describeError(rescueMutation.error) : null;
   return (
     <NoticeCard
       icon="warning-outline"
@@ -33,7 +36,7 @@ export default function RescueOffer({ problem }) {
       <Button
         icon="medkit-outline"
         label={t('backup.rescue.action')}
-        onPress={() => rescuing.mutate()}
+        onPress={() => rescueMutation.mutate()}
       />
       {fraction !== null && (
         <AppDialog

@@ -73,7 +73,7 @@ function BookmarkForm({ bookmark, initialPosition }) {
   const [setId, setSetId] = useState(bookmark.setId);
   const photos = usePhotoDraft(bookmark.photoNames);
   const coordinates = useCoordinateFields(initialPosition);
-  const saving = useMutation({
+  const saveMutation = useMutation({
     mutationFn: () =>
       bookmarks.saveBookmark({
         bookmarkId: bookmark.id,
@@ -88,10 +88,10 @@ function BookmarkForm({ bookmark, initialPosition }) {
   });
   // An effect, because the guard must have rendered as inactive before the screen is left.
   useEffect(() => {
-    if (saving.isSuccess) {
+    if (saveMutation.isSuccess) {
       navigation.goBack();
     }
-  }, [saving.isSuccess, navigation]);
+  }, [saveMutation.isSuccess, navigation]);
 
   const hasName = name.trim() !== '';
   const hasChanges =
@@ -105,8 +105,8 @@ function BookmarkForm({ bookmark, initialPosition }) {
     <Button
       label={t('common.save')}
       disabled={!hasName || coordinates.position === null || photos.pendingSource !== null}
-      isBusy={saving.isPending || saving.isSuccess}
-      onPress={() => saving.mutate()}
+      isBusy={saveMutation.isPending || saveMutation.isSuccess}
+      onPress={() => saveMutation.mutate()}
     />
   );
 
@@ -147,7 +147,7 @@ function BookmarkForm({ bookmark, initialPosition }) {
         {isLandscape && saveButton}
       </ScrollContent>
       {!isLandscape && <ScreenFooter>{saveButton}</ScreenFooter>}
-      <UnsavedChangesGuard hasChanges={hasChanges && !saving.isSuccess} />
+      <UnsavedChangesGuard hasChanges={hasChanges && !saveMutation.isSuccess} />
     </>
   );
 }

@@ -8,7 +8,7 @@ export function usePhotoDraft(initialPhotoNames) {
   const { messages, photoStore } = useServices();
   const [draft] = useState(photoStore.createPhotoDraft);
   const [photoNames, setPhotoNames] = useState(initialPhotoNames);
-  const adding = useMutation({
+  const addMutation = useMutation({
     mutationFn: (source) => draft.addPhotos(source, MAX_BOOKMARK_PHOTO_COUNT - photoNames.length),
     onSuccess: (result) => setPhotoNames((names) => [...names, ...result.photoNames]),
   });
@@ -22,9 +22,9 @@ export function usePhotoDraft(initialPhotoNames) {
   return {
     photoNames,
     hasChanges: photoNames.join() !== initialPhotoNames.join(),
-    pendingSource: adding.isPending ? adding.variables : null,
-    problem: adding.data?.problem ?? null,
-    addPhotos: adding.mutate,
+    pendingSource: addMutation.isPending ? addMutation.variables : null,
+    problem: addMutation.data?.problem ?? null,
+    addPhotos: addMutation.mutate,
     removePhoto: (photoName) =>
       setPhotoNames((names) => names.filter((name) => name !== photoName)),
   };

@@ -45,7 +45,7 @@ export default function CustomSourceScreen({ navigation, route }) {
   const hasVisibleErrors = isSubmitted && !isValid;
   const errorCodes = hasVisibleErrors ? v.flatten(issues).nested : {};
 
-  const saving = useMutation({
+  const saveMutation = useMutation({
     async mutationFn() {
       if (editedSourceId) {
         await mapSources.updateCustomSource(editedSourceId, input);
@@ -62,7 +62,7 @@ export default function CustomSourceScreen({ navigation, route }) {
   });
 
   // The screen is left in an effect, after a render in which the guard has released it.
-  const savedSourceId = saving.data;
+  const savedSourceId = saveMutation.data;
   useEffect(() => {
     if (savedSourceId && isForSelection) {
       navigation.popTo('RegionSelection', { sourceId: savedSourceId });
@@ -74,7 +74,7 @@ export default function CustomSourceScreen({ navigation, route }) {
   function saveSource() {
     setIsSubmitted(true);
     if (isValid) {
-      saving.mutate();
+      saveMutation.mutate();
     }
   }
 
@@ -139,12 +139,12 @@ export default function CustomSourceScreen({ navigation, route }) {
           )}
           <Button
             label={t('common.save')}
-            isBusy={saving.isPending || saving.isSuccess}
+            isBusy={saveMutation.isPending || saveMutation.isSuccess}
             onPress={saveSource}
           />
         </View>
       </ScrollContent>
-      <UnsavedChangesGuard hasChanges={input !== initialInput && !saving.isSuccess} />
+      <UnsavedChangesGuard hasChanges={input !== initialInput && !saveMutation.isSuccess} />
     </>
   );
 }

@@ -14,7 +14,7 @@ export function createLogbookExport({
   backupRepository,
   flightExport,
 }) {
-  /** Resolves with null if the flight has no file, which must not cost the others. */
+  /** Resolves with null if the flight has no file, so that the others still export. */
   function buildFile(flightId) {
     return flightExport.buildIgcFile(flightId).catch((error) => {
       platform.logger.logError(error);

@@ -122,7 +122,7 @@ export function createRecorder(dependencies) {
 
   async function resumeFlight(flightId) {
     const flight = await flightRepository.getFlight(flightId);
-    // A gloved finger can press Finish and Resume together.
+    // Finish and Resume can be pressed simultaneously.
     if (flight !== null && canResumeFlight(flight, clock.getTime())) {
       await continueRecording(flight);
     }

@@ -12,7 +12,7 @@ import {
 import { buildReachOutline } from '../../../src/domain/glide/reachOutline';
 import { projectToCells, unprojectFromCells } from '../../../src/domain/terrain/terrainCells';
 import { runSteps } from '../../../src/utils/runSteps';
-import { calculateTerrainElevation } from '../../simulator/terrain';
+import { calculateTerrainElevation } from '../../../dev/scenery/terrain';
 import { LAUNCH_POSITION } from '../../support/fixes';
 import { createGlide, createTerrainFromFunction, locatePosition } from '../../support/glide';
 

@@ -1,5 +1,5 @@
 import { parseWpt } from '../../../src/formats/wpt/parseWpt';
-import { GEO_WPT, SHORT_RACE } from '../../fixtures/sampleTasks';
+import { GEO_WPT, SHORT_RACE } from '../../../dev/sampleData/sampleTasks';
 import { expect } from './fixtures';
 
 /** Steps of the task screens, for the `{ app, page, t }` fixtures of a test. */

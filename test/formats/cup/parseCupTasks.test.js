@@ -1,7 +1,7 @@
 import { parseCupInSteps } from '../../../src/formats/cup/parseCup';
 import { parseCupTasks } from '../../../src/formats/cup/parseCupTasks';
 import { runSteps } from '../../../src/utils/runSteps';
-import { CUP_WITH_TASK } from '../../fixtures/sampleTasks';
+import { CUP_WITH_TASK } from '../../../dev/sampleData/sampleTasks';
 
 const parseTask = (text) => parseCupTasks(runSteps(parseCupInSteps(text)))[0];
 

@@ -1,5 +1,5 @@
 import { parseWpt } from '../../../src/formats/wpt/parseWpt';
-import { COMPE_WPT, GEO_WPT, OZI_WPT, UTM_WPT } from '../../fixtures/sampleTasks';
+import { COMPE_WPT, GEO_WPT, OZI_WPT, UTM_WPT } from '../../../dev/sampleData/sampleTasks';
 
 const SEEGRUBE = {
   code: 'D01',

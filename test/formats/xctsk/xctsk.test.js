@@ -2,7 +2,7 @@ import { deflateSync } from 'node:zlib';
 import { buildXctsk, buildXctskCode } from '../../../src/formats/xctsk/buildXctsk';
 import { parseXctsk } from '../../../src/formats/xctsk/parseXctsk';
 import { decodeIntegers } from '../../../src/formats/xctsk/polyline';
-import { SAMPLE_TASK } from '../../fixtures/sampleTasks';
+import { SAMPLE_TASK } from '../../../dev/sampleData/sampleTasks';
 
 const ROUTE = {
   points: SAMPLE_TASK.points.map((point) => ({ ...point, description: `Säntis ${point.name}` })),

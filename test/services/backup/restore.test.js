@@ -1,5 +1,5 @@
 import { isChoiceActive } from '../../../src/domain/airspace/airspaceChoices';
-import { SAMPLE_AIRSPACE_FILE } from '../../fixtures/sampleAirspace';
+import { SAMPLE_AIRSPACE_FILE } from '../../../dev/sampleData/sampleAirspace';
 import { editBackup, exportBackup, readStoredData, restoreBackup } from '../../support/backup';
 import {
   createPopulatedServices,

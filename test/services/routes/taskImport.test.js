@@ -1,5 +1,5 @@
 import { buildXctsk, buildXctskCode } from '../../../src/formats/xctsk/buildXctsk';
-import { CUP_WITH_TASK, GEO_WPT, SAMPLE_TASK } from '../../fixtures/sampleTasks';
+import { CUP_WITH_TASK, GEO_WPT, SAMPLE_TASK } from '../../../dev/sampleData/sampleTasks';
 import { createTestServices } from '../../support/createTestServices';
 import { closeReport, importPickedFile, listRouteNames } from '../../support/files';
 

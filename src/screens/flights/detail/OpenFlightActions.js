@@ -26,7 +26,7 @@ export function InterruptedActions({ flight }) {
   const isResumable = useIsResumable(flight);
   const canRecord = useCanRecord();
   const isRecording = useIsRecording();
-  const resuming = useMutation({
+  const resumeMutation = useMutation({
     mutationFn: () => recorder.resumeFlight(flight.id),
     onSuccess: useOpenFly(),
   });
@@ -37,8 +37,8 @@ export function InterruptedActions({ flight }) {
           <Button
             variant="secondary"
             label={t('recording.resume')}
-            isBusy={resuming.isPending}
-            onPress={() => resuming.mutate()}
+            isBusy={resumeMutation.isPending}
+            onPress={() => resumeMutation.mutate()}
           />
         )}
         <Button label={t('recording.finish')} onPress={() => setIsFinishing(true)} />

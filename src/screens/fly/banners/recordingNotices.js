@@ -65,7 +65,7 @@ export function useInterruptionNotice({ requestFinish }) {
   const isRecording = useIsRecording();
   const canRecord = useCanRecord();
   const isResumable = useIsResumable(flight);
-  const resuming = useMutation({ mutationFn: () => recorder.resumeFlight(flight.id) });
+  const resumeMutation = useMutation({ mutationFn: () => recorder.resumeFlight(flight.id) });
 
   if (flight === null || isRecording) {
     return null;
@@ -74,7 +74,7 @@ export function useInterruptionNotice({ requestFinish }) {
   const resumeAction = {
     label: t('recording.resume'),
     disabled: !canRecord,
-    onPress: () => resuming.mutate(),
+    onPress: () => resumeMutation.mutate(),
   };
   return {
     name: 'interrupted',

@@ -11,7 +11,7 @@ import { useMenuActions } from './useMenuActions';
 
 const TILE_STYLE = { flexBasis: '40%', flexGrow: 1 };
 
-/** The actions without a button of their own, as tiles for a gloved hand. */
+/** The actions without a button of their own, as large tiles. */
 export default function FlyMenu({ flyPage, isInFlight, recording, onClose, ...menuProps }) {
   const t = useTranslator();
   const menuActions = useMenuActions(menuProps);

@@ -17,9 +17,9 @@ export default function BluetoothProblemCard({ problem, onRetry }) {
   const t = useTranslator();
   const { appState } = useServices().platform;
   const { settingsPage, canRetry } = PROBLEMS[problem];
-  const opening = useMutation({ mutationFn: () => appState.openSystemSettings(settingsPage) });
+  const openMutation = useMutation({ mutationFn: () => appState.openSystemSettings(settingsPage) });
   const settingsButton = settingsPage && (
-    <Button label={t('common.openSettings')} onPress={() => opening.mutate()} />
+    <Button label={t('common.openSettings')} onPress={() => openMutation.mutate()} />
   );
   const retryButton = canRetry && onRetry && (
     <Button label={t('common.retry')} variant="secondary" onPress={onRetry} />

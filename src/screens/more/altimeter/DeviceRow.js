@@ -7,22 +7,22 @@ import { COLORS } from '../../../styles/tokens';
 const MIN_STRONG_RSSI_DBM = -70;
 
 /** A discovered device. `pairing` is the mutation that takes a device and resolves with its failure. */
-export default function DeviceRow({ device, pairing }) {
+export default function DeviceRow({ device, pairMutation }) {
   const t = useTranslator();
-  const isSelected = pairing.variables?.id === device.id;
+  const isSelected = pairMutation.variables?.id === device.id;
 
   function describeState() {
-    if (isSelected && pairing.isPending) {
+    if (isSelected && pairMutation.isPending) {
       return {
         subtitle: t('altimeter.pairing'),
         trailing: <ActivityIndicator color={COLORS.accent} />,
       };
     }
-    if (isSelected && pairing.data) {
+    if (isSelected && pairMutation.data) {
       return {
         icon: 'alert-circle-outline',
         tone: 'warning',
-        subtitle: t(`altimeter.pairingFailures.${pairing.data}`),
+        subtitle: t(`altimeter.pairingFailures.${pairMutation.data}`),
       };
     }
     const isStrong = device.rssiDbm >= MIN_STRONG_RSSI_DBM;
@@ -33,8 +33,8 @@ export default function DeviceRow({ device, pairing }) {
     <ListRow
       icon="radio-outline"
       title={device.name}
-      disabled={pairing.isPending}
-      onPress={() => pairing.mutate(device)}
+      disabled={pairMutation.isPending}
+      onPress={() => pairMutation.mutate(device)}
       {...describeState()}
     />
   );

@@ -17,11 +17,11 @@ export default function DeviceSearch() {
   const t = useTranslator();
   const { altimeterScanner, externalAltimeter, messages } = useServices();
   const { status, problem, devices } = useStore(altimeterScanner.store);
-  const scanning = useMutation({
+  const scanMutation = useMutation({
     mutationFn: altimeterScanner.startScan,
     onError: altimeterScanner.resetScan,
   });
-  const pairing = useMutation({
+  const pairMutation = useMutation({
     mutationFn(device) {
       // Many Android phones fail to connect while they scan.
       altimeterScanner.finishScan();
@@ -36,8 +36,8 @@ export default function DeviceSearch() {
   useEffect(() => altimeterScanner.resetScan, [altimeterScanner]);
 
   function startScan() {
-    pairing.reset();
-    scanning.mutate();
+    pairMutation.reset();
+    scanMutation.mutate();
   }
 
   if (status === 'blocked') {
@@ -59,7 +59,7 @@ export default function DeviceSearch() {
       <ScanStatusCard
         isScanning={status === 'scanning'}
         hasDevices={devices.length > 0}
-        isPairing={pairing.isPending}
+        isPairing={pairMutation.isPending}
         onRetry={startScan}
       />
       {devices.length > 0 && (
@@ -67,7 +67,7 @@ export default function DeviceSearch() {
           <SectionLabel>{t('altimeter.devicesSection')}</SectionLabel>
           <Card>
             {devices.map((device) => (
-              <DeviceRow key={device.id} device={device} pairing={pairing} />
+              <DeviceRow key={device.id} device={device} pairMutation={pairMutation} />
             ))}
           </Card>
         </>

@@ -156,7 +156,7 @@ function EditorToolbar({ draft, onOpenOverlay }) {
   );
 }
 
-function EditorFooter({ isComplete, isActive, saving, activation }) {
+function EditorFooter({ isComplete, isActive, saveMutation, activation }) {
   const t = useTranslator();
   const isNarrow = useIsNarrowPanel();
   return (
@@ -165,7 +165,7 @@ function EditorFooter({ isComplete, isActive, saving, activation }) {
         label={t(isActive ? 'routes.clearActive' : 'routes.setActive')}
         icon={isActive ? 'close' : 'navigate-outline'}
         variant="secondary"
-        disabled={saving.isPending || (!isComplete && !isActive)}
+        disabled={saveMutation.isPending || (!isComplete && !isActive)}
         isCompact={isNarrow}
         isBusy={activation.isPending}
         onPress={() => activation.mutate()}
@@ -174,8 +174,8 @@ function EditorFooter({ isComplete, isActive, saving, activation }) {
         label={t('common.save')}
         disabled={activation.isPending || !isComplete}
         isCompact={isNarrow}
-        isBusy={saving.isPending}
-        onPress={() => saving.mutate()}
+        isBusy={saveMutation.isPending}
+        onPress={() => saveMutation.mutate()}
       />
     </ButtonRow>
   );

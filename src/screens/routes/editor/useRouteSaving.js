@@ -34,7 +34,7 @@ export function useRouteSaving(initialRoute, route) {
     return id;
   }
 
-  const saving = useMutation({
+  const saveMutation = useMutation({
     mutationFn: saveRoute,
     onSuccess: () => messages.showMessage('routes.saved'),
   });
@@ -43,12 +43,12 @@ export function useRouteSaving(initialRoute, route) {
   });
 
   // Leaving waits for a render without changes, or the unsaved-changes guard would ask.
-  const shouldLeave = saving.isSuccess && !hasChanges;
+  const shouldLeave = saveMutation.isSuccess && !hasChanges;
   useEffect(() => {
     if (shouldLeave) {
       leaveEditor(navigation);
     }
   }, [navigation, shouldLeave]);
 
-  return { hasChanges, isActive, saving, activation };
+  return { hasChanges, isActive, saveMutation, activation };
 }

@@ -1,6 +1,6 @@
 import { createNoise2D } from 'simplex-noise';
 // The tile host loads this module without a bundler, so its import is a native ES module.
-import { createRandom } from './random.mjs';
+import { createRandom } from '../../test/simulator/random.mjs';
 
 export const LAKE_ELEVATION_M = 600;
 
