@@ -1,35 +1,32 @@
-import { group, range } from 'd3-array';
 import dayjs from 'dayjs';
+import { foldText } from '../utils/foldText';
+import { isStorageFullError } from '../utils/isStorageFullError';
 
 const SEARCHED_TEXT = "name || ' ' || IFNULL(site, '') || ' ' || IFNULL(wing, '') || ' ' || note";
 
-// Latin-1 and Latin Extended-A, and the Russian letter that is commonly typed without its dots.
-const ACCENTED_LETTERS = [...range(0xc0, 0x180).map((code) => String.fromCharCode(code)), 'ё', 'Ё'];
-
-function getBaseLetter(letter) {
-  return letter.normalize('NFD')[0].toLowerCase();
-}
-
-const LETTERS_BY_BASE = group(ACCENTED_LETTERS, getBaseLetter);
-
-/** SQLite's LIKE ignores the case of ASCII letters only, so each letter becomes a GLOB set. */
-function buildCharacterPattern(character) {
-  if ('*?['.includes(character)) {
-    return `[${character}]`;
-  }
-  const letter = ACCENTED_LETTERS.includes(character) ? getBaseLetter(character) : character;
-  const variants = new Set([
-    character,
-    letter.toLowerCase(),
-    letter.toUpperCase(),
-    ...(LETTERS_BY_BASE.get(letter.toLowerCase()) ?? []),
-  ]);
-  return variants.size === 1 ? character : `[${Array.from(variants).join('')}]`;
+/** Fills in the missing search texts. On a full disk they stay null, and match by their ASCII letters. */
+export async function updateSearchTexts(database) {
+  const fillTexts = async (connection) => {
+    const rows = await connection.selectRows(
+      `SELECT id, ${SEARCHED_TEXT} AS text FROM flights WHERE searchText IS NULL`,
+      [],
+    );
+    for (const { id, text } of rows) {
+      await connection.runStatement('UPDATE flights SET searchText = ? WHERE id = ?', [
+        foldText(text),
+        id,
+      ]);
+    }
+  };
+  await database.runTransaction(fillTexts).catch((error) => {
+    if (!isStorageFullError(error)) {
+      throw error;
+    }
+  });
 }
 
 function createWordTerm(word) {
-  const pattern = `*${Array.from(word, buildCharacterPattern).join('')}*`;
-  return { sql: `(${SEARCHED_TEXT}) GLOB ?`, values: [pattern] };
+  return { sql: `instr(IFNULL(searchText, lower(${SEARCHED_TEXT})), ?)`, values: [word] };
 }
 
 function createYearTerm(year) {
@@ -46,7 +43,7 @@ export function buildFlightFilter({ text = '', year = null, site = null, wing = 
     year !== null && createYearTerm(year),
     site !== null && { sql: 'site = ?', values: [site] },
     wing !== null && { sql: 'wing = ?', values: [wing] },
-    ...text.normalize('NFC').split(/\s+/).filter(Boolean).map(createWordTerm),
+    ...foldText(text).split(/\s+/).filter(Boolean).map(createWordTerm),
   ].filter(Boolean);
   return {
     condition: terms.map((term) => term.sql).join(' AND ') || 'TRUE',

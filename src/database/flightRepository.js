@@ -3,7 +3,7 @@ import { MILLIS_PER_DAY } from '../config/units';
 import { createMatchCriteria, isSameFlight } from '../domain/logbook/flightMatch';
 import { summarizeFlight } from '../domain/logbook/flightSummary';
 import { runSteps } from '../utils/runSteps';
-import { buildFlightFilter } from './flightFilter';
+import { buildFlightFilter, updateSearchTexts } from './flightFilter';
 import { insertRows, updateRow } from './statements';
 import { insertTrackPoints, selectSurroundingPoints, selectTrackPoints } from './trackPointQueries';
 
@@ -45,6 +45,13 @@ export function createFlightRepository({ database, dataChanges }) {
     return point;
   }
 
+  async function prepareFilter(filter) {
+    if (filter?.text) {
+      await updateSearchTexts(database);
+    }
+    return buildFlightFilter(filter);
+  }
+
   async function updateFlight(flightId, changes) {
     await updateRow(database, 'flights', flightId, changes);
     dataChanges.emitEvent('flights');
@@ -59,7 +66,7 @@ export function createFlightRepository({ database, dataChanges }) {
      */
     async listFlightPage(cursor, filter) {
       const { startedAt, id } = cursor ?? FIRST_CURSOR;
-      const { condition, parameters } = buildFlightFilter(filter);
+      const { condition, parameters } = await prepareFilter(filter);
       const flights = await database.selectRows(
         `SELECT flights.*, xcType, xcDistanceM, airtimeMillis FROM ${ANALYZED_FLIGHTS}
          WHERE (startedAt, id) < (?, ?) AND ${condition}
@@ -72,7 +79,7 @@ export function createFlightRepository({ database, dataChanges }) {
 
     /** Totals the flights that started from fromTime to toTime, both inclusive, and pass `filter`. */
     async calculateTotals(fromTime, toTime, filter) {
-      const { condition, parameters } = buildFlightFilter(filter);
+      const { condition, parameters } = await prepareFilter(filter);
       const [totals] = await database.selectRows(
         `SELECT COUNT(*) AS flightCount,
            TOTAL(transport IN (${AIR_TRANSPORT_PLACEHOLDERS}) AND airtimeMillis IS NOT 0)

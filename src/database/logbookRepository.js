@@ -27,6 +27,18 @@ export function createLogbookRepository({ database, dataChanges }) {
     return rows.map((row) => row.value);
   }
 
+  /** Reads one flight of each year. */
+  async function listYears(beforeTime = Number.MAX_SAFE_INTEGER) {
+    const [flight] = await database.selectRows(
+      'SELECT startedAt FROM flights WHERE startedAt < ? ORDER BY startedAt DESC LIMIT 1',
+      [beforeTime],
+    );
+    const year = flight ? getYear(flight) : NaN;
+    return Number.isNaN(year)
+      ? []
+      : [year, ...(await listYears(Math.min(flight.startedAt, new Date(year, 0))))];
+  }
+
   return {
     /** Resolves with the rows that `calculateStatistics` needs, of the flights with airtime. */
     listFlownFlights: () =>
@@ -38,9 +50,8 @@ export function createLogbookRepository({ database, dataChanges }) {
 
     /** Resolves with the values of the logbook's `year`, `site` and `wing`, most recently used first. */
     async listFilterValues() {
-      const rows = await database.selectRows('SELECT startedAt FROM flights ORDER BY 1 DESC');
       return {
-        year: Array.from(new Set(rows.map(getYear))),
+        year: await listYears(),
         site: await listUsedValues('site'),
         wing: await listUsedValues('wing'),
       };

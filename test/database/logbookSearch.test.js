@@ -82,3 +82,27 @@ describe('the statistics', () => {
     expect((await loadStatistics()).bests.map((best) => best.name)).not.toContain('faiTriangle');
   });
 });
+
+describe('after an earlier search', () => {
+  let ownServices;
+  let flightId;
+
+  beforeEach(async () => {
+    ownServices = await createTestServices();
+    flightId = await addFlight(ownServices, { points: simulateDay([[GLIDE, 60]]) });
+    await listFlights(ownServices, { text: 'flight' });
+  });
+
+  test('a renamed flight is found by its new name', async () => {
+    await ownServices.flightEditor.renameFlight(flightId, 'Föhn');
+
+    expect(await listFlights(ownServices, { text: 'fohn' })).toHaveLength(1);
+  });
+
+  test('the search works on a full disk', async () => {
+    await ownServices.flightEditor.renameFlight(flightId, 'Cloudbase');
+    ownServices.platform.disk.setFull(true);
+
+    expect(await listFlights(ownServices, { text: 'CLOUD' })).toHaveLength(1);
+  });
+});

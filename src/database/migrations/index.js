@@ -14,6 +14,7 @@ import addRecordingState from './013-addRecordingState';
 import extendFlightsForLogbook from './014-extendFlightsForLogbook';
 import addRegionPriorState from './015-addRegionPriorState';
 import addRecoveryTables from './016-addRecoveryTables';
+import addFlightSearchText from './017-addFlightSearchText';
 
 /** Migration N takes the schema to `user_version` N. A released migration is never edited. */
 export const MIGRATIONS = [
@@ -33,4 +34,5 @@ export const MIGRATIONS = [
   extendFlightsForLogbook,
   addRegionPriorState,
   addRecoveryTables,
+  addFlightSearchText,
 ];

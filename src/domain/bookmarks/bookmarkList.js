@@ -1,10 +1,11 @@
 import { sort } from 'd3-array';
+import { foldText } from '../../utils/foldText';
 import { calculateDistance } from '../geo/sphere';
 
 /** Returns a copy with the nearest to `position` first, or ordered by name if that is null. */
 export function sortBookmarks(bookmarks, position) {
   return sort(bookmarks, (bookmark) =>
-    position === null ? normalizeText(bookmark.name) : calculateDistance(position, bookmark),
+    position === null ? foldText(bookmark.name) : calculateDistance(position, bookmark),
   );
 }
 
@@ -12,21 +13,13 @@ export function sortBookmarks(bookmarks, position) {
 export function createBookmarkSearch(bookmarks) {
   let texts = null;
   return (query) => {
-    const words = normalizeText(query).split(/\s+/).filter(Boolean);
+    const words = foldText(query).split(/\s+/).filter(Boolean);
     if (words.length === 0) {
       return bookmarks;
     }
     texts ??= bookmarks.map(({ name, code, description }) =>
-      normalizeText(`${name} ${code ?? ''} ${description}`),
+      foldText(`${name} ${code ?? ''} ${description}`),
     );
     return bookmarks.filter((_, index) => words.every((word) => texts[index].includes(word)));
   };
-}
-
-/** Drops case and accents, so that "kossen" finds Kössen. */
-function normalizeText(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036F]/g, '')
-    .toLowerCase();
 }
