@@ -1,0 +1,227 @@
+import { range } from 'd3-array';
+import {
+  filterFixes,
+  INITIAL_FIX_FILTER,
+  restoreFixFilter,
+} from '../../../src/domain/fixFilter/fixFilter';
+import { TEST_START_TIME } from '../../fakes/createFakeClock';
+import { createFixAt } from '../../support/fixes';
+
+const HOUR_S = 3600;
+const YEAR_S = 365 * 24 * HOUR_S;
+
+const getTime = (timeS) => TEST_START_TIME + timeS * 1000;
+
+/** Returns the fix that is measured at timeS, with a timestamp that is errorS ahead. */
+const createSkewedFix = (timeS, errorS) => createFixAt(timeS, { t: getTime(timeS + errorS) });
+
+/** Returns one delivery for each second from startS to before endS. */
+function listDeliveries(startS, endS, { errorS = 0, deviceErrorS = 0 } = {}) {
+  return range(startS, endS).map((timeS) => ({
+    timeS,
+    deviceErrorS,
+    fixes: [createSkewedFix(timeS, errorS)],
+  }));
+}
+
+/** Returns the outcome of `deliveries`, each `{ timeS, fixes }`; deviceErrorS and sleepS shift its clocks. */
+function deliverFixes(deliveries, options = {}) {
+  const { recordingStartedAt = TEST_START_TIME } = options;
+  let { filter = INITIAL_FIX_FILTER } = options;
+  const results = [];
+  let clockStepCount = 0;
+  for (const { timeS, fixes, deviceErrorS = 0, sleepS = 0 } of deliveries) {
+    const outcome = filterFixes(filter, fixes, {
+      now: getTime(timeS + deviceErrorS),
+      monotonicTime: (timeS - sleepS) * 1000,
+      recordingStartedAt,
+    });
+    filter = outcome.filter;
+    results.push(...outcome.results);
+    clockStepCount += Number(outcome.hasDeviceClockStepped);
+  }
+  const listTimes = (expectedStatus) =>
+    results
+      .filter(({ status }) => status === expectedStatus)
+      .map(({ fix }) => (fix.t - TEST_START_TIME) / 1000);
+  return {
+    filter,
+    clockStepCount,
+    timesS: listTimes('plausible'),
+    lateTimesS: listTimes('late'),
+    implausibleTimesS: listTimes('implausible'),
+  };
+}
+
+const START = listDeliveries(100, 103);
+
+/** Returns the outcome of `deliveries` after three regular fixes, which end at 102 s. */
+const continueFlight = (deliveries, options) =>
+  deliverFixes(deliveries, { ...options, filter: deliverFixes(START).filter });
+
+describe('GPS time that is off by', () => {
+  test.each([-600, -25, 25, 600])('%d s in one fix loses only that fix', (errorS) => {
+    const deliveries = [...listDeliveries(103, 104, { errorS }), ...listDeliveries(104, 106)];
+
+    expect(continueFlight(deliveries)).toMatchObject({ timesS: [104, 105], lateTimesS: [] });
+  });
+
+  test.each([-600, -25, 25, YEAR_S])('%d s for a while loses one fix at each step', (errorS) => {
+    const deliveries = [...listDeliveries(103, 106, { errorS }), ...listDeliveries(106, 109)];
+
+    expect(continueFlight(deliveries).timesS).toEqual([104, 105, 107, 108]);
+  });
+
+  test('another amount in each fix is never accepted', () => {
+    const deliveries = [600, 700, 800].map((errorS, index) => ({
+      timeS: 103 + index,
+      fixes: [createSkewedFix(103 + index, errorS)],
+    }));
+
+    expect(continueFlight(deliveries).timesS).toEqual([]);
+  });
+
+  test.each([-25, 25])(
+    '%d s from the middle of a batch keeps the order of the flight',
+    (errorS) => {
+      const fixes = range(103, 109).map((timeS) =>
+        createSkewedFix(timeS, timeS < 106 ? 0 : errorS),
+      );
+
+      expect(continueFlight([{ timeS: 108, fixes }]).timesS).toEqual([103, 104, 105, 107, 108]);
+    },
+  );
+
+  test('a year from the first fix on takes the date from the device', () => {
+    expect(deliverFixes(listDeliveries(0, 3, { errorS: YEAR_S })).timesS).toEqual([1, 2]);
+  });
+
+  test('ten minutes after the phone has slept keeps the length of the gap', () => {
+    const deliveries = listDeliveries(160, 163, { errorS: 600 });
+
+    const { timesS } = continueFlight(deliveries.map((delivery) => ({ ...delivery, sleepS: 50 })));
+
+    expect(timesS).toEqual([161, 162]);
+  });
+});
+
+describe('a device clock', () => {
+  const listSteppedDeliveries = (stepS) =>
+    listDeliveries(103, 106, { errorS: stepS, deviceErrorS: stepS });
+
+  test.each([-300, 300])('that is %d s off leaves the fixes their GPS time', (deviceErrorS) => {
+    const deliveries = listDeliveries(0, 3, { deviceErrorS });
+
+    expect(deliverFixes(deliveries, { recordingStartedAt: null }).timesS).toEqual([1, 2]);
+  });
+
+  test.each([-HOUR_S, HOUR_S])(
+    'that steps by %d s alone does not shift the track',
+    (deviceErrorS) => {
+      expect(continueFlight(listDeliveries(103, 106, { deviceErrorS })).timesS.at(-1)).toBe(105);
+    },
+  );
+
+  test('that steps back with the timestamps leaves a recording continuous', () => {
+    expect(continueFlight(listSteppedDeliveries(-HOUR_S)).timesS).toEqual([103, 104, 105]);
+  });
+
+  test('that steps back with the timestamps is followed without a recording', () => {
+    const { timesS } = continueFlight(listSteppedDeliveries(-HOUR_S), { recordingStartedAt: null });
+
+    expect(timesS[0]).toBe(103 - HOUR_S);
+  });
+
+  test.each([-HOUR_S, HOUR_S])(
+    'that steps by %d s with the timestamps is reported once',
+    (stepS) => {
+      expect(continueFlight(listSteppedDeliveries(stepS)).clockStepCount).toBe(1);
+    },
+  );
+
+  test.each([
+    ['a dropout', listDeliveries(200, 202)],
+    ['a step of GPS time', listDeliveries(103, 106, { errorS: 600 })],
+  ])('is not reported for %s', (_description, deliveries) => {
+    expect(continueFlight(deliveries).clockStepCount).toBe(0);
+  });
+});
+
+describe('a delivery', () => {
+  const createDelivery = (timeS, fixTimesS) => ({
+    timeS,
+    fixes: fixTimesS.map((fixTimeS) => createFixAt(fixTimeS)),
+  });
+
+  test('out of order is sorted', () => {
+    expect(continueFlight([createDelivery(105, [104, 105, 103])]).timesS).toEqual([103, 104, 105]);
+  });
+
+  test('of a fix that was seen already is late', () => {
+    expect(continueFlight([createDelivery(103, [102])]).lateTimesS).toEqual([102]);
+  });
+
+  test('from earlier in the recording is late as a whole', () => {
+    expect(continueFlight([createDelivery(103, [20, 21, 22])]).lateTimesS).toEqual([20, 21, 22]);
+  });
+
+  test('of a backlog, fix by fix within a moment, is late as a whole', () => {
+    const deliveries = [20, 21, 22].map((timeS, index) =>
+      createDelivery(103 + index / 10, [timeS]),
+    );
+
+    expect(continueFlight(deliveries).lateTimesS).toEqual([20, 21, 22]);
+  });
+
+  test('from before the recording is dropped', () => {
+    expect(continueFlight([createDelivery(103, [-60])]).lateTimesS).toEqual([]);
+  });
+
+  test('that is delayed by 20 s keeps its time', () => {
+    expect(continueFlight([createDelivery(123, [103])]).timesS).toEqual([103]);
+  });
+
+  test('of an inaccurate fix is dropped', () => {
+    const fixes = [createFixAt(103, { accuracyM: 2000 })];
+
+    expect(continueFlight([{ timeS: 103, fixes }]).timesS).toEqual([]);
+  });
+
+  test('of a position 20 km away is implausible', () => {
+    const fixes = [createFixAt(2000, { t: getTime(103) })];
+
+    expect(continueFlight([{ timeS: 103, fixes }]).implausibleTimesS).toEqual([103]);
+  });
+});
+
+describe('after a restart', () => {
+  test('the stored filter measures a gap by the device clock, because the monotonic one restarts', () => {
+    const filter = restoreFixFilter({ fixFilterJson: JSON.stringify(deliverFixes(START).filter) });
+    const deliveries = listDeliveries(160, 163, { errorS: 600 }).map((delivery) => ({
+      ...delivery,
+      sleepS: -5000,
+    }));
+
+    expect(deliverFixes(deliveries, { filter }).timesS).toEqual([161, 162]);
+  });
+
+  test('a recording without a stored filter continues after its last point', () => {
+    const filter = restoreFixFilter({
+      fixFilterJson: null,
+      lastPointJson: JSON.stringify(createFixAt(102)),
+      lastFixAt: getTime(102),
+    });
+
+    const outcome = deliverFixes([{ timeS: 103, fixes: [createFixAt(102), createFixAt(103)] }], {
+      filter,
+    });
+
+    expect(outcome).toMatchObject({ lateTimesS: [102], timesS: [103] });
+  });
+
+  test('a damaged filter starts afresh', () => {
+    const flight = { fixFilterJson: '{"clock":{}}', lastPointJson: null, lastFixAt: null };
+
+    expect(restoreFixFilter(flight)).toEqual(INITIAL_FIX_FILTER);
+  });
+});
