@@ -1,5 +1,6 @@
 import { parseStoredJson } from '../utils/parseStoredJson';
 import { countStoredItems } from './backupTables';
+import { loadRowCleaner } from './loadRowCleaner';
 import { mergeRows } from './mergeRows';
 import { insertRows } from './statements';
 import { visitStoredRows } from './visitStoredRows';
@@ -26,6 +27,15 @@ export function createBackupRepository({ database, dataChanges }) {
          FROM flights LEFT JOIN flightAnalyses ON flightId = id
          WHERE state != 'recording' ORDER BY startedAt`,
       ),
+
+    /** Stores the row of the flight being recorded in a database that lacks it. */
+    async insertOpenFlight(flight) {
+      await database.runTransaction(async (connection) => {
+        const { columnNames, cleanRow } = await loadRowCleaner(connection, 'flights');
+        await insertRows(connection, 'flights', columnNames, [cleanRow(flight)]);
+      });
+      dataChanges.emitEvent('flights');
+    },
 
     /** Stores the rows and the key-value items of a backup in one transaction. */
     restoreRows: ({ backupTime, items, ...options }, readRows) =>

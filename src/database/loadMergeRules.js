@@ -25,7 +25,9 @@ function addBbox(row) {
 export async function loadMergeRules(connection, { regionIds }) {
   const selectRows = (sql) => connection.selectRows(sql, []);
   const indexById = (rows) => new Map(rows.map((row) => [row.id, row]));
-  const flights = await selectRows('SELECT id, state, startedAt, endedAt, pointCount FROM flights');
+  const flights = await selectRows(`SELECT id, state, startedAt, endedAt, pointCount,
+       (SELECT min(t) FROM trackPoints WHERE flightId = id) AS firstTime
+     FROM flights`);
   const flightsById = indexById(flights);
   const flightKeys = new Set(flights.map(describeFlight));
   const routes = await selectRows('SELECT id, name, distanceM, taskJson FROM routes');
@@ -38,7 +40,8 @@ export async function loadMergeRules(connection, { regionIds }) {
     flights(row) {
       const stored = flightsById.get(row.id);
       const isComplete = stored
-        ? stored.state === 'recording' || stored.pointCount >= row.pointCount
+        ? stored.state === 'recording' ||
+          (stored.pointCount >= row.pointCount && stored.firstTime <= row.startedAt)
         : flightKeys.has(describeFlight(row));
       // A flight from elsewhere is never resumed, and its analysis is calculated again.
       return isComplete ? null : { ...row, state: 'finished', analysisVersion: 0 };

@@ -13,8 +13,11 @@ async function completeFlight(connection, { id, seal, startedAt }) {
     [id],
   );
   if (pointCount !== storedCount || endedAt === null) {
-    // The seal is only copied. An export checks it against the points before it signs.
-    const changes = { pointCount, seal, endedAt: lastTime ?? startedAt, analysisVersion: 0 };
+    const changes = { pointCount, endedAt: lastTime ?? startedAt, analysisVersion: 0 };
+    // The seal of the later end covers more. An export checks it against the points before it signs.
+    if (lastTime > endedAt) {
+      changes.seal = seal;
+    }
     await updateRow(connection, 'flights', id, changes);
   }
   return pointCount;

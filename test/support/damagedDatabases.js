@@ -8,7 +8,9 @@ export const PAGE_NUMBERS = {
   flights: 2,
   flightsByState: 5,
   routePoints: 10,
+  firstTrack: 29,
   track: 36,
+  lastTrack: 44,
 };
 export const PAGE_COUNT = 46;
 

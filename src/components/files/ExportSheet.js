@@ -68,7 +68,7 @@ export default function ExportSheet({ title, fileName, formats, onClose }) {
       onClose={cancelExport}
       footer={
         exportMutation.isPending ? (
-          <ExportProgress progressStore={progressStore} />
+          <ExportProgress progressStore={progressStore} onCancel={cancelExport} />
         ) : (
           <TargetButtons onSelect={startExport} />
         )
@@ -144,13 +144,14 @@ function TargetButtons({ onSelect }) {
   );
 }
 
-function ExportProgress({ progressStore }) {
+function ExportProgress({ progressStore, onCancel }) {
   const t = useTranslator();
   const { fraction } = useStore(progressStore);
   return (
     <View className="min-h-[104px] justify-center gap-3 px-1">
       <AppText variant="rowTitle">{t('files.export.preparing')}</AppText>
       <FileProgressBar label={t('files.export.preparing')} fraction={fraction} />
+      <Button isCompact variant="secondary" label={t('common.cancel')} onPress={onCancel} />
     </View>
   );
 }

@@ -46,7 +46,11 @@ function SingleReport({ result, onShow, onClose }) {
     <AppDialog
       icon={icon.name}
       tone={icon.tone}
-      title={result.failure ? t('files.report.failed') : t('files.report.imported')}
+      title={t(
+        result.failure
+          ? 'files.report.failed'
+          : (result.report.titleKey ?? 'files.report.imported'),
+      )}
       onClose={onClose}
       actions={
         result.failure

@@ -48,7 +48,6 @@ export default function MoreScreen({ navigation }) {
             subtitle={t('settings.more.bookmarksHint')}
             onPress={() => navigation.navigate('BookmarkSets')}
           />
-          <BackupRow />
         </Card>
         <SectionLabel>{t('settings.sections.app')}</SectionLabel>
         <Card>
@@ -58,6 +57,7 @@ export default function MoreScreen({ navigation }) {
             subtitle={t('settings.more.settingsHint')}
             onPress={() => navigation.navigate('Settings')}
           />
+          <BackupRow />
           <ListRow
             icon="information-circle-outline"
             title={t('settings.about.title')}

@@ -1,4 +1,5 @@
 import { createBackupRepository } from '../../database/backupRepository';
+import { connectWriteFailover } from './connectWriteFailover';
 import { createBackup } from './createBackup';
 import { createLogbookExport } from './createLogbookExport';
 import { createRescue } from './createRescue';
@@ -19,6 +20,7 @@ export function createBackupServices({ airspaceLibrary, recorder, live, ...servi
     },
   };
   const rescue = createRescue(dependencies);
+  connectWriteFailover({ ...dependencies, recorder, rescue });
   return {
     backup: createBackup(dependencies),
     logbookExport: createLogbookExport(dependencies),

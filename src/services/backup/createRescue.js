@@ -59,15 +59,8 @@ export function createRescue({
     store.setState({ files, unlisted, problem: findProblem(files, unlisted) });
   }
 
-  async function handleDamage({ damage }) {
-    if (damage === null) {
-      return;
-    }
-    store.setState({ problem: findProblem(store.getState().files, store.getState().unlisted) });
-    if (damage === 'write') {
-      // A database that refuses writes could lose the next flight, so the next launch replaces it.
-      await damagedFiles.requestQuarantine();
-    }
+  function updateProblem() {
+    store.setState(({ files, unlisted }) => ({ problem: findProblem(files, unlisted) }));
   }
 
   /** The rescue's transaction holds the database, so a takeoff ends it. */
@@ -131,8 +124,7 @@ export function createRescue({
     },
 
     async startService() {
-      database.store.subscribe((state) => handleDamage(state).catch(messages.showError));
-      await handleDamage(database.store.getState());
+      database.store.subscribe(({ damage }) => damage !== null && updateProblem());
       await fileSystem.deleteEntry(workDirectoryUri);
       await refreshState();
     },

@@ -42,6 +42,7 @@ export function buildRestoreReport(
   const { choices = [], mutedCategories } = changesByKey.airspace ?? {};
   const mutesWarnings = mutedCategories || choices.some(({ endsAt }) => endsAt === null);
   return {
+    titleKey: 'backup.restore.finished',
     summary:
       additions.length > 0
         ? { key: 'backup.restore.added', values: { list: additions.join(', ') } }

@@ -6,7 +6,8 @@ import { createGeoImporter } from './createGeoImporter';
  * - `chooseItems(part, context)`, which is optional, resolves with a selection and stores nothing.
  *   Its context also has `kind` and `askQuestion`. Without it the part is the selection.
  * - `storeItems(selection, { fileName, filePath, reportProgress, runSteps })` stores all of it or
- *   nothing, and resolves with one `{ summary, details, destination }` report per item.
+ *   nothing, and resolves with one `{ summary, details, destination }` report per item. A report can
+ *   have its own titleKey.
  *
  * `askQuestion`, `reportProgress` and `runSteps` reject when the import is interrupted.
  */
