@@ -10,7 +10,7 @@ const METER_TYPES = [
   ...['flightAltitude', 'dayTop', 'ascent', 'ascentRate', 'sunset', 'battery'],
   ...['leaveAltitude', 'windProfile'],
 ];
-const SIZE = { width: 2200, height: 1240 };
+const SIZE = { width: 2200, height: 1440 };
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 // The target meter may shorten a point's name, which follows its number.
 const ROUTE_POINT_PATTERN = /^\d+ · /;

@@ -17,6 +17,7 @@ function selectThermalValues({ flightState, soaring, mapHeadingDeg = 0 }, { form
   const climb = t('thermals.climb', { gain, average: formatter.formatVario(averageMs).value });
   return {
     caption: climb,
+    shortCaption: gain,
     description:
       core === null
         ? climb
