@@ -7,7 +7,7 @@ const test = appTest.extend(LOGBOOK_FIXTURES);
 
 test.describe('the wind meter', () => {
   test.beforeEach(async ({ app }) => {
-    await app.openApp();
+    await app.openApp({ settings: { thermalZoom: false } });
     await app.advanceSimulation(130);
   });
 
