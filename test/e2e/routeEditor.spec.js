@@ -145,7 +145,7 @@ test.describe('a route of 3,000 points', () => {
     expect(await page.getByRole('button', { name: /on the map$/ }).count()).toBeLessThanOrEqual(40);
   });
 
-  test('a row held below the list moves past the visible rows', async ({ app, page, routes }) => {
+  test('a row held below the list moves past the visible rows', async ({ app, routes }) => {
     const handle = await routes.getRowHandle('Point 1');
 
     await app.touch.holdFingers([handle], { holdMillis: 0 });

@@ -15,12 +15,12 @@ test("resolves with the generator's result", async () => {
   expect(await runStepsInSlices(createSteps(clock, 10), clock)).toBe('result');
 });
 
-test('yields to the event loop after every 30 ms of work', async () => {
+test('yields to the event loop after every 10 ms of work', async () => {
   const clock = createFakeClock();
   const yieldTimes = [];
   clock.yieldToEventLoop = async () => yieldTimes.push(clock.getMonotonicTime());
 
-  await runStepsInSlices(createSteps(clock, 10), clock);
+  await runStepsInSlices(createSteps(clock, 3), clock);
 
-  expect(yieldTimes).toEqual([30, 60, 90]);
+  expect(yieldTimes).toEqual([10, 20, 30]);
 });
