@@ -28,6 +28,7 @@ import { createBookmarks } from './bookmarks/createBookmarks';
 import { createLandingFields } from './bookmarks/createLandingFields';
 import { createPhotoStore } from './bookmarks/createPhotoStore';
 import { createSetNameTranslation } from './bookmarks/createSetNameTranslation';
+import { createBackgroundTasks } from './createBackgroundTasks';
 import { createMessages } from './createMessages';
 import { createCompass } from './display/createCompass';
 import { createFlyDisplay } from './display/createFlyDisplay';
@@ -83,6 +84,7 @@ import { createSavedXc } from './xc/createSavedXc';
  */
 export function createServices(platform) {
   const messages = createMessages(platform);
+  const backgroundTasks = createBackgroundTasks({ messages });
   const settings = createSettings({ platform, messages });
   const gliders = createGliders({ platform, messages, settings });
 
@@ -106,7 +108,7 @@ export function createServices(platform) {
   const tileFiles = createTileFiles({ platform });
   const regionCatalog = createRegionCatalog({
     platform,
-    messages,
+    backgroundTasks,
     database,
     dataChanges,
     tileFiles,
@@ -115,6 +117,7 @@ export function createServices(platform) {
   const downloadQueue = createDownloadQueue({
     platform,
     messages,
+    backgroundTasks,
     connectivity,
     tileFiles,
     regionCatalog,
@@ -145,6 +148,7 @@ export function createServices(platform) {
   const recorder = createRecorder({
     platform,
     messages,
+    backgroundTasks,
     settings,
     gliders,
     dataChanges,
@@ -155,10 +159,16 @@ export function createServices(platform) {
   // Live flight
   const terrain = createTerrain({ platform, tileFiles, regionCatalog });
   const goTo = createGoTo({ platform, messages });
-  const flyDisplay = createFlyDisplay({ platform, messages, settings });
-  const compass = createCompass({ platform, messages, settings, locationAccess, flyDisplay });
+  const flyDisplay = createFlyDisplay({ platform, messages, backgroundTasks, settings });
+  const compass = createCompass({
+    platform,
+    backgroundTasks,
+    settings,
+    locationAccess,
+    flyDisplay,
+  });
   const landingFields = createLandingFields({
-    messages,
+    backgroundTasks,
     settings,
     dataChanges,
     bookmarkRepository,
@@ -167,6 +177,7 @@ export function createServices(platform) {
   const savedXc = createSavedXc({ platform, messages });
   const live = createLivePipeline({
     platform,
+    backgroundTasks,
     recorder,
     terrain,
     inputs: {
@@ -180,8 +191,16 @@ export function createServices(platform) {
       airspaceSettings,
     },
   });
-  connectLiveLoaders({ platform, messages, live, recorder, savedXc, flightRepository });
-  connectTerrainLoader({ platform, live, terrain, regionCatalog });
+  connectLiveLoaders({
+    platform,
+    messages,
+    backgroundTasks,
+    live,
+    recorder,
+    savedXc,
+    flightRepository,
+  });
+  connectTerrainLoader({ platform, backgroundTasks, live, terrain, regionCatalog });
   live.addEventListener('fix', (_event, { flightState }) =>
     landingFields.followPosition(flightState.lastFix),
   );
@@ -192,6 +211,7 @@ export function createServices(platform) {
   const routeGuidance = createRouteGuidance({
     platform,
     messages,
+    backgroundTasks,
     dataChanges,
     live,
     recorder,
@@ -218,6 +238,7 @@ export function createServices(platform) {
   const sensorInput = createSensorInput({
     platform,
     messages,
+    backgroundTasks,
     settings,
     locationAccess,
     live,
@@ -266,6 +287,7 @@ export function createServices(platform) {
   const flightAnalyzer = createFlightAnalyzer({
     platform,
     messages,
+    backgroundTasks,
     dataChanges,
     terrain,
     flightRepository,
@@ -330,6 +352,7 @@ export function createServices(platform) {
   const fileImport = createFileImport({
     platform,
     messages,
+    backgroundTasks,
     settings,
     importedFileRepository,
     sharedDirectory,
@@ -411,6 +434,7 @@ export function createServices(platform) {
     airspaceMonitor,
     airspaceSettings,
     altimeterScanner,
+    backgroundTasks,
     backup,
     bluetoothAccess,
     bookmarkExport,

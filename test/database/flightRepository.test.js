@@ -1,16 +1,19 @@
 import { TEST_START_TIME } from '../fakes/createFakeClock';
-import { createTestServices, flushPromises } from '../support/createTestServices';
+import { createTestServices } from '../support/createTestServices';
 import { createFilePoints } from '../support/flightTracks';
 import { emitFixesAt, startTestRecording } from '../support/recording';
 
 const HOUR = 3_600_000;
 
 /** Stores a flight of 100 s and 1,000 m, and waits for its analysis. */
-async function insertFlight({ flightRepository }, { id, startHour = 0, transport = 'bike' }) {
+async function insertFlight(
+  { backgroundTasks, flightRepository },
+  { id, startHour = 0, transport = 'bike' },
+) {
   const getChanges = (_, { t }) => ({ t: t + startHour * HOUR });
   const points = createFilePoints({ count: 101, getChanges });
   await flightRepository.insertFlights([{ id, name: id, transport, points }]);
-  await flushPromises();
+  await backgroundTasks.waitUntilIdle();
 }
 
 test('pages through every flight once, newest first, also among equal start times', async () => {
@@ -30,8 +33,8 @@ test('pages through every flight once, newest first, also among equal start time
 });
 
 test('lists and totals flights through indexes, without the track points', async () => {
-  const { database, flightRepository } = await createTestServices();
-  await flushPromises();
+  const { backgroundTasks, database, flightRepository } = await createTestServices();
+  await backgroundTasks.waitUntilIdle();
   const selectRows = jest.spyOn(database, 'selectRows');
   await flightRepository.listFlightPage(null);
   await flightRepository.calculateTotals(0, TEST_START_TIME);
@@ -112,7 +115,7 @@ test('removes the analysis of a flight that becomes a ground trip', async () => 
   await insertFlight(services, { id: 'flight', transport: 'paraglider' });
 
   await services.flightRepository.changeTransport('flight', 'car');
-  await flushPromises();
+  await services.backgroundTasks.waitUntilIdle();
 
   expect(await services.flightAnalysisRepository.getAnalysis('flight')).toBeNull();
 });

@@ -47,6 +47,12 @@ export function createFakeClock(startTime = TEST_START_TIME) {
 
     advanceTime,
 
+    /** Like `advanceTime`, then resolves when all remaining work waits for a later timer. */
+    async advanceTimeAsync(durationMillis) {
+      advanceTime(durationMillis);
+      await new Promise(setImmediate);
+    },
+
     setSuspended(nextIsSuspended) {
       const isResuming = isSuspended && !nextIsSuspended;
       isSuspended = nextIsSuspended;

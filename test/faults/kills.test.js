@@ -13,7 +13,6 @@ import { buildBoxText } from '../support/airspace';
 import {
   createTestPlatform,
   createTestServices,
-  flushPromises,
   launchHeadless,
 } from '../support/createTestServices';
 import { importPickedFile } from '../support/files';
@@ -21,8 +20,10 @@ import { createFixAt } from '../support/fixes';
 import { buildMbtiles, createTileRow } from '../support/mbtiles';
 import { listStoredTimes } from '../support/recording';
 import { downloadTestRegion, readRegionFiles } from '../support/regions';
-import { getRunOptions } from './getRunOptions';
+import { getRunOptions, KILL_TEST_TIMEOUT_MILLIS } from './getRunOptions';
 import { KILL_FRACTION, runWithKill } from './runWithKill';
+
+jest.setTimeout(KILL_TEST_TIMEOUT_MILLIS);
 
 async function countStoredItems({ database, platform }) {
   const tables = await database.selectRows("SELECT name FROM sqlite_master WHERE type = 'table'");
@@ -119,7 +120,7 @@ test('a download that was killed resumes to the same files', async () => {
       fc.pre(region !== undefined);
 
       await killed.tileStore.resumeDownload(region.id);
-      await flushPromises();
+      await killed.backgroundTasks.waitUntilIdle();
 
       const [completedRegion] = completed.regionCatalog.listRegions();
       expect(readRegionFiles(killed, region.id)).toEqual(

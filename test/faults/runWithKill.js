@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createTestServices, flushPromises, restartApp } from '../support/createTestServices';
+import { createTestServices, restartApp } from '../support/createTestServices';
 
 // The share of an operation's writes that happen before the kill.
 export const KILL_FRACTION = fc.noBias(fc.nat(9999)).map((value) => value / 10_000);
@@ -15,7 +15,7 @@ export async function runWithKill(
   const completed = await prepareServices();
   const initialWriteCount = completed.platform.disk.getWriteCount();
   await runOperation(completed);
-  await flushPromises();
+  await completed.backgroundTasks.waitUntilIdle();
   const writeCount = completed.platform.disk.getWriteCount() - initialWriteCount;
 
   const killed = await prepareServices();
@@ -23,9 +23,11 @@ export async function runWithKill(
   const kill = killed.platform.disk.killAfterWrites(Math.floor(killFraction * writeCount));
   runOperation(killed);
   await kill;
-  await flushPromises();
+  // The killed write never settles, so the tasks of this process cannot be awaited.
+  await killed.platform.clock.advanceTimeAsync(0);
 
   const outcomes = { completed: await restartApp(completed), killed: await restartApp(killed) };
-  await flushPromises();
+  await outcomes.completed.backgroundTasks.waitUntilIdle();
+  await outcomes.killed.backgroundTasks.waitUntilIdle();
   return outcomes;
 }

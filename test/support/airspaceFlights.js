@@ -2,7 +2,7 @@ import { projectToPlane } from '../../src/domain/geo/localPlane';
 import { calculateBearing, calculateDistance } from '../../src/domain/geo/sphere';
 import { calculatePressure } from '../../src/domain/instruments/atmosphere';
 import { buildBoxText, createPosition } from './airspace';
-import { createTestServices, flushPromises } from './createTestServices';
+import { createTestServices } from './createTestServices';
 import { createFix } from './fixes';
 
 /** Returns test services that receive fixes, with one imported file of `boxes`; see `buildBoxText`. */
@@ -12,7 +12,7 @@ export async function createServicesWithAirspace(boxes, options) {
     fileName: 'boxes.txt',
     text: boxes.map(buildBoxText).join(''),
   });
-  await flushPromises();
+  await services.backgroundTasks.waitUntilIdle();
   return services;
 }
 
@@ -52,7 +52,7 @@ export function findAirspace({ airspaceLibrary }, name) {
 }
 
 /** Saves flat terrain at 600 m around the launch. */
-export async function saveTerrain({ tileStore }) {
+export async function saveTerrain({ backgroundTasks, tileStore }) {
   await tileStore.downloadRegion({
     name: 'Launch',
     sourceId: 'topplusopen',
@@ -60,14 +60,15 @@ export async function saveTerrain({ tileStore }) {
     minZoom: 8,
     maxZoom: 8,
   });
-  await flushPromises();
+  await backgroundTasks.waitUntilIdle();
 }
 
 /**
  * Flies for durationS along getLocation(timeS), which returns `{ x, y, altitudeM }`. With qnhHpa the
  * phone has a barometer. Resolves with the level of the first alert after each second, or null.
  */
-export async function flyPath({ platform, live }, { durationS, getLocation, qnhHpa }) {
+export async function flyPath(services, { durationS, getLocation, qnhHpa }) {
+  const { platform, backgroundTasks, live } = services;
   const getPosition = (timeS) => createPosition(getLocation(timeS).x, getLocation(timeS).y);
   const levels = [];
   for (let timeS = 0; timeS < durationS; timeS += 1) {
@@ -86,7 +87,7 @@ export async function flyPath({ platform, live }, { durationS, getLocation, qnhH
         headingDeg: calculateBearing(position, nextPosition),
       }),
     );
-    await flushPromises();
+    await backgroundTasks.waitUntilIdle();
     levels.push(live.store.getState().airspace.alerts[0]?.level ?? null);
   }
   return levels;

@@ -1,13 +1,11 @@
 import { buildLk8ex1Line, XC_TRACER } from '../fixtures/bluetoothDevices';
-import { createTestServices, flushPromises } from './createTestServices';
+import { createTestServices } from './createTestServices';
 
 /** Calls `runStep(timeS)` after each step of the clock; timeS is the monotonic time. */
 export async function advanceInSteps({ platform }, durationS, runStep, stepMillis = 200) {
   for (let index = 0; index < Math.round((durationS * 1000) / stepMillis); index += 1) {
-    platform.clock.advanceTime(stepMillis);
-    await flushPromises();
+    await platform.clock.advanceTimeAsync(stepMillis);
     await runStep?.(platform.clock.getMonotonicTime() / 1000);
-    await flushPromises();
   }
 }
 
@@ -24,7 +22,7 @@ export async function startPairing(device = XC_TRACER) {
   bluetooth.addDevice(device);
   await services.bluetoothAccess.watchState();
   const pairingResult = services.externalAltimeter.pairDevice(device);
-  await flushPromises();
+  await services.platform.clock.advanceTimeAsync(0);
   return { services, bluetooth, pairingResult };
 }
 

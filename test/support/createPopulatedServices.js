@@ -5,7 +5,6 @@ import { SAMPLE_ROUTES } from '../../dev/sampleData/sampleRoutes';
 import { simulateFlight } from '../simulator/simulateFlight';
 import { createPairedServices } from './altimeter';
 import { exportBackup } from './backup';
-import { flushPromises } from './createTestServices';
 import { importPickedFile } from './files';
 import { downloadTestRegion } from './regions';
 import { createStraightTask } from './tasks';
@@ -134,6 +133,6 @@ export async function createPopulatedServices() {
   await changePreferences(services);
   await services.flightAnalyzer.analyzePendingFlights();
   await exportBackup(services);
-  await flushPromises();
+  await services.backgroundTasks.waitUntilIdle();
   return services;
 }

@@ -34,8 +34,3 @@ export async function restartApp({ platform }, killOptions) {
   await services.startServices();
   return services;
 }
-
-/** Resolves when all work that waits only for the fakes has finished. */
-export function flushPromises() {
-  return new Promise((resolve) => setImmediate(resolve));
-}

@@ -1,12 +1,12 @@
 import { TEST_START_TIME } from '../fakes/createFakeClock';
-import { createTestServices, flushPromises } from './createTestServices';
+import { createTestServices } from './createTestServices';
 import { createFixAt, emitFixesInRealTime } from './fixes';
 
 /** Returns test services that are recording, with the `flightId`. */
 export async function startTestRecording(options) {
   const services = await createTestServices(options);
   const flightId = await services.recorder.startRecording();
-  await flushPromises();
+  await services.backgroundTasks.waitUntilIdle();
   return { ...services, flightId };
 }
 

@@ -1,5 +1,3 @@
-import { flushPromises } from './createTestServices';
-
 /**
  * Lies just inside the tile 10/544/358, around the test launch. It has one tile at each zoom up to
  * 10, 4 at zoom 11 and 16 at zoom 12, and 16 terrain tiles.
@@ -16,17 +14,16 @@ export const TOTAL_TILE_COUNT = 47;
 
 /** Advances the clock in steps, between which pending downloads and retries proceed. */
 export async function runForDuration({ platform }, durationMillis, stepMillis = 100) {
-  await flushPromises();
+  await platform.clock.advanceTimeAsync(0);
   for (let elapsedMillis = 0; elapsedMillis < durationMillis; elapsedMillis += stepMillis) {
-    platform.clock.advanceTime(stepMillis);
-    await flushPromises();
+    await platform.clock.advanceTimeAsync(stepMillis);
   }
 }
 
 /** Queues a download, lets it run as far as it can without time passing, and returns its id. */
-export async function downloadTestRegion({ tileStore }, overrides) {
+export async function downloadTestRegion({ platform, tileStore }, overrides) {
   const regionId = await tileStore.downloadRegion({ ...TEST_SELECTION, ...overrides });
-  await flushPromises();
+  await platform.clock.advanceTimeAsync(0);
   return regionId;
 }
 

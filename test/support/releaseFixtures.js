@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import JSZip from 'jszip';
-import { createTestPlatform, flushPromises, launchHeadless } from './createTestServices';
+import { createTestPlatform, launchHeadless } from './createTestServices';
 
 export function readReleaseFile(version, fileName) {
   return new Uint8Array(readFileSync(`test/fixtures/releases/${version}/${fileName}`));
@@ -15,7 +15,7 @@ export async function openRelease(
   await installReleaseFiles(platform, version);
   const services = launchHeadless(platform);
   await services.startServices();
-  await flushPromises();
+  await services.backgroundTasks.waitUntilIdle();
   return services;
 }
 

@@ -10,7 +10,7 @@ const RELOAD_DISTANCE_M = 2000;
 
 /** Its store's nearbyFields are the landing fields around the last position of `followPosition`. */
 export function createLandingFields({
-  messages,
+  backgroundTasks,
   settings,
   dataChanges,
   bookmarkRepository,
@@ -62,7 +62,7 @@ export function createLandingFields({
 
   dataChanges.addListener((entity) => {
     if (entity === 'bookmarks' && center !== null) {
-      loadNearbyFields().catch(messages.showError);
+      backgroundTasks.addTask(loadNearbyFields());
     }
   });
 

@@ -6,7 +6,7 @@ import { createStore } from 'zustand/vanilla';
 const PUBLISH_INTERVAL_MILLIS = 200;
 
 /** Holds `deviceHeading`. The sensors run only while Fly is visible and the compass mode needs them. */
-export function createCompass({ platform, settings, messages, locationAccess, flyDisplay }) {
+export function createCompass({ platform, settings, backgroundTasks, locationAccess, flyDisplay }) {
   const store = createStore(() => ({ deviceHeading: null }));
   const enqueueTask = pLimit(1);
   let stopFunctions = [];
@@ -30,7 +30,7 @@ export function createCompass({ platform, settings, messages, locationAccess, fl
   }
 
   function synchronizeSensors() {
-    enqueueTask(async () => {
+    const update = enqueueTask(async () => {
       const isNeeded =
         flyDisplay.store.getState().isVisible && settings.store.getState().compass !== 'gps';
       const isRunning = stopFunctions.length > 0;
@@ -39,7 +39,8 @@ export function createCompass({ platform, settings, messages, locationAccess, fl
       } else if (!isNeeded && isRunning) {
         stopSensors();
       }
-    }).catch(messages.showError);
+    });
+    backgroundTasks.addTask(update);
   }
 
   return {

@@ -8,7 +8,7 @@ const KEEP_AWAKE_TAG = 'fly';
  * topmost screen of an app in the foreground, `isLocked` under the touch lock, and the `pageKind` and
  * `meterTypes` of its page.
  */
-export function createFlyDisplay({ platform, settings, messages }) {
+export function createFlyDisplay({ platform, settings, messages, backgroundTasks }) {
   const { appState, display } = platform;
   const store = createStore(() => ({
     isVisible: false,
@@ -55,10 +55,10 @@ export function createFlyDisplay({ platform, settings, messages }) {
       settings.store.subscribe(({ orientationLock }, previous) => {
         updateDisplay();
         if (orientationLock !== previous.orientationLock) {
-          applyOrientationLock();
+          backgroundTasks.addTask(applyOrientationLock());
         }
       });
-      applyOrientationLock();
+      backgroundTasks.addTask(applyOrientationLock());
     },
   };
 }

@@ -7,6 +7,7 @@ import { createImportQueue } from './createImportQueue';
 export function createFileImport({
   platform,
   messages,
+  backgroundTasks,
   settings,
   recorder,
   live,
@@ -148,10 +149,10 @@ export function createFileImport({
         importRequestedFiles([file], null).catch(messages.showError),
       );
       platform.appState.addListener(() => {
-        scanSharedDirectory();
+        backgroundTasks.addTask(scanSharedDirectory());
       });
-      queue.addLandingListener(scanSharedDirectory);
-      scanSharedDirectory();
+      queue.addLandingListener(() => backgroundTasks.addTask(scanSharedDirectory()));
+      backgroundTasks.addTask(scanSharedDirectory());
     },
   };
 }

@@ -5,6 +5,7 @@ import { runStepsInSlices } from '../../utils/runSteps';
 export function connectLiveLoaders({
   platform,
   messages,
+  backgroundTasks,
   live,
   recorder,
   savedXc,
@@ -25,7 +26,7 @@ export function connectLiveLoaders({
 
   recorder.store.subscribe(({ flight }, previous) => {
     if (flight !== null && flight.id !== previous.flight?.id) {
-      loadStoredTrack(flight).catch(messages.showError);
+      backgroundTasks.addTask(loadStoredTrack(flight));
     }
   });
 }

@@ -8,7 +8,7 @@ import { INITIAL_LIVE_STATE, updateLiveState } from '../../domain/live/updateLiv
  * change of that state enters as a sample whose type is the same name. The recorder changes with
  * every fix, so only another flight or write failure is a sample.
  */
-export function createLivePipeline({ platform, recorder, terrain, inputs }) {
+export function createLivePipeline({ platform, backgroundTasks, recorder, terrain, inputs }) {
   const { clock, logger } = platform;
   const store = createStore(() => INITIAL_LIVE_STATE);
   const listenersByType = {};
@@ -18,7 +18,10 @@ export function createLivePipeline({ platform, recorder, terrain, inputs }) {
   function isolateListener(listener) {
     return (...listenerArguments) => {
       try {
-        listener(...listenerArguments)?.catch?.(logger.logError);
+        const result = listener(...listenerArguments);
+        if (result?.catch) {
+          backgroundTasks.addTask(result, logger.logError);
+        }
       } catch (error) {
         logger.logError(error);
       }

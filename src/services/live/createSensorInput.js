@@ -14,8 +14,16 @@ const ACCESS_CHECK_INTERVAL_MILLIS = 5000;
  * `signal` in the store is 'searching', 'timedOut' (no fix since launch), 'fixed' or 'lost'.
  */
 export function createSensorInput(dependencies) {
-  const { platform, settings, messages, locationAccess, live, recorder, fixProcessor } =
-    dependencies;
+  const {
+    platform,
+    settings,
+    messages,
+    backgroundTasks,
+    locationAccess,
+    live,
+    recorder,
+    fixProcessor,
+  } = dependencies;
   const { appState, barometer, clock, location } = platform;
   const store = createStore(() => ({ signal: 'searching' }));
   const enqueueTask = pLimit(1);
@@ -84,7 +92,7 @@ export function createSensorInput(dependencies) {
   // Location can be switched off from the system's quick settings without leaving the app.
   function checkAccessWithoutFix() {
     if (appState.isActive() && live.store.getState().flightState.fix === null) {
-      locationAccess.refreshAccess().catch(messages.showError);
+      backgroundTasks.addTask(locationAccess.refreshAccess());
     }
   }
 
@@ -109,12 +117,12 @@ export function createSensorInput(dependencies) {
     appState.addListener(handleAppStateChange);
     locationAccess.store.subscribe(({ problem }, previous) => {
       if (problem !== previous.problem) {
-        restartLocationUpdates();
+        backgroundTasks.addTask(restartLocationUpdates());
       }
     });
     recorder.store.subscribe(({ flight }, previous) => {
       if (flight?.id !== previous.flight?.id) {
-        synchronizeWatcher();
+        backgroundTasks.addTask(synchronizeWatcher());
       }
     });
     clock.startInterval(expireReadings, MILLIS_PER_SECOND);

@@ -31,6 +31,7 @@ function listLegsWithoutThermal({ legs, thermals }) {
 export function createFlightAnalyzer({
   platform,
   messages,
+  backgroundTasks,
   dataChanges,
   terrain,
   flightRepository,
@@ -115,7 +116,7 @@ export function createFlightAnalyzer({
 
   function requestAnalysis() {
     if (enqueueBacklog.pendingCount === 0) {
-      analyzePendingFlights().catch(messages.showError);
+      backgroundTasks.addTask(analyzePendingFlights());
     }
   }
 
@@ -126,7 +127,7 @@ export function createFlightAnalyzer({
         if (entity === 'flights') {
           requestAnalysis();
         } else if (entity === 'bookmarks') {
-          logbookRepository.assignSites(null).catch(messages.showError);
+          backgroundTasks.addTask(logbookRepository.assignSites(null));
         }
       });
     },

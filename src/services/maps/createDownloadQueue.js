@@ -10,7 +10,7 @@ const NETWORK_STOP_REASONS = ['offline', 'unreachable'];
 
 /** Downloads the queued regions one at a time, and pauses and resumes them with the network. */
 export function createDownloadQueue(services) {
-  const { platform, messages, connectivity, regionCatalog, mapSources } = services;
+  const { platform, messages, backgroundTasks, connectivity, regionCatalog, mapSources } = services;
   const { updateDownloadState } = regionCatalog;
   const downloader = createRegionDownloader(services);
   const progress = createDownloadProgress(services);
@@ -70,6 +70,7 @@ export function createDownloadQueue(services) {
       activeDownload = null;
       startNextDownload();
     });
+    backgroundTasks.addTask(completion);
     activeDownload = { regionId: region.id, controller, completion };
   }
 
@@ -100,7 +101,7 @@ export function createDownloadQueue(services) {
     regionCatalog
       .listRegions()
       .filter((region) => NETWORK_STOP_REASONS.includes(region.stopReason))
-      .forEach((region) => enqueueRegion(region.id));
+      .forEach((region) => backgroundTasks.addTask(enqueueRegion(region.id)));
   }
 
   function handleConnectivityChange({ isConnected }) {
@@ -108,7 +109,7 @@ export function createDownloadQueue(services) {
       regionCatalog
         .listRegions()
         .filter(isRegionActive)
-        .forEach((region) => pauseRegion(region.id, 'offline'));
+        .forEach((region) => backgroundTasks.addTask(pauseRegion(region.id, 'offline')));
       return;
     }
     resumeNetworkPauses();

@@ -24,7 +24,13 @@ function describeSavedTiles(regions) {
  * The saved regions, held in memory because maps and terrain read them synchronously.
  * `tileRevision` in its store increases whenever the set of saved tiles has changed.
  */
-export function createRegionCatalog({ platform, database, dataChanges, messages, tileFiles }) {
+export function createRegionCatalog({
+  platform,
+  database,
+  dataChanges,
+  backgroundTasks,
+  tileFiles,
+}) {
   const repository = createRegionRepository({ database });
   const disposableFiles = createDisposableFileRepository({ database }, 'region');
   const store = createStore(() => ({ regions: [], tileRevision: 0 }));
@@ -121,7 +127,7 @@ export function createRegionCatalog({ platform, database, dataChanges, messages,
         }
       }
       // Not awaited: a large directory takes seconds to delete.
-      disposableFiles.sweepFiles(deleteUnlistedFiles).catch(messages.showError);
+      backgroundTasks.addTask(disposableFiles.sweepFiles(deleteUnlistedFiles));
     },
 
     async addRegion(region) {

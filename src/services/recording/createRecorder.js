@@ -16,8 +16,15 @@ const MAX_HEADLESS_GAP_MILLIS = MILLIS_PER_HOUR;
  * and `writeFailure` ('storageFull' or 'writeFailed') while points wait in memory.
  */
 export function createRecorder(dependencies) {
-  const { platform, settings, messages, dataChanges, flightRepository, recordingRepository } =
-    dependencies;
+  const {
+    platform,
+    settings,
+    messages,
+    backgroundTasks,
+    dataChanges,
+    flightRepository,
+    recordingRepository,
+  } = dependencies;
   const { clock } = platform;
   const locationTask = createLocationTask(dependencies);
   const store = createStore(() => ({ flight: null, interruptedFlight: null, writeFailure: null }));
@@ -172,7 +179,7 @@ export function createRecorder(dependencies) {
   // The interrupted flight can also be renamed or deleted in the log.
   dataChanges.addListener((entity) => {
     if (entity === 'flights' && store.getState().interruptedFlight !== null) {
-      enqueueTask(refreshInterruptedFlight).catch(messages.showError);
+      backgroundTasks.addTask(enqueueTask(refreshInterruptedFlight));
     }
   });
 

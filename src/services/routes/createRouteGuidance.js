@@ -2,6 +2,7 @@
 export function createRouteGuidance({
   platform,
   messages,
+  backgroundTasks,
   dataChanges,
   live,
   recorder,
@@ -51,16 +52,16 @@ export function createRouteGuidance({
     if (previous.flight === null && flight?.pointCount === 0) {
       restartRouteOnGround();
     } else if (previousFlight !== null && flight === null && interruptedFlight === null) {
-      restartRouteAfterFlight(previousFlight.id).catch(messages.showError);
+      backgroundTasks.addTask(restartRouteAfterFlight(previousFlight.id));
     }
   });
 
   dataChanges.addListener((entity) => {
     if (entity === 'routes') {
-      loadActiveRoute().catch(messages.showError);
+      backgroundTasks.addTask(loadActiveRoute());
     }
     if (entity === 'regions') {
-      loadTargetElevation().catch(messages.showError);
+      backgroundTasks.addTask(loadTargetElevation());
     }
   });
 

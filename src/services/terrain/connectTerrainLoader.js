@@ -20,7 +20,7 @@ function calculateRadius({ glide, phase }) {
 }
 
 /** Keeps the terrain within the pilot's reach, and on the way to the target, decoded. */
-export function connectTerrainLoader({ platform, live, terrain, regionCatalog }) {
+export function connectTerrainLoader({ platform, backgroundTasks, live, terrain, regionCatalog }) {
   let loadedFrom = null;
   let isLoading = false;
 
@@ -65,7 +65,7 @@ export function connectTerrainLoader({ platform, live, terrain, regionCatalog })
   regionCatalog.store.subscribe(({ tileRevision }, previous) => {
     if (tileRevision !== previous.tileRevision && loadedFrom !== null) {
       publishTerrain();
-      loadTerrain().catch(platform.logger.logError);
+      backgroundTasks.addTask(loadTerrain(), platform.logger.logError);
     }
   });
 }

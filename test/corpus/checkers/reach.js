@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import path from 'node:path';
 import { MILLIS_PER_MINUTE } from '../../../src/config/units';
-import { createTestServices, flushPromises } from '../../support/createTestServices';
+import { createTestServices } from '../../support/createTestServices';
 import { createFix } from '../../support/fixes';
 
 const PACKAGE_URI = 'file:///app/Library/Caches/terrain.mbtiles';
@@ -15,7 +15,7 @@ export function acceptsEntry({ format }) {
 }
 
 /** Hovers at the case's position with its target as Go to, and resolves with the arrival. */
-async function measureArrival({ platform, live, goTo }, reachCase) {
+async function measureArrival({ platform, backgroundTasks, live, goTo }, reachCase) {
   const { position, altitudeM, target, targetElevationM } = reachCase;
   platform.clock.advanceTime(MILLIS_PER_MINUTE);
   const [lat, lon] = target;
@@ -31,7 +31,7 @@ async function measureArrival({ platform, live, goTo }, reachCase) {
       speedMs: 0,
     });
     live.addSample({ type: 'fix', stream: 'task', t, fix });
-    await flushPromises();
+    await backgroundTasks.waitUntilIdle();
   }
   return live.store.getState().glide.arrival;
 }

@@ -1,12 +1,11 @@
 import { BLUEFLY, HM10_CHARACTERISTIC, XC_TRACER } from '../../fixtures/bluetoothDevices';
-import { createTestServices, flushPromises } from '../../support/createTestServices';
+import { createTestServices } from '../../support/createTestServices';
 
 async function startScan({ state = 'on', scanProblem = null } = {}) {
   const { altimeterScanner, platform } = await createTestServices();
   await platform.bluetooth.setState(state);
   platform.bluetooth.setScanProblem(scanProblem);
   await altimeterScanner.startScan();
-  await flushPromises();
   return {
     ...platform,
     altimeterScanner,

@@ -1,9 +1,9 @@
-import { createTestServices, flushPromises, restartApp } from '../../support/createTestServices';
+import { createTestServices, restartApp } from '../../support/createTestServices';
 
 async function openFlyScreen(settings) {
   const services = await createTestServices({ settings });
   services.flyDisplay.setFocused(true);
-  await flushPromises();
+  await services.backgroundTasks.waitUntilIdle();
   return services;
 }
 
@@ -43,18 +43,20 @@ describe('display', () => {
   });
 
   test('locks the orientation again after a restart', async () => {
-    const { platform } = await restartApp(await openFlyScreen({ orientationLock: true }));
-    await flushPromises();
+    const { backgroundTasks, platform } = await restartApp(
+      await openFlyScreen({ orientationLock: true }),
+    );
+    await backgroundTasks.waitUntilIdle();
 
     expect(platform.display.isOrientationLocked()).toBe(true);
   });
 
   test('switches the orientation lock off when the system refuses it', async () => {
-    const { platform, settings } = await openFlyScreen();
+    const { backgroundTasks, platform, settings } = await openFlyScreen();
     jest.spyOn(platform.display, 'setOrientationLock').mockRejectedValue(new Error('Unsupported'));
 
     await settings.updateSettings({ orientationLock: true });
-    await flushPromises();
+    await backgroundTasks.waitUntilIdle();
 
     expect(settings.store.getState().orientationLock).toBe(false);
   });
@@ -82,12 +84,12 @@ describe('compass', () => {
   });
 
   test('stops the sensors and forgets the heading in the background', async () => {
-    const { platform, compass } = await openFlyScreen({ compass: 'true' });
+    const { backgroundTasks, platform, compass } = await openFlyScreen({ compass: 'true' });
     platform.heading.emitHeading(HEADING);
     platform.clock.advanceTime(200);
 
     await platform.appState.setActive(false);
-    await flushPromises();
+    await backgroundTasks.waitUntilIdle();
 
     expect(platform.heading.isWatching()).toBe(false);
     expect(compass.store.getState().deviceHeading).toBeNull();

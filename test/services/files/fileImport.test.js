@@ -8,7 +8,7 @@ import {
   wrapGpx,
   wrapKml,
 } from '../../fixtures/geoFiles';
-import { createTestServices, flushPromises, restartApp } from '../../support/createTestServices';
+import { createTestServices, restartApp } from '../../support/createTestServices';
 import {
   answerNextQuestion,
   closeReport,
@@ -16,6 +16,7 @@ import {
   listRouteNames,
   readCaseText,
 } from '../../support/files';
+import { waitForState } from '../../support/waitForState';
 
 const TWO_ROUTES_GPX = wrapGpx(buildRouteElement('North') + buildRouteElement('South'));
 const WAYPOINT_ELEMENTS = buildWaypointElement('A') + buildWaypointElement('B');
@@ -162,7 +163,7 @@ describe('questions', () => {
 
   test('imports the next file after a question was closed without an answer', async () => {
     services.platform.incomingFiles.openFile({ name: 'a.gpx', content: TWO_ROUTES_GPX });
-    await flushPromises();
+    await waitForState(services.importDialogs.store, ({ question }) => question !== null);
 
     services.importDialogs.closeDialog();
     await importPickedFile(services, 'route', ROUTE_GPX);

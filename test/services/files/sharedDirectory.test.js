@@ -1,7 +1,7 @@
 import { joinUri } from '../../../src/utils/joinUri';
 import { buildRouteElement, ROUTE_GPX, wrapGpx } from '../../fixtures/geoFiles';
 import { buildBoxText } from '../../support/airspace';
-import { createTestServices, flushPromises, restartApp } from '../../support/createTestServices';
+import { createTestServices, restartApp } from '../../support/createTestServices';
 import { closeReport, importPickedFile, listRouteNames } from '../../support/files';
 
 const ANDROID_DIRECTORY = { name: 'Flying', uri: 'content://storage/tree/Flying/' };
@@ -20,12 +20,12 @@ function putSharedFile(path, content = ROUTE_GPX) {
 async function returnToForeground() {
   await services.platform.appState.setActive(false);
   await services.platform.appState.setActive(true);
-  await flushPromises();
+  await services.backgroundTasks.waitUntilIdle();
 }
 
 async function restartAndScan() {
   services = await restartApp(services);
-  await flushPromises();
+  await services.backgroundTasks.waitUntilIdle();
 }
 
 test('imports a file at launch', async () => {
@@ -153,7 +153,7 @@ describe('in flight', () => {
     putSharedFile('loop.gpx');
 
     await services.recorder.finishFlight(flightId, 'Flight');
-    await flushPromises();
+    await services.backgroundTasks.waitUntilIdle();
 
     expect(await listRouteNames(services)).toEqual(['Karwendel loop']);
   });

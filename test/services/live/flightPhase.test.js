@@ -1,13 +1,13 @@
 import { GLIDE, simulateManeuvers, STAND } from '../../simulator/simulateManeuvers';
-import { createTestServices, flushPromises } from '../../support/createTestServices';
+import { createTestServices } from '../../support/createTestServices';
 import { emitFixesInRealTime } from '../../support/fixes';
 import { startTestRecording } from '../../support/recording';
 
 const TAKEOFF = [GLIDE, 40];
 const LANDING = [STAND, 40];
 
-async function emitManeuvers({ platform }, ...maneuvers) {
-  await flushPromises();
+async function emitManeuvers({ backgroundTasks, platform }, ...maneuvers) {
+  await backgroundTasks.waitUntilIdle();
   await emitFixesInRealTime(platform, simulateManeuvers(maneuvers));
 }
 
@@ -116,7 +116,7 @@ describe('during a recording', () => {
       maxZoom: 8,
     });
     await emitManeuvers(services, TAKEOFF);
-    await flushPromises();
+    await services.backgroundTasks.waitUntilIdle();
 
     await emitFixesInRealTime(services.platform, simulateManeuvers([TAKEOFF, LANDING]).slice(40));
 

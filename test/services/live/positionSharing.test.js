@@ -1,9 +1,9 @@
-import { createTestServices, flushPromises } from '../../support/createTestServices';
+import { createTestServices } from '../../support/createTestServices';
 import { createFix } from '../../support/fixes';
 
 async function createServicesWithFix(settings) {
   const services = await createTestServices({ settings });
-  await flushPromises();
+  await services.backgroundTasks.waitUntilIdle();
   await services.platform.location.emitFix(createFix({ lat: -6.150117, lon: -37.627 }));
   return services;
 }

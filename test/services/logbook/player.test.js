@@ -1,7 +1,7 @@
 import { createPlayer } from '../../../src/services/logbook/createPlayer';
 import { createFakeClock } from '../../fakes/createFakeClock';
 import { simulateFlight } from '../../simulator/simulateFlight';
-import { flushPromises } from '../../support/createTestServices';
+import { waitForState } from '../../support/waitForState';
 
 const { points } = simulateFlight({ durationS: 600 });
 const START_TIME = points[0].t;
@@ -96,7 +96,7 @@ test('loads the ground elevation under the shown point', async () => {
 
   player.seekTo(points[100].t);
   player.seekTo(points[200].t);
-  await flushPromises();
+  await waitForState(player.frameStore, ({ groundElevationM }) => groundElevationM !== null);
 
   expect(player.frameStore.getState().groundElevationM).toBe(600);
 });

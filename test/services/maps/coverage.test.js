@@ -1,5 +1,5 @@
 import { isTerrainUrl } from '../../fakes/createFakeTileHost';
-import { createTestServices, flushPromises } from '../../support/createTestServices';
+import { createTestServices } from '../../support/createTestServices';
 import { downloadTestRegion, runForDuration } from '../../support/regions';
 
 const AREA = { name: 'Launch', bbox: [11.35, 47.35, 11.5, 47.45] };
@@ -9,7 +9,7 @@ let tileStore;
 
 async function downloadArea(area = AREA) {
   const regionId = await tileStore.downloadArea(area);
-  await flushPromises();
+  await services.backgroundTasks.waitUntilIdle();
   return services.regionCatalog.getRegion(regionId);
 }
 

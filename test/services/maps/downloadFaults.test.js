@@ -1,5 +1,5 @@
 import { isTerrainUrl } from '../../fakes/createFakeTileHost';
-import { createTestServices, flushPromises } from '../../support/createTestServices';
+import { createTestServices } from '../../support/createTestServices';
 import {
   downloadTestRegion,
   MAP_TILE_COUNT,
@@ -84,7 +84,7 @@ describe('network loss', () => {
     await downloadTestRegion(services);
 
     await platform.network.setConnected(false);
-    await flushPromises();
+    await services.backgroundTasks.waitUntilIdle();
 
     const pausedState = { state: 'paused', stopReason: 'offline' };
     expect(services.regionCatalog.listRegions()).toMatchObject([pausedState, pausedState]);
@@ -119,7 +119,7 @@ describe('network loss', () => {
 
     await platform.network.setConnected(false);
     await platform.network.setConnected(true);
-    await flushPromises();
+    await services.backgroundTasks.waitUntilIdle();
 
     expect(getRegion(regionId)).toMatchObject({ state: 'paused', stopReason: 'user' });
   });
@@ -135,7 +135,7 @@ describe.each([
 
     platform.tileHost.setFault(null);
     await platform.appState.setActive(true);
-    await flushPromises();
+    await services.backgroundTasks.waitUntilIdle();
 
     expect(getRegion(regionId)).toMatchObject({ state: 'done', savedTileCount: TOTAL_TILE_COUNT });
   });
@@ -198,7 +198,7 @@ describe('refusals', () => {
     platform.downloads.takeRequestedUrls();
 
     await services.tileStore.resumeDownload(regionId);
-    await flushPromises();
+    await services.backgroundTasks.waitUntilIdle();
 
     expect(getRegion(regionId).state).toBe('done');
     expect(platform.downloads.takeRequestedUrls().map(isZoom10Url)).toEqual([true]);

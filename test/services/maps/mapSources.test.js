@@ -1,7 +1,7 @@
 import { MAP_SOURCES } from '../../../src/config/mapSources';
 import { findTemplateProblem } from '../../../src/domain/tiles/urlTemplate';
 import translations from '../../../src/i18n/en/maps';
-import { createTestServices, flushPromises, restartApp } from '../../support/createTestServices';
+import { createTestServices, restartApp } from '../../support/createTestServices';
 import { downloadTestRegion } from '../../support/regions';
 
 const CUSTOM_INPUT = {
@@ -112,7 +112,7 @@ describe('a custom source', () => {
     await mapSources.deleteCustomSource(sourceId);
 
     await services.tileStore.resumeDownload(regionId);
-    await flushPromises();
+    await services.backgroundTasks.waitUntilIdle();
 
     expect(services.regionCatalog.getRegion(regionId).stopReason).toBe('sourceDeleted');
   });

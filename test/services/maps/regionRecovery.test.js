@@ -1,4 +1,4 @@
-import { createTestServices, flushPromises, restartApp } from '../../support/createTestServices';
+import { createTestServices, restartApp } from '../../support/createTestServices';
 import { buildMbtiles, createTileRow } from '../../support/mbtiles';
 import {
   downloadTestRegion,
@@ -26,9 +26,10 @@ async function killAtEveryWrite(operation, arrangePhone = () => {}) {
       services.platform.disk.killAfterWrites(writeCount).then(() => true),
       operation(services, arrangedValue).then(() => false),
     ]);
-    await flushPromises();
-    restartedServices.push(await restartApp(services));
-    await flushPromises();
+    await services.platform.clock.advanceTimeAsync(0);
+    const restarted = await restartApp(services);
+    await restarted.backgroundTasks.waitUntilIdle();
+    restartedServices.push(restarted);
   }
   return restartedServices;
 }
@@ -93,7 +94,7 @@ describe('a kill during a download', () => {
     for (const services of servicesList.slice(1)) {
       const [{ id }] = services.regionCatalog.listRegions();
       await services.tileStore.resumeDownload(id);
-      await flushPromises();
+      await services.backgroundTasks.waitUntilIdle();
       fileSets.push(readRegionFiles(services, id));
     }
 
@@ -109,8 +110,8 @@ test('a download that the network paused continues at the next launch', async ()
   await runForDuration(services, 10_000);
   services.platform.tileHost.setFault(null);
 
-  const { regionCatalog } = await restartApp(services);
-  await flushPromises();
+  const { backgroundTasks, regionCatalog } = await restartApp(services);
+  await backgroundTasks.waitUntilIdle();
 
   expect(regionCatalog.getRegion(regionId).state).toBe('done');
 });
@@ -170,8 +171,8 @@ test("the cleanup keeps the user's own files in the tiles directory", async () =
   const fileUri = 'file:///app/Documents/tiles/notes/launch.txt';
   services.platform.fileSystem.putFile(fileUri, 'South-east wind only');
 
-  await restartApp(services);
-  await flushPromises();
+  const { backgroundTasks } = await restartApp(services);
+  await backgroundTasks.waitUntilIdle();
 
   expect(services.platform.fileSystem.listFileUris()).toEqual([fileUri]);
 });

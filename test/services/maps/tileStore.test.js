@@ -1,5 +1,5 @@
 import { createMapTile } from '../../fakes/tileImages';
-import { createTestServices, flushPromises, restartApp } from '../../support/createTestServices';
+import { createTestServices, restartApp } from '../../support/createTestServices';
 import {
   downloadTestRegion,
   readRegionFiles,
@@ -192,7 +192,7 @@ describe('queue', () => {
     platform.tileHost.setFault(null);
 
     await tileStore.resumeDownload(regionId);
-    await flushPromises();
+    await services.backgroundTasks.waitUntilIdle();
 
     expect(getRegion(regionId).state).toBe('done');
     expect(platform.downloads.takeRequestedUrls()).toHaveLength(TOTAL_TILE_COUNT - 12);

@@ -2,7 +2,6 @@ import { range } from 'd3-array';
 import { TEST_START_TIME } from '../../fakes/createFakeClock';
 import {
   createTestServices,
-  flushPromises,
   killApp,
   launchHeadless,
   restartApp,
@@ -133,10 +132,10 @@ test('Resume on a full disk stores every point once there is space', async () =>
 });
 
 describe('a permission revoked in flight', () => {
-  async function changePermission({ platform }, permission) {
+  async function changePermission({ backgroundTasks, platform }, permission) {
     platform.location.setAccess({ permission });
     platform.clock.advanceTime(10_000);
-    await flushPromises();
+    await backgroundTasks.waitUntilIdle();
   }
 
   test('is reported', async () => {

@@ -1,11 +1,7 @@
 import { TEST_START_TIME } from '../../fakes/createFakeClock';
-import {
-  flushPromises,
-  killApp,
-  launchHeadless,
-  restartApp,
-} from '../../support/createTestServices';
+import { killApp, launchHeadless, restartApp } from '../../support/createTestServices';
 import { emitFixesAt, listStoredTimes, startTestRecording } from '../../support/recording';
+import { waitForState } from '../../support/waitForState';
 
 async function recordThreeSeconds() {
   const services = await startTestRecording();
@@ -39,10 +35,10 @@ describe('after a kill', () => {
 
   test('Resume shows the stored track', async () => {
     const killed = await recordThreeSeconds();
-    const { recorder, live } = await restartApp(killed);
+    const { backgroundTasks, recorder, live } = await restartApp(killed);
 
     await recorder.resumeFlight(killed.flightId);
-    await flushPromises();
+    await backgroundTasks.waitUntilIdle();
 
     expect(live.store.getState().track.livePoints).toHaveLength(3);
   });
@@ -115,10 +111,10 @@ describe('after a kill', () => {
 
   test('deleting the interrupted flight withdraws the offer to resume it', async () => {
     const killed = await recordThreeSeconds();
-    const { recorder, flightRepository } = await restartApp(killed);
+    const { backgroundTasks, recorder, flightRepository } = await restartApp(killed);
 
     await flightRepository.deleteFlight(killed.flightId);
-    await flushPromises();
+    await backgroundTasks.waitUntilIdle();
 
     expect(recorder.store.getState().interruptedFlight).toBeNull();
   });
@@ -189,7 +185,7 @@ test('a relaunch in the background keeps appending to the flight', async () => {
   const relaunched = launchHeadless(platform);
 
   relaunched.startServices();
-  await flushPromises();
+  await waitForState(relaunched.recorder.store, ({ flight }) => flight !== null);
   await emitFixesAt(relaunched, [300]);
 
   expect(await listStoredTimes(relaunched, flightId)).toEqual([0, 1, 2, 300]);

@@ -1,7 +1,6 @@
 import { range } from 'd3-array';
 import {
   createTestServices,
-  flushPromises,
   killApp,
   launchHeadless,
   restartApp,
@@ -25,14 +24,14 @@ async function startGuidance() {
   const services = await createTestServices();
   const routeId = await services.routeRepository.createRoute(ROUTE);
   await services.routeGuidance.activateRoute(routeId);
-  await flushPromises();
+  await services.backgroundTasks.waitUntilIdle();
   return { ...services, routeId };
 }
 
 async function emitFixes(services, timesS) {
-  await flushPromises();
+  await services.backgroundTasks.waitUntilIdle();
   await emitFixesAt(services, timesS);
-  await flushPromises();
+  await services.backgroundTasks.waitUntilIdle();
 }
 
 async function startGuidanceAtSecondPoint() {
@@ -41,8 +40,8 @@ async function startGuidanceAtSecondPoint() {
   return services;
 }
 
-async function getGuidance({ live }) {
-  await flushPromises();
+async function getGuidance({ backgroundTasks, live }) {
+  await backgroundTasks.waitUntilIdle();
   return live.store.getState().navigation;
 }
 

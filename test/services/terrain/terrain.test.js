@@ -1,10 +1,5 @@
 import { FIXTURE_ELEVATION_M, isTerrainUrl } from '../../fakes/createFakeTileHost';
-import {
-  createTestServices,
-  flushPromises,
-  killApp,
-  launchHeadless,
-} from '../../support/createTestServices';
+import { createTestServices, killApp, launchHeadless } from '../../support/createTestServices';
 import { createFix, LAUNCH_POSITION } from '../../support/fixes';
 import { downloadTestRegion, runForDuration } from '../../support/regions';
 
@@ -114,7 +109,7 @@ describe('the ground under the pilot', () => {
   async function flyOverSavedTerrain(position) {
     const regionId = await downloadTestRegion(services);
     addFix(position);
-    await flushPromises();
+    await services.backgroundTasks.waitUntilIdle();
     return regionId;
   }
 
@@ -170,11 +165,11 @@ describe('the ground under the pilot', () => {
     const regionId = await downloadTestRegion(services);
     await runForDuration(services, 10_000);
     addFix();
-    await flushPromises();
+    await services.backgroundTasks.waitUntilIdle();
     services.platform.tileHost.setFault(null);
 
     await services.tileStore.resumeDownload(regionId);
-    await flushPromises();
+    await services.backgroundTasks.waitUntilIdle();
 
     expect(getGroundElevation()).toBe(FIXTURE_ELEVATION_M);
   });
@@ -185,7 +180,7 @@ describe('the ground under the pilot', () => {
     services = launchHeadless(services.platform);
 
     addFix();
-    await flushPromises();
+    await services.backgroundTasks.waitUntilIdle();
 
     expect(getGroundElevation()).toBe(FIXTURE_ELEVATION_M);
   });
