@@ -1,9 +1,9 @@
 import { expect, test } from './support/fixtures';
-import { LOW_GLIDE_TIME_S } from './support/glideActions';
+import { SECOND_GLIDE_TIME_S } from './support/glideActions';
 
 test('Go to in the list of landing fields makes that field the target', async ({ app, page }) => {
   await app.openApp({ hasStartingScene: true });
-  await app.advanceSimulation(LOW_GLIDE_TIME_S);
+  await app.advanceSimulation(SECOND_GLIDE_TIME_S);
   await page.getByRole('group', { name: 'Best landing' }).tap();
   const goToButton = page.getByRole('button', { name: /^Go to / }).first();
   const fieldName = (await goToButton.getAttribute('aria-label')).replace('Go to ', '');

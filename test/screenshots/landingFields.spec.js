@@ -1,10 +1,10 @@
 import { getButton } from '../e2e/support/flyActions';
-import { LOW_GLIDE_TIME_S, waitForReach } from '../e2e/support/glideActions';
+import { SECOND_GLIDE_TIME_S, waitForReach } from '../e2e/support/glideActions';
 import { test } from './support/fixtures';
 
 test('the landing fields in flight', async ({ app, page, t, captureScreen }) => {
   await app.openApp({ hasStartingScene: true });
-  await app.advanceSimulation(LOW_GLIDE_TIME_S);
+  await app.advanceSimulation(SECOND_GLIDE_TIME_S);
   await waitForReach(app);
 
   await page.getByRole('group', { name: t('landingFields.meter.name') }).tap();

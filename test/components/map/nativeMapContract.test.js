@@ -41,9 +41,12 @@ function createMapState([lon, lat]) {
 }
 
 async function renderWithLayout(element) {
+  const queryClient = createQueryClient(services);
+  // The timer that evicts an unused query would keep the Jest worker alive for five minutes.
+  queryClient.setQueryDefaults([], { gcTime: Infinity });
   render(
     <ServicesContext value={services}>
-      <QueryClientProvider client={createQueryClient(services)}>
+      <QueryClientProvider client={queryClient}>
         <ReadingsContext value={services.live.store}>{element}</ReadingsContext>
       </QueryClientProvider>
     </ServicesContext>,

@@ -52,6 +52,14 @@ export async function createTouch(page) {
     }
   }
 
+  /** The moves are queued behind the touch, because a pause on a busy machine would be a hold. */
+  async function swipeFingers(startTargets, endTargets) {
+    await waitForTapGuard();
+    const startPoints = await Promise.all(startTargets.map(resolvePoint));
+    const endPoints = await Promise.all(endTargets.map(resolvePoint));
+    await Promise.all([dispatchTouches('touchStart', startPoints), moveFingers(endPoints)]);
+  }
+
   const releaseFingers = () => dispatchTouches('touchEnd', []);
 
   return {
@@ -73,10 +81,8 @@ export async function createTouch(page) {
       await page.touchscreen.tap(x, y);
     },
 
-    /** The moves are queued behind the touch, because a pause on a busy machine would be a hold. */
     async pinchFingers(startPoints, endPoints) {
-      await waitForTapGuard();
-      await Promise.all([dispatchTouches('touchStart', startPoints), moveFingers(endPoints)]);
+      await swipeFingers(startPoints, endPoints);
       await releaseFingers();
     },
 
@@ -85,9 +91,8 @@ export async function createTouch(page) {
       await releaseFingers();
     },
 
-    async dragFinger(from, to, { holdMillis = 0 } = {}) {
-      await holdFingers([from], { holdMillis });
-      await moveFingers([to]);
+    async dragFinger(from, to) {
+      await swipeFingers([from], [to]);
       await waitForDuration(REST_MILLIS);
       await releaseFingers();
     },
