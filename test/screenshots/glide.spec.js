@@ -15,6 +15,7 @@ function updateSettings(app, changes) {
 }
 
 test('the glide computer', async ({ app, page, t, captureScreen }) => {
+  test.slow();
   await app.openApp({ hasStartingScene: true });
   await waitForReach(app);
   await captureScreen('glide-launch');

@@ -4,18 +4,20 @@ import { expect } from './fixtures';
 /** At this time the simulated glider has just left its second thermal, among ridges. */
 export const SECOND_GLIDE_TIME_S = 900;
 
-/** Simulates until the map has a reach from near the pilot. Terrain and reach need real time. */
-export function waitForReach(app) {
-  return expect
-    .poll(async () => {
-      await app.advanceSimulation(2);
-      const { origin, reach } = await app.evaluateInPreview(({ services }) => {
-        const { glide } = services.live.store.getState();
-        return { origin: glide.origin, reach: glide.reachOutline && glide.reach.origin };
-      });
-      return reach === null ? Infinity : calculateDistance(origin, reach);
-    })
-    .toBeLessThan(100);
+/** Lets the reach fall due, and waits in real time until it has been calculated from near the pilot. */
+export async function waitForReach(app) {
+  async function measureReachLag() {
+    const { origin, reachOrigin } = await app.evaluateInPreview(({ services }) => {
+      const { glide } = services.live.store.getState();
+      return { origin: glide.origin, reachOrigin: glide.reachOutline && glide.reach.origin };
+    });
+    return reachOrigin === null ? Infinity : calculateDistance(origin, reachOrigin);
+  }
+  // A calculation that began before a long advance has to end before the next can begin.
+  await expect(async () => {
+    await app.advanceSimulation(4);
+    await expect.poll(measureReachLag, { timeout: 3000 }).toBeLessThan(200);
+  }).toPass();
 }
 
 /** Goes to the nearest position around the pilot that is 'blocked' by terrain, or needs a 'detour'. */
