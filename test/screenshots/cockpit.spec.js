@@ -112,6 +112,8 @@ test('the personal thermal map', async ({ app, page, t, captureScreen }) => {
 
 test('the pages on the sample flight', async ({ app, page, t, captureScreen }) => {
   test.skip(!process.env.SAMPLE_DATA_DIRECTORY, 'Needs the real map and flight');
+  // Each fix of an hour's flight is rendered.
+  test.slow();
   await startRecording(app, {
     scenario: 'replay',
     sampleData: ['maps', 'routes', 'bookmarks', 'flights'],
