@@ -1,0 +1,185 @@
+import { range } from 'd3-array';
+import { applyChoice } from '../../../src/domain/airspace/airspaceChoices';
+import { DEFAULT_MUTED_CATEGORIES } from '../../../src/domain/airspace/airspaceClasses';
+import { createFlightCheck } from '../../../src/domain/airspace/flightCheck';
+import { runSteps } from '../../../src/utils/runSteps';
+import { TEST_START_TIME } from '../../fakes/createFakeClock';
+import { buildBoxText, createIndex, createPosition } from '../../support/airspace';
+
+const BATCH_SIZE = 10;
+
+const getTime = (timeS) => TEST_START_TIME + timeS * 1000;
+
+/** Checks a track of `[timeS, x, gpsAltM]` among `boxes`; see `buildBoxText`. */
+function checkTrack(boxes, track, { elevationM = null, getRequest } = {}) {
+  const index = createIndex(boxes.map(buildBoxText).join(''));
+  const choices = getRequest ? applyChoice([], getRequest(index.airspaces), getTime(0)) : [];
+  const check = createFlightCheck({
+    ruleSource: { index, mutedCategories: DEFAULT_MUTED_CATEGORIES, choices },
+    getAltimeterAltitude: () => null,
+  });
+  const points = track.map(([timeS, x, gpsAltM = 2000]) => ({
+    t: getTime(timeS),
+    ...createPosition(x),
+    gpsAltM,
+    pressureHpa: null,
+  }));
+  for (const start of range(0, points.length, BATCH_SIZE)) {
+    const batch = check.prepareBatch(points.slice(start, start + BATCH_SIZE));
+    runSteps(
+      check.checkBatch(
+        batch,
+        batch.terrainPositions.map(() => elevationM),
+      ),
+    );
+  }
+  return check.getResult();
+}
+
+/** Flies east at 10 m/s from startM until before endM, with a point every 5 s. */
+const flyEast = (startM, endM) => range(startM, endM, 50).map((x) => [(x - startM) / 10, x]);
+
+describe('an entry', () => {
+  test('after a long approach has the time, duration and depth of the crossing', () => {
+    const { encounters } = checkTrack([{ eastM: 430 }], flyEast(-4985, 1000));
+
+    // The points inside are those from 15 m to 415 m.
+    expect(encounters[0].entries).toEqual([
+      {
+        time: getTime(500),
+        durationMillis: 45_000,
+        depthM: expect.closeTo(215, 0),
+        isDepthVertical: false,
+      },
+    ]);
+  });
+
+  test.each([
+    [5, 1],
+    [15, 2],
+  ])('that follows %d s outside makes %d in all', (outsideS, expectedCount) => {
+    const track = [
+      [0, 10],
+      [outsideS, -10],
+      [outsideS + 1, 10],
+    ];
+
+    expect(checkTrack([{}], track).encounters[0].entries).toHaveLength(expectedCount);
+  });
+
+  test('through a floor has the greatest height above it as its depth', () => {
+    const track = [
+      [0, 5000, 2400],
+      [60, 5000, 2580],
+      [120, 5000, 2530],
+    ];
+
+    expect(checkTrack([{ floor: '2500m' }], track).encounters[0].entries).toMatchObject([
+      { depthM: 80, isDepthVertical: true },
+    ]);
+  });
+});
+
+describe('the verdict', () => {
+  test.each([
+    // FL 70 is 2,134 m, and GPS altitude can be 150 m off a flight level.
+    ['160 m below a flight level', 'clear', { floor: 'FL70' }, [[0, 5000, 2134 - 160]]],
+    ['140 m below a flight level', 'uncertain', { floor: 'FL70' }, [[0, 5000, 2134 - 140]]],
+    ['140 m above a flight level', 'uncertain', { floor: 'FL70' }, [[0, 5000, 2134 + 140]]],
+    ['160 m above a flight level', 'inside', { floor: 'FL70' }, [[0, 5000, 2134 + 160]]],
+    ['beside a flight level', 'clear', { floor: 'FL70' }, [[0, -100, 2134]]],
+    ['over missing terrain', 'uncertain', { ceiling: '300m AGL' }, [[0, 5000]]],
+    [
+      'with a gap across a zone',
+      'uncertain',
+      { eastM: 300 },
+      [
+        [0, -400],
+        [100, 600],
+      ],
+    ],
+    [
+      'with a gap that climbs past a zone',
+      'clear',
+      { eastM: 300, ceiling: '2200m' },
+      [
+        [0, -700, 2000],
+        [100, 400, 2600],
+      ],
+    ],
+    [
+      'with a gap that sinks into a zone',
+      'uncertain',
+      { eastM: 300, ceiling: '2200m' },
+      [
+        [0, -700, 2600],
+        [100, 400, 2000],
+      ],
+    ],
+    ['far from the data', 'noData', {}, [[0, -30_000]]],
+    [
+      'that leaves the data',
+      'partialData',
+      {},
+      [
+        [0, -5000],
+        [1000, -15_000],
+      ],
+    ],
+  ])('of a flight %s is %s', (_description, expected, box, track) => {
+    expect(checkTrack([box], track).verdict).toBe(expected);
+  });
+
+  test('uses saved terrain if any airspace needs it', () => {
+    const boxes = [{ floor: '3000m' }, { ceiling: '300m AGL' }];
+
+    expect(checkTrack(boxes, [[0, 5000]], { elevationM: 1800 }).verdict).toBe('inside');
+  });
+});
+
+test('encounters are ordered by verdict, and then by time', () => {
+  const boxes = [
+    { name: 'CLEAR', floor: '2100m' },
+    { name: 'SECOND', westM: 500 },
+    { name: 'FIRST', westM: 200 },
+    { name: 'DISTANT', westM: 3100 },
+    { name: 'MUTED', cls: 'E' },
+  ];
+
+  const { encounters } = checkTrack(boxes, flyEast(10, 1000));
+
+  expect(encounters.map(({ airspace }) => airspace.name)).toEqual(['FIRST', 'SECOND', 'CLEAR']);
+});
+
+test('a clear pass is reported at its closest point', () => {
+  const track = [...flyEast(-1000, -250), [80, -350], [85, -400]];
+
+  expect(checkTrack([{}], track).encounters).toMatchObject([
+    { time: getTime(70), proximity: { horizontalM: expect.closeTo(300, 0) } },
+  ]);
+});
+
+describe('a choice', () => {
+  test('that switched an airspace off clears the flight and is named', () => {
+    const getRequest = ([airspace]) => ({ airspace, mode: 'offToday' });
+
+    expect(checkTrack([{}], [[0, 5000]], { getRequest })).toMatchObject({
+      verdict: 'clear',
+      appliedChoices: [{ mode: 'offToday' }],
+    });
+  });
+
+  test('that opened a sector counts only the time beyond it', () => {
+    const boxes = [{}, { cls: 'W', name: 'SECTOR', eastM: 1000, ceiling: '3000m' }];
+    const getRequest = ([zone, airspace]) => ({
+      airspace,
+      mode: 'open',
+      suspendedAirspaces: [zone],
+    });
+
+    expect(checkTrack(boxes, flyEast(810, 1200), { getRequest })).toMatchObject({
+      encounters: [{ entries: [{ time: getTime(20), durationMillis: 20_000 }] }],
+      appliedChoices: [{ mode: 'open' }],
+    });
+  });
+});
