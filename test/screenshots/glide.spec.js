@@ -14,7 +14,7 @@ function updateSettings(app, changes) {
   );
 }
 
-test('the glide computer', async ({ app, page, t, captureScreen }) => {
+test('the glide computer', async ({ app, captureScreen }) => {
   test.slow();
   await app.openApp({ hasStartingScene: true });
   await waitForReach(app);
@@ -25,9 +25,6 @@ test('the glide computer', async ({ app, page, t, captureScreen }) => {
 
   await app.advanceSimulation(SECOND_GLIDE_TIME_S - 400);
   await waitForReach(app);
-  for (let count = 0; count < 2; count += 1) {
-    await getButton(page, t('fly.zoomOut')).tap();
-  }
   await captureScreen('glide-reach');
 
   await goBehindTerrain(app, 'blocked');

@@ -4,10 +4,11 @@ import { isAirTransport } from '../../config/transportTypes';
 // A page is `{ id, kind, name }`. Its kind selects the standard layout and the map layers. A standard
 // page has its kind as id, and a null name until the pilot renames it.
 
-const CRUISE_ZOOM = 12;
+export const CRUISE_ZOOM = 12;
 
+// The Glide page is 13 km wide in the Alps, so that the edge of the reach and a field are in view.
 // One level more than the thermal's would enlarge the default map's finest tiles eightfold.
-const DEFAULT_ZOOMS = { thermal: 14, xc: 10, race: 11, hike: 14 };
+const DEFAULT_ZOOMS = { glide: 10.5, thermal: 14, xc: 10, race: 11, hike: 14 };
 
 // These pages are offered only while a task is active, or while the recording is on foot.
 const CONDITIONAL_KINDS = ['race', 'hike'];

@@ -3,10 +3,9 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { isAirTransport } from '../../config/transportTypes';
 import { calculateAngleDifference, normalizeBearing } from '../../domain/geo/angles';
 import { selectMapHeading } from '../../domain/instruments/heading';
-import { getDefaultZoom } from '../../domain/layout/pages';
+import { CRUISE_ZOOM, getDefaultZoom } from '../../domain/layout/pages';
 import { clampNumber } from '../../utils/clampNumber';
 
-const CRUISE_ZOOM = getDefaultZoom('glide');
 const THERMAL_ZOOM = getDefaultZoom('thermal');
 const MIN_ZOOM = 2;
 const MAX_ZOOM = 18;
