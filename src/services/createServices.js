@@ -140,7 +140,13 @@ export function createServices(platform) {
   // Airspace
   const airspaceSettings = createAirspaceSettings({ platform, messages });
   const qnhHistory = createQnhHistory({ platform, messages, settings });
-  const airspaceLibrary = createAirspaceLibrary({ platform, messages, database, dataChanges });
+  const airspaceLibrary = createAirspaceLibrary({
+    platform,
+    messages,
+    database,
+    dataChanges,
+    airspaceSettings,
+  });
   const airspaceImport = createAirspaceImport({ platform, settings, airspaceLibrary });
 
   // Recording

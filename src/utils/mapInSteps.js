@@ -3,11 +3,11 @@ const ITEMS_PER_STEP = 20;
 const FILTERED_ITEMS_PER_STEP = 1000;
 
 /** `Array.prototype.map` as a generator for `runSteps`, which yields the fraction done. */
-export function* mapInSteps(items, convertItem) {
+export function* mapInSteps(items, convertItem, itemsPerStep = ITEMS_PER_STEP) {
   const results = [];
   for (let index = 0; index < items.length; index += 1) {
     results.push(convertItem(items[index], index));
-    if ((index + 1) % ITEMS_PER_STEP === 0) {
+    if ((index + 1) % itemsPerStep === 0) {
       yield index / items.length;
     }
   }

@@ -1,4 +1,6 @@
 import { max, min } from 'd3-array';
+import { mapInSteps } from '../../utils/mapInSteps';
+import { runSteps } from '../../utils/runSteps';
 import { isChoiceActive } from './airspaceChoices';
 import { canBeSuspended } from './airspaceClasses';
 import { resolveReference } from './airspaceReference';
@@ -21,7 +23,8 @@ function getRemainder(airspace, sector) {
 }
 
 /** Returns a Map from each airspace with a choice to its `{ mode, suspendedAirspaces }`. */
-function resolveChoices(index, activeChoices) {
+function resolveChoices(index, choices, time) {
+  const activeChoices = choices.filter((choice) => isChoiceActive(choice, time));
   const resolvedChoices = new Map();
   for (const { reference, mode, suspendedReferences } of activeChoices) {
     const suspendedAirspaces = suspendedReferences
@@ -37,25 +40,27 @@ function resolveChoices(index, activeChoices) {
   return resolvedChoices;
 }
 
-/** Returns a Map from each suspended airspace to its parts outside the open sectors. */
-function subtractOpenSectors(resolvedChoices) {
+/** A generator that returns a Map from each suspended airspace to its parts outside the open sectors. */
+function* subtractOpenSectors(resolvedChoices) {
   const partsByAirspace = new Map();
   for (const [sector, { suspendedAirspaces }] of resolvedChoices) {
     for (const airspace of suspendedAirspaces) {
       const parts = partsByAirspace.get(airspace) ?? [airspace];
-      partsByAirspace.set(
-        airspace,
-        parts.flatMap((part) => getRemainder(part, sector)),
-      );
+      const remainders = yield* mapInSteps(parts, (part) => getRemainder(part, sector), 1);
+      partsByAirspace.set(airspace, remainders.flat());
     }
   }
   return partsByAirspace;
 }
 
+/** A generator that does the clipping ahead, so that the rules for this index and these choices build at once. */
+export function clipSectorsInSteps({ index, choices }, time) {
+  return subtractOpenSectors(resolveChoices(index, choices, time));
+}
+
 function createAirspaceRules({ index, mutedCategories, choices }, time) {
-  const activeChoices = choices.filter((choice) => isChoiceActive(choice, time));
-  const resolvedChoices = resolveChoices(index, activeChoices);
-  const partsByAirspace = subtractOpenSectors(resolvedChoices);
+  const resolvedChoices = resolveChoices(index, choices, time);
+  const partsByAirspace = runSteps(subtractOpenSectors(resolvedChoices));
   const changeTimes = choices.flatMap(({ startsAt, endsAt }) => [startsAt, endsAt ?? Infinity]);
   const startsAt = max(changeTimes.filter((changeTime) => changeTime <= time)) ?? -Infinity;
   const endsAt = min(changeTimes.filter((changeTime) => changeTime > time)) ?? Infinity;

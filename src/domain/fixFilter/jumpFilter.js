@@ -1,5 +1,6 @@
 import { minIndex } from 'd3-array';
 import { MILLIS_PER_MINUTE, MILLIS_PER_SECOND } from '../../config/units';
+import { filterInSteps } from '../../utils/mapInSteps';
 import { isDropout, isLongDropout } from './dropout';
 import { calculateMaxStep } from './jumpRules';
 
@@ -14,7 +15,7 @@ const MIN_SPEED_INTERVAL_MILLIS = 500;
 const ENDED_RUN_PENALTY_FACTOR = 10;
 
 const MAX_PREDECESSOR_COUNT = 32;
-const SAMPLES_PER_STEP = 2000;
+const SAMPLES_PER_STEP = 500;
 
 const MIN_ESTABLISHED_WEIGHT_S = 30;
 const MAX_LIVE_RUN_COUNT = 8;
@@ -173,7 +174,7 @@ export function* selectPlausibleSamples(samples, rule) {
     return samples;
   }
   let runIndex = 0;
-  return samples.filter(({ t }) => {
+  return yield* filterInSteps(samples, ({ t }) => {
     while (t > plausibleRuns[runIndex]?.endTime) {
       runIndex += 1;
     }

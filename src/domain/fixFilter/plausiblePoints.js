@@ -5,11 +5,16 @@ import { calculateBarometricAltitude } from '../instruments/atmosphere';
 import { selectPlausibleSamples } from './jumpFilter';
 import { ALTITUDE_OFFSET_RULE, ALTITUDE_RULE, isJump, POSITION_RULE } from './jumpRules';
 
-function listSamples(altitudesM, points) {
+const POINTS_PER_STEP = 1000;
+
+function* listSamples(altitudesM, points) {
   const samples = [];
   for (let index = 0; index < points.length; index += 1) {
     if (altitudesM[index] !== null) {
       samples.push({ t: points[index].t, altitudeM: altitudesM[index], index });
+    }
+    if (index % POINTS_PER_STEP === 0) {
+      yield;
     }
   }
   return samples;
@@ -17,15 +22,15 @@ function listSamples(altitudesM, points) {
 
 /** Returns altitudesM, which has one value or null for each point, with implausible values as null. */
 function* filterAltitudes(altitudesM, points, rule) {
-  const samples = listSamples(altitudesM, points);
+  const samples = yield* listSamples(altitudesM, points);
   const plausibleSamples = yield* selectPlausibleSamples(samples, rule);
   if (plausibleSamples === samples) {
     return altitudesM;
   }
-  const plausibleAltitudesM = points.map(() => null);
-  for (const { index, altitudeM } of plausibleSamples) {
+  const plausibleAltitudesM = new Array(points.length).fill(null);
+  yield* mapInSteps(plausibleSamples, ({ index, altitudeM }) => {
     plausibleAltitudesM[index] = altitudeM;
-  }
+  });
   return plausibleAltitudesM;
 }
 
@@ -62,13 +67,10 @@ function listPressureTrend(pressureAltitudesM, points) {
 function* listGpsAltitudes(points, pressureAltitudesM) {
   const gpsAltitudesM = yield* listPlausibleAltitudes(points, (point) => point.gpsAltM);
   const trendM = yield* listPressureTrend(pressureAltitudesM, points);
-  const offsetsM = yield* filterAltitudes(
-    gpsAltitudesM.map((altitudeM, index) =>
-      altitudeM === null || trendM[index] === null ? null : altitudeM - trendM[index],
-    ),
-    points,
-    ALTITUDE_OFFSET_RULE,
+  const rawOffsetsM = yield* mapInSteps(gpsAltitudesM, (altitudeM, index) =>
+    altitudeM === null || trendM[index] === null ? null : altitudeM - trendM[index],
   );
+  const offsetsM = yield* filterAltitudes(rawOffsetsM, points, ALTITUDE_OFFSET_RULE);
   let offsetM = offsetsM.find((value) => value !== null) ?? null;
   return yield* mapInSteps(gpsAltitudesM, (altitudeM, index) => {
     offsetM = offsetsM[index] ?? offsetM;

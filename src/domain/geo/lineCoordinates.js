@@ -22,12 +22,18 @@ export function calculateBoundingBox(points) {
 
 /** Returns the bbox of continuous `[lon, lat]` pairs. */
 export function calculateCoordinateBbox(coordinates) {
-  const bbox = [Infinity, Infinity, -Infinity, -Infinity];
-  coordinates.forEach((coordinate) => {
-    bbox[0] = Math.min(bbox[0], coordinate[0]);
-    bbox[1] = Math.min(bbox[1], coordinate[1]);
-    bbox[2] = Math.max(bbox[2], coordinate[0]);
-    bbox[3] = Math.max(bbox[3], coordinate[1]);
-  });
-  return bbox;
+  let west = Infinity;
+  let south = Infinity;
+  let east = -Infinity;
+  let north = -Infinity;
+  // On Hermes, a comparison is several times faster than a call of Math.min.
+  for (let index = 0; index < coordinates.length; index += 1) {
+    const lon = coordinates[index][0];
+    const lat = coordinates[index][1];
+    west = lon < west ? lon : west;
+    south = lat < south ? lat : south;
+    east = lon > east ? lon : east;
+    north = lat > north ? lat : north;
+  }
+  return [west, south, east, north];
 }

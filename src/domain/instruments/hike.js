@@ -79,3 +79,15 @@ export function updateHike(hike, reading, isInFlight) {
     height,
   };
 }
+
+/** A generator for `runSteps` that returns the hike of stored track points. */
+export function* replayHikeInSteps(points) {
+  let hike = INITIAL_HIKE;
+  for (const fix of points) {
+    if (isHikeSampleDue(hike, fix.t)) {
+      hike = updateHike(hike, { fix, pressureHpa: fix.pressureHpa, pressureSource: null }, false);
+      yield;
+    }
+  }
+  return hike;
+}

@@ -1,15 +1,5 @@
 import { INITIAL_HIKE, isHikeSampleDue, updateHike } from '../instruments/hike';
 
-function replayHike(points) {
-  let hike = INITIAL_HIKE;
-  for (const fix of points) {
-    if (isHikeSampleDue(hike, fix.t)) {
-      hike = updateHike(hike, { fix, pressureHpa: fix.pressureHpa, pressureSource: null }, false);
-    }
-  }
-  return hike;
-}
-
 /** The walking of the current recording, or null without one. A restart reads it from the track. */
 export const HIKE_STEP = {
   key: 'hike',
@@ -19,7 +9,7 @@ export const HIKE_STEP = {
       return null;
     }
     if (sample.type === 'storedTrack') {
-      return replayHike(sample.points);
+      return sample.hike;
     }
     const currentHike = hike ?? INITIAL_HIKE;
     const { fix } = flightState;

@@ -34,5 +34,6 @@ export function listPointsAfter({ chunks, livePoints }, time) {
   for (let index = chunks.length - 1; index >= 0 && parts[0][0].t > time; index -= 1) {
     parts.unshift(chunks[index].slice(0, -1));
   }
-  return parts.flat().filter(({ t }) => t > time);
+  const [firstPart, ...laterParts] = parts;
+  return firstPart.filter(({ t }) => t > time).concat(...laterParts);
 }

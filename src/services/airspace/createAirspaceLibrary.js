@@ -21,7 +21,8 @@ const MAX_PRELOADED_COUNT = 2000;
  * `files`, each `{ id, fileName, importedAt, damagedCount }` with the fields of `summarizeFile`, and an `index`.
  * Loading another area replaces the index; its airspace objects keep their identity.
  */
-export function createAirspaceLibrary({ platform, database, dataChanges, messages }) {
+export function createAirspaceLibrary(dependencies) {
+  const { platform, database, dataChanges, messages, airspaceSettings } = dependencies;
   const { clock } = platform;
   const repository = createAirspaceRepository({ database });
   const damagedRowFileIds = new Map();
@@ -84,9 +85,10 @@ export function createAirspaceLibrary({ platform, database, dataChanges, message
       [...new Set(idLists.flat())],
       store.getState().index.airspaces.concat(newAirspaces),
     );
-    loadedBboxes = bboxes;
     const hasData = files.length > 0;
-    const index = createOnDemandIndex({ airspaces, hasData, loadedBboxes, requestArea });
+    const index = createOnDemandIndex({ airspaces, hasData, loadedBboxes: bboxes, requestArea });
+    await airspaceSettings.clipSectors(index);
+    loadedBboxes = bboxes;
     store.setState({ status: 'ready', error: null, files: files.map(addDamagedCount), index });
   }
 

@@ -1,10 +1,13 @@
+import pLimit from 'p-limit';
 import * as v from 'valibot';
 import { applyChoice, CHOICE_MODES } from '../../domain/airspace/airspaceChoices';
 import {
   AIRSPACE_CATEGORIES,
   DEFAULT_MUTED_CATEGORIES,
 } from '../../domain/airspace/airspaceClasses';
+import { clipSectorsInSteps } from '../../domain/airspace/airspaceRules';
 import { WARNING_LEVELS } from '../../domain/airspace/warnings';
+import { runStepsInSlices } from '../../utils/runSteps';
 import { createPersistedStore } from '../settings/createPersistedStore';
 
 const CATEGORIES_SCHEMA = v.array(v.picklist(AIRSPACE_CATEGORIES));
@@ -48,6 +51,24 @@ export function createAirspaceSettings({ platform, messages }) {
   );
   const { store, loadValues, updateValues } = persistedStore;
 
+  const { clock } = platform;
+  // Choices must take effect in their order, although only some wait for clipping.
+  const enqueueChoice = pLimit(1);
+  let latestIndex = null;
+
+  function clipSectors(choices) {
+    const steps = clipSectorsInSteps({ index: latestIndex, choices }, clock.getTime());
+    return runStepsInSlices(steps, clock);
+  }
+
+  async function setChoice(request) {
+    const choices = applyChoice(store.getState().choices, request, clock.getTime());
+    if (latestIndex !== null) {
+      await clipSectors(choices);
+    }
+    return updateValues({ choices });
+  }
+
   function setMembership(field, category, isMember) {
     const otherCategories = store.getState()[field].filter((member) => member !== category);
     return updateValues({ [field]: isMember ? [...otherCategories, category] : otherCategories });
@@ -65,9 +86,12 @@ export function createAirspaceSettings({ platform, messages }) {
     setDayMutes: (dayMutes) => updateValues({ dayMutes }),
 
     /** `request` is `{ airspace, mode, suspendedAirspaces }`; a null mode restores the default. */
-    setChoice: (request) =>
-      updateValues({
-        choices: applyChoice(store.getState().choices, request, platform.clock.getTime()),
-      }),
+    setChoice: (request) => enqueueChoice(setChoice, request),
+
+    /** Clips the open sectors out of a new index in slices, so that the pipeline finds that done. */
+    clipSectors(index) {
+      latestIndex = index;
+      return clipSectors(store.getState().choices);
+    },
   };
 }

@@ -1,7 +1,7 @@
 import { mapInSteps } from '../../utils/mapInSteps';
 import { runStepsInSlices } from '../../utils/runSteps';
 
-/** Maps a long array without blocking the UI and the instruments. */
+/** Maps airspaces without blocking the UI and the instruments. One long border can fill a slice. */
 export function mapInSlices(clock, items, convertItem) {
-  return runStepsInSlices(mapInSteps(items, convertItem), clock);
+  return runStepsInSlices(mapInSteps(items, convertItem, 1), clock);
 }

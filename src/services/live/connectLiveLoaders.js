@@ -1,4 +1,5 @@
 import { selectPlausiblePointsInSteps } from '../../domain/fixFilter/plausiblePoints';
+import { replayHikeInSteps } from '../../domain/instruments/hike';
 import { runStepsInSlices } from '../../utils/runSteps';
 
 /** Reads the recording's stored track, and which part of it is scored, for the pipeline. */
@@ -17,10 +18,11 @@ export function connectLiveLoaders({
       selectPlausiblePointsInSteps(storedPoints),
       platform.clock,
     );
+    const hike = await runStepsInSlices(replayHikeInSteps(points), platform.clock);
     await savedXc.startService().catch(messages.showError);
     const savedPeriod = savedXc.store.getState().period;
     if (recorder.store.getState().flight?.id === id) {
-      live.addSample({ type: 'storedTrack', points, startedAt, savedPeriod });
+      live.addSample({ type: 'storedTrack', points, hike, startedAt, savedPeriod });
     }
   }
 

@@ -8,9 +8,15 @@ import {
 /** Seals the points of a recording as they arrive. A build without a signing key seals nothing. */
 export function createTrackSealer({ platform }) {
   const { getCredentials } = platform.igcSigning;
+  let lastKey = null;
 
+  /** Deriving a key costs as much as sealing a point, so that of the latest flight is kept. */
   function getKey(flightId) {
-    return deriveSealKey(getCredentials().privateKeyHex, flightId);
+    const { privateKeyHex } = getCredentials();
+    if (lastKey?.flightId !== flightId || lastKey.privateKeyHex !== privateKeyHex) {
+      lastKey = { flightId, privateKeyHex, bytes: deriveSealKey(privateKeyHex, flightId) };
+    }
+    return lastKey.bytes;
   }
 
   return {

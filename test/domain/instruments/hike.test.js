@@ -1,3 +1,5 @@
+import { replayHikeInSteps } from '../../../src/domain/instruments/hike';
+import { runSteps } from '../../../src/utils/runSteps';
 import { CIRCLE, GLIDE, simulateManeuvers, STAND } from '../../simulator/simulateManeuvers';
 import { createLiveContext, listLiveStates, listPointSamples } from '../../support/liveState';
 
@@ -39,8 +41,9 @@ test('adds only the ascent on foot', () => {
 
 test('restores the ascent from the stored track', () => {
   const points = simulateManeuvers([[WALK_UP, 301]]);
+  const sample = { type: 'storedTrack', points, hike: runSteps(replayHikeInSteps(points)) };
 
-  const hike = applySamples([{ type: 'storedTrack', points }, ...listPointSamples(points.at(-1))]);
+  const hike = applySamples([sample, ...listPointSamples(points.at(-1))]);
 
   expect(hike.ascentM).toBeCloseTo(60, 0);
 });

@@ -60,6 +60,22 @@ describe('warnings', () => {
     expect(services.live.store.getState().airspace.warnings).toEqual([]);
   });
 
+  test('continue when a sector is closed before its opening has taken effect', async () => {
+    const services = await createServicesWithAirspace([
+      {},
+      { cls: 'W', name: 'SECTOR', westM: -1000, eastM: 1500 },
+    ]);
+    const airspace = findAirspace(services, 'SECTOR');
+    const suspendedAirspaces = [findAirspace(services, 'BOX')];
+
+    await Promise.all([
+      services.airspaceSettings.setChoice({ airspace, mode: 'open', suspendedAirspaces }),
+      services.airspaceSettings.setChoice({ airspace, mode: null }),
+    ]);
+
+    expect(await hoverAt(services, INSIDE)).toBe('inside');
+  });
+
   test('stay off after a restart', async () => {
     const services = await restartApp(await createServicesWithChoice('offToday'));
     await services.airspaceLibrary.getLoadedState();
