@@ -47,7 +47,12 @@ function compileForNode(entryCode, modulePath) {
 }
 
 const ENGINES = {
-  hermes: { compileScript: compileForHermes, command: HERMES_PATH, flags: ['-O', '-w'] },
+  hermes: {
+    compileScript: compileForHermes,
+    command: HERMES_PATH,
+    // As on a phone, promise callbacks run before the next task.
+    flags: ['-O', '-w', '-Xmicrotask-queue'],
+  },
   jitless: {
     compileScript: compileForNode,
     command: process.execPath,
