@@ -225,3 +225,51 @@ describe('after a restart', () => {
     expect(restoreFixFilter(flight)).toEqual(INITIAL_FIX_FILTER);
   });
 });
+
+describe('while GPS time is ten minutes ahead', () => {
+  const SKEWED = listDeliveries(103, 106, { errorS: 600 });
+
+  test('a late fix gets the same correction', () => {
+    const lateDelivery = { timeS: 106, fixes: [createSkewedFix(50, 600)] };
+
+    expect(continueFlight([...SKEWED, lateDelivery]).lateTimesS).toEqual([50]);
+  });
+
+  test('its return leaves no correction, although the deliveries were 2 s late', () => {
+    const deliveries = listDeliveries(106, 109).map((delivery) => ({
+      ...delivery,
+      timeS: delivery.timeS + 2,
+    }));
+
+    expect(continueFlight([...SKEWED, ...deliveries]).timesS.at(-1)).toBe(108);
+  });
+});
+
+test('a late batch that ends just behind the pilot stays late', () => {
+  const fixes = range(80, 101).map((timeS) => createFixAt(timeS));
+  const deliveries = [{ timeS: 110, fixes }];
+
+  expect(continueFlight(deliveries).lateTimesS).toEqual(range(80, 101));
+});
+
+test('a wrong timestamp that is delivered twice is not a new clock', () => {
+  const fixes = [createSkewedFix(103, 600)];
+
+  expect(
+    continueFlight([
+      { timeS: 103, fixes },
+      { timeS: 104, fixes },
+    ]).timesS,
+  ).toEqual([]);
+});
+
+test('the flight continues when GPS time steps back into the recording after a far move', () => {
+  const deliveries = range(103, 106).map((timeS) => ({
+    timeS,
+    fixes: [createFixAt(timeS + 8, { t: getTime(timeS - 60) })],
+  }));
+
+  const { filter } = continueFlight(deliveries);
+
+  expect(filter.clock.last.time).toBe(getTime(105));
+});

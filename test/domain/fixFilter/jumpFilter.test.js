@@ -68,6 +68,10 @@ describe('live positions', () => {
     expect(rejectedTimesS.length).toBeCloseTo((270 - 70) / 20, -0.5);
   });
 
+  test('a false start of 10 s is overruled by the next 10 s', () => {
+    expect(listRejectedTimes(range(40), createExcursion(0, 10, 50_000))).toEqual(range(10, 19));
+  });
+
   test('the track resumes after many scattered positions', () => {
     const getDistance = (timeS) => (timeS >= 40 && timeS < 70 ? 5000 * timeS : 10 * timeS);
 
@@ -90,6 +94,34 @@ describe('live positions', () => {
     const getDistance = (timeS) => (timeS > 40 && timeS < 60 ? 400 : 10 * timeS);
 
     expect(listRejectedTimes(range(61), getDistance, speedMs)).toEqual(expected);
+  });
+});
+
+describe('the live filter', () => {
+  const updateFilter = (filter, timeS, distanceM) =>
+    updateJumpFilter(filter, { t: timeS * 1000, ...createPosition(0, distanceM) }, POSITION_RULE);
+  const createEstablishedFilter = () =>
+    range(40).reduce((filter, timeS) => updateFilter(filter, timeS, 10 * timeS), EMPTY_JUMP_FILTER);
+
+  test('leaves its previous value unchanged', () => {
+    const filter = createEstablishedFilter();
+
+    updateFilter(filter, 40, 400);
+
+    expect(filter).toEqual(createEstablishedFilter());
+  });
+
+  test('does not grow with scattered positions', () => {
+    const filter = range(40, 80).reduce(
+      (previous, timeS) => updateFilter(previous, timeS, 5000 * timeS),
+      createEstablishedFilter(),
+    );
+
+    expect(filter.runs).toHaveLength(8);
+  });
+
+  test('starts afresh when the time steps back', () => {
+    expect(updateFilter(createEstablishedFilter(), -600, 400).isPlausible).toBe(true);
   });
 });
 

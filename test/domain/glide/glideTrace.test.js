@@ -1,4 +1,6 @@
 import { calculateArrival, calculatePathArrival } from '../../../src/domain/glide/arrival';
+import { startTrace, traceLeg } from '../../../src/domain/glide/glideTrace';
+import { projectToCells } from '../../../src/domain/terrain/terrainCells';
 import { createGlide, locatePosition } from '../../support/glide';
 
 // The test glider loses 112 m per kilometer with the margin.
@@ -72,4 +74,48 @@ test('a line that leaves the saved tiles is unchecked', () => {
     status: 'reachable',
     isTerrainChecked: false,
   });
+});
+
+describe('a hill that asks for less than 20 m more than the target', () => {
+  // At 3 km the hill needs 46 m plus a clearance of 76 m, and the glide has 112 m left to lose.
+  const getElevation = ({ y }) => (Math.abs(y - 2900) < 100 ? 546 : 500);
+
+  test.each([
+    [2, 'blocked'],
+    [-30, 'low'],
+  ])('with %d m to spare at the target makes the arrival %s', (spareM, expected) => {
+    const glide = createGlide({ altitudeM: 500 + 448 + spareM, getElevation });
+
+    expect(calculateArrival(glide, TARGET).status).toBe(expected);
+  });
+});
+
+test('the first of two ridges decides if it is the higher one', () => {
+  const getElevation = ({ y }) => {
+    if (Math.abs(y - 500) < 100) {
+      return 1700;
+    }
+    return Math.abs(y - 3500) < 100 ? 1300 : 500;
+  };
+
+  const arrival = calculateArrival(createGlide({ altitudeM: 1500, getElevation }), TARGET);
+
+  expect(arrival.obstacle.distanceM).toBeLessThan(800);
+});
+
+test('a launch that the tiles put underground does not raise the ground farther out', () => {
+  const getElevation = ({ y }) => (y < 60 ? 1550 : 500);
+
+  expect(
+    calculateArrival(createGlide({ altitudeM: 1500, getElevation }), TARGET).rangeM,
+  ).toBeNull();
+});
+
+test('a detour keeps only a share of the clearance', () => {
+  const glide = createGlide({ altitudeM: 500 + 0.112 * 2000 + 24, getElevation: () => 500 });
+  const trace = startTrace(glide, 9000, 0.6);
+
+  traceLeg(trace, projectToCells(locatePosition(0, 2000)), 2000);
+
+  expect(trace.obstacle).toBeNull();
 });

@@ -1,0 +1,39 @@
+import { selectHeightAboveGround, TERRAIN_STEP } from '../../../src/domain/live/instrumentSteps';
+import { createFix } from '../../support/fixes';
+import { createLiveContext, listLiveStates, listPointSamples } from '../../support/liveState';
+
+test.each([
+  ['fix', createFix(), 700],
+  ['terrain', createFix(), 700],
+  ['tick', createFix(), 600],
+  ['tick', null, null],
+])('the ground elevation follows a %s sample (%#)', (type, fix, expectedM) => {
+  const state = { flightState: { fix }, groundElevationM: 600 };
+
+  expect(TERRAIN_STEP.update(state, { type }, { getElevation: () => 700 })).toBe(expectedM);
+});
+
+test.each([
+  [{ gpsAltM: 1900 }, 600, 1300],
+  [{ gpsAltM: null }, 600, null],
+  [{ gpsAltM: 1900 }, null, null],
+  [null, 600, null],
+])('the fix %j over ground at %s is %s above it', (fix, groundElevationM, expectedM) => {
+  expect(selectHeightAboveGround({ flightState: { fix }, groundElevationM })).toBe(expectedM);
+});
+
+test.each([
+  [11, 'baro'],
+  [13, 'gps'],
+])('with a QNH that is %d hours old, the altitude comes from %s', (ageHours, expected) => {
+  const fix = createFix({ pressureHpa: 800 });
+  const settings = {
+    transport: 'paraglider',
+    qnhHpa: 1013.25,
+    qnhSetAt: fix.t - ageHours * 3_600_000,
+  };
+
+  const [{ flightState }] = listLiveStates(listPointSamples(fix), createLiveContext({ settings }));
+
+  expect(flightState.altitudeSource).toBe(expected);
+});
