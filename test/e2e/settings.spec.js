@@ -106,7 +106,7 @@ test.describe('QNH at a 1,900 m launch on a 1028.6 hPa day', () => {
     await app.advanceSimulation(1);
 
     const altimeter = page.getByRole('group', { name: /^Altitude: 1900\sm/ });
-    await expect(altimeter).toContainText('Baro');
+    await expect(altimeter).toContainText('BARO ALT');
   });
 
   test('a typed value may have a decimal comma', async ({ app, page, more }) => {
