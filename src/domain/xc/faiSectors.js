@@ -6,7 +6,7 @@ import {
 } from '../scoring/scoringPlane';
 import { MIN_FAI_SIDE_RATIO } from '../scoring/scoringRules';
 
-const POINTS_PER_EDGE = 16;
+const POINTS_PER_EDGE = 32;
 
 /**
  * Returns the outline, in the scoring plane, of the area in which a third corner makes an FAI
