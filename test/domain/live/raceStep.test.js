@@ -5,36 +5,32 @@ import { createFix } from '../../support/fixes';
 import { createGlide, createTerrainFromFunction } from '../../support/glide';
 import { createPositionAt, createStraightTask } from '../../support/tasks';
 
-/** Returns the step's value northM along the straight task, whose points are at 1,000 m. */
-function measureRace({
-  northM,
-  targetIndex,
-  altitudeM = 2500,
-  winds,
-  terrain = null,
-  aheadMillis = 0,
-}) {
+const CONTEXT = { getElevation: () => null };
+
+/** Returns the live state northM along the straight task, whose points are at 1,000 m. */
+function createState({ northM, targetIndex, winds, terrain = null }) {
   const activeRoute = createStraightTask();
   const race = createRace(activeRoute, null);
   const fix = createFix(createPositionAt(northM));
-  const state = {
+  const origin = { lat: fix.lat, lon: fix.lon, altitudeM: 2500 };
+  return {
     race: RACE_STEP.initialValue,
     flightState: { fix },
-    glide: {
-      ...createGlide({ winds }),
-      origin: { lat: fix.lat, lon: fix.lon, altitudeM },
-      terrain,
-    },
+    glide: { ...createGlide({ winds }), origin, terrain },
     navigation: {
       progress: { activeRoute, race, targetIndex },
       task: measureRemainingPath(race.course, fix, targetIndex),
     },
   };
-  return RACE_STEP.update(
-    state,
-    { type: 'fix', t: fix.t + aheadMillis, fix },
-    { getElevation: () => null },
-  );
+}
+
+function createFixSample({ flightState: { fix } }, aheadMillis = 0) {
+  return { type: 'fix', t: fix.t + aheadMillis, fix };
+}
+
+function measureRace({ aheadMillis, ...options }) {
+  const state = createState(options);
+  return RACE_STEP.update(state, createFixSample(state, aheadMillis), CONTEXT);
 }
 
 describe('5 km along the task', () => {
@@ -94,4 +90,41 @@ test('GPS time is 30 s behind a phone that is 30 s ahead', () => {
   const race = measureRace({ northM: 400, targetIndex: 1, aheadMillis: 30_000 });
 
   expect(selectGpsTime({ flightState: { now: 100_000 }, race })).toBe(70_000);
+});
+
+describe('after a measured fix', () => {
+  function updateRace(sample, getChanges) {
+    const state = createState({ northM: 400, targetIndex: 1 });
+    const race = RACE_STEP.update(state, createFixSample(state, 30_000), CONTEXT);
+    return RACE_STEP.update({ ...state, race, ...getChanges(state) }, sample, CONTEXT);
+  }
+
+  test('a lost fix clears the arrivals and keeps the GPS time', () => {
+    const race = updateRace({ type: 'tick' }, ({ navigation }) => ({
+      flightState: { fix: null },
+      navigation: { ...navigation, task: { contacts: [], distancesM: [] } },
+    }));
+
+    expect(race).toMatchObject({ start: null, goal: null, gpsOffsetMillis: -30_000 });
+  });
+
+  test('deactivating the task clears the arrivals', () => {
+    expect(updateRace({ type: 'route' }, () => ({ navigation: { task: null } })).goal).toBeNull();
+  });
+});
+
+test('without a glider, the start has a distance but no time', () => {
+  const state = createState({ northM: 400, targetIndex: 1 });
+
+  const { start } = RACE_STEP.update(
+    { ...state, glide: { model: null, origin: null } },
+    createFixSample(state),
+    CONTEXT,
+  );
+
+  expect(start).toMatchObject({
+    distanceM: expect.closeTo(600, 0),
+    durationS: null,
+    arrival: null,
+  });
 });

@@ -40,6 +40,7 @@ describe('the schedule', () => {
     [[12], 11, false],
     [[12, 14], 13, false],
     [[14, 12], 13, false],
+    [[14, 12], 15, true],
     [[12, 14], 14, false],
   ])(
     'with gates at %j h and the deadline at %s h is valid: %s',
@@ -62,6 +63,12 @@ describe('the schedule', () => {
       expect(findDeadline(schedule, getTime(hour))).toBe(getTime(expectedHour));
     },
   );
+
+  test('starts at the last open gate when the gates were typed out of order', () => {
+    expect(findStartTime(createSchedule(createTimes([14, 12, 13], null)), getTime(15))).toBe(
+      getTime(14),
+    );
+  });
 
   test.each([
     [12, getTime(12)],
@@ -224,6 +231,14 @@ describe('outlines', () => {
     const [{ positions }] = listOutlines(createStraightTask(), null);
 
     expect(measureGeodesic(positions[0], positions.at(-1))).toBeCloseTo(0);
+  });
+
+  test('of the cylinders before a goal line stay whole', () => {
+    const route = createStraightTask({ goalType: 'line' });
+
+    const [start] = listOutlines(route, createCourse(route));
+
+    expect(start).toEqual(listOutlines(route, null)[0]);
   });
 
   test('of a goal line are the half circle beyond it', () => {
