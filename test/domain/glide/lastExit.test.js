@@ -43,6 +43,40 @@ describe('the assessment', () => {
     expect(assessField({ heightM: 5 }, createHistory({ y: 10 }, spanS))).toBe('quiet');
   });
 
+  test.each([
+    ['open while one of two fields stays in reach', 'open', [{ heightM: 50 }, { heightM: 300 }]],
+    ['quiet near one of two fields', 'quiet', [{ heightM: 50 }, { y: -500, heightM: 50 }]],
+    ['quiet without a field in reach', 'quiet', [{ heightM: -50 }]],
+  ])('is %s', (_description, expected, fields) => {
+    const glide = createGlide({ altitudeM: ALTITUDE_M });
+
+    const status = assessLastExit(
+      glide,
+      fields.map((field) => createField(glide, field)),
+      createHistory({ y: 10 }),
+    );
+
+    expect(status).toBe(expected);
+  });
+
+  // From 600 m east the peak hides the field. The minute costs 60 m, and the way back about 20 m.
+  test.each([
+    [300, 'open'],
+    [30, 'closing'],
+  ])('behind a peak, with %d m to spare on the way around it, is %s', (heightM, expected) => {
+    const getElevation = ({ x, y }) => (Math.hypot(x - 400, y + 1500) < 60 ? 2500 : 0);
+
+    expect(assessField({ y: -4000, heightM }, createHistory({ x: 10 }), getElevation)).toBe(
+      expected,
+    );
+  });
+
+  test('is quiet 50 m above a plateau that the pilot is about to land on', () => {
+    const getElevation = ({ y }) => (y > -100 ? ALTITUDE_M - 50 : 0);
+
+    expect(assessField({ heightM: 20 }, createHistory({ y: 10 }), getElevation)).toBe('quiet');
+  });
+
   test('assumes that the pilot turns before a wall', () => {
     const getElevation = ({ y }) => (y > 450 ? 2000 : 0);
 
@@ -117,6 +151,11 @@ describe('the alert', () => {
       'is repeated after 120 s in reach',
       [...ALERTED, [30, CLOSING], [150, OPEN], [160, CLOSING]],
       ['lastExit 3', 'lastExitEnd 30', 'lastExit 160'],
+    ],
+    [
+      'is not repeated while the field keeps closing',
+      [...ALERTED, [30, CLOSING], [300, CLOSING]],
+      ['lastExit 3', 'lastExitEnd 30'],
     ],
   ])('%s', (_description, inputs, expectedEvents) => {
     expect(runLastExitStep(inputs).events).toEqual(expectedEvents);

@@ -174,6 +174,14 @@ describe('landing fields', () => {
     },
   );
 
+  test.each(['model', 'origin'])('are empty without a %s', (key) => {
+    const glide = { ...createGlide({ altitudeM: 1500 }), [key]: null };
+
+    expect(updateFields({ glide }, { nearbyFields: [createField('a', 0, 500)] }).fields).toEqual(
+      [],
+    );
+  });
+
   test('rank by checked reach, and then by height', () => {
     const createArrival = (heightM, isTerrainChecked) => ({
       heightM,
