@@ -60,6 +60,7 @@ export function createBackupRepository({ database, dataChanges }) {
     /** Stores the readable rows of the connection `source`, and the result, in one transaction. */
     rescueRows: ({ source, fileName, reportProgress, ...options }) =>
       changeData(async (connection) => {
+        const intactFiles = await connection.selectRows('SELECT id FROM airspaceFiles', []);
         let unreadKinds;
         const { counts, damagedKinds } = await mergeRows(connection, options, async (addRows) => {
           unreadKinds = await visitStoredRows(source, options, async (page) => {
@@ -68,6 +69,12 @@ export function createBackupRepository({ database, dataChanges }) {
           });
         });
         const result = { counts, damagedKinds: [...new Set([...unreadKinds, ...damagedKinds])] };
+        if (result.damagedKinds.includes('airspaces')) {
+          await connection.runStatement(
+            'UPDATE airspaceFiles SET isPartial = 1 WHERE id NOT IN (SELECT value FROM json_each(?))',
+            [JSON.stringify(intactFiles.map(({ id }) => id))],
+          );
+        }
         await connection.runStatement('INSERT OR REPLACE INTO rescues VALUES (?, ?)', [
           fileName,
           JSON.stringify(result),

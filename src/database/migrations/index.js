@@ -15,6 +15,7 @@ import extendFlightsForLogbook from './014-extendFlightsForLogbook';
 import addRegionPriorState from './015-addRegionPriorState';
 import addRecoveryTables from './016-addRecoveryTables';
 import addFlightSearchText from './017-addFlightSearchText';
+import addPartialAirspaceFiles from './018-addPartialAirspaceFiles';
 
 /** Migration N takes the schema to `user_version` N. A released migration is never edited. */
 export const MIGRATIONS = [
@@ -35,4 +36,5 @@ export const MIGRATIONS = [
   addRegionPriorState,
   addRecoveryTables,
   addFlightSearchText,
+  addPartialAirspaceFiles,
 ];

@@ -25,6 +25,6 @@ export function measureAreaCoverage(library, { positions, pathPositions }) {
     isNearBorder: positions.some((position) => index.getCoverage(position) === 'border'),
     importedAt: min(files, (file) => file.importedAt) ?? null,
     categories: [...new Set(files.flatMap((file) => Object.keys(file.categoryCounts)))],
-    isDamaged: files.some((file) => file.damagedCount > 0),
+    isDamaged: files.some((file) => file.isDamaged),
   };
 }

@@ -50,6 +50,7 @@ export default {
     incompleteTitle: 'Incomplete airspace',
     incompleteMessage:
       'Part of each outline, a limit or the name could not be read. They still warn: an unreadable floor counts as the ground and an unreadable ceiling as unlimited. Check them on an official chart.',
+    partial: 'only partly rescued: import the file again',
     damagedCount: {
       one: '%{count} damaged: import the file again',
       other: '%{count} damaged: import the file again',

@@ -74,13 +74,14 @@ function FileRow({ file }) {
     t('airspace.count', { count: file.airspaceCount }),
     incompleteText,
     file.damagedCount > 0 && t('airspace.files.damagedCount', { count: file.damagedCount }),
+    file.isPartial === 1 && t('airspace.files.partial'),
   ]);
   const dateText = t('airspace.files.importedOn', { date: formatter.formatDate(file.importedAt) });
   return (
     <>
       <ListRow
         icon="layers-outline"
-        tone={file.damagedCount > 0 ? 'warning' : undefined}
+        tone={file.isDamaged ? 'warning' : undefined}
         title={file.fileName}
         subtitle={`${countText}\n${dateText}`}
         trailing={<Icon name="ellipsis-horizontal" tone="mutedForeground" />}

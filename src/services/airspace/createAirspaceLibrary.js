@@ -18,7 +18,7 @@ const MAX_PRELOADED_COUNT = 2000;
 
 /**
  * The imported airspace. Its store has `status` ('loading', 'ready' or 'failed', with `error`),
- * `files`, each `{ id, fileName, importedAt, damagedCount }` with the fields of `summarizeFile`, and an `index`.
+ * `files`, each `{ id, fileName, importedAt, damagedCount, isDamaged }` with the fields of `summarizeFile`, and an `index`.
  * Loading another area replaces the index; its airspace objects keep their identity.
  */
 export function createAirspaceLibrary(dependencies) {
@@ -93,7 +93,8 @@ export function createAirspaceLibrary(dependencies) {
   }
 
   function addDamagedCount(file) {
-    return { ...file, damagedCount: sum(damagedRowFileIds.values(), (id) => id === file.id) };
+    const damagedCount = sum(damagedRowFileIds.values(), (id) => id === file.id);
+    return { ...file, damagedCount, isDamaged: damagedCount > 0 || file.isPartial === 1 };
   }
 
   function reportFailure(error) {

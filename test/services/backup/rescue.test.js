@@ -70,6 +70,17 @@ describe.each([
   });
 });
 
+test.each([
+  ['lost airspaces', true, buildTruncatedDatabase],
+  ['is whole', false, () => buildZeroedDatabase(PAGE_NUMBERS.flightsByState)],
+])('a rescued airspace file that %s counts as damaged: %s', async (_, expected, buildDatabase) => {
+  const { airspaceLibrary } = await rescueDatabase(buildDatabase());
+
+  const { files } = await airspaceLibrary.getLoadedState();
+
+  expect(files).toMatchObject([{ isDamaged: expected }]);
+});
+
 test.each(range(1, PAGE_COUNT + 1))(
   'a zeroed page %i leaves no problem after a rescue',
   async (page) => {
