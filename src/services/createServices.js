@@ -1,3 +1,4 @@
+import { createBackupRepository } from '../database/backupRepository';
 import { createBookmarkRepository } from '../database/bookmarkRepository';
 import { createDatabase } from '../database/createDatabase';
 import { createFlightAnalysisRepository } from '../database/flightAnalysisRepository';
@@ -20,8 +21,12 @@ import { createAltimeterScanner } from './altimeter/createAltimeterScanner';
 import { createBluetoothAccess } from './altimeter/createBluetoothAccess';
 import { createExternalAltimeter } from './altimeter/createExternalAltimeter';
 import { createQnhHistory } from './altimeter/createQnhHistory';
-import { createBackupServices } from './backup/createBackupServices';
+import { connectWriteFailover } from './backup/connectWriteFailover';
+import { createBackup } from './backup/createBackup';
 import { createDamagedFiles } from './backup/createDamagedFiles';
+import { createLogbookExport } from './backup/createLogbookExport';
+import { createRescue } from './backup/createRescue';
+import { createRestore } from './backup/createRestore';
 import { createBookmarkExport } from './bookmarks/createBookmarkExport';
 import { createBookmarkImport } from './bookmarks/createBookmarkImport';
 import { createBookmarks } from './bookmarks/createBookmarks';
@@ -92,6 +97,7 @@ export function createServices(platform) {
   const dataChanges = createEmitter();
   const damagedFiles = createDamagedFiles({ platform });
   const database = createDatabase(platform.sqlite, damagedFiles);
+  const backupRepository = createBackupRepository({ database, dataChanges });
   const bookmarkRepository = createBookmarkRepository({ platform, database, dataChanges });
   const flightAnalysisRepository = createFlightAnalysisRepository({ database, dataChanges });
   const flightRepository = createFlightRepository({ database, dataChanges });
@@ -319,30 +325,61 @@ export function createServices(platform) {
   const routeConversion = createRouteConversion({ flightRepository, routeRepository });
 
   // Backup
-  const { backup, logbookExport, rescue, restore } = createBackupServices({
+  const persistedStores = [
+    settings,
+    airspaceSettings,
+    qnhHistory,
+    gliders,
+    widgetLayouts,
+    mapSources,
+    savedXc,
+  ].map((service) => service.persistedStore);
+  const isFlying = () =>
+    recorder.store.getState().flight !== null || live.store.getState().phase.isInFlight;
+  // These two keep their rows in memory.
+  const reloadLibraries = () =>
+    regionCatalog.loadNewRegions().then(() => airspaceLibrary.loadFiles());
+  const backup = createBackup({
+    platform,
+    messages,
+    settings,
+    backupRepository,
+    photoStore,
+    persistedStores,
+  });
+  const logbookExport = createLogbookExport({
+    platform,
+    messages,
+    settings,
+    backupRepository,
+    flightExport,
+  });
+  const rescue = createRescue({
     platform,
     messages,
     settings,
     database,
-    dataChanges,
     damagedFiles,
+    backupRepository,
     photoStore,
     regionCatalog,
     tileFiles,
-    airspaceLibrary,
-    flightExport,
-    recorder,
-    live,
-    persistedStores: [
-      settings,
-      airspaceSettings,
-      qnhHistory,
-      gliders,
-      widgetLayouts,
-      mapSources,
-      savedXc,
-    ].map((service) => service.persistedStore),
+    isFlying,
+    reloadLibraries,
   });
+  const restore = createRestore({
+    platform,
+    messages,
+    settings,
+    backupRepository,
+    photoStore,
+    tileFiles,
+    persistedStores,
+    rescue,
+    isFlying,
+    reloadLibraries,
+  });
+  connectWriteFailover({ messages, database, damagedFiles, backupRepository, recorder, rescue });
 
   // Files
   const sharedDirectory = createSharedDirectory({ platform, messages, importedFileRepository });
