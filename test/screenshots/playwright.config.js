@@ -3,12 +3,21 @@ import { DEVICES } from '../../dev/devices';
 import { LANGUAGES } from '../../src/i18n/translator';
 import { createBaseConfig } from '../e2e/support/createBaseConfig';
 
+const deviceScaleFactor = Number(process.env.SCREENSHOT_SCALE ?? 1);
+
 export default defineConfig({
   ...createBaseConfig(),
-  projects: Object.entries(DEVICES).flatMap(([deviceName, device]) =>
-    LANGUAGES.map((language) => ({
-      name: `${deviceName}-${language}`,
-      use: { ...device, language, deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
-    })),
-  ),
+  projects: [
+    ...Object.entries(DEVICES).flatMap(([deviceName, device]) =>
+      LANGUAGES.map((language) => ({
+        name: `${deviceName}-${language}`,
+        use: { ...device, language, deviceScaleFactor },
+      })),
+    ),
+    // Russian texts are the longer ones.
+    {
+      name: 'large-text-ru',
+      use: { ...DEVICES.phone, language: 'ru', deviceScaleFactor, hasLargeText: true },
+    },
+  ],
 });
