@@ -1,6 +1,7 @@
 import { expect } from './fixtures';
 
 export const CIRCLING_TIME_S = 100;
+const GLIDE_PAGE_ZOOM = 10.5;
 
 // A point on the open map of the default portrait layout.
 export const MAP_POINT = { x: 220, y: 330 };
@@ -29,7 +30,7 @@ export async function getCamera(app) {
 export async function openAtLaunch(app, options) {
   await app.openApp(options);
   await app.advanceSimulation(5);
-  await expect.poll(() => app.evaluateInPreview(({ map }) => map?.getZoom())).toBe(12);
+  await expect.poll(() => app.evaluateInPreview(({ map }) => map?.getZoom())).toBe(GLIDE_PAGE_ZOOM);
 }
 
 export function getRecordingChip(page) {
