@@ -116,6 +116,24 @@ describe('the verdict', () => {
         [100, 400, 2000],
       ],
     ],
+    [
+      'through a zone and out of the data',
+      'inside',
+      {},
+      [
+        [0, 100],
+        [1500, -15_000],
+      ],
+    ],
+    [
+      'with a gap to a point without altitude',
+      'uncertain',
+      { eastM: 300, floor: '2500m' },
+      [
+        [0, -400],
+        [100, 600, null],
+      ],
+    ],
     ['far from the data', 'noData', {}, [[0, -30_000]]],
     [
       'that leaves the data',
@@ -182,4 +200,36 @@ describe('a choice', () => {
       appliedChoices: [{ mode: 'open' }],
     });
   });
+});
+
+test('a single point 1.5 km from an airspace is an approach', () => {
+  expect(checkTrack([{}], [[0, -1500]]).encounters).toHaveLength(1);
+});
+
+test('an uncertain encounter names its cause and time', () => {
+  expect(
+    checkTrack(
+      [{ ceiling: '300m AGL' }],
+      [
+        [0, -10],
+        [5, 10],
+      ],
+    ).encounters,
+  ).toMatchObject([{ uncertainty: 'terrain', time: getTime(5) }]);
+});
+
+test("the terrain decides under a sector's ceiling above ground", () => {
+  const boxes = [{}, { cls: 'W', name: 'SECTOR', ceiling: '600m AGL' }];
+  const getRequest = ([zone, airspace]) => ({ airspace, mode: 'open', suspendedAirspaces: [zone] });
+
+  expect(checkTrack(boxes, [[0, 5000]], { getRequest, elevationM: 1000 }).verdict).toBe('inside');
+});
+
+test.each([
+  [0, false],
+  [35_000, true],
+])('a flight %d m west of ten zones has isNearBorder %s', (distanceM, expected) => {
+  const boxes = range(10).map((index) => ({ southM: 1000 * index }));
+
+  expect(checkTrack(boxes, [[0, -distanceM]]).isNearBorder).toBe(expected);
 });
