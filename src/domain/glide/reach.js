@@ -58,7 +58,9 @@ function traceRay(glide, grid, direction) {
     }
     const centerDistanceM = (centerX * east - centerY * north) * cellSizeM;
     const index = findSquareIndex(grid, x, y);
-    if (index === -1 || centerDistanceM > trace.rangeM || centerDistanceM < 0) {
+    // Over the lowest ground, the ray ends before the trace has found its range.
+    const rangeM = Math.min(lengthM, trace.rangeM);
+    if (index === -1 || centerDistanceM > rangeM || centerDistanceM < 0) {
       return;
     }
     states[index] = IN_REACH;

@@ -7,7 +7,7 @@ import {
 import { createGlide, locatePosition } from '../../support/glide';
 
 // The test glider loses 112 m per kilometer with the margin. Level ground needs 30 m of clearance, and
-// an edge 150 m. A terrain cell is about 100 m wide, so an edge counts up to 200 m farther out.
+// an edge 150 m. A terrain cell is 208 m wide, so an edge counts up to that much farther out.
 const TARGET = { ...locatePosition(0, 4000), elevationM: 500 };
 const STORM = [{ x: 0, y: -11 }];
 

@@ -1,0 +1,98 @@
+import { extent } from 'd3-array';
+import { projectToPlane } from '../../../src/domain/geo/localPlane';
+import { calculateArrival } from '../../../src/domain/glide/arrival';
+import { calculateReach } from '../../../src/domain/glide/reach';
+import { findSquareIndex, getSquareCenter, IN_REACH } from '../../../src/domain/glide/reachGrid';
+import { buildReachOutline } from '../../../src/domain/glide/reachOutline';
+import { projectToCells, unprojectFromCells } from '../../../src/domain/terrain/terrainCells';
+import { runSteps } from '../../../src/utils/runSteps';
+import { createGlide, locatePosition } from '../../support/glide';
+
+// 224 m above flat ground give a range of 2 km with the margin. A square is 208 m wide.
+const FLAT = { altitudeM: 724, getElevation: () => 500 };
+
+const buildReach = (scene) => runSteps(calculateReach(createGlide(scene)));
+const buildOutline = (scene) => runSteps(buildReachOutline(buildReach(scene)));
+
+/** Returns the meters `[west, east, south, north]` that a ring spans. */
+function measureRing(ring) {
+  const points = ring.map(([lon, lat]) => projectToPlane(locatePosition(0, 0), { lat, lon }));
+  return [...extent(points, ({ x }) => x), ...extent(points, ({ y }) => y)];
+}
+
+const expectExtent = (distancesM) => distancesM.map((distanceM) => expect.closeTo(distanceM, -2.4));
+
+test.each([
+  ['calm air', { x: 0, y: 0 }, [-2000, 2000, -2000, 2000]],
+  ['a west wind of 5 m/s', { x: 5, y: 0 }, [-1000, 2900, -2000, 2000]],
+  ['a south wind of 5 m/s', { x: 0, y: 5 }, [-2000, 2000, -1000, 2900]],
+])('the outline in %s spans the range in each direction', (_description, wind, expected) => {
+  expect(measureRing(buildOutline({ ...FLAT, winds: [wind] }).rings[0])).toEqual(
+    expectExtent(expected),
+  );
+});
+
+test.each([
+  ['east', ({ x }) => x > 500, 1],
+  ['north', ({ y }) => y > 500, 3],
+])('the outline extends over a lower valley to the %s', (_description, isValley, index) => {
+  const getElevation = (position) => (isValley(position) ? 388 : 500);
+
+  expect(measureRing(buildOutline({ ...FLAT, getElevation }).rings[0])[index]).toBeCloseTo(
+    3000,
+    -2.4,
+  );
+});
+
+test.each([700, 724, 760])(
+  'from %d m in a wind, the center of each square in reach is reachable',
+  (altitudeM) => {
+    const glide = createGlide({ ...FLAT, altitudeM, winds: [{ x: 0, y: 5 }] });
+    const reach = runSteps(calculateReach(glide));
+
+    const heightsM = [...reach.states.keys()]
+      .filter((index) => reach.states[index] === IN_REACH)
+      .map(
+        (index) =>
+          calculateArrival(glide, unprojectFromCells(getSquareCenter(reach, index))).heightM,
+      );
+
+    // A ray also decides for squares just beside it, whose headwind differs slightly.
+    expect(Math.min(...heightsM)).toBeGreaterThan(-10);
+  },
+);
+
+test('the outline is closed', () => {
+  const [ring] = buildOutline(FLAT).rings;
+
+  expect(ring.at(-1)).toEqual(ring[0]);
+});
+
+test('nothing is merely possible over complete terrain', () => {
+  expect(buildOutline(FLAT).possibleRings).toBeNull();
+});
+
+// The known part ends within the square before the missing data.
+test.each([
+  ['rings', 950],
+  ['possibleRings', 2000],
+])('where terrain ends 1,050 m east, %s extend %d m', (key, expectedM) => {
+  const outline = buildOutline({ ...FLAT, getElevation: ({ x }) => (x > 1050 ? null : 500) });
+
+  expect(measureRing(outline[key][0])).toEqual(expectExtent([-2000, expectedM, -2000, 2000]));
+});
+
+describe('behind a peak 1 km to the north, with a range of 3 km', () => {
+  const getElevation = ({ x, y }) => (Math.hypot(x, y - 1000) < 150 ? 1500 : 500);
+
+  // The way around adds up to 15% to the distance. The last 300 m are below the clearance.
+  test.each([
+    [2550, true],
+    [3050, false],
+  ])('the ground %d m away is in reach: %s', (y, expected) => {
+    const reach = buildReach({ altitudeM: 836, getElevation });
+    const point = projectToCells(locatePosition(0, y));
+
+    expect(reach.states[findSquareIndex(reach, point.x, point.y)] === IN_REACH).toBe(expected);
+  });
+});
