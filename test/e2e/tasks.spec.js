@@ -6,25 +6,29 @@ import { SAMPLE_TASK } from '../../dev/sampleData/sampleTasks';
 import { expect, test } from './support/routeFixtures';
 import { createTaskActions } from './support/taskActions';
 
-test('a scanned task is shown as a QR code that decodes to the same task', async ({
-  app,
-  page,
-  t,
-  routes,
-}) => {
-  const tasks = createTaskActions({ app, page, t });
-  await app.openApp();
-  await tasks.openScanner();
+test.describe('at full resolution', () => {
+  test.use({ deviceScaleFactor: 1 });
 
-  await tasks.scanCode(buildXctskCode(SAMPLE_TASK));
-  await routes.getButton('tasks.code.title').tap();
+  test('a scanned task is shown as a QR code that decodes to the same task', async ({
+    app,
+    page,
+    t,
+    routes,
+  }) => {
+    const tasks = createTaskActions({ app, page, t });
+    await app.openApp();
+    await tasks.openScanner();
 
-  await expect(page.getByText(t('tasks.code.hint'))).toBeVisible();
-  const { data, width, height } = PNG.sync.read(await page.screenshot());
-  const { points, task } = SAMPLE_TASK;
-  expect(parseXctsk(jsQR(new Uint8ClampedArray(data), width, height).data)).toEqual({
-    points,
-    task,
+    await tasks.scanCode(buildXctskCode(SAMPLE_TASK));
+    await routes.getButton('tasks.code.title').tap();
+
+    await expect(page.getByText(t('tasks.code.hint'))).toBeVisible();
+    const { data, width, height } = PNG.sync.read(await page.screenshot());
+    const { points, task } = SAMPLE_TASK;
+    expect(parseXctsk(jsQR(new Uint8ClampedArray(data), width, height).data)).toEqual({
+      points,
+      task,
+    });
   });
 });
 
