@@ -6,6 +6,7 @@ export async function advanceInSteps({ platform }, durationS, runStep, stepMilli
   for (let index = 0; index < Math.round((durationS * 1000) / stepMillis); index += 1) {
     await platform.clock.advanceTimeAsync(stepMillis);
     await runStep?.(platform.clock.getMonotonicTime() / 1000);
+    await platform.clock.advanceTimeAsync(0);
   }
 }
 

@@ -9,7 +9,7 @@ let tileStore;
 
 async function downloadArea(area = AREA) {
   const regionId = await tileStore.downloadArea(area);
-  await services.backgroundTasks.waitUntilIdle();
+  await services.platform.clock.advanceTimeAsync(0);
   return services.regionCatalog.getRegion(regionId);
 }
 
