@@ -27,7 +27,7 @@ function createFixtureTile(url) {
   return isTerrainUrl(url) ? createTerrainTile(() => FIXTURE_ELEVATION_M) : createMapTile(url);
 }
 
-/** Stands in for every tile host. It serves fixture tiles and fails on demand. */
+/** A fake of every tile host. It serves fixture tiles and fails on demand. */
 export function createFakeTileHost({ clock, network }) {
   let loadTile = createFixtureTile;
   let selectFault = () => null;

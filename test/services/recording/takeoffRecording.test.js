@@ -17,7 +17,7 @@ async function emitFixes(services, fixes) {
   }
 }
 
-async function fly(maneuvers, settings) {
+async function flyManeuvers(maneuvers, settings) {
   const services = await createTestServices({ settings });
   await emitFixes(services, simulateManeuvers(maneuvers));
   return services;
@@ -27,7 +27,7 @@ const getFlight = ({ recorder }) => recorder.store.getState().flight;
 const getPrompt = ({ flightPhase }) => flightPhase.store.getState().prompt;
 
 test('a takeoff records from two minutes before it', async () => {
-  const services = await fly([WALK, LAUNCH]);
+  const services = await flyManeuvers([WALK, LAUNCH]);
 
   const timesS = await listStoredTimes(services, getFlight(services).id);
 
@@ -35,7 +35,7 @@ test('a takeoff records from two minutes before it', async () => {
 });
 
 test('a takeoff loses no point between the watcher and the task', async () => {
-  const services = await fly([WALK, LAUNCH]);
+  const services = await flyManeuvers([WALK, LAUNCH]);
 
   const timesS = await listStoredTimes(services, getFlight(services).id);
 
@@ -43,11 +43,11 @@ test('a takeoff loses no point between the watcher and the task', async () => {
 });
 
 test('a takeoff that starts the recording shows no reminder', async () => {
-  expect(getPrompt(await fly([WAIT, LAUNCH]))).toBeNull();
+  expect(getPrompt(await flyManeuvers([WAIT, LAUNCH]))).toBeNull();
 });
 
 test('a launch that is confirmed only by a later thermal is recorded from its start', async () => {
-  const services = await fly([WAIT, [{ ...GLIDE, climbMs: 0 }, 300], [CIRCLE, 40]]);
+  const services = await flyManeuvers([WAIT, [{ ...GLIDE, climbMs: 0 }, 300], [CIRCLE, 40]]);
 
   expect(await listStoredTimes(services, getFlight(services).id)).toContain(35);
 });
@@ -56,19 +56,19 @@ test.each([
   ['the switch is off', { recordOnTakeoff: false }],
   ['the transport is a bike', { transport: 'bike' }],
 ])('a takeoff starts nothing if %s', async (_, settings) => {
-  expect(getFlight(await fly([WAIT, LAUNCH], settings))).toBeNull();
+  expect(getFlight(await flyManeuvers([WAIT, LAUNCH], settings))).toBeNull();
 });
 
 test('a cable car starts nothing', async () => {
-  expect(getFlight(await fly([WAIT, CABLE_CAR]))).toBeNull();
+  expect(getFlight(await flyManeuvers([WAIT, CABLE_CAR]))).toBeNull();
 });
 
 test('a takeoff that stays doubtful for two minutes shows the reminder', async () => {
-  expect(getPrompt(await fly([WAIT, CABLE_CAR]))).toBe('takeoff');
+  expect(getPrompt(await flyManeuvers([WAIT, CABLE_CAR]))).toBe('takeoff');
 });
 
 test('Record in the air includes the flight so far', async () => {
-  const services = await fly([WAIT, LAUNCH], { recordOnTakeoff: false });
+  const services = await flyManeuvers([WAIT, LAUNCH], { recordOnTakeoff: false });
 
   const flightId = await services.flightPhase.startRecording();
 
@@ -76,7 +76,7 @@ test('Record in the air includes the flight so far', async () => {
 });
 
 test('a recording that the pilot stopped in the air does not start again', async () => {
-  const services = await fly([WAIT, LAUNCH]);
+  const services = await flyManeuvers([WAIT, LAUNCH]);
   await services.recorder.finishFlight(getFlight(services).id);
 
   await emitFixes(services, simulateManeuvers([WAIT, LAUNCH, [CIRCLE, 60]]).slice(70));
@@ -85,7 +85,7 @@ test('a recording that the pilot stopped in the air does not start again', async
 });
 
 test('the next launch is recorded although the landing before it was not seen', async () => {
-  const services = await fly([WAIT, LAUNCH]);
+  const services = await flyManeuvers([WAIT, LAUNCH]);
   await services.recorder.finishFlight(getFlight(services).id);
   const fixes = simulateManeuvers([WAIT, LAUNCH, [STAND, 3600], [CIRCLE, 60]]);
 
@@ -105,7 +105,7 @@ test('a takeoff whose task cannot start shows the reminder', async () => {
 
 describe('after a restart in the air', () => {
   async function restartInFlight() {
-    const killed = await fly([WAIT, LAUNCH]);
+    const killed = await flyManeuvers([WAIT, LAUNCH]);
     const services = await restartApp(killed);
     await emitFixes(services, simulateManeuvers([WAIT, [GLIDE, 140]]).slice(130));
     return { ...services, flightId: getFlight(killed).id };

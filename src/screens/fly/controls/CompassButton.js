@@ -33,14 +33,14 @@ export default function CompassButton({ camera, controlRects }) {
       camera.rotateMap(calculateFingerAngle(x - changeX, y - changeY) - calculateFingerAngle(x, y)),
     )
     .onFinalize(() => setGestureState('idle'));
-  const tap = Gesture.Tap()
+  const tapGesture = Gesture.Tap()
     .runOnJS(true)
     .onStart(() => camera.resetNorth());
 
   return (
     <>
       {gestureState === 'rotating' && <CompassRing camera={camera} center={mapCenter} />}
-      <GestureDetector gesture={Gesture.Race(rotation, tap)}>
+      <GestureDetector gesture={Gesture.Race(rotation, tapGesture)}>
         <View
           accessible
           role="button"

@@ -20,10 +20,10 @@ export default function EditorBackdrop({
 }) {
   const t = useTranslator();
   const { haptics } = useServices().platform;
-  const tap = Gesture.Tap()
+  const tapGesture = Gesture.Tap()
     .runOnJS(true)
     .onStart(() => onPress());
-  const longPress = Gesture.LongPress()
+  const longPressGesture = Gesture.LongPress()
     .runOnJS(true)
     .onStart(({ x, y }) => {
       haptics.playFeedback('impact');
@@ -31,7 +31,7 @@ export default function EditorBackdrop({
     });
 
   return (
-    <GestureDetector gesture={Gesture.Race(longPress, tap)}>
+    <GestureDetector gesture={Gesture.Race(longPressGesture, tapGesture)}>
       <View collapsable={false} pointerEvents="box-only" className="absolute inset-0 bg-canvas/70">
         <Svg {...frame.size}>
           <Defs>

@@ -122,14 +122,14 @@ export default function Ruler({ camera, layout, endsStore, onClose }) {
 
 function RulerHandle({ point, onTouch, onMove }) {
   // The Fly screen starts at the window's origin, so window coordinates are its own.
-  const drag = Gesture.Pan()
+  const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
     .onBegin(() => onTouch(true))
     .onFinalize(() => onTouch(false))
     .onUpdate(({ absoluteX, absoluteY }) => onMove({ x: absoluteX, y: absoluteY }));
   return (
-    <GestureDetector gesture={drag}>
+    <GestureDetector gesture={dragGesture}>
       <View
         testID="ruler-handle"
         className="absolute h-[52px] w-[52px] items-center justify-center"
