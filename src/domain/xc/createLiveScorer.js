@@ -24,16 +24,24 @@ const NO_COURSE = { scoreM: 0, vertices: [] };
  */
 export function createLiveScorer() {
   const points = [];
-  const vertices = [];
   const freeCourseFinder = createFreeCourseFinder();
   let projectPosition = null;
   let outline = [];
   let course = NO_COURSE;
 
+  function createVertex(index) {
+    const { x, y } = projectPosition(points[index]);
+    return { x, y, index };
+  }
+
+  /** Only the outline keeps its vertices, so that memory grows by no more than the track. */
+  function getVertex(index) {
+    const vertex = outline[INDEX_BISECTOR.left(outline, index)];
+    return vertex?.index === index ? vertex : createVertex(index);
+  }
+
   function listVertices(indexes) {
-    return [...new Set(indexes)]
-      .sort((first, second) => first - second)
-      .map((index) => vertices[index]);
+    return [...new Set(indexes)].sort((first, second) => first - second).map(getVertex);
   }
 
   /** Returns evenly spaced indexes between the outline's neighbors of `vertex`. */
@@ -46,10 +54,8 @@ export function createLiveScorer() {
   }
 
   function addPoint(point) {
-    const { x, y } = projectPosition(point);
-    const vertex = { x, y, index: points.length };
     points.push(point);
-    vertices.push(vertex);
+    const vertex = createVertex(points.length - 1);
     outline.push(vertex);
     freeCourseFinder.addVertex(vertex);
     const freeCourse = freeCourseFinder.findCourse(vertex);
