@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
+import { findLaunch } from '../../domain/live/findLaunch';
 import { evaluateField, sortByMargin } from '../../domain/live/landingFieldStep';
 import { useLiveState } from '../../hooks/useLiveState';
 import { useTranslator } from '../../hooks/useSettings';
@@ -12,7 +13,9 @@ import LandingFieldRow from './LandingFieldRow';
 
 const LAUNCH_ID = 'launch';
 
-function listFields({ glide, landingFields, phase: { takeoff } }, t) {
+function listFields(state, t) {
+  const { glide, landingFields } = state;
+  const takeoff = findLaunch(state);
   if (takeoff === null || glide.origin === null) {
     return landingFields.fields;
   }
