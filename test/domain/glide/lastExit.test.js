@@ -161,6 +161,17 @@ describe('the alert', () => {
     expect(runLastExitStep(inputs).events).toEqual(expectedEvents);
   });
 
+  test('ends at the landing', () => {
+    const state = {
+      lastExit: runLastExitStep(ALERTED),
+      landingFields: { fields: CLOSING, evaluation: { glide, t: 1_004_000 } },
+      phase: { isInFlight: false },
+      soaring: { motion: { history: createHistory({ y: 0 }) } },
+    };
+
+    expect(LAST_EXIT_STEP.update(state, { type: 'fix', t: 1_004_000 }).alert).toBeNull();
+  });
+
   test('shows the newest arrival at its field', () => {
     const { alert } = runLastExitStep([...ALERTED, [4, OPEN]]);
 

@@ -96,3 +96,22 @@ describe('behind a peak 1 km to the north, with a range of 3 km', () => {
     expect(reach.states[findSquareIndex(reach, point.x, point.y)] === IN_REACH).toBe(expected);
   });
 });
+
+test("a sailplane's reach of 25 km, on squares of two cells, is a full circle", () => {
+  const glider = { trimSpeedMs: 28, glideRatio: 32 };
+
+  const { rings } = buildOutline({ ...FLAT, altitudeM: 500 + (1.12 * 25_000) / 32, glider });
+
+  expect(rings.map(measureRing)).toEqual([
+    [-25_000, 25_000, -25_000, 25_000].map((distanceM) => expect.closeTo(distanceM, -2.9)),
+  ]);
+});
+
+test('missing terrain to the north is possibly in reach', () => {
+  const { possibleRings } = buildOutline({
+    ...FLAT,
+    getElevation: ({ y }) => (y > 1050 ? null : 500),
+  });
+
+  expect(measureRing(possibleRings[0])).toEqual(expectExtent([-2000, 2000, -2000, 2000]));
+});

@@ -6,6 +6,7 @@ import {
 import { calculateDestination } from '../../../src/domain/geo/sphere';
 import { calculatePressure } from '../../../src/domain/instruments/atmosphere';
 import { LANDING_FIELD_STEP, sortByMargin } from '../../../src/domain/live/landingFieldStep';
+import { CIRCLE, GLIDE, simulateManeuvers } from '../../simulator/simulateManeuvers';
 import { createFix, createFixAt } from '../../support/fixes';
 import { createGlide, createTerrainFromFunction, locatePosition } from '../../support/glide';
 import { createLiveContext, listLiveStates, listPointSamples } from '../../support/liveState';
@@ -64,6 +65,20 @@ describe('the glide to a target 4 km away at 500 m', () => {
 
     expect(getLastState([FIX], { settings }).glide.arrival).toBeNull();
   });
+});
+
+test('the drift of a thermal becomes the wind of the glide model', () => {
+  const points = simulateManeuvers(
+    [
+      [GLIDE, 30],
+      [CIRCLE, 60],
+    ],
+    { fromDeg: 270, speedMs: 5 },
+  );
+
+  const { glide } = listLiveStates(points.flatMap(listPointSamples)).at(-1);
+
+  expect(glide.model.winds.at(-1).x).toBeCloseTo(5, 0);
 });
 
 describe("the day's glide of a 10:1 wing", () => {
