@@ -1,9 +1,10 @@
 import { expect, test } from './support/fixtures';
-import { SECOND_GLIDE_TIME_S } from './support/glideActions';
+
+const AIRBORNE_TIME_S = 40;
 
 test('Go to in the list of landing fields makes that field the target', async ({ app, page }) => {
   await app.openApp({ hasStartingScene: true });
-  await app.advanceSimulation(SECOND_GLIDE_TIME_S);
+  await app.advanceSimulation(AIRBORNE_TIME_S);
   await page.getByRole('group', { name: 'Best landing' }).tap();
   const goToButton = page.getByRole('button', { name: /^Go to / }).first();
   const fieldName = (await goToButton.getAttribute('aria-label')).replace('Go to ', '');
