@@ -20,7 +20,7 @@ const TRACK_CONVERTERS = new Map([
  * Returns the same shape as `parseGpx`. A LineString is a route, a gx:Track a track and a Point a
  * waypoint. A route `isPlanned` if most of its vertices have a Point without a time, and the later
  * tracks of a gx:MultiTrack have `isContinuation`. `ignoredContent` names what else the file has:
- * 'polygons', 'links' or null.
+ * 'polygons', 'links' or null. hasTimeSpan says whether a placemark or a container has a TimeSpan.
  */
 export function parseKml(text) {
   return runSteps(parseKmlInSteps(text));
@@ -28,7 +28,14 @@ export function parseKml(text) {
 
 export function* parseKmlInSteps(text) {
   const elements = yield* parseXmlDocument(text, 'kml', TRACK_CONVERTERS);
-  const content = { lines: [], tracks: [], waypoints: [], markers: new Map(), ignored: null };
+  const content = {
+    lines: [],
+    tracks: [],
+    waypoints: [],
+    markers: new Map(),
+    ignored: null,
+    hasTimeSpan: false,
+  };
   yield* readContainer(elements, content);
 
   const routes = [];
@@ -43,12 +50,14 @@ export function* parseKmlInSteps(text) {
     tracks: content.tracks,
     waypoints: content.waypoints,
     ignoredContent: content.ignored,
+    hasTimeSpan: content.hasTimeSpan,
   };
 }
 
 /** Adds the placemarks at any depth to `content`, in document order. */
 function* readContainer(elements, content) {
   for (const element of elements) {
+    content.hasTimeSpan ||= (element.placemark ?? [element]).some((child) => 'timespan' in child);
     if ('placemark' in element) {
       yield* readPlacemark(element.placemark, content);
     } else if ('networklink' in element) {

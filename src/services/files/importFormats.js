@@ -12,8 +12,6 @@ import { findRootName } from '../../formats/xml/parseXml';
 import { listSkippedWaypointNotes } from './importNotes';
 import { parseXctskFile, readCupTasks } from './parseTaskFiles';
 
-const TIME_SPAN_PATTERN = /<(\w+:)?TimeSpan[\s>]/i;
-
 const EMPTY_DOCUMENT = { name: null, routes: [], tracks: [], waypoints: [] };
 
 /** The document becomes `requiredKind` always, and `defaultKind` unless the user asked for a route. */
@@ -49,9 +47,7 @@ async function parseKmlFile({ text, runSteps }) {
     allowsThinning: !route.isPlanned || route.points.length > MAX_ROUTE_POINT_COUNT,
   }));
   const tracks = joinTrackSegments(document.tracks);
-  return [
-    createGeoPart({ ...document, routes, tracks, hasTimeSpan: TIME_SPAN_PATTERN.test(text) }),
-  ];
+  return [createGeoPart({ ...document, routes, tracks })];
 }
 
 async function parseIgcFile({ text, bytes, fileName, runSteps }) {
