@@ -41,12 +41,9 @@ function createMapState([lon, lat]) {
 }
 
 async function renderWithLayout(element) {
-  const queryClient = createQueryClient(services);
-  // The timer that evicts an unused query would keep the Jest worker alive for five minutes.
-  queryClient.setQueryDefaults([], { gcTime: Infinity });
   render(
     <ServicesContext value={services}>
-      <QueryClientProvider client={queryClient}>
+      <QueryClientProvider client={createQueryClient(services)}>
         <ReadingsContext value={services.live.store}>{element}</ReadingsContext>
       </QueryClientProvider>
     </ServicesContext>,
