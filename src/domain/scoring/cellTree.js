@@ -1,5 +1,26 @@
+import { measureDistance } from './scoringPlane';
+
 // Rounding could leave one half of a smaller cell empty.
 const MAX_LEAF_RADIUS_M = 0.001;
+
+function createBoxCell({ minX, maxX, minY, maxY }, contents) {
+  const radiusM = Math.hypot(maxX - minX, maxY - minY) / 2;
+  return {
+    x: (minX + maxX) / 2,
+    y: (minY + maxY) / 2,
+    radiusM,
+    isLeaf: radiusM < MAX_LEAF_RADIUS_M,
+    firstIndex: contents.firstIndex,
+    lastIndex: contents.lastIndex,
+    sampleVertex: contents.sampleVertex,
+    vertices: contents.vertices,
+    children: contents.children,
+    minX,
+    maxX,
+    minY,
+    maxY,
+  };
+}
 
 /**
  * Returns a node of a k-d tree: the circle `{ x, y, radiusM }` that contains `vertices`, which are
@@ -17,32 +38,74 @@ export function createCell(vertices) {
     minY = y < minY ? y : minY;
     maxY = y > maxY ? y : maxY;
   }
-  const radiusM = Math.hypot(maxX - minX, maxY - minY) / 2;
-  return {
-    x: (minX + maxX) / 2,
-    y: (minY + maxY) / 2,
-    radiusM,
-    isLeaf: radiusM < MAX_LEAF_RADIUS_M,
-    isWide: maxX - minX > maxY - minY,
-    firstIndex: vertices[0].index,
-    lastIndex: vertices[vertices.length - 1].index,
-    vertices,
-    children: null,
-  };
+  return createBoxCell(
+    { minX, maxX, minY, maxY },
+    {
+      firstIndex: vertices[0].index,
+      lastIndex: vertices[vertices.length - 1].index,
+      sampleVertex: vertices[Math.floor(vertices.length / 2)],
+      vertices,
+      children: null,
+    },
+  );
+}
+
+/** Returns the parent of two cells, which may overlap. Its `vertices` is null. */
+export function joinCells(first, second) {
+  return createBoxCell(
+    {
+      minX: Math.min(first.minX, second.minX),
+      maxX: Math.max(first.maxX, second.maxX),
+      minY: Math.min(first.minY, second.minY),
+      maxY: Math.max(first.maxY, second.maxY),
+    },
+    {
+      firstIndex: Math.min(first.firstIndex, second.firstIndex),
+      lastIndex: Math.max(first.lastIndex, second.lastIndex),
+      sampleVertex: (first.radiusM > second.radiusM ? first : second).sampleVertex,
+      vertices: null,
+      children: [first, second],
+    },
+  );
+}
+
+/** Returns the vertices whose coordinate `axis`, 'x' or 'y', is below valueM, and the others. */
+export function partitionVertices(vertices, { axis, valueM }) {
+  const lowerVertices = [];
+  const upperVertices = [];
+  const isAxisX = axis === 'x';
+  for (let index = 0; index < vertices.length; index += 1) {
+    const vertex = vertices[index];
+    const isLower = (isAxisX ? vertex.x : vertex.y) < valueM;
+    (isLower ? lowerVertices : upperVertices).push(vertex);
+  }
+  return [lowerVertices, upperVertices];
 }
 
 /** Returns the two halves of a cell that is not a leaf. A search builds only the cells it visits. */
 export function splitCell(cell) {
   if (cell.children === null) {
-    const { x, y, isWide, vertices } = cell;
-    const lowerVertices = [];
-    const upperVertices = [];
-    for (let index = 0; index < vertices.length; index += 1) {
-      const vertex = vertices[index];
-      const isLower = isWide ? vertex.x < x : vertex.y < y;
-      (isLower ? lowerVertices : upperVertices).push(vertex);
-    }
-    cell.children = [createCell(lowerVertices), createCell(upperVertices)];
+    const axis = cell.maxX - cell.minX > cell.maxY - cell.minY ? 'x' : 'y';
+    cell.children = partitionVertices(cell.vertices, { axis, valueM: cell[axis] }).map(createCell);
   }
   return cell.children;
+}
+
+/** Like `splitCell`, with the half whose center is nearer to `target` first. */
+export function splitNearestFirst(cell, target) {
+  const children = splitCell(cell);
+  const isOrdered = measureDistance(children[0], target) <= measureDistance(children[1], target);
+  return isOrdered ? children : [children[1], children[0]];
+}
+
+/** Returns a distance that no two vertices of the cells are closer than. */
+export function measureCellGap(first, second) {
+  const gapX = first.x < second.x ? second.minX - first.maxX : first.minX - second.maxX;
+  const gapY = first.y < second.y ? second.minY - first.maxY : first.minY - second.maxY;
+  return Math.sqrt((gapX > 0 ? gapX * gapX : 0) + (gapY > 0 ? gapY * gapY : 0));
+}
+
+/** A tree is the cell of a whole track, and a lookup of its vertices by index. */
+export function createTree(vertices) {
+  return { rootCell: createCell(vertices), getVertex: (index) => vertices[index] };
 }

@@ -1,4 +1,4 @@
-import { splitCell } from './cellTree';
+import { measureCellGap, splitNearestFirst } from './cellTree';
 import { measureDistance } from './scoringPlane';
 
 const MAX_RECENT_SEARCH_COUNT = 256;
@@ -9,24 +9,23 @@ const MAX_RECENT_SEARCH_COUNT = 256;
  * widerClosing is the result for index ranges that include these; if its pair is in range, it is
  * the answer. A search stops at the first gap under negligibleGapM.
  */
-export function createClosingFinder(rootCell, negligibleGapM) {
-  const { vertices } = rootCell;
+export function createClosingFinder({ rootCell, getVertex }, negligibleGapM) {
   const recentSearches = [];
 
   function searchClosing(maxStartIndex, minFinishIndex) {
-    let best = createClosing(vertices[maxStartIndex], vertices[minFinishIndex]);
+    let best = createClosing(getVertex(maxStartIndex), getVertex(minFinishIndex));
 
     function visitCells(startCell, finishCell) {
       const canImprove =
         best.gapM > negligibleGapM &&
         startCell.firstIndex <= maxStartIndex &&
         finishCell.lastIndex >= minFinishIndex &&
-        measureDistance(startCell, finishCell) - startCell.radiusM - finishCell.radiusM < best.gapM;
+        measureCellGap(startCell, finishCell) < best.gapM;
       if (!canImprove) {
         return;
       }
-      const start = vertices[startCell.firstIndex];
-      const finish = vertices[finishCell.lastIndex];
+      const start = getVertex(startCell.firstIndex);
+      const finish = getVertex(finishCell.lastIndex);
       if (measureDistance(start, finish) < best.gapM) {
         best = createClosing(start, finish);
       }
@@ -34,9 +33,13 @@ export function createClosingFinder(rootCell, negligibleGapM) {
         return;
       }
       if (startCell.radiusM > finishCell.radiusM) {
-        splitNearestFirst(startCell, finishCell).forEach((cell) => visitCells(cell, finishCell));
+        const cells = splitNearestFirst(startCell, finishCell);
+        visitCells(cells[0], finishCell);
+        visitCells(cells[1], finishCell);
       } else {
-        splitNearestFirst(finishCell, startCell).forEach((cell) => visitCells(startCell, cell));
+        const cells = splitNearestFirst(finishCell, startCell);
+        visitCells(startCell, cells[0]);
+        visitCells(startCell, cells[1]);
       }
     }
 
@@ -46,21 +49,18 @@ export function createClosingFinder(rootCell, negligibleGapM) {
 
   return function findClosing(maxStartIndex, minFinishIndex, widerClosing) {
     if (maxStartIndex >= minFinishIndex) {
-      return createClosing(vertices[maxStartIndex], vertices[maxStartIndex]);
+      return createClosing(getVertex(maxStartIndex), getVertex(maxStartIndex));
     }
-    const isInRange = ({ start, finish }) =>
-      start.index <= maxStartIndex && finish.index >= minFinishIndex;
-    if (isInRange(widerClosing)) {
+    if (isInRange(widerClosing, maxStartIndex, minFinishIndex)) {
       return widerClosing;
     }
-    const widerSearch = recentSearches.find(
-      (search) =>
-        search.maxStartIndex >= maxStartIndex &&
-        search.minFinishIndex <= minFinishIndex &&
-        isInRange(search.closing),
-    );
-    if (widerSearch) {
-      return widerSearch.closing;
+    for (let index = 0; index < recentSearches.length; index += 1) {
+      const search = recentSearches[index];
+      const isWider =
+        search.maxStartIndex >= maxStartIndex && search.minFinishIndex <= minFinishIndex;
+      if (isWider && isInRange(search.closing, maxStartIndex, minFinishIndex)) {
+        return search.closing;
+      }
     }
     const closing = searchClosing(maxStartIndex, minFinishIndex);
     recentSearches.unshift({ maxStartIndex, minFinishIndex, closing });
@@ -73,8 +73,6 @@ function createClosing(start, finish) {
   return { start, finish, gapM: measureDistance(start, finish) };
 }
 
-function splitNearestFirst(cell, target) {
-  const children = splitCell(cell);
-  const isOrdered = measureDistance(children[0], target) <= measureDistance(children[1], target);
-  return isOrdered ? children : [children[1], children[0]];
+function isInRange({ start, finish }, maxStartIndex, minFinishIndex) {
+  return start.index <= maxStartIndex && finish.index >= minFinishIndex;
 }

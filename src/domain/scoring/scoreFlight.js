@@ -1,6 +1,7 @@
 import { pairs } from 'd3-array';
 import { UNIT_SIZES } from '../../config/units';
 import { runSteps } from '../../utils/runSteps';
+import { createTree } from './cellTree';
 import { estimateFreeFlight, searchFreeFlight } from './freeFlight';
 import { createProjection, measureDistance } from './scoringPlane';
 import { searchTriangle } from './triangle';
@@ -23,7 +24,7 @@ export function* scoreFlightInSteps(points) {
   // A course's scoreM is its distance times its multiplier. The better the known course, the more
   // the next search can skip.
   const estimate = yield* estimateFreeFlight(vertices);
-  const knownCourse = yield* searchTriangle(vertices, estimate);
+  const knownCourse = yield* searchTriangle(createTree(vertices), estimate);
   const course = yield* searchFreeFlight(vertices, knownCourse);
   return describeCourse(course, points);
 }

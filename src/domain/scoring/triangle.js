@@ -1,5 +1,4 @@
-import { greatest, range } from 'd3-array';
-import { createCell, splitCell } from './cellTree';
+import { splitCell } from './cellTree';
 import { createClosingFinder } from './closingGap';
 import { SEARCH_TOLERANCE } from './scoringRules';
 import { calculateTriangleBound, rateTriangle } from './triangleRating';
@@ -10,17 +9,28 @@ const NEGLIGIBLE_GAP_RATIO = 0.0002;
 // Bounds the time and memory for a track such as a perfect circle, on which countless triangles tie.
 const MAX_BRANCH_COUNT = 5000;
 
+const BRANCHES_PER_STEP = 8;
+
 /**
- * Returns the best triangle that finishes at firstFinishIndex or later, or knownCourse if that
- * scores at least as much.
+ * Returns the best triangle of the track in `tree`, or knownCourse if that scores at least as much.
+ * The options are:
+ * - firstFinishIndex, the earliest finish;
+ * - cornerCells, three cells that each hold one corner;
+ * - tolerance, the factor by which a triangle can exceed the result;
+ * - `refineBranch(branch, minBoundM)`, which can lower a branch's boundM and change its splitIndex.
  *
  * This is a branch-and-bound search. A branch stands for all triangles with one corner in each of
  * its three cells, and has the smallest closing gap that any of them can have. A branch whose bound
  * cannot beat the best course is dropped; otherwise its largest cell is halved.
  */
-export function* searchTriangle(vertices, knownCourse, firstFinishIndex = 0) {
-  const rootCell = createCell(vertices);
-  const findAnyClosing = createClosingFinder(rootCell, knownCourse.scoreM * NEGLIGIBLE_GAP_RATIO);
+export function* searchTriangle(tree, knownCourse, options = {}) {
+  const {
+    firstFinishIndex = 0,
+    cornerCells = [tree.rootCell, tree.rootCell, tree.rootCell],
+    tolerance = SEARCH_TOLERANCE,
+    refineBranch = (branch) => branch,
+  } = options;
+  const findAnyClosing = createClosingFinder(tree, knownCourse.scoreM * NEGLIGIBLE_GAP_RATIO);
   let best = knownCourse;
 
   function findClosing(maxStartIndex, minFinishIndex, widerClosing) {
@@ -28,11 +38,11 @@ export function* searchTriangle(vertices, knownCourse, firstFinishIndex = 0) {
   }
 
   function canExceedBestScore(boundM) {
-    return boundM > best.scoreM * SEARCH_TOLERANCE;
+    return boundM > best.scoreM * tolerance;
   }
 
   function updateBest(cells, widerClosing) {
-    const corners = cells.map((cell) => cell.vertices[Math.floor(cell.vertices.length / 2)]);
+    const corners = [cells[0].sampleVertex, cells[1].sampleVertex, cells[2].sampleVertex];
     if (rateTriangle(corners, widerClosing.gapM).scoreM <= best.scoreM) {
       return;
     }
@@ -44,26 +54,43 @@ export function* searchTriangle(vertices, knownCourse, firstFinishIndex = 0) {
     }
   }
 
-  function createBranch(cells, widerClosing) {
-    const boundM = calculateTriangleBound(cells, widerClosing.gapM);
-    if (!canExceedBestScore(boundM)) {
-      return { cells, closing: widerClosing, boundM };
+  function addBranch(branches, cells, widerClosing) {
+    const widerBoundM = calculateTriangleBound(cells, widerClosing.gapM);
+    if (!canExceedBestScore(widerBoundM)) {
+      return;
     }
     const maxStartIndex = Math.min(cells[0].lastIndex, cells[1].lastIndex, cells[2].lastIndex);
     const minFinishIndex = Math.max(cells[0].firstIndex, cells[1].firstIndex, cells[2].firstIndex);
     const closing = findClosing(maxStartIndex, minFinishIndex, widerClosing);
     updateBest(cells, closing);
-    return { cells, closing, boundM: calculateTriangleBound(cells, closing.gapM) };
+    const boundM =
+      closing === widerClosing ? widerBoundM : calculateTriangleBound(cells, closing.gapM);
+    if (canExceedBestScore(boundM)) {
+      branches.push(
+        refineBranch(
+          { cells, closing, boundM, splitIndex: findLargestIndex(cells) },
+          best.scoreM * tolerance,
+        ),
+      );
+    }
   }
 
-  let branches = [createBranch([rootCell, rootCell, rootCell], findAnyClosing(0, 0))];
+  function addChildren(children, { cells, closing, splitIndex }) {
+    const cellTriples = splitCorner(cells, splitIndex);
+    for (let index = 0; index < cellTriples.length; index += 1) {
+      addBranch(children, cellTriples[index], closing);
+    }
+  }
+
+  let branches = [];
+  addBranch(branches, cornerCells, findAnyClosing(0, 0));
   while (branches.length > 0) {
     const children = [];
-    for (const { cells, closing } of branches) {
-      for (const childCells of splitLargestCell(cells)) {
-        children.push(createBranch(childCells, closing));
+    for (let index = 0; index < branches.length; index += 1) {
+      addChildren(children, branches[index]);
+      if (index % BRANCHES_PER_STEP === 0) {
+        yield;
       }
-      yield;
     }
     branches = children
       .filter(({ boundM }) => canExceedBestScore(boundM))
@@ -73,19 +100,40 @@ export function* searchTriangle(vertices, knownCourse, firstFinishIndex = 0) {
   return best;
 }
 
-/** Corners have no order, so n corners in the largest cell give n + 1 branches and not 2ⁿ. */
-function splitLargestCell(cells) {
-  const largestCell = greatest(cells, (cell) => cell.radiusM);
-  if (largestCell.isLeaf) {
+function findLargestIndex(cells) {
+  const index = cells[1].radiusM > cells[0].radiusM ? 1 : 0;
+  return cells[2].radiusM > cells[index].radiusM ? 2 : index;
+}
+
+/** Corners have no order, so n corners in the cell at splitIndex give n + 1 branches and not 2ⁿ. */
+function splitCorner(cells, splitIndex) {
+  const cell = cells[splitIndex];
+  if (cell.isLeaf) {
     return [];
   }
-  const [lowerCell, upperCell] = splitCell(largestCell);
-  const otherCells = cells.filter((cell) => cell !== largestCell);
-  const cornerCount = cells.length - otherCells.length;
-  return range(cornerCount + 1).map((lowerCount) =>
-    otherCells.concat(
-      new Array(lowerCount).fill(lowerCell),
-      new Array(cornerCount - lowerCount).fill(upperCell),
-    ),
-  );
+  const halves = splitCell(cell);
+  const lower = halves[0];
+  const upper = halves[1];
+  const first = cells[splitIndex === 0 ? 1 : 0];
+  const second = cells[splitIndex === 2 ? 1 : 2];
+  if (first !== cell && second !== cell) {
+    return [
+      [first, second, upper],
+      [first, second, lower],
+    ];
+  }
+  const other = first === cell ? second : first;
+  if (other !== cell) {
+    return [
+      [other, upper, upper],
+      [other, lower, upper],
+      [other, lower, lower],
+    ];
+  }
+  return [
+    [upper, upper, upper],
+    [lower, upper, upper],
+    [lower, lower, upper],
+    [lower, lower, lower],
+  ];
 }

@@ -2,48 +2,60 @@ import { measureDistance } from './scoringPlane';
 import { MIN_FAI_SIDE_RATIO, TRIANGLE_RULES } from './scoringRules';
 
 const UNSCORED = { type: null, distanceM: 0, scoreM: 0 };
+const FAI_RULES = TRIANGLE_RULES.filter((rule) => rule.isFai);
+const FLAT_RULES = TRIANGLE_RULES.filter((rule) => !rule.isFai);
+
+// The searches spend most of their time here, so bounds are calculated without allocating.
 
 /** Returns `{ type, distanceM, scoreM }` under the best rule that the three corners meet. */
 export function rateTriangle(corners, gapM) {
-  const sidesM = measureSides(corners);
-  const perimeterM = sidesM[0] + sidesM[1] + sidesM[2];
-  const isFai = Math.min(...sidesM) >= MIN_FAI_SIDE_RATIO * perimeterM;
-  return applyBestRule(perimeterM, isFai ? perimeterM : 0, gapM);
+  const side0M = measureDistance(corners[1], corners[2]);
+  const side1M = measureDistance(corners[2], corners[0]);
+  const side2M = measureDistance(corners[0], corners[1]);
+  const perimeterM = side0M + side1M + side2M;
+  const isFai = Math.min(side0M, side1M, side2M) >= MIN_FAI_SIDE_RATIO * perimeterM;
+  const rule = findBestRule(perimeterM, isFai, gapM);
+  const distanceM = perimeterM - gapM;
+  return rule === null
+    ? UNSCORED
+    : { type: rule.type, distanceM, scoreM: distanceM * rule.multiplier };
 }
 
-/** Returns a scoreM that no triangle with one corner in each of the three cells can exceed. */
-export function calculateTriangleBound(cells, minGapM) {
-  const sidesM = measureSides(cells);
-  const perimeterM = sidesM[0] + sidesM[1] + sidesM[2];
+/**
+ * Returns a scoreM that no triangle with one corner in each of the three cells can exceed.
+ * flatLimitM is a known limit of the perimeter of those that are not FAI triangles.
+ */
+export function calculateTriangleBound(cells, minGapM, flatLimitM = Infinity) {
+  // Each side is opposite the cell with the same index.
+  const side0M = measureDistance(cells[1], cells[2]);
+  const side1M = measureDistance(cells[2], cells[0]);
+  const side2M = measureDistance(cells[0], cells[1]);
+  const perimeterM = side0M + side1M + side2M;
   const radiusSumM = cells[0].radiusM + cells[1].radiusM + cells[2].radiusM;
   const maxShortestSideM = Math.min(
-    sidesM[0] + radiusSumM - cells[0].radiusM,
-    sidesM[1] + radiusSumM - cells[1].radiusM,
-    sidesM[2] + radiusSumM - cells[2].radiusM,
+    side0M + radiusSumM - cells[0].radiusM,
+    side1M + radiusSumM - cells[1].radiusM,
+    side2M + radiusSumM - cells[2].radiusM,
   );
   const maxPerimeterM = perimeterM + 2 * radiusSumM;
   const maxFaiPerimeterM = Math.min(maxPerimeterM, maxShortestSideM / MIN_FAI_SIDE_RATIO);
   const canBeFai = maxFaiPerimeterM >= perimeterM - 2 * radiusSumM;
-  return applyBestRule(maxPerimeterM, canBeFai ? maxFaiPerimeterM : 0, minGapM).scoreM;
+  const flatBoundM = calculateScore(Math.min(maxPerimeterM, flatLimitM), false, minGapM);
+  const faiBoundM = canBeFai ? calculateScore(maxFaiPerimeterM, true, minGapM) : 0;
+  return faiBoundM > flatBoundM ? faiBoundM : flatBoundM;
 }
 
-/** Each side is opposite the corner with the same index. */
-function measureSides(corners) {
-  return [
-    measureDistance(corners[1], corners[2]),
-    measureDistance(corners[2], corners[0]),
-    measureDistance(corners[0], corners[1]),
-  ];
+export function calculateScore(perimeterM, isFai, gapM) {
+  const rule = findBestRule(perimeterM, isFai, gapM);
+  return rule === null ? 0 : (perimeterM - gapM) * rule.multiplier;
 }
 
-function applyBestRule(flatPerimeterM, faiPerimeterM, gapM) {
-  let best = UNSCORED;
-  for (const { type, multiplier, maxGapRatio, isFai } of TRIANGLE_RULES) {
-    const perimeterM = isFai ? faiPerimeterM : flatPerimeterM;
-    const distanceM = perimeterM - gapM;
-    if (gapM < maxGapRatio * perimeterM && distanceM * multiplier > best.scoreM) {
-      best = { type, distanceM, scoreM: distanceM * multiplier };
+function findBestRule(perimeterM, isFai, gapM) {
+  const rules = isFai ? FAI_RULES : FLAT_RULES;
+  for (let index = 0; index < rules.length; index += 1) {
+    if (gapM < rules[index].maxGapRatio * perimeterM) {
+      return rules[index];
     }
   }
-  return best;
+  return null;
 }

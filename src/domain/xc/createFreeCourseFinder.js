@@ -42,7 +42,7 @@ function extendBestPath({ paths }, vertex) {
 }
 
 function listPathVertices(path) {
-  return path === null ? [] : [...listPathVertices(path.previous), path.vertex];
+  return path === null ? [] : listPathVertices(path.previous).concat(path.vertex);
 }
 
 /**
@@ -60,21 +60,16 @@ export function createFreeCourseFinder() {
       }
     },
 
-    /** Returns the best free flight that finishes at `vertex`, after at least one `addVertex`. */
-    findCourse(vertex) {
+    /**
+     * Returns the best free flight that finishes at `vertex`, or knownCourse if that scores at least
+     * as much. It needs at least one `addVertex`.
+     */
+    findCourse(vertex, knownCourse) {
       const path = extendBestPath(frontiers[LEG_COUNT - 1], vertex);
       const { lengthM } = path;
-      return {
-        type: 'free',
-        distanceM: lengthM,
-        scoreM: lengthM,
-        vertices: listPathVertices(path),
-      };
+      return lengthM > knownCourse.scoreM
+        ? { type: 'free', distanceM: lengthM, scoreM: lengthM, vertices: listPathVertices(path) }
+        : knownCourse;
     },
-
-    listHullVertices: () => frontiers[0].paths.map(({ vertex }) => vertex),
-
-    /** Returns the vertices that can still become part of the best free flight. */
-    listExtremeVertices: () => frontiers.flatMap(({ paths }) => paths.map(({ vertex }) => vertex)),
   };
 }

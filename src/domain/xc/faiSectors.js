@@ -1,4 +1,4 @@
-import { range } from 'd3-array';
+import { least, range } from 'd3-array';
 import {
   createInverseProjection,
   createProjection,
@@ -15,7 +15,7 @@ const POINTS_PER_EDGE = 32;
  * Along each of the three edges one side has minSideRatio of the perimeter, and the other two
  * divide the rest.
  */
-export function listSectorVertices(from, to, side, minSideRatio = MIN_FAI_SIDE_RATIO) {
+function listSectorVertices(from, to, side, minSideRatio = MIN_FAI_SIDE_RATIO) {
   const baseM = measureDistance(from, to);
   const directionX = (to.x - from.x) / baseM;
   const directionY = (to.y - from.y) / baseM;
@@ -35,6 +35,27 @@ export function listSectorVertices(from, to, side, minSideRatio = MIN_FAI_SIDE_R
       y: from.y + alongM * directionY + acrossM * directionX,
     };
   });
+}
+
+/**
+ * Returns `findSectorPoint(leg, side, position)`, which gives the point of the outline of
+ * `listSectorVertices` that is nearest to `position`. All sectors are similar to that of a unit leg.
+ */
+export function createSectorPointFinder(minSideRatio) {
+  const unitSector = listSectorVertices({ x: 0, y: 0 }, { x: 1, y: 0 }, 1, minSideRatio);
+  return ([from, to], side, position) => {
+    const legX = to.x - from.x;
+    const legY = to.y - from.y;
+    const legSquared = legX * legX + legY * legY;
+    const offsetX = position.x - from.x;
+    const offsetY = position.y - from.y;
+    const unitPosition = {
+      x: (offsetX * legX + offsetY * legY) / legSquared,
+      y: (side * (offsetY * legX - offsetX * legY)) / legSquared,
+    };
+    const { x, y } = least(unitSector, (vertex) => measureDistance(vertex, unitPosition));
+    return { x: from.x + x * legX - side * y * legY, y: from.y + x * legY + side * y * legX };
+  };
 }
 
 function findSide(from, to, vertex) {

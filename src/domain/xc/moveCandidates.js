@@ -1,32 +1,30 @@
-import { least, pairs, sum } from 'd3-array';
+import { pairs } from 'd3-array';
 import { interpolateVertex, measureDistance } from '../scoring/scoringPlane';
 import { isFaiType, MIN_FAI_SIDE_RATIO, TRIANGLE_RULES } from '../scoring/scoringRules';
 import { rateTriangle } from '../scoring/triangleRating';
-import { listSectorVertices } from './faiSectors';
+import { createSectorPointFinder } from './faiSectors';
+import { findNearestVertex } from './growingTree';
 
 // A move ends slightly inside its circle or sector, so that arriving there is enough.
 const GAP_SHARE = 0.99;
-const SECTOR_SIDE_RATIO = MIN_FAI_SIDE_RATIO + 0.002;
+const findSectorPoint = createSectorPointFinder(MIN_FAI_SIDE_RATIO + 0.002);
 
 /** The closing gaps at which the multiplier rises, as fractions of the perimeter, widest first. */
 const GAP_RATIOS = [...new Set(TRIANGLE_RULES.map((rule) => rule.maxGapRatio))].reverse();
 
-export function measurePerimeter(corners) {
-  return sum(pairs([...corners, corners[0]], measureDistance));
+export function measurePerimeter([first, second, third]) {
+  return (
+    measureDistance(first, second) + measureDistance(second, third) + measureDistance(third, first)
+  );
+}
+
+export function isFaiTriangle(corners) {
+  return isFaiType(rateTriangle(corners, 0).type);
 }
 
 /** Returns the vertex up to the first corner that is nearest to `position`. */
-export function findClosingVertex(outline, corners, position) {
-  let nearest = outline[0];
-  let minDistanceM = Infinity;
-  for (let index = 0; outline[index]?.index <= corners[0].index; index += 1) {
-    const distanceM = measureDistance(outline[index], position);
-    if (distanceM < minDistanceM) {
-      nearest = outline[index];
-      minDistanceM = distanceM;
-    }
-  }
-  return nearest;
+export function findClosingVertex(tree, corners, position) {
+  return findNearestVertex(tree, position, corners[0].index);
 }
 
 /** Returns the straight flights from `position` into each closing circle that it is outside of. */
@@ -36,8 +34,9 @@ function listClosings(corners, closingVertex, position) {
   return GAP_RATIOS.filter((ratio) => gapM >= ratio * perimeterM).map((gapRatio) => {
     const radiusM = GAP_SHARE * gapRatio * perimeterM;
     return {
-      gapRatio,
+      kind: gapRatio === GAP_RATIOS[0] ? 'close' : 'closeTight',
       target: interpolateVertex(closingVertex, position, radiusM / gapM),
+      corners,
       distanceM: gapM - radiusM,
       scoreM: rateTriangle(corners, radiusM).scoreM,
     };
@@ -48,37 +47,37 @@ function listClosings(corners, closingVertex, position) {
  * A candidate is `{ kind, target, corners, distanceM, scoreM }`. The last two are the distance to
  * fly until its triangle is closed and the score then, by which candidates are ranked.
  */
-export function listClosingCandidates(outline, corners) {
-  const position = outline.at(-1);
-  const closingVertex = findClosingVertex(outline, corners, position);
-  return listClosings(corners, closingVertex, position).map((closing) => ({
-    ...closing,
-    kind: closing.gapRatio === GAP_RATIOS[0] ? 'close' : 'closeTight',
-    corners,
-  }));
+export function listClosingCandidates({ tree, position }, corners) {
+  return listClosings(corners, findClosingVertex(tree, corners, position), position);
+}
+
+/** Returns the flights to the nearest point of both sectors over `leg`, unless inside of one. */
+function listLegCandidates({ tree, position }, leg) {
+  if (measureDistance(leg[0], leg[1]) === 0 || isFaiTriangle([leg[0], leg[1], position])) {
+    return [];
+  }
+  const closingVertex = findClosingVertex(tree, leg, position);
+  return [1, -1].map((side) => {
+    const target = findSectorPoint(leg, side, position);
+    const corners = [leg[0], leg[1], target];
+    const closing = listClosings(corners, closingVertex, target).at(-1) ?? {
+      distanceM: 0,
+      scoreM: rateTriangle(corners, measureDistance(closingVertex, target)).scoreM,
+    };
+    const distanceM = measureDistance(position, target) + closing.distanceM;
+    return { kind: 'sector', target, corners, distanceM, scoreM: closing.scoreM };
+  });
 }
 
 /** Returns the flights to the nearest point of each sector over two corners of a flat triangle. */
-export function listSectorCandidates(outline, corners) {
-  if (isFaiType(rateTriangle(corners, 0).type)) {
-    return [];
-  }
-  const position = outline.at(-1);
-  const legs = [...pairs(corners), [corners[0], corners[2]]];
-  return legs
-    .filter((leg) => measureDistance(...leg) > 0)
-    .flatMap((leg) => {
-      const closingVertex = findClosingVertex(outline, leg, position);
-      return [1, -1].map((side) => {
-        const sector = listSectorVertices(...leg, side, SECTOR_SIDE_RATIO);
-        const target = least(sector, (vertex) => measureDistance(vertex, position));
-        const faiCorners = [...leg, target];
-        const closing = listClosings(faiCorners, closingVertex, target).at(-1) ?? {
-          distanceM: 0,
-          scoreM: rateTriangle(faiCorners, measureDistance(closingVertex, target)).scoreM,
-        };
-        const distanceM = measureDistance(position, target) + closing.distanceM;
-        return { kind: 'sector', target, corners: faiCorners, distanceM, scoreM: closing.scoreM };
-      });
-    });
+export function listSectorCandidates(plane, corners) {
+  const legs = isFaiTriangle(corners) ? [] : [...pairs(corners), [corners[0], corners[2]]];
+  return legs.flatMap((leg) => listLegCandidates(plane, leg));
+}
+
+/** Returns the candidates for the triangle of an earlier `candidate`, from the current position. */
+export function listUpdatedCandidates(plane, { kind, corners }) {
+  return kind === 'sector'
+    ? listLegCandidates(plane, corners.slice(0, 2))
+    : listClosingCandidates(plane, corners);
 }

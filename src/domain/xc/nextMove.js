@@ -1,91 +1,86 @@
-import { greatest, range } from 'd3-array';
+import { range } from 'd3-array';
 import { UNIT_SIZES } from '../../config/units';
+import { createCell } from '../scoring/cellTree';
 import {
   createInverseProjection,
   interpolateVertex,
   measureDistance,
 } from '../scoring/scoringPlane';
-import { isFaiType, TRIANGLE_RULES } from '../scoring/scoringRules';
+import { TRIANGLE_RULES } from '../scoring/scoringRules';
 import { rateTriangle } from '../scoring/triangleRating';
-import { findTriangleCourse } from './findTriangleCourse';
+import { extendTree } from './growingTree';
 import {
   findClosingVertex,
+  isFaiTriangle,
   listClosingCandidates,
   listSectorCandidates,
+  listUpdatedCandidates,
   measurePerimeter,
 } from './moveCandidates';
+import { INITIAL_CHOICE, updateChoice } from './moveChoice';
+import { getCorners, searchLiveTriangle } from './searchLiveTriangle';
 
 // Smaller flights are the circles and ridge passes around a launch.
 const MIN_SCORE_M = 3000;
 
-// Flying straight on gains about one point per km.
-const MIN_GAIN_PER_DISTANCE = 1;
-
-// Another move or triangle replaces the current one only if it is this much better.
-const MOVE_SWITCH_FACTOR = 1.3;
+// Another triangle replaces the current one only if it is this much better.
 const TRIANGLE_SWITCH_FACTOR = 1.005;
 
-// A target that has shifted by less than this part of its distance still belongs to the same move.
-const MAX_TARGET_SHIFT_RATIO = 0.5;
+// The factors by which a triangle can exceed the one to complete, and the score of a move.
+const OPEN_TRIANGLE_TOLERANCE = 1.01;
+const MOVE_TOLERANCE = 1.007;
 
-const LINE_POINT_COUNT = 64;
-const SPARSE_VERTEX_COUNT = 60;
+const LINE_POINT_COUNT = 256;
 
-export const NO_ADVICE = { triangle: null, move: null, openCorners: null };
+export const NO_ADVICE = { triangle: null, move: null, openTriangle: null, choice: INITIAL_CHOICE };
 
-/** Choosing a triangle needs only the track's extremes and rough shape. Its score needs the outline. */
-function listSparseVertices({ outline, freeCourseFinder }) {
-  const stepCount = Math.ceil(outline.length / SPARSE_VERTEX_COUNT);
-  const vertices = new Set([
-    ...range(0, outline.length, stepCount).map((index) => outline[index]),
-    ...freeCourseFinder.listHullVertices(),
-    outline.at(-1),
-  ]);
-  return [...vertices].sort(compareIndexes);
-}
-
-function compareIndexes(first, second) {
-  return first.index - second.index;
-}
-
-/** Returns the corners of the triangle that would score most after a return to the launch. */
-function* findOpenCorners(outline, previousCorners) {
-  const previousScoreM = previousCorners ? rateTriangle(previousCorners, 0).scoreM : 0;
+/**
+ * Returns the `corners` of the triangle that would score most after a return to the launch, among
+ * the vertices up to lastIndex. One that beats `previous` has a corner after its lastIndex.
+ */
+function* findOpenTriangle({ tree, position }, previous) {
+  const { rootCell, getVertex } = tree;
+  const lastIndex = position.index;
+  const newCell = previous
+    ? createCell(range(previous.lastIndex, lastIndex + 1).map(getVertex))
+    : rootCell;
+  const previousScoreM = previous ? rateTriangle(previous.corners, 0).scoreM : 0;
   const known = { scoreM: previousScoreM * TRIANGLE_SWITCH_FACTOR };
-  const course = yield* findTriangleCourse([...outline, outline[0]], known, outline.length);
-  return course === known ? previousCorners : course.vertices.slice(1, -1).sort(compareIndexes);
-}
-
-function selectCandidate(candidates, { outline, course }, previousMove) {
-  const isCurrent = ({ kind, target }) =>
-    kind === previousMove?.kind &&
-    measureDistance(target, previousMove.vertex) <=
-      MAX_TARGET_SHIFT_RATIO * measureDistance(target, outline.at(-1));
-  const rateCandidate = (candidate) =>
-    ((candidate.scoreM - course.scoreM) / candidate.distanceM) *
-    (isCurrent(candidate) ? MOVE_SWITCH_FACTOR : 1);
-  const best = greatest(candidates, rateCandidate);
-  return best && rateCandidate(best) > MIN_GAIN_PER_DISTANCE ? best : null;
+  const course = yield* searchLiveTriangle(extendTree(tree, [getVertex(0)]), known, {
+    firstFinishIndex: lastIndex + 1,
+    cornerCells: [rootCell, rootCell, newCell],
+    tolerance: OPEN_TRIANGLE_TOLERANCE,
+  });
+  return { corners: course === known ? previous.corners : getCorners(course), lastIndex };
 }
 
 /** Scores the track with a straight flight to `target`, which can make another course the best. */
-function* scoreStraightFlight({ outline, course, freeCourseFinder }, { target, corners }) {
+function* scoreStraightFlight(
+  { tree, position, course, freeCourseFinder },
+  { kind, target, corners },
+) {
   const line = range(1, LINE_POINT_COUNT + 1).map((step) =>
-    interpolateVertex(outline.at(-1), target, step / LINE_POINT_COUNT),
+    interpolateVertex(position, target, step / LINE_POINT_COUNT),
   );
-  const vertices = [...outline, ...line];
-  const gapM = measureDistance(findClosingVertex(outline, corners, target), target);
-  const freeCourse = freeCourseFinder.findCourse(target);
-  const known = greatest([course, freeCourse, rateTriangle(corners, gapM)], ({ scoreM }) => scoreM);
-  return yield* findTriangleCourse(vertices, known, outline.length);
+  const gapM = measureDistance(findClosingVertex(tree, corners, target), target);
+  const triangle = rateTriangle(corners, gapM);
+  const known = freeCourseFinder.findCourse(
+    target,
+    triangle.scoreM > course.scoreM ? triangle : course,
+  );
+  return yield* searchLiveTriangle(extendTree(tree, line), known, {
+    firstFinishIndex: position.index + 1,
+    tolerance: MOVE_TOLERANCE,
+    seedCorners: kind === 'sector' ? null : corners,
+  });
 }
 
-function describeTriangle(outline, corners, locateVertex) {
-  const isFai = isFaiType(rateTriangle(corners, 0).type);
+function describeTriangle({ tree, position }, corners, locateVertex) {
+  const isFai = isFaiTriangle(corners);
   const perimeterM = measurePerimeter(corners);
   return {
     corners: corners.map(locateVertex),
-    closingPoint: locateVertex(findClosingVertex(outline, corners, outline.at(-1))),
+    closingPoint: locateVertex(findClosingVertex(tree, corners, position)),
     circles: TRIANGLE_RULES.filter((rule) => rule.isFai === isFai).map((rule) => ({
       radiusM: rule.maxGapRatio * perimeterM,
       multiplier: rule.multiplier,
@@ -101,29 +96,30 @@ function describeTriangle(outline, corners, locateVertex) {
  * - `triangle`, which the move completes, or else the best one: `{ corners, closingPoint, circles }`.
  */
 export function* findAdvice(plane, previousAdvice) {
-  const { origin, outline, course } = plane;
+  const { origin, course } = plane;
   if (course.scoreM < MIN_SCORE_M) {
     return NO_ADVICE;
   }
-  const sparseVertices = listSparseVertices(plane);
-  const openCorners = yield* findOpenCorners(sparseVertices, previousAdvice.openCorners);
-  const scoredCorners = course.type === 'free' ? null : course.vertices.slice(1, -1);
+  const openTriangle = yield* findOpenTriangle(plane, previousAdvice.openTriangle);
+  const scoredCorners = getCorners(course);
+  const previousCandidate = previousAdvice.choice.candidate;
   const candidates = [
-    ...listClosingCandidates(outline, openCorners),
-    ...(scoredCorners ? listClosingCandidates(outline, scoredCorners) : []),
-    ...listSectorCandidates(sparseVertices, openCorners),
+    ...listClosingCandidates(plane, openTriangle.corners),
+    ...(scoredCorners ? listClosingCandidates(plane, scoredCorners) : []),
+    ...listSectorCandidates(plane, openTriangle.corners),
+    ...(previousCandidate ? listUpdatedCandidates(plane, previousCandidate) : []),
   ];
   yield;
-  const candidate = selectCandidate(candidates, plane, previousAdvice.move);
+  const choice = updateChoice(previousAdvice.choice, candidates, plane);
+  const { candidate } = choice;
   const locateVertex = createInverseProjection(origin);
-  const corners = candidate?.corners ?? scoredCorners ?? openCorners;
-  const triangle = describeTriangle(outline, corners, locateVertex);
+  const corners = candidate?.corners ?? scoredCorners ?? openTriangle.corners;
+  const triangle = describeTriangle(plane, corners, locateVertex);
   if (candidate === null) {
-    return { triangle, move: null, openCorners };
+    return { triangle, move: null, openTriangle, choice };
   }
   const { kind, target } = candidate;
   const { type, scoreM } = yield* scoreStraightFlight(plane, candidate);
-  const score = scoreM / UNIT_SIZES.km;
-  const move = { kind, ...locateVertex(target), vertex: target, type, score };
-  return { triangle, move, openCorners };
+  const move = { kind, ...locateVertex(target), type, score: scoreM / UNIT_SIZES.km };
+  return { triangle, move, openTriangle, choice };
 }

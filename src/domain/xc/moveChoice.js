@@ -1,0 +1,46 @@
+import { greatest } from 'd3-array';
+import { measureDistance } from '../scoring/scoringPlane';
+
+// Flying straight on gains about one point per km.
+const MIN_GAIN_PER_DISTANCE = 1;
+
+// Another move, or none, replaces the current one only if it is this much better.
+const SWITCH_FACTOR = 1.3;
+
+// A choice stays for this many updates, unless its move is completed or no longer gains anything.
+const MIN_UPDATE_COUNT = 3;
+
+// A target that has shifted by less than this part of its distance still belongs to the same move.
+const MAX_TARGET_SHIFT_RATIO = 0.5;
+const MAX_NEAR_TARGET_SHIFT_M = 500;
+
+/** A choice is a `candidate`, or null for no move, and the number of updates that it has lasted. */
+export const INITIAL_CHOICE = { candidate: null, updateCount: Infinity };
+
+function isSameMove(candidate, previousCandidate, position) {
+  if (candidate === null || previousCandidate === null) {
+    return candidate === previousCandidate;
+  }
+  const maxShiftM = Math.max(
+    MAX_TARGET_SHIFT_RATIO * measureDistance(candidate.target, position),
+    MAX_NEAR_TARGET_SHIFT_M,
+  );
+  return (
+    candidate.kind === previousCandidate.kind &&
+    measureDistance(candidate.target, previousCandidate.target) <= maxShiftM
+  );
+}
+
+/** Returns the choice that follows previousChoice: the candidate with the most points per km. */
+export function updateChoice(previousChoice, candidates, { position, course }) {
+  const isCurrent = (option) => isSameMove(option, previousChoice.candidate, position);
+  const rateOption = (option) =>
+    option === null
+      ? MIN_GAIN_PER_DISTANCE
+      : ((option.scoreM - course.scoreM) / option.distanceM) *
+        (isCurrent(option) ? SWITCH_FACTOR : 1);
+  const options = [null, ...candidates.filter(({ scoreM }) => scoreM > course.scoreM)];
+  const isHeld = previousChoice.updateCount < MIN_UPDATE_COUNT && options.some(isCurrent);
+  const candidate = greatest(isHeld ? options.filter(isCurrent) : options, rateOption);
+  return { candidate, updateCount: isCurrent(candidate) ? previousChoice.updateCount + 1 : 1 };
+}
