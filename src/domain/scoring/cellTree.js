@@ -10,10 +10,12 @@ function createBoxCell({ minX, maxX, minY, maxY }, contents) {
     y: (minY + maxY) / 2,
     radiusM,
     isLeaf: radiusM < MAX_LEAF_RADIUS_M,
-    firstIndex: contents.firstIndex,
-    lastIndex: contents.lastIndex,
+    firstIndex: contents.firstVertex.index,
+    lastIndex: contents.lastVertex.index,
+    firstVertex: contents.firstVertex,
+    lastVertex: contents.lastVertex,
     sampleVertex: contents.sampleVertex,
-    vertices: contents.vertices,
+    listVertices: contents.listVertices,
     children: contents.children,
     minX,
     maxX,
@@ -41,16 +43,16 @@ export function createCell(vertices) {
   return createBoxCell(
     { minX, maxX, minY, maxY },
     {
-      firstIndex: vertices[0].index,
-      lastIndex: vertices[vertices.length - 1].index,
+      firstVertex: vertices[0],
+      lastVertex: vertices[vertices.length - 1],
       sampleVertex: vertices[Math.floor(vertices.length / 2)],
-      vertices,
+      listVertices: () => vertices,
       children: null,
     },
   );
 }
 
-/** Returns the parent of two cells, which may overlap. Its `vertices` is null. */
+/** Returns the parent of two cells, which may overlap. Its `listVertices` is null. */
 export function joinCells(first, second) {
   return createBoxCell(
     {
@@ -60,10 +62,10 @@ export function joinCells(first, second) {
       maxY: Math.max(first.maxY, second.maxY),
     },
     {
-      firstIndex: Math.min(first.firstIndex, second.firstIndex),
-      lastIndex: Math.max(first.lastIndex, second.lastIndex),
+      firstVertex: (first.firstIndex < second.firstIndex ? first : second).firstVertex,
+      lastVertex: (first.lastIndex > second.lastIndex ? first : second).lastVertex,
       sampleVertex: (first.radiusM > second.radiusM ? first : second).sampleVertex,
-      vertices: null,
+      listVertices: null,
       children: [first, second],
     },
   );
@@ -86,7 +88,9 @@ export function partitionVertices(vertices, { axis, valueM }) {
 export function splitCell(cell) {
   if (cell.children === null) {
     const axis = cell.maxX - cell.minX > cell.maxY - cell.minY ? 'x' : 'y';
-    cell.children = partitionVertices(cell.vertices, { axis, valueM: cell[axis] }).map(createCell);
+    cell.children = partitionVertices(cell.listVertices(), { axis, valueM: cell[axis] }).map(
+      createCell,
+    );
   }
   return cell.children;
 }

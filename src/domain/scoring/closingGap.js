@@ -24,8 +24,8 @@ export function createClosingFinder({ rootCell, getVertex }, negligibleGapM) {
       if (!canImprove) {
         return;
       }
-      const start = getVertex(startCell.firstIndex);
-      const finish = getVertex(finishCell.lastIndex);
+      const start = startCell.firstVertex;
+      const finish = finishCell.lastVertex;
       if (measureDistance(start, finish) < best.gapM) {
         best = createClosing(start, finish);
       }

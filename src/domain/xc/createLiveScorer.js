@@ -1,11 +1,14 @@
 import { describeCourse } from '../scoring/scoreFlight';
 import { createProjection } from '../scoring/scoringPlane';
 import { createFreeCourseFinder } from './createFreeCourseFinder';
-import { addVertices } from './growingTree';
+import { addVertices, releaseSearchCells } from './growingTree';
 import { getCorners, searchLiveTriangle } from './searchLiveTriangle';
 
 const MAX_BATCH_COUNT = 120;
 const POINTS_PER_STEP = 10;
+
+// Consecutive searches visit the same cells, so those are kept for this many batches.
+const BATCHES_PER_RELEASE = 30;
 
 // No triangle exceeds the live score by more than this factor.
 const SCORE_TOLERANCE = 1.004;
@@ -21,28 +24,37 @@ const NO_COURSE = { type: 'free', scoreM: 0, vertices: [] };
  */
 export function createLiveScorer() {
   const points = [];
-  const vertices = [];
   const freeCourseFinder = createFreeCourseFinder();
   let projectPosition = null;
-  let tree = { rootCell: null, getVertex: (index) => vertices[index] };
+  let tree = { rootCell: null, getVertex: createVertex };
+  let batchCount = 0;
   let course = NO_COURSE;
 
+  function createVertex(index) {
+    const { x, y } = projectPosition(points[index]);
+    return { x, y, index };
+  }
+
   function addPoint(point) {
-    const { x, y } = projectPosition(point);
-    const vertex = { x, y, index: points.length };
     points.push(point);
-    vertices.push(vertex);
+    const vertex = createVertex(points.length - 1);
     freeCourseFinder.addVertex(vertex);
     course = freeCourseFinder.findCourse(vertex, course);
+    return vertex;
   }
 
   function* addBatch(batch) {
-    const firstFinishIndex = vertices.length;
+    const firstFinishIndex = points.length;
+    const vertices = [];
     for (let index = 0; index < batch.length; index += POINTS_PER_STEP) {
-      batch.slice(index, index + POINTS_PER_STEP).forEach(addPoint);
+      vertices.push(...batch.slice(index, index + POINTS_PER_STEP).map(addPoint));
       yield;
     }
-    tree = { ...tree, rootCell: addVertices(tree.rootCell, vertices.slice(firstFinishIndex)) };
+    tree = addVertices(tree, vertices);
+    batchCount += 1;
+    if (batchCount % BATCHES_PER_RELEASE === 0) {
+      releaseSearchCells(tree.rootCell);
+    }
     yield;
     course = yield* searchLiveTriangle(tree, course, {
       firstFinishIndex,
@@ -66,7 +78,7 @@ export function createLiveScorer() {
     /** Returns what `findAdvice` needs, in the scoring plane around `origin`. */
     getPlane: () => ({
       origin: points[0],
-      position: vertices.at(-1),
+      position: tree.rootCell?.lastVertex,
       tree,
       course,
       freeCourseFinder,

@@ -1,7 +1,7 @@
 import { createCell, joinCells, partitionVertices, splitNearestFirst } from '../scoring/cellTree';
 import { measureDistance } from '../scoring/scoringPlane';
 
-const MAX_BUCKET_VERTEX_COUNT = 32;
+const MAX_BUCKET_VERTEX_COUNT = 96;
 
 // Makes every coordinate on Earth positive.
 const GRID_OFFSET_M = 2 ** 25;
@@ -21,12 +21,25 @@ function findDivider(cell) {
   return lineX.spacingM >= lineY.spacingM ? lineX : lineY;
 }
 
-function buildCell(vertices) {
+/** A bucket is a cell at the bottom of the grid. To save memory, it keeps only vertex indexes. */
+function convertToBucket(cell, getVertex) {
+  const indexes = cell.listVertices().map(({ index }) => index);
+  cell.listVertices = () => indexes.map(getVertex);
+  return cell;
+}
+
+function isBucket(cell) {
+  return cell.listVertices !== null;
+}
+
+function buildCell(vertices, getVertex) {
   const cell = createCell(vertices);
   const divider = findDivider(cell);
-  return vertices.length <= MAX_BUCKET_VERTEX_COUNT || divider.spacingM < 1
-    ? cell
-    : joinCells(...partitionVertices(vertices, divider).map(buildCell));
+  if (vertices.length <= MAX_BUCKET_VERTEX_COUNT || divider.spacingM < 1) {
+    return convertToBucket(cell, getVertex);
+  }
+  const parts = partitionVertices(vertices, divider);
+  return joinCells(buildCell(parts[0], getVertex), buildCell(parts[1], getVertex));
 }
 
 /** Returns the parts of `cell` below and above `divider`, its own or a coarser one, or null. */
@@ -38,21 +51,37 @@ function divideCell(cell, { axis, valueM }) {
   return (isAxisX ? cell.minX : cell.minY) >= valueM ? [null, cell] : cell.children;
 }
 
-/**
- * Returns a cell with the vertices of `cell`, which is null or an earlier result, and newVertices.
- * Cells divide along a fixed grid, so only those on the path to the new vertices are rebuilt.
- */
-export function addVertices(cell, newVertices) {
+function addToCell(cell, newVertices, getVertex) {
   if (newVertices.length === 0) {
     return cell;
   }
-  if (cell === null || cell.vertices !== null) {
-    return buildCell((cell?.vertices ?? []).concat(newVertices));
+  if (cell === null || isBucket(cell)) {
+    return buildCell((cell?.listVertices() ?? []).concat(newVertices), getVertex);
   }
   const divider = findDivider(joinCells(cell, createCell(newVertices)));
   const parts = divideCell(cell, divider);
   const newParts = partitionVertices(newVertices, divider);
-  return joinCells(addVertices(parts[0], newParts[0]), addVertices(parts[1], newParts[1]));
+  return joinCells(
+    addToCell(parts[0], newParts[0], getVertex),
+    addToCell(parts[1], newParts[1], getVertex),
+  );
+}
+
+/**
+ * Returns the tree with newVertices added. The rootCell of an empty tree is null. Cells divide along
+ * a fixed grid, so only those on the path to the new vertices are rebuilt.
+ */
+export function addVertices({ rootCell, getVertex }, newVertices) {
+  return { rootCell: addToCell(rootCell, newVertices, getVertex), getVertex };
+}
+
+/** Frees the cells that searches have built inside the buckets of `cell`. */
+export function releaseSearchCells(cell) {
+  if (isBucket(cell)) {
+    cell.children = null;
+  } else {
+    cell.children.forEach(releaseSearchCells);
+  }
 }
 
 /** Returns the tree of a track that continues through `positions`, and leaves `tree` unchanged. */
@@ -66,7 +95,7 @@ export function extendTree({ rootCell, getVertex }, positions) {
 }
 
 /** Returns the vertex up to maxIndex that is nearest to `position`. */
-export function findNearestVertex({ rootCell, getVertex }, position, maxIndex) {
+export function findNearestVertex({ rootCell }, position, maxIndex) {
   let nearest = null;
   let minDistanceM = Infinity;
 
@@ -74,7 +103,7 @@ export function findNearestVertex({ rootCell, getVertex }, position, maxIndex) {
     const canImprove =
       cell.firstIndex <= maxIndex && measureDistance(cell, position) - cell.radiusM < minDistanceM;
     if (canImprove && cell.isLeaf) {
-      nearest = getVertex(cell.firstIndex);
+      nearest = cell.firstVertex;
       minDistanceM = measureDistance(nearest, position);
     } else if (canImprove) {
       splitNearestFirst(cell, position).forEach(visitCell);

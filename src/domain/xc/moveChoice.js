@@ -12,7 +12,12 @@ const MIN_UPDATE_COUNT = 3;
 
 // A target that has shifted by less than this part of its distance still belongs to the same move.
 const MAX_TARGET_SHIFT_RATIO = 0.5;
-const MAX_NEAR_TARGET_SHIFT_M = 500;
+
+// A nearer target is reached before the pilot has read the move.
+const NEAR_DISTANCE_M = 500;
+
+// A near closing that gains this much is too valuable to leave out.
+const MIN_NEAR_GAIN_M = 2000;
 
 /** A choice is a `candidate`, or null for no move, and the number of updates that it has lasted. */
 export const INITIAL_CHOICE = { candidate: null, updateCount: Infinity };
@@ -23,7 +28,7 @@ function isSameMove(candidate, previousCandidate, position) {
   }
   const maxShiftM = Math.max(
     MAX_TARGET_SHIFT_RATIO * measureDistance(candidate.target, position),
-    MAX_NEAR_TARGET_SHIFT_M,
+    NEAR_DISTANCE_M,
   );
   return (
     candidate.kind === previousCandidate.kind &&
@@ -31,15 +36,26 @@ function isSameMove(candidate, previousCandidate, position) {
   );
 }
 
+function canIntroduceMove({ kind, target, scoreM }, { position, course }) {
+  return (
+    measureDistance(target, position) >= NEAR_DISTANCE_M ||
+    (kind !== 'sector' && scoreM - course.scoreM >= MIN_NEAR_GAIN_M)
+  );
+}
+
 /** Returns the choice that follows previousChoice: the candidate with the most points per km. */
-export function updateChoice(previousChoice, candidates, { position, course }) {
+export function updateChoice(previousChoice, candidates, plane) {
+  const { position, course } = plane;
   const isCurrent = (option) => isSameMove(option, previousChoice.candidate, position);
   const rateOption = (option) =>
     option === null
       ? MIN_GAIN_PER_DISTANCE
       : ((option.scoreM - course.scoreM) / option.distanceM) *
         (isCurrent(option) ? SWITCH_FACTOR : 1);
-  const options = [null, ...candidates.filter(({ scoreM }) => scoreM > course.scoreM)];
+  const isEligible = (candidate) =>
+    candidate.scoreM > course.scoreM &&
+    (isCurrent(candidate) || canIntroduceMove(candidate, plane));
+  const options = [null, ...candidates.filter(isEligible)];
   const isHeld = previousChoice.updateCount < MIN_UPDATE_COUNT && options.some(isCurrent);
   const candidate = greatest(isHeld ? options.filter(isCurrent) : options, rateOption);
   return { candidate, updateCount: isCurrent(candidate) ? previousChoice.updateCount + 1 : 1 };

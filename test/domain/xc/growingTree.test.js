@@ -10,19 +10,18 @@ const SPIRAL = range(3000).map((index) => ({
 }));
 
 function growTree(vertices) {
-  const rootCell = range(0, vertices.length, 20).reduce(
-    (cell, index) => addVertices(cell, vertices.slice(index, index + 20)),
-    null,
+  return range(0, vertices.length, 20).reduce(
+    (tree, index) => addVertices(tree, vertices.slice(index, index + 20)),
+    { rootCell: null, getVertex: (index) => vertices[index] },
   );
-  return { rootCell, getVertex: (index) => vertices[index] };
 }
 
 function listIndexes(cell) {
-  return cell.vertices?.map(({ index }) => index) ?? splitCell(cell).flatMap(listIndexes);
+  return cell.listVertices?.().map(({ index }) => index) ?? splitCell(cell).flatMap(listIndexes);
 }
 
 function measureDepth(cell) {
-  return cell.vertices ? 0 : 1 + Math.max(...splitCell(cell).map(measureDepth));
+  return cell.listVertices ? 0 : 1 + Math.max(...splitCell(cell).map(measureDepth));
 }
 
 test('holds each vertex once', () => {

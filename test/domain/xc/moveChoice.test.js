@@ -43,3 +43,15 @@ test.each([
 ])('%s', (_title, updates, expectedKinds) => {
   expect(listChosenKinds(updates)).toEqual(expectedKinds);
 });
+
+test.each([
+  ['leaves out', 500, null],
+  ['offers', 8000, 'close'],
+])('%s a closing 200 m away that gains %i m', (_title, gainM, expectedKind) => {
+  const scoreM = PLANE.course.scoreM + gainM;
+  const candidates = [{ kind: 'close', target: { x: 200, y: 0 }, distanceM: 200, scoreM }];
+
+  const { candidate } = updateChoice(INITIAL_CHOICE, candidates, PLANE);
+
+  expect(candidate?.kind ?? null).toBe(expectedKind);
+});
