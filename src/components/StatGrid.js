@@ -2,6 +2,9 @@ import { View } from 'react-native';
 import { TABULAR_FIGURES } from '../styles/tokens';
 import AppText from './AppText';
 
+// Beyond this, a long word would break in a third of a phone's width.
+const MAX_LABEL_FONT_SCALE = 1.25;
+
 /**
  * Labelled figures, three to a line. Each of `stats` is `{ label, value, unit }`. With isSpread they
  * take the widths that they need, and not equal ones.
@@ -17,7 +20,9 @@ export default function StatGrid({ stats, isSpread = false }) {
           aria-label={`${label}: ${value} ${unit}`.trim()}
           className={`justify-between pr-1 ${isSpread ? '' : 'w-1/3'}`}
         >
-          <AppText variant="label">{label}</AppText>
+          <AppText variant="label" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+            {label}
+          </AppText>
           <View className="flex-row flex-wrap items-baseline gap-x-1">
             <AppText variant="headline" style={TABULAR_FIGURES}>
               {value}

@@ -33,22 +33,22 @@ export default function LandingFieldRow({ field, onGoTo }) {
   return (
     <View className="min-h-[68px] flex-row items-center gap-2.5 py-2 pl-3.5 pr-2">
       <View className="flex-1 gap-0.5">
-        <AppText variant="rowTitle" numberOfLines={2}>
-          {field.name}
-        </AppText>
-        <AppText variant="secondary">{way}</AppText>
-      </View>
-      <View className="max-w-[36%] items-end">
-        <AppText variant="label" className="text-right">
-          {label}
-        </AppText>
-        <AppText variant="heading" tone={tone} style={TABULAR_FIGURES}>
-          {text}
-        </AppText>
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+          <AppText variant="rowTitle" numberOfLines={2} className="shrink">
+            {field.name}
+          </AppText>
+          <AppText variant="heading" tone={tone} style={TABULAR_FIGURES}>
+            {text}
+          </AppText>
+        </View>
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+          <AppText variant="secondary">{way}</AppText>
+          <AppText variant="label">{label}</AppText>
+        </View>
       </View>
       <Button
         variant="secondary"
-        label={t('bookmarks.goTo')}
+        label={t('glide.lastExit.goTo')}
         aria-label={t('landingFields.list.goTo', { name: field.name })}
         onPress={() => onGoTo(field)}
       />

@@ -61,11 +61,11 @@ export default function EditableWidget({
       .onUpdate(({ absoluteX, absoluteY }) => {
         // The event's own translation omits the movement before the gesture activated.
         const { x, y } = touchOrigin.get();
-        const drag = { translationX: absoluteX - x, translationY: absoluteY - y };
+        const translation = { translationX: absoluteX - x, translationY: absoluteY - y };
         const nextRect =
           corner === null
-            ? moveRect(rect, drag, guides)
-            : resizeRect(rect, drag, { corner, minSize, guides });
+            ? moveRect(rect, translation, guides)
+            : resizeRect(rect, translation, { corner, minSize, guides });
         if (!areRectsEqual(nextRect, liveRect.get())) {
           liveRect.set(nextRect);
           scheduleOnRN(handleSnap, nextRect);
