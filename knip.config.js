@@ -21,6 +21,12 @@ module.exports = {
         'react-native-css-interop',
       ],
     },
-    bench: { entry: ['{screens,suites,workloads}/*.js'] },
+    bench: {
+      entry: [
+        'runSuite.js',
+        '{screens,suites,workloads}/*.js',
+        'workloads/flightDay/{flightDay,buildTables}.js',
+      ],
+    },
   },
 };

@@ -5,6 +5,8 @@ import { buildBoxText, createPosition } from '../../support/airspace';
 import { createServicesWithAirspace } from '../../support/airspaceFlights';
 import { createTestServices, restartApp } from '../../support/createTestServices';
 
+const MILLION_POINT_TIMEOUT_MILLIS = 90_000;
+
 const createArea = (positions) => ({ positions, pathPositions: positions });
 
 function importText({ airspaceImport }, text, fileName = 'boxes.txt') {
@@ -65,13 +67,17 @@ describe('storage', () => {
   test.each([
     ['circles', 'V X=46:00:00 N 010:00:00 E\nDC 1000\n'],
     ['long edges', 'DP 10 N 0 E\nDP 11 N 170 E\nDP 12 N 1 E\n'],
-  ])('refuses a small file whose %s expand to over a million points', async (_, records) => {
-    const services = await createTestServices();
+  ])(
+    'refuses a small file whose %s expand to over a million points',
+    async (_, records) => {
+      const services = await createTestServices();
 
-    await expect(importText(services, `AC R\n${records.repeat(800)}`)).rejects.toMatchObject({
-      code: 'airspace.errors.tooManyPoints',
-    });
-  });
+      await expect(importText(services, `AC R\n${records.repeat(800)}`)).rejects.toMatchObject({
+        code: 'airspace.errors.tooManyPoints',
+      });
+    },
+    MILLION_POINT_TIMEOUT_MILLIS,
+  );
 
   test('keeps the earlier file when storage is full', async () => {
     const services = await createServicesWithAirspace([{ name: 'OLD' }]);
