@@ -7,7 +7,7 @@ const convertSpeeds = (speedsKmh) => speedsKmh.map((speedKmh) => speedKmh * UNIT
  * XCSoar's polars; the others are typical of their class. A transport's `isDefault` class
  * applies until the pilot adds a glider.
  */
-export const GLIDER_CLASSES = {
+export const GLIDER_CLASS_TABLE = {
   enA: { transport: 'paraglider', trimSpeedMs: 9.5, glideRatio: 7.3 },
   enB: { transport: 'paraglider', trimSpeedMs: 10.3, glideRatio: 8.6, isDefault: true },
   enC: { transport: 'paraglider', trimSpeedMs: 10.8, glideRatio: 9 },

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { GLIDER_CLASSES, GLIDER_LIMITS, GLIDING_TRANSPORTS } from '../../config/gliderClasses';
+import { GLIDER_CLASS_TABLE, GLIDER_LIMITS, GLIDING_TRANSPORTS } from '../../config/gliderClasses';
 
 /** Returns whether `value` is allowed as the `field` 'trimSpeedMs' or 'glideRatio'. */
 export function isWithinGliderLimits(transport, field, value) {
@@ -13,7 +13,7 @@ export const GLIDER_SCHEMA = v.pipe(
     id: v.string(),
     name: v.pipe(v.string(), v.nonEmpty()),
     transport: v.picklist(GLIDING_TRANSPORTS),
-    gliderClass: v.nullable(v.picklist(Object.keys(GLIDER_CLASSES))),
+    gliderClass: v.nullable(v.picklist(Object.keys(GLIDER_CLASS_TABLE))),
     trimSpeedMs: v.number(),
     glideRatio: v.number(),
   }),
@@ -25,17 +25,19 @@ export const GLIDER_SCHEMA = v.pipe(
 );
 
 export function listGliderClasses(transport) {
-  return Object.keys(GLIDER_CLASSES).filter((name) => GLIDER_CLASSES[name].transport === transport);
+  return Object.keys(GLIDER_CLASS_TABLE).filter(
+    (name) => GLIDER_CLASS_TABLE[name].transport === transport,
+  );
 }
 
 /** Returns an unnamed glider of gliderClass. */
 export function buildClassGlider(gliderClass) {
-  const { transport, trimSpeedMs, glideRatio } = GLIDER_CLASSES[gliderClass];
+  const { transport, trimSpeedMs, glideRatio } = GLIDER_CLASS_TABLE[gliderClass];
   return { id: null, name: null, transport, gliderClass, trimSpeedMs, glideRatio };
 }
 
 const DEFAULT_GLIDERS = Object.fromEntries(
-  Object.entries(GLIDER_CLASSES)
+  Object.entries(GLIDER_CLASS_TABLE)
     .filter(([, { isDefault }]) => isDefault)
     .map(([gliderClass, { transport }]) => [transport, buildClassGlider(gliderClass)]),
 );
