@@ -17,7 +17,7 @@ const BRANCHES_PER_STEP = 8;
  * - firstFinishIndex, the earliest finish;
  * - cornerCells, three cells that each hold one corner;
  * - tolerance, the factor by which a triangle can exceed the result;
- * - `refineBranch(branch, minBoundM)`, which can lower a branch's boundM and change its splitIndex.
+ * - `canExceedScore(cells, minGapM, minScoreM)`, a further test that can drop a branch.
  *
  * This is a branch-and-bound search. A branch stands for all triangles with one corner in each of
  * its three cells, and has the smallest closing gap that any of them can have. A branch whose bound
@@ -28,7 +28,7 @@ export function* searchTriangle(tree, knownCourse, options = {}) {
     firstFinishIndex = 0,
     cornerCells = [tree.rootCell, tree.rootCell, tree.rootCell],
     tolerance = SEARCH_TOLERANCE,
-    refineBranch = (branch) => branch,
+    canExceedScore = () => true,
   } = options;
   const findAnyClosing = createClosingFinder(tree, knownCourse.scoreM * NEGLIGIBLE_GAP_RATIO);
   let best = knownCourse;
@@ -54,29 +54,29 @@ export function* searchTriangle(tree, knownCourse, options = {}) {
     }
   }
 
+  /** Returns the bound of a branch, or 0 if it cannot beat the best course. */
+  function calculateBound(cells, { gapM }) {
+    const boundM = calculateTriangleBound(cells, gapM);
+    return canExceedBestScore(boundM) && canExceedScore(cells, gapM, best.scoreM * tolerance)
+      ? boundM
+      : 0;
+  }
+
   function addBranch(branches, cells, widerClosing) {
-    const widerBoundM = calculateTriangleBound(cells, widerClosing.gapM);
-    if (!canExceedBestScore(widerBoundM)) {
+    const widerBoundM = calculateBound(cells, widerClosing);
+    if (widerBoundM === 0) {
       return;
     }
     const maxStartIndex = Math.min(cells[0].lastIndex, cells[1].lastIndex, cells[2].lastIndex);
     const minFinishIndex = Math.max(cells[0].firstIndex, cells[1].firstIndex, cells[2].firstIndex);
     const closing = findClosing(maxStartIndex, minFinishIndex, widerClosing);
     updateBest(cells, closing);
-    const boundM =
-      closing === widerClosing ? widerBoundM : calculateTriangleBound(cells, closing.gapM);
-    if (canExceedBestScore(boundM)) {
-      branches.push(
-        refineBranch(
-          { cells, closing, boundM, splitIndex: findLargestIndex(cells) },
-          best.scoreM * tolerance,
-        ),
-      );
-    }
+    const boundM = closing === widerClosing ? widerBoundM : calculateBound(cells, closing);
+    branches.push({ cells, closing, boundM });
   }
 
-  function addChildren(children, { cells, closing, splitIndex }) {
-    const cellTriples = splitCorner(cells, splitIndex);
+  function addChildren(children, { cells, closing }) {
+    const cellTriples = splitLargestCell(cells);
     for (let index = 0; index < cellTriples.length; index += 1) {
       addBranch(children, cellTriples[index], closing);
     }
@@ -100,13 +100,19 @@ export function* searchTriangle(tree, knownCourse, options = {}) {
   return best;
 }
 
+/** Returns the three corners of a result of `searchTriangle`, in track order. */
+export function getCorners(course) {
+  return course.vertices.slice(1, -1);
+}
+
 function findLargestIndex(cells) {
   const index = cells[1].radiusM > cells[0].radiusM ? 1 : 0;
   return cells[2].radiusM > cells[index].radiusM ? 2 : index;
 }
 
-/** Corners have no order, so n corners in the cell at splitIndex give n + 1 branches and not 2ⁿ. */
-function splitCorner(cells, splitIndex) {
+/** Corners have no order, so n corners in the largest cell give n + 1 branches and not 2ⁿ. */
+function splitLargestCell(cells) {
+  const splitIndex = findLargestIndex(cells);
   const cell = cells[splitIndex];
   if (cell.isLeaf) {
     return [];

@@ -21,30 +21,37 @@ export function rateTriangle(corners, gapM) {
     : { type: rule.type, distanceM, scoreM: distanceM * rule.multiplier };
 }
 
-/**
- * Returns a scoreM that no triangle with one corner in each of the three cells can exceed.
- * flatLimitM is a known limit of the perimeter of those that are not FAI triangles.
- */
-export function calculateTriangleBound(cells, minGapM, flatLimitM = Infinity) {
+/** Returns a scoreM that no triangle with one corner in each of the three cells can exceed. */
+export function calculateTriangleBound(cells, minGapM) {
   // Each side is opposite the cell with the same index.
   const side0M = measureDistance(cells[1], cells[2]);
   const side1M = measureDistance(cells[2], cells[0]);
   const side2M = measureDistance(cells[0], cells[1]);
   const perimeterM = side0M + side1M + side2M;
   const radiusSumM = cells[0].radiusM + cells[1].radiusM + cells[2].radiusM;
+  const maxPerimeterM = perimeterM + 2 * radiusSumM;
+  const maxFaiPerimeterM = Math.min(
+    maxPerimeterM,
+    boundFaiPerimeter(cells, side0M, side1M, side2M),
+  );
+  const canBeFai = maxFaiPerimeterM >= perimeterM - 2 * radiusSumM;
+  const flatBoundM = calculateScore(maxPerimeterM, false, minGapM);
+  const faiBoundM = canBeFai ? calculateScore(maxFaiPerimeterM, true, minGapM) : 0;
+  return faiBoundM > flatBoundM ? faiBoundM : flatBoundM;
+}
+
+/** Returns the longest FAI perimeter that the shortest side between the cells allows. */
+export function boundFaiPerimeter(cells, side0M, side1M, side2M) {
+  const radiusSumM = cells[0].radiusM + cells[1].radiusM + cells[2].radiusM;
   const maxShortestSideM = Math.min(
     side0M + radiusSumM - cells[0].radiusM,
     side1M + radiusSumM - cells[1].radiusM,
     side2M + radiusSumM - cells[2].radiusM,
   );
-  const maxPerimeterM = perimeterM + 2 * radiusSumM;
-  const maxFaiPerimeterM = Math.min(maxPerimeterM, maxShortestSideM / MIN_FAI_SIDE_RATIO);
-  const canBeFai = maxFaiPerimeterM >= perimeterM - 2 * radiusSumM;
-  const flatBoundM = calculateScore(Math.min(maxPerimeterM, flatLimitM), false, minGapM);
-  const faiBoundM = canBeFai ? calculateScore(maxFaiPerimeterM, true, minGapM) : 0;
-  return faiBoundM > flatBoundM ? faiBoundM : flatBoundM;
+  return maxShortestSideM / MIN_FAI_SIDE_RATIO;
 }
 
+/** Returns the scoreM under the best FAI or flat rule that gapM meets, or 0. */
 export function calculateScore(perimeterM, isFai, gapM) {
   const rule = findBestRule(perimeterM, isFai, gapM);
   return rule === null ? 0 : (perimeterM - gapM) * rule.multiplier;

@@ -1,8 +1,11 @@
+import { createCell } from '../scoring/cellTree';
 import { describeCourse } from '../scoring/scoreFlight';
 import { createProjection } from '../scoring/scoringPlane';
+import { getCorners, searchTriangle } from '../scoring/triangle';
+import { canExceedScore } from './angleBound';
 import { createFreeCourseFinder } from './createFreeCourseFinder';
 import { addVertices, releaseSearchCells } from './growingTree';
-import { getCorners, searchLiveTriangle } from './searchLiveTriangle';
+import { boundScoreByGap, NO_OPEN_TRIANGLE, updateOpenTriangle } from './openTriangle';
 
 const MAX_BATCH_COUNT = 120;
 const POINTS_PER_STEP = 10;
@@ -29,6 +32,7 @@ export function createLiveScorer() {
   let tree = { rootCell: null, getVertex: createVertex };
   let batchCount = 0;
   let course = NO_COURSE;
+  let openTriangle = NO_OPEN_TRIANGLE;
 
   function createVertex(index) {
     const { x, y } = projectPosition(points[index]);
@@ -41,6 +45,21 @@ export function createLiveScorer() {
     freeCourseFinder.addVertex(vertex);
     course = freeCourseFinder.findCourse(vertex, course);
     return vertex;
+  }
+
+  function* updateTriangle(firstFinishIndex) {
+    // The better the known course, the more the search can skip.
+    if (course.type !== 'free') {
+      const cornerCells = getCorners(course).map((corner) => createCell([corner]));
+      course = yield* searchTriangle(tree, course, { firstFinishIndex, cornerCells, tolerance: 1 });
+    }
+    course = yield* searchTriangle(tree, course, {
+      firstFinishIndex,
+      tolerance: SCORE_TOLERANCE,
+      canExceedScore: (cells, minGapM, minScoreM) =>
+        boundScoreByGap(openTriangle, minGapM) > minScoreM &&
+        canExceedScore(cells, minGapM, minScoreM),
+    });
   }
 
   function* addBatch(batch) {
@@ -56,11 +75,12 @@ export function createLiveScorer() {
       releaseSearchCells(tree.rootCell);
     }
     yield;
-    course = yield* searchLiveTriangle(tree, course, {
-      firstFinishIndex,
-      tolerance: SCORE_TOLERANCE,
-      seedCorners: getCorners(course),
+    openTriangle = yield* updateOpenTriangle(openTriangle, {
+      tree,
+      newVertices: vertices,
+      isPrecise: course.type !== 'free',
     });
+    yield* updateTriangle(firstFinishIndex);
   }
 
   return {
@@ -81,6 +101,7 @@ export function createLiveScorer() {
       position: tree.rootCell?.lastVertex,
       tree,
       course,
+      openCourse: openTriangle.course,
       freeCourseFinder,
     }),
   };

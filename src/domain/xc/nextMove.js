@@ -1,13 +1,14 @@
 import { range } from 'd3-array';
 import { UNIT_SIZES } from '../../config/units';
-import { createCell } from '../scoring/cellTree';
 import {
   createInverseProjection,
   interpolateVertex,
   measureDistance,
 } from '../scoring/scoringPlane';
 import { TRIANGLE_RULES } from '../scoring/scoringRules';
+import { getCorners, searchTriangle } from '../scoring/triangle';
 import { rateTriangle } from '../scoring/triangleRating';
+import { canExceedScore } from './angleBound';
 import { extendTree } from './growingTree';
 import {
   findClosingVertex,
@@ -18,7 +19,6 @@ import {
   measurePerimeter,
 } from './moveCandidates';
 import { INITIAL_CHOICE, updateChoice } from './moveChoice';
-import { getCorners, searchLiveTriangle } from './searchLiveTriangle';
 
 // Smaller flights are the circles and ridge passes around a launch.
 const MIN_SCORE_M = 3000;
@@ -26,39 +26,21 @@ const MIN_SCORE_M = 3000;
 // Another triangle replaces the current one only if it is this much better.
 const TRIANGLE_SWITCH_FACTOR = 1.005;
 
-// The factors by which a triangle can exceed the one to complete, and the score of a move.
-const OPEN_TRIANGLE_TOLERANCE = 1.01;
+// No triangle exceeds the promised score of a move by more than this factor.
 const MOVE_TOLERANCE = 1.007;
 
 const LINE_POINT_COUNT = 256;
 
-export const NO_ADVICE = { triangle: null, move: null, openTriangle: null, choice: INITIAL_CHOICE };
+export const NO_ADVICE = { triangle: null, move: null, openCorners: null, choice: INITIAL_CHOICE };
 
-/**
- * Returns the `corners` of the triangle that would score most after a return to the launch, among
- * the vertices up to lastIndex. One that beats `previous` has a corner after its lastIndex.
- */
-function* findOpenTriangle({ tree, position }, previous) {
-  const { rootCell, getVertex } = tree;
-  const lastIndex = position.index;
-  const newCell = previous
-    ? createCell(range(previous.lastIndex, lastIndex + 1).map(getVertex))
-    : rootCell;
-  const previousScoreM = previous ? rateTriangle(previous.corners, 0).scoreM : 0;
-  const known = { scoreM: previousScoreM * TRIANGLE_SWITCH_FACTOR };
-  const course = yield* searchLiveTriangle(extendTree(tree, [getVertex(0)]), known, {
-    firstFinishIndex: lastIndex + 1,
-    cornerCells: [rootCell, rootCell, newCell],
-    tolerance: OPEN_TRIANGLE_TOLERANCE,
-  });
-  return { corners: course === known ? previous.corners : getCorners(course), lastIndex };
+function selectOpenCorners({ openCourse }, previousCorners) {
+  const previousScoreM = previousCorners ? rateTriangle(previousCorners, 0).scoreM : 0;
+  const isBetter = openCourse.scoreM > previousScoreM * TRIANGLE_SWITCH_FACTOR;
+  return isBetter ? getCorners(openCourse) : previousCorners;
 }
 
 /** Scores the track with a straight flight to `target`, which can make another course the best. */
-function* scoreStraightFlight(
-  { tree, position, course, freeCourseFinder },
-  { kind, target, corners },
-) {
+function* scoreStraightFlight({ tree, position, course, freeCourseFinder }, { target, corners }) {
   const line = range(1, LINE_POINT_COUNT + 1).map((step) =>
     interpolateVertex(position, target, step / LINE_POINT_COUNT),
   );
@@ -68,10 +50,10 @@ function* scoreStraightFlight(
     target,
     triangle.scoreM > course.scoreM ? triangle : course,
   );
-  return yield* searchLiveTriangle(extendTree(tree, line), known, {
+  return yield* searchTriangle(extendTree(tree, line), known, {
     firstFinishIndex: position.index + 1,
     tolerance: MOVE_TOLERANCE,
-    seedCorners: kind === 'sector' ? null : corners,
+    canExceedScore,
   });
 }
 
@@ -100,26 +82,26 @@ export function* findAdvice(plane, previousAdvice) {
   if (course.scoreM < MIN_SCORE_M) {
     return NO_ADVICE;
   }
-  const openTriangle = yield* findOpenTriangle(plane, previousAdvice.openTriangle);
-  const scoredCorners = getCorners(course);
+  const openCorners = selectOpenCorners(plane, previousAdvice.openCorners);
+  const scoredCorners = course.type === 'free' ? null : getCorners(course);
   const previousCandidate = previousAdvice.choice.candidate;
   const candidates = [
-    ...listClosingCandidates(plane, openTriangle.corners),
+    ...listClosingCandidates(plane, openCorners),
     ...(scoredCorners ? listClosingCandidates(plane, scoredCorners) : []),
-    ...listSectorCandidates(plane, openTriangle.corners),
+    ...listSectorCandidates(plane, openCorners),
     ...(previousCandidate ? listUpdatedCandidates(plane, previousCandidate) : []),
   ];
   yield;
   const choice = updateChoice(previousAdvice.choice, candidates, plane);
   const { candidate } = choice;
   const locateVertex = createInverseProjection(origin);
-  const corners = candidate?.corners ?? scoredCorners ?? openTriangle.corners;
+  const corners = candidate?.corners ?? scoredCorners ?? openCorners;
   const triangle = describeTriangle(plane, corners, locateVertex);
   if (candidate === null) {
-    return { triangle, move: null, openTriangle, choice };
+    return { triangle, move: null, openCorners, choice };
   }
   const { kind, target } = candidate;
   const { type, scoreM } = yield* scoreStraightFlight(plane, candidate);
   const move = { kind, ...locateVertex(target), type, score: scoreM / UNIT_SIZES.km };
-  return { triangle, move, openTriangle, choice };
+  return { triangle, move, openCorners, choice };
 }
