@@ -1,5 +1,5 @@
 import { splitCell } from './cellTree';
-import { createClosingFinder } from './closingGap';
+import { createClosing, createClosingFinder } from './closingGap';
 import { SEARCH_TOLERANCE } from './scoringRules';
 import { calculateTriangleBound, rateTriangle } from './triangleRating';
 
@@ -9,7 +9,7 @@ const NEGLIGIBLE_GAP_RATIO = 0.0002;
 // Bounds the time and memory for a track such as a perfect circle, on which countless triangles tie.
 const MAX_BRANCH_COUNT = 5000;
 
-const BRANCHES_PER_STEP = 8;
+const BRANCHES_PER_STEP = 16;
 
 /**
  * Returns the best triangle of the track in `tree`, or knownCourse if that scores at least as much.
@@ -30,64 +30,67 @@ export function* searchTriangle(tree, knownCourse, options = {}) {
     tolerance = SEARCH_TOLERANCE,
     canExceedScore = () => true,
   } = options;
-  const findAnyClosing = createClosingFinder(tree, knownCourse.scoreM * NEGLIGIBLE_GAP_RATIO);
+  const negligibleGapM = knownCourse.scoreM * NEGLIGIBLE_GAP_RATIO;
+  const { getKnownClosing, searchClosing } = createClosingFinder(tree, negligibleGapM);
   let best = knownCourse;
-
-  function findClosing(maxStartIndex, minFinishIndex, widerClosing) {
-    return findAnyClosing(maxStartIndex, Math.max(minFinishIndex, firstFinishIndex), widerClosing);
-  }
 
   function canExceedBestScore(boundM) {
     return boundM > best.scoreM * tolerance;
   }
 
-  function updateBest(cells, widerClosing) {
-    const corners = [cells[0].sampleVertex, cells[1].sampleVertex, cells[2].sampleVertex];
-    if (rateTriangle(corners, widerClosing.gapM).scoreM <= best.scoreM) {
-      return;
-    }
+  /** Returns the bound of a branch, or 0 if it cannot beat the best course. */
+  function calculateBound(cells, { gapM }) {
+    const boundM = calculateTriangleBound(cells, gapM);
+    const minScoreM = best.scoreM * tolerance;
+    return boundM > minScoreM && canExceedScore(cells, gapM, minScoreM) ? boundM : 0;
+  }
+
+  function* updateBest(corners, widerClosing) {
     corners.sort((first, second) => first.index - second.index);
-    const { start, finish, gapM } = findClosing(corners[0].index, corners[2].index, widerClosing);
+    const minFinishIndex = Math.max(corners[2].index, firstFinishIndex);
+    const { start, finish, gapM } =
+      getKnownClosing(corners[0].index, minFinishIndex, widerClosing) ??
+      (yield* searchClosing(corners[0].index, minFinishIndex));
     const rating = rateTriangle(corners, gapM);
     if (rating.scoreM > best.scoreM) {
       best = { ...rating, vertices: [start, ...corners, finish] };
     }
   }
 
-  /** Returns the bound of a branch, or 0 if it cannot beat the best course. */
-  function calculateBound(cells, { gapM }) {
-    const boundM = calculateTriangleBound(cells, gapM);
-    return canExceedBestScore(boundM) && canExceedScore(cells, gapM, best.scoreM * tolerance)
-      ? boundM
-      : 0;
-  }
-
-  function addBranch(branches, cells, widerClosing) {
-    const widerBoundM = calculateBound(cells, widerClosing);
-    if (widerBoundM === 0) {
-      return;
-    }
-    const maxStartIndex = Math.min(cells[0].lastIndex, cells[1].lastIndex, cells[2].lastIndex);
-    const minFinishIndex = Math.max(cells[0].firstIndex, cells[1].firstIndex, cells[2].firstIndex);
-    const closing = findClosing(maxStartIndex, minFinishIndex, widerClosing);
-    updateBest(cells, closing);
-    const boundM = closing === widerClosing ? widerBoundM : calculateBound(cells, closing);
-    branches.push({ cells, closing, boundM });
-  }
-
-  function addChildren(children, { cells, closing }) {
-    const cellTriples = splitLargestCell(cells);
+  /** Adds a branch for each of cellTriples that can beat the best course to `branches`. */
+  function* addBranches(branches, cellTriples, widerClosing) {
     for (let index = 0; index < cellTriples.length; index += 1) {
-      addBranch(children, cellTriples[index], closing);
+      const cells = cellTriples[index];
+      const widerBoundM = calculateBound(cells, widerClosing);
+      if (widerBoundM > 0) {
+        const maxStartIndex = Math.min(cells[0].lastIndex, cells[1].lastIndex, cells[2].lastIndex);
+        const minFinishIndex = Math.max(
+          cells[0].firstIndex,
+          cells[1].firstIndex,
+          cells[2].firstIndex,
+          firstFinishIndex,
+        );
+        const closing =
+          getKnownClosing(maxStartIndex, minFinishIndex, widerClosing) ??
+          (yield* searchClosing(maxStartIndex, minFinishIndex));
+        const corners = [cells[0].sampleVertex, cells[1].sampleVertex, cells[2].sampleVertex];
+        if (rateTriangle(corners, closing.gapM).scoreM > best.scoreM) {
+          yield* updateBest(corners, closing);
+        }
+        const boundM = closing === widerClosing ? widerBoundM : calculateBound(cells, closing);
+        branches.push({ cells, closing, boundM });
+      }
     }
   }
 
+  const { firstVertex } = tree.rootCell;
   let branches = [];
-  addBranch(branches, cornerCells, findAnyClosing(0, 0));
+  yield* addBranches(branches, [cornerCells], createClosing(firstVertex, firstVertex));
   while (branches.length > 0) {
     const children = [];
     for (let index = 0; index < branches.length; index += 1) {
-      addChildren(children, branches[index]);
+      const { cells, closing } = branches[index];
+      yield* addBranches(children, splitLargestCell(cells), closing);
       if (index % BRANCHES_PER_STEP === 0) {
         yield;
       }

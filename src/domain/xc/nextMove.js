@@ -27,7 +27,7 @@ const MIN_SCORE_M = 3000;
 const TRIANGLE_SWITCH_FACTOR = 1.005;
 
 // No triangle exceeds the promised score of a move by more than this factor.
-const MOVE_TOLERANCE = 1.007;
+const MOVE_TOLERANCE = 1.005;
 
 const LINE_POINT_COUNT = 256;
 
