@@ -1,7 +1,7 @@
 import { range } from 'd3-array';
 import simplify from 'simplify-js';
 import { MAX_SIMPLIFIED_POINT_COUNT } from '../../config/limits';
-import { projectToPlane } from '../geo/localPlane';
+import { createPlaneProjection } from '../geo/localPlane';
 
 const MIN_TOLERANCE_M = 50;
 const TOLERANCE_GROWTH_FACTOR = 1.1;
@@ -32,9 +32,11 @@ function simplifyUntilFit(allVertices, firstStep) {
  */
 export function simplifyTrack(points) {
   const origin = points[Math.floor(points.length / 2)];
+  const projectPoint = createPlaneProjection(origin);
   const vertices = points.map((point) => {
-    const { x, y } = projectToPlane(origin, point);
-    return { x, y, point };
+    const vertex = projectPoint(point);
+    vertex.point = point;
+    return vertex;
   });
   // A pass at a small tolerance is slow on a long track, so the search skips those that cannot fit.
   const sample = range(0, vertices.length, SAMPLE_INTERVAL).map((index) => vertices[index]);
