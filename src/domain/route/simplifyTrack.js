@@ -31,6 +31,9 @@ function simplifyUntilFit(allVertices, firstStep) {
  * with the tolerance raised until the result fits.
  */
 export function simplifyTrack(points) {
+  if (points.length === 0) {
+    return [];
+  }
   const origin = points[Math.floor(points.length / 2)];
   const projectPoint = createPlaneProjection(origin);
   const vertices = points.map((point) => {
