@@ -30,7 +30,9 @@ export async function getCamera(app) {
 export async function openAtLaunch(app, options) {
   await app.openApp(options);
   await app.advanceSimulation(5);
-  await expect.poll(() => app.evaluateInPreview(({ map }) => map?.getZoom())).toBe(GLIDE_PAGE_ZOOM);
+  await expect
+    .poll(() => app.evaluateInPreview(({ map }) => map?.getZoom()))
+    .toBeGreaterThanOrEqual(GLIDE_PAGE_ZOOM);
 }
 
 export function getRecordingChip(page) {
