@@ -53,10 +53,10 @@ export default {
       ...bookmark,
       photoNames: await Promise.all(photoSeeds.map(storePhoto)),
     });
-    for (const { name, bookmarks } of SAMPLE_BOOKMARK_SETS) {
+    for (const { name, kind, bookmarks } of SAMPLE_BOOKMARK_SETS) {
       await bookmarkRepository.addToSet({
         name,
-        bookmarks: await Promise.all(bookmarks.map(addPhotos)),
+        bookmarks: await Promise.all(bookmarks.map((bookmark) => addPhotos({ ...bookmark, kind }))),
       });
     }
   },

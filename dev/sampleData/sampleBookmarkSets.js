@@ -2,6 +2,7 @@
 export const SAMPLE_BOOKMARK_SETS = [
   {
     name: 'House thermals',
+    kind: 'thermal',
     bookmarks: [
       { name: 'South spur', lat: 47.312, lon: 11.41, description: 'Works from about 11:00.' },
       { name: 'Quarry', lat: 47.352, lon: 11.49, description: '' },
@@ -9,6 +10,7 @@ export const SAMPLE_BOOKMARK_SETS = [
   },
   {
     name: 'Landing fields',
+    kind: 'landing',
     bookmarks: [
       {
         name: 'Club landing field',
@@ -29,6 +31,7 @@ export const SAMPLE_BOOKMARK_SETS = [
   },
   {
     name: 'Karwendel launches',
+    kind: 'launch',
     bookmarks: [
       {
         name: 'Seegrube',

@@ -177,7 +177,7 @@ export default {
     noLimit: 'None',
     status: {
       loading: 'Loading…',
-      noData: 'No airspace data here',
+      noData: 'No data here',
       noFix: 'No GPS',
       failed: 'Check failed',
     },
