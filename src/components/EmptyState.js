@@ -7,13 +7,17 @@ import Icon from './Icon';
 import { LogoShape } from './Logo';
 import ScrollContent from './ScrollContent';
 
-/** Fills a screen that has nothing to show. `children` are the buttons for the next step. */
-export default function EmptyState({ icon, title, message, children }) {
-  const directionClass = useIsLandscape() ? 'flex-row' : 'flex-col';
+/**
+ * Fills a screen that has nothing to show. `children` are the buttons for the next step. With isNarrow
+ * it shares a landscape screen with other content, and omits its illustration there.
+ */
+export default function EmptyState({ icon, title, message, isNarrow = false, children }) {
+  const isLandscape = useIsLandscape();
+  const directionClass = isLandscape ? 'flex-row' : 'flex-col';
   return (
     <ScrollContent>
       <View className={`grow items-center justify-center gap-7 px-5 py-4 ${directionClass}`}>
-        <MountainIllustration icon={icon} />
+        {!(isLandscape && isNarrow) && <MountainIllustration icon={icon} />}
         <View className="w-full max-w-[320px] shrink gap-2">
           <AppText variant="heading" className="text-center">
             {title}

@@ -73,7 +73,7 @@ for (const [shape, sampleFlight] of [
       points: simulateSampleFlight(sampleFlight, TEST_START_TIME),
     });
     await logbook.openFlight(name);
-    const scoreTag = page.getByRole('button', { name: t('soaring.score.pointsUnit') });
+    const scoreTag = page.getByRole('button', { name: t('soaring.score.pointsUnit') }).first();
     await scoreTag.waitFor();
     await captureScreen(`soaring-${shape}-course`);
 

@@ -34,6 +34,7 @@ export default function Viewfinder({ onScan }) {
   if (isDenied || hasFailed || accessQuery.isError) {
     return (
       <EmptyState
+        isNarrow
         icon="qr-code-outline"
         title={t(isDenied ? 'tasks.scan.deniedTitle' : 'tasks.scan.failedTitle')}
         message={t(isDenied ? 'tasks.scan.deniedMessage' : 'tasks.scan.failedMessage')}
