@@ -32,15 +32,15 @@ export function addWindMeasurement(allBands, { altitudeM, weight, x, y, t, isInf
     (band) => band.altitudeM === bandAltitudeM && band.isInferred === isInferred,
   );
   const totalWeight = weight + (previous ? calculateAgeWeight(previous, t) : 0);
-  const blend = (value, previousValue = value) =>
+  const blendValue = (value, previousValue = value) =>
     previousValue + ((value - previousValue) * weight) / totalWeight;
   return [
     ...bands.filter((band) => band !== previous),
     {
       altitudeM: bandAltitudeM,
       weight: totalWeight,
-      x: blend(x, previous?.x),
-      y: blend(y, previous?.y),
+      x: blendValue(x, previous?.x),
+      y: blendValue(y, previous?.y),
       t,
       isInferred,
     },

@@ -62,8 +62,15 @@ test('measures nothing in straight flight', () => {
 
 describe('soaring a ridge without a circle', () => {
   // The glider crabs 30° into the wind on each beat, and turns away from the slope.
-  const turn = (angleDeg) => [{ ...LEVEL, turnRateDegS: angleDeg / 10 }, 10];
-  const beats = [turn(60), [LEVEL, 40], turn(-120), [LEVEL, 40], turn(120), [LEVEL, 20]];
+  const createTurn = (angleDeg) => [{ ...LEVEL, turnRateDegS: angleDeg / 10 }, 10];
+  const beats = [
+    createTurn(60),
+    [LEVEL, 40],
+    createTurn(-120),
+    [LEVEL, 40],
+    createTurn(120),
+    [LEVEL, 20],
+  ];
   const { current } = flyPoints(simulateManeuvers([[LEVEL, 30], ...beats], NORTH_WIND)).wind;
 
   test('gives the wind from the reversals', () => {
@@ -72,11 +79,16 @@ describe('soaring a ridge without a circle', () => {
 });
 
 test('discards what the hairpins of a drive gave, once the car has stopped', () => {
-  const hairpin = (turnRateDegS) => [
+  const createReversal = (turnRateDegS) => [
     [LEVEL, 20],
     [{ ...LEVEL, turnRateDegS }, 10],
   ];
-  const points = simulateManeuvers([...hairpin(18), ...hairpin(-18), [LEVEL, 20], [STAND, 60]]);
+  const points = simulateManeuvers([
+    ...createReversal(18),
+    ...createReversal(-18),
+    [LEVEL, 20],
+    [STAND, 60],
+  ]);
   const context = createLiveContext({ getElevation: ({ gpsAltM }) => gpsAltM });
 
   const states = listLiveStates(points.flatMap(listPointSamples), context);

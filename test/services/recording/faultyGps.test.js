@@ -71,7 +71,7 @@ describe('a relocation', () => {
     await emitFixesInRealTime(platform, fixes);
     return live.store.getState().flightState.fix;
   }
-  const relocate = (timeS, distanceM) => {
+  const relocateFix = (timeS, distanceM) => {
     const fix = createGlideFix(timeS);
     return { ...fix, ...moveEast(distanceM)(fix) };
   };
@@ -80,17 +80,22 @@ describe('a relocation', () => {
     ['2 km after two minutes', 180, 2000],
     ['80 km after ten minutes', 660, 80_000],
   ])('by %s without a signal is accepted at its first fix', async (_, timeS, distanceM) => {
-    const fix = relocate(timeS, distanceM);
+    const fix = relocateFix(timeS, distanceM);
 
     expect(await getFixAfter([...range(60).map(createGlideFix), fix])).toEqual(fix);
   });
 
   test('from a wrong first fix is accepted at once', async () => {
-    expect(await getFixAfter([relocate(0, 30_000), createGlideFix(1)])).toEqual(createGlideFix(1));
+    expect(await getFixAfter([relocateFix(0, 30_000), createGlideFix(1)])).toEqual(
+      createGlideFix(1),
+    );
   });
 
   test('by a lasting correction of 300 m is accepted within 15 s', async () => {
-    const fixes = [...range(60).map(createGlideFix), ...range(60, 75).map((s) => relocate(s, 300))];
+    const fixes = [
+      ...range(60).map(createGlideFix),
+      ...range(60, 75).map((s) => relocateFix(s, 300)),
+    ];
 
     expect(await getFixAfter(fixes)).toEqual(fixes.at(-1));
   });
