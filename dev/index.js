@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { Dimensions } from 'react-native';
 import { createPreview } from './createPreview';
 import Desktop from './panel/Desktop';
 import './panel/panel.css';
@@ -15,6 +16,8 @@ async function startPhone(options = { hasStartingScene: true }) {
   suppressGhostClicks();
   const preview = await createPreview(options);
   preview.setSafeAreaInsets(options.insets);
+  // A browser has no system text size, and `Dimensions.set` throws there.
+  Dimensions.get('window').fontScale = options.fontScale ?? 1;
   if (!isTest) {
     preview.snapshots.startAutosave();
   }

@@ -3,6 +3,9 @@ import { DEVICES } from '../../dev/devices';
 import { LANGUAGES } from '../../src/i18n/translator';
 import { createBaseConfig } from '../e2e/support/createBaseConfig';
 
+// Android's largest text size.
+const LARGEST_FONT_SCALE = 2;
+
 const deviceScaleFactor = Number(process.env.SCREENSHOT_SCALE ?? 1);
 
 export default defineConfig({
@@ -17,7 +20,7 @@ export default defineConfig({
     // Russian texts are the longer ones.
     {
       name: 'large-text-ru',
-      use: { ...DEVICES.phone, language: 'ru', deviceScaleFactor, hasLargeText: true },
+      use: { ...DEVICES.phone, language: 'ru', deviceScaleFactor, fontScale: LARGEST_FONT_SCALE },
     },
   ],
 });

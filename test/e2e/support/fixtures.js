@@ -8,11 +8,12 @@ export { expect };
 export const test = baseTest.extend({
   language: ['en', { option: true }],
   insets: [{}, { option: true }],
+  fontScale: [1, { option: true }],
 
   t: ({ language }, provideFixture) => provideFixture(getTranslator(language)),
 
   /** Fails the test after a console error or warning, an uncaught error or an external request. */
-  app: async ({ page, baseURL, language, insets }, provideFixture) => {
+  app: async ({ page, baseURL, language, insets, fontScale }, provideFixture) => {
     const pageWatcher = watchPage(page);
     pageWatcher.allowOrigin(baseURL);
     // The development server's sockets stay open but silent, so an edit never reloads a test.
@@ -22,7 +23,7 @@ export const test = baseTest.extend({
     );
 
     await provideFixture(
-      await createAppDriver({ page, pageWatcher, defaultOptions: { language, insets } }),
+      await createAppDriver({ page, pageWatcher, defaultOptions: { language, insets, fontScale } }),
     );
 
     expect(pageWatcher.listProblems()).toEqual([]);

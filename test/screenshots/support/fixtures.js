@@ -6,21 +6,36 @@ export { expect } from '../../e2e/support/fixtures';
 
 const SETTLE_OPTIONS = { idleMillis: 250, timeoutMillis: 3000 };
 
-// The limit that AppText sets for the system's text size.
-const MAX_FONT_SCALE = 1.5;
-
 /**
- * Runs in the page. A browser has no system text size, so this enlarges every text size class. It also
- * enlarges the texts that set a lower limit, and `fontScale` stays 1: a phone has more room.
+ * Runs in the page. A browser has no system text size, so this multiplies every text size class by
+ * fontScale, up to the maxFontSizeMultiplier of each text, as a phone does.
  */
 function enlargeText(fontScale) {
-  const rules = Array.from({ length: 40 }, (_, size) => [
-    `[class~="text-[${size}px]"] { font-size: ${size * fontScale}px !important }`,
-    `[class~="leading-[${size}px]"] { line-height: ${size * fontScale}px !important }`,
-  ]);
+  const rules = Array.from({ length: 40 }, (_, size) => {
+    const value = `calc(${size}px * var(--font-scale, 1)) !important`;
+    return `[class~="text-[${size}px]"] { font-size: ${value} }
+      [class~="leading-[${size}px]"] { line-height: ${value} }`;
+  });
   const styleSheet = new CSSStyleSheet();
-  styleSheet.replaceSync(rules.flat().join(''));
+  styleSheet.replaceSync(rules.join(''));
   document.adoptedStyleSheets.push(styleSheet);
+
+  // react-native-web writes neither prop to the DOM, so they are read from the React tree.
+  function getMaxFontScale(element) {
+    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
+    for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+      const { allowFontScaling = true, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      if (!allowFontScaling || maxFontSizeMultiplier) {
+        return allowFontScaling ? maxFontSizeMultiplier : 1;
+      }
+    }
+    return Infinity;
+  }
+  new MutationObserver(() => {
+    for (const text of document.querySelectorAll('[class*="text-["]:not([style*="font-scale"])')) {
+      text.style.setProperty('--font-scale', Math.min(fontScale, getMaxFontScale(text)));
+    }
+  }).observe(document, { subtree: true, childList: true });
 }
 
 /** Runs in the page. Resolves when the DOM has not changed for idleMillis, or after timeoutMillis. */
@@ -44,11 +59,9 @@ async function waitForStableDom({ idleMillis, timeoutMillis }) {
 }
 
 export const test = appTest.extend({
-  hasLargeText: [false, { option: true }],
-
-  page: async ({ page, hasLargeText }, provideFixture) => {
-    if (hasLargeText) {
-      await page.addInitScript(enlargeText, MAX_FONT_SCALE);
+  page: async ({ page, fontScale }, provideFixture) => {
+    if (fontScale > 1) {
+      await page.addInitScript(enlargeText, fontScale);
     }
     await provideFixture(page);
   },
