@@ -75,8 +75,11 @@ function classifyFix({ skewMillis, offsetMillis, last, previous }, fix, delivery
   const isAhead = fix.t - delivery.measuredAt - skewMillis > CLOCK_TOLERANCE_MILLIS;
   const continuesLateBatch =
     previous?.status === 'late' && previous.deliveredAt === delivery.deliveredAt;
+  // A batch that starts before the last fix is late, unless the next delivery has its skew.
+  const startsBatch =
+    delivery.deliveredAt !== last.deliveredAt && delivery.measuredAt < delivery.deliveredAt;
   const hasStepped =
-    (isAhead || intervalMillis < 0) &&
+    (isAhead || (intervalMillis < 0 && !startsBatch)) &&
     !continuesLateBatch &&
     elapsedMillis >= MIN_DELIVERY_INTERVAL_MILLIS &&
     isClockStep(last.fix, fix, elapsedMillis);
@@ -96,6 +99,15 @@ function confirmsNewSkew({ skewMillis: expectedMillis, previous }, fix, delivery
     Math.abs(skewMillis - expectedMillis) > CLOCK_TOLERANCE_MILLIS &&
     (previous.status === 'suspect' ||
       delivery.deliveredAt - previous.deliveredAt >= MIN_DELIVERY_INTERVAL_MILLIS)
+  );
+}
+
+/** True if the device clock is slow by too little to make a fix suspect. A delay only lowers a skew. */
+function isSteadilyAhead({ skewMillis: expectedMillis, last }, skewMillis) {
+  return (
+    last !== null &&
+    skewMillis - expectedMillis > CLOCK_TOLERANCE_MILLIS &&
+    Math.abs(skewMillis - (last.fix.t - last.measuredAt)) <= MAX_SKEW_JITTER_MILLIS
   );
 }
 
@@ -127,7 +139,8 @@ export function updateFixClock(clock, fix, delivery) {
   }
   const status = classifyFix(clock, fix, delivery);
   if (status === 'current') {
-    return acceptFix(clock, fix, delivery, hasDeviceSteppedForward(clock, fix, delivery));
+    const nextClock = isSteadilyAhead(clock, skewMillis) ? { ...clock, skewMillis } : clock;
+    return acceptFix(nextClock, fix, delivery, hasDeviceSteppedForward(clock, fix, delivery));
   }
   if (confirmsNewSkew(clock, fix, delivery)) {
     const offsetMillis = calculateOffset(clock, fix, delivery);

@@ -92,6 +92,15 @@ describe('GPS time that is off by', () => {
     },
   );
 
+  test('-25 s from the start of a batch is accepted with the next batch', () => {
+    const deliveries = [103, 106].map((startS) => ({
+      timeS: startS + 2,
+      fixes: range(startS, startS + 3).map((timeS) => createSkewedFix(timeS, -25)),
+    }));
+
+    expect(continueFlight(deliveries).timesS).toEqual([106, 107, 108]);
+  });
+
   test('a year from the first fix on takes the date from the device', () => {
     expect(deliverFixes(listDeliveries(0, 3, { errorS: YEAR_S })).timesS).toEqual([1, 2]);
   });
@@ -171,6 +180,20 @@ describe('a delivery', () => {
     );
 
     expect(continueFlight(deliveries).lateTimesS).toEqual([20, 21, 22]);
+  });
+
+  test('of an earlier batch, 6 s after the last fix, is late and not a clock step', () => {
+    const outcome = continueFlight([createDelivery(108, [96, 97, 98]), createDelivery(109, [109])]);
+
+    expect(outcome).toMatchObject({ lateTimesS: [96, 97, 98], timesS: [109] });
+  });
+
+  test('that is delayed by 7 s keeps its time although the device clock is 15 s slow', () => {
+    const deliveries = [...listDeliveries(100, 103), createDelivery(111, [103, 104])];
+
+    const { timesS } = deliverFixes(deliveries.map((entry) => ({ ...entry, deviceErrorS: -15 })));
+
+    expect(timesS).toEqual([100, 101, 102, 103, 104]);
   });
 
   test('from before the recording is dropped', () => {
