@@ -1,4 +1,5 @@
 import { Barometer } from 'expo-sensors';
+import { AppState, Platform } from 'react-native';
 import { MILLIS_PER_SECOND } from '../config/units';
 
 // Android drops a sample that arrives sooner than this, so it is below the sensor's 200 ms period.
@@ -32,19 +33,36 @@ function haveSameLag(previousSample, sample) {
   return Math.abs(sample.offsetMillis - previousSample.offsetMillis) < intervalMillis / 2;
 }
 
+/**
+ * Android stops the sensor permanently when the activity is destroyed, which the JavaScript runtime
+ * outlives during a recording. Only a new subscription starts it again.
+ */
+function subscribeToSensor(listener) {
+  let sensorSubscription = Barometer.addListener(listener);
+  const stateSubscription = AppState.addEventListener('change', (state) => {
+    if (Platform.OS === 'android' && state === 'active') {
+      sensorSubscription.remove();
+      sensorSubscription = Barometer.addListener(listener);
+    }
+  });
+  return () => {
+    stateSubscription.remove();
+    sensorSubscription.remove();
+  };
+}
+
 export function createBarometer(clock) {
   return {
     /** `listener` receives `{ t, pressureHpa }`; nothing arrives without a sensor or permission. */
     addListener(listener) {
       const convertTime = createTimeConverter(clock);
       Barometer.setUpdateInterval(UPDATE_INTERVAL_MILLIS);
-      const subscription = Barometer.addListener(({ pressure, timestamp }) => {
+      return subscribeToSensor(({ pressure, timestamp }) => {
         const t = convertTime(timestamp * MILLIS_PER_SECOND);
         if (t !== null && pressure > 0) {
           listener({ t, pressureHpa: pressure });
         }
       });
-      return () => subscription.remove();
     },
   };
 }

@@ -3,7 +3,7 @@ import { Accelerometer, Magnetometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 import { normalizeBearing } from '../domain/geo/angles';
 import { calculateMagneticHeading } from '../domain/instruments/heading';
-import { watchScreenRotation } from './watchScreenRotation';
+import { stopMotionSensorsOnResume, watchScreenRotation } from './watchScreenRotation';
 
 // Other negative values are valid: Android adds a western declination without wrapping the sum.
 const UNKNOWN_TRUE_HEADING = -1;
@@ -53,6 +53,7 @@ async function watchSensorHeading(listener) {
 }
 
 export function createHeading(clock) {
+  stopMotionSensorsOnResume();
   return {
     /**
      * `listener` receives `{ magneticDeg, trueDeg }` for the top of the picture; trueDeg is null

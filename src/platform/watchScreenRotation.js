@@ -1,6 +1,6 @@
 import { getOrientationAsync, Orientation } from 'expo-screen-orientation';
 import { DeviceMotion } from 'expo-sensors';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 // The clockwise angle from the top of a phone to the top of its picture.
 const ROTATIONS_DEG = {
@@ -13,6 +13,29 @@ const ROTATIONS_DEG = {
 
 // Android has no event for a half turn, which leaves the window's size unchanged.
 const POLL_INTERVAL_MILLIS = 1000;
+
+/**
+ * The sensors of many Android tablets are aligned with landscape. Only DeviceMotion reports the
+ * display's rotation relative to them, and one sample is enough.
+ */
+function sampleDisplayRotation(listener) {
+  const subscription = DeviceMotion.addListener(({ orientation: displayRotationDeg }) => {
+    subscription.remove();
+    listener(displayRotationDeg);
+  });
+}
+
+/**
+ * Once it has had a listener, DeviceMotion on Android restarts five sensors at each return to the
+ * foreground. Only the removal of another listener stops them.
+ */
+export function stopMotionSensorsOnResume() {
+  AppState.addEventListener('change', (state) => {
+    if (Platform.OS === 'android' && state === 'active') {
+      sampleDisplayRotation(() => {});
+    }
+  });
+}
 
 /** Calls `listener(rotationDeg)` with the angle from the sensors' y axis to the top of the picture. */
 export function watchScreenRotation(clock, listener) {
@@ -29,20 +52,9 @@ export function watchScreenRotation(clock, listener) {
     listener(ROTATIONS_DEG[orientation] + axisOffsetDeg);
   }
 
-  // The sensors of many Android tablets are aligned with landscape. Only DeviceMotion reports the
-  // display's rotation relative to them, and one sample is enough.
-  const motionSubscription =
-    Platform.OS === 'android'
-      ? DeviceMotion.addListener(({ orientation: displayRotationDeg }) => {
-          motionSubscription.remove();
-          reportRotation(displayRotationDeg);
-        })
-      : null;
-  const stopPolling = clock.startInterval(() => reportRotation(), POLL_INTERVAL_MILLIS);
+  if (Platform.OS === 'android') {
+    sampleDisplayRotation(reportRotation);
+  }
   reportRotation();
-
-  return () => {
-    motionSubscription?.remove();
-    stopPolling();
-  };
+  return clock.startInterval(() => reportRotation(), POLL_INTERVAL_MILLIS);
 }

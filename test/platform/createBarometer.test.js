@@ -1,4 +1,4 @@
-import { barometerModule } from '../nativeModules/sensors';
+import { barometerModule, recreateActivity } from '../nativeModules/sensors';
 import { createBarometer } from '../../src/platform/createBarometer';
 import { createFakeClock, TEST_START_TIME } from '../fakes/createFakeClock';
 
@@ -64,6 +64,12 @@ test('follows a device clock that is set back', () => {
   });
 
   expect(times).toEqual([0, -59_600, -59_400]);
+});
+
+test('delivers again after Android has destroyed the activity', () => {
+  recreateActivity();
+
+  expect(emitSamples({ measuredAt: [0], receivedAt: [0] })).toEqual([0]);
 });
 
 test('drops a pressure of zero', () => {

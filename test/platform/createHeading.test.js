@@ -1,8 +1,7 @@
-import '../nativeModules/sensors';
+import { motionModule, recreateActivity } from '../nativeModules/sensors';
 import { Orientation } from 'expo-screen-orientation';
 import orientationModule from 'expo-screen-orientation/build/ExpoScreenOrientation';
 import accelerometerModule from 'expo-sensors/build/ExponentAccelerometer';
-import motionModule from 'expo-sensors/build/ExponentDeviceMotion';
 import magnetometerModule from 'expo-sensors/build/ExponentMagnetometer';
 import { Platform } from 'react-native';
 import { createHeading } from '../../src/platform/createHeading';
@@ -96,6 +95,17 @@ test('adds nothing in landscape on an Android tablet whose display is not rotate
 
   const magneticDeg = Platform.select({ android: 10, ios: 100 });
   expect(listener).toHaveBeenLastCalledWith({ magneticDeg, trueDeg: null });
+});
+
+test('stops the motion sensors that Android restarts at a return to the foreground', async () => {
+  await startWatching();
+  motionModule.emit('deviceMotionDidUpdate', { orientation: 0 });
+  stopWatching();
+
+  recreateActivity();
+  motionModule.emit('deviceMotionDidUpdate', { orientation: 0 });
+
+  expect(motionModule.isRunning).toBe(false);
 });
 
 test('uses the magnetometer without the location permission', async () => {
