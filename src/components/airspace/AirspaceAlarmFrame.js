@@ -1,11 +1,13 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFlyDisplay } from '../../hooks/useFlyDisplay';
 import { useLiveState } from '../../hooks/useLiveState';
 import { useHasOverlay } from '../overlays/OverlayCount';
 import PartBoundary from '../PartBoundary';
 import AirspaceAlarm from './AirspaceAlarm';
+
+const FILL_STYLE = { flex: 1 };
 
 /**
  * Shows the airspace alarm above the whole app, unless the Fly screen is in view with its own. The
@@ -37,7 +39,10 @@ export default function AirspaceAlarmFrame({ children }) {
         </View>
       )}
       <SafeAreaInsetsContext value={contentInsets}>
-        <View className="flex-1">{children}</View>
+        {/* A screen's own KeyboardAvoidingView assumes that it starts at the top of the window. */}
+        <KeyboardAvoidingView behavior="padding" enabled={isShown} style={FILL_STYLE}>
+          <View className="flex-1">{children}</View>
+        </KeyboardAvoidingView>
       </SafeAreaInsetsContext>
     </>
   );
