@@ -1,6 +1,7 @@
+import { range } from 'd3-array';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Circle, Defs, Pattern, Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import AppText from '../../../components/AppText';
 import { useServices } from '../../../context/ServicesContext';
 import { GRID_SIZE } from '../../../domain/layout/widgetEditing';
@@ -9,6 +10,14 @@ import { COLORS } from '../../../styles/tokens';
 import { getRectStyle } from '../rectStyle';
 
 const DOT_SPACING = 2 * GRID_SIZE;
+const DOT_LENGTH = 0.01;
+
+/** One dotted line per row. Android ignores a Pattern's x and y, and rounds its size down to pixels. */
+function buildGridPath({ size, meterArea }) {
+  return range(meterArea.y % DOT_SPACING, size.height, DOT_SPACING)
+    .map((y) => `M${meterArea.x % DOT_SPACING} ${y}H${size.width}`)
+    .join('');
+}
 
 /** The editor's empty space: the grid, the instructions and the outline of the map buttons. */
 export default function EditorBackdrop({
@@ -34,19 +43,14 @@ export default function EditorBackdrop({
     <GestureDetector gesture={Gesture.Race(longPressGesture, tapGesture)}>
       <View collapsable={false} pointerEvents="box-only" className="absolute inset-0 bg-canvas/70">
         <Svg {...frame.size}>
-          <Defs>
-            <Pattern
-              id="grid"
-              patternUnits="userSpaceOnUse"
-              x={frame.meterArea.x - GRID_SIZE}
-              y={frame.meterArea.y - GRID_SIZE}
-              width={DOT_SPACING}
-              height={DOT_SPACING}
-            >
-              <Circle cx={GRID_SIZE} cy={GRID_SIZE} r={1} fill={COLORS.white} opacity={0.25} />
-            </Pattern>
-          </Defs>
-          <Rect {...frame.size} fill="url(#grid)" />
+          <Path
+            d={buildGridPath(frame)}
+            stroke={COLORS.white}
+            strokeOpacity={0.25}
+            strokeWidth={2}
+            strokeLinecap="round"
+            strokeDasharray={[DOT_LENGTH, DOT_SPACING - DOT_LENGTH]}
+          />
         </Svg>
         {hasInstructions && (
           <View style={getRectStyle(controlRects.banners)} className="p-2">
