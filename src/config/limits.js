@@ -7,6 +7,12 @@ export const MAX_IGC_FILE_BYTES = 8 * BYTES_PER_MEGABYTE;
 export const MAX_ARCHIVE_BYTES = 150 * BYTES_PER_MEGABYTE;
 export const MAX_ARCHIVE_ENTRY_COUNT = 2000;
 
+// iOS reads a mail attachment into memory, and mail servers refuse larger ones.
+export const MAX_ATTACHMENT_BYTES = 25 * BYTES_PER_MEGABYTE;
+
+// With the screen off, Android delivers fixes in batches, so a warning can be this late.
+export const BACKGROUND_BATCH_MILLIS = 10_000;
+
 export const MAX_REGION_TILE_COUNT = 50_000;
 export const MAX_SET_BOOKMARK_COUNT = 20_000;
 export const MAX_BOOKMARK_PHOTO_COUNT = 10;

@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { PermissionsAndroid, Platform } from 'react-native';
+import { BACKGROUND_BATCH_MILLIS } from '../config/limits';
 import { convertLocation } from './convertLocation';
 
 // The system stores this name with the registration, which outlives an app update.
@@ -17,7 +18,9 @@ const UPDATE_OPTIONS = {
 
 // In the background each delivery is a job, and Android 16 drops them silently after 30 minutes of
 // jobs a day. Batches of this interval keep a long flight within that quota.
-const BACKGROUND_BATCH_OPTIONS = Platform.select({ android: { deferredUpdatesInterval: 10_000 } });
+const BACKGROUND_BATCH_OPTIONS = Platform.select({
+  android: { deferredUpdatesInterval: BACKGROUND_BATCH_MILLIS },
+});
 
 function convertLocations(locations, stream) {
   return locations

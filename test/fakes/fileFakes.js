@@ -1,3 +1,4 @@
+import { MAX_ATTACHMENT_BYTES } from '../../src/config/limits';
 import { joinUri } from '../../src/utils/joinUri';
 
 export function createFileFakes(platform) {
@@ -125,7 +126,11 @@ function createFakeSharing({ fileSystem }) {
       if (!hasMailAccount) {
         throw new Error('Mail services are not available');
       }
-      sentItems.push({ target: 'mail', subject, ...(await readFile(attachmentUri)) });
+      const file = await readFile(attachmentUri);
+      if (file.bytes.length > MAX_ATTACHMENT_BYTES) {
+        throw new Error(`An attachment of ${file.bytes.length} bytes does not fit in memory`);
+      }
+      sentItems.push({ target: 'mail', subject, ...file });
     },
 
     listSentItems: () => [...sentItems],

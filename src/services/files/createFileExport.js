@@ -1,4 +1,5 @@
 import { EXPORT_FILE_TYPES } from '../../config/fileTypes';
+import { MAX_ATTACHMENT_BYTES } from '../../config/limits';
 import { assertFileSize } from '../../formats/sizeLimits';
 import { sanitizeBaseName } from '../../utils/fileNames';
 import { joinUri } from '../../utils/joinUri';
@@ -33,12 +34,17 @@ export function createFileExport({ platform, messages, sharedDirectory }) {
     return fileUri;
   }
 
+  async function canMailFile(uri) {
+    const { size } = await fileSystem.getFileInfo(uri);
+    return size <= MAX_ATTACHMENT_BYTES && sharing.isMailAvailable();
+  }
+
   async function sendFile({ target, name, baseName, ...request }) {
     const { extension } = request.format;
     const uri = await writeTemporaryFile({ ...request, fileName: `${baseName}.${extension}` });
     // A line break in a subject could start another mail header.
     const title = name.replace(/\s+/g, ' ').trim();
-    if (target === 'mail' && (await sharing.isMailAvailable())) {
+    if (target === 'mail' && (await canMailFile(uri))) {
       await sharing.composeMail({ subject: title, attachmentUri: uri });
     } else {
       // The share sheet also lists mail apps other than the system's.

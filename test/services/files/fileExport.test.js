@@ -46,6 +46,16 @@ test('opens the share sheet if there is no mail account', async () => {
   expect(platform.sharing.listSentItems()).toMatchObject([{ target: 'share' }]);
 });
 
+test('opens the share sheet for a mail attachment of more than 25 MB', async () => {
+  const bytes = new Uint8Array(25 * 1024 * 1024 + 1);
+  const writeFile = (uri) => platform.fileSystem.writeBytes(uri, bytes);
+  const format = { extension: 'zip', isStreamed: true, writeFile };
+
+  await services.fileExport.exportFile({ target: 'mail', name: 'Backup', format });
+
+  expect(platform.sharing.listSentItems().map(({ target }) => target)).toEqual(['share']);
+});
+
 test.each([
   ['../../Library/db', 'Library-db.gpx'],
   ['23 May 2026, 11:28', '23 May 2026, 11-28.gpx'],
