@@ -58,6 +58,13 @@ export function createTerrainFromFunction(getElevation) {
   };
 }
 
+/** Returns a terrain of one tile for the whole world, which takes no time to build. */
+export function createFlatTerrain(elevationM) {
+  const pixels = { width: 1, elevationsM: Float32Array.of(elevationM) };
+  const tile = runSteps(buildTerrainTile({ z: 0, x: 0, y: 0 }, pixels));
+  return { getTile: () => tile };
+}
+
 /**
  * Returns a `glide` that starts over the scene's center. getElevation receives `{ x, y }` in meters
  * from there; without it there is no terrain.

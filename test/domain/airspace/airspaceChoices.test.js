@@ -93,3 +93,7 @@ test.each([
 
   expect(isLaterEdition(airspaces.slice(0, count), airspaces)).toBe(expected);
 });
+
+test('a file with other names in the same positions is not a later edition', () => {
+  expect(isLaterEdition(createAirspaces([{ name: 'OTHER' }]), createAirspaces([{}]))).toBe(false);
+});

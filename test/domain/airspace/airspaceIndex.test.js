@@ -1,3 +1,4 @@
+import { cross, range } from 'd3-array';
 import { listRouteCrossings } from '../../../src/domain/airspace/routeCrossings';
 import { buildBoxText, createIndex, createPosition } from '../../support/airspace';
 
@@ -19,6 +20,16 @@ test('finds an airspace from the other side of the antimeridian', () => {
   const index = createIndex('AC R\nAN FIJI\nAL GND\nAH UNL\nV X=17:00:00 S 179:59:00 E\nDC 5\n');
 
   expect(index.listStacked({ lat: -17, lon: -179.98 })).toHaveLength(1);
+});
+
+test('finds an airspace after queries in other cells', () => {
+  const index = createBoxIndex([{}]);
+  const position = createPosition(5000);
+  for (const [latDeg, lonDeg] of cross(range(0, 0.5, 0.04), range(-4, -2, 0.04))) {
+    index.listCandidates({ lat: position.lat + latDeg, lon: position.lon + lonDeg });
+  }
+
+  expect(index.listCandidates(position)).toHaveLength(1);
 });
 
 describe('coverage', () => {

@@ -1,7 +1,12 @@
 import { range } from 'd3-array';
 import { applyChoice } from '../../../src/domain/airspace/airspaceChoices';
 import { TEST_START_TIME } from '../../fakes/createFakeClock';
-import { buildBoxText, createIndex, createPosition } from '../../support/airspace';
+import {
+  buildBoxText,
+  calculateFirstState,
+  createIndex,
+  createPosition,
+} from '../../support/airspace';
 import { runAirspaceStep } from '../../support/airspaceStep';
 
 const createZone = (xKm, yKm) => ({
@@ -90,4 +95,14 @@ test('without a barometer, the nearest airspace can be a distant flight level', 
   const boxes = [{ westM: 4400 }, { name: 'TMA', westM: 2200, floor: 'FL90' }];
 
   expect(runAirspaceStep(boxes, [{ x: 0 }]).nearest.airspace.name).toBe('TMA');
+});
+
+test.each([
+  ['below its floor', { floor: '2500m', ceiling: '3000m AGL' }],
+  ['above its ceiling', { floor: '300m AGL', ceiling: '1500m' }],
+])('without terrain, a pilot 500 m %s is outside an airspace', (_description, box) => {
+  expect(calculateFirstState([box], {}).nearest).toMatchObject({
+    verticalM: 500,
+    uncertainty: null,
+  });
 });

@@ -1,4 +1,8 @@
-import { parseAltitudeLimit, resolveLimits } from '../../../src/domain/airspace/altitudeLimits';
+import {
+  dependsOnTerrain,
+  parseAltitudeLimit,
+  resolveLimits,
+} from '../../../src/domain/airspace/altitudeLimits';
 
 test.each([
   ['GND', 0, 'AGL'],
@@ -21,6 +25,7 @@ test.each([
   ['1500,5 m', 1500.5, 'MSL'],
   ['9000ft (Mo-Fri)', 2743.2, 'MSL'],
   ['FL 105', 3200.4, 'STD'],
+  ['(Mo-Fri) FL 65', 1981.2, 'STD'],
   ['fl065', 1981.2, 'STD'],
   ['55 FL', 1676.4, 'STD'],
   ['5000 STD', 1524, 'STD'],
@@ -71,4 +76,13 @@ test.each([
 
 test('accepts a ceiling above ground that is numerically below a fixed floor', () => {
   expect(resolveLimits({ floor: '5000ft MSL', ceiling: '1000ft AGL' }).isAssumed).toBe(false);
+});
+
+test.each([
+  ['GND', 'FL95', false],
+  ['1500m', '3000m', false],
+  ['300m AGL', 'FL95', true],
+  ['1500m', '600m AGL', true],
+])('the limits %s and %s depend on the terrain: %s', (floor, ceiling, expected) => {
+  expect(dependsOnTerrain(resolveLimits({ floor, ceiling }))).toBe(expected);
 });

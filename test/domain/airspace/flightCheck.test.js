@@ -1,6 +1,7 @@
 import { range } from 'd3-array';
 import { applyChoice } from '../../../src/domain/airspace/airspaceChoices';
 import { DEFAULT_MUTED_CATEGORIES } from '../../../src/domain/airspace/airspaceClasses';
+import { createAirspaceIndex } from '../../../src/domain/airspace/airspaceIndex';
 import { createFlightCheck } from '../../../src/domain/airspace/flightCheck';
 import { runSteps } from '../../../src/utils/runSteps';
 import { TEST_START_TIME } from '../../fakes/createFakeClock';
@@ -11,9 +12,12 @@ const BATCH_SIZE = 10;
 const getTime = (timeS) => TEST_START_TIME + timeS * 1000;
 
 /** Checks a track of `[timeS, x, gpsAltM]` among `boxes`; see `buildBoxText`. */
-function checkTrack(boxes, track, { elevationM = null, getRequest } = {}) {
-  const index = createIndex(boxes.map(buildBoxText).join(''));
-  const choices = getRequest ? applyChoice([], getRequest(index.airspaces), getTime(0)) : [];
+function checkTrack(boxes, track, options = {}) {
+  const { elevationM = null, getElevation = () => elevationM, getRequest = () => [] } = options;
+  const { index = createIndex(boxes.map(buildBoxText).join('')) } = options;
+  const choices = [getRequest(index.airspaces)]
+    .flat()
+    .reduce((previous, request) => applyChoice(previous, request, getTime(0)), []);
   const check = createFlightCheck({
     ruleSource: { index, mutedCategories: DEFAULT_MUTED_CATEGORIES, choices },
     getAltimeterAltitude: () => null,
@@ -26,12 +30,7 @@ function checkTrack(boxes, track, { elevationM = null, getRequest } = {}) {
   }));
   for (const start of range(0, points.length, BATCH_SIZE)) {
     const batch = check.prepareBatch(points.slice(start, start + BATCH_SIZE));
-    runSteps(
-      check.checkBatch(
-        batch,
-        batch.terrainPositions.map(() => elevationM),
-      ),
-    );
+    runSteps(check.checkBatch(batch, batch.terrainPositions.map(getElevation)));
   }
   return check.getResult();
 }
@@ -134,6 +133,16 @@ describe('the verdict', () => {
         [100, 600, null],
       ],
     ],
+    [
+      'with a gap 100 m under a floor',
+      'clear',
+      { floor: '2100m' },
+      [
+        [0, 1000],
+        [100, 2000],
+      ],
+    ],
+    ['without points', 'noData', {}, []],
     ['far from the data', 'noData', {}, [[0, -30_000]]],
     [
       'that leaves the data',
@@ -218,11 +227,14 @@ test('an uncertain encounter names its cause and time', () => {
   ).toMatchObject([{ uncertainty: 'terrain', time: getTime(5) }]);
 });
 
-test("the terrain decides under a sector's ceiling above ground", () => {
+test.each([
+  [1000, 'inside'],
+  [1800, 'clear'],
+])("terrain at %d m under a sector's ceiling above ground gives %s", (elevationM, expected) => {
   const boxes = [{}, { cls: 'W', name: 'SECTOR', ceiling: '600m AGL' }];
   const getRequest = ([zone, airspace]) => ({ airspace, mode: 'open', suspendedAirspaces: [zone] });
 
-  expect(checkTrack(boxes, [[0, 5000]], { getRequest, elevationM: 1000 }).verdict).toBe('inside');
+  expect(checkTrack(boxes, [[0, 5000]], { getRequest, elevationM }).verdict).toBe(expected);
 });
 
 test.each([
@@ -232,4 +244,54 @@ test.each([
   const boxes = range(10).map((index) => ({ southM: 1000 * index }));
 
   expect(checkTrack(boxes, [[0, -distanceM]]).isNearBorder).toBe(expected);
+});
+
+test('the terrain is read at each point', () => {
+  const getElevation = ({ lon }) => (lon > createPosition(5025).lon ? 1800 : 1000);
+
+  const { encounters } = checkTrack([{ ceiling: '300m AGL' }], flyEast(5000, 5100), {
+    getElevation,
+  });
+
+  expect(encounters).toMatchObject([{ verdict: 'inside', time: getTime(5) }]);
+});
+
+test('a flight that ends 1.5 km before an airspace has approached it', () => {
+  expect(
+    checkTrack(
+      [{}],
+      [
+        [0, -2500],
+        [100, -1500],
+      ],
+    ).encounters,
+  ).toHaveLength(1);
+});
+
+test('a point that is nearer on the map but farther below is not the closest', () => {
+  const track = [
+    [0, -300, 2000],
+    [5, -290, 1950],
+  ];
+
+  expect(checkTrack([{ floor: '2000m' }], track).encounters[0].time).toBe(getTime(0));
+});
+
+test('a choice far from the flight is not named', () => {
+  const boxes = [{}, { name: 'DISTANT', westM: 50_000 }];
+  const getRequest = (airspaces) => airspaces.map((airspace) => ({ airspace, mode: 'offToday' }));
+
+  expect(checkTrack(boxes, [[0, 5000]], { getRequest }).appliedChoices).toMatchObject([
+    { airspace: { name: 'BOX' } },
+  ]);
+});
+
+test.each([
+  [-1500, 'uncertain'],
+  [-2500, 'clear'],
+])('a point at %d m from an incomplete outline is %s', (x, expected) => {
+  const [airspace] = createIndex(buildBoxText()).airspaces;
+  const index = createAirspaceIndex([{ ...airspace, isIncomplete: true }]);
+
+  expect(checkTrack([], [[0, x]], { index }).verdict).toBe(expected);
 });

@@ -1,4 +1,3 @@
-import { placeFloorLabels } from '../../../src/domain/airspace/floorLabels';
 import {
   estimateTopAltitude,
   listSuspendableAirspaces,
@@ -39,6 +38,17 @@ describe('the day’s list', () => {
 
   test('leaves out what is out of reach, and classes that do not warn', () => {
     expect(listNamesBySection([{ floor: 'FL155' }, { cls: 'E' }])).toEqual({});
+  });
+
+  test('leaves out a circle 17 km away, although its bounds are within 15 km', () => {
+    const { lat, lon } = createPosition(20_000, 19_000);
+    const center = `${lat.toFixed(7)} N ${lon.toFixed(7)} E`;
+    const index = createIndex(`AC D\nAN CIRCLE\nAL GND\nAH UNL\nV X=${center}\nDC 5.4\n`);
+    const options = { elevationM: null, routePoints: null, topAltitudeM: 4000 };
+
+    expect(
+      listTodaySections(createRules(index), { ...options, position: createPosition(1000) }),
+    ).toEqual([]);
   });
 
   test('has a gliding sector first', () => {
@@ -85,28 +95,19 @@ test('a sector can suspend only the controlled airspace that it cuts into', () =
   ]);
 });
 
-describe('floor labels at 10 m per point', () => {
-  const placeLabels = (boxes) =>
-    placeFloorLabels(createBoxIndex(boxes).airspaces, createPosition(0), 10);
+test.each([
+  [30, 0],
+  [50, 1],
+])('a sector that overlaps its eastern neighbor by %d m can suspend %d', (overlapM, expected) => {
+  const index = createBoxIndex([{ cls: 'W' }, { westM: 10_000 - overlapM }]);
 
-  test('one lies 36 points inside the nearest edge', () => {
-    const { lat, lon } = createPosition(1360);
+  expect(listSuspendableAirspaces(createRules(index), index.airspaces[0])).toHaveLength(expected);
+});
 
-    expect(placeLabels([{ westM: 1000 }])).toMatchObject([
-      { lat: expect.closeTo(lat, 4), lon: expect.closeTo(lon, 4) },
-    ]);
-  });
+test('the airspaces that a sector can suspend are listed from the lowest floor up', () => {
+  const index = createBoxIndex([{ cls: 'W' }, { floor: '3000m' }, { floor: '2000m' }]);
 
-  test('of two with the same edge, the lower floor is placed first', () => {
-    const labels = placeLabels([
-      { westM: 1000, floor: 'FL100' },
-      { westM: 1000, floor: 'FL65' },
-    ]);
+  const airspaces = listSuspendableAirspaces(createRules(index), index.airspaces[0]);
 
-    expect(labels.map(({ airspace }) => airspace.floor)).toEqual(['FL65', 'FL100']);
-  });
-
-  test('an airspace off the screen has none', () => {
-    expect(placeLabels([{ westM: 4000 }])).toEqual([]);
-  });
+  expect(airspaces.map(({ floor }) => floor)).toEqual(['2000m', '3000m']);
 });

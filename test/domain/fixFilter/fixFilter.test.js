@@ -1,63 +1,17 @@
 import { range } from 'd3-array';
+import { INITIAL_FIX_FILTER, restoreFixFilter } from '../../../src/domain/fixFilter/fixFilter';
 import {
-  filterFixes,
-  INITIAL_FIX_FILTER,
-  restoreFixFilter,
-} from '../../../src/domain/fixFilter/fixFilter';
-import { TEST_START_TIME } from '../../fakes/createFakeClock';
+  continueFlight,
+  createSkewedFix,
+  deliverFixes,
+  FIRST_DELIVERIES,
+  getTime,
+  listDeliveries,
+} from '../../support/fixDeliveries';
 import { createFixAt } from '../../support/fixes';
 
 const HOUR_S = 3600;
 const YEAR_S = 365 * 24 * HOUR_S;
-
-const getTime = (timeS) => TEST_START_TIME + timeS * 1000;
-
-/** Returns the fix that is measured at timeS, with a timestamp that is errorS ahead. */
-const createSkewedFix = (timeS, errorS) => createFixAt(timeS, { t: getTime(timeS + errorS) });
-
-/** Returns one delivery for each second from startS to before endS. */
-function listDeliveries(startS, endS, { errorS = 0, deviceErrorS = 0 } = {}) {
-  return range(startS, endS).map((timeS) => ({
-    timeS,
-    deviceErrorS,
-    fixes: [createSkewedFix(timeS, errorS)],
-  }));
-}
-
-/** Returns the outcome of `deliveries`, each `{ timeS, fixes }`; deviceErrorS and sleepS shift its clocks. */
-function deliverFixes(deliveries, options = {}) {
-  const { recordingStartedAt = TEST_START_TIME } = options;
-  let { filter = INITIAL_FIX_FILTER } = options;
-  const results = [];
-  let clockStepCount = 0;
-  for (const { timeS, fixes, deviceErrorS = 0, sleepS = 0 } of deliveries) {
-    const outcome = filterFixes(filter, fixes, {
-      now: getTime(timeS + deviceErrorS),
-      monotonicTime: (timeS - sleepS) * 1000,
-      recordingStartedAt,
-    });
-    filter = outcome.filter;
-    results.push(...outcome.results);
-    clockStepCount += Number(outcome.hasDeviceClockStepped);
-  }
-  const listTimes = (expectedStatus) =>
-    results
-      .filter(({ status }) => status === expectedStatus)
-      .map(({ fix }) => (fix.t - TEST_START_TIME) / 1000);
-  return {
-    filter,
-    clockStepCount,
-    timesS: listTimes('plausible'),
-    lateTimesS: listTimes('late'),
-    implausibleTimesS: listTimes('implausible'),
-  };
-}
-
-const START = listDeliveries(100, 103);
-
-/** Returns the outcome of `deliveries` after three regular fixes, which end at 102 s. */
-const continueFlight = (deliveries, options) =>
-  deliverFixes(deliveries, { ...options, filter: deliverFixes(START).filter });
 
 describe('GPS time that is off by', () => {
   test.each([-600, -25, 25, 600])('%d s in one fix loses only that fix', (errorS) => {
@@ -219,7 +173,9 @@ describe('a delivery', () => {
 
 describe('after a restart', () => {
   test('the stored filter measures a gap by the device clock, because the monotonic one restarts', () => {
-    const filter = restoreFixFilter({ fixFilterJson: JSON.stringify(deliverFixes(START).filter) });
+    const filter = restoreFixFilter({
+      fixFilterJson: JSON.stringify(deliverFixes(FIRST_DELIVERIES).filter),
+    });
     const deliveries = listDeliveries(160, 163, { errorS: 600 }).map((delivery) => ({
       ...delivery,
       sleepS: -5000,

@@ -65,3 +65,15 @@ test('40 s that are 300 m off and end in a jump back are left out', () => {
 
   expect(points).toHaveLength(80);
 });
+
+test.each(['gpsAltM', 'baroAltM'])(
+  'the last 5 s keep their altitudes if %s only begins then',
+  (key) => {
+    const points = filterTrack((timeS) => ({
+      baroAltM: 1900 + (timeS % 2),
+      ...(timeS < 115 && { [key]: null }),
+    }));
+
+    expect(points.at(-1)).toMatchObject({ gpsAltM: 2001, baroAltM: 1901 });
+  },
+);

@@ -1,7 +1,11 @@
-import { calculateArrival, calculatePathArrival } from '../../../src/domain/glide/arrival';
+import {
+  calculateArrival,
+  calculateLeaveAltitude,
+  calculatePathArrival,
+} from '../../../src/domain/glide/arrival';
 import { startTrace, traceLeg } from '../../../src/domain/glide/glideTrace';
 import { projectToCells } from '../../../src/domain/terrain/terrainCells';
-import { createGlide, locatePosition } from '../../support/glide';
+import { createFlatTerrain, createGlide, locatePosition } from '../../support/glide';
 
 // The test glider loses 112 m per kilometer with the margin.
 const TARGET = { ...locatePosition(0, 4000), elevationM: 500 };
@@ -118,4 +122,81 @@ test('a detour keeps only a share of the clearance', () => {
   traceLeg(trace, projectToCells(locatePosition(0, 2000)), 2000);
 
   expect(trace.obstacle).toBeNull();
+});
+
+test.each([
+  ['east', 1, 0],
+  ['south', 0, 1],
+  ['west', -1, 0],
+  ['north', 0, -1],
+])('a leg of two cells to the %s touches three cells', (_description, stepX, stepY) => {
+  const glide = { ...createGlide({ altitudeM: 1500 }), terrain: createFlatTerrain(500) };
+  const trace = startTrace(glide, 416);
+  const { x, y } = trace.point;
+  const cells = [];
+
+  traceLeg(trace, { x: x + 2 * stepX, y: y + 2 * stepY }, 416, (cellX, cellY) =>
+    cells.push([cellX, cellY]),
+  );
+
+  expect(cells).toEqual(
+    [0, 1, 2].map((count) => [Math.floor(x) + count * stepX, Math.floor(y) + count * stepY]),
+  );
+});
+
+test.each([
+  ['far below', 500],
+  ['unknown', null],
+])('a ridge 300 m away is not lowered if the ground under the pilot is %s', (_, groundM) => {
+  const getElevation = ({ y }) => {
+    if (y < 10) {
+      return groundM;
+    }
+    return y > 200 && y < 330 ? 1500 : 500;
+  };
+
+  const arrival = calculateArrival(createGlide({ altitudeM: 1500, getElevation }), TARGET);
+
+  // The glide loses 34 m, and 30% of the clearance of 150 m apply.
+  expect(arrival.climbNeededM).toBeCloseTo(34 + 45, -1.5);
+});
+
+test('a launch that the tiles put underground does not raise the ground before the target', () => {
+  const getElevation = ({ y }) => (y < 10 ? 1550 : 1500 - 448 - 10);
+
+  const arrival = calculateArrival(createGlide({ altitudeM: 1500, getElevation }), TARGET);
+
+  expect(arrival.heightM).toBeCloseTo(10, 0);
+});
+
+test.each([600, 700, 3500, 3600])(
+  'the climb clears a thin ridge %d m away, behind the ridge that ends the glide',
+  (distanceM) => {
+    const getElevation = ({ y }) => {
+      if (Math.abs(y - 250) < 60) {
+        return 1600;
+      }
+      return Math.abs(y - distanceM) < 55 ? 3000 : 500;
+    };
+
+    const arrival = calculateArrival(createGlide({ altitudeM: 1500, getElevation }), TARGET);
+
+    expect(arrival.climbNeededM).toBeGreaterThan(3000 - 1500 + 0.112 * distanceM);
+  },
+);
+
+test('the leave altitude of a detour clears a ridge on its last leg', () => {
+  const getElevation = ({ x, y }) => (Math.hypot(x - 2000, y - 1500) < 200 ? 1000 : 500);
+  const glide = createGlide({ altitudeM: 2000, getElevation });
+  const arrival = calculatePathArrival(glide, [
+    locatePosition(2000, 0),
+    locatePosition(2000, 3000),
+  ]);
+
+  // The cells of the ridge end about 3,800 m along the path.
+  expect(calculateLeaveAltitude(glide, arrival)).toBeCloseTo(1000 + 150 + 0.112 * 3800, -1.6);
+});
+
+test('there is no leave altitude without an arrival', () => {
+  expect(calculateLeaveAltitude(createGlide({ altitudeM: 2000 }), null)).toBeNull();
 });

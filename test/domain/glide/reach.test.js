@@ -91,17 +91,22 @@ test('gives the arrival a detour around the peak', () => {
 });
 
 describe('in the mountains and the wind', () => {
-  const glide = addReach({
-    ...createGlide({ winds: [{ x: 3, y: 1 }] }),
-    origin: { ...LAUNCH_POSITION, altitudeM: 2000 },
-    terrain: createTerrainFromFunction(calculateTerrainElevation),
+  let glide;
+  let arrivals;
+
+  beforeAll(() => {
+    glide = addReach({
+      ...createGlide({ winds: [{ x: 3, y: 1 }] }),
+      origin: { ...LAUNCH_POSITION, altitudeM: 2000 },
+      terrain: createTerrainFromFunction(calculateTerrainElevation),
+    });
+    arrivals = Array.from(glide.reach.states, (_, index) =>
+      calculateArrival(glide, unprojectFromCells(getSquareCenter(glide.reach, index))),
+    );
   });
-  const { states, columnCount } = glide.reach;
-  const arrivals = Array.from(states, (_, index) =>
-    calculateArrival(glide, unprojectFromCells(getSquareCenter(glide.reach, index))),
-  );
 
   test('the reach and the arrival differ only at the edge of the reach', () => {
+    const { states, columnCount } = glide.reach;
     const offsets = [-1, 0, 1].flatMap((row) => [-1, 0, 1].map((step) => row * columnCount + step));
 
     const disagreements = arrivals.filter(({ isReachable }, index) =>

@@ -2,7 +2,12 @@ import { extent } from 'd3-array';
 import { projectToPlane } from '../../../src/domain/geo/localPlane';
 import { calculateArrival } from '../../../src/domain/glide/arrival';
 import { calculateReach } from '../../../src/domain/glide/reach';
-import { findSquareIndex, getSquareCenter, IN_REACH } from '../../../src/domain/glide/reachGrid';
+import {
+  findSquareIndex,
+  getSquareCenter,
+  IN_REACH,
+  OUT_OF_REACH,
+} from '../../../src/domain/glide/reachGrid';
 import { buildReachOutline } from '../../../src/domain/glide/reachOutline';
 import { projectToCells, unprojectFromCells } from '../../../src/domain/terrain/terrainCells';
 import { runSteps } from '../../../src/utils/runSteps';
@@ -82,6 +87,12 @@ test.each([
   expect(measureRing(outline[key][0])).toEqual(expectExtent([-2000, expectedM, -2000, 2000]));
 });
 
+test('the area that is possibly in reach has no holes', () => {
+  const outline = buildOutline({ ...FLAT, getElevation: ({ x }) => (x > 450 ? null : 500) });
+
+  expect(outline.possibleRings).toHaveLength(1);
+});
+
 describe('behind a peak 1 km to the north, with a range of 3 km', () => {
   const getElevation = ({ x, y }) => (Math.hypot(x, y - 1000) < 150 ? 1500 : 500);
 
@@ -114,4 +125,32 @@ test('missing terrain to the north is possibly in reach', () => {
   });
 
   expect(measureRing(possibleRings[0])).toEqual(expectExtent([-2000, 2000, -2000, 2000]));
+});
+
+describe('on squares of 400 m', () => {
+  /** `map` has an 'o' for each square in reach. */
+  function outlineMap(map) {
+    const border = '.'.repeat(map[0].length);
+    const rows = [border, ...map, border].map((line) => `.${line}.`);
+    const states = Uint8Array.from(rows.join(''), (character) =>
+      character === 'o' ? IN_REACH : OUT_OF_REACH,
+    );
+    const size = { columnCount: rows[0].length, rowCount: rows.length };
+    return runSteps(
+      buildReachOutline({ left: 70_000, top: 46_000, stride: 2, cellSizeM: 200, ...size, states }),
+    );
+  }
+
+  // A closed ring has one vertex more than it has edges.
+  test.each([
+    ['one square', ['o'], [4]],
+    ['a spur to the north', ['.o.', 'ooo'], [10]],
+    ['a hole just inside the edge', ['oooo', 'o..o', 'oooo'], [14, 6]],
+  ])('the rings of %s follow every edge', (_description, map, edgeCounts) => {
+    expect(outlineMap(map).rings.map((ring) => ring.length - 1)).toEqual(edgeCounts);
+  });
+
+  test('the area is that of the squares', () => {
+    expect(outlineMap(['.o.', 'ooo']).areaM2).toBe(4 * 400 ** 2);
+  });
 });
