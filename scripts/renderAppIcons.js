@@ -16,7 +16,7 @@ const ICONS = [
   { fileName: 'notification-icon.png', size: 96, logoWidth: 92 },
 ];
 
-// The wing outweighs the pilot, so the logo looks centered when it is slightly lower.
+// The wing is larger than the pilot, so the logo looks centered when it is slightly lower.
 function buildPage(logoSvg, { logoWidth, background = 'transparent' }) {
   return `
     <style>

@@ -6,7 +6,7 @@ const RETRY_DELAY_MILLIS = 30_000;
 
 /**
  * Contains a render error, so that the rest of the screen stays usable. The part is replaced by
- * `fallback`, or else reported in a snackbar, and tried again later: the pilot's hands are busy.
+ * `fallback`, or else reported in a snackbar, and retried automatically, because input is hard in flight.
  */
 export default function PartBoundary({ fallback = null, onError, children }) {
   return (

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { TapGuardContext } from '../context/TapGuardContext';
 
-// Android's double tap allows 300 ms between its taps. Taps in gloves are slower.
+// Longer than Android's double-tap timeout of 300 ms, because taps in gloves are slower.
 const DOUBLE_TAP_MILLIS = 400;
 const DOUBLE_TAP_RADIUS = 36;
 

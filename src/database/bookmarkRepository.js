@@ -152,8 +152,8 @@ export function createBookmarkRepository({ database, dataChanges, platform }) {
       ),
 
     /**
-     * Resolves with the bookmarks of the visible sets inside a normalized bbox. Above maxCount, the
-     * cells of a grid give up one bookmark each in turn, so that only dense areas are thinned.
+     * Resolves with the bookmarks of the visible sets inside a normalized bbox. Above maxCount, one
+     * bookmark is taken from each grid cell in rotation, so that only dense areas are thinned.
      */
     listBookmarksInView: ([west, south, east, north], maxCount) =>
       database.selectRows(

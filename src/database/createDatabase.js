@@ -5,7 +5,7 @@ import { MIGRATIONS } from './migrations';
 
 const BUSY_TIMEOUT_MILLIS = 5000;
 
-// FULL synchronization makes a committed point survive an empty battery.
+// FULL synchronization makes a commit durable across a power loss.
 const CONNECTION_SETTINGS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;

@@ -21,7 +21,7 @@ export function createDisposableFileRepository({ database }, kind) {
       ),
 
     /** Awaits deleteUnusedFiles(names) for the marked files, and then removes their marks. */
-    async sweepFiles(deleteUnusedFiles) {
+    async purgeFiles(deleteUnusedFiles) {
       const names = await listMarkedNames();
       if (names.length > 0) {
         await deleteUnusedFiles(names);

@@ -1,4 +1,4 @@
-// An import that is interrupted is repeated, but a file that crashes the app must not do so forever.
+// An import that is interrupted is repeated, but a file that crashes the app must not be retried indefinitely.
 const MAX_ATTEMPT_COUNT = 3;
 
 export function createImportedFileRepository({ database }) {
@@ -26,7 +26,7 @@ export function createImportedFileRepository({ database }) {
         [fingerprint],
       ),
 
-    /** For an import that was put off or met a full disk, which says nothing against the file. */
+    /** For an import that was deferred or met a full disk, neither of which is an error in the file. */
     revertAttempt: (fingerprint) =>
       database.runStatement(
         'UPDATE importedFiles SET attemptCount = attemptCount - 1 WHERE fingerprint = ?',

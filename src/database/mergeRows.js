@@ -23,8 +23,8 @@ async function completeFlight(connection, { id, seal, startedAt }) {
   return pointCount;
 }
 
-/** A route that lacks a point would lead somewhere else. Resolves with whether it is complete. */
-async function keepCompleteRoute(connection, { id, pointCount }) {
+/** Deletes the route if it lacks a point, and resolves with whether it did. */
+async function discardIncompleteRoute(connection, { id, pointCount }) {
   const [{ storedCount }] = await connection.selectRows(
     'SELECT count(*) AS storedCount FROM routePoints WHERE routeId = ?',
     [id],
@@ -32,7 +32,7 @@ async function keepCompleteRoute(connection, { id, pointCount }) {
   if (storedCount !== pointCount) {
     await connection.runStatement('DELETE FROM routes WHERE id = ?', [id]);
   }
-  return storedCount === pointCount;
+  return storedCount !== pointCount;
 }
 
 /**
@@ -91,7 +91,7 @@ export async function mergeRows(connection, { regionIds, runSteps }, readRows) {
     }
   }
   for (const route of [...parents.routes.values()].filter(Boolean)) {
-    if (!(await keepCompleteRoute(connection, route))) {
+    if (await discardIncompleteRoute(connection, route)) {
       damagedKinds.add('routes');
     }
   }

@@ -80,7 +80,7 @@ async function closeFlight(connection, flightId, changes) {
   if (lastPoint !== null && lastPoint.t > (points.at(-1)?.t ?? -Infinity)) {
     await insertMissingPoints(connection, flightId, [lastPoint]);
     points.push(lastPoint);
-    // It was sealed on arrival. Sealing it now would vouch for whatever has been stored there.
+    // It was sealed on arrival. Sealing it now would authenticate an edited lastPointJson.
     seal = addSeals(seal, lastPoint.seal);
   }
   const plausiblePoints = selectPlausiblePoints(points);

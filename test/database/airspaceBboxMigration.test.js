@@ -35,6 +35,6 @@ test('spans all longitudes for a polygon across the antimeridian', async () => {
   expect([west, east]).toEqual([-180, 180]);
 });
 
-test('passes over a damaged row', async () => {
+test('skips a damaged row', async () => {
   expect(await migratePolygon('[[4')).toEqual([null, null, null, null]);
 });

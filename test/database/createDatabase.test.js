@@ -29,7 +29,7 @@ test('refuses a database written by a newer release', async () => {
   await expect(createDatabase(sqlite).openDatabase()).rejects.toThrow('Database version 999');
 });
 
-test('a commit waits for the disk, so that it survives an empty battery', async () => {
+test('a commit waits for the disk, so that it survives a power loss', async () => {
   const { database } = await createDatabaseWithTable();
   const FULL = 2;
 

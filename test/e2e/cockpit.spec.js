@@ -67,7 +67,7 @@ test.describe('in the air', () => {
     await expect(getFollowSwitch(page)).toBeVisible();
   });
 
-  test('Thermal hands back to the page before it, at its zoom', async ({ app, page }) => {
+  test('Thermal returns to the page before it, at its zoom', async ({ app, page }) => {
     await flyFor(app, AIRBORNE_TIME_S);
     await getPageButton(page, 'XC').tap();
     await getButton(page, 'Zoom out').tap();

@@ -41,7 +41,7 @@ test('a timed track from another app becomes a flight', async ({ app, page }) =>
   await expect(page.getByText('Zigzag')).toBeVisible();
 });
 
-test('an open report gives way to the instruments at takeoff', async ({ app, page }) => {
+test('an open report is hidden at takeoff', async ({ app, page }) => {
   await app.openApp();
   await app.evaluateInPreview(
     ({ platform: { fileSystem } }, content) =>

@@ -55,7 +55,7 @@ async function editFlight(
   await flightEditor.trimFlight(flightId, { trimStartTime: startedAt + 5000, trimEndTime: null });
 }
 
-/** Switches the first airspace off for good, and the second for today. */
+/** Switches the first airspace off permanently, and the second for today. */
 async function chooseAirspace({ airspaceLibrary, airspaceSettings }) {
   const [first, second] = (await airspaceLibrary.getLoadedState()).index.airspaces;
   await airspaceSettings.setChoice({ airspace: first, mode: 'alwaysOff' });

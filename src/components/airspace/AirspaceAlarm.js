@@ -4,7 +4,7 @@ import { useTranslator } from '../../hooks/useSettings';
 import Banner from '../Banner';
 import { useFirstAlert } from './useFirstAlert';
 
-// Longer than a brush against the harness or a riser.
+// Longer than an accidental touch by the harness or a riser.
 const HOLD_MILLIS = 800;
 
 /** The most urgent warning that is not acknowledged. Under the touch lock, only a long press counts. */

@@ -30,7 +30,7 @@ function listFields(state, t) {
   return sortByMargin([...landingFields.fields, evaluateField(glide, launch)]);
 }
 
-/** The order is fixed while the list is shown, so that no row moves under a finger. */
+/** The order is fixed while the list is shown, so that no row moves during a tap. */
 function LandingFieldList({ onClose }) {
   const t = useTranslator();
   const { live, goTo, messages } = useServices();

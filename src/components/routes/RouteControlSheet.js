@@ -100,7 +100,7 @@ function ActiveRouteSheet({ routeName, onClose }) {
   );
 }
 
-/** As the sheet's footer, the buttons stay under the finger when the card's height changes. */
+/** As the sheet's footer, the buttons keep their position when the card's height changes. */
 function RouteButtons({ onClear }) {
   const t = useTranslator();
   const { routeGuidance } = useServices();

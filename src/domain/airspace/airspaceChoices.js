@@ -11,7 +11,7 @@ export const CHOICE_MODES = ['offToday', 'alwaysOff', 'open'];
 // Years of flying, in about 200 kB.
 const MAX_ENDED_CHOICE_COUNT = 1000;
 
-// A choice that is withdrawn sooner was a wrong tap.
+// A choice that is withdrawn sooner counts as an accidental tap.
 const MIN_DURATION_MILLIS = MILLIS_PER_MINUTE;
 
 function hasEnded({ endsAt }, time) {

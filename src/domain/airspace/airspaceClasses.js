@@ -43,7 +43,7 @@ export function getIcaoClass(cls) {
   return CONTROLLED_CLASSES.includes(letter) || OPEN_CLASSES.includes(letter) ? letter : null;
 }
 
-// From the strictest. A gliding sector and an information region ask nothing of a pilot.
+// From the strictest. A gliding sector and an information region impose no restriction.
 const CATEGORIES_BY_STRICTNESS = [
   'prohibited',
   'restricted',

@@ -12,7 +12,7 @@ export function isDropout(intervalMillis, usualIntervalMillis = MILLIS_PER_SECON
   );
 }
 
-/** True if the live fixes before a dropout of intervalMillis say nothing about those after it. */
+/** True if the live fixes before a dropout of intervalMillis do not constrain those after it. */
 export function isLongDropout(intervalMillis) {
   return intervalMillis >= MIN_LONG_DROPOUT_MILLIS;
 }

@@ -7,7 +7,7 @@ const MAX_TIMESTAMP_ERROR_MILLIS = 30_000;
 
 const MAX_SKEW_JITTER_MILLIS = 2000;
 
-// Deliveries that are closer together are a backlog, which says nothing about the clock.
+// Deliveries that are closer together are a backlog, whose timing does not measure the clock.
 const MIN_DELIVERY_INTERVAL_MILLIS = 400;
 
 // Up to this difference the device clock is more likely wrong; beyond it, GPS time is.

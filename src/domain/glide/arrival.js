@@ -6,7 +6,7 @@ import { findDetour } from './detour';
 import { calculateGlideAltitude } from './glideModel';
 import { MIN_START_HEIGHT_M, startTrace, traceLeg } from './glideTrace';
 
-// Terrain that asks for less than this beyond the target's own deficit is just its surroundings.
+// Terrain whose deficit exceeds the target's by less than this is not an obstacle.
 const MIN_OBSTACLE_HEIGHT_M = 20;
 
 // The reach found a detour with the full clearance, from cell to cell and some seconds ago. The
@@ -16,7 +16,7 @@ const DETOUR_CLEARANCE_SHARE = 0.6;
 const MAX_REQUIRED_GLIDE_RATIO = 200;
 
 /**
- * The one answer to "can I get there?". `glide` is `{ model, origin, terrain, reach }`, where
+ * Calculates the arrival at `target`. `glide` is `{ model, origin, terrain, reach }`, where
  * origin is `{ lat, lon, altitudeM }`, and terrain and reach are optional. `target` is
  * `{ lat, lon, elevationM }`; the higher of elevationM and the terrain counts. Returns null without
  * a model, an origin or any elevation of the target, and otherwise:
@@ -51,7 +51,7 @@ export function isBehindTerrain(arrival) {
 
 /**
  * Returns the lowest altitude over the origin from which the path of `arrival` is flown, or null if
- * none is. A ridge on the way can ask for more than the target does.
+ * none is. A ridge on the way can require more than the target.
  */
 export function calculateLeaveAltitude(glide, arrival) {
   if (arrival === null || arrival.status === 'wind') {

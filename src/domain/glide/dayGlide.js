@@ -6,7 +6,7 @@ const STRETCH_MILLIS = 120_000;
 const MAX_STRETCH_MILLIS = 140_000;
 const MIN_STRAIGHTNESS = 0.9;
 
-// Closer to the ground the air follows the slope, which says nothing about the next crossing.
+// Closer to the ground the air follows the slope, which does not predict the next glide.
 const MIN_HEIGHT_M = 150;
 
 const MAX_AGE_MILLIS = 4 * MILLIS_PER_HOUR;

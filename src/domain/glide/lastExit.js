@@ -79,7 +79,7 @@ function staysInReach(predictedGlide, field) {
 
 /**
  * Returns 'closing' if the present course and sink put the last of `fields` out of reach within
- * 60 s, 'open' if they do not, and 'quiet' while landing, without a field in reach or without a
+ * 60 s, 'open' if they do not, and 'suppressed' while landing, without a field in reach or without a
  * known motion. Each field has the `arrival` of `glide`; `history` is that of the soaring state.
  */
 export function assessLastExit(glide, fields, history) {
@@ -89,7 +89,7 @@ export function assessLastExit(glide, fields, history) {
   const velocity = reachableFields.length === 0 || isInPattern ? null : measureVelocity(history);
   const origin = velocity && predictOrigin(glide, velocity);
   if (origin === null) {
-    return 'quiet';
+    return 'suppressed';
   }
   const predictedGlide = { ...glide, origin };
   return reachableFields.some((field) => staysInReach(predictedGlide, field)) ? 'open' : 'closing';

@@ -4,7 +4,7 @@ import { calculateOverlapArea, clampRect, getBottom, getRight } from './rects';
 import { buildStandardWidgets } from './standardWidgets';
 import { deserializeWidget } from './widgetLayout';
 
-// Covering another meter a little is better than a place under a control.
+// Overlapping another meter is penalized less than overlapping a control.
 const CONTROL_OVERLAP_WEIGHT = 10;
 
 /**

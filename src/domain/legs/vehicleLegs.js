@@ -56,7 +56,7 @@ function isCertainFlight(run, { thermals }, transport) {
   return hasThermal || isGlide();
 }
 
-function isDoubtful(samples, transport) {
+function isPossibleRide(samples, transport) {
   return isGroundVehicle(samples, transport) || exceedsGlide(samples, transport);
 }
 
@@ -87,7 +87,7 @@ function splitFlightPeriod(period, runs, transport) {
 function classifyUncertainPeriod({ startTime, endTime }, samples, transport, hasCertainFlight) {
   const isOnGround =
     samples.length >= 2 &&
-    (hasCertainFlight ? isDoubtful(samples, transport) : isGroundVehicle(samples, transport));
+    (hasCertainFlight ? isPossibleRide(samples, transport) : isGroundVehicle(samples, transport));
   if (!isOnGround) {
     return [{ kind: 'flight', startTime, endTime }];
   }

@@ -2,7 +2,7 @@ import { MILLIS_PER_MINUTE } from '../../config/units';
 import { isBehindTerrain } from '../glide/arrival';
 import { assessLastExit } from '../glide/lastExit';
 
-// One gust is no reason to speak.
+// A single gust must not raise an alert.
 const CONFIRMATION_MILLIS = 2500;
 
 const ALERT_MILLIS = 20_000;
@@ -15,12 +15,12 @@ const SAFE_HEIGHT_M = 400;
 
 /**
  * `alert` is null or `{ field, t }`, where `field` is the last one in reach as it was last evaluated.
- * needsReach asks for detours while no screen does.
+ * needsReach requests detours while no screen does.
  */
 const INITIAL_LAST_EXIT = {
   alert: null,
   isArmed: true,
-  status: 'quiet',
+  status: 'suppressed',
   statusTime: null,
   needsReach: false,
   evaluation: null,

@@ -1,5 +1,5 @@
 import { BYTES_PER_MEGABYTE } from '../../config/limits';
-import { findQnhDoubt } from '../instruments/qnhPlausibility';
+import { findQnhDiscrepancy } from '../instruments/qnhPlausibility';
 import { isFixAccurate } from '../track/loggingRules';
 import { reportNote, reportPending, reportProblem, reportReady } from './checkResults';
 
@@ -35,10 +35,10 @@ export function checkQnh({ qnh: { state, qnhHpa, qnhSetAt }, pressureHpa, fix })
     return reportProblem('qnhMissing', 'openQnh');
   }
   const values = { pressureHpa: qnhHpa, time: qnhSetAt };
-  const errorM = findQnhDoubt(qnhHpa, { pressureHpa, fix })?.errorM ?? null;
+  const errorM = findQnhDiscrepancy(qnhHpa, { pressureHpa, fix })?.errorM ?? null;
   return errorM === null
     ? reportReady('qnhSet', values)
-    : reportProblem('qnhDoubtful', 'correctQnh', { ...values, errorM });
+    : reportProblem('qnhImplausible', 'correctQnh', { ...values, errorM });
 }
 
 function checkVarioBattery(percent) {

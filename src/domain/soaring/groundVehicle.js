@@ -2,8 +2,8 @@ import { extent, median, pairs, quantile, sum } from 'd3-array';
 import { MILLIS_PER_SECOND } from '../../config/units';
 import { calculateDistance, calculatePathLength } from '../geo/sphere';
 
-// These rules prove, with hindsight, that a whole period was on the ground. In flight `isFreeFlight`
-// proves the opposite from the last 30 s. Each leaves the doubtful cases to the harmless side.
+// These rules prove, from a complete track, that a whole period was on the ground. In flight `isFreeFlight`
+// proves the opposite from the last 30 s. Each returns false for an ambiguous case.
 
 // What each wing does over the ground in a tailwind. Other air transport needs no descent.
 const GLIDE_LIMITS = {

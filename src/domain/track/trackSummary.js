@@ -28,7 +28,7 @@ export function summarizeTrack(points) {
 /**
  * Adds the new points of a recording to its summary, and returns `{ summary, lastPoint }`, where
  * lastPoint is the last one that has been counted. A point counts unless it has isExcluded, and with
- * its plausibleAltM if it has one. The final summary judges all points again, with hindsight.
+ * its plausibleAltM if it has one. The final summary judges all points again, over the complete track.
  */
 export function extendRunningSummary(summary, lastCountedPoint, newPoints) {
   const countedPoints = [];

@@ -22,7 +22,7 @@ function calculateAgeWeight(band, time) {
   return band.weight * Math.exp((band.t - time) / AGE_SCALE_MILLIS);
 }
 
-/** A measurement that isInferred is a guess across the heading, and gives way to a real one near it. */
+/** A measurement that isInferred has no crosswind component, and is superseded by a real one near it. */
 export function addWindMeasurement(allBands, { altitudeM, weight, x, y, t, isInferred = false }) {
   const isSuperseded = (band) =>
     band.isInferred && !isInferred && Math.abs(band.altitudeM - altitudeM) < ALTITUDE_SCALE_M;

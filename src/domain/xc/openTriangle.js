@@ -4,8 +4,8 @@ import { calculateScore } from '../scoring/triangleRating';
 import { canExceedScore } from './angleBound';
 import { extendTree } from './growingTree';
 
-// Advice needs only the rough triangle. A precise one pays off once it bounds a scored triangle.
-const ROUGH_TOLERANCE = 1.01;
+// Advice needs only an approximate triangle. A precise one is needed once it bounds a scored triangle.
+const COARSE_TOLERANCE = 1.01;
 const PRECISE_TOLERANCE = 1.001;
 
 const CLOSED_FLAT_MULTIPLIER = calculateScore(1, false, 0);
@@ -15,12 +15,12 @@ const CLOSED_FAI_MULTIPLIER = calculateScore(1, true, 0);
  * The open triangle is the `course` that would score most after a return to the launch. No other
  * exceeds it by more than the factor `tolerance`.
  */
-export const NO_OPEN_TRIANGLE = { course: { scoreM: 0 }, tolerance: ROUGH_TOLERANCE };
+export const NO_OPEN_TRIANGLE = { course: { scoreM: 0 }, tolerance: COARSE_TOLERANCE };
 
 /** Returns the open triangle after `previous`, for a `tree` that has gained newVertices. */
 export function* updateOpenTriangle(previous, { tree, newVertices, isPrecise }) {
   const { rootCell } = tree;
-  const tolerance = isPrecise ? PRECISE_TOLERANCE : ROUGH_TOLERANCE;
+  const tolerance = isPrecise ? PRECISE_TOLERANCE : COARSE_TOLERANCE;
   // At the previous tolerance, only a triangle with a new corner can be better.
   const thirdCell = tolerance < previous.tolerance ? rootCell : createCell(newVertices);
   const course = yield* searchTriangle(extendTree(tree, [rootCell.firstVertex]), previous.course, {

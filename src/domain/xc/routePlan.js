@@ -9,7 +9,7 @@ import { listFaiSectors, listTriangleSectors } from './faiSectors';
 // A longer route that is no triangle yet is a path and not the plan of one.
 const MAX_OPEN_POINT_COUNT = 6;
 
-// A short flight is mostly spent above the launch, which says little about the pace.
+// A short flight is mostly spent above the launch, so its speed is no measure of the pace.
 const MIN_PACE_DISTANCE_M = 20_000;
 const PACE_FLIGHT_COUNT = 10;
 

@@ -48,7 +48,7 @@ export function splitRows(text, delimiter) {
   if (errors.length === 0) {
     return data.map(trimCells);
   }
-  // An unbalanced quote would swallow the following waypoints, so each line is then read alone.
+  // An unbalanced quote would consume the following waypoints, so each line is then read alone.
   return cleanText
     .split('\n')
     .flatMap((line) => Papa.parse(`${closeQuote(line.trimEnd())}\n`, { delimiter }).data)

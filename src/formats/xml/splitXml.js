@@ -90,7 +90,7 @@ export function* splitXml(text, { rootName, atomicNames, onFragment }) {
   }
 
   /** The parser would copy a long text, such as the coordinates of a track, letter by letter. */
-  function* passLongText(endIndex) {
+  function* emitLongText(endIndex) {
     const plainText = text.slice(index, endIndex);
     yield;
     if (plainText.includes('&')) {
@@ -111,7 +111,7 @@ export function* splitXml(text, { rootName, atomicNames, onFragment }) {
       break;
     }
     if (tagIndex - index > FRAGMENT_LENGTH && openNames.length > 0 && canEndFragment()) {
-      yield* passLongText(tagIndex);
+      yield* emitLongText(tagIndex);
     }
     TAG_PATTERN.lastIndex = tagIndex;
     const match = TAG_PATTERN.exec(text);

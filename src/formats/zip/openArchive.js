@@ -61,8 +61,8 @@ async function listEntries(bytes) {
 
 /**
  * Resolves with `{ entryNames, readBytes(entryName, assertEntrySize) }`. All reads together may inflate
- * to the archive limit, and each awaits `reportProgress()` between chunks. An entry name comes from a
- * stranger: never use it as a path.
+ * to the archive limit, and each awaits `reportProgress()` between chunks. An entry name is
+ * untrusted input: never use it as a path.
  */
 export async function openArchive(bytes, reportProgress = () => {}) {
   const entries = (await Promise.all(splitArchives(bytes).map(listEntries))).flat();

@@ -80,7 +80,7 @@ export default {
     routeDistant: '%{name} is %{distance} from here',
     notificationsAllowed: 'The phone vibrates and shows them',
     notificationsOff: 'Notifications are off, so you would miss them',
-    qnhDoubtful: 'QNH %{pressure} reads %{error} off GPS',
+    qnhImplausible: 'QNH %{pressure} reads %{error} off GPS',
     gliderChosen: '%{name} · glide %{glideRatio}',
     defaultGlider: 'Standard wing · glide %{glideRatio}',
     landingFields: { one: '%{count} in this area', other: '%{count} in this area' },

@@ -92,7 +92,7 @@ export default {
     routeDistant: 'До маршрута «%{name}» %{distance}',
     notificationsAllowed: 'Вибрация и уведомление',
     notificationsOff: 'Уведомления выключены, вы его пропустите',
-    qnhDoubtful: 'QNH %{pressure}: расхождение с GPS %{error}',
+    qnhImplausible: 'QNH %{pressure}: расхождение с GPS %{error}',
     gliderChosen: '%{name} · качество %{glideRatio}',
     defaultGlider: 'Стандартное · качество %{glideRatio}',
     landingFields: {

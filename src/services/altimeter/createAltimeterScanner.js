@@ -28,7 +28,7 @@ export function createAltimeterScanner({ platform, bluetoothAccess }) {
     setStatus('finished');
   }
 
-  // Devices stay in the order of discovery, so that a row does not move under the finger.
+  // Devices stay in the order of discovery, so that a row does not move during a tap.
   function addDevice(device) {
     const { devices } = store.getState();
     const entry = { id: device.id, name: device.name ?? device.id, rssiDbm: device.rssiDbm };

@@ -61,7 +61,7 @@ export function createExternalAltimeter(services) {
   function reconnectIfDue() {
     const device = getPairedDevice();
     const isDue = clock.getMonotonicTime() - lastAttemptTime >= MIN_RETRY_INTERVAL_MILLIS;
-    // Otherwise a phone at home would look for a switched-off vario all week.
+    // Otherwise an idle app would retry a switched-off device indefinitely.
     const isInUse = appState.isActive() || recorder.store.getState().flight !== null;
     const isBluetoothOn = bluetoothAccess.store.getState().bluetoothState === 'on';
     if (device !== null && connection === null && isDue && isInUse && isBluetoothOn) {

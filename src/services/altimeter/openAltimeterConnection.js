@@ -42,7 +42,7 @@ export function openAltimeterConnection(services, deviceId, { onReading, onSilen
     onClose(reason);
   }
 
-  /** Mixed formats would add their rounding and offsets to the vario. Pressure beats altitude. */
+  /** Mixed formats would add their rounding and offsets to the vario. Pressure is preferred. */
   function selectReadings(transport, readings) {
     for (const { formatName, isFromAltitude } of readings) {
       if (selectedFormat === null || (selectedFormat.isFromAltitude && !isFromAltitude)) {

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 /**
- * Keeps a damaged page from costing a flight, with or without the UI. After any write that meets one,
+ * Prevents the loss of a recording to a damaged page, with or without the UI. After any write that meets one,
  * the next launch replaces the database. If the recorder's write does, it is replaced at once, and the
  * recorder stores its pending points in the new one. A rescue later adds the earlier points.
  */

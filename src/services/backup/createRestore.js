@@ -51,7 +51,7 @@ export function createRestore({
     const entryCount = photoNames.length + backup.rowEntryNames.length;
     for (const [index, photoName] of photoNames.entries()) {
       await reportProgress(index / entryCount);
-      // A bookmark on this phone can name the photo already, so half of it must never be there.
+      // A bookmark on this phone can name the photo already, so a partial file must never exist.
       await fileSystem.writeBytes(partialPhotoUri, await backup.readPhoto(photoName));
       await photoStore.adoptPhoto(partialPhotoUri, photoName);
     }

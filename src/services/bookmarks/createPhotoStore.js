@@ -111,7 +111,7 @@ export function createPhotoStore({ platform, database, bookmarkRepository }) {
 
     async startService() {
       await deleteFiles(photos.temporaryDirectoryUris);
-      await disposableFiles.sweepFiles(deleteUnusedPhotos);
+      await disposableFiles.purgeFiles(deleteUnusedPhotos);
     },
   };
 }

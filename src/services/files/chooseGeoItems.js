@@ -56,7 +56,7 @@ function findEmptinessCause({ routes, tracks, ignoredContent }) {
 }
 
 /** Returns the kinds between which the user chooses if the requested one does not apply. */
-function listLikelyKinds(document) {
+function listCandidateKinds(document) {
   if (document.routes.some(hasEnoughPoints)) {
     return ['route'];
   }
@@ -82,7 +82,7 @@ async function chooseKind(part, { kind: requestedKind, fileName, askQuestion }) 
   if (hasItems(preferredKind)) {
     return preferredKind;
   }
-  const kinds = listLikelyKinds(document).filter(hasItems);
+  const kinds = listCandidateKinds(document).filter(hasItems);
   if (kinds.length === 0) {
     throw new FormatError(
       findEmptinessCause(document),

@@ -20,7 +20,7 @@ export function createFileImport({
   const importsDirectoryUri = joinUri(fileSystem.cacheDirectoryUri, 'imports/');
   const queue = createImportQueue({ clock, importDialogs });
   const enqueueScan = pLimit(1);
-  // Shared files that the user has put off: until the next request of a scan, or the next launch.
+  // Shared files that the user has deferred: until the next request of a scan, or the next launch.
   const dismissedFingerprints = new Set();
   const cancelledFingerprints = new Set();
 
@@ -31,7 +31,7 @@ export function createFileImport({
     return `${formatDate(now)}, ${formatTimeWithSeconds(now)}`;
   }
 
-  /** A file with a fingerprint is read once, unless it is put off or meets a transient error. */
+  /** A file with a fingerprint is read once, unless it is deferred or meets a transient error. */
   async function recordOutcome({ fingerprint }, job, outcome) {
     const isPutOff = outcome === 'dismissed' || outcome === 'cancelled';
     if (!isPutOff && !job.results.some((result) => result.canRetry)) {

@@ -2,7 +2,7 @@ import { describeLastExit } from '../../i18n/lastExitText';
 
 const NOTIFICATION_ID = 'lastExit';
 
-/** Makes the last exit felt: by haptics on screen, and by a notification with the screen off. */
+/** Signals the last exit by haptics on screen, and by a notification with the screen off. */
 export function connectLastExit({ platform, messages, settings, live, flyDisplay }) {
   const { appState, haptics, notifications } = platform;
 

@@ -2,7 +2,7 @@ import { listStandardPages } from '../../domain/layout/pages';
 
 const SAVED_PAGE = { id: 'saved', kind: 'glide', name: null };
 
-/** Version 1 showed the assistant only while circling. With fallback meters it had a place of its own. */
+/** Version 1 showed the assistant only while circling. With fallback meters it had its own rect. */
 function convertWidget({ fallbackTypes = [], ...widget }) {
   const isCirclingOnly = widget.type === 'thermal' && fallbackTypes.length === 0;
   return isCirclingOnly ? { ...widget, isCirclingOnly } : widget;

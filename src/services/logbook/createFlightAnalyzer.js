@@ -53,7 +53,7 @@ export function createFlightAnalyzer({
       .filter(({ elevationM }) => elevationM !== null);
   }
 
-  /** Decoding terrain is slow, so it is loaded only for the legs that the track leaves in doubt. */
+  /** Decoding terrain is slow, so it is loaded only for the legs that are ambiguous from the track alone. */
   async function analyzePoints(points, { transport, legEditsJson }) {
     const options = { transport, legEdits: parseStoredJson(legEditsJson, [], Array.isArray) };
     const runAnalysis = (elevations) =>
@@ -62,11 +62,11 @@ export function createFlightAnalyzer({
         platform.clock,
       );
     const analysis = await runAnalysis([]);
-    const doubtfulLegs = listLegsWithoutThermal(analysis);
-    if (doubtfulLegs.length === 0 || getAltitudeSource(points) !== 'gps') {
+    const ambiguousLegs = listLegsWithoutThermal(analysis);
+    if (ambiguousLegs.length === 0 || getAltitudeSource(points) !== 'gps') {
       return analysis;
     }
-    const elevations = await loadElevations(points, doubtfulLegs);
+    const elevations = await loadElevations(points, ambiguousLegs);
     return elevations.length === 0 ? analysis : runAnalysis(elevations);
   }
 

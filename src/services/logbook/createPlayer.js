@@ -144,7 +144,7 @@ export function createPlayer({ points, initialTime, speedFactor, clock, terrain 
       seekTo(time === endTime ? startTime : time);
     },
 
-    /** Playback waits while a finger holds the slider. */
+    /** Playback waits while the slider is held. */
     setScrubbing(isActive) {
       isScrubbing = isActive;
     },

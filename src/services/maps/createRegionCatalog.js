@@ -127,7 +127,7 @@ export function createRegionCatalog({
         }
       }
       // Not awaited: a large directory takes seconds to delete.
-      backgroundTasks.addTask(disposableFiles.sweepFiles(deleteUnlistedFiles));
+      backgroundTasks.addTask(disposableFiles.purgeFiles(deleteUnlistedFiles));
     },
 
     async addRegion(region) {

@@ -113,7 +113,7 @@ export function createTileFetcher({ platform, tileFiles }) {
         const previousResponseCount = responseCount;
         const result = await requestTile(request);
         const delayMillis = RETRY_DELAYS_MILLIS[result.failure];
-        // A host that answers other requests meanwhile is slow, which never uses up the retries.
+        // A host that answers other requests meanwhile is slow, which does not count as a retry.
         const isHostSlow =
           ['unreachable', 'timeout'].includes(result.failure) &&
           responseCount > previousResponseCount;

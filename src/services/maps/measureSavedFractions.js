@@ -11,7 +11,7 @@ function getRequiredMapZoom(region) {
   if (zoomRange === undefined) {
     return null;
   }
-  // A package often has its highest zooms only in places; a download saves its highest zoom last.
+  // A package often has its highest zooms only for part of its area; a download saves its highest zoom last.
   return region.origin === 'package'
     ? Math.max(zoomRange.minZoom, MIN_NAVIGATION_ZOOM)
     : region.maxZoom;

@@ -198,7 +198,7 @@ describe('after a restart', () => {
     expect(outcome).toMatchObject({ lateTimesS: [102], timesS: [103] });
   });
 
-  test('a damaged filter starts afresh', () => {
+  test('a damaged filter is reset', () => {
     const flight = { fixFilterJson: '{"clock":{}}', lastPointJson: null, lastFixAt: null };
 
     expect(restoreFixFilter(flight)).toEqual(INITIAL_FIX_FILTER);

@@ -120,7 +120,7 @@ describe('the live filter', () => {
     expect(filter.runs).toHaveLength(8);
   });
 
-  test('starts afresh when the time steps back', () => {
+  test('resets when the time steps back', () => {
     expect(updateFilter(createEstablishedFilter(), -600, 400).isPlausible).toBe(true);
   });
 });

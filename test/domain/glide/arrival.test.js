@@ -102,7 +102,7 @@ describe('over terrain', () => {
     });
   });
 
-  test('is reachable after the climb that it asked for', () => {
+  test('is reachable after the climb that it reported', () => {
     const glide = createGlide({ altitudeM: 1500, getElevation: getRidgeElevation });
     const altitudeM = 1500 + calculateArrival(glide, NORTH_TARGET).climbNeededM + 15;
 

@@ -58,7 +58,7 @@ describe('the arrival', () => {
     },
   );
 
-  test('is blocked by a ridge that asks for just a few meters', () => {
+  test('is blocked by a ridge that requires just a few meters', () => {
     const getElevation = createRidge(1500);
     const { climbNeededM } = calculateArrival(
       createGlide({ altitudeM: 1500, getElevation }),

@@ -34,7 +34,7 @@ describe('with a peak to the north', () => {
     glide = createPeakScene(0, 1);
   });
 
-  test('a target in plain sight has no detour', () => {
+  test('an unobstructed target has no detour', () => {
     expect(calculateArrival(glide, locatePosition(2000, 0)).isDetour).toBe(false);
   });
 

@@ -27,7 +27,7 @@ describe('a second leg', () => {
     expect(calculatePathArrival(glide, POINTS).rangeM).toBeCloseTo(2000 + 2500, -1);
   });
 
-  test('does not revive a glide that a storm has stopped', () => {
+  test('does not continue a glide that a storm has stopped', () => {
     const glide = createGlide({ altitudeM: 700, winds: [{ x: -11, y: 0 }], getElevation: () => 0 });
 
     const arrival = calculatePathArrival(glide, [POINTS[0], locatePosition(-2000, 0)]);
@@ -80,7 +80,7 @@ test('a line that leaves the saved tiles is unchecked', () => {
   });
 });
 
-describe('a hill that asks for less than 20 m more than the target', () => {
+describe('a hill that requires less than 20 m more than the target', () => {
   // At 3 km the hill needs 46 m plus a clearance of 76 m, and the glide has 112 m left to lose.
   const getElevation = ({ y }) => (Math.abs(y - 2900) < 100 ? 546 : 500);
 

@@ -33,20 +33,24 @@ describe('the assessment', () => {
     ['east, away from a field', 'closing', { x: -2000, y: 0, heightM: 120 }, { x: 10 }],
     ['east, away from a field', 'open', { x: -2000, y: 0, heightM: 135 }, { x: 10 }],
     ['toward a field', 'open', { heightM: 5 }, { y: -10 }],
-    ['away from the landing pattern', 'quiet', { y: -800, heightM: 5 }, { y: 10 }],
-    ['with an unknown sink', 'quiet', { heightM: 5 }, { y: 10, z: null }],
+    ['away from the landing pattern', 'suppressed', { y: -800, heightM: 5 }, { y: 10 }],
+    ['with an unknown sink', 'suppressed', { heightM: 5 }, { y: 10, z: null }],
   ])('of a flight %s is %s', (_description, expected, field, motion) => {
     expect(assessField(field, createHistory(motion))).toBe(expected);
   });
 
-  test.each([5, 50])('is quiet while the motion is known over %d s', (spanS) => {
-    expect(assessField({ heightM: 5 }, createHistory({ y: 10 }, spanS))).toBe('quiet');
+  test.each([5, 50])('is suppressed while the motion is known over %d s', (spanS) => {
+    expect(assessField({ heightM: 5 }, createHistory({ y: 10 }, spanS))).toBe('suppressed');
   });
 
   test.each([
     ['open while one of two fields stays in reach', 'open', [{ heightM: 50 }, { heightM: 300 }]],
-    ['quiet near one of two fields', 'quiet', [{ heightM: 50 }, { y: -500, heightM: 50 }]],
-    ['quiet without a field in reach', 'quiet', [{ heightM: -50 }]],
+    [
+      'suppressed near one of two fields',
+      'suppressed',
+      [{ heightM: 50 }, { y: -500, heightM: 50 }],
+    ],
+    ['suppressed without a field in reach', 'suppressed', [{ heightM: -50 }]],
   ])('is %s', (_description, expected, fields) => {
     const glide = createGlide({ altitudeM: ALTITUDE_M });
 
@@ -71,10 +75,10 @@ describe('the assessment', () => {
     );
   });
 
-  test('is quiet 50 m above a plateau that the pilot is about to land on', () => {
+  test('is suppressed 50 m above a plateau that the pilot is about to land on', () => {
     const getElevation = ({ y }) => (y > -100 ? ALTITUDE_M - 50 : 0);
 
-    expect(assessField({ heightM: 20 }, createHistory({ y: 10 }), getElevation)).toBe('quiet');
+    expect(assessField({ heightM: 20 }, createHistory({ y: 10 }), getElevation)).toBe('suppressed');
   });
 
   test('assumes that the pilot turns before a wall', () => {

@@ -56,7 +56,7 @@ test('has a hole at that peak', () => {
   expect(buildOutline(PEAK).rings).toHaveLength(2);
 });
 
-test('does not slip through a thin diagonal wall', () => {
+test('does not pass through a thin diagonal wall', () => {
   expect(getState(WALL, 1400, 1400)).toBe(OUT_OF_REACH);
 });
 

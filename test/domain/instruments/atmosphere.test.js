@@ -28,7 +28,7 @@ test('a QNH does not expire during a recording', () => {
   expect(isQnhCurrent(times)).toBe(true);
 });
 
-test('starting a recording does not revive an expired QNH', () => {
+test('starting a recording does not renew an expired QNH', () => {
   const times = { qnhSetAt: 0, recordingStartedAt: 13 * HOUR_MILLIS, now: 14 * HOUR_MILLIS };
 
   expect(isQnhCurrent(times)).toBe(false);

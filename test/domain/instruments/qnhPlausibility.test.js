@@ -1,16 +1,16 @@
-import { findQnhDoubt } from '../../../src/domain/instruments/qnhPlausibility';
+import { findQnhDiscrepancy } from '../../../src/domain/instruments/qnhPlausibility';
 
 // 1025 × (1 − 1900 / 44330) ^ (1 / 0.1903)
 const LAUNCH = { pressureHpa: 814.24, fix: { gpsAltM: 1900, accuracyM: 4 } };
 
-test('1052 for 1025 is doubted, with its error', () => {
-  expect(findQnhDoubt(1052, LAUNCH)).toEqual({ errorM: expect.closeTo(210, -1) });
+test('1052 for 1025 is implausible, with its error', () => {
+  expect(findQnhDiscrepancy(1052, LAUNCH)).toEqual({ errorM: expect.closeTo(210, -1) });
 });
 
 test.each([1025, 1012])(
   '%d, as a valley station reports on a normal or a hot day, passes',
   (qnhHpa) => {
-    expect(findQnhDoubt(qnhHpa, LAUNCH)).toBeNull();
+    expect(findQnhDiscrepancy(qnhHpa, LAUNCH)).toBeNull();
   },
 );
 
@@ -18,5 +18,5 @@ test.each([
   [1025, null],
   [1052, { errorM: null }],
 ])('without a fix, %d gives %j', (qnhHpa, expected) => {
-  expect(findQnhDoubt(qnhHpa, { ...LAUNCH, fix: null })).toEqual(expected);
+  expect(findQnhDiscrepancy(qnhHpa, { ...LAUNCH, fix: null })).toEqual(expected);
 });

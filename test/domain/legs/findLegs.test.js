@@ -81,7 +81,11 @@ test.each([
     [SLED_RIDE, WAIT, [{ ...STAND, airspeedMs: 6, climbMs: 2 }, 500], WAIT, SLED_RIDE],
     'flight drive flight',
   ],
-  ['ridge soaring after a sled ride', [SLED_RIDE, WAIT, ...RIDGE_SOARING, WAIT], 'flight flight'],
+  [
+    'ridge soaring after a direct descent',
+    [SLED_RIDE, WAIT, ...RIDGE_SOARING, WAIT],
+    'flight flight',
+  ],
   [
     'a glide in a strong tailwind',
     [WAIT, [{ ...GLIDE, airspeedMs: 22, climbMs: -1.1 }, 900], WAIT],

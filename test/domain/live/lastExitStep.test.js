@@ -36,7 +36,7 @@ function measureWarningTime(states) {
   return lossTimeS - listAlerts(states)[0].timeS;
 }
 
-test('speaks once while the pilot glides away from the only field', () => {
+test('alerts once while the pilot glides away from the only field', () => {
   expect(listAlerts(flyPastFields(AWAY, [BEHIND]))).toMatchObject([{ name: 'Behind' }]);
 });
 
@@ -46,15 +46,15 @@ test.each([true, false])('warns about a minute ahead when isVisible is %s', (isV
   expect(measureWarningTime(states)).toBeCloseTo(58, -1);
 });
 
-test('stays quiet while another field remains in reach', () => {
+test('raises no alert while another field remains in reach', () => {
   expect(listAlerts(flyPastFields(AWAY, [BEHIND, createField('Ahead', 0, 5500)]))).toEqual([]);
 });
 
-test('stays quiet when no field was in reach', () => {
+test('raises no alert when no field was in reach', () => {
   expect(listAlerts(flyPastFields(AWAY, [createField('Far', 180, 9000)]))).toEqual([]);
 });
 
-test('stays quiet while the pilot circles down over the field', () => {
+test('raises no alert while the pilot circles down over the field', () => {
   const maneuvers = [
     [GLIDE, 40],
     [{ ...CIRCLE, climbMs: -2 }, 120],
@@ -63,7 +63,7 @@ test('stays quiet while the pilot circles down over the field', () => {
   expect(listAlerts(flyPastFields(maneuvers, [createField('Below', 0, 700, 300)]))).toEqual([]);
 });
 
-test('stays quiet on the final approach to a plateau above the field', () => {
+test('raises no alert on the final approach to a plateau above the field', () => {
   const getElevation = ({ lat }) => (lat > START.lat ? START.gpsAltM - 70 : BEHIND.elevationM);
   const terrain = createTerrainFromFunction(getElevation);
 

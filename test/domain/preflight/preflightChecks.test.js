@@ -81,7 +81,7 @@ test.each([
   ['bluetoothDenied', 'allowBluetooth', { ...DISCONNECTED, bluetoothState: 'denied' }],
   ['airspaceSilent', 'enableWarnings', { mutedCategories: ['D', 'E', 'restricted'] }],
   ['airspaceDamaged', 'importAirspace', changeAirspace(1, NOW, { isDamaged: true })],
-  ['qnhDoubtful', 'correctQnh', { qnh: { state: 'current', qnhHpa: 1047, qnhSetAt: NOW } }],
+  ['qnhImplausible', 'correctQnh', { qnh: { state: 'current', qnhHpa: 1047, qnhSetAt: NOW } }],
   ['notificationsOff', 'allowNotifications', { notificationPermission: 'denied' }],
   ['batteryLow', null, { battery: { levelPercent: 49, isCharging: false } }],
   ['storageLow', 'freeStorage', { freeBytes: 0 }],

@@ -24,7 +24,7 @@ describe('glide ratio', () => {
     ['above 200', { ...GLIDE, climbMs: -0.04 }],
     ['while circling down', { ...CIRCLE, climbMs: -2 }],
     ['while walking downhill', { ...STAND, airspeedMs: 1.3, climbMs: -0.3 }],
-  ])('is null %s', (_situation, maneuver) => {
+  ])('is null %s', (_description, maneuver) => {
     expect(flyManeuvers([[maneuver, 60]]).glideRatio).toBeNull();
   });
 

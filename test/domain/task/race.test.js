@@ -11,7 +11,7 @@ import { createPositionAt, createStraightTask, createTask } from '../../support/
 const NOON = Date.UTC(2026, 4, 22, 12);
 const NOON_S = 12 * 3600;
 
-const afterNoon = (timeS) => NOON + timeS * 1000;
+const getTimeAfterNoon = (timeS) => NOON + timeS * 1000;
 
 /** Applies each of `fixes`, which is `[timeS, northM, { speedMs, isUnderway }]`. */
 function flyRace(race, fixes) {
@@ -19,7 +19,7 @@ function flyRace(race, fixes) {
     (previous, [timeS, northM, { speedMs = 10, isUnderway = true } = {}]) =>
       advanceRace(
         previous,
-        { t: afterNoon(timeS), ...createPositionAt(northM), speedMs },
+        { t: getTimeAfterNoon(timeS), ...createPositionAt(northM), speedMs },
         isUnderway,
       ),
     race,
@@ -40,9 +40,9 @@ describe('the notice', () => {
   test.each([
     ['started', 1, TO_START, null],
     ['turnpoint', 2, TO_TURNPOINT, null],
-    ['ess', 3, TO_ESS, afterNoon(720)],
-    ['goal', 4, TO_GOAL, afterNoon(720)],
-    ['goal', 4, [...TO_GOAL, [900, 9900]], afterNoon(720)],
+    ['ess', 3, TO_ESS, getTimeAfterNoon(720)],
+    ['goal', 4, TO_GOAL, getTimeAfterNoon(720)],
+    ['goal', 4, [...TO_GOAL, [900, 9900]], getTimeAfterNoon(720)],
   ])('is "%s" at point %d', (type, pointIndex, fixes, essTime) => {
     const { notice } = flyStraightTask(fixes, { gateTimesS: [NOON_S] });
 
@@ -52,7 +52,11 @@ describe('the notice', () => {
   test('of an early start names the first gate', () => {
     const { notice } = flyStraightTask(TO_START, { gateTimesS: [NOON_S + 600, NOON_S + 1200] });
 
-    expect(notice).toMatchObject({ type: 'early', pointIndex: 1, startTime: afterNoon(600) });
+    expect(notice).toMatchObject({
+      type: 'early',
+      pointIndex: 1,
+      startTime: getTimeAfterNoon(600),
+    });
   });
 
   test('of a restart names the later gate', () => {
@@ -60,7 +64,11 @@ describe('the notice', () => {
       gateTimesS: [NOON_S, NOON_S + 600],
     });
 
-    expect(notice).toMatchObject({ type: 'restarted', pointIndex: 1, startTime: afterNoon(600) });
+    expect(notice).toMatchObject({
+      type: 'restarted',
+      pointIndex: 1,
+      startTime: getTimeAfterNoon(600),
+    });
   });
 
   test('stays "started" when the start is crossed again within one gate', () => {
@@ -175,7 +183,7 @@ describe('the next point', () => {
 
 describe('selecting a point', () => {
   test.each([
-    [3, { startTime: afterNoon(20), crossingTimes: [null, afterNoon(20), null] }],
+    [3, { startTime: getTimeAfterNoon(20), crossingTimes: [null, getTimeAfterNoon(20), null] }],
     [1, { startTime: null, crossingTimes: [null] }],
     [0, { startTime: null, crossingTimes: [null] }],
   ])('with index %d after the start gives %j', (pointIndex, expected) => {
@@ -185,13 +193,13 @@ describe('selecting a point', () => {
   test('before a turnpoint continues a restart with its own time', () => {
     const race = flyStraightTask([...TO_TURNPOINT, [700, 900]]);
 
-    expect(selectRacePoint(race, 2).attempts[0].startTime).toBe(afterNoon(700));
+    expect(selectRacePoint(race, 2).attempts[0].startTime).toBe(getTimeAfterNoon(700));
   });
 });
 
 describe('editing the gate of a started race', () => {
   test.each([
-    [-600, { startTime: afterNoon(-600), crossingTimes: [null, afterNoon(20)] }],
+    [-600, { startTime: getTimeAfterNoon(-600), crossingTimes: [null, getTimeAfterNoon(20)] }],
     [600, { startTime: null, crossingTimes: [null] }],
   ])('by %d s gives %j', (shiftS, expected) => {
     const race = flyStraightTask(TO_START, { gateTimesS: [NOON_S] });

@@ -6,7 +6,7 @@ const NOON = Date.UTC(2026, 4, 22, 12);
 const NOON_S = 12 * 3600;
 const TO_GOAL = [[2], [10_002]];
 
-const afterNoon = (seconds) => NOON + seconds * 1000;
+const getTimeAfterNoon = (seconds) => NOON + seconds * 1000;
 
 function evaluateFlight(route, corners, startTime = NOON) {
   return runSteps(evaluateTrackInSteps(route, flyCorners(startTime, corners)));
@@ -15,7 +15,7 @@ function evaluateFlight(route, corners, startTime = NOON) {
 test('times each cylinder by the first fix beyond its boundary', () => {
   const { crossingTimes } = evaluateFlight(createStraightTask(), [[8], [10_008]]);
 
-  expect(crossingTimes).toEqual([null, ...[100, 399, 799, 959].map(afterNoon)]);
+  expect(crossingTimes).toEqual([null, ...[100, 399, 799, 959].map(getTimeAfterNoon)]);
 });
 
 test('starts a race at the last gate before the crossing', () => {
@@ -27,7 +27,7 @@ test('starts a race at the last gate before the crossing', () => {
 test('starts elapsed time at the crossing', () => {
   const route = createStraightTask({ startType: 'elapsed', gateTimesS: [NOON_S] });
 
-  expect(evaluateFlight(route, TO_GOAL).startTime).toBe(afterNoon(101));
+  expect(evaluateFlight(route, TO_GOAL).startTime).toBe(getTimeAfterNoon(101));
 });
 
 test('does not count a start before the first gate', () => {
@@ -41,7 +41,7 @@ test('takes the last start that reaches goal', () => {
 
   const { startTime } = evaluateFlight(route, [[2], [4502], [502], [10_002]]);
 
-  expect(startTime).toBe(afterNoon(600));
+  expect(startTime).toBe(getTimeAfterNoon(600));
 });
 
 test('keeps the first start when a restart gets less far', () => {

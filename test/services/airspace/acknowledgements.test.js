@@ -252,7 +252,7 @@ describe('in flight', () => {
     expect(services.platform.notifications.listDeliveredNotifications().length).toBeLessThan(3);
   });
 
-  test('the notification goes when the warning ends', async () => {
+  test('the notification is dismissed when the warning ends', async () => {
     const services = await createScreenOffServices();
     await flyTo(services, NEAR, 5);
 

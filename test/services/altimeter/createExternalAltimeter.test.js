@@ -11,7 +11,7 @@ import { createTestServices, restartApp } from '../../support/createTestServices
 import { createFix } from '../../support/fixes';
 
 describe('pairing', () => {
-  test('an app without an altimeter never touches Bluetooth, which would prompt', async () => {
+  test('an app without an altimeter never uses Bluetooth, which would prompt', async () => {
     const services = await createTestServices();
 
     await advanceInSteps(services, 5);

@@ -81,7 +81,7 @@ describe.each([
     expect(services.messages.store.getState().message).toBeNull();
   });
 
-  test('costs a backup no flight', async () => {
+  test('omits no flight from a backup', async () => {
     const phone = await createTestServices();
 
     await restoreBackup(phone, await exportBackup(await openDamaged()));

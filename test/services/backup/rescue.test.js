@@ -50,7 +50,7 @@ describe.each([
     expect(getState(services).problem).toBe('setAside');
   });
 
-  test('gives up all 470 points', async () => {
+  test('yields all 470 points', async () => {
     expect(await listFirstTrack(await rescueDatabase(buildDatabase()))).toHaveLength(470);
   });
 
@@ -133,9 +133,9 @@ test('a rescue is refused during a recording', async () => {
 test('a cancelled rescue can be started again', async () => {
   const services = await openDatabase(buildTruncatedDatabase());
 
-  const rescuing = services.rescue.rescueData();
+  const rescuePromise = services.rescue.rescueData();
   services.rescue.cancelRescue();
-  await rescuing;
+  await rescuePromise;
 
   expect(getState(services).problem).toBe('setAside');
 });
@@ -143,7 +143,7 @@ test('a cancelled rescue can be started again', async () => {
 describe('a zeroed page of a track', () => {
   const buildDatabase = () => buildZeroedDatabase(PAGE_NUMBERS.track);
 
-  test('costs only the 28 points of that page', async () => {
+  test('loses only the 28 points of that page', async () => {
     const allPoints = await listFirstTrack(await openRelease('1.0.0'));
 
     const points = await listFirstTrack(await openDatabase(buildDatabase()));

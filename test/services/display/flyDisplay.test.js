@@ -14,13 +14,13 @@ describe('display', () => {
     expect(platform.display.isKeptAwake()).toBe(true);
   });
 
-  test('lets the screen sleep when the setting is off', async () => {
+  test('releases keep-awake when the setting is off', async () => {
     const { platform } = await openFlyScreen({ keepScreenOn: false });
 
     expect(platform.display.isKeptAwake()).toBe(false);
   });
 
-  test('lets the screen sleep on another screen', async () => {
+  test('releases keep-awake on another screen', async () => {
     const { platform, flyDisplay } = await openFlyScreen();
 
     flyDisplay.setFocused(false);

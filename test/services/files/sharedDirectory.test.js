@@ -170,15 +170,15 @@ describe('in flight', () => {
     });
   });
 
-  test('holds back the report after the pilot has hidden the progress', async () => {
+  test('defers the report after the pilot has hidden the progress', async () => {
     await services.recorder.startRecording();
-    const importing = services.platform.incomingFiles.openFile({
+    const importPromise = services.platform.incomingFiles.openFile({
       name: 'a.gpx',
       content: ROUTE_GPX,
     });
 
     services.fileImport.hideProgress();
-    await importing;
+    await importPromise;
 
     expect(services.importDialogs.store.getState().isHidden).toBe(true);
   });

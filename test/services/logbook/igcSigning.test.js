@@ -155,7 +155,7 @@ describe('a recorded flight', () => {
     expect(await finishAndExport()).toMatchObject({ status: 'changed', isValid: false });
   });
 
-  test('does not lend its seal to another track', async () => {
+  test('has a seal that is invalid for another track', async () => {
     await services.recorder.finishFlight(flightId);
     flightId = await addFlight(services, { points: simulateDay([SLED_RIDE], -1) });
 

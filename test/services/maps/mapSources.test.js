@@ -86,7 +86,7 @@ describe('a custom source', () => {
     );
   });
 
-  test('gives way to the default source when it is deleted', async () => {
+  test('is replaced by the default source when it is deleted', async () => {
     const sourceId = await mapSources.addCustomSource(CUSTOM_INPUT);
     await mapSources.selectSource(sourceId);
 

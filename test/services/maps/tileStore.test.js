@@ -130,7 +130,7 @@ describe('download', () => {
     expect(platform.display.isKeptAwake()).toBe(true);
   });
 
-  test('lets the screen sleep when it has finished', async () => {
+  test('releases keep-awake when it has finished', async () => {
     await downloadTestRegion(services);
 
     expect(platform.display.isKeptAwake()).toBe(false);

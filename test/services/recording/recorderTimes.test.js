@@ -79,7 +79,7 @@ describe.each([
   ['from before the recording', -10 * MINUTE_MILLIS],
   ['from 1970', -TEST_START_TIME],
 ])('a timestamp %s', (_, errorMillis) => {
-  test('in one fix costs only that fix', async () => {
+  test('in one fix drops only that fix', async () => {
     const services = await startTestRecording();
     await emitFixes(services, [0, 1]);
 
@@ -89,7 +89,7 @@ describe.each([
     expect(await listStoredTimes(services, services.flightId)).toEqual([0, 1, 3, 4]);
   });
 
-  test('in a series of fixes costs one fix at each end of the series', async () => {
+  test('in a series of fixes drops one fix at each end of the series', async () => {
     const services = await startTestRecording();
     await emitFixes(services, [0, 1]);
 

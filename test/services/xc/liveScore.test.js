@@ -5,7 +5,7 @@ import { emitFixesInRealTime } from '../../support/fixes';
 import { startTestRecording } from '../../support/recording';
 
 const WALK = { ...STAND, airspeedMs: 1 };
-const turnBy = (angleDeg) => [{ ...GLIDE, turnRateDegS: angleDeg / 4 }, 4];
+const createTurn = (angleDeg) => [{ ...GLIDE, turnRateDegS: angleDeg / 4 }, 4];
 
 async function flyPoints(services, points) {
   await emitFixesInRealTime(services.platform, points);
@@ -34,9 +34,9 @@ function showXcPage({ flyDisplay }) {
 const OPEN_TRIANGLE = [
   [STAND, 20],
   [GLIDE, 200],
-  turnBy(120),
+  createTurn(120),
   [GLIDE, 200],
-  turnBy(120),
+  createTurn(120),
   [GLIDE, 40],
 ];
 

@@ -8,7 +8,7 @@ import { getLegStyle } from './legStyles';
 // Every flight has a moment on the ground at each end.
 const MIN_LISTED_REST_MILLIS = 10 * MILLIS_PER_MINUTE;
 
-// Below it, a hike's length says more than its ascent.
+// Below it, a hike shows its length instead of its ascent.
 const MIN_LISTED_ASCENT_M = 100;
 
 function describeResult(leg, t, { formatAltitude, formatDistance, formatNumber }) {

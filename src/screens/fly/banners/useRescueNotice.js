@@ -11,7 +11,7 @@ export function useRescueNotice() {
   const problem = useStore(rescue.store, (state) =>
     state.isNoticeDismissed ? null : state.problem,
   );
-  // Unlisted files are news only at the launch that found the database empty. More keeps showing them.
+  // Unlisted files are reported only at the launch that found the database empty. More keeps showing them.
   if (problem === null || (problem === 'unlisted' && !isNewDatabase)) {
     return null;
   }

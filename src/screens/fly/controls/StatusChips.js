@@ -7,7 +7,7 @@ import { useFormatter, useTranslator } from '../../../hooks/useSettings';
 import { getRectStyle } from '../rectStyle';
 import Chip from './Chip';
 
-const MAX_GOOD_ACCURACY_M = 20;
+const WARNING_ACCURACY_M = 20;
 
 // A narrower row omits the word before the recording time.
 const MIN_FULL_ROW_WIDTH = 320;
@@ -62,7 +62,7 @@ function GpsChip({ isCompact }) {
         isCompact ? 'fly.chips.compactAccuracy' : 'fly.chips.accuracy',
         formatAltitude(fix.accuracyM),
       ),
-      tone: fix.accuracyM <= MAX_GOOD_ACCURACY_M ? 'success' : 'warning',
+      tone: fix.accuracyM <= WARNING_ACCURACY_M ? 'success' : 'warning',
     };
   });
   return (

@@ -18,7 +18,7 @@ import MeterPicker from './MeterPicker';
 import PageListSheet from './PageListSheet';
 import { useLayoutDraft } from './useLayoutDraft';
 
-// A riser can open the editor, which dims the map.
+// An accidental touch can open the editor, which dims the map.
 const AIRBORNE_IDLE_MILLIS = 20_000;
 
 /** The toolbar takes the place of the button bar, so every meter is edited where it will be shown. */

@@ -62,7 +62,7 @@ export function useLayoutDraft({ frame, category, initialPageId, changes, onChan
     controlRects,
     hasChanges: Object.keys(changes).length > 0,
 
-    /** Adds a meter at `point`, or in a free place if that is null. Returns the widget's id. */
+    /** Adds a meter at `point`, or at a free position if that is null. Returns the widget's id. */
     addWidget(type, point) {
       const id = platform.createUuid();
       setWidgets([...widgets, { id, type, rect: placeWidget(METERS[type], point) }]);

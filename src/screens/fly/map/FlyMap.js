@@ -34,7 +34,7 @@ function buildGestureSettings(isFrozen, isFollowing) {
   };
 }
 
-/** The map and its layers. While isFrozen, neither fingers nor fixes move it. */
+/** The map and its layers. While isFrozen, neither gestures nor fixes move it. */
 export default function FlyMap({
   camera,
   layout,

@@ -7,13 +7,13 @@ import ScrollContent from '../../../components/ScrollContent';
 import SectionLabel from '../../../components/SectionLabel';
 import SegmentedControl from '../../../components/SegmentedControl';
 import { useServices } from '../../../context/ServicesContext';
-import { findQnhDoubt } from '../../../domain/instruments/qnhPlausibility';
+import { findQnhDiscrepancy } from '../../../domain/instruments/qnhPlausibility';
 import { useReadings } from '../../../hooks/useReadings';
 import { useFormatter, useTranslator } from '../../../hooks/useSettings';
 import NoticeCard from '../NoticeCard';
 import { ElevationForm, QnhForm } from './entryForms';
 import GpsCalibration from './GpsCalibration';
-import QnhDoubtDialog from './QnhDoubtDialog';
+import QnhDiscrepancyDialog from './QnhDiscrepancyDialog';
 import QnhStatusCard from './QnhStatusCard';
 
 const METHODS = ['gps', 'elevation', 'qnh'];
@@ -26,11 +26,11 @@ export default function QnhScreen({ navigation }) {
   const hasPressure = useReadings(({ flightState }) => flightState.pressureHpa !== null);
   const [method, setMethod] = useState('gps');
   const [drafts, setDrafts] = useState(EMPTY_DRAFTS);
-  const [doubt, setDoubt] = useState(null);
+  const [discrepancy, setDiscrepancy] = useState(null);
 
   function saveQnh(qnhHpa) {
     Keyboard.dismiss();
-    setDoubt(null);
+    setDiscrepancy(null);
     setDrafts(EMPTY_DRAFTS);
     platform.haptics.playFeedback('success');
     messages.showMessage('altimeter.qnh.saved', { pressure: formatPressure(qnhHpa).text });
@@ -38,11 +38,11 @@ export default function QnhScreen({ navigation }) {
   }
 
   function submitQnh(qnhHpa) {
-    const qnhDoubt = findQnhDoubt(qnhHpa, live.store.getState().flightState);
-    if (qnhDoubt === null) {
+    const qnhDiscrepancy = findQnhDiscrepancy(qnhHpa, live.store.getState().flightState);
+    if (qnhDiscrepancy === null) {
       saveQnh(qnhHpa);
     } else {
-      setDoubt({ ...qnhDoubt, qnhHpa });
+      setDiscrepancy({ ...qnhDiscrepancy, qnhHpa });
     }
   }
 
@@ -93,11 +93,11 @@ export default function QnhScreen({ navigation }) {
         <SectionLabel>{t('altimeter.qnh.seaLevelPressure')}</SectionLabel>
         <QnhStatusCard />
       </ScrollContent>
-      {doubt && (
-        <QnhDoubtDialog
-          {...doubt}
-          onConfirm={() => saveQnh(doubt.qnhHpa)}
-          onClose={() => setDoubt(null)}
+      {discrepancy && (
+        <QnhDiscrepancyDialog
+          {...discrepancy}
+          onConfirm={() => saveQnh(discrepancy.qnhHpa)}
+          onClose={() => setDiscrepancy(null)}
         />
       )}
       <UnsavedChangesGuard hasChanges={Boolean(drafts[method]?.trim())} />

@@ -15,7 +15,7 @@ import { convertBookmarkToPoint } from '../../../domain/route/pointEdits';
 import { useFormatter, useTranslator } from '../../../hooks/useSettings';
 import PointSettings from './PointSettings';
 
-// The sheet keeps its height, so that the field stays under the finger while the matches change.
+// The sheet keeps its height, so that the field keeps its position while the matches change.
 const CONTENT_STYLE = { height: 520 };
 
 /** Appends bookmarks to the draft, one after another, each with its radius and role. */

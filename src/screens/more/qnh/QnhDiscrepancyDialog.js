@@ -1,8 +1,8 @@
 import AppDialog from '../../../components/overlays/AppDialog';
 import { useFormatter, useTranslator } from '../../../hooks/useSettings';
 
-/** Questions a QNH before it is set; see `findQnhDoubt` for errorM. */
-export default function QnhDoubtDialog({ qnhHpa, errorM, onConfirm, onClose }) {
+/** Questions a QNH before it is set; see `findQnhDiscrepancy` for errorM. */
+export default function QnhDiscrepancyDialog({ qnhHpa, errorM, onConfirm, onClose }) {
   const t = useTranslator();
   const { formatAltitude, formatPressure } = useFormatter();
   return (
