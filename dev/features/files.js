@@ -23,8 +23,9 @@ export default {
     for (const methodName of ['shareFile', 'composeMail']) {
       const sendFile = sharing[methodName];
       sharing[methodName] = async (request) => {
-        await sendFile(request);
+        const result = await sendFile(request);
         downloadFile(sharing.listSentItems().at(-1));
+        return result;
       };
     }
   },

@@ -106,6 +106,7 @@ function createFakeSharedStorage({ fileSystem, disk }) {
 function createFakeSharing({ fileSystem }) {
   const sentItems = [];
   let hasMailAccount = true;
+  let isMailDiscarded = false;
 
   async function readFile(uri) {
     if (!uri.startsWith('file://')) {
@@ -130,10 +131,16 @@ function createFakeSharing({ fileSystem }) {
       if (file.bytes.length > MAX_ATTACHMENT_BYTES) {
         throw new Error(`An attachment of ${file.bytes.length} bytes does not fit in memory`);
       }
-      sentItems.push({ target: 'mail', subject, ...file });
+      if (!isMailDiscarded) {
+        sentItems.push({ target: 'mail', subject, ...file });
+      }
+      return !isMailDiscarded;
     },
 
     listSentItems: () => [...sentItems],
+    setMailDiscarded(isDiscarded) {
+      isMailDiscarded = isDiscarded;
+    },
     setMailAvailable(isAvailable) {
       hasMailAccount = isAvailable;
     },

@@ -8,7 +8,7 @@ import { createFileAdapters } from '../../src/platform/fileAdapters';
 
 jest.mock('expo-document-picker/build/ExpoDocumentPicker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-mail-composer/build/ExpoMailComposer', () => ({
-  composeAsync: jest.fn(),
+  composeAsync: jest.fn(async () => ({ status: 'sent' })),
   isAvailableAsync: async () => false,
 }));
 jest.mock('expo-sharing/build/SharingNativeModule', () => ({ shareAsync: jest.fn() }));
@@ -172,6 +172,16 @@ describe('sharing', () => {
 
   test('reports that there is no mail account', async () => {
     expect(await sharing.isMailAvailable()).toBe(false);
+  });
+
+  test.each([
+    ['sent', true],
+    ['saved', true],
+    ['cancelled', false],
+  ])('resolves a mail that was %s with %s', async (status, expected) => {
+    mailModule.composeAsync.mockResolvedValueOnce({ status });
+
+    expect(await sharing.composeMail({ subject: 'A', attachmentUri: 'file:///a' })).toBe(expected);
   });
 
   test('attaches a file to a mail', async () => {

@@ -45,11 +45,10 @@ export function createFileExport({ platform, messages, sharedDirectory }) {
     // A line break in a subject could start another mail header.
     const title = name.replace(/\s+/g, ' ').trim();
     if (target === 'mail' && (await canMailFile(uri))) {
-      await sharing.composeMail({ subject: title, attachmentUri: uri });
-    } else {
-      // The share sheet also lists mail apps other than the system's.
-      await sharing.shareFile({ uri, title, ...EXPORT_FILE_TYPES[extension] });
+      return sharing.composeMail({ subject: title, attachmentUri: uri });
     }
+    // The share sheet also lists mail apps other than the system's.
+    await sharing.shareFile({ uri, title, ...EXPORT_FILE_TYPES[extension] });
     return true;
   }
 
@@ -77,8 +76,9 @@ export function createFileExport({ platform, messages, sharedDirectory }) {
     /**
      * `target` is 'share', 'mail' or 'save', `name` is user text without an extension, and `format`
      * is `{ extension, writeFile(fileUri, reportProgress) }`. Resolves with false if the user
-     * cancels the choice of a directory. Once `signal` is aborted, nothing is sent or saved. A format
-     * with `isStreamed` has no size limit and its reportProgress then rejects; `onExported()` is optional.
+     * cancels the mail or the choice of a directory. Once `signal` is aborted, nothing is sent or
+     * saved. A format with `isStreamed` has no size limit and its reportProgress then rejects;
+     * `onExported()` is optional.
      */
     async exportFile({ target, name, format, onProgress = () => {}, signal }) {
       const workDirectoryUri = joinUri(exportsDirectoryUri, `${platform.createUuid()}/`);

@@ -38,6 +38,14 @@ test('mails a file with a subject of one line', async () => {
   ]);
 });
 
+test('a discarded mail does not count as a backup', async () => {
+  platform.sharing.setMailDiscarded(true);
+
+  await services.fileExport.exportFile({ target: 'mail', ...services.backup.createExport() });
+
+  expect(services.backup.store.getState().lastBackupAt).toBeNull();
+});
+
 test('opens the share sheet if there is no mail account', async () => {
   platform.sharing.setMailAvailable(false);
 
