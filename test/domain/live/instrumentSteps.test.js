@@ -1,6 +1,11 @@
 import { selectHeightAboveGround, TERRAIN_STEP } from '../../../src/domain/live/instrumentSteps';
 import { createFix } from '../../support/fixes';
-import { createLiveContext, listLiveStates, listPointSamples } from '../../support/liveState';
+import {
+  createLiveContext,
+  listLiveStates,
+  listPointSamples,
+  runLiveSamples,
+} from '../../support/liveState';
 
 test.each([
   ['fix', createFix(), 700],
@@ -36,4 +41,15 @@ test.each([
   const [{ flightState }] = listLiveStates(listPointSamples(fix), createLiveContext({ settings }));
 
   expect(flightState.altitudeSource).toBe(expected);
+});
+
+test.each([
+  ['fix', 1],
+  ['pressure', 0],
+])('a %s sample raises %d fix events', (sampleType, expectedCount) => {
+  const samples = listPointSamples(createFix({ pressureHpa: 800 }));
+
+  const { events } = runLiveSamples(samples.filter(({ type }) => type === sampleType));
+
+  expect(events.filter(({ type }) => type === 'fix')).toHaveLength(expectedCount);
 });

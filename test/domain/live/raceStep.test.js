@@ -108,6 +108,12 @@ describe('after a measured fix', () => {
     expect(race).toMatchObject({ start: null, goal: null, gpsOffsetMillis: -30_000 });
   });
 
+  test('GPS time follows the next fix, although the line is the same', () => {
+    const race = updateRace({ type: 'fix', t: 5000, fix: { t: 4000 } }, () => ({}));
+
+    expect(race.gpsOffsetMillis).toBe(-1000);
+  });
+
   test('deactivating the task clears the arrivals', () => {
     expect(updateRace({ type: 'route' }, () => ({ navigation: { task: null } })).goal).toBeNull();
   });
@@ -127,4 +133,8 @@ test('without a glider, the start has a distance but no time', () => {
     durationS: null,
     arrival: null,
   });
+});
+
+test('GPS time is unknown before the first sample', () => {
+  expect(selectGpsTime({ flightState: { now: null }, race: RACE_STEP.initialValue })).toBeNull();
 });

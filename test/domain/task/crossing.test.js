@@ -59,6 +59,7 @@ describe('a goal line of 800 m after a turn toward 3 km north and 4 km east', ()
     ['3 m past its end', true, [-10, 403], [10, 403]],
     ['through the zone near its end', true, [-20, 370], [60, 470]],
     ['diagonally past its end', false, [-60, 370], [20, 470]],
+    ['diagonally past its end, far beyond the line', false, [-50, 395], [150, 455]],
     ['within the zone', false, [50, 0], [100, 0]],
     ['behind the zone', false, [500, 0], [600, 0]],
   ])('is crossed by a move %s: %s', (_description, expected, from, to) => {

@@ -1,0 +1,49 @@
+import { TEST_START_TIME } from '../../fakes/createFakeClock';
+import { createFix, createFixAt } from '../../support/fixes';
+import { listPointSamples, runLiveSamples } from '../../support/liveState';
+
+const BAND = { altitudeM: 1900, weight: 1, x: 5, y: 0, t: TEST_START_TIME, isInferred: false };
+const STORED_WIND = { type: 'storedWind', result: [BAND] };
+const STORED_TRACK = { type: 'storedTrack', points: [createFixAt(0), createFixAt(1)] };
+
+const listEvents = (samples, eventType) =>
+  runLiveSamples(samples).events.filter(({ type }) => type === eventType);
+
+describe('a stored track', () => {
+  test('asks for its wind to be measured', () => {
+    expect(listEvents([STORED_TRACK], 'windlessTrack')).toMatchObject([
+      { points: STORED_TRACK.points },
+    ]);
+  });
+
+  test.each([
+    ['without points', [{ ...STORED_TRACK, points: [] }]],
+    ['when the wind is known', [STORED_WIND, STORED_TRACK]],
+  ])('does not ask for its wind %s', (_description, samples) => {
+    expect(listEvents(samples, 'windlessTrack')).toEqual([]);
+  });
+});
+
+describe('the stored wind', () => {
+  test('is the current wind at the next fix, also after the track has loaded', () => {
+    const { state } = runLiveSamples([STORED_WIND, STORED_TRACK, ...listPointSamples(createFix())]);
+
+    expect(state.wind.current.fromDeg).toBeCloseTo(270);
+  });
+
+  test('is missing if its job has no result', () => {
+    expect(runLiveSamples([{ type: 'storedWind', result: null }]).state.wind.bands).toEqual([]);
+  });
+
+  test('changes the glide', () => {
+    const samples = [...listPointSamples(createFix()), STORED_WIND];
+
+    expect(listEvents(samples, 'glideChange')).toHaveLength(1);
+  });
+});
+
+test('a tick does not calculate the glide again', () => {
+  expect(listEvents([...listPointSamples(createFix()), { type: 'tick' }], 'glideChange')).toEqual(
+    [],
+  );
+});
