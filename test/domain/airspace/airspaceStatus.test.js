@@ -8,6 +8,8 @@ import {
   createPosition,
 } from '../../support/airspace';
 import { runAirspaceStep } from '../../support/airspaceStep';
+import { createFix } from '../../support/fixes';
+import { listPointSamples, runLiveSamples } from '../../support/liveState';
 
 const createZone = (xKm, yKm) => ({
   westM: xKm * 1000,
@@ -104,5 +106,14 @@ test.each([
   expect(calculateFirstState([box], {}).nearest).toMatchObject({
     verticalM: 500,
     uncertainty: null,
+  });
+});
+
+test('nothing is claimed while the airspace is loading', () => {
+  expect(runLiveSamples(listPointSamples(createFix())).state.airspace).toMatchObject({
+    status: 'loading',
+    isNearBorder: false,
+    warnings: [],
+    alerts: [],
   });
 });

@@ -287,11 +287,11 @@ test('a choice far from the flight is not named', () => {
 });
 
 test.each([
-  [-1500, 'uncertain'],
-  [-2500, 'clear'],
-])('a point at %d m from an incomplete outline is %s', (x, expected) => {
-  const [airspace] = createIndex(buildBoxText()).airspaces;
+  [300, 'uncertain'],
+  [500, 'clear'],
+])('a point %d m below an airspace with an incomplete outline is %s', (depthM, expected) => {
+  const [airspace] = createIndex(buildBoxText({ floor: '3000m' })).airspaces;
   const index = createAirspaceIndex([{ ...airspace, isIncomplete: true }]);
 
-  expect(checkTrack([], [[0, x]], { index }).verdict).toBe(expected);
+  expect(checkTrack([], [[0, 5000, 3000 - depthM]], { index }).verdict).toBe(expected);
 });

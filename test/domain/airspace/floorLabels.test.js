@@ -31,10 +31,14 @@ test("a label moves along the edge to keep clear of the pilot's arrow", () => {
   expect(placeLabels([{ westM: 100 }])).toMatchObject([expectOffsets(460, 850)]);
 });
 
-test('the labels of three airspaces with the same edge keep apart', () => {
-  expect(placeLabels(Array(3).fill({ westM: 1000 }))).toMatchObject(
-    [0, 850, -850].map((y) => expectOffsets(1360, y)),
-  );
+test('the labels of three airspaces with nearly the same edge keep apart', () => {
+  const boxes = [1000, 1050, 1100].map((westM) => ({ westM }));
+
+  expect(placeLabels(boxes)).toMatchObject([
+    expectOffsets(1360, 0),
+    expectOffsets(1410, 850),
+    expectOffsets(1460, -850),
+  ]);
 });
 
 test('of two airspaces at about the same distance, the lower floor is placed first', () => {

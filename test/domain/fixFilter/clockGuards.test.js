@@ -57,6 +57,21 @@ test('a current fix right after one that was 40 s late is no clock step', () => 
   expect(continueFlight(deliveries).clockStepCount).toBe(0);
 });
 
+test.each([0, 600])(
+  'fixes at rest that were 20 s late are no new clock while GPS time is %d s ahead',
+  (errorS) => {
+    const createDelivery = (timeS, delayS) => ({
+      timeS: timeS + delayS,
+      fixes: [createFixAt(105, { t: getTime(timeS + errorS) })],
+    });
+    const deliveries = [createDelivery(106, 20), createDelivery(107, 20), createDelivery(128, 0)];
+
+    const { timesS } = continueFlight([...listDeliveries(103, 106, { errorS }), ...deliveries]);
+
+    expect(timesS.at(-1)).toBe(128);
+  },
+);
+
 describe('a late fix', () => {
   test('does not make a wrong timestamp in the next delivery late too', () => {
     const deliveries = [

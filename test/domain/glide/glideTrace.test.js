@@ -200,3 +200,9 @@ test('the leave altitude of a detour clears a ridge on its last leg', () => {
 test('there is no leave altitude without an arrival', () => {
   expect(calculateLeaveAltitude(createGlide({ altitudeM: 2000 }), null)).toBeNull();
 });
+
+test('a target behind a storm is not reachable', () => {
+  const glide = createGlide({ altitudeM: 2000, winds: [{ x: 0, y: -11 }] });
+
+  expect(calculateArrival(glide, TARGET).isReachable).toBe(false);
+});

@@ -53,3 +53,11 @@ test.each([
 
   expect(events.filter(({ type }) => type === 'fix')).toHaveLength(expectedCount);
 });
+
+test('the device heading is that of the compass', () => {
+  const compass = { deviceHeading: { trueDeg: 90 } };
+
+  const { state } = runLiveSamples([{ type: 'compass' }], { compass });
+
+  expect(state.deviceHeading).toEqual({ trueDeg: 90 });
+});

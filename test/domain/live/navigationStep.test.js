@@ -145,9 +145,32 @@ describe('a takeoff 600 m from the first point', () => {
     ['counts as reaching it', 'B', []],
     ['does not undo Previous', 'A', [createSelectionSample(-1), { type: 'tick' }, NEXT_FIX]],
     ['counts again after a restart', 'B', [{ type: 'routeRestart' }, NEXT_FIX]],
+    [
+      'counts again after a restart that another sample follows',
+      'B',
+      [
+        { type: 'routeRestart' },
+        { type: 'targetElevation', point: POINTS[0], elevationM: 900 },
+        NEXT_FIX,
+      ],
+    ],
     ['counts for another route', 'B', [createRouteSample({ ...ROUTE, id: 3 }), NEXT_FIX]],
   ])('%s', (_description, expectedName, samples) => {
     expect(getNavigation([...TAKEOFF, ...samples]).target.name).toBe(expectedName);
+  });
+});
+
+test('a landing before the first point keeps it as the target', () => {
+  const flight = range(45).map((timeS) =>
+    timeS < 10 ? createFixSample(timeS, -2000, 0) : createFixSample(timeS, 10 * timeS - 2100),
+  );
+  const rest = range(45, 150).map((timeS) => createFixSample(timeS, -1660, 0));
+
+  const { state } = runLiveSamples([createRouteSample(ROUTE), ...flight, ...rest]);
+
+  expect(state).toMatchObject({
+    phase: { isInFlight: false },
+    navigation: { target: { name: 'A' } },
   });
 });
 

@@ -1,3 +1,4 @@
+import { range } from 'd3-array';
 import { TEST_START_TIME } from '../../fakes/createFakeClock';
 import { createFix, createFixAt } from '../../support/fixes';
 import { listPointSamples, runLiveSamples } from '../../support/liveState';
@@ -40,6 +41,20 @@ describe('the stored wind', () => {
 
     expect(listEvents(samples, 'glideChange')).toHaveLength(1);
   });
+});
+
+test('a glide north at 3 m/s over the ground shows a north wind without a circle', () => {
+  const fixes = range(100).map((timeS) =>
+    createFixAt(timeS < 30 ? timeS : 30 + 0.3 * (timeS - 30), {
+      t: TEST_START_TIME + timeS * 1000,
+      gpsAltM: 1900 - timeS,
+      speedMs: timeS < 30 ? 10 : 3,
+    }),
+  );
+
+  const { state } = runLiveSamples(fixes.flatMap(listPointSamples));
+
+  expect(state.wind.current.velocity.y).toBeLessThan(-3);
 });
 
 test('a tick does not calculate the glide again', () => {

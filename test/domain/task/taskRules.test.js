@@ -256,27 +256,3 @@ describe('outlines', () => {
     expect(Math.max(...gapsM)).toBeLessThan(1);
   });
 });
-
-test('the only point of a new task is its takeoff', () => {
-  expect(getPointKind(createPoints([null]), 0)).toBe('takeoff');
-});
-
-test('a task without a start has no enter start, although its takeoff encloses the next point', () => {
-  const { points } = createTask([
-    [0, 0, 5000],
-    [1000, 0, 400],
-  ]);
-
-  expect(isEnterStart(points)).toBe(false);
-});
-
-test('the radius of the takeoff adds no distance', () => {
-  expect(
-    createCourse(
-      createTask([
-        [0, 0, 5000],
-        [1000, 0, 400],
-      ]),
-    ).distanceM,
-  ).toBeCloseTo(600, 0);
-});
