@@ -15,29 +15,30 @@ export function insertMissingRows(connection, table, columns, rows) {
 }
 
 async function runInserts(connection, command, columns, items, convertToRow) {
-  const rowPlaceholder = `(${columns.map(() => '?').join(',')})`;
   const batchSize = Math.floor(MAX_VARIABLE_COUNT / columns.length);
+  const rowPlaceholder = `(?${',?'.repeat(columns.length - 1)})`;
   for (let startIndex = 0; startIndex < items.length; startIndex += batchSize) {
-    const batch = items
-      .slice(startIndex, startIndex + batchSize)
-      .map((item, index) => convertToRow(item, startIndex + index));
-    const placeholders = batch.map(() => rowPlaceholder).join(',');
+    const rowCount = Math.min(batchSize, items.length - startIndex);
+    const values = [];
+    for (let index = startIndex; index < startIndex + rowCount; index += 1) {
+      const row = convertToRow(items[index], index);
+      for (const column of columns) {
+        values.push(row[column] ?? null);
+      }
+    }
+    const placeholders = Array(rowCount).fill(rowPlaceholder).join(',');
     await connection.runStatement(
-      `${command} (${quoteColumns(columns).join(',')}) VALUES ${placeholders}`,
-      batch.flatMap((row) => columns.map((column) => row[column] ?? null)),
+      `${command} ("${columns.join('","')}") VALUES ${placeholders}`,
+      values,
     );
   }
 }
 
 /** Sets the columns named by the keys of `changes`, which must not come from user input. */
 export function updateRow(connection, table, id, changes) {
-  const assignments = quoteColumns(Object.keys(changes)).map((column) => `${column} = ?`);
-  return connection.runStatement(`UPDATE ${table} SET ${assignments.join(', ')} WHERE id = ?`, [
-    ...Object.values(changes),
-    id,
-  ]);
-}
-
-function quoteColumns(columns) {
-  return columns.map((column) => `"${column}"`);
+  const assignments = `"${Object.keys(changes).join('" = ?, "')}" = ?`;
+  return connection.runStatement(
+    `UPDATE ${table} SET ${assignments} WHERE id = ?`,
+    Object.values(changes).concat(id),
+  );
 }

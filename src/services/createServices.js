@@ -212,7 +212,7 @@ export function createServices(platform) {
     savedXc,
     flightRepository,
   });
-  connectTerrainLoader({ platform, backgroundTasks, live, terrain, regionCatalog });
+  connectTerrainLoader({ live, terrain, regionCatalog });
   live.addEventListener('fix', (_event, { flightState }) =>
     landingFields.followPosition(flightState.lastFix),
   );

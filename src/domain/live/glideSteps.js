@@ -25,6 +25,7 @@ function discardRides({ phase, launch }, value, nextValue) {
 export const WIND_STEP = {
   key: 'wind',
   initialValue: INITIAL_WIND_STATE,
+  sampleTypes: ['fix', 'storedTrack', 'storedWind'],
   update(state, sample, context) {
     const { wind, flightState, soaring } = state;
     if (sample.type === 'storedTrack') {
@@ -34,7 +35,7 @@ export const WIND_STEP = {
     if (sample.type === 'storedWind') {
       return restoreWindBands(wind, sample.result ?? []);
     }
-    if (sample.type !== 'fix' || flightState.fix === null) {
+    if (flightState.fix === null) {
       return wind;
     }
     const trimSpeedMs = selectGlider(context)?.trimSpeedMs ?? null;
@@ -50,9 +51,10 @@ export const WIND_STEP = {
 export const DAY_GLIDE_STEP = {
   key: 'dayGlide',
   initialValue: INITIAL_DAY_GLIDE,
-  update(state, sample) {
+  sampleTypes: ['fix'],
+  update(state) {
     const { dayGlide, flightState, soaring, phase, wind } = state;
-    if (sample.type !== 'fix' || flightState.fix === null) {
+    if (flightState.fix === null) {
       return dayGlide;
     }
     const nextDayGlide = updateDayGlide(dayGlide, {

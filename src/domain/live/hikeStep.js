@@ -4,6 +4,7 @@ import { INITIAL_HIKE, isHikeSampleDue, updateHike } from '../instruments/hike';
 export const HIKE_STEP = {
   key: 'hike',
   initialValue: null,
+  sampleTypes: ['fix', 'recorder', 'storedTrack'],
   update({ hike, flightState, phase }, sample, { recorder }) {
     if (recorder.flight === null) {
       return null;

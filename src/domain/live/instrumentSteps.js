@@ -2,15 +2,11 @@ import { isQnhCurrent } from '../instruments/altimeter';
 import { INITIAL_FLIGHT_STATE, updateFlightState } from '../instruments/flightState';
 import { INITIAL_SOARING_STATE, updateSoaringState } from '../soaring/soaringState';
 
-const INSTRUMENT_SAMPLE_TYPES = ['fix', 'pressure', 'tick'];
-
 export const INSTRUMENT_STEP = {
   key: 'flightState',
   initialValue: INITIAL_FLIGHT_STATE,
+  sampleTypes: ['fix', 'pressure', 'tick'],
   update({ flightState }, sample, { settings: { qnhHpa, qnhSetAt }, recorder }) {
-    if (!INSTRUMENT_SAMPLE_TYPES.includes(sample.type)) {
-      return flightState;
-    }
     const recordingStartedAt = recorder.flight?.startedAt;
     const hasCurrentQnh = isQnhCurrent({ qnhSetAt, now: sample.t, recordingStartedAt });
     return updateFlightState(flightState, sample, { qnhHpa, hasCurrentQnh });
@@ -21,6 +17,7 @@ export const INSTRUMENT_STEP = {
 export const HEADING_STEP = {
   key: 'deviceHeading',
   initialValue: null,
+  sampleTypes: ['compass'],
   update: (_state, _sample, { compass }) => compass.deviceHeading,
 };
 
@@ -40,8 +37,8 @@ export const TERRAIN_STEP = {
 export const SOARING_STEP = {
   key: 'soaring',
   initialValue: INITIAL_SOARING_STATE,
-  update: ({ soaring, flightState }, sample) =>
-    sample.type === 'fix' ? updateSoaringState(soaring, flightState) : soaring,
+  sampleTypes: ['fix'],
+  update: ({ soaring, flightState }) => updateSoaringState(soaring, flightState),
 };
 
 /** Returns the GPS height above the terrain, or null if either is unknown. */

@@ -2,6 +2,7 @@ import { MILLIS_PER_MINUTE } from '../../config/units';
 import { isLongDropout } from '../fixFilter/dropout';
 import { isFreeFlight } from '../soaring/freeFlight';
 import { selectHeightAboveGround } from './instrumentSteps';
+import { PHASE_STEP } from './phaseStep';
 
 const CONFIRMATION_TIMEOUT_MILLIS = 2 * MILLIS_PER_MINUTE;
 
@@ -28,6 +29,7 @@ function selectStatus(state, startTime) {
 export const LAUNCH_STEP = {
   key: 'launch',
   initialValue: NO_LAUNCH,
+  sampleTypes: PHASE_STEP.sampleTypes,
   update(state, sample) {
     const { launch } = state;
     if (!state.phase.isInFlight) {

@@ -34,6 +34,7 @@ function findTakeoff({ phase, history }) {
 export const PHASE_STEP = {
   key: 'phase',
   initialValue: ON_GROUND,
+  sampleTypes: ['fix', 'settings', 'recorder'],
   update(state, sample, { settings, recorder }) {
     const { phase, soaring } = state;
     if (!isAirTransport(recorder.flight?.transport ?? settings.transport)) {

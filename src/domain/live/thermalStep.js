@@ -33,14 +33,11 @@ function addStoredThermals(thermals, sample) {
 export const THERMAL_STEP = {
   key: 'thermals',
   initialValue: NO_THERMALS,
-  update(state, sample) {
-    if (sample.type === 'fix' && state.flightState.fix !== null) {
-      return applyFix(state.thermals, state);
-    }
-    return sample.type === 'storedThermals'
-      ? addStoredThermals(state.thermals, sample)
-      : state.thermals;
-  },
+  sampleTypes: ['fix', 'storedThermals'],
+  update: (state, sample) =>
+    sample.type === 'fix'
+      ? applyFix(state.thermals, state)
+      : addStoredThermals(state.thermals, sample),
   listEvents: ({ thermals: { endedThermal } }) =>
     endedThermal === null ? [] : [{ type: 'thermal', thermal: endedThermal }],
   getFailedValue: ({ list }) => ({ ...NO_THERMALS, list }),

@@ -23,12 +23,11 @@ function mergeStoredPoints(track, { points, startedAt }) {
 export const TRACK_STEP = {
   key: 'track',
   initialValue: EMPTY_TRACK,
-  update(state, sample, { recorder }) {
-    if (sample.type === 'fix') {
-      return appendFix(state, recorder.flight !== null);
-    }
-    return sample.type === 'storedTrack' ? mergeStoredPoints(state.track, sample) : state.track;
-  },
+  sampleTypes: ['fix', 'storedTrack'],
+  update: (state, sample, { recorder }) =>
+    sample.type === 'fix'
+      ? appendFix(state, recorder.flight !== null)
+      : mergeStoredPoints(state.track, sample),
   getFailedValue: (track) => track,
 };
 

@@ -17,6 +17,7 @@ import { XC_STEP } from './xcStep';
  * The steps in their order; each sees the new values of those before it. A step has:
  * - `key`, the field of the state that it owns, and that field's `initialValue`;
  * - `update(state, sample, context)`, which returns the field's next value;
+ * - optionally `sampleTypes`, if only those samples can change the field;
  * - optionally `listEvents(state, previousState, sample)`, called when the value has changed;
  * - optionally `getFailedValue(value)`, if an exception must not reset the field to initialValue.
  */
@@ -49,6 +50,13 @@ export const INITIAL_LIVE_STATE = {
   failedSteps: {},
 };
 
+const stepsBySampleType = {};
+
+function listSteps(type) {
+  stepsBySampleType[type] ??= LIVE_STEPS.filter((step) => step.sampleTypes?.includes(type) ?? true);
+  return stepsBySampleType[type];
+}
+
 /**
  * Applies one sample `{ type, t }`, where `t` is its device time, and returns `{ state, events }`.
  * `context` holds what the steps read besides the state; see `createLivePipeline`.
@@ -56,30 +64,27 @@ export const INITIAL_LIVE_STATE = {
 export function updateLiveState(previousState, sample, context) {
   const state = { ...previousState };
   const events = [];
-  LIVE_STEPS.forEach((step) => {
+  for (const step of listSteps(sample.type)) {
+    const { key } = step;
+    const failedType = state.failedSteps[key];
     try {
-      runStep(step, { state, previousState, sample, context, events });
-    } catch (error) {
-      if (state.failedSteps[step.key] === undefined) {
-        events.push({ type: 'stepFailure', key: step.key, error });
+      const value = step.update(state, sample, context);
+      if (value !== state[key]) {
+        state[key] = value;
+        step.listEvents?.(state, previousState, sample).forEach((event) => events.push(event));
       }
-      state[step.key] = step.getFailedValue?.(previousState[step.key]) ?? step.initialValue;
-      state.failedSteps = { ...state.failedSteps, [step.key]: sample.type };
+      // A step can ignore a sample, so success on another type does not show a recovery.
+      if (failedType !== undefined && (sample.type === failedType || sample.type === 'fix')) {
+        const { [key]: _failedType, ...failedSteps } = state.failedSteps;
+        state.failedSteps = failedSteps;
+      }
+    } catch (error) {
+      if (failedType === undefined) {
+        events.push({ type: 'stepFailure', key, error });
+      }
+      state[key] = step.getFailedValue?.(previousState[key]) ?? step.initialValue;
+      state.failedSteps = { ...state.failedSteps, [key]: sample.type };
     }
-  });
+  }
   return { state, events };
-}
-
-function runStep(step, { state, previousState, sample, context, events }) {
-  const { key } = step;
-  state[key] = step.update(state, sample, context);
-  if (step.listEvents !== undefined && state[key] !== previousState[key]) {
-    events.push(...step.listEvents(state, previousState, sample));
-  }
-  // Most steps ignore most sample types, so success on another type does not show a recovery.
-  const failedType = state.failedSteps[key];
-  if (failedType !== undefined && (sample.type === failedType || sample.type === 'fix')) {
-    const { [key]: _failedType, ...failedSteps } = state.failedSteps;
-    state.failedSteps = failedSteps;
-  }
 }

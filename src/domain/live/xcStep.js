@@ -42,6 +42,7 @@ function applySample(state, sample, context) {
 export const XC_STEP = {
   key: 'xc',
   initialValue: INITIAL_XC,
+  sampleTypes: ['fix', 'terrain', 'storedTrack', 'xcScore', 'moveElevation'],
   update(state, sample, context) {
     const xc = applySample(state, sample, context);
     const hasNewGlide = sample.type === 'fix' || sample.type === 'terrain';

@@ -1,5 +1,5 @@
 import { MILLIS_PER_SECOND } from '../../config/units';
-import { calculateHeightChange, selectWindow } from './sampleHistory';
+import { calculateHeightChange, findWindowStart } from './sampleHistory';
 
 /** About one circle, over which the strong and the weak side of a thermal cancel. */
 export const AVERAGE_CLIMB_WINDOW_MILLIS = 20_000;
@@ -12,7 +12,7 @@ export function calculateClimbRate(first, last) {
 
 /** Returns the mean vertical speed of the last 20 s. It is null for 20 s after a long dropout. */
 export function calculateAverageClimb(history) {
-  const first = selectWindow(history, AVERAGE_CLIMB_WINDOW_MILLIS)[0];
+  const first = findWindowStart(history, AVERAGE_CLIMB_WINDOW_MILLIS);
   const last = history.at(-1);
   const windowCount = (last.t - first.t) / AVERAGE_CLIMB_WINDOW_MILLIS;
   return windowCount < 1 || windowCount > 2 ? null : calculateClimbRate(first, last);

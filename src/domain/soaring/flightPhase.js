@@ -2,7 +2,7 @@ import { extent } from 'd3-array';
 import { MILLIS_PER_SECOND } from '../../config/units';
 import { isDropout } from '../fixFilter/dropout';
 import { calculateClimbRate } from './averageClimb';
-import { selectWindow } from './sampleHistory';
+import { findWindowStart, selectWindow } from './sampleHistory';
 
 // Nobody on foot sustains any of these speeds. The vertical ones detect a launch into strong wind.
 export const MIN_FLYING_SPEED_MS = 4.5;
@@ -42,7 +42,7 @@ function calculateMeanSpeed(first, last) {
 }
 
 function hasFlyingMotion(history) {
-  const first = selectWindow(history, MOTION_WINDOW_MILLIS)[0];
+  const first = findWindowStart(history, MOTION_WINDOW_MILLIS);
   const last = history.at(-1);
   if (first === last) {
     return false;
@@ -56,9 +56,8 @@ function hasFlyingMotion(history) {
 }
 
 function findLandingTime(history) {
-  const samples = selectWindow(history, LANDING_WINDOW_MILLIS);
-  const first = samples[0];
-  const last = samples.at(-1);
+  const first = findWindowStart(history, LANDING_WINDOW_MILLIS);
+  const last = history.at(-1);
   const isSlow =
     last.t - first.t >= LANDING_WINDOW_MILLIS &&
     calculateMeanSpeed(first, last) < MAX_LANDED_SPEED_MS;
@@ -67,6 +66,7 @@ function findLandingTime(history) {
   if (!isSlow || isMoving) {
     return null;
   }
+  const samples = selectWindow(history, LANDING_WINDOW_MILLIS);
   const [minHeightM = 0, maxHeightM = 0] = extent(samples, (sample) => sample.heightM);
   const isAtRest =
     maxHeightM - minHeightM < MAX_LANDED_HEIGHT_RANGE_M &&

@@ -42,12 +42,28 @@ export function appendSample(history, { fix, heightM, varioMs }) {
 
 /** Returns the fewest final samples that span durationMillis, or all of a shorter history. */
 export function selectWindow(history, durationMillis) {
-  const startTime = history.at(-1).t - durationMillis;
-  let index = history.length - 1;
-  while (index > 0 && history[index].t > startTime) {
-    index -= 1;
+  return history.slice(findWindowIndex(history, durationMillis));
+}
+
+/** Returns the first sample of `selectWindow`. */
+export function findWindowStart(history, durationMillis) {
+  return history[findWindowIndex(history, durationMillis)];
+}
+
+/** A binary search, because every fix asks for several windows. */
+function findWindowIndex(history, durationMillis) {
+  let endIndex = history.length - 1;
+  const startTime = history[endIndex].t - durationMillis;
+  let index = 0;
+  while (index < endIndex) {
+    const middleIndex = (index + endIndex + 1) >> 1;
+    if (history[middleIndex].t > startTime) {
+      endIndex = middleIndex - 1;
+    } else {
+      index = middleIndex;
+    }
   }
-  return history.slice(index);
+  return index;
 }
 
 /** Returns the meters gained between two samples, or null if one of them has no altitude. */

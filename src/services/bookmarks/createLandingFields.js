@@ -69,10 +69,10 @@ export function createLandingFields({
   return {
     store,
 
-    async followPosition(position) {
+    followPosition(position) {
       if (center === null || calculateDistance(center, position) > RELOAD_DISTANCE_M) {
         center = position;
-        await loadNearbyFields();
+        backgroundTasks.addTask(loadNearbyFields());
       }
     },
 

@@ -58,7 +58,7 @@ export function connectReach({ platform, live, flyDisplay }) {
     return !job.isRunning() && (hasWaited || hasFirstTerrain) && hasChanged(glide);
   }
 
-  async function updateReach() {
+  function updateReach() {
     const state = live.store.getState();
     const { glide } = state;
     const demand = selectDemand(state);
@@ -70,10 +70,10 @@ export function connectReach({ platform, live, flyDisplay }) {
       }
     } else if (isDue(glide, demand)) {
       lastRun = { glide, isShown: demand.isShown, t: platform.clock.getTime() };
-      await job.startJob(calculateReachSample(glide, demand.isShown));
+      live.runEffect(() => job.startJob(calculateReachSample(glide, demand.isShown)));
     }
   }
 
   live.addEventListener('glideChange', updateReach);
-  flyDisplay.store.subscribe(() => updateReach().catch(platform.logger.logError));
+  flyDisplay.store.subscribe(() => live.runEffect(updateReach));
 }

@@ -13,7 +13,7 @@ export function connectSideView({ platform, live, terrain, flyDisplay }) {
     return isVisible && meterTypes.includes('sideView');
   }
 
-  async function refreshSideView() {
+  function refreshSideView() {
     const state = live.store.getState();
     const { glide, flightState, soaring, navigation } = state;
     if (!isShown() || glide.model === null || glide.origin === null) {
@@ -40,12 +40,16 @@ export function connectSideView({ platform, live, terrain, flyDisplay }) {
       targetPoint: navigation.targetPoint,
       courseDeg,
     };
+    live.runEffect(() => buildSideView(state, courseDeg));
+  }
+
+  async function buildSideView(state, courseDeg) {
     await job.startJob(
       buildSideViewInSteps(state, { courseDeg, getElevation: terrain.getElevation }),
     );
     // The arrival can have changed meanwhile.
-    if (live.store.getState().glide !== glide) {
-      await refreshSideView();
+    if (live.store.getState().glide !== state.glide) {
+      refreshSideView();
     }
   }
 
@@ -56,6 +60,6 @@ export function connectSideView({ platform, live, terrain, flyDisplay }) {
       job.cancelJob();
       live.addSample({ type: 'sideView', result: null });
     }
-    refreshSideView().catch(platform.logger.logError);
+    live.runEffect(refreshSideView);
   });
 }

@@ -14,18 +14,19 @@ export function createLivePipeline({ platform, backgroundTasks, recorder, terrai
   const listenersByType = {};
   const context = { terrain, getElevation: (position) => terrain.getElevation(position) };
 
-  /** An exception in one listener must not skip the others. */
-  function isolateListener(listener) {
-    return (...listenerArguments) => {
-      try {
-        const result = listener(...listenerArguments);
-        if (result?.catch) {
-          backgroundTasks.addTask(result, logger.logError);
-        }
-      } catch (error) {
-        logger.logError(error);
+  /**
+   * Logs the exception or rejection of `effect`, so that it skips no other effect. An effect that runs
+   * on every fix should not be async: on Hermes, an idle async call costs as much as a step.
+   */
+  function runEffect(effect, ...effectArguments) {
+    try {
+      const result = effect(...effectArguments);
+      if (result?.catch) {
+        backgroundTasks.addTask(result, logger.logError);
       }
-    };
+    } catch (error) {
+      logger.logError(error);
+    }
   }
 
   /** `sample.t` defaults to the current time. Returns the state after the sample. */
@@ -33,19 +34,18 @@ export function createLivePipeline({ platform, backgroundTasks, recorder, terrai
     const timedSample = sample.t === undefined ? { ...sample, t: clock.getTime() } : sample;
     const { state, events } = updateLiveState(store.getState(), timedSample, context);
     store.setState(state, true);
-    events.forEach((event) =>
-      listenersByType[event.type]?.forEach((listener) => listener(event, state)),
-    );
+    for (const event of events) {
+      listenersByType[event.type]?.forEach((listener) => runEffect(listener, event, state));
+    }
     return state;
   }
 
   /** `listener` receives the event and the state. Returns the function that removes it. */
   function addEventListener(type, listener) {
-    const isolatedListener = isolateListener(listener);
     listenersByType[type] ??= new Set();
-    listenersByType[type].add(isolatedListener);
+    listenersByType[type].add(listener);
     return () => {
-      listenersByType[type].delete(isolatedListener);
+      listenersByType[type].delete(listener);
     };
   }
 
@@ -69,7 +69,12 @@ export function createLivePipeline({ platform, backgroundTasks, recorder, terrai
   addEventListener('stepFailure', ({ error }) => logger.logError(error));
 
   return {
-    store: { ...store, subscribe: (listener) => store.subscribe(isolateListener(listener)) },
+    store: {
+      ...store,
+      subscribe: (listener) =>
+        store.subscribe((state, previous) => runEffect(listener, state, previous)),
+    },
+    runEffect,
     addSample,
     addEventListener,
   };

@@ -49,7 +49,9 @@ export function createRecorder(dependencies) {
 
   async function appendPoints(points, fixFilter = null) {
     writer.addPoints(points, fixFilter);
-    await loadHeadlessFlight();
+    if (!isRecovered) {
+      await loadHeadlessFlight();
+    }
     const { flight } = store.getState();
     if (flight === null) {
       writer.discardPending();

@@ -33,7 +33,7 @@ export function createFlightTasks({
   }
 
   /** After the landing, another task replaces none: the pilot is preparing tomorrow. */
-  async function copyActiveTask(_event, { navigation, flightState: { fix }, phase }) {
+  function copyActiveTask(_event, { navigation, flightState: { fix }, phase }) {
     const { activeRoute: route, race } = navigation.progress;
     const flightId = recorder.store.getState().flight?.id;
     if (race === null || flightId === undefined) {
@@ -46,7 +46,9 @@ export function createFlightTasks({
       route.points.some((point) => calculateDistance(fix, point) <= MAX_TASK_DISTANCE_M)
     ) {
       lastCopy = { flightId, route };
-      await flightTaskRepository.saveFlightTask(flightId, route).catch(messages.showError);
+      live.runEffect(() =>
+        flightTaskRepository.saveFlightTask(flightId, route).catch(messages.showError),
+      );
     }
   }
 

@@ -20,7 +20,7 @@ function calculateRadius({ glide, phase }) {
 }
 
 /** Keeps the terrain within the pilot's reach, and on the way to the target, decoded. */
-export function connectTerrainLoader({ platform, backgroundTasks, live, terrain, regionCatalog }) {
+export function connectTerrainLoader({ live, terrain, regionCatalog }) {
   let loadedFrom = null;
   let isLoading = false;
 
@@ -37,12 +37,14 @@ export function connectTerrainLoader({ platform, backgroundTasks, live, terrain,
 
   const publishTerrain = () => live.addSample({ type: 'terrain' });
 
-  async function loadTerrain() {
+  function refreshTerrain() {
     const state = live.store.getState();
+    const isDue = state.flightState.fix !== null && !isLoading && !isLoaded(state);
+    return isDue ? loadTerrain(state) : null;
+  }
+
+  async function loadTerrain(state) {
     const { fix } = state.flightState;
-    if (fix === null || isLoading || isLoaded(state)) {
-      return;
-    }
     isLoading = true;
     try {
       await regionCatalog.loadRegions();
@@ -57,15 +59,15 @@ export function connectTerrainLoader({ platform, backgroundTasks, live, terrain,
     } finally {
       isLoading = false;
     }
-    await loadTerrain();
+    await refreshTerrain();
   }
 
-  live.addEventListener('fix', loadTerrain);
-  live.addEventListener('targetChange', loadTerrain);
+  live.addEventListener('fix', refreshTerrain);
+  live.addEventListener('targetChange', refreshTerrain);
   regionCatalog.store.subscribe(({ tileRevision }, previous) => {
     if (tileRevision !== previous.tileRevision && loadedFrom !== null) {
       publishTerrain();
-      backgroundTasks.addTask(loadTerrain(), platform.logger.logError);
+      live.runEffect(refreshTerrain);
     }
   });
 }

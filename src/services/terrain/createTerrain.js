@@ -58,11 +58,14 @@ export function createTerrain({ platform, regionCatalog, tileFiles }) {
       });
   }
 
+  function getLayerTile(layer, x, y) {
+    return isWithinBounds(layer.bounds, x, y) ? cache.getTile(calculateKey(layer, x, y)) : null;
+  }
+
   function getTile(x, y) {
-    for (let index = 0; index < layers.length; index += 1) {
-      const layer = layers[index];
-      const tile = isWithinBounds(layer.bounds, x, y) && cache.getTile(calculateKey(layer, x, y));
-      if (tile) {
+    for (const layer of layers) {
+      const tile = getLayerTile(layer, x, y);
+      if (tile !== null) {
         return tile;
       }
     }
@@ -76,10 +79,13 @@ export function createTerrain({ platform, regionCatalog, tileFiles }) {
 
   function getElevation(position) {
     const point = projectToCells(position);
-    return listSources(point).reduce(
-      (elevationM, { key }) => elevationM ?? sampleTile(cache.getTile(key), point),
-      null,
-    );
+    for (const layer of layers) {
+      const elevationM = sampleTile(getLayerTile(layer, point.x, point.y), point);
+      if (elevationM !== null) {
+        return elevationM;
+      }
+    }
+    return null;
   }
 
   async function loadElevations(positions, { isCoarse = false } = {}) {

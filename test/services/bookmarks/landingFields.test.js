@@ -23,7 +23,8 @@ function addBookmarks(points, kind = 'landing') {
 
 async function evaluateFields() {
   const fix = createFixAt(0);
-  await services.landingFields.followPosition(fix);
+  services.landingFields.followPosition(fix);
+  await services.backgroundTasks.waitUntilIdle();
   return services.live.addSample({ type: 'fix', stream: 'watcher', fix }).landingFields.fields;
 }
 
