@@ -1,3 +1,4 @@
+import { selectLeaveAltitude } from '../../domain/live/glideSteps';
 import { describeArrival } from './describeArrival';
 import { formatGlideRatio } from './soaringMeters';
 import ValueMeter, { VALUE_METER_MIN_SIZE } from './ValueMeter';
@@ -13,7 +14,9 @@ const GLIDE_METER = {
 // The wind profile marks the pilot's row, which needs no finer altitude than this.
 const ALTITUDE_STEP_M = 25;
 
-function selectLeaveAltitude({ glide: { arrival, leaveAltitudeM } }, { formatter, t }) {
+function describeLeaveAltitude(readings, { formatter, t }) {
+  const { arrival } = readings.glide;
+  const leaveAltitudeM = selectLeaveAltitude(readings);
   if (leaveAltitudeM === null) {
     const { value, unit, tone } = describeArrival(arrival, { formatter, t });
     return { value, unit, tone, sizingText: '0000' };
@@ -62,7 +65,7 @@ export const GLIDE_METERS = {
     ...GLIDE_METER,
     labelKey: 'glide.meters.leaveAltitude',
     nameKey: 'glide.meters.leaveAltitudeName',
-    selectValues: selectLeaveAltitude,
+    selectValues: describeLeaveAltitude,
   },
   windProfile: {
     ...GLIDE_METER,

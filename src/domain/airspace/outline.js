@@ -59,44 +59,58 @@ export function containsPosition({ bbox, edgeGroups }, position) {
   return windingNumber !== 0;
 }
 
+/** Returns the offset `{ x, y }` to the closest point of a line, with its `square`, in degrees of latitude. */
+function findClosestOffset(coordinates, lat, lon, lonScale) {
+  let minSquare = Infinity;
+  let closestX = 0;
+  let closestY = 0;
+  let startX = (coordinates[0][0] - lon) * lonScale;
+  let startY = coordinates[0][1] - lat;
+  for (let index = 1; index < coordinates.length; index += 1) {
+    const end = coordinates[index];
+    const edgeX = (end[0] - lon) * lonScale - startX;
+    const edgeY = end[1] - lat - startY;
+    const projection = -(startX * edgeX + startY * edgeY);
+    const edgeSquare = edgeX * edgeX + edgeY * edgeY;
+    let fraction = 0;
+    if (projection > 0) {
+      fraction = projection < edgeSquare ? projection / edgeSquare : 1;
+    }
+    const x = startX + edgeX * fraction;
+    const y = startY + edgeY * fraction;
+    if (x * x + y * y < minSquare) {
+      minSquare = x * x + y * y;
+      closestX = x;
+      closestY = y;
+    }
+    startX += edgeX;
+    startY += edgeY;
+  }
+  return { x: closestX, y: closestY, square: minSquare };
+}
+
 /** Returns the point of the outline that is closest to `origin`, as `{ lat, lon, distanceM }`. */
 export function findClosestPoint({ bbox, edgeGroups }, origin) {
   const { lat, lonScale } = origin;
   const lon = alignLongitude(bbox, origin.lon);
-  let minSquare = Infinity;
-  let closestX = 0;
-  let closestY = 0;
-  for (let groupIndex = 0; groupIndex < edgeGroups.length; groupIndex += 1) {
-    const { coordinates, bbox: groupBbox } = edgeGroups[groupIndex];
-    if (measureSquaredGap(groupBbox, lat, lon, lonScale) >= minSquare) {
-      continue;
-    }
-    let startX = (coordinates[0][0] - lon) * lonScale;
-    let startY = coordinates[0][1] - lat;
-    for (let index = 1; index < coordinates.length; index += 1) {
-      const edgeX = (coordinates[index][0] - lon) * lonScale - startX;
-      const edgeY = coordinates[index][1] - lat - startY;
-      const projection = -(startX * edgeX + startY * edgeY);
-      const edgeSquare = edgeX * edgeX + edgeY * edgeY;
-      let fraction = 0;
-      if (projection > 0) {
-        fraction = projection < edgeSquare ? projection / edgeSquare : 1;
-      }
-      const x = startX + edgeX * fraction;
-      const y = startY + edgeY * fraction;
-      if (x * x + y * y < minSquare) {
-        minSquare = x * x + y * y;
-        closestX = x;
-        closestY = y;
-      }
-      startX += edgeX;
-      startY += edgeY;
+  const gapSquares = [];
+  let nearestIndex = 0;
+  for (let index = 0; index < edgeGroups.length; index += 1) {
+    gapSquares[index] = measureSquaredGap(edgeGroups[index].bbox, lat, lon, lonScale);
+    nearestIndex = gapSquares[index] < gapSquares[nearestIndex] ? index : nearestIndex;
+  }
+  // After the group with the nearest bounds, hardly any other can be closer.
+  let closest = findClosestOffset(edgeGroups[nearestIndex].coordinates, lat, lon, lonScale);
+  for (let index = 0; index < edgeGroups.length; index += 1) {
+    if (gapSquares[index] < closest.square && index !== nearestIndex) {
+      const offset = findClosestOffset(edgeGroups[index].coordinates, lat, lon, lonScale);
+      closest = offset.square < closest.square ? offset : closest;
     }
   }
   return {
-    lat: lat + closestY,
-    lon: wrapLongitude(lon + closestX / lonScale),
-    distanceM: Math.sqrt(minSquare) * METERS_PER_DEGREE,
+    lat: lat + closest.y,
+    lon: wrapLongitude(lon + closest.x / lonScale),
+    distanceM: Math.sqrt(closest.square) * METERS_PER_DEGREE,
   };
 }
 

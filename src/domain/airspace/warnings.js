@@ -37,15 +37,20 @@ function updateWarning(previous, proximity, entryTimeS, now) {
     !isResolved &&
     getSeverity(level) < getSeverity(previous.level) &&
     Math.abs(now - previous.confirmedAt) < HOLD_MILLIS[previous.level];
+  if (level === null && !isHeld) {
+    return null;
+  }
   const imminentAt =
     entryTimeS !== null && entryTimeS <= IMMINENT_ENTRY_S ? now : (previous?.imminentAt ?? null);
-  const isEntryImminent = imminentAt !== null && now - imminentAt < HOLD_MILLIS.near;
-  const startedAt = previous?.startedAt ?? now;
-  const warning = { ...proximity, entryTimeS, startedAt, imminentAt, isEntryImminent };
-  if (isHeld) {
-    return { ...warning, level: previous.level, confirmedAt: previous.confirmedAt };
-  }
-  return level && { ...warning, level, confirmedAt: now };
+  return {
+    ...proximity,
+    level: isHeld ? previous.level : level,
+    confirmedAt: isHeld ? previous.confirmedAt : now,
+    startedAt: previous?.startedAt ?? now,
+    entryTimeS,
+    imminentAt,
+    isEntryImminent: imminentAt !== null && now - imminentAt < HOLD_MILLIS.near,
+  };
 }
 
 /** An uncertain warning can last a whole flight, so it must not cover a certain one. */

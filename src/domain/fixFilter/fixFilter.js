@@ -61,7 +61,9 @@ export function filterFixes(filter, batch, { now, monotonicTime, recordingStarte
   let hasDeviceClockStepped = false;
   const results = [];
   for (const { fix, ageMillis } of orderBatch(batch.filter(isFixAccurate))) {
-    const timing = updateFixClock(clock, fix, {
+    // A recording stores the filter with every batch, so it keeps only the fields that it reads.
+    const sample = { t: fix.t, lat: fix.lat, lon: fix.lon, speedMs: fix.speedMs };
+    const timing = updateFixClock(clock, sample, {
       deliveredAt: now,
       measuredAt: now - ageMillis,
       monotonicTime: monotonicTime - ageMillis,
@@ -75,7 +77,7 @@ export function filterFixes(filter, batch, { now, monotonicTime, recordingStarte
     if (timing.status === 'late') {
       results.push({ fix: timedFix, status: 'late' });
     } else if (timing.status === 'current') {
-      position = updateJumpFilter(position, timedFix, POSITION_RULE);
+      position = updateJumpFilter(position, { ...sample, t: timing.time }, POSITION_RULE);
       results.push({ fix: timedFix, status: position.isPlausible ? 'plausible' : 'implausible' });
     }
   }

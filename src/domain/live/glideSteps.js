@@ -68,8 +68,8 @@ export const DAY_GLIDE_STEP = {
 };
 
 /**
- * The argument of `calculateArrival` for the pilot's position, with `arrival` and leaveAltitudeM
- * for the navigation's target. `model` is null if the transport does not glide, and `origin` without a GPS altitude.
+ * The argument of `calculateArrival` for the pilot's position, with the `arrival` at the navigation's
+ * target. `model` is null if the transport does not glide, and `origin` without a GPS altitude.
  * reachOutline is that of `buildReachOutline`, while the map shows it.
  */
 const INITIAL_GLIDE = {
@@ -80,7 +80,6 @@ const INITIAL_GLIDE = {
   reach: null,
   reachOutline: null,
   arrival: null,
-  leaveAltitudeM: null,
   inputs: { glider: null },
 };
 
@@ -109,10 +108,11 @@ function updateGlide({ glide, flightState, navigation, wind, dayGlide }, sample,
     terrainRevision: glide.terrainRevision + (sample.type === 'terrain' ? 1 : 0),
     reach: hasOrigin ? (reachSource?.reach ?? null) : null,
     reachOutline: hasOrigin ? (reachSource?.reachOutline ?? null) : null,
+    arrival: null,
     inputs: { glider, winds, sinkFactor, fix, target },
   };
-  const arrival = target && calculateArrival(nextGlide, target);
-  return { ...nextGlide, arrival, leaveAltitudeM: calculateLeaveAltitude(nextGlide, arrival) };
+  nextGlide.arrival = target && calculateArrival(nextGlide, target);
+  return nextGlide;
 }
 
 export const GLIDE_STEP = {
@@ -121,3 +121,13 @@ export const GLIDE_STEP = {
   update: updateGlide,
   listEvents: () => [{ type: 'glideChange' }],
 };
+
+const leaveAltitudesByGlide = new WeakMap();
+
+/** It needs a second trace and only its meter reads it, so it is calculated on demand, once per glide. */
+export function selectLeaveAltitude({ glide }) {
+  if (!leaveAltitudesByGlide.has(glide)) {
+    leaveAltitudesByGlide.set(glide, calculateLeaveAltitude(glide, glide.arrival));
+  }
+  return leaveAltitudesByGlide.get(glide);
+}

@@ -1,5 +1,5 @@
 import { METERS } from '../../../src/components/meters/meterTable';
-import { calculateArrival, calculateLeaveAltitude } from '../../../src/domain/glide/arrival';
+import { calculateArrival } from '../../../src/domain/glide/arrival';
 import { calculateReach } from '../../../src/domain/glide/reach';
 import { INITIAL_LIVE_STATE } from '../../../src/domain/live/updateLiveState';
 import { getFormatter } from '../../../src/i18n/formatter';
@@ -28,7 +28,7 @@ function selectValues(type, scene) {
       flightState: { fix: createFix({ speedMs: 10 }), courseDeg: 0 },
       phase: { isInFlight: true },
       navigation: { target: { ...TARGET, name: 'Eng', pointNumber: null } },
-      glide: { ...glide, arrival, leaveAltitudeM: calculateLeaveAltitude(glide, arrival) },
+      glide: { ...glide, arrival },
     },
     { formatter: getFormatter('en', 'metric'), t: getTranslator('en') },
   );
