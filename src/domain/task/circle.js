@@ -1,11 +1,14 @@
 import { RADIANS_PER_DEGREE } from '../geo/angles';
 import { EARTH_RADIUS_M } from '../geo/sphere';
 import {
+  calculateChord,
   calculateDotProduct,
   convertToChord,
   convertToVector,
   subtractVectors,
 } from './earthModel';
+
+const MIN_CENTER_OFFSET_M = 1;
 
 /**
  * Returns the boundary at radiusM from `position`. `center` is on the surface and `planeCenter` below
@@ -72,4 +75,35 @@ export function findFirstContact(origin, contact) {
   return fraction > 0 && fraction < 1
     ? createContact(circle, Math.atan2(start.y + fraction * legY, start.x + fraction * legX))
     : contact;
+}
+
+/**
+ * Returns the angles of `circle` at which a leg to `neighbor` is shortest: the two intersections of
+ * their boundaries, or else the nearest point. Returns none if the circles are concentric or their
+ * boundaries are more than maxGapM apart.
+ */
+export function listNearestAngles(circle, neighbor, maxGapM) {
+  const centerDistanceM = calculateChord(circle.planeCenter, neighbor.center);
+  const gapM = Math.abs(centerDistanceM - circle.radiusM) - neighbor.radiusM;
+  if (gapM > maxGapM || neighbor.radiusM - circle.radiusM - centerDistanceM > maxGapM) {
+    return [];
+  }
+  const { x, y } = projectToCircle(circle, neighbor.center);
+  const offsetM = Math.sqrt(x * x + y * y);
+  if (offsetM < MIN_CENTER_OFFSET_M) {
+    return [];
+  }
+  const angleRad = Math.atan2(y, x);
+  // The law of cosines in the triangle of both centers and an intersection.
+  const cosine =
+    (centerDistanceM ** 2 + circle.planeRadiusM ** 2 - neighbor.chordM ** 2) /
+    (2 * circle.planeRadiusM * offsetM);
+  return Math.abs(cosine) < 1
+    ? [angleRad - Math.acos(cosine), angleRad + Math.acos(cosine)]
+    : [angleRad];
+}
+
+/** Returns a contact at the same position that `refinePath` cannot move. */
+export function createFixedContact(contact) {
+  return createContact({ ...contact.circle, planeCenter: contact, planeRadiusM: 0 }, 0);
 }

@@ -1,7 +1,9 @@
+import { runSteps } from '../../utils/runSteps';
 import { createCircle, createContact, projectToCircle } from './circle';
+import { sampleCirclesInSteps } from './circleSamples';
 import { calculateGeodesic, convertToPosition, EARTH_MODELS } from './earthModel';
 import { createSchedule } from './schedule';
-import { EXACT_SEARCH, findShortestPath, PER_FIX_SEARCH, sampleCircles } from './shortestPath';
+import { EXACT_SEARCH, findShortestPathInSteps, PER_FIX_SEARCH } from './shortestPath';
 import { findRoleIndexes } from './taskModel';
 
 const MIN_LAST_LEG_M = 1;
@@ -29,18 +31,15 @@ function describePath(earth, path) {
 }
 
 /** The path has one contact per point: the center of the takeoff and of a goal line. */
-function optimizeTask({ points, task }) {
+function* optimizeTaskInSteps({ points, task }) {
   const earth = EARTH_MODELS[task.earthModel];
   const circles = points.map((point, index) => {
     const isTakeoff = index === 0 && point.role !== 'start';
     const isLine = index === points.length - 1 && task.goalType === 'line';
     return createCircle(earth, point, isTakeoff || isLine ? 0 : point.radiusM);
   });
-  const path = findShortestPath(
-    createOrigin(earth, points[0]),
-    sampleCircles(circles),
-    EXACT_SEARCH,
-  );
+  const layers = yield* sampleCirclesInSteps(circles);
+  const path = yield* findShortestPathInSteps(createOrigin(earth, points[0]), layers, EXACT_SEARCH);
   return { earth, circles, path };
 }
 
@@ -49,7 +48,11 @@ function optimizeTask({ points, task }) {
  * with the position at which it touches each point and the distance up to there.
  */
 export function measureTask(route) {
-  const { earth, path } = optimizeTask(route);
+  return runSteps(measureTaskInSteps(route));
+}
+
+export function* measureTaskInSteps(route) {
+  const { earth, path } = yield* optimizeTaskInSteps(route);
   return describePath(earth, path);
 }
 
@@ -79,14 +82,19 @@ function createGoalLine(circle, radiusM, path) {
 
 /** Prepares a task for flying: `measureTask`'s values, and what progress and re-optimizing need. */
 export function createCourse(route) {
+  return runSteps(createCourseInSteps(route));
+}
+
+export function* createCourseInSteps(route) {
   const { points, task } = route;
-  const { earth, circles, path } = optimizeTask(route);
+  const { earth, circles, path } = yield* optimizeTaskInSteps(route);
+  const layers = yield* sampleCirclesInSteps(circles, path.slice(1));
   return {
     ...describePath(earth, path),
     ...findRoleIndexes(points),
     earth,
     circles,
-    layers: sampleCircles(circles, path.slice(1)),
+    layers,
     goalLine:
       task.goalType === 'line' ? createGoalLine(circles.at(-1), points.at(-1).radiusM, path) : null,
     schedule: createSchedule(task),
@@ -95,10 +103,7 @@ export function createCourse(route) {
 
 /** Like `measureTask`, from `position` through the points from pointIndex on. */
 export function measureRemainingPath({ earth, layers }, position, pointIndex) {
-  const path = findShortestPath(
-    createOrigin(earth, position),
-    layers.slice(pointIndex),
-    PER_FIX_SEARCH,
-  );
+  const origin = createOrigin(earth, position);
+  const path = runSteps(findShortestPathInSteps(origin, layers.slice(pointIndex), PER_FIX_SEARCH));
   return describePath(earth, path);
 }

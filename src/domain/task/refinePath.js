@@ -12,7 +12,7 @@ const DAMPING_FACTOR = 5;
 // Keeps the equation of a circle with radius 0 solvable.
 const MIN_PIVOT = 1e-9;
 
-function measureLength(path) {
+export function measureLength(path) {
   let lengthM = 0;
   for (let index = 1; index < path.length; index += 1) {
     const from = path[index - 1];

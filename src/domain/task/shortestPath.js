@@ -1,112 +1,121 @@
-import { createContact, findFirstContact } from './circle';
-import { calculateChord } from './earthModel';
-import { refinePath } from './refinePath';
+import { createFixedContact, findFirstContact } from './circle';
+import { createSample, listContacts } from './circleSamples';
+import { measureLength, refinePath } from './refinePath';
 
 // The length has several local minima, because a path can leave a circle on any side. Dynamic
 // programming over samples of the circles proposes them, and `refinePath` makes each one exact.
 
-const MIN_SAMPLE_COUNT = 12;
-const MAX_SAMPLE_COUNT = 48;
-const SAMPLE_SPACING_M = 2500;
+// Sampling can make the best path look longer than another by this part of the samples' spacing.
+const SAMPLING_ERROR_RATIO = 0.3;
+const MAX_BRANCHES_PER_CIRCLE = 2;
+const MIN_GAIN_M = 0.1;
 
-// Sampling can make the best path look longer than another by this part of the largest radius.
-const SAMPLING_ERROR_RATIO = 0.1;
+// A branch replaces this many contacts to each side of its circle, and moves as many beyond those.
+// The rest of the path stays fixed, so the cost of a branch does not grow with the task.
+const BRANCH_RADIUS = 4;
 
-// Other local minima are tried at the first branchCount circles. Most paths converge in 6 iterations,
+// Other local minima are tried at the first layerCount circles. Most paths converge in 6 iterations,
 // but one through an intersection of two circles gains its last meters slowly.
-export const EXACT_SEARCH = { branchCount: Infinity, maxIterationCount: 60 };
-export const PER_FIX_SEARCH = { branchCount: 1, maxIterationCount: 18 };
+export const EXACT_SEARCH = {
+  layerCount: Infinity,
+  maxIterationCount: 60,
+  endsAtFirstSample: false,
+};
 
-function countSamples({ radiusM }) {
-  const sampleCount = Math.ceil((2 * Math.PI * radiusM) / SAMPLE_SPACING_M);
-  return radiusM === 0 ? 1 : Math.min(Math.max(sampleCount, MIN_SAMPLE_COUNT), MAX_SAMPLE_COUNT);
+// The first sample of a course's layer is on the task's optimum, so a path that joins it is solved.
+export const PER_FIX_SEARCH = { layerCount: 6, maxIterationCount: 24, endsAtFirstSample: true };
+
+function estimateSamplingError(layers, layerIndex) {
+  const nearLayers = layers.slice(Math.max(layerIndex - 1, 0), layerIndex + BRANCH_RADIUS);
+  return SAMPLING_ERROR_RATIO * Math.max(...nearLayers.map(({ spacingM }) => spacingM));
 }
 
-function createSample(contact, nextSamples) {
-  const { x, y, z } = contact;
-  let remainingM = nextSamples.length === 0 ? 0 : Infinity;
-  let next = null;
-  for (let index = 0; index < nextSamples.length; index += 1) {
-    const candidate = nextSamples[index];
-    const dx = candidate.x - x;
-    const dy = candidate.y - y;
-    const dz = candidate.z - z;
-    const lengthM = Math.sqrt(dx * dx + dy * dy + dz * dz) + candidate.remainingM;
-    if (lengthM < remainingM) {
-      remainingM = lengthM;
-      next = candidate;
-    }
-  }
-  return { x, y, z, contact, remainingM, next };
-}
-
-/**
- * Returns the samples of each circle, each linked to its shortest way on to the last circle.
- * With `contacts`, one per circle, the samples include them.
- */
-export function sampleCircles(circles, contacts = []) {
-  const layers = [];
-  for (let index = circles.length - 1; index >= 0; index -= 1) {
-    const sampleCount = countSamples(circles[index]);
-    const firstAngleRad = contacts[index]?.angleRad ?? 0;
-    const samples = [];
-    for (let step = 0; step < sampleCount; step += 1) {
-      const angleRad = firstAngleRad + (2 * Math.PI * step) / sampleCount;
-      samples.push(createSample(createContact(circles[index], angleRad), layers[0] ?? []));
-    }
-    layers.unshift(samples);
-  }
-  return layers;
-}
-
-/** Returns the samples at which the way from `origin` has a local minimum, the shortest first. */
-function listLocalMinima(origin, samples, marginM) {
-  const lengthsM = samples.map((sample) => calculateChord(origin, sample) + sample.remainingM);
-  const maxLengthM = Math.min(...lengthsM) + marginM;
-  const count = samples.length;
+/** Returns the indexes of the local minima of a cyclic list up to maxLengthM, in order. */
+function listLocalMinima(lengthsM, maxLengthM) {
+  const count = lengthsM.length;
   const indexes = [];
-  lengthsM.forEach((lengthM, index) => {
-    const neighborM = Math.min(
-      lengthsM[(index + 1) % count],
-      lengthsM[(index + count - 1) % count],
-    );
-    if (lengthM <= neighborM && lengthM <= maxLengthM) {
+  for (let index = 0; index < count; index += 1) {
+    const lengthM = lengthsM[index];
+    if (
+      lengthM <= maxLengthM &&
+      lengthM <= lengthsM[(index + 1) % count] &&
+      lengthM <= lengthsM[(index + count - 1) % count]
+    ) {
       indexes.push(index);
     }
-  });
-  return indexes.sort((a, b) => lengthsM[a] - lengthsM[b]).map((index) => samples[index]);
+  }
+  return indexes.sort((a, b) => lengthsM[a] - lengthsM[b]);
 }
 
-function appendSamples(path, firstSample) {
-  const fullPath = path.slice();
-  for (let sample = firstSample; sample !== null; sample = sample.next) {
-    fullPath.push(sample.contact);
+/** Returns `path` with `contacts` from startIndex on and refined, or else `path` if that is no shorter. */
+function applyBranch(path, startIndex, contacts, maxIterationCount) {
+  const endIndex = startIndex + contacts.length;
+  const head = path.slice(0, Math.max(startIndex - BRANCH_RADIUS, 1));
+  const tail = path.slice(endIndex + BRANCH_RADIUS);
+  const movedContacts = [
+    ...path.slice(head.length, startIndex),
+    ...contacts,
+    ...path.slice(endIndex, endIndex + BRANCH_RADIUS),
+  ];
+  const branch = refinePath(
+    [
+      createFixedContact(head.at(-1)),
+      ...movedContacts,
+      ...tail.slice(0, 1).map(createFixedContact),
+    ],
+    maxIterationCount,
+  );
+  const replacedM = measureLength(path.slice(head.length - 1, endIndex + BRANCH_RADIUS + 1));
+  return branch.lengthM < replacedM - MIN_GAIN_M
+    ? [...head, ...branch.path.slice(1, movedContacts.length + 1), ...tail]
+    : path;
+}
+
+/** Returns `path` after each other local minimum of the samples has been tried in it. */
+function* applyBranchesInSteps(initialPath, layers, search) {
+  let path = initialPath;
+  // The samples of the previous circle that are on a short path, linked back to the origin.
+  let previousSamples = [createSample(path[0], [])];
+  for (
+    let layerIndex = 0;
+    layerIndex < Math.min(search.layerCount, layers.length);
+    layerIndex += 1
+  ) {
+    const { samples } = layers[layerIndex];
+    const backwardSamples = samples.map(({ contact }) => createSample(contact, previousSamples));
+    const lengthsM = backwardSamples.map(({ lengthM }, index) => lengthM + samples[index].lengthM);
+    const maxLengthM = Math.min(...lengthsM) + estimateSamplingError(layers, layerIndex);
+    const minimumIndexes = listLocalMinima(lengthsM, maxLengthM);
+    if (search.endsAtFirstSample && minimumIndexes.length === 1 && minimumIndexes[0] === 0) {
+      break;
+    }
+    // The least minimum is on initialPath.
+    for (const index of minimumIndexes.slice(1, 1 + MAX_BRANCHES_PER_CIRCLE)) {
+      const beforeCount = Math.min(BRANCH_RADIUS, layerIndex);
+      const contacts = [
+        ...listContacts(backwardSamples[index].next, beforeCount).reverse(),
+        ...listContacts(samples[index], BRANCH_RADIUS),
+      ];
+      path = applyBranch(path, layerIndex + 1 - beforeCount, contacts, search.maxIterationCount);
+    }
+    previousSamples = backwardSamples.filter((_, index) => lengthsM[index] <= maxLengthM);
+    yield;
   }
-  return fullPath;
+  return path;
 }
 
 /**
  * Returns the contacts of the shortest path from `origin`, a contact of a circle with radius 0, that
  * touches the circle of each layer in order. The path starts with `origin`.
  */
-export function findShortestPath(origin, layers, { branchCount, maxIterationCount }) {
-  const maxRadiusM = Math.max(...layers.map(([sample]) => sample.contact.circle.radiusM));
-  const marginM = SAMPLING_ERROR_RATIO * maxRadiusM;
-  const prefix = [origin];
-  const guesses = [];
-  for (const samples of layers.slice(0, branchCount)) {
-    const [bestSample, secondSample] = listLocalMinima(prefix.at(-1), samples, marginM);
-    if (guesses.length === 0) {
-      guesses.push(appendSamples(prefix, bestSample));
-    }
-    if (secondSample) {
-      guesses.push(appendSamples(prefix, secondSample));
-    }
-    prefix.push(bestSample.contact);
-  }
-  const { path } = guesses
-    .map((guess) => refinePath(guess, maxIterationCount))
-    .reduce((best, candidate) => (candidate.lengthM < best.lengthM ? candidate : best));
+export function* findShortestPathInSteps(origin, layers, search) {
+  const refineContacts = (contacts) => refinePath(contacts, search.maxIterationCount).path;
+  const initialPath = refineContacts(
+    listContacts(createSample(origin, layers[0].samples), Infinity),
+  );
+  yield;
+  const branchedPath = yield* applyBranchesInSteps(initialPath, layers, search);
+  const path = branchedPath === initialPath ? initialPath : refineContacts(branchedPath);
 
   // A straight leg through a circle meets it twice at the same length. The pilot needs the first.
   for (let index = 1; index < path.length; index += 1) {

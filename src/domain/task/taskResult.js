@@ -1,6 +1,6 @@
 import { bisector } from 'd3-array';
 import { advanceAttempts, createAttempts, getNextIndex, measureClearance } from './attempts';
-import { createCourse, measureRemainingPath } from './course';
+import { createCourseInSteps, measureRemainingPath } from './course';
 import { convertToVector } from './earthModel';
 import { findDeadline, findStartTime } from './schedule';
 
@@ -77,7 +77,7 @@ function* findMinRemainingDistance(course, fixes, legs) {
  * it was not achieved, and crossingTimes ends at the last point reached.
  */
 export function* evaluateTrackInSteps(route, fixes) {
-  const course = createCourse(route);
+  const course = yield* createCourseInSteps(route);
   const track = yield* followTrack(course, fixes);
   const { crossingTimes } = track.attempt;
   const isInGoal = crossingTimes.length > course.goalIndex;

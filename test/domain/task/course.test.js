@@ -11,14 +11,14 @@ import { createPositionAt, createStraightTask, createTask } from '../../support/
 const measureGeodesic = (from, to) =>
   Geodesic.WGS84.Inverse(from.lat, from.lon, to.lat, to.lon).s12;
 
-/** An upper bound of the optimum: the shortest path through 180 points of each boundary, on a plane. */
-function searchExhaustively([takeoff, ...cylinders]) {
+/** An upper bound of the optimum: the shortest path through sampleCount points of each boundary, on a plane. */
+function searchExhaustively([takeoff, ...cylinders], sampleCount = 180) {
   let ends = [{ x: takeoff[0], y: takeoff[1], lengthM: 0 }];
   for (const [northM, eastM, radiusM] of cylinders) {
     const previousEnds = ends;
-    ends = Array.from({ length: 180 }, (_, index) => {
-      const x = northM + radiusM * Math.cos((index * Math.PI) / 90);
-      const y = eastM + radiusM * Math.sin((index * Math.PI) / 90);
+    ends = Array.from({ length: sampleCount }, (_, index) => {
+      const x = northM + radiusM * Math.cos((2 * Math.PI * index) / sampleCount);
+      const y = eastM + radiusM * Math.sin((2 * Math.PI * index) / sampleCount);
       const lengthsM = previousEnds.map((end) => end.lengthM + Math.hypot(x - end.x, y - end.y));
       return { x, y, lengthM: Math.min(...lengthsM) };
     });
@@ -88,6 +88,69 @@ test('re-optimizes from the position of the pilot', () => {
   const { distanceM } = measureRemainingPath(course, createPositionAt(10_000, 3000), 3);
 
   expect(distanceM).toBeCloseTo(2600, 0);
+});
+
+// Each has a minimum that is narrower than the spacing of a circle's samples.
+const OVERLAPPING_TASKS = [
+  [
+    [
+      [0, 0, 400],
+      [0, 0, 1000],
+      [-33_662, -9157, 35_000],
+      [-26_403, -14_278, 66_000],
+    ],
+  ],
+  [
+    [
+      [0, 0, 400],
+      [5503, -16_723, 66_000],
+      [-2457, 13_423, 35_000],
+    ],
+  ],
+  [
+    [
+      [0, 0, 400],
+      [-2654, 9836, 1000],
+      [-2654, 9836, 1000],
+      [-2654, 9836, 35_000],
+      [19_637, 30_145, 20_000],
+    ],
+  ],
+  [
+    [
+      [0, 0, 400],
+      [42_386, 786, 12_000],
+      [42_386, 786, 20_000],
+      [26_660, 10_200, 5000],
+      [34_865, 2728, 12_000],
+      [13_517, 41_748, 400],
+      [8409, 42_070, 1000],
+    ],
+  ],
+];
+
+describe.each(OVERLAPPING_TASKS)('overlapping cylinders, case %#', (points) => {
+  const maxDistanceM = searchExhaustively(points, 720) + 2;
+
+  test('give a task no longer than an exhaustive search', () => {
+    expect(measureTask(createTask(points)).distanceM).toBeLessThan(maxDistanceM);
+  });
+
+  test('give a remaining distance no longer than it, away from the optimized line', () => {
+    const course = createCourse(createTask([[-30_000, 40_000, 400], ...points.slice(1)]));
+
+    expect(measureRemainingPath(course, createPositionAt(0), 1).distanceM).toBeLessThan(
+      maxDistanceM,
+    );
+  });
+});
+
+test('finds the optimum at every point of a long task', () => {
+  const coordinate = fc.integer({ min: -15_000, max: 15_000 });
+  const point = fc.tuple(coordinate, coordinate, fc.constantFrom(200, 1000, 5000, 12_000));
+  const points = fc.sample(point, { seed: 1, numRuns: 100 });
+
+  expect(measureTask(createTask(points)).distanceM).toBeLessThan(searchExhaustively(points));
 });
 
 test('is never longer than an exhaustive search', () => {
