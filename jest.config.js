@@ -5,6 +5,7 @@ const ES_MODULE_PACKAGES = [
   'internmap',
   '@mapbox/tilebelt',
   'make-plural',
+  'qr/',
 ];
 const REACT_NATIVE_PACKAGES = [
   '(jest-)?react-native',

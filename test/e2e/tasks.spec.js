@@ -22,7 +22,7 @@ test.describe('at full resolution', () => {
     await tasks.scanCode(buildXctskCode(SAMPLE_TASK));
     await routes.getButton('tasks.code.title').tap();
 
-    await expect(page.getByText(t('tasks.code.hint'))).toBeVisible();
+    await expect(page.getByTestId('qr-code')).toBeVisible();
     const { data, width, height } = PNG.sync.read(await page.screenshot());
     const { points, task } = SAMPLE_TASK;
     expect(parseXctsk(jsQR(new Uint8ClampedArray(data), width, height).data)).toEqual({

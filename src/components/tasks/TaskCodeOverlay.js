@@ -1,25 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
 import { useWindowDimensions, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { buildXctskCode } from '../../formats/xctsk/buildXctsk';
+import Svg, { Path } from 'react-native-svg';
+import { useServices } from '../../context/ServicesContext';
+import { buildQrPathInSteps, buildQrText } from '../../formats/xctsk/qrCode';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useTranslator } from '../../hooks/useSettings';
+import { runStepsInSlices } from '../../utils/runSteps';
 import AppText from '../AppText';
 import Button from '../Button';
 import AppDialog from '../overlays/AppDialog';
 import OverlayPortal from '../overlays/OverlayPortal';
 
-// The capacity of the largest code at error correction level L, which has the largest modules.
-const MAX_CODE_LENGTH = 2953;
 const QUIET_ZONE = 16;
 const MAX_CODE_SIZE = 600;
 
 /** A route's QR code, black on a white screen and as large as fits, to be scanned in sunlight. */
 export default function TaskCodeOverlay({ route, onClose }) {
   const t = useTranslator();
-  const text = buildXctskCode(route);
-  if (text.length > MAX_CODE_LENGTH) {
+  const text = buildQrText(route);
+  if (text === null) {
     return (
       <AppDialog
         title={t('tasks.code.title')}
@@ -30,6 +31,29 @@ export default function TaskCodeOverlay({ route, onClose }) {
     );
   }
   return <CodeScreen name={route.name} text={text} onClose={onClose} />;
+}
+
+function QrCode({ text, size }) {
+  const { clock } = useServices().platform;
+  const { data } = useQuery({
+    queryKey: ['qrCode', text],
+    queryFn: () => runStepsInSlices(buildQrPathInSteps(text), clock),
+    gcTime: 0,
+  });
+  return (
+    <View style={{ width: size, height: size }}>
+      {data && (
+        <Svg
+          width={size}
+          height={size}
+          viewBox={`0 0 ${data.moduleCount} ${data.moduleCount}`}
+          testID="qr-code"
+        >
+          <Path d={data.path} fill="black" />
+        </Svg>
+      )}
+    </View>
+  );
 }
 
 function CodeScreen({ name, text, onClose }) {
@@ -48,7 +72,7 @@ function CodeScreen({ name, text, onClose }) {
         className={`flex-1 items-center justify-center gap-6 bg-white ${isLandscape ? 'flex-row' : 'flex-col'}`}
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
       >
-        <QRCode value={text} ecl="L" size={Math.min(shortSide - 2 * QUIET_ZONE, MAX_CODE_SIZE)} />
+        <QrCode text={text} size={Math.min(shortSide - 2 * QUIET_ZONE, MAX_CODE_SIZE)} />
         <View className="w-[240px] gap-2">
           <AppText variant="headline" tone="onAccent" numberOfLines={2} className="text-center">
             {name}
