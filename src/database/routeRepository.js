@@ -1,7 +1,8 @@
 import { MIN_ROUTE_POINT_COUNT } from '../config/limits';
-import { measureRouteDistance } from '../domain/route/routeDistance';
+import { measureRouteDistanceInSteps } from '../domain/route/routeDistance';
 import { buildThumbnailPath } from '../domain/track/thumbnail';
 import { parseStoredJson } from '../utils/parseStoredJson';
+import { runStepsInSlices } from '../utils/runSteps';
 import { insertRows, updateRow } from './statements';
 
 const POINT_FIELDS = ['name', 'description', 'lat', 'lon', 'altM', 'radiusM', 'role'];
@@ -9,7 +10,7 @@ const POINT_COLUMNS = ['id', 'routeId', 'order', ...POINT_FIELDS];
 const CLEAR_ACTIVE_SQL = 'UPDATE routes SET isActive = 0 WHERE isActive = 1';
 
 /** Returns the columns of a route. They let the list show it without loading its points. */
-function convertToRow({ name, points, task = null }) {
+function* convertToRowInSteps({ name, points, task = null }) {
   if (points.length < MIN_ROUTE_POINT_COUNT) {
     throw new Error(`points.length ${points.length} is below the minimum ${MIN_ROUTE_POINT_COUNT}`);
   }
@@ -17,7 +18,7 @@ function convertToRow({ name, points, task = null }) {
     name,
     taskJson: task && JSON.stringify(task),
     pointCount: points.length,
-    distanceM: measureRouteDistance({ points, task }),
+    distanceM: yield* measureRouteDistanceInSteps({ points, task }),
     thumbnailPath: buildThumbnailPath(points),
   };
 }
@@ -33,6 +34,8 @@ function convertRow({ taskJson, raceJson, ...row }) {
 
 /** Routes `{ name, points, task }`. A point has POINT_FIELDS, of which only lat and lon are required. */
 export function createRouteRepository({ platform, database, dataChanges }) {
+  const convertToRow = (route) => runStepsInSlices(convertToRowInSteps(route), platform.clock);
+
   function insertPoints(connection, routeId, points) {
     const convertPoint = (point, order) => ({
       ...point,
@@ -68,7 +71,7 @@ export function createRouteRepository({ platform, database, dataChanges }) {
     const ids = routes.map(() => platform.createUuid());
     await changeRoutes(async (connection) => {
       for (const [index, route] of routes.entries()) {
-        const row = { id: ids[index], createdAt, ...convertToRow(route) };
+        const row = { id: ids[index], createdAt, ...(await convertToRow(route)) };
         await insertRows(connection, 'routes', Object.keys(row), [row]);
         await insertPoints(connection, row.id, route.points);
       }
@@ -94,7 +97,7 @@ export function createRouteRepository({ platform, database, dataChanges }) {
     /** Replaces the name, the points and the task. The navigation step adjusts the progress. */
     updateRoute: (routeId, route) =>
       changeRoutes(async (connection) => {
-        await updateRow(connection, 'routes', routeId, convertToRow(route));
+        await updateRow(connection, 'routes', routeId, await convertToRow(route));
         await connection.runStatement('DELETE FROM routePoints WHERE routeId = ?', [routeId]);
         await insertPoints(connection, routeId, route.points);
       }),

@@ -1,16 +1,16 @@
 import { memo, useMemo } from 'react';
 import { buildFeatureCollection } from '../../domain/geo/geoJson';
 import { buildLineCoordinates } from '../../domain/geo/lineCoordinates';
-import { listOutlines } from '../../domain/task/outlines';
+import { findOutlineRange, listOutlines } from '../../domain/task/outlines';
 import { useMapComponents } from '../../hooks/useMapComponents';
 import { COLORS } from '../../styles/tokens';
 import { LAYER_ANCHORS } from './mapStyle';
 
 const COLOR = ['match', ['get', 'kind'], 'start', COLORS.startLine, COLORS.routeLine];
 
-function buildShape(route, course) {
+function buildShape(outlines) {
   return buildFeatureCollection(
-    listOutlines(route, course).map(({ pointIndex, kind, positions }) => ({
+    outlines.map(({ pointIndex, kind, positions }) => ({
       type: 'Feature',
       properties: { pointIndex, kind },
       geometry: { type: 'Polygon', coordinates: [buildLineCoordinates(positions)] },
@@ -18,10 +18,18 @@ function buildShape(route, course) {
   );
 }
 
-/** The cylinders of a route. With nextIndex, that one stands out and those before it fade. */
+/**
+ * The cylinders of a route. With nextIndex, that one stands out, those before it fade, and a long route
+ * has only those near it.
+ */
 export default memo(function CylinderLayer({ id, route, course = null, nextIndex = null }) {
   const { FillLayer, LineLayer, ShapeSource } = useMapComponents();
-  const shape = useMemo(() => buildShape(route, course), [route, course]);
+  const { firstIndex, endIndex } =
+    nextIndex === null ? {} : findOutlineRange(route.points, nextIndex);
+  const shape = useMemo(
+    () => buildShape(listOutlines(route, course, firstIndex, endIndex)),
+    [route, course, firstIndex, endIndex],
+  );
   const pointIndex = ['get', 'pointIndex'];
   const isNext = ['==', pointIndex, nextIndex ?? -1];
   const lineOpacity = ['case', ['<', pointIndex, nextIndex ?? 0], 0.35, 1];

@@ -23,15 +23,17 @@ const SIDE_FRACTION = 0.36;
 
 /** The start's countdown, and after the start the glide to ESS and goal; see `describeRace`. */
 export default function RaceMeter({ label, width, height, title, caption, footer, ...values }) {
-  const { mainLabel, mainValue, mainUnit, mainTone } = values;
-  const { sideLabel, sideValue, sideUnit, sideTone } = values;
+  const { mainLabel, mainDetail, mainValue, mainUnit, mainTone } = values;
+  const { sideLabel, sideDetail, sideValue, sideUnit, sideTone } = values;
   const texts = [
     title,
     caption,
     mainLabel,
+    mainDetail,
     mainValue,
     mainUnit,
     sideLabel,
+    sideDetail,
     sideValue,
     sideUnit,
     footer,
@@ -47,6 +49,7 @@ export default function RaceMeter({ label, width, height, title, caption, footer
         <View className="flex-row" style={{ gap: GAP }}>
           <Figure
             label={mainLabel}
+            detail={mainDetail}
             value={mainValue}
             unit={mainUnit}
             tone={mainTone}
@@ -56,6 +59,7 @@ export default function RaceMeter({ label, width, height, title, caption, footer
           {Boolean(sideLabel) && (
             <Figure
               label={sideLabel}
+              detail={sideDetail}
               value={sideValue}
               unit={sideUnit}
               tone={sideTone}
@@ -100,14 +104,22 @@ function TextLine({ text, width, height, style }) {
   );
 }
 
-function Figure({ label, value, unit, tone, width, height }) {
+function FigureLabel({ label, detail, width }) {
+  return detail ? (
+    <TextLine text={`${label.toUpperCase()} · ${detail}`} width={width} height={LABEL_HEIGHT} />
+  ) : (
+    <MeterLabel label={label} width={width} />
+  );
+}
+
+function Figure({ label, detail, value, unit, tone, width, height }) {
   const colors = useMeterColors();
   const freeHeight = height - (label ? LABEL_HEIGHT : 0);
   const maxHeight = /\d/.test(value) ? width * MAX_HEIGHT_PER_WIDTH : MAX_WORD_HEIGHT;
   const valueHeight = Math.min(freeHeight, maxHeight);
   return (
     <View className="justify-center" style={{ width, height }}>
-      {Boolean(label) && <TextLine text={label} width={width} height={LABEL_HEIGHT} />}
+      {Boolean(label) && <FigureLabel label={label} detail={detail} width={width} />}
       <MeterValue
         value={value}
         unit={unit}

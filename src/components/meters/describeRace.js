@@ -1,5 +1,6 @@
 import { MILLIS_PER_HOUR, MILLIS_PER_SECOND } from '../../config/units';
 import { selectGpsTime } from '../../domain/live/raceStep';
+import { getFollowedAttempt } from '../../domain/task/restart';
 import { findDeadline, listGateTimes } from '../../domain/task/schedule';
 import { formatStartTime } from '../../i18n/describeRaceNotice';
 import { describeArrival } from './describeArrival';
@@ -89,7 +90,7 @@ function describeLeg(name, leg, language) {
   const isBlocked = leg.arrival.status === 'blocked';
   const arrival = isBlocked ? { ...leg.arrival, status: 'low' } : leg.arrival;
   const { value, unit, tone } = describeArrival(arrival, language);
-  return { label: `${name} · ${distance.text}`, value, unit, tone: isBlocked ? 'danger' : tone };
+  return { label: name, detail: distance.text, value, unit, tone: isBlocked ? 'danger' : tone };
 }
 
 /** Returns the first that applies: a gate for a restart, a ridge, wind, unknown terrain, a near deadline. */
@@ -115,7 +116,7 @@ function describeCourseNote({ navigation: { progress }, race: { goal } }, now, {
 }
 
 function describeClock({ activeRoute, race }, now, { formatter, t }) {
-  const { startTime, crossingTimes } = race.attempts[0];
+  const { startTime, crossingTimes } = getFollowedAttempt(race);
   if (startTime === null) {
     return { title: activeRoute.name, caption: '' };
   }
@@ -130,7 +131,8 @@ function describeClock({ activeRoute, race }, now, { formatter, t }) {
 
 /**
  * Returns what the race meter shows for the active task: `{ title, caption, main, side, footer }`, where
- * `main` and the optional `side` are `{ label, value, unit, tone }`. `language` is `{ formatter, t }`.
+ * `main` and the optional `side` are `{ label, detail, value, unit, tone }`. `language` is
+ * `{ formatter, t }`.
  */
 export function describeRace(readings, language) {
   const { t } = language;

@@ -52,7 +52,7 @@ function updateProgress(state, sample, context) {
     case 'fix':
       return applyFix(state, context);
     case 'route':
-      return loadRoute(progress, sample.activeRoute);
+      return loadRoute(progress, sample.activeRoute, sample.course);
     case 'routeRestart':
       return restartRoute(progress);
     case 'pointSelection':

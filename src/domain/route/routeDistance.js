@@ -1,7 +1,9 @@
 import { calculatePathLength } from '../geo/sphere';
-import { measureTask } from '../task/course';
+import { measureTaskInSteps } from '../task/course';
 
 /** Returns the length in meters of a plain route through its points, or of a task's optimized route. */
-export function measureRouteDistance(route) {
-  return route.task ? measureTask(route).distanceM : calculatePathLength(route.points);
+export function* measureRouteDistanceInSteps(route) {
+  return route.task
+    ? (yield* measureTaskInSteps(route)).distanceM
+    : calculatePathLength(route.points);
 }

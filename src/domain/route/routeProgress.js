@@ -2,8 +2,14 @@ import { least } from 'd3-array';
 import { clampNumber } from '../../utils/clampNumber';
 import { isSamePosition } from '../geo/isSamePosition';
 import { calculateDistance } from '../geo/sphere';
-import { getNextIndex } from '../task/attempts';
-import { advanceRace, createRace, editRace, restartRace, selectRacePoint } from '../task/race';
+import {
+  advanceRace,
+  createRace,
+  editRace,
+  getTargetIndex,
+  restartRace,
+  selectRacePoint,
+} from '../task/race';
 import { advanceTargetIndex, isAtPoint } from './pointAdvance';
 
 // A point that was tapped on the map, or that the pilot meant to fly over, is at most this far off.
@@ -29,7 +35,7 @@ export const NO_PROGRESS = {
 };
 
 function applyRace({ activeRoute }, race) {
-  return { ...NO_PROGRESS, activeRoute, race, targetIndex: getNextIndex(race.attempts) };
+  return { ...NO_PROGRESS, activeRoute, race, targetIndex: getTargetIndex(race) };
 }
 
 function applyTargetIndex(progress, index) {
@@ -59,31 +65,40 @@ function findIndexAfterEdit({ activeRoute, targetIndex }, points) {
     : passedIndex + 1;
 }
 
-function applyEdit(progress, activeRoute) {
+function applyEdit(progress, activeRoute, course) {
   const { points, task } = activeRoute;
   const targetIndex = Math.min(findIndexAfterEdit(progress, points), points.length);
   if (!task) {
     return applyTargetIndex({ ...progress, activeRoute, race: null }, targetIndex);
   }
-  const race = progress.race ?? createRace(activeRoute, null);
-  return applyRace({ activeRoute }, editRace(race, activeRoute, targetIndex));
+  const race = progress.race ?? createRace(activeRoute, null, course);
+  return applyRace({ activeRoute }, editRace(race, activeRoute, targetIndex, course));
 }
 
 function serializeRoute({ name, points, task }) {
   return JSON.stringify([name, points, task]);
 }
 
-/** Takes the route as it was read from the database, or null. An edit keeps the progress. */
-export function loadRoute(progress, activeRoute) {
+/** Returns whether `progress` already has this version of `route`. */
+export function isRouteLoaded({ activeRoute }, route) {
+  return route.id === activeRoute?.id && serializeRoute(route) === serializeRoute(activeRoute);
+}
+
+/**
+ * Takes the route as it was read from the database, or null. An edit keeps the progress. `course` is
+ * that of a task, which is prepared in one block if it is omitted.
+ */
+export function loadRoute(progress, activeRoute, course) {
   if (activeRoute === null) {
     return NO_PROGRESS;
   }
   if (activeRoute.id === progress.activeRoute?.id) {
-    const isUnchanged = serializeRoute(activeRoute) === serializeRoute(progress.activeRoute);
-    return isUnchanged ? progress : applyEdit(progress, activeRoute);
+    return isRouteLoaded(progress, activeRoute)
+      ? progress
+      : applyEdit(progress, activeRoute, course);
   }
   return activeRoute.task
-    ? applyRace({ activeRoute }, createRace(activeRoute, activeRoute.race))
+    ? applyRace({ activeRoute }, createRace(activeRoute, activeRoute.race, course))
     : applyTargetIndex({ ...NO_PROGRESS, activeRoute }, activeRoute.targetIndex);
 }
 

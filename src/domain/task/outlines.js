@@ -8,10 +8,36 @@ const MAX_EDGE_ERROR_M = 1;
 const MIN_EDGE_COUNT = 48;
 const MAX_EDGE_COUNT = 512;
 
+// Building and serializing these takes 15 ms on Hermes. A competition task has 600 to 2,700.
+const MAX_TOTAL_EDGE_COUNT = 3000;
+
+function countEdges({ radiusM }) {
+  const exactCount = Math.ceil(Math.PI * Math.sqrt(radiusM / (2 * MAX_EDGE_ERROR_M)));
+  return radiusM ? clampNumber(exactCount, MIN_EDGE_COUNT, MAX_EDGE_COUNT) : 0;
+}
+
+/**
+ * Returns the `{ firstIndex, endIndex }` of the points whose outlines can be built in one frame: the
+ * last one passed, those from nextIndex on, and then the earlier ones.
+ */
+export function findOutlineRange(points, nextIndex) {
+  let firstIndex = Math.max(nextIndex - 1, 0);
+  let endIndex = firstIndex;
+  let edgeCount = 0;
+  while (endIndex < points.length && edgeCount < MAX_TOTAL_EDGE_COUNT) {
+    edgeCount += countEdges(points[endIndex]);
+    endIndex += 1;
+  }
+  while (firstIndex > 0 && edgeCount < MAX_TOTAL_EDGE_COUNT) {
+    firstIndex -= 1;
+    edgeCount += countEdges(points[firstIndex]);
+  }
+  return { firstIndex, endIndex };
+}
+
 function listArcPositions(earth, point, startAngleRad, sweepRad) {
   const circle = createCircle(earth, point, point.radiusM);
-  const exactCount = Math.ceil(Math.PI * Math.sqrt(point.radiusM / (2 * MAX_EDGE_ERROR_M)));
-  const edgeCount = clampNumber(exactCount, MIN_EDGE_COUNT, MAX_EDGE_COUNT);
+  const edgeCount = countEdges(point);
   return Array.from({ length: edgeCount + 1 }, (_, index) =>
     convertToPosition(earth, createContact(circle, startAngleRad + (sweepRad * index) / edgeCount)),
   );
@@ -29,10 +55,12 @@ function listZonePositions(earth, point, goalLine) {
 /**
  * Returns `{ pointIndex, kind, positions }`, a closed ring, for each point of a route that has its own
  * radius. The takeoff of a task has none, because it need not be crossed. `course` can be null.
+ * The points are those from firstIndex to before endIndex.
  */
-export function listOutlines({ points, task }, course) {
+export function listOutlines({ points, task }, course, firstIndex = 0, endIndex = points.length) {
   const earth = EARTH_MODELS[task?.earthModel ?? 'wgs84'];
-  return points.flatMap((point, pointIndex) => {
+  return points.slice(firstIndex, endIndex).flatMap((point, offset) => {
+    const pointIndex = firstIndex + offset;
     const kind = task ? getPointKind(points, pointIndex) : 'turnpoint';
     if (!point.radiusM || kind === 'takeoff') {
       return [];

@@ -1,11 +1,12 @@
 import { MILLIS_PER_MINUTE } from '../../config/units';
-import { advanceAttempts, createAttempts, getNextIndex, selectAttemptPoint } from './attempts';
+import { advanceAttempts, createAttempts, selectAttemptPoint } from './attempts';
 import { createCourse } from './course';
 import { findCrossing } from './crossing';
 import { convertToVector } from './earthModel';
+import { getFollowedAttempt, NO_RESTART, restoreRestart, updateRestart } from './restart';
 import { findDeadline, findStartTime, listGateTimes } from './schedule';
 
-// A race is the live progress on a task: `{ course, attempts, position, notice, checkpoint }`.
+// A race is the live progress on a task: `{ course, attempts, restart, position, notice, checkpoint }`.
 // `position` is the `{ vector, time }` from which the next move starts, `notice` the latest event
 // for the pilot, and `checkpoint` what must be stored to continue after a kill.
 
@@ -15,14 +16,20 @@ const MAX_CHECKPOINT_AGE_MILLIS = 5 * MILLIS_PER_MINUTE;
 const MAX_WALKING_SPEED_MS = 2;
 
 function replaceAttempts(race, attempts) {
-  return { ...race, attempts, notice: null, checkpoint: { attempts, position: race.position } };
+  const checkpoint = { attempts, position: race.position };
+  return { ...race, attempts, restart: NO_RESTART, notice: null, checkpoint };
 }
 
 /** Continues from `checkpoint`, or begins if that is null. */
-export function createRace(route, checkpoint) {
-  const course = createCourse(route);
+export function createRace(route, checkpoint, course = createCourse(route)) {
   const { attempts, position } = checkpoint ?? { attempts: createAttempts(course), position: null };
-  return { course, attempts, position, notice: null, checkpoint };
+  const restart = restoreRestart(course, attempts, route.targetIndex);
+  return { course, attempts, restart, position, notice: null, checkpoint };
+}
+
+/** Returns the index of the point that the pilot is led to; the point count in goal. */
+export function getTargetIndex(race) {
+  return getFollowedAttempt(race).crossingTimes.length;
 }
 
 export function restartRace(race) {
@@ -34,9 +41,8 @@ export function selectRacePoint(race, pointIndex) {
 }
 
 /** Continues at pointIndex of an edited task. A start is judged again, because gates get postponed. */
-export function editRace(race, route, pointIndex) {
-  const course = createCourse(route);
-  const { crossingTimes } = race.attempts[0];
+export function editRace(race, route, pointIndex, course = createCourse(route)) {
+  const { crossingTimes } = getFollowedAttempt(race);
   const crossingTime = crossingTimes[race.course.startIndex] ?? null;
   const startTime = crossingTime === null ? null : findStartTime(course.schedule, crossingTime);
   const isNowEarly = crossingTime !== null && startTime === null && course.startIndex !== null;
@@ -59,15 +65,14 @@ function getReachedType({ startIndex, essIndex, goalIndex }, pointIndex) {
 }
 
 /** Returns `{ type, time, pointIndex }` and the times that its text needs, or null. */
-function findNotice({ course, attempts: previousAttempts }, attempts, { from, to, time }) {
-  const { startTime, crossingTimes } = attempts[0];
+function findNotice(course, previousAttempt, { startTime, crossingTimes }, { from, to, time }) {
   const { startIndex, schedule } = course;
-  const nextIndex = getNextIndex(attempts);
+  const nextIndex = crossingTimes.length;
   const values = { time, startTime, essTime: crossingTimes[course.essIndex] ?? null };
-  if (nextIndex > getNextIndex(previousAttempts)) {
+  if (nextIndex > previousAttempt.crossingTimes.length && crossingTimes.at(-1) === time) {
     return { ...values, type: getReachedType(course, nextIndex - 1), pointIndex: nextIndex - 1 };
   }
-  if (startTime !== previousAttempts[0].startTime) {
+  if (startTime > previousAttempt.startTime) {
     return { ...values, type: 'restarted', pointIndex: nextIndex - 1 };
   }
   const isEarly =
@@ -106,14 +111,16 @@ export function advanceRace(race, fix, isUnderway) {
     return race;
   }
   const position = { vector: convertToVector(race.course.earth, fix), time: fix.t };
-  let { attempts, notice } = race;
+  let { attempts, restart, notice } = race;
   if (isUnderway && race.position !== null && fix.t - race.position.time <= MAX_MOVE_MILLIS) {
     const move = { from: race.position.vector, to: position.vector, time: fix.t, toleranceM: 0 };
     attempts = advanceAttempts(race.course, attempts, move);
-    notice = findNotice(race, attempts, move) ?? notice;
+    restart = updateRestart(race.course, restart, attempts, fix);
+    const attempt = getFollowedAttempt({ attempts, restart });
+    notice = findNotice(race.course, getFollowedAttempt(race), attempt, move) ?? notice;
   }
   const checkpoint = isCheckpointCurrent(race, attempts, position)
     ? race.checkpoint
     : { attempts, position };
-  return { course: race.course, attempts, position, notice, checkpoint };
+  return { course: race.course, attempts, restart, position, notice, checkpoint };
 }

@@ -1,3 +1,8 @@
+import pLimit from 'p-limit';
+import { isRouteLoaded } from '../../domain/route/routeProgress';
+import { createCourseInSteps } from '../../domain/task/course';
+import { runStepsInSlices } from '../../utils/runSteps';
+
 /** The pilot's route commands, and the reads, writes and haptics of the navigation step. */
 export function createRouteGuidance({
   platform,
@@ -13,8 +18,24 @@ export function createRouteGuidance({
 }) {
   const restartRoute = () => live.addSample({ type: 'routeRestart' });
 
-  async function loadActiveRoute() {
-    live.addSample({ type: 'route', activeRoute: await routeRepository.getActiveRoute() });
+  // Keeps a long task that is still being prepared from replacing a route that was activated later.
+  const runExclusively = pLimit(1);
+
+  async function prepareCourse(route) {
+    const course = await runStepsInSlices(createCourseInSteps(route), platform.clock);
+    // The sample and the map's render follow in one task, which must not include the last slice.
+    await platform.clock.yieldToEventLoop();
+    return course;
+  }
+
+  function loadActiveRoute() {
+    return runExclusively(async () => {
+      const activeRoute = await routeRepository.getActiveRoute();
+      const { progress } = live.store.getState().navigation;
+      const needsCourse = activeRoute?.task && !isRouteLoaded(progress, activeRoute);
+      const course = needsCourse ? await prepareCourse(activeRoute) : undefined;
+      live.addSample({ type: 'route', activeRoute, course });
+    });
   }
 
   async function loadTargetElevation() {

@@ -1,5 +1,4 @@
 import { MIN_ROUTE_POINT_COUNT } from '../../config/limits';
-import { measureRouteDistance } from '../../domain/route/routeDistance';
 import { FormatError } from '../../formats/FormatError';
 import { parseXctsk } from '../../formats/xctsk/parseXctsk';
 import { findUniqueName } from '../../utils/findUniqueName';
@@ -24,8 +23,8 @@ export function createRouteImport({ platform, settings, routeRepository }) {
     return startTimeText ? [...notes, startNote] : notes;
   }
 
-  function createReport(route, routeId) {
-    const distance = settings.getFormatter().formatDistance(measureRouteDistance(route)).text;
+  function createReport(route, { id: routeId, distanceM }) {
+    const distance = settings.getFormatter().formatDistance(distanceM).text;
     return {
       summary: {
         key: route.task ? 'tasks.import.summary' : 'routes.import.summary',
@@ -50,7 +49,8 @@ export function createRouteImport({ platform, settings, routeRepository }) {
       return { ...route, name };
     });
     const routeIds = await routeRepository.createRoutes(routes);
-    return routes.map((route, index) => createReport(route, routeIds[index]));
+    const rowsById = new Map((await routeRepository.listRoutes()).map((row) => [row.id, row]));
+    return routes.map((route, index) => createReport(route, rowsById.get(routeIds[index])));
   }
 
   /** Stores a scanned or pasted task under today's date, and resolves with its report. */

@@ -2,7 +2,7 @@ import { Geodesic } from 'geographiclib-geodesic';
 import { MAX_TASK_POINT_COUNT } from '../../../src/config/limits';
 import { selectContactElevation } from '../../../src/domain/task/contactElevation';
 import { createCourse } from '../../../src/domain/task/course';
-import { listOutlines } from '../../../src/domain/task/outlines';
+import { findOutlineRange, listOutlines } from '../../../src/domain/task/outlines';
 import {
   createSchedule,
   findDeadline,
@@ -191,6 +191,23 @@ test.each([
 );
 
 describe('outlines', () => {
+  // Each has 50 edges, so 60 of them fit.
+  const LONG_ROUTE_POINTS = Array(200).fill({ lat: 47, lon: 11, radiusM: 500 });
+
+  test.each([
+    [0, { firstIndex: 0, endIndex: 60 }],
+    [100, { firstIndex: 99, endIndex: 159 }],
+    [190, { firstIndex: 140, endIndex: 200 }],
+  ])('of a long route with the target %d are those of %j', (nextIndex, expected) => {
+    expect(findOutlineRange(LONG_ROUTE_POINTS, nextIndex)).toEqual(expected);
+  });
+
+  test('of a part of a task keep their indexes and kinds', () => {
+    expect(listOutlines(createStraightTask(), null, 3, 4)).toMatchObject([
+      { pointIndex: 3, kind: 'ess' },
+    ]);
+  });
+
   test('leave out the takeoff', () => {
     expect(listOutlines(createStraightTask(), null).map(({ kind }) => kind)).toEqual([
       'start',

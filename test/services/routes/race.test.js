@@ -77,13 +77,41 @@ test('moves the start time to the later gate on a restart', async () => {
   expect(getStartTime(services)).toBe(TEST_START_TIME + 60_000);
 });
 
-test('continues a restart from beyond a turnpoint on Previous', async () => {
-  const services = await activateTask({ gateTimesS: [START_S, START_S + 600] });
-  await flyThrough(services, [800, 4100, 900]);
+describe('after a restart from beyond a turnpoint', () => {
+  async function flyRestart() {
+    const services = await activateTask({ gateTimesS: [START_S, START_S + 600] });
+    await flyThrough(services, [800, 4100, 900]);
+    return services;
+  }
 
-  services.routeGuidance.selectPreviousPoint();
+  test('leads to that turnpoint again', async () => {
+    expect(getProgress(await flyRestart()).targetIndex).toBe(2);
+  });
 
-  expect(getStartTime(services)).toBe(TEST_START_TIME + 600_000);
+  test('leads to it also after a kill', async () => {
+    expect(getProgress(await restartApp(await flyRestart())).targetIndex).toBe(2);
+  });
+
+  test('returns to the earlier start on Next', async () => {
+    const services = await flyRestart();
+
+    services.routeGuidance.selectNextPoint();
+
+    expect(getStartTime(services)).toBe(TEST_START_TIME);
+  });
+});
+
+test('leads along the route that was activated last, while a task was being prepared', async () => {
+  const services = await activateTask();
+  const plainRouteId = await services.routeRepository.createRoute({
+    ...services.route,
+    task: null,
+  });
+  await services.routeGuidance.clearRoute();
+
+  await Promise.all([services.routeId, plainRouteId].map(services.routeGuidance.activateRoute));
+
+  expect(getProgress(services).activeRoute.id).toBe(plainRouteId);
 });
 
 test('takes back a start when the gate is postponed', async () => {

@@ -1,18 +1,19 @@
 import { useQuery } from '@tanstack/react-query';
 import CylinderLayer from '../../../components/map/CylinderLayer';
 import { useServices } from '../../../context/ServicesContext';
-import { createCourse } from '../../../domain/task/course';
+import { createCourseInSteps } from '../../../domain/task/course';
+import { runStepsInSlices } from '../../../utils/runSteps';
 
-function addCourse(route) {
-  return route && { route, course: createCourse(route) };
+async function addCourse(route, clock) {
+  return route && { route, course: await runStepsInSlices(createCourseInSteps(route), clock) };
 }
 
 /** The cylinders of the task that the flight is scored against. */
 export default function FlightTaskLayer({ flightId }) {
-  const { flightTasks } = useServices();
+  const { flightTasks, platform } = useServices();
   const { data } = useQuery({
     queryKey: ['flightTasks', flightId],
-    queryFn: async () => addCourse(await flightTasks.getFlightTask(flightId)),
+    queryFn: async () => addCourse(await flightTasks.getFlightTask(flightId), platform.clock),
     structuralSharing: false,
   });
   return data ? <CylinderLayer id="flight-task" {...data} /> : null;
