@@ -264,6 +264,7 @@ export function createServices(platform) {
     bluetoothAccess,
     live,
     recorder,
+    fixProcessor,
   });
   const altimeterScanner = createAltimeterScanner({ platform, bluetoothAccess });
   const widgetLayouts = createWidgetLayouts({ platform, messages });

@@ -31,14 +31,14 @@ function createBacklogDetector() {
  * Averages an altimeter's readings into about five instrument samples a second, whatever its rate.
  * It uses no timer, so it also runs in the background on Android.
  */
-export function createPressureSampler({ platform, live }) {
+export function createPressureSampler({ platform, fixProcessor }) {
   const { clock } = platform;
   let batch = createBatch(-Infinity);
   let isBacklog = createBacklogDetector();
   let clockOffsetMillis = clock.getTime() - clock.getMonotonicTime();
 
   function addSample(pressureHpa) {
-    live.addSample({
+    fixProcessor.handlePressure({
       type: 'pressure',
       source: 'external',
       t: clock.getTime(),

@@ -5,6 +5,7 @@ import {
   restoreFixFilter,
 } from '../../domain/fixFilter/fixFilter';
 import { createTrackPoint } from '../../domain/track/trackPoint';
+import { createPressureQueue } from './createPressureQueue';
 
 /**
  * Takes fixes from the watcher and the task through the fix filter to the pipeline and the recorder.
@@ -14,6 +15,7 @@ import { createTrackPoint } from '../../domain/track/trackPoint';
 export function createFixProcessor({ platform, messages, live, recorder, startHeadlessServices }) {
   const { clock } = platform;
   const store = createStore(() => ({ hasClockJumped: false, isPositionImplausible: false }));
+  const pressureQueue = createPressureQueue({ platform, live });
   let filter = INITIAL_FIX_FILTER;
   let recordingStartedAt = null;
 
@@ -24,6 +26,7 @@ export function createFixProcessor({ platform, messages, live, recorder, startHe
       return Object.assign(createTrackPoint(fix), { isMock, isExcluded: true });
     }
     const t = fix.t + deviceTimeOffsetMillis;
+    pressureQueue.flushSamples(t);
     const { flightState } = live.addSample({ type: 'fix', t, fix, stream });
     // flightState.fix can have a derived speed and a corrected altitude, which are not recorded.
     const plausibleAltM = flightState.fix?.gpsAltM;
@@ -67,6 +70,9 @@ export function createFixProcessor({ platform, messages, live, recorder, startHe
   return {
     store,
     dismissClockJump: () => store.setState({ hasClockJumped: false }),
+
+    /** Takes a sample of the external altimeter, which also delivers between two batches. */
+    handlePressure: pressureQueue.addSample,
 
     handleWatcherFix(fix) {
       // The watcher stops a moment after the task has started.
