@@ -1,4 +1,4 @@
-import { RETRIEVE, simulateDay, SLED_RIDE, WAIT } from '../support/logbook';
+import { RETRIEVE, simulateDay, DIRECT_DESCENT, WAIT } from '../support/logbook';
 import { test as appTest, expect } from './support/fixtures';
 import { LOGBOOK_FIXTURES } from './support/logbookActions';
 
@@ -8,7 +8,7 @@ test.beforeEach(async ({ app, logbook }) => {
   await app.openApp();
   await logbook.storeFlight({
     name: 'Sled ride',
-    points: simulateDay([SLED_RIDE, WAIT, RETRIEVE]),
+    points: simulateDay([DIRECT_DESCENT, WAIT, RETRIEVE]),
   });
   await logbook.openFlight('Sled ride');
 });
@@ -30,7 +30,7 @@ test('Trim beside the drive takes it out of the track length', async ({ page, lo
 });
 
 test('the search finds a flight by its note', async ({ page, logbook }) => {
-  await logbook.storeFlight({ name: 'Other day', points: simulateDay([SLED_RIDE], -1) });
+  await logbook.storeFlight({ name: 'Other day', points: simulateDay([DIRECT_DESCENT], -1) });
   await page.getByRole('button', { name: 'Add a note' }).tap();
   await page.getByRole('textbox').last().fill('Föhn at noon');
   await logbook.getButton('common.save').tap();

@@ -2,7 +2,7 @@ import { GLIDE, simulateManeuvers, STAND } from '../simulator/simulateManeuvers'
 
 export const WAIT = [STAND, 300];
 /** 10 minutes and 6 km, from 1,900 m. */
-export const SLED_RIDE = [GLIDE, 600];
+export const DIRECT_DESCENT = [GLIDE, 600];
 export const RETRIEVE = [{ ...STAND, airspeedMs: 22 }, 600];
 
 /** Returns the points of `maneuvers`, moved by offsetDays. */

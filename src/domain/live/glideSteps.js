@@ -29,7 +29,7 @@ export const WIND_STEP = {
   update(state, sample, context) {
     const { wind, flightState, soaring } = state;
     if (sample.type === 'storedTrack') {
-      // A new object makes the pipeline ask for this sample's events.
+      // A new object makes the pipeline call listEvents for this sample.
       return { ...wind };
     }
     if (sample.type === 'storedWind') {

@@ -10,7 +10,7 @@ const NO_LAUNCH = { status: 'none', startTime: null };
 
 const EVENTS_BY_STATUS = {
   confirmed: [{ type: 'launchConfirmed' }],
-  doubtful: [{ type: 'launchDoubtful' }],
+  unconfirmed: [{ type: 'launchUnconfirmed' }],
 };
 
 function selectStatus(state, startTime) {
@@ -18,12 +18,14 @@ function selectStatus(state, startTime) {
   if (isAirborne && isFreeFlight(motion, selectHeightAboveGround(state))) {
     return 'confirmed';
   }
-  return state.flightState.fix.t - startTime < CONFIRMATION_TIMEOUT_MILLIS ? 'pending' : 'doubtful';
+  return state.flightState.fix.t - startTime < CONFIRMATION_TIMEOUT_MILLIS
+    ? 'pending'
+    : 'unconfirmed';
 }
 
 /**
  * Tells a launch from a ride in a car or cable car, which the flight phase takes for a takeoff too.
- * From a takeoff at startTime, `status` is 'pending', and 'doubtful' after two minutes, until it is
+ * From a takeoff at startTime, `status` is 'pending', and 'unconfirmed' after two minutes, until it is
  * 'confirmed'.
  */
 export const LAUNCH_STEP = {

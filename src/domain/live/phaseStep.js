@@ -28,7 +28,7 @@ function findTakeoff({ phase, history }) {
 }
 
 /**
- * The app's one answer to whether the pilot is in the air; never true for ground or water transport.
+ * The only source of whether the pilot is in the air; never true for ground or water transport.
  * `takeoff` is the fix at which the current flight began, or null if that was not observed.
  */
 export const PHASE_STEP = {

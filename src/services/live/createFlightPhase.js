@@ -55,7 +55,7 @@ export function createFlightPhase({ platform, messages, settings, live, recorder
     startService() {
       live.addEventListener('takeoff', handleTakeoff);
       live.addEventListener('launchConfirmed', handleConfirmedLaunch);
-      live.addEventListener('launchDoubtful', () => {
+      live.addEventListener('launchUnconfirmed', () => {
         if (isAutomatic()) {
           showReminder();
         }

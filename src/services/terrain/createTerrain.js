@@ -143,7 +143,7 @@ export function createTerrain({ platform, regionCatalog, tileFiles }) {
     getElevation,
     /**
      * Resolves with one elevation for each position. Positions along a path decode fewest tiles.
-     * With isCoarse, a tile that has been decoded once is not read again, at the price of detail.
+     * With isCoarse, a tile that has been decoded once is not read again, with less detail.
      */
     loadElevations,
     /**

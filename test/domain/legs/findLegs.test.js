@@ -4,7 +4,7 @@ import { runSteps } from '../../../src/utils/runSteps';
 import { CIRCLE, GLIDE, simulateManeuvers, STAND } from '../../simulator/simulateManeuvers';
 
 const WAIT = [STAND, 300];
-const SLED_RIDE = [GLIDE, 840];
+const DIRECT_DESCENT = [GLIDE, 840];
 const HIGHWAY = [{ ...STAND, airspeedMs: 22 }, 1800];
 const TOWN_STREET = [{ ...STAND, airspeedMs: 11 }, 100];
 const HIKE = [{ ...STAND, airspeedMs: 0.8, climbMs: 0.2 }, 3600];
@@ -51,7 +51,11 @@ const ROAD_DOWN = createZigzag({ ...STAND, airspeedMs: 10, climbMs: -0.8 }, 40, 
 const RIDGE_SOARING = createZigzag({ ...GLIDE, climbMs: 0 }, 60, 180, 10);
 
 test.each([
-  ['a hike, a flight and a retrieve', [HIKE, WAIT, SLED_RIDE, WAIT, HIGHWAY], 'hike flight drive'],
+  [
+    'a hike, a flight and a retrieve',
+    [HIKE, WAIT, DIRECT_DESCENT, WAIT, HIGHWAY],
+    'hike flight drive',
+  ],
   [
     'a cable car up and down again',
     [
@@ -63,14 +67,14 @@ test.each([
     'drive',
   ],
   ['a drive alone', [WAIT, HIGHWAY, WAIT], 'drive'],
-  ['a retrieve after a stop of 20 s', [SLED_RIDE, [STAND, 20], HIGHWAY], 'flight drive'],
+  ['a retrieve after a stop of 20 s', [DIRECT_DESCENT, [STAND, 20], HIGHWAY], 'flight drive'],
   [
     'a retrieve through traffic lights',
-    [SLED_RIDE, WAIT, ...repeatManeuvers([TOWN_STREET, [STAND, 45]], 6)],
+    [DIRECT_DESCENT, WAIT, ...repeatManeuvers([TOWN_STREET, [STAND, 45]], 6)],
     'flight drive',
   ],
   ['a drive with a fuel stop', [HIGHWAY, [STAND, 400], HIGHWAY], 'drive'],
-  ['a mountain road to the launch', [...ROAD_UP, WAIT, SLED_RIDE, WAIT], 'drive flight'],
+  ['a mountain road to the launch', [...ROAD_UP, WAIT, DIRECT_DESCENT, WAIT], 'drive flight'],
   [
     'a mountain road and a valley after a top landing',
     [[CIRCLE, 200], WAIT, ...ROAD_DOWN, [{ ...STAND, airspeedMs: 14 }, 300], WAIT],
@@ -78,12 +82,12 @@ test.each([
   ],
   [
     'a cable car between two flights',
-    [SLED_RIDE, WAIT, [{ ...STAND, airspeedMs: 6, climbMs: 2 }, 500], WAIT, SLED_RIDE],
+    [DIRECT_DESCENT, WAIT, [{ ...STAND, airspeedMs: 6, climbMs: 2 }, 500], WAIT, DIRECT_DESCENT],
     'flight drive flight',
   ],
   [
     'ridge soaring after a direct descent',
-    [SLED_RIDE, WAIT, ...RIDGE_SOARING, WAIT],
+    [DIRECT_DESCENT, WAIT, ...RIDGE_SOARING, WAIT],
     'flight flight',
   ],
   [
@@ -93,22 +97,22 @@ test.each([
   ],
   [
     'a ridge that is climbed after hovering',
-    [[{ ...GLIDE, climbMs: 1 }, 300], [{ ...GLIDE, airspeedMs: 0 }, 30], SLED_RIDE],
+    [[{ ...GLIDE, climbMs: 1 }, 300], [{ ...GLIDE, airspeedMs: 0 }, 30], DIRECT_DESCENT],
     'flight',
   ],
-  ['packing the wing', [SLED_RIDE, WAIT, [{ ...STAND, airspeedMs: 1 }, 60], WAIT], 'flight'],
+  ['packing the wing', [DIRECT_DESCENT, WAIT, [{ ...STAND, airspeedMs: 1 }, 60], WAIT], 'flight'],
 ])('finds the legs of %s', (_, maneuvers, expectedKinds) => {
   expect(listKinds(simulateManeuvers(maneuvers)).join(' ')).toBe(expectedKinds);
 });
 
 test('a hike has its ascent', () => {
-  const [hike] = analyzePoints(simulateManeuvers([HIKE, WAIT, SLED_RIDE])).legs;
+  const [hike] = analyzePoints(simulateManeuvers([HIKE, WAIT, DIRECT_DESCENT])).legs;
 
   expect(hike.ascentM).toBeCloseTo(720, -1);
 });
 
 test('a retrieve does not outscore a flight without a thermal', () => {
-  const points = simulateManeuvers([WAIT, SLED_RIDE, WAIT, HIGHWAY]);
+  const points = simulateManeuvers([WAIT, DIRECT_DESCENT, WAIT, HIGHWAY]);
 
   expect(analyzePoints(points).xcScore).toBeCloseTo(8.4, 1);
 });
@@ -154,20 +158,20 @@ describe('a gap', () => {
   });
 
   test('of an hour between two flights is not airtime', () => {
-    const points = simulateManeuvers([SLED_RIDE, [STAND, 3600], SLED_RIDE]);
+    const points = simulateManeuvers([DIRECT_DESCENT, [STAND, 3600], DIRECT_DESCENT]);
 
     expect(getAirtimeMinutes(removeSeconds(points, 840, 4440))).toBe(28);
   });
 
   test('in which the recorder stored nothing of a top landing is not airtime', () => {
-    const points = simulateManeuvers([[CIRCLE, 600], [STAND, 900], SLED_RIDE]);
+    const points = simulateManeuvers([[CIRCLE, 600], [STAND, 900], DIRECT_DESCENT]);
 
     expect(getAirtimeMinutes(removeSeconds(points, 600, 1500))).toBe(24);
   });
 });
 
 describe('a correction', () => {
-  const points = simulateManeuvers([SLED_RIDE, WAIT, HIGHWAY]);
+  const points = simulateManeuvers([DIRECT_DESCENT, WAIT, HIGHWAY]);
   const createEdit = (kind, fromS, toS) => ({
     kind,
     startTime: points[fromS].t,
@@ -184,7 +188,7 @@ describe('a correction', () => {
 });
 
 describe('a landing', () => {
-  const points = simulateManeuvers([SLED_RIDE, WAIT]);
+  const points = simulateManeuvers([DIRECT_DESCENT, WAIT]);
 
   test('is where the pilot then stands', () => {
     expect(analyzePoints(points).landings).toMatchObject([{ altM: expect.closeTo(850, -1) }]);

@@ -4,13 +4,13 @@ import { exportArchive, exportBackup } from '../../support/backup';
 import { createPopulatedServices, IMPORTED_IGC } from '../../support/createPopulatedServices';
 import { createTestServices } from '../../support/createTestServices';
 import { importPickedFile } from '../../support/files';
-import { addFlight, simulateDay, SLED_RIDE } from '../../support/logbook';
+import { addFlight, simulateDay, DIRECT_DESCENT } from '../../support/logbook';
 
 const openZip = (bytes) => JSZip.loadAsync(bytes, { checkCRC32: true });
 
 async function createServicesWithFlight(track, settings) {
   const services = await createTestServices({ settings });
-  await addFlight(services, { points: simulateDay([SLED_RIDE]), ...track });
+  await addFlight(services, { points: simulateDay([DIRECT_DESCENT]), ...track });
   return services;
 }
 

@@ -1,6 +1,6 @@
 import { createTestServices } from '../../support/createTestServices';
 import { createFixAt } from '../../support/fixes';
-import { addFlight, simulateDay, SLED_RIDE, WAIT } from '../../support/logbook';
+import { addFlight, simulateDay, DIRECT_DESCENT, WAIT } from '../../support/logbook';
 import { createPointAt } from '../../support/routes';
 
 // The pilot is at 1,900 m.
@@ -87,8 +87,8 @@ describe("the logbook's landings", () => {
     addFlight(services, { points: simulateDay(maneuvers, offsetDays) });
 
   test('become one field for each place', async () => {
-    await addDay([WAIT, SLED_RIDE, WAIT], -2);
-    await addDay([WAIT, SLED_RIDE, WAIT], -1);
+    await addDay([WAIT, DIRECT_DESCENT, WAIT], -2);
+    await addDay([WAIT, DIRECT_DESCENT, WAIT], -1);
 
     await services.landingFields.addLogbookLandings();
 
@@ -96,7 +96,7 @@ describe("the logbook's landings", () => {
   });
 
   test('are not added twice', async () => {
-    await addDay([WAIT, SLED_RIDE, WAIT], -1);
+    await addDay([WAIT, DIRECT_DESCENT, WAIT], -1);
 
     const counts = await Promise.all([1, 2].map(services.landingFields.addLogbookLandings));
 
@@ -104,7 +104,7 @@ describe("the logbook's landings", () => {
   });
 
   test('leave out a track that ends in the air', async () => {
-    await addDay([WAIT, SLED_RIDE], -1);
+    await addDay([WAIT, DIRECT_DESCENT], -1);
 
     expect(await services.landingFields.addLogbookLandings()).toBe(0);
   });

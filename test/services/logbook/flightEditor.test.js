@@ -4,11 +4,11 @@ import {
   listFlights,
   RETRIEVE,
   simulateDay,
-  SLED_RIDE,
+  DIRECT_DESCENT,
   WAIT,
 } from '../../support/logbook';
 
-const POINTS = simulateDay([WAIT, SLED_RIDE, WAIT, RETRIEVE]);
+const POINTS = simulateDay([WAIT, DIRECT_DESCENT, WAIT, RETRIEVE]);
 
 let services;
 let flightId;
@@ -145,7 +145,7 @@ describe('the site', () => {
   test('of a new flight is its launch bookmark rather than the text in its file', async () => {
     await addLaunch('Seegrube', 47.306);
 
-    await addFlight(services, { site: 'Innsbruck', points: simulateDay([SLED_RIDE], 1) });
+    await addFlight(services, { site: 'Innsbruck', points: simulateDay([DIRECT_DESCENT], 1) });
 
     expect((await listFlights(services))[0].site).toBe('Seegrube');
   });

@@ -1,9 +1,9 @@
 import { buildFlightIgc } from '../../../src/formats/igc/buildIgc';
 import { createTestServices } from '../../support/createTestServices';
 import { importPickedFile } from '../../support/files';
-import { listFlights, simulateDay, SLED_RIDE, WAIT } from '../../support/logbook';
+import { listFlights, simulateDay, DIRECT_DESCENT, WAIT } from '../../support/logbook';
 
-const POINTS = simulateDay([WAIT, SLED_RIDE, WAIT]);
+const POINTS = simulateDay([WAIT, DIRECT_DESCENT, WAIT]);
 
 async function importIgc(services, points, header = {}) {
   await importPickedFile(services, 'flight', await buildFlightIgc(header, points));

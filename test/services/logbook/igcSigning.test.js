@@ -4,7 +4,7 @@ import { TEST_START_TIME } from '../../fakes/createFakeClock';
 import { createTestServices, restartApp } from '../../support/createTestServices';
 import { createFixAt, emitFixesInRealTime } from '../../support/fixes';
 import { createIgcKeys } from '../../support/igcKeys';
-import { addFlight, simulateDay, SLED_RIDE } from '../../support/logbook';
+import { addFlight, simulateDay, DIRECT_DESCENT } from '../../support/logbook';
 import { emitFixesAt } from '../../support/recording';
 
 const { credentials, publicKeyHex } = createIgcKeys();
@@ -157,7 +157,7 @@ describe('a recorded flight', () => {
 
   test('has a seal that is invalid for another track', async () => {
     await services.recorder.finishFlight(flightId);
-    flightId = await addFlight(services, { points: simulateDay([SLED_RIDE], -1) });
+    flightId = await addFlight(services, { points: simulateDay([DIRECT_DESCENT], -1) });
 
     await services.database.runStatement(
       'UPDATE flights SET seal = (SELECT MAX(seal) FROM flights)',
@@ -169,7 +169,7 @@ describe('a recorded flight', () => {
 
 test('an imported track is not signed', async () => {
   await startRecording();
-  flightId = await addFlight(services, { points: simulateDay([SLED_RIDE], -1) });
+  flightId = await addFlight(services, { points: simulateDay([DIRECT_DESCENT], -1) });
 
   expect(await exportFlight()).toMatchObject({ status: 'notSealed', isValid: false });
 });
@@ -186,7 +186,7 @@ test('a build without a key writes an unsigned file under the code XXX', async (
 
 test("the day's second flight has the number 2", async () => {
   await startRecording();
-  await addFlight(services, { points: simulateDay([SLED_RIDE], -0.1) });
+  await addFlight(services, { points: simulateDay([DIRECT_DESCENT], -0.1) });
 
   expect((await finishAndExport()).baseName).toBe('2026-05-23-XRW-RDW-02');
 });

@@ -63,7 +63,7 @@ test('a cable car starts nothing', async () => {
   expect(getFlight(await flyManeuvers([WAIT, CABLE_CAR]))).toBeNull();
 });
 
-test('a takeoff that stays doubtful for two minutes shows the reminder', async () => {
+test('a takeoff that stays unconfirmed for two minutes shows the reminder', async () => {
   expect(getPrompt(await flyManeuvers([WAIT, CABLE_CAR]))).toBe('takeoff');
 });
 
