@@ -6,7 +6,7 @@ export default function AppIdentity({ caption, hasLogo = true }) {
   return (
     <View className="items-center gap-1">
       {hasLogo && <Logo />}
-      <AppText role="heading" variant="display" className="pt-4">
+      <AppText role="heading" variant="display" className={hasLogo ? 'pt-4' : ''}>
         Ridgewing
       </AppText>
       <AppText tone="mutedForeground" className="text-center">

@@ -18,11 +18,23 @@ const VARIANTS = {
 
 const MAX_FONT_SCALE = 1.5;
 
+// Large styles, and the labels of controls that share a line, grow less than body text.
+const MAX_VARIANT_FONT_SCALES = {
+  display: 1.1,
+  title: 1.1,
+  headline: 1.2,
+  heading: 1.35,
+  button: 1.3,
+  chip: 1.3,
+  tag: 1.25,
+  label: 1.25,
+};
+
 export default function AppText({
   variant = 'body',
   tone,
   className = '',
-  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  maxFontSizeMultiplier = MAX_VARIANT_FONT_SCALES[variant] ?? MAX_FONT_SCALE,
   ...textProps
 }) {
   const { classes, tone: defaultTone } = VARIANTS[variant];

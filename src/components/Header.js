@@ -7,9 +7,6 @@ import IconButton from './IconButton';
 // A longer title, such as a name that the user typed, is set smaller.
 const MAX_LARGE_TITLE_LENGTH = 16;
 
-// A title is large already, and one word of it must fit beside three actions.
-const MAX_TITLE_FONT_SCALE = 1.1;
-
 /** A screen's title row. `children` are its actions: IconButtons of variant "header". */
 export default function Header({
   title = '',
@@ -34,7 +31,6 @@ export default function Header({
         role="heading"
         variant={hasSmallTitle || title.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'title'}
         numberOfLines={2}
-        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         className="min-w-0 flex-1 pl-1"
       >
         {title}

@@ -18,13 +18,17 @@ export default function IconButton({
   ...pressableProps
 }) {
   const { classes, tone: defaultTone } = VARIANTS[variant];
+  // The map must not show through a button.
+  const isOpaque = variant === 'map';
+  const iconTone = isOpaque && pressableProps.disabled ? 'outline' : (tone ?? defaultTone);
   return (
     <SpringPressable
       aria-label={label}
+      isOpaque={isOpaque}
       className={`items-center justify-center rounded-mapButton ${classes}`}
       {...pressableProps}
     >
-      <Icon name={icon} iconSet={iconSet} size={24} tone={tone ?? defaultTone} />
+      <Icon name={icon} iconSet={iconSet} size={24} tone={iconTone} />
     </SpringPressable>
   );
 }

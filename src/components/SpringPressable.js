@@ -5,12 +5,22 @@ const PRESSED_SCALE = 0.95;
 const SPRING_CONFIG = { duration: 200, dampingRatio: 0.7 };
 const DISABLED_OPACITY = 0.45;
 
-/** A button that springs when pressed. `style` positions it; `className` styles its surface. */
-export default function SpringPressable({ style, disabled = false, ...pressableProps }) {
+/**
+ * A button that springs when pressed. `style` positions it; `className` styles its surface. With
+ * isOpaque it does not fade while disabled, and its content must show that state.
+ */
+export default function SpringPressable({
+  style,
+  disabled = false,
+  isOpaque = false,
+  ...pressableProps
+}) {
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
-    <Animated.View style={[style, { opacity: disabled ? DISABLED_OPACITY : 1 }, scaleStyle]}>
+    <Animated.View
+      style={[style, { opacity: disabled && !isOpaque ? DISABLED_OPACITY : 1 }, scaleStyle]}
+    >
       <AppPressable
         role="button"
         disabled={disabled}

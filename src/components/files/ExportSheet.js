@@ -10,9 +10,9 @@ import Banner from '../Banner';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import Card from '../Card';
-import Icon from '../Icon';
 import ListRow from '../ListRow';
 import BottomSheet from '../overlays/BottomSheet';
+import SelectionMark from '../SelectionMark';
 import FileProgressBar from './FileProgressBar';
 
 const FORMAT_ICONS = {
@@ -108,13 +108,7 @@ function FormatRow({ format, isSelected, ...rowProps }) {
       tone={isSelected ? 'accent' : 'mutedForeground'}
       title={format.title}
       subtitle={format.subtitle}
-      trailing={
-        <Icon
-          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-          size={24}
-          tone={isSelected ? 'accent' : 'mutedForeground'}
-        />
-      }
+      trailing={<SelectionMark isSelected={isSelected} />}
     />
   );
 }

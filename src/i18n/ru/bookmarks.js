@@ -78,16 +78,16 @@ export default {
   share: {
     title: 'Поделиться набором',
     zipTitle: 'С фотографиями',
-    zipSubtitle: 'Zip-файл, который друзья откроют в Ridgewing',
+    zipSubtitle: 'ZIP-файл, который друзья откроют в Ridgewing',
     gpxTitle: 'Только точки',
     gpxSubtitle: 'Файл GPX для других программ и приборов',
   },
   import: {
     summary: {
-      one: 'Набор «%{name}»: %{count} закладка',
-      few: 'Набор «%{name}»: %{count} закладки',
-      many: 'Набор «%{name}»: %{count} закладок',
-      other: 'Набор «%{name}»: %{count} закладки',
+      one: 'Набор «%{name}»: %{count}\u00A0закладка',
+      few: 'Набор «%{name}»: %{count}\u00A0закладки',
+      many: 'Набор «%{name}»: %{count}\u00A0закладок',
+      other: 'Набор «%{name}»: %{count}\u00A0закладки',
     },
     unnamed: 'Точка %{number}',
     missingPhotos: {

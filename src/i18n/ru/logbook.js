@@ -21,7 +21,7 @@ export default {
   legs: {
     kinds: { hike: 'Пешком', flight: 'Полёт', drive: 'Поездка', rest: 'Отдых' },
     score: '%{type}, %{points}\u00A0очка',
-    hourlyAscent: '%{ascent}/ч',
+    hourlyAscent: '%{ascent}/\u2060ч',
     notCounted: 'не в зачёт',
     question: 'Что это было',
     flightHint: 'Идёт в налёт и в очки',

@@ -80,10 +80,10 @@ export default {
   },
   import: {
     summary: {
-      one: 'Маршрут «%{name}»: %{count} точка, %{distance}',
-      few: 'Маршрут «%{name}»: %{count} точки, %{distance}',
-      many: 'Маршрут «%{name}»: %{count} точек, %{distance}',
-      other: 'Маршрут «%{name}»: %{count} точки, %{distance}',
+      one: 'Маршрут «%{name}»: %{count}\u00A0точка, %{distance}',
+      few: 'Маршрут «%{name}»: %{count}\u00A0точки, %{distance}',
+      many: 'Маршрут «%{name}»: %{count}\u00A0точек, %{distance}',
+      other: 'Маршрут «%{name}»: %{count}\u00A0точки, %{distance}',
     },
     tooFewPoints: 'Для маршрута нужны хотя бы две точки.',
   },

@@ -23,7 +23,7 @@ export default {
     closedFai: 'Замкнутый треугольник FAI',
   },
   score: {
-    tag: '%{type} · %{points} очка (примерно)',
+    tag: '%{type} · %{points}\u00A0оч. (оценка)',
     distance: 'Дистанция',
     multiplier: 'За км',
     points: 'Результат',

@@ -13,7 +13,7 @@ export default {
     makeRoute: 'Сделать обычным маршрутом',
     radius: 'Радиус',
     allRadii: 'Радиус всех точек',
-    otherRadius: 'Другой…',
+    otherRadius: 'Свой…',
     radiusField: 'Радиус в метрах',
     radiusError: 'Укажите от 10 до 500 000 метров, например 2500 или 2,5 км.',
     lineHint: 'Для финишной линии это половина её длины.',
@@ -69,10 +69,10 @@ export default {
   },
   import: {
     summary: {
-      one: 'Задание «%{name}»: %{count} точка, %{distance} по оптимуму',
-      few: 'Задание «%{name}»: %{count} точки, %{distance} по оптимуму',
-      many: 'Задание «%{name}»: %{count} точек, %{distance} по оптимуму',
-      other: 'Задание «%{name}»: %{count} точки, %{distance} по оптимуму',
+      one: 'Задание «%{name}»: %{count}\u00A0точка, %{distance} по оптимуму',
+      few: 'Задание «%{name}»: %{count}\u00A0точки, %{distance} по оптимуму',
+      many: 'Задание «%{name}»: %{count}\u00A0точек, %{distance} по оптимуму',
+      other: 'Задание «%{name}»: %{count}\u00A0точки, %{distance} по оптимуму',
     },
     zones: {
       sector: 'Сектор в точке %{name} заменён цилиндром %{radius}.',

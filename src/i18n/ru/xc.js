@@ -29,8 +29,8 @@ export default {
   plan: {
     showPlan: 'Показать план и профиль',
     showPoints: 'Показать точки',
-    showThermalMap: 'Показать мою карту термиков',
-    hideThermalMap: 'Скрыть мою карту термиков',
+    showThermalMap: 'Показать мою карту потоков',
+    hideThermalMap: 'Скрыть мою карту потоков',
     legs: 'Плечи, %',
     ownPace: 'Ваш темп',
     pace: 'При %{speed}',

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import Card from '../../components/Card';
-import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import ActionSheet from '../../components/overlays/ActionSheet';
 import SectionLabel from '../../components/SectionLabel';
+import SelectionMark from '../../components/SelectionMark';
 import { useBookmarkSets } from '../../hooks/useBookmarks';
 import { useTranslator } from '../../hooks/useSettings';
 
@@ -33,7 +33,7 @@ export default function SetSection({ setId, onChange }) {
             title: set.name,
             role: 'radio',
             'aria-checked': set.id === setId,
-            trailing: set.id === setId && <Icon name="checkmark-circle" size={24} tone="accent" />,
+            trailing: <SelectionMark isSelected={set.id === setId} />,
             onPress: () => onChange(set.id),
           }))}
           onClose={() => setIsChoosing(false)}

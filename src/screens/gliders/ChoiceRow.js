@@ -1,5 +1,5 @@
-import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
+import SelectionMark from '../../components/SelectionMark';
 
 /** A ListRow that is one option of a radio group. */
 export default function ChoiceRow({ isSelected, ...rowProps }) {
@@ -7,13 +7,7 @@ export default function ChoiceRow({ isSelected, ...rowProps }) {
     <ListRow
       role="radio"
       aria-checked={isSelected}
-      leading={
-        <Icon
-          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-          size={26}
-          tone={isSelected ? 'accent' : 'mutedForeground'}
-        />
-      }
+      leading={<SelectionMark isSelected={isSelected} />}
       trailing={null}
       {...rowProps}
     />

@@ -87,7 +87,7 @@ function GliderRow({ glider, isSelected, onSelect, onEdit }) {
       {id !== null && (
         <View className="pr-1.5">
           <IconButton
-            icon="pencil-outline"
+            icon="create-outline"
             tone="mutedForeground"
             label={t('glide.gliders.edit', { name })}
             onPress={onEdit}

@@ -20,29 +20,38 @@ export default function RegionCard({ region, onOpenDialog }) {
   const thumbnailRevision = Math.floor(Math.log2((progress ?? region).savedTileCount + 1));
   const namesSource =
     region.sourceId !== flySource.id && ![null, region.id].includes(region.sourceId);
+  // The reason for a failure is a sentence, which needs the card's full width.
+  const isFailed = region.state === 'failed';
 
   return (
     <Card>
-      <View className="flex-row items-center pr-1">
-        <AppPressable
-          role="button"
-          className="flex-1 flex-row items-center gap-3 py-3 pl-3 pr-1 active:opacity-70"
-          onPress={() => navigation.navigate('RegionDetail', { regionId: region.id })}
-        >
-          <RegionThumbnail region={region} size={thumbnailSize} revision={thumbnailRevision} />
-          <View className="flex-1 gap-1">
-            <AppText variant="rowTitle" numberOfLines={2}>
-              {region.name}
-            </AppText>
-            {namesSource && (
-              <AppText variant="secondary" numberOfLines={1}>
-                {region.sourceName}
+      <View>
+        <View className="flex-row items-center pr-1">
+          <AppPressable
+            role="button"
+            className="flex-1 flex-row items-center gap-3 py-3 pl-3 pr-1 active:opacity-70"
+            onPress={() => navigation.navigate('RegionDetail', { regionId: region.id })}
+          >
+            <RegionThumbnail region={region} size={thumbnailSize} revision={thumbnailRevision} />
+            <View className="flex-1 gap-1">
+              <AppText variant="rowTitle" numberOfLines={2}>
+                {region.name}
               </AppText>
-            )}
+              {namesSource && (
+                <AppText variant="secondary" numberOfLines={1}>
+                  {region.sourceName}
+                </AppText>
+              )}
+              {!isFailed && <RegionStatus region={region} />}
+            </View>
+          </AppPressable>
+          <RegionControls region={region} onOpenDialog={onOpenDialog} />
+        </View>
+        {isFailed && (
+          <View className="gap-1 px-3 pb-3">
             <RegionStatus region={region} />
           </View>
-        </AppPressable>
-        <RegionControls region={region} onOpenDialog={onOpenDialog} />
+        )}
       </View>
     </Card>
   );

@@ -25,7 +25,7 @@ function RegionMenu({ region, onOpenDialog, onClose }) {
         title: t('maps.downloadTerrain'),
         onPress: () => tileStore.resumeDownload(region.id),
       },
-    { icon: 'pencil-outline', title: t('common.rename'), onPress: () => onOpenDialog('rename') },
+    { icon: 'create-outline', title: t('common.rename'), onPress: () => onOpenDialog('rename') },
     region.savedTileCount > 0 &&
       region.stopReason !== 'noMapTiles' && {
         icon: 'share-outline',

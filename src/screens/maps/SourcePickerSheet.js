@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import BottomSheet from '../../components/overlays/BottomSheet';
 import ConfirmDialog from '../../components/overlays/ConfirmDialog';
 import SectionLabel from '../../components/SectionLabel';
+import SelectionMark from '../../components/SelectionMark';
 import { useServices } from '../../context/ServicesContext';
 import { containsPosition } from '../../domain/geo/bbox';
 import { useTranslator } from '../../hooks/useSettings';
@@ -133,14 +133,14 @@ function SourceRow({ source, isSelected, onSelect, onEdit, onDelete }) {
             describeSource(source, t),
             license && t(`maps.licenses.${license}`),
           ])}
-          trailing={isSelected ? <Icon name="checkmark-circle" size={24} tone="accent" /> : null}
+          trailing={isSelected && <SelectionMark isSelected />}
           onPress={onSelect}
         />
       </View>
       {category === 'custom' && (
         <>
           <IconButton
-            icon="pencil-outline"
+            icon="create-outline"
             tone="mutedForeground"
             label={t('maps.sources.edit', { name })}
             onPress={onEdit}

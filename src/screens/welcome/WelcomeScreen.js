@@ -14,7 +14,8 @@ const MIN_HEIGHT_WITH_LOGO = 660;
 export default function WelcomeScreen() {
   const t = useTranslator();
   const isLandscape = useIsLandscape();
-  const windowHeight = useWindowDimensions().height;
+  const { height, fontScale } = useWindowDimensions();
+  const hasLogo = height / fontScale >= MIN_HEIGHT_WITH_LOGO;
   const { locationAccess, settings } = useServices();
   const acceptance = useMutation({
     async mutationFn() {
@@ -44,8 +45,8 @@ export default function WelcomeScreen() {
   // Accept scrolls with the notice, so that it cannot be pressed before the notice has been in view.
   return (
     <ScrollContent>
-      <View className="grow justify-center gap-6 py-3">
-        <AppIdentity caption={caption} hasLogo={windowHeight >= MIN_HEIGHT_WITH_LOGO} />
+      <View className={`grow justify-center ${hasLogo ? 'gap-6 py-3' : 'gap-4 pt-1'}`}>
+        <AppIdentity caption={caption} hasLogo={hasLogo} />
         <RiskNotice />
       </View>
       {acceptButton}

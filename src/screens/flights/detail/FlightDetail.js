@@ -93,7 +93,9 @@ export default function FlightDetail({ flight }) {
         <FlightStats flight={flight} analysis={analysis}>
           {hasSeveralLegs && <View className="-mx-3.5 -my-1">{legRows}</View>}
         </FlightStats>
-        <FlightGraph flight={flight} pointsQuery={pointsQuery} cursorStore={cursorStore} />
+        {!pointsQuery.isError && (
+          <FlightGraph flight={flight} pointsQuery={pointsQuery} cursorStore={cursorStore} />
+        )}
         <View className="-mx-3.5 -my-2">
           {!hasSeveralLegs && legRows}
           <ThermalListRow analysis={analysis} onOpenPlayer={openPlayer} />

@@ -2,7 +2,6 @@ import { useCallback } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import ElevationGraph from '../../../components/graph/ElevationGraph';
 import GraphSlider from '../../../components/graph/GraphSlider';
@@ -30,10 +29,7 @@ function CursorSlider({ cursorStore, ...sliderProps }) {
 }
 
 /** Returns the key of the text that replaces the graph, or null if there is a graph. */
-function getNoticeKey(flight, { isError, isPending, data: points }) {
-  if (isError) {
-    return 'flights.detail.trackFailed';
-  }
+function getNoticeKey(flight, { isPending, data: points }) {
   if (isPending) {
     return 'common.loading';
   }
@@ -51,19 +47,11 @@ export default function FlightGraph({ flight, pointsQuery, cursorStore }) {
   return (
     <Card>
       <View
-        className="m-1.5 items-center justify-center gap-2"
+        className="m-1.5 items-center justify-center"
         style={{ height: GRAPH_HEIGHT }}
         onLayout={handleLayout}
       >
         {noticeKey !== null && <AppText variant="secondary">{t(noticeKey)}</AppText>}
-        {pointsQuery.isError && (
-          <Button
-            isCompact
-            variant="secondary"
-            label={t('common.retry')}
-            onPress={() => pointsQuery.refetch()}
-          />
-        )}
         {noticeKey === null && size && (
           <ElevationGraph
             hasAxes

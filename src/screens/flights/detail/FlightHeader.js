@@ -12,7 +12,7 @@ import { useIsCurrentYear } from '../useIsCurrentYear';
 export function FlightTitle({ flight, onOpenMenu }) {
   const t = useTranslator();
   return (
-    <View className="-mb-3 -mr-2.5 flex-row items-center gap-1">
+    <View className="-mb-2 -mr-2.5 flex-row items-center gap-1">
       <AppText role="heading" variant="headline" numberOfLines={2} className="flex-1 py-1">
         {flight.name}
       </AppText>

@@ -1,12 +1,15 @@
 import { useMemo } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useStore } from 'zustand';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
 import Icon from '../../../components/Icon';
 import FlightTrackLayer from '../../../components/map/FlightTrackLayer';
 import ScoreLayer from '../../../components/map/ScoreLayer';
 import { calculateBoundingBox } from '../../../domain/geo/lineCoordinates';
 import { selectTimeRange } from '../../../domain/legs/trackSamples';
 import { interpolatePosition } from '../../../domain/track/trackInterpolation';
+import { useTranslator } from '../../../hooks/useSettings';
 import { COLORS, MAP_BUTTON_SIZE } from '../../../styles/tokens';
 import FlightTrackMap from '../FlightTrackMap';
 import PointMarkerLayer from '../PointMarkerLayer';
@@ -51,18 +54,39 @@ function TrackMap({ flightId, points, analysis, cursorStore, insets }) {
   );
 }
 
+function TrackPlaceholder({ pointsQuery }) {
+  const t = useTranslator();
+  if (pointsQuery.isPending) {
+    return <ActivityIndicator size="large" color={COLORS.outline} />;
+  }
+  if (!pointsQuery.isError) {
+    return <Icon name="map-outline" size={40} tone="outline" />;
+  }
+  return (
+    <>
+      <AppText variant="rowTitle" tone="onAccent" className="text-center">
+        {t('flights.detail.trackFailed')}
+      </AppText>
+      <Button
+        isCompact
+        variant="dark"
+        label={t('common.retry')}
+        onPress={() => pointsQuery.refetch()}
+      />
+    </>
+  );
+}
+
 /** The map is mounted only with the track, so that it loads no tiles of another area first. */
 export default function FlightMap({ pointsQuery, insets, ...layerProps }) {
   if (pointsQuery.data?.length > 0) {
     return <TrackMap points={pointsQuery.data} insets={insets} {...layerProps} />;
   }
   return (
-    <View className="flex-1 items-center justify-center bg-mapBackground">
-      {pointsQuery.isPending ? (
-        <ActivityIndicator size="large" color={COLORS.outline} />
-      ) : (
-        <Icon name="map-outline" size={40} tone="outline" />
-      )}
+    <View className="flex-1 bg-mapBackground">
+      <View className="absolute items-center justify-center gap-2 px-4" style={insets}>
+        <TrackPlaceholder pointsQuery={pointsQuery} />
+      </View>
     </View>
   );
 }

@@ -3,29 +3,16 @@ import { ActivityIndicator, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
-import Icon from '../../../components/Icon';
 import ListRow from '../../../components/ListRow';
 import BottomSheet from '../../../components/overlays/BottomSheet';
 import SectionLabel from '../../../components/SectionLabel';
+import SelectionMark from '../../../components/SelectionMark';
 import { useServices } from '../../../context/ServicesContext';
 import { LEG_KINDS } from '../../../domain/legs/legList';
 import { useFormatter, useTranslator } from '../../../hooks/useSettings';
 import { COLORS } from '../../../styles/tokens';
 import { describeLeg } from './LegRows';
 import { getLegStyle } from './legStyles';
-
-function SelectionMark({ isSelected, isBusy }) {
-  if (isBusy) {
-    return <ActivityIndicator color={COLORS.accent} />;
-  }
-  return (
-    <Icon
-      name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-      size={24}
-      tone={isSelected ? 'accent' : 'mutedForeground'}
-    />
-  );
-}
 
 /** Corrects what the pilot was doing in one leg. */
 export default function LegSheet({ flight, leg, onOpenPlayer, onClose }) {
@@ -72,10 +59,11 @@ export default function LegSheet({ flight, leg, onOpenPlayer, onClose }) {
               subtitle={kind === 'flight' && t('logbook.legs.flightHint')}
               disabled={kindMutation.isPending}
               trailing={
-                <SelectionMark
-                  isSelected={kind === leg.kind}
-                  isBusy={kindMutation.isPending && kind === kindMutation.variables}
-                />
+                kindMutation.isPending && kind === kindMutation.variables ? (
+                  <ActivityIndicator color={COLORS.accent} />
+                ) : (
+                  <SelectionMark isSelected={kind === leg.kind} />
+                )
               }
               onPress={() => selectKind(kind)}
             />

@@ -21,7 +21,7 @@ export function useTrackActions({ flight, onOpenPlayer, onExport }) {
     {
       icon: 'play',
       label: t('flights.detail.play'),
-      title: t('flights.player.play'),
+      title: t('flights.detail.play'),
       isAvailable: hasTrack,
       onPress: () => onOpenPlayer(),
     },

@@ -15,11 +15,12 @@ import { useFormatter, useTranslator } from '../../../hooks/useSettings';
 import { getMaxAltitudeName, hasFlightFigures } from '../flightFigures';
 import FlightStatusTag from '../FlightStatusTag';
 
-// On a narrower screen the three figures share a line only without their icons.
+// On a narrower screen, or with large text, the three figures share a line only without their icons.
 const MIN_ICON_WINDOW_WIDTH = 375;
 
 function FlightFigure({ icon, label, text }) {
-  const hasIcon = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = width / fontScale >= MIN_ICON_WINDOW_WIDTH;
   return (
     <View className="flex-row items-center gap-1">
       {hasIcon && <Icon name={icon} size={15} tone="mutedForeground" />}

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import Chip from '../../../components/Chip';
-import Icon from '../../../components/Icon';
 import ListRow from '../../../components/ListRow';
 import BottomSheet from '../../../components/overlays/BottomSheet';
 import SearchField from '../../../components/SearchField';
+import SelectionMark from '../../../components/SelectionMark';
 import { useIsLandscape } from '../../../hooks/useIsLandscape';
 import { useFilterValues } from '../../../hooks/useLogbook';
 import { useTranslator } from '../../../hooks/useSettings';
@@ -19,7 +19,7 @@ function FilterSheet({ name, values, selectedValue, onSelect, onClose }) {
       role="radio"
       aria-checked={value === selectedValue}
       title={value === null ? t(`logbook.filter.all.${name}`) : String(value)}
-      trailing={value === selectedValue && <Icon name="checkmark-circle" size={24} tone="accent" />}
+      trailing={<SelectionMark isSelected={value === selectedValue} />}
       onPress={() => onSelect(value)}
     />
   );

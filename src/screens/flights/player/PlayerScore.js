@@ -12,7 +12,7 @@ export default function PlayerScore() {
   const parts =
     score === null
       ? [points]
-      : [points, t(`soaring.xcTypes.${score.type}`), formatDistance(score.distanceM).text];
+      : [points, formatDistance(score.distanceM).text, t(`soaring.xcTypes.${score.type}`)];
   return (
     <AppText variant="chip" tone="accent" numberOfLines={1} style={TABULAR_FIGURES}>
       {parts.join(' · ')}

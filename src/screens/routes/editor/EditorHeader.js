@@ -41,7 +41,7 @@ export default function EditorHeader({ draft, showsPlan, onTogglePlan, onOpenOve
           className="min-h-11 flex-1 justify-center active:opacity-60"
           onPress={() => onOpenOverlay('rename')}
         >
-          <AppText variant={hasLargeName ? 'title' : 'heading'} numberOfLines={1}>
+          <AppText variant={hasLargeName ? 'title' : 'heading'} numberOfLines={2}>
             {name}
           </AppText>
         </AppPressable>

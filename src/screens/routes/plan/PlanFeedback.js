@@ -10,6 +10,9 @@ import { useEditedRating } from './useEditedRating';
 
 const TOOLBAR_GAP = 6;
 
+// The readout must stay one line of a phone's width.
+const MAX_FONT_SCALE = 1.15;
+
 export const READOUT_HEIGHT = 20;
 
 /** The FAI sectors while a point is placed or dragged. */
@@ -34,11 +37,12 @@ export function PlanReadout({ draft, dragStore, insets }) {
       style={{ top: top + TOOLBAR_GAP, left, right }}
     >
       <View role="status" className="flex-row gap-3 rounded-full bg-panel px-3 py-1.5">
-        <AppText variant="chip" style={TABULAR_FIGURES}>
+        <AppText variant="chip" maxFontSizeMultiplier={MAX_FONT_SCALE} style={TABULAR_FIGURES}>
           {`${formatLegShares(rating.legsM, ' · ')}%`}
         </AppText>
         <AppText
           variant="chip"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           tone="accent"
           numberOfLines={1}
           className="shrink"
