@@ -7,8 +7,10 @@ const CONFIRMATION_MILLIS = 2500;
 
 const ALERT_MILLIS = 20_000;
 
-// After an alert, a field must stay safely in reach for this long before the next.
+// After an alert, a field must stay in reach for this long and regain this arrival height before the
+// next. On real flights a greater height suppresses the alert before more real losses of reach.
 const REARM_MILLIS = 2 * MILLIS_PER_MINUTE;
+const REARM_HEIGHT_M = 100;
 
 // With a field this far above a straight glide, no detour can matter within the next minutes.
 const SAFE_HEIGHT_M = 400;
@@ -29,6 +31,14 @@ const INITIAL_LAST_EXIT = {
 function needsReach(fields) {
   const isSafe = ({ arrival }) => arrival?.isDetour === false && arrival.heightM > SAFE_HEIGHT_M;
   return !fields.some(isSafe) && fields.some(({ arrival }) => isBehindTerrain(arrival));
+}
+
+function hasRecovered(fields, status, statusMillis) {
+  return (
+    status === 'open' &&
+    statusMillis >= REARM_MILLIS &&
+    fields.some(({ arrival }) => arrival?.heightM >= REARM_HEIGHT_M)
+  );
 }
 
 function updateAlert(alert, fields, t) {
@@ -59,7 +69,7 @@ function updateLastExit({ lastExit, landingFields, phase, soaring }, sample) {
   const statusTime =
     status === lastExit.status ? lastExit.statusTime : (lastExit.evaluation?.t ?? t);
   const statusMillis = Math.abs(t - statusTime);
-  const isArmed = lastExit.isArmed || (status === 'open' && statusMillis >= REARM_MILLIS);
+  const isArmed = lastExit.isArmed || hasRecovered(fields, status, statusMillis);
   const isAlerting = isArmed && status === 'closing' && statusMillis >= CONFIRMATION_MILLIS;
   return {
     alert: isAlerting

@@ -40,6 +40,16 @@ test('alerts once while the pilot glides away from the only field', () => {
   expect(listAlerts(flyPastFields(AWAY, [BEHIND]))).toMatchObject([{ name: 'Behind' }]);
 });
 
+// The arrival height is about 0 after the glide, and 72 or 240 m after the circles.
+test.each([
+  [1, 'barely', 0.3],
+  [2, 'well', 1],
+])('alerts %i time(s) if a climb brings the field %s into reach again', (count, _, climbMs) => {
+  const maneuvers = [[GLIDE, 240], [{ ...CIRCLE, climbMs }, 240], ...AWAY];
+
+  expect(listAlerts(flyPastFields(maneuvers, [BEHIND]))).toHaveLength(count);
+});
+
 test.each([true, false])('warns about a minute ahead when isVisible is %s', (isVisible) => {
   const states = flyPastFields(AWAY, [BEHIND], { flyDisplay: { isVisible } });
 
