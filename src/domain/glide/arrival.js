@@ -9,6 +9,9 @@ import { MIN_START_HEIGHT_M, startTrace, traceLeg } from './glideTrace';
 // Terrain whose deficit exceeds the target's by less than this is not an obstacle.
 const MIN_OBSTACLE_HEIGHT_M = 20;
 
+/** With a larger deficit over flat ground, the terrain on the way changes no decision. */
+export const MAX_TERRAIN_RELEVANT_DEFICIT_M = 1500;
+
 // The reach found a detour with the full clearance, from cell to cell and some seconds ago. The
 // straightened path from the present position must keep this part of it.
 const DETOUR_CLEARANCE_SHARE = 0.6;
@@ -20,7 +23,8 @@ const MAX_REQUIRED_GLIDE_RATIO = 200;
  * origin is `{ lat, lon, altitudeM }`, and terrain and reach are optional. `target` is
  * `{ lat, lon, elevationM }`; the higher of elevationM and the terrain counts. Returns null without
  * a model, an origin or any elevation of the target, and otherwise:
- * - `status`: 'reachable', 'low', 'blocked' (by terrain) or 'wind' (stronger than the glider);
+ * - `status`: 'reachable', 'low', 'blocked' (by terrain) or 'wind' (stronger than the glider). A
+ *   target that is far out of reach anyway is 'low', although its height still counts the terrain;
  * - `heightM`: the height above the target after the margin. Unless reachable, it is
  *   `-climbNeededM`. Both are null for 'wind', as are `durationS` and `requiredGlideRatio`;
  * - `isTerrainChecked`: false if terrain is missing anywhere along the path;
@@ -113,6 +117,7 @@ function calculateOutcome({ model, startAltitudeM, lengthM, lossM, obstacle }, e
     : { distanceM: lengthM, lossM, deficitM: targetDeficitM };
   const isBlocked =
     isLimitedByTerrain &&
+    targetDeficitM <= MAX_TERRAIN_RELEVANT_DEFICIT_M &&
     (targetDeficitM <= 0 || obstacle.deficitM > targetDeficitM + MIN_OBSTACLE_HEIGHT_M);
   const isReachable = limit.deficitM <= 0;
   const unreachableStatus = isBlocked ? 'blocked' : 'low';

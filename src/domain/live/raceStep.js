@@ -1,10 +1,6 @@
-import { calculatePathArrival } from '../glide/arrival';
+import { calculatePathArrival, MAX_TERRAIN_RELEVANT_DEFICIT_M } from '../glide/arrival';
 import { selectContactElevation } from '../task/contactElevation';
 import { calculateGeodesic, convertToVector } from '../task/earthModel';
-
-// With a larger deficit over flat ground, the terrain on the way changes no decision, and is not
-// worth tracing along the whole task.
-const MAX_TRACED_DEFICIT_M = 1500;
 
 /** Returns `{ distanceM, arrival }` along the remaining line, or null for a point that is behind. */
 function measureLeg({ navigation, glide }, pointIndex, getElevation) {
@@ -18,7 +14,7 @@ function measureLeg({ navigation, glide }, pointIndex, getElevation) {
   const elevationM = selectContactElevation(activeRoute, pointIndex, getElevation(contact));
   const points = [...contacts.slice(0, offset), { ...contact, elevationM }];
   const flatArrival = calculatePathArrival({ ...glide, terrain: null, reach: null }, points);
-  const isFarTooLow = flatArrival?.climbNeededM > MAX_TRACED_DEFICIT_M;
+  const isFarTooLow = flatArrival?.climbNeededM > MAX_TERRAIN_RELEVANT_DEFICIT_M;
   return {
     distanceM: distancesM[offset],
     arrival: isFarTooLow ? flatArrival : calculatePathArrival(glide, points),

@@ -102,6 +102,24 @@ describe('over terrain', () => {
     });
   });
 
+  describe('with a target that is 2,360 m out of reach over flat ground', () => {
+    const FAR_TARGET = { ...locatePosition(0, 30_000), elevationM: 500 };
+    const getElevation = ({ y }) => (Math.abs(y - 25_000) < 300 ? 2000 : 500);
+
+    test('is low, not blocked by the ridge on the way', () => {
+      const glide = createGlide({ altitudeM: 1500, getElevation });
+
+      expect(calculateArrival(glide, FAR_TARGET)).toMatchObject({ status: 'low', obstacle: null });
+    });
+
+    test('still asks for the climb that clears the ridge', () => {
+      const glide = createGlide({ altitudeM: 1500, getElevation });
+
+      // The ridge is 500 m above the pilot, and 25 km cost 2,800 m with the margin.
+      expect(calculateArrival(glide, FAR_TARGET).climbNeededM).toBeGreaterThan(3300);
+    });
+  });
+
   test('is reachable after the climb that it reported', () => {
     const glide = createGlide({ altitudeM: 1500, getElevation: getRidgeElevation });
     const altitudeM = 1500 + calculateArrival(glide, NORTH_TARGET).climbNeededM + 15;
