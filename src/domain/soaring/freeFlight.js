@@ -84,7 +84,9 @@ function isLaunchGlide(samples, { speedMs, climbMs, gradient }, startTime) {
 
 /**
  * True if the last 30 s of an airborne `motion` cannot be a ride in a car or a cable car.
- * heightM is the height above the terrain, or null if it is unknown.
+ * heightM is the height above the terrain, or null if it is unknown. This is not the negation of
+ * `isGroundVehicle`, which needs a period's end: motion that both a wing and a vehicle explain must
+ * neither start a recording nor remove a stored flight, so both return false for it.
  */
 export function isFreeFlight({ history, phase, isCircling }, heightM) {
   const samples = selectWindow(history, WINDOW_MILLIS).filter(({ t }) => t >= phase.changedAt);
