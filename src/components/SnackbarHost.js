@@ -1,21 +1,14 @@
 import { Portal, Snackbar } from 'react-native-paper';
-import { useStore } from 'zustand';
 import { useServices } from '../context/ServicesContext';
-import { useFlyDisplay } from '../hooks/useFlyDisplay';
 import { useIsLandscape } from '../hooks/useIsLandscape';
-import { useLiveState } from '../hooks/useLiveState';
+import { MESSAGE_DURATION_MILLIS, useMessage } from '../hooks/useMessage';
 import { useTranslator } from '../hooks/useSettings';
 import { useSinglePress } from '../hooks/useSinglePress';
 import { COLORS, RADII } from '../styles/tokens';
 
-const DURATION_MILLIS = 5000;
-
 // Both offsets clear the tab bar. In portrait there is room to clear a screen's action buttons too.
 const PORTRAIT_OFFSET = 124;
 const LANDSCAPE_OFFSET = 44;
-
-// In the air, Fly has one row of buttons and no tabs.
-const AIRBORNE_OFFSET = 60;
 
 const SNACKBAR_STYLE = {
   borderColor: COLORS.outline,
@@ -25,27 +18,23 @@ const SNACKBAR_STYLE = {
   width: '92%',
 };
 
+/** Shows the current message, except on Fly in the air, where it is a banner. */
 export default function SnackbarHost() {
   const t = useTranslator();
-  const isFlyVisible = useFlyDisplay((state) => state.isVisible);
-  const isInFlight = useLiveState(({ phase }) => phase.isInFlight);
-  const groundOffset = useIsLandscape() ? LANDSCAPE_OFFSET : PORTRAIT_OFFSET;
-  const bottom = isFlyVisible && isInFlight ? AIRBORNE_OFFSET : groundOffset;
   const { messages } = useServices();
-  const message = useStore(messages.store, (state) => state.message);
-  const isTouchLocked = useFlyDisplay((state) => state.isLocked);
+  const bottom = useIsLandscape() ? LANDSCAPE_OFFSET : PORTRAIT_OFFSET;
+  const message = useMessage('snackbar');
   const runAction = useSinglePress(message?.action?.onPress);
   if (message === null) {
     return null;
   }
-  const { id, key, values } = message;
-  const action = isTouchLocked ? undefined : message.action;
+  const { id, key, values, action } = message;
   // A new portal for each message places it above any open sheet or dialog.
   return (
     <Portal key={id}>
       <Snackbar
         visible
-        duration={DURATION_MILLIS}
+        duration={MESSAGE_DURATION_MILLIS}
         onDismiss={messages.dismissMessage}
         action={action && { label: t(action.labelKey), onPress: runAction }}
         wrapperStyle={{ bottom, alignItems: 'center' }}

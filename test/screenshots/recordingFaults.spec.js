@@ -17,7 +17,11 @@ test('a first recording from takeoff, with faulty GPS', async ({ app, page, t, c
     await captureScreen(`recording-${name}`);
   }
   await app.openApp({ settings: { batteryWarningAccepted: false } });
-  await app.advanceSimulation(70);
+  while (
+    !(await app.evaluateInPreview(({ services }) => services.recorder.store.getState().flight))
+  ) {
+    await app.advanceSimulation(10);
+  }
   await captureNotice('batteryWarning');
   await page.getByRole('button', { name: t('common.ok'), exact: true }).tap();
 

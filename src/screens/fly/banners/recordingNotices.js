@@ -1,12 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../../context/ServicesContext';
+import { useFlyDisplay } from '../../../hooks/useFlyDisplay';
 import { useLiveState } from '../../../hooks/useLiveState';
 import { useCanRecord, useIsRecording, useIsResumable } from '../../../hooks/useRecording';
 import { useFormatter, useSetting, useTranslator } from '../../../hooks/useSettings';
 
 // A single faulty altitude is not worth a banner.
 const MIN_ALTITUDE_FAULT_MILLIS = 3000;
+
+// Just after a takeoff the pilot has no hand free to dismiss a banner.
+const BATTERY_WARNING_MILLIS = 30_000;
 
 export function useWriteFailureNotice() {
   const writeFailure = useStore(useServices().recorder.store, (state) => state.writeFailure);
@@ -111,14 +116,26 @@ export function useAltitudeNotice() {
 /** The battery warning of a first recording that started in the air. */
 export function useBatteryWarningNotice() {
   const t = useTranslator();
-  const { settings } = useServices();
+  const { platform, settings } = useServices();
   const isWarningAccepted = useSetting('batteryWarningAccepted');
   const isRecording = useIsRecording();
   const isInFlight = useLiveState(({ phase }) => phase.isInFlight);
-  if (isWarningAccepted || !isRecording || !isInFlight) {
+  const isFlyVisible = useFlyDisplay((state) => state.isVisible);
+  const isShown = !isWarningAccepted && isRecording && isInFlight && isFlyVisible;
+  const acceptWarning = useCallback(
+    () => settings.updateSettings({ batteryWarningAccepted: true }),
+    [settings],
+  );
+
+  useEffect(
+    () =>
+      isShown ? platform.clock.startTimeout(acceptWarning, BATTERY_WARNING_MILLIS) : undefined,
+    [platform, isShown, acceptWarning],
+  );
+
+  if (!isShown) {
     return null;
   }
-  const onPress = () => settings.updateSettings({ batteryWarningAccepted: true });
-  const actions = [{ label: t('common.ok'), onPress }];
+  const actions = [{ label: t('common.ok'), onPress: acceptWarning }];
   return { name: 'batteryWarning', tone: 'info', icon: 'battery-half-outline', actions };
 }
