@@ -50,7 +50,7 @@ export function findWindowStart(history, durationMillis) {
   return history[findWindowIndex(history, durationMillis)];
 }
 
-/** A binary search, because every fix asks for several windows. */
+/** A binary search, because every fix queries several windows. */
 function findWindowIndex(history, durationMillis) {
   let endIndex = history.length - 1;
   const startTime = history[endIndex].t - durationMillis;

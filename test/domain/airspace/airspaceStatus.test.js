@@ -109,7 +109,7 @@ test.each([
   });
 });
 
-test('nothing is claimed while the airspace is loading', () => {
+test('there is no warning while the airspace is loading', () => {
   expect(runLiveSamples(listPointSamples(createFix())).state.airspace).toMatchObject({
     status: 'loading',
     isNearBorder: false,

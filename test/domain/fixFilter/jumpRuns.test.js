@@ -55,7 +55,7 @@ describe('live positions', () => {
     expect(listRejectedTimes(createFixes(range(74), getDistance, speedMs))).toEqual(expected);
   });
 
-  test('after the time has stepped back, a position 1 km away starts afresh', () => {
+  test('after the time has stepped back, a position 1 km away resets the filter', () => {
     expect(listRejectedTimes(createFixes([...range(1000, 1040), 900], createShift(0, 0)))).toEqual(
       [],
     );

@@ -70,7 +70,7 @@ describe('a target behind a peak, whose own square has no path,', () => {
   });
 });
 
-test('a target in plain sight has no detour, although the reach has a path to it', () => {
+test('an unobstructed target has no detour, although the reach has a path to it', () => {
   const arrival = calculateDetour({ isWall: () => false, paths: [[[0, 3000]]], target: [0, 3000] });
 
   expect(arrival.isDetour).toBe(false);
@@ -145,7 +145,7 @@ describe('a path that clips the end of a wall', () => {
     );
   });
 
-  test('is given up if the wall has no end', () => {
+  test('is rejected if the wall has no end', () => {
     const isWall = (_x, y) => Math.abs(y - 2000) < 60;
 
     const arrival = calculateDetour({ isWall, paths: [[[0, 4000]]], target: [0, 4000] });

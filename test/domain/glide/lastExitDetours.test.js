@@ -29,7 +29,7 @@ function assessPath(path, heightM, isWall) {
 }
 
 // Each meter that is added to the way loses 0.112 m.
-test('a field in plain sight is approached straight, which adds 88 m', () => {
+test('an unobstructed field is approached straight, which adds 88 m', () => {
   expect(assessPath([[0, -2000]], 60 + 14, () => false)).toBe('open');
 });
 
@@ -75,13 +75,13 @@ describe('the step', () => {
     }, LAST_EXIT_STEP.initialValue);
   }
 
-  test('passes over a field without an elevation', () => {
+  test('skips a field without an elevation', () => {
     const fields = [UNKNOWN_FIELD, createField(glide, [[0, -2000]], 10)];
 
     expect(runLastExitStep(fields).alert.field.id).toBe('field');
   });
 
-  test('keeps asking for the reach while a field with 500 m to spare needs a detour', () => {
+  test('keeps requesting the reach while a field with 500 m to spare needs a detour', () => {
     const field = createField(
       glide,
       [

@@ -11,7 +11,7 @@ const listEvents = (samples, eventType) =>
   runLiveSamples(samples).events.filter(({ type }) => type === eventType);
 
 describe('a stored track', () => {
-  test('asks for its wind to be measured', () => {
+  test('requests the measurement of its wind', () => {
     expect(listEvents([STORED_TRACK], 'windlessTrack')).toMatchObject([
       { points: STORED_TRACK.points },
     ]);
@@ -20,7 +20,7 @@ describe('a stored track', () => {
   test.each([
     ['without points', [{ ...STORED_TRACK, points: [] }]],
     ['when the wind is known', [STORED_WIND, STORED_TRACK]],
-  ])('does not ask for its wind %s', (_description, samples) => {
+  ])('does not request its wind %s', (_description, samples) => {
     expect(listEvents(samples, 'windlessTrack')).toEqual([]);
   });
 });
