@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { buildLineCoordinates } from '../../domain/geo/lineCoordinates';
-import { useMapComponents } from '../../hooks/useMapComponents';
 import { useReadings } from '../../hooks/useReadings';
 import { useFormatter, useTranslator } from '../../hooks/useSettings';
 import AppText from '../AppText';
 import { formatCylinderLabel } from '../tasks/taskText';
 import CylinderLayer from './CylinderLayer';
+import MapLabel from './MapLabel';
 import RouteLineLayer from './RouteLineLayer';
 
 const LINE_WIDTH = 2.5;
@@ -37,7 +37,6 @@ export default function ActiveTaskLayer() {
 function OptimizedLine({ route, targetIndex }) {
   const t = useTranslator();
   const formatter = useFormatter();
-  const { MarkerView } = useMapComponents();
   const { task, hasDestination } = useReadings(({ navigation }) => ({
     task: navigation.task,
     hasDestination: navigation.destination !== null,
@@ -54,20 +53,18 @@ function OptimizedLine({ route, targetIndex }) {
     <>
       <RouteLineLayer id="task-line" points={task.contacts} width={LINE_WIDTH} />
       {label && !hasDestination && (
-        <MarkerView
+        <MapLabel
           coordinate={buildLineCoordinates(task.contacts)[0]}
           anchor={LABEL_ANCHOR}
           allowOverlap
-          pointerEvents="none"
+          className="pb-3"
         >
-          <View pointerEvents="none" collapsable={false} className="pb-3">
-            <View className="rounded-full bg-panel px-2.5 py-1">
-              <AppText variant="chip" maxFontSizeMultiplier={1} numberOfLines={1}>
-                {label}
-              </AppText>
-            </View>
+          <View className="rounded-full bg-panel px-2.5 py-1">
+            <AppText variant="chip" maxFontSizeMultiplier={1} numberOfLines={1}>
+              {label}
+            </AppText>
           </View>
-        </MarkerView>
+        </MapLabel>
       )}
     </>
   );

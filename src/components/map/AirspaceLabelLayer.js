@@ -1,15 +1,14 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
 import { placeFloorLabels } from '../../domain/airspace/floorLabels';
 import { startsBelow } from '../../domain/airspace/todayAirspaces';
 import { calculateMetersPerPoint } from '../../domain/map/mapScale';
 import { useAirspaceRules, useAirspaceSetting, useTopAltitude } from '../../hooks/useAirspace';
 import { useAreaCenter } from '../../hooks/useAreaCenter';
-import { useMapComponents } from '../../hooks/useMapComponents';
 import { useFormatter, useTranslator } from '../../hooks/useSettings';
 import { describeShortLimit } from '../../i18n/airspaceText';
 import { AIRSPACE_COLORS } from '../../styles/airspaceColors';
 import AppText from '../AppText';
+import MapLabel from './MapLabel';
 import { useMapView } from './mapViewContext';
 
 function useFloorLabels() {
@@ -35,19 +34,18 @@ function useFloorLabels() {
 export default function AirspaceLabelLayer() {
   const t = useTranslator();
   const formatter = useFormatter();
-  const { MarkerView } = useMapComponents();
   // Keys by position in the list: on iOS a reordered marker stays hidden until the map moves.
   return useFloorLabels().map(({ airspace, lat, lon }, index) => (
-    <MarkerView key={index} coordinate={[lon, lat]} pointerEvents="none" allowOverlap>
-      <View
-        pointerEvents="none"
-        className="rounded-lg px-1.5 py-0.5"
-        style={{ backgroundColor: AIRSPACE_COLORS[airspace.category].line }}
-      >
-        <AppText variant="tag" numberOfLines={1} allowFontScaling={false}>
-          {`↑ ${describeShortLimit(airspace.floorLimit, { formatter, t })}`}
-        </AppText>
-      </View>
-    </MarkerView>
+    <MapLabel
+      key={index}
+      coordinate={[lon, lat]}
+      allowOverlap
+      className="rounded-lg px-1.5 py-0.5"
+      style={{ backgroundColor: AIRSPACE_COLORS[airspace.category].line }}
+    >
+      <AppText variant="tag" numberOfLines={1} allowFontScaling={false}>
+        {`↑ ${describeShortLimit(airspace.floorLimit, { formatter, t })}`}
+      </AppText>
+    </MapLabel>
   ));
 }

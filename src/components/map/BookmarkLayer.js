@@ -11,6 +11,7 @@ import { useStableCallback } from '../../hooks/useStableCallback';
 import { COLORS } from '../../styles/tokens';
 import AppText from '../AppText';
 import { getHitbox } from './hitbox';
+import MapLabel from './MapLabel';
 import { LAYER_ANCHORS } from './mapStyle';
 import { useMapView } from './mapViewContext';
 import { useBookmarksInView } from './useViewData';
@@ -87,7 +88,6 @@ const BookmarkCircles = memo(function BookmarkCircles({ bookmarks, landingColor,
 });
 
 const NearestLabels = memo(function NearestLabels({ bookmarks, unlabeledIds }) {
-  const { MarkerView } = useMapComponents();
   const pilotPosition = useCoarsePosition();
   const { bbox } = useMapView();
   const nearestBookmarks = useMemo(() => {
@@ -96,14 +96,12 @@ const NearestLabels = memo(function NearestLabels({ bookmarks, unlabeledIds }) {
     return selectLabeledBookmarks(candidates, isPilotInView ? pilotPosition : getBboxCenter(bbox));
   }, [bookmarks, unlabeledIds, pilotPosition, bbox]);
   return nearestBookmarks.map(({ id, name, lat, lon }) => (
-    <MarkerView key={id} coordinate={[lon, lat]} anchor={LABEL_ANCHOR} pointerEvents="none">
-      <View pointerEvents="none" className="pt-3">
-        <View className="max-w-[140px] rounded-lg bg-panel/80 px-1.5 py-0.5">
-          <AppText variant="tag" numberOfLines={1} allowFontScaling={false}>
-            {name}
-          </AppText>
-        </View>
+    <MapLabel key={id} coordinate={[lon, lat]} anchor={LABEL_ANCHOR} className="pt-3">
+      <View className="max-w-[140px] rounded-lg bg-panel/80 px-1.5 py-0.5">
+        <AppText variant="tag" numberOfLines={1} allowFontScaling={false}>
+          {name}
+        </AppText>
       </View>
-    </MarkerView>
+    </MapLabel>
   ));
 });

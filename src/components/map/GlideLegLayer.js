@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { buildFeatureCollection, buildLineFeature } from '../../domain/geo/geoJson';
 import { buildLineCoordinates } from '../../domain/geo/lineCoordinates';
 import { useMapComponents } from '../../hooks/useMapComponents';
@@ -6,6 +5,7 @@ import { useReadings } from '../../hooks/useReadings';
 import { useTranslator } from '../../hooks/useSettings';
 import { COLORS } from '../../styles/tokens';
 import Icon from '../Icon';
+import MapLabel from './MapLabel';
 import { LAYER_ANCHORS } from './mapStyle';
 import RouteLineLayer from './RouteLineLayer';
 
@@ -20,7 +20,7 @@ const DASH_STYLE = { lineColor: COLORS.routeLine, lineWidth: WIDTH, lineDasharra
  */
 export default function GlideLegLayer({ points }) {
   const t = useTranslator();
-  const { LineLayer, MarkerView, ShapeSource } = useMapComponents();
+  const { LineLayer, ShapeSource } = useMapComponents();
   const arrival = useReadings(({ glide }) => glide.arrival);
   const obstacle = arrival?.obstacle ?? null;
   const clearPoints = arrival?.isDetour ? arrival.path : points;
@@ -45,21 +45,16 @@ export default function GlideLegLayer({ points }) {
         />
       </ShapeSource>
       {obstacle && (
-        <MarkerView
+        <MapLabel
           coordinate={buildLineCoordinates([arrival.path[0], obstacle])[1]}
           allowOverlap
-          pointerEvents="none"
+          accessible
+          role="img"
+          aria-label={t('glide.ridgeMark')}
+          className="h-7 w-7 items-center justify-center rounded-full border-2 border-white bg-danger"
         >
-          <View
-            accessible
-            role="img"
-            aria-label={t('glide.ridgeMark')}
-            collapsable={false}
-            className="h-7 w-7 items-center justify-center rounded-full border-2 border-white bg-danger"
-          >
-            <Icon name="close" size={18} tone="onAccent" />
-          </View>
-        </MarkerView>
+          <Icon name="close" size={18} tone="onAccent" />
+        </MapLabel>
       )}
     </>
   );

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { Text, View } from 'react-native';
-import { useMapComponents } from '../../hooks/useMapComponents';
 import { useReadings } from '../../hooks/useReadings';
 import { useFormatter, useTranslator } from '../../hooks/useSettings';
 import AppText from '../AppText';
 import { describeArrival } from '../meters/describeArrival';
+import MapLabel from './MapLabel';
 
 const LABEL_ANCHOR = { x: 0.5, y: 0 };
 
@@ -42,7 +42,6 @@ function selectMarkerValues({ landingFields: { fields } }, fieldId, { formatter,
 const FieldMarker = memo(function FieldMarker({ fieldId }) {
   const t = useTranslator();
   const formatter = useFormatter();
-  const { MarkerView } = useMapComponents();
   const values = useReadings((readings) => selectMarkerValues(readings, fieldId, { formatter, t }));
   if (values === null) {
     return null;
@@ -51,42 +50,38 @@ const FieldMarker = memo(function FieldMarker({ fieldId }) {
   const isGreen = tone === 'success';
   return (
     <>
-      <MarkerView coordinate={[lon, lat]} allowOverlap pointerEvents="none">
-        <View
-          pointerEvents="none"
-          collapsable={false}
-          className={`h-[22px] w-[22px] items-center justify-center rounded-full border-2 border-white ${isGreen ? 'bg-success' : 'bg-outline'}`}
+      <MapLabel
+        coordinate={[lon, lat]}
+        allowOverlap
+        className={`h-[22px] w-[22px] items-center justify-center rounded-full border-2 border-white ${isGreen ? 'bg-success' : 'bg-outline'}`}
+      >
+        <Text
+          allowFontScaling={false}
+          className={`font-bold text-[11px] ${isGreen ? 'text-onAccent' : 'text-white'}`}
         >
-          <Text
-            allowFontScaling={false}
-            className={`font-bold text-[11px] ${isGreen ? 'text-onAccent' : 'text-white'}`}
-          >
-            {t('landingFields.letter')}
-          </Text>
-        </View>
-      </MarkerView>
+          {t('landingFields.letter')}
+        </Text>
+      </MapLabel>
       {(name ?? heightText) !== null && (
-        <MarkerView coordinate={[lon, lat]} anchor={LABEL_ANCHOR} allowOverlap pointerEvents="none">
-          <View pointerEvents="none" collapsable={false} className="pt-3.5">
-            <View className="flex-row gap-1 rounded-full bg-panel px-2 py-0.5">
-              {name !== null && (
-                <AppText
-                  variant="chip"
-                  numberOfLines={1}
-                  allowFontScaling={false}
-                  className="max-w-[110px]"
-                >
-                  {name}
-                </AppText>
-              )}
-              {heightText !== null && (
-                <AppText variant="chip" tone={tone} allowFontScaling={false}>
-                  {heightText}
-                </AppText>
-              )}
-            </View>
+        <MapLabel coordinate={[lon, lat]} anchor={LABEL_ANCHOR} allowOverlap className="pt-3.5">
+          <View className="flex-row gap-1 rounded-full bg-panel px-2 py-0.5">
+            {name !== null && (
+              <AppText
+                variant="chip"
+                numberOfLines={1}
+                allowFontScaling={false}
+                className="max-w-[110px]"
+              >
+                {name}
+              </AppText>
+            )}
+            {heightText !== null && (
+              <AppText variant="chip" tone={tone} allowFontScaling={false}>
+                {heightText}
+              </AppText>
+            )}
           </View>
-        </MarkerView>
+        </MapLabel>
       )}
     </>
   );

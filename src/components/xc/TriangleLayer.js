@@ -1,6 +1,5 @@
 import { range } from 'd3-array';
 import { memo } from 'react';
-import { View } from 'react-native';
 import {
   buildFeatureCollection,
   buildLineFeature,
@@ -15,6 +14,7 @@ import { useMapComponents } from '../../hooks/useMapComponents';
 import { useFormatter } from '../../hooks/useSettings';
 import { COLORS } from '../../styles/tokens';
 import AppText from '../AppText';
+import MapLabel from '../map/MapLabel';
 import { LAYER_ANCHORS } from '../map/mapStyle';
 import FaiSectorLayer from './FaiSectorLayer';
 
@@ -45,7 +45,7 @@ function buildCircleOutline(center, radiusM) {
 
 function ClosingCircles({ closingPoint, circles }) {
   const { formatNumber } = useFormatter();
-  const { FillLayer, LineLayer, MarkerView, ShapeSource } = useMapComponents();
+  const { FillLayer, LineLayer, ShapeSource } = useMapComponents();
   const outlines = circles.map(({ radiusM }) => buildCircleOutline(closingPoint, radiusM));
   const shape = buildFeatureCollection(
     outlines.map((outline, index) =>
@@ -67,13 +67,16 @@ function ClosingCircles({ closingPoint, circles }) {
         />
       </ShapeSource>
       {outlines.map(([{ lat, lon }], index) => (
-        <MarkerView key={index} coordinate={[lon, lat]} pointerEvents="none" allowOverlap>
-          <View pointerEvents="none" className="rounded-full bg-panel px-2 py-0.5">
-            <AppText variant="tag" allowFontScaling={false}>
-              {`×${formatNumber(circles[index].multiplier, 1)}`}
-            </AppText>
-          </View>
-        </MarkerView>
+        <MapLabel
+          key={index}
+          coordinate={[lon, lat]}
+          allowOverlap
+          className="rounded-full bg-panel px-2 py-0.5"
+        >
+          <AppText variant="tag" allowFontScaling={false}>
+            {`×${formatNumber(circles[index].multiplier, 1)}`}
+          </AppText>
+        </MapLabel>
       ))}
     </>
   );

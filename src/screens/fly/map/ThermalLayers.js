@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import { getHitbox } from '../../../components/map/hitbox';
+import MapLabel from '../../../components/map/MapLabel';
 import { LAYER_ANCHORS } from '../../../components/map/mapStyle';
 import ThermalMapLayer from '../../../components/map/ThermalMapLayer';
 import { MILLIS_PER_MINUTE } from '../../../config/units';
@@ -44,7 +45,7 @@ export function CurrentThermalMapLayer() {
 
 /** The day's thermals with their climb rates. A tap opens the one under the finger. */
 export const DayThermalLayer = memo(function DayThermalLayer({ onOpenSheet }) {
-  const { CircleLayer, MarkerView, ShapeSource } = useMapComponents();
+  const { CircleLayer, ShapeSource } = useMapComponents();
   const { formatVario } = useFormatter();
   const thermals = useReadings((readings) => readings.thermals.list);
   const labeledThermals = useReadings(selectLabeledThermals);
@@ -75,21 +76,14 @@ export const DayThermalLayer = memo(function DayThermalLayer({ onOpenSheet }) {
         />
       </ShapeSource>
       {labeledThermals.map(({ startTime, lat, lon, averageClimbMs }) => (
-        <MarkerView
-          key={startTime}
-          coordinate={[lon, lat]}
-          anchor={LABEL_ANCHOR}
-          pointerEvents="none"
-        >
-          <View pointerEvents="none" className="pb-1.5">
-            <View className="flex-row items-center gap-0.5 rounded-full bg-warning px-1.5 py-px">
-              <Icon name="sync" size={12} tone="onAccent" />
-              <AppText variant="chip" tone="onAccent" allowFontScaling={false}>
-                {formatVario(averageClimbMs).value}
-              </AppText>
-            </View>
+        <MapLabel key={startTime} coordinate={[lon, lat]} anchor={LABEL_ANCHOR} className="pb-1.5">
+          <View className="flex-row items-center gap-0.5 rounded-full bg-warning px-1.5 py-px">
+            <Icon name="sync" size={12} tone="onAccent" />
+            <AppText variant="chip" tone="onAccent" allowFontScaling={false}>
+              {formatVario(averageClimbMs).value}
+            </AppText>
           </View>
-        </MarkerView>
+        </MapLabel>
       ))}
     </>
   );
