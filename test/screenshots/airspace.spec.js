@@ -2,6 +2,7 @@ import { createAirspaceActions } from '../e2e/support/airspaceActions';
 import { SAMPLE_AIRSPACE_FILE } from '../../dev/sampleData/sampleAirspace';
 import { buildBoxText } from '../support/airspace';
 import { test as screenshotTest, expect } from './support/fixtures';
+import { fastForward, storeInventedAirspace } from './support/flightActions';
 
 const test = screenshotTest.extend({
   airspace: ({ app, page, t }, provideFixture) =>
@@ -64,10 +65,7 @@ test('the Airspace screen', async ({ app, page, t, airspace, captureScreen }) =>
   await expect(airspace.getDialogButton('common.done')).toBeVisible();
   await captureScreen('airspace-report');
   await airspace.getDialogButton('common.done').tap();
-  await app.evaluateInPreview(
-    ({ services }, file) => services.airspaceImport.importOpenAir(file),
-    SAMPLE_AIRSPACE_FILE,
-  );
+  await storeInventedAirspace(app);
   await captureScreen('airspace-list');
 
   const fileRow = page.getByRole('button', { name: 'Neighbouring' });
@@ -98,7 +96,8 @@ test('the Airspace screen', async ({ app, page, t, airspace, captureScreen }) =>
 });
 
 test('a file on the map', async ({ app, page, airspace, captureScreen }) => {
-  await app.openApp({ sampleData: ['airspace'] });
+  await app.openApp();
+  await storeInventedAirspace(app);
   await airspace.openAirspaceScreen();
   await airspace.showFileOnMap('Alpina');
   await captureScreen('airspace-map');
@@ -115,11 +114,11 @@ test('warnings and meters', async ({ app, page, t, airspace, captureScreen }) =>
     storedItems: { widgetLayouts: JSON.stringify({ version: 1, values }) },
   });
   await airspace.getButton('recording.record').tap();
-  await app.advanceSimulation(100);
+  await fastForward(app, 100);
   await captureScreen('airspace-fly-no-data');
 
   await airspace.storeText(SAMPLE_AIRSPACE_FILE.text);
-  await app.advanceSimulation(294);
+  await fastForward(app, 294);
   await captureScreen('airspace-fly-near');
   await airspace
     .getBanner('ALPINA')
@@ -177,7 +176,7 @@ test('a warning under the touch lock', async ({ app, airspace, captureScreen }) 
   await app.openApp();
   await airspace.storeText(SAMPLE_AIRSPACE_FILE.text);
   await airspace.getButton('fly.menu.lockTouch').tap();
-  await app.advanceSimulation(394);
+  await fastForward(app, 394);
   await captureScreen('airspace-fly-locked');
 });
 
@@ -191,7 +190,8 @@ test('the next edition of a file', async ({ app, airspace, captureScreen }) => {
 });
 
 test('airspace on a route', async ({ app, page, airspace, captureScreen }) => {
-  await app.openApp({ sampleData: ['airspace', 'routes'] });
+  await app.openApp({ sampleData: ['routes'] });
+  await storeInventedAirspace(app);
   await app.openTab('Routes');
   await page.getByText('Home triangle').tap();
   const tag = airspace.getButton('airspace.count', { count: 2 });

@@ -1,15 +1,5 @@
 import { getButton } from '../e2e/support/flyActions';
-import { SECOND_GLIDE_TIME_S, waitForReach } from '../e2e/support/glideActions';
 import { test } from './support/fixtures';
-
-test('the landing fields in flight', async ({ app, page, t, captureScreen }) => {
-  await app.openApp({ hasStartingScene: true });
-  await app.advanceSimulation(SECOND_GLIDE_TIME_S);
-  await waitForReach(app);
-
-  await page.getByRole('group', { name: t('landingFields.meter.name') }).tap();
-  await captureScreen('landing-fields-list');
-});
 
 test('no landing fields', async ({ app, page, t, captureScreen }) => {
   await app.openApp({ scenario: 'standing' });

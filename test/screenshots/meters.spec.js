@@ -1,6 +1,7 @@
 import { calculateFlyFrame } from '../../src/domain/layout/flyFrame';
 import { serializeWidget } from '../../src/domain/layout/widgetLayout';
 import { expect, test } from './support/fixtures';
+import { fastForward, storeInventedAirspace } from './support/flightActions';
 
 const METER_TYPES = [
   ...['vario', 'altitude', 'baroAltitude', 'aboveGround', 'elevationGraph', 'speed', 'speedometer'],
@@ -8,7 +9,7 @@ const METER_TYPES = [
   ...['target', 'targetDistance', 'targetTime', 'nearestAirspace', 'climbLimit'],
   ...['thermal', 'wind', 'averageClimb', 'thermalGain', 'glide', 'requiredGlide', 'arrivalHeight'],
   ...['flightAltitude', 'dayTop', 'ascent', 'ascentRate', 'sunset', 'battery'],
-  ...['leaveAltitude', 'windProfile'],
+  ...['leaveAltitude', 'windProfile', 'bestLanding', 'sideView'],
 ];
 const SIZE = { width: 2200, height: 1440 };
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
@@ -47,25 +48,25 @@ for (const [units, sunlightMeters] of [
   ['imperial', true],
   ['nautical', false],
 ]) {
-  test(`every meter at minimum and full size in ${units} units`, async ({
-    app,
-    page,
-    t,
-    captureScreen,
-  }) => {
-    const values = { airLandscape: buildSheetLayout() };
-    await app.openApp({
-      settings: { units, sunlightMeters, fullscreen: true, thermalZoom: false },
-      sampleData: ['maps', 'routes', 'airspace'],
-      storedItems: { widgetLayouts: JSON.stringify({ version: 1, values }) },
-      conditions: { hasMapToken: false },
-    });
-    await captureScreen(`fly-meters-${units}-no-data`);
-    expect.soft(await listClippedTexts(page)).toEqual([]);
+  test(
+    `every meter at minimum and full size in ${units} units`,
+    { tag: '@fixed-size' },
+    async ({ app, page, t, captureScreen }) => {
+      const values = { airLandscape: buildSheetLayout() };
+      await app.openApp({
+        settings: { units, sunlightMeters, fullscreen: true, thermalZoom: false },
+        sampleData: ['maps', 'routes'],
+        storedItems: { widgetLayouts: JSON.stringify({ version: 1, values }) },
+        conditions: { hasMapToken: false },
+      });
+      await captureScreen(`fly-meters-${units}-no-data`);
+      expect.soft(await listClippedTexts(page)).toEqual([]);
 
-    await page.getByRole('button', { name: t('recording.record') }).tap();
-    await app.advanceSimulation(300);
-    await captureScreen(`fly-meters-${units}`);
-    expect(await listClippedTexts(page)).toEqual([]);
-  });
+      await storeInventedAirspace(app);
+      await page.getByRole('button', { name: t('recording.record') }).tap();
+      await fastForward(app, 300);
+      await captureScreen(`fly-meters-${units}`);
+      expect(await listClippedTexts(page)).toEqual([]);
+    },
+  );
 }

@@ -6,6 +6,9 @@ import { createBaseConfig } from '../e2e/support/createBaseConfig';
 // Android's largest text size.
 const LARGEST_FONT_SCALE = 2;
 
+// A test with its own viewport runs once for each language.
+const FIXED_SIZE_TAG = /@fixed-size/;
+
 const deviceScaleFactor = Number(process.env.SCREENSHOT_SCALE ?? 1);
 
 export default defineConfig({
@@ -14,12 +17,14 @@ export default defineConfig({
     ...Object.entries(DEVICES).flatMap(([deviceName, device]) =>
       LANGUAGES.map((language) => ({
         name: `${deviceName}-${language}`,
+        grepInvert: deviceName === 'phone' ? [] : FIXED_SIZE_TAG,
         use: { ...device, language, deviceScaleFactor },
       })),
     ),
     // Russian texts are the longer ones.
     {
       name: 'large-text-ru',
+      grepInvert: FIXED_SIZE_TAG,
       use: { ...DEVICES.phone, language: 'ru', deviceScaleFactor, fontScale: LARGEST_FONT_SCALE },
     },
   ],

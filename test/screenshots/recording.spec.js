@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { fastForward } from './support/flightActions';
 
 const LOCATION_PROBLEMS = {
   approximate: { isPrecise: false },
@@ -15,13 +16,13 @@ test('the first recording, up to its landing', async ({ app, page, t, captureScr
   await captureScreen('recording-battery');
 
   await getButton('recording.startRecording').tap();
-  await app.advanceSimulation(120);
+  await fastForward(app, 120);
   await app.tapFlyControl('recording.stop');
   await captureScreen('recording-stop');
 
   await getButton('recording.keepRecording').tap();
   await app.evaluateInPreview(({ simulation }) => simulation.startLanding());
-  await app.advanceSimulation(900);
+  await fastForward(app, 900);
   await expect(page.getByText(t('recording.notices.landing.title'))).toBeVisible();
   await captureScreen('recording-landing');
 });

@@ -1,5 +1,6 @@
 import { createRouteActions } from '../e2e/support/routeActions';
 import { test } from './support/fixtures';
+import { fastForward } from './support/flightActions';
 
 test('route guidance', async ({ app, page, t, captureScreen }) => {
   const routes = createRouteActions({ app, page, t });
@@ -7,7 +8,7 @@ test('route guidance', async ({ app, page, t, captureScreen }) => {
   await captureScreen('guidance-no-fix');
 
   await app.evaluateInPreview(({ services }) => services.recorder.startRecording());
-  await app.advanceSimulation(500);
+  await fastForward(app, 500);
   await captureScreen('guidance-glide');
 
   await routes.openControlSheet();
@@ -34,7 +35,7 @@ test('route guidance', async ({ app, page, t, captureScreen }) => {
 test('Go to, with sunlight meters', async ({ app, page, t, captureScreen }) => {
   await app.openApp({ sampleData: ['routes'], settings: { sunlightMeters: true } });
   await app.evaluateInPreview(({ services }) => services.recorder.startRecording());
-  const { lat, lon } = await app.advanceSimulation(500);
+  const { lat, lon } = await fastForward(app, 500);
   await app.evaluateInPreview(
     ({ services }, destination) => services.goTo.setDestination(destination),
     {
@@ -64,6 +65,6 @@ test('resized target meters', async ({ app, captureScreen }) => {
     },
   );
   await app.evaluateInPreview(({ services }) => services.recorder.startRecording());
-  await app.advanceSimulation(500);
+  await fastForward(app, 500);
   await captureScreen('guidance-resized-meters');
 });

@@ -2,6 +2,7 @@ import { LOGBOOK_FIXTURES } from '../e2e/support/logbookActions';
 import { SAMPLE_FLIGHTS, simulateSampleFlight } from '../../dev/sampleData/sampleFlights';
 import { TEST_START_TIME } from '../fakes/createFakeClock';
 import { test as screenshotTest } from './support/fixtures';
+import { fastForward } from './support/flightActions';
 
 const test = screenshotTest.extend(LOGBOOK_FIXTURES);
 
@@ -50,14 +51,14 @@ test('the soaring meters', async ({ app, captureScreen }) => {
     );
   await captureScreen('soaring-meters-unknown');
 
-  await app.advanceSimulation(130);
+  await fastForward(app, 130);
   await captureScreen('soaring-meters-thermal');
 
   await setSunlightMeters(true);
   await captureScreen('soaring-meters-sunlight');
 
   await setSunlightMeters(false);
-  await app.advanceSimulation(500);
+  await fastForward(app, 500);
   await captureScreen('soaring-meters-glide');
 });
 
