@@ -5,8 +5,9 @@ export const CHIP_HEIGHT = 28;
 export const CREDITS_ROW_HEIGHT = 30;
 export const MIN_BAR_WIDTH = 304;
 
-/** A bar of buttons wide; as high as a short banner, the position and the credits. */
-export const MIN_MAP_SIZE = { width: MIN_BAR_WIDTH, height: 150 };
+// A banner with a row of buttons: below its title, and below its title and message.
+export const TITLE_BANNER_HEIGHT = 92;
+export const FULL_BANNER_HEIGHT = 112;
 
 const COMPACT_SIDE_LENGTH = 360;
 const INSET_MARGIN = 4;

@@ -5,8 +5,9 @@ import {
   BUTTON_SIZE,
   CHIP_HEIGHT,
   CREDITS_ROW_HEIGHT,
+  FULL_BANNER_HEIGHT,
   MIN_BAR_WIDTH,
-  MIN_MAP_SIZE,
+  TITLE_BANNER_HEIGHT,
 } from './flyFrame';
 import {
   calculateStackHeight,
@@ -31,8 +32,13 @@ const WIDE_PANEL_WIDTH = { fraction: 0.55, min: 424, max: 620 };
 
 // The rows of a panel grow to fill it, up to this multiple of their usual height.
 const MAX_PANEL_ROW_SCALE = 1.4;
+const MIN_MAP_WIDTH = MIN_BAR_WIDTH;
 const MIN_TABLET_WIDTH = 600;
 const SCALE_SIZE = { width: 104, height: 32 };
+
+// Each map has a banner with a row of buttons above the position and the credits.
+const SMALL_MAP_HEIGHT = TITLE_BANNER_HEIGHT + BUTTON_SIZE + CREDITS_ROW_HEIGHT;
+const LANDSCAPE_MAP_HEIGHT = FULL_BANNER_HEIGHT + BUTTON_SIZE + CREDITS_ROW_HEIGHT;
 
 function scaleLength(areaLength, { fraction, min, max }) {
   return Math.round(clampNumber(areaLength * fraction, min, max));
@@ -64,7 +70,7 @@ function buildPortraitWidgets(page, frame, meters) {
   const { meterArea, gap } = frame;
   // The compass and the two zoom buttons, above the credits.
   const fullMapHeight = 3 * BUTTON_SIZE + 2 * gap + CREDITS_ROW_HEIGHT;
-  const mapHeight = page.hasSmallMap ? MIN_MAP_SIZE.height : fullMapHeight;
+  const mapHeight = page.hasSmallMap ? SMALL_MAP_HEIGHT : fullMapHeight;
   const rowArea = insetRect(meterArea, { bottom: mapHeight + gap });
   const rows = fitRows(page.rows, rowArea, { frame, meters });
   return [
@@ -84,7 +90,7 @@ function buildPortraitWidgets(page, frame, meters) {
 /** The button bar is at the bottom of a panel that is wide enough, which leaves the map clear. */
 function buildLandscapeWidgets(page, frame, meters) {
   const { meterArea, gap } = frame;
-  const maxPanelWidth = meterArea.width - MIN_MAP_SIZE.width - gap;
+  const maxPanelWidth = meterArea.width - MIN_MAP_WIDTH - gap;
   const isWide = 'wideRows' in page && maxPanelWidth >= WIDE_PANEL_WIDTH.min;
   const rows = isWide ? page.wideRows : (page.landscapeRows ?? page.rows);
   const preferredWidth = scaleLength(meterArea.width, isWide ? WIDE_PANEL_WIDTH : PANEL_WIDTH);
@@ -98,7 +104,7 @@ function buildLandscapeWidgets(page, frame, meters) {
   const panel = insetRect({ ...meterArea, width }, { bottom: BUTTON_SIZE + gap });
   const footerArea = insetRect(meterArea, {
     left: width + gap,
-    top: CHIP_HEIGHT + MIN_MAP_SIZE.height + 2 * gap,
+    top: CHIP_HEIGHT + LANDSCAPE_MAP_HEIGHT + 2 * gap,
   });
   const panelRows = rows.filter(({ isBelowMap }) => !isBelowMap);
   const footerRows = rows.filter(({ isBelowMap }) => isBelowMap);

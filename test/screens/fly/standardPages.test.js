@@ -143,12 +143,20 @@ describe('the Glide page of an airborne phone', () => {
   });
 });
 
+const SMALL_PHONE_FRAME = calculateFlyFrame({
+  size: { width: 320, height: 568 },
+  insets: { top: 20, right: 0, bottom: 0, left: 0 },
+  isLandscape: false,
+});
+
+test('the Thermal page of a small phone has room for a banner with a row of buttons', () => {
+  const { banners } = layOutPage('thermal', SMALL_PHONE_FRAME).controls;
+
+  expect(banners.height).toBeGreaterThanOrEqual(92);
+});
+
 test('keeps the banners off the assistant when a meter is added to a full Thermal page', () => {
-  const frame = calculateFlyFrame({
-    size: { width: 320, height: 568 },
-    insets: { top: 20, right: 0, bottom: 0, left: 0 },
-    isLandscape: false,
-  });
+  const frame = SMALL_PHONE_FRAME;
   const { widgets, meters } = layOutPage('thermal', frame);
   const rect = findFreeRect({ width: 112, height: 60 }, widgets, frame);
 

@@ -7,6 +7,7 @@ import FinishFlightDialog from '../../../components/FinishFlightDialog';
 import Icon from '../../../components/Icon';
 import BottomSheet from '../../../components/overlays/BottomSheet';
 import PartBoundary from '../../../components/PartBoundary';
+import { FULL_BANNER_HEIGHT } from '../../../domain/layout/flyFrame';
 import { getBottom } from '../../../domain/layout/rects';
 import { useReadings } from '../../../hooks/useReadings';
 import { useSetting, useTranslator } from '../../../hooks/useSettings';
@@ -15,9 +16,6 @@ import { getRectStyle } from '../rectStyle';
 import GestureHint from './GestureHint';
 import NoticeBanner from './NoticeBanner';
 import { useNotices } from './useNotices';
-
-// With its message and a row of buttons.
-const FULL_BANNER_HEIGHT = 112;
 
 /**
  * Shows the one or two banners that fit in `rect`, most urgent first, and a button for the others.
