@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useTranslator } from '../../hooks/useSettings';
 import MeterFrame from '../meters/MeterFrame';
-import { LABEL_HEIGHT } from '../meters/MeterLabel';
+import MeterLabel, { LABEL_HEIGHT } from '../meters/MeterLabel';
 import MeterText from '../meters/MeterText';
 import MeterValue from '../meters/MeterValue';
 import TargetRow, { TargetSymbol } from '../meters/TargetRow';
@@ -12,6 +12,7 @@ import ValueMeter from '../meters/ValueMeter';
 const MIN_ROW_WIDTH = 170;
 
 const ARROW_SIZE = 16;
+const ARROW_GAP = 2;
 const LABEL_FONT_SIZE = 10;
 
 /** `name` is null without a field. needsLabel says that `value` is no plain arrival height. */
@@ -33,32 +34,48 @@ export default function BestLandingMeter({ label, name, width, height, ...values
       <TargetRow label={fullLabel} columns={columns} {...symbol} width={width} height={height} />
     );
   }
+
+  const arrow = <TargetSymbol {...symbol} size={ARROW_SIZE} />;
+  const renderValue = (content, valueWidth) => (
+    <MeterValue
+      value={value}
+      unit={unit}
+      sizingText={needsLabel ? '' : '+000'}
+      color={colors[tone]}
+      width={valueWidth}
+      height={content.height - LABEL_HEIGHT}
+    />
+  );
+  // A name may be truncated. A label explains the value, so it has the whole line.
+  const renderNamedContent = (content) => (
+    <>
+      <View className="flex-row items-center" style={{ height: LABEL_HEIGHT, gap: ARROW_GAP }}>
+        <View className="flex-1">
+          <MeterText fontSize={LABEL_FONT_SIZE} color={colors.muted}>
+            {name.toUpperCase()}
+          </MeterText>
+        </View>
+        {arrow}
+      </View>
+      {renderValue(content, content.width)}
+    </>
+  );
+  const renderLabeledContent = (content) => (
+    <>
+      <MeterLabel label={arrivalLabel} width={content.width} />
+      <View className="flex-row items-center justify-between">
+        {renderValue(content, content.width - ARROW_SIZE - ARROW_GAP)}
+        {arrow}
+      </View>
+    </>
+  );
   return (
     <MeterFrame
       description={`${fullLabel}: ${name}, ${arrivalLabel} ${value} ${unit}`}
       width={width}
       height={height}
     >
-      {(content) => (
-        <>
-          <View className="flex-row items-center gap-0.5" style={{ height: LABEL_HEIGHT }}>
-            <View className="flex-1">
-              <MeterText fontSize={LABEL_FONT_SIZE} color={colors.muted}>
-                {(needsLabel ? arrivalLabel : name).toUpperCase()}
-              </MeterText>
-            </View>
-            <TargetSymbol {...symbol} size={ARROW_SIZE} />
-          </View>
-          <MeterValue
-            value={value}
-            unit={unit}
-            sizingText="+000"
-            color={colors[tone]}
-            width={content.width}
-            height={content.height - LABEL_HEIGHT}
-          />
-        </>
-      )}
+      {needsLabel ? renderLabeledContent : renderNamedContent}
     </MeterFrame>
   );
 }

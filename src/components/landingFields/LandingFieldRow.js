@@ -33,17 +33,19 @@ export default function LandingFieldRow({ field, onGoTo }) {
   return (
     <View className="min-h-[68px] flex-row items-center gap-2.5 py-2 pl-3.5 pr-2">
       <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
           <AppText variant="rowTitle" numberOfLines={2} className="shrink">
             {field.name}
           </AppText>
-          <AppText variant="heading" tone={tone} style={TABULAR_FIGURES}>
+          <AppText variant="heading" tone={tone} className="ml-auto" style={TABULAR_FIGURES}>
             {text}
           </AppText>
         </View>
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
           <AppText variant="secondary">{way}</AppText>
-          <AppText variant="label">{label}</AppText>
+          <AppText variant="label" className="ml-auto">
+            {label}
+          </AppText>
         </View>
       </View>
       <Button

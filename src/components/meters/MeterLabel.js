@@ -7,7 +7,7 @@ export const LABEL_HEIGHT = 14;
 
 const MAX_FONT_SIZE = 11.5;
 const MIN_CAPTION_FONT_SIZE = 8;
-const CAPTION_GAP = 4;
+const CAPTION_GAP = 8;
 
 /**
  * A meter's top line: its label, and at the right an optional caption such as the source.

@@ -3,7 +3,7 @@ import { FONTS } from '../../styles/tokens';
 import { clampNumber } from '../../utils/clampNumber';
 import MeterFrame from './MeterFrame';
 import MeterLabel, { LABEL_HEIGHT } from './MeterLabel';
-import MeterText from './MeterText';
+import MeterText, { LINE_HEIGHT_EM } from './MeterText';
 import MeterValue from './MeterValue';
 import { estimateTextWidth } from './textWidth';
 import { useMeterColors } from './useMeterColors';
@@ -94,7 +94,8 @@ export default function RaceMeter({ label, width, height, title, caption, footer
 /** Unlike a MeterLabel it keeps the case, because the text has units. */
 function TextLine({ text, width, height, style }) {
   const colors = useMeterColors();
-  const fontSize = clampNumber(width / estimateTextWidth(text), MIN_FONT_SIZE, MAX_FONT_SIZE);
+  const fittingFontSize = Math.min(width / estimateTextWidth(text), height / LINE_HEIGHT_EM);
+  const fontSize = clampNumber(fittingFontSize, MIN_FONT_SIZE, MAX_FONT_SIZE);
   return (
     <View style={{ height }}>
       <MeterText fontSize={fontSize} color={colors.muted} style={style}>

@@ -19,7 +19,7 @@ const MIN_LABEL_FONT_SIZE = 8;
 const MAX_LABEL_FONT_SIZE = 11;
 const MIN_COLUMN_WIDTH = 72;
 const MIN_PAIRED_COLUMN_WIDTH = 44;
-const MAX_STATUS_HEIGHT = 24;
+const MAX_STATUS_HEIGHT = 19;
 
 // Limits the values' height to what the narrowest column fits, so that all have the same size.
 const VALUE_HEIGHT_PER_WIDTH = 0.45;

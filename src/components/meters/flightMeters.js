@@ -16,11 +16,17 @@ const CAPTIONED_MIN_SIZE = { width: 120, height: 52 };
 const SIZING_CLIMB_MS = 5;
 const SIZING_ALTITUDE_M = 9000;
 
+/** On the ground, the errors of GPS and terrain would give a negative height half of the time. */
+function selectShownHeight(readings) {
+  const heightM = selectHeightAboveGround(readings);
+  return heightM === null ? null : Math.max(heightM, 0);
+}
+
 /** The height above ground takes the corner, so the label names the altimeter's source. */
 function selectFlightAltitudeValues(readings, { formatter, t }) {
   const { altitudeM, altitudeSource } = readings.flightState;
   const { value, unit } = formatter.formatAltitude(altitudeM);
-  const heightM = selectHeightAboveGround(readings);
+  const heightM = selectShownHeight(readings);
   const height = formatter.formatAltitude(heightM);
   const heightDescription = heightM === null ? '' : t('meters.aboveGroundDescription', height);
   return {
@@ -83,7 +89,7 @@ export const FLIGHT_METERS = {
     labelKey: 'meters.aboveGround',
     group: 'altitude',
     selectValues: (readings, { formatter }) => ({
-      ...formatter.formatAltitude(selectHeightAboveGround(readings)),
+      ...formatter.formatAltitude(selectShownHeight(readings)),
       sizingText: '0000',
     }),
   },

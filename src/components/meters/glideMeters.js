@@ -14,6 +14,15 @@ const GLIDE_METER = {
 // The wind profile marks the pilot's row, which needs no finer altitude than this.
 const ALTITUDE_STEP_M = 25;
 
+/** The limit is on the altimeter's scale and leaveAltitudeM on that of GPS, so climbs are compared. */
+function exceedsClimbLimit(leaveAltitudeM, { airspace, flightState, glide }) {
+  if (airspace.status !== 'active' || airspace.climbLimit.status !== 'limited') {
+    return false;
+  }
+  const neededClimbM = leaveAltitudeM - glide.origin.altitudeM;
+  return neededClimbM > airspace.climbLimit.altitudeM - flightState.altitudeM;
+}
+
 function describeLeaveAltitude(readings, { formatter, t }) {
   const { arrival } = readings.glide;
   const leaveAltitudeM = selectLeaveAltitude(readings);
@@ -23,11 +32,12 @@ function describeLeaveAltitude(readings, { formatter, t }) {
   }
   const { value, unit } = formatter.formatEstimatedAltitude(leaveAltitudeM, Math.ceil);
   const reachableTone = arrival.isTerrainChecked ? 'success' : 'foreground';
+  const climbTone = exceedsClimbLimit(leaveAltitudeM, readings) ? 'danger' : 'accent';
   return {
     ...(!arrival.isTerrainChecked && { label: t('glide.meters.leaveUnchecked') }),
     value,
     unit,
-    tone: arrival.isReachable ? reachableTone : 'accent',
+    tone: arrival.isReachable ? reachableTone : climbTone,
     sizingText: '0000',
   };
 }

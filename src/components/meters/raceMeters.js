@@ -45,7 +45,8 @@ function selectTimeToTarget({ navigation, glide, phase, race }) {
 function selectRaceTargetValues(readings, { formatter, t }) {
   const { task, target, destination, progress } = readings.navigation;
   if (task === null || target === null) {
-    return { status: t(task === null ? 'tasks.meters.noTask' : 'routes.guidance.finished') };
+    const statusKey = task === null ? 'tasks.meters.noTask' : 'routes.guidance.finished';
+    return { label: t('routes.meters.target'), status: t(statusKey) };
   }
   const distance = formatter.formatDistance(target.distanceM);
   const time = formatTimeToTarget({ timeToTargetS: selectTimeToTarget(readings) }, formatter);

@@ -1,5 +1,5 @@
 import { calculateBearing } from '../../domain/geo/sphere';
-import { formatTimeToTarget } from '../routes/formatTimeToTarget';
+import { formatLiveTimeToTarget } from '../routes/formatTimeToTarget';
 import { getPointName } from '../routes/getPointName';
 import { calculateArrowAngle } from './calculateArrowAngle';
 import { describeArrival } from './describeArrival';
@@ -14,16 +14,10 @@ function formatTargetName(target, t) {
   return name ? `${pointNumber} · ${name}` : getPointName(target, pointNumber, t);
 }
 
-/** In flight the glide model knows the wind along the way, and does not swing with each circle. */
-function formatTime({ navigation: { target }, glide: { arrival }, phase }, formatter) {
-  const isGliding = phase.isInFlight && arrival !== null;
-  return formatTimeToTarget(isGliding ? { timeToTargetS: arrival.durationS } : target, formatter);
-}
-
 function selectTargetValues(readings, { formatter, t }) {
   const { target, isFinished } = readings.navigation;
   const distance = formatter.formatDistance(target?.distanceM);
-  const time = formatTime(readings, formatter);
+  const time = formatLiveTimeToTarget(readings, formatter);
   const { model, arrival } = readings.glide;
   const arrivalColumn = describeArrival(arrival, { formatter, t });
   // A detour is flown towards its first turn.
@@ -76,6 +70,6 @@ export const TARGET_METERS = {
   }),
   targetTime: createValueMeter({
     labelKey: 'routes.meters.timeName',
-    formatQuantity: formatTime,
+    formatQuantity: formatLiveTimeToTarget,
   }),
 };

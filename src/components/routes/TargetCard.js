@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { calculatePathLength } from '../../domain/geo/sphere';
+import { useLiveState } from '../../hooks/useLiveState';
 import { useRouteGuidance } from '../../hooks/useRoutes';
 import { useFormatter, useTranslator } from '../../hooks/useSettings';
 import Card from '../Card';
 import ListRow from '../ListRow';
 import StatGrid from '../StatGrid';
-import { formatTimeToTarget } from './formatTimeToTarget';
+import { formatLiveTimeToTarget } from './formatTimeToTarget';
 import { getPointName } from './getPointName';
 import PointBadge from './PointBadge';
 
@@ -15,6 +16,7 @@ export default function TargetCard() {
   const t = useTranslator();
   const formatter = useFormatter();
   const target = useRouteGuidance((state) => state.target);
+  const time = useLiveState((state) => formatLiveTimeToTarget(state, formatter));
   if (target === null) {
     return (
       <Card>
@@ -30,7 +32,7 @@ export default function TargetCard() {
 
   const stats = [
     { label: t('routes.guidance.distance'), ...formatter.formatDistance(target.distanceM) },
-    { label: t('routes.meters.time'), ...formatTimeToTarget(target, formatter) },
+    { label: t('routes.meters.time'), ...time },
     { label: t('routes.guidance.bearing'), value: formatter.formatBearing(target.bearingDeg) },
   ];
   return (

@@ -12,6 +12,8 @@ import { describeLimit, getShortName } from '../../i18n/airspaceText';
 import MeterText from '../meters/MeterText';
 
 const LABEL_FONT_SIZE = 11;
+const LABEL_CLASSES = 'flex-row gap-[3px] rounded px-[3px]';
+const NAME_STYLE = { flexShrink: 1 };
 
 // The rows of the airspace label and of the distances.
 const TOP_PADDING = 17;
@@ -36,18 +38,18 @@ function findLabelledLimit(volumes, altitudeM, [minAltitudeM, maxAltitudeM]) {
 /**
  * Draws a result of `buildProfileInSteps`: terrain, airspace and distances. The airspace nearest to
  * referenceAltitudeM is named. `children` receives the scales `{ x, y }` and returns SVG elements.
- * `colors` are those of `useMeterColors`.
+ * `warning` is a text beside that name. `colors` are those of `useMeterColors`.
  */
 export default function ProfileChart({
   profile,
   altitudeRangeM,
   referenceAltitudeM,
+  warning = null,
   colors,
   width,
   height,
   children,
 }) {
-  const t = useTranslator();
   const formatter = useFormatter();
   const { lengthM, samples, volumes } = profile;
   const x = scaleLinear([0, lengthM], [SIDE_PADDING, width - SIDE_PADDING]);
@@ -96,20 +98,22 @@ export default function ProfileChart({
         />
         {children({ x, y })}
       </Svg>
-      {labelled && (
-        <View className="absolute left-8 right-3 top-0.5 items-end">
-          <MeterText
-            fontSize={LABEL_FONT_SIZE}
+      <View className="absolute left-2.5 right-2.5 top-0.5 flex-row">
+        {warning !== null && (
+          <View className={LABEL_CLASSES} style={{ backgroundColor: colors.background }}>
+            <MeterText fontSize={LABEL_FONT_SIZE} color={colors.warning}>
+              {warning}
+            </MeterText>
+          </View>
+        )}
+        {labelled && (
+          <LimitLabel
+            {...labelled}
             color={AIRSPACE_COLORS[labelled.airspace.category][colorName]}
-            style={{ backgroundColor: colors.background, borderRadius: 4, paddingHorizontal: 3 }}
-          >
-            {t(labelled.isFloor ? 'sideView.floor' : 'sideView.ceiling', {
-              name: getShortName(labelled.airspace, t),
-              limit: describeLimit(labelled.limit, { formatter, t }),
-            })}
-          </MeterText>
-        </View>
-      )}
+            backgroundColor={colors.background}
+          />
+        )}
+      </View>
       <View className="absolute bottom-0.5 left-3 right-3 flex-row justify-between">
         {[
           '0',
@@ -121,6 +125,24 @@ export default function ProfileChart({
           </MeterText>
         ))}
       </View>
+    </View>
+  );
+}
+
+/** A long name is truncated, and the limit never. */
+function LimitLabel({ airspace, limit, isFloor, color, backgroundColor }) {
+  const t = useTranslator();
+  const formatter = useFormatter();
+  const limitText = describeLimit(limit, { formatter, t });
+  const textProps = { fontSize: LABEL_FONT_SIZE, color };
+  return (
+    <View className={`ml-auto shrink ${LABEL_CLASSES}`} style={{ backgroundColor }}>
+      <MeterText {...textProps} style={NAME_STYLE}>
+        {getShortName(airspace, t)}
+      </MeterText>
+      <MeterText {...textProps}>
+        {`· ${isFloor ? limitText : t('sideView.ceiling', { limit: limitText })}`}
+      </MeterText>
     </View>
   );
 }

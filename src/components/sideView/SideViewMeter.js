@@ -3,13 +3,11 @@ import { View } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 import { useTranslator } from '../../hooks/useSettings';
 import { UNKNOWN_VALUE } from '../../i18n/numberFormat';
-import MeterText from '../meters/MeterText';
 import { useMeterColors } from '../meters/useMeterColors';
 import ValueMeter from '../meters/ValueMeter';
 import ProfileChart from './ProfileChart';
 
 const DOT_RADIUS = 4.5;
-const NOTE_FONT_SIZE = 11;
 const END_TONES = { reachable: 'success', ends: 'danger' };
 
 export default function SideViewMeter({ label, sideView, width, height }) {
@@ -52,19 +50,13 @@ export default function SideViewMeter({ label, sideView, width, height }) {
         profile={profile}
         altitudeRangeM={altitudeRangeM}
         referenceAltitudeM={start.altitudeM}
+        warning={lacksTerrain ? t('sideView.outcomes.unchecked') : null}
         colors={colors}
         width={width}
         height={height}
       >
         {renderGlide}
       </ProfileChart>
-      {lacksTerrain && (
-        <View className="absolute bottom-5 left-3">
-          <MeterText fontSize={NOTE_FONT_SIZE} color={colors.warning}>
-            {t('sideView.outcomes.unchecked')}
-          </MeterText>
-        </View>
-      )}
     </View>
   );
 }

@@ -82,7 +82,7 @@ function ThermalRow({ thermal, onGoTo }) {
         {positionText && <AppText variant="secondary">{positionText}</AppText>}
       </View>
       <Button
-        label={t('bookmarks.goTo')}
+        label={t('thermals.goTo')}
         aria-label={t('thermals.goToLabel', { time })}
         onPress={startGoTo}
       />

@@ -11,6 +11,7 @@ import { createInverseProjection } from '../../domain/scoring/scoringPlane';
 import { listTriangleSectors } from '../../domain/xc/faiSectors';
 import { useLiveState } from '../../hooks/useLiveState';
 import { useMapComponents } from '../../hooks/useMapComponents';
+import { useReadings } from '../../hooks/useReadings';
 import { useFormatter } from '../../hooks/useSettings';
 import { COLORS } from '../../styles/tokens';
 import AppText from '../AppText';
@@ -19,6 +20,9 @@ import { LAYER_ANCHORS } from '../map/mapStyle';
 import FaiSectorLayer from './FaiSectorLayer';
 
 const CIRCLE_POINT_COUNT = 72;
+
+// In points. A label would hide a smaller circle.
+const MIN_LABELED_RADIUS = 20;
 
 const LEG_STYLE = { lineColor: COLORS.panel, lineWidth: 1.75, lineDasharray: [2, 2] };
 const CIRCLE_FILL_STYLE = { fillColor: COLORS.success, fillOpacity: ['get', 'opacity'] };
@@ -46,6 +50,7 @@ function buildCircleOutline(center, radiusM) {
 function ClosingCircles({ closingPoint, circles }) {
   const { formatNumber } = useFormatter();
   const { FillLayer, LineLayer, ShapeSource } = useMapComponents();
+  const metersPerPoint = useReadings((readings) => readings.metersPerPoint ?? 0);
   const outlines = circles.map(({ radiusM }) => buildCircleOutline(closingPoint, radiusM));
   const shape = buildFeatureCollection(
     outlines.map((outline, index) =>
@@ -66,18 +71,23 @@ function ClosingCircles({ closingPoint, circles }) {
           style={CIRCLE_LINE_STYLE}
         />
       </ShapeSource>
-      {outlines.map(([{ lat, lon }], index) => (
-        <MapLabel
-          key={index}
-          coordinate={[lon, lat]}
-          allowOverlap
-          className="rounded-full bg-panel px-2 py-0.5"
-        >
-          <AppText variant="tag" allowFontScaling={false}>
-            {`×${formatNumber(circles[index].multiplier, 1)}`}
-          </AppText>
-        </MapLabel>
-      ))}
+      {circles.map(({ radiusM, multiplier }, index) => {
+        const [{ lat, lon }] = outlines[index];
+        return (
+          radiusM >= MIN_LABELED_RADIUS * metersPerPoint && (
+            <MapLabel
+              key={index}
+              coordinate={[lon, lat]}
+              allowOverlap
+              className="rounded-full bg-panel px-2 py-0.5"
+            >
+              <AppText variant="tag" allowFontScaling={false}>
+                {`×${formatNumber(multiplier, 1)}`}
+              </AppText>
+            </MapLabel>
+          )
+        );
+      })}
     </>
   );
 }

@@ -82,7 +82,7 @@ export default {
     notificationsOff: 'Notifications are off, so you would miss them',
     qnhImplausible: 'QNH %{pressure} reads %{error} off GPS',
     gliderChosen: '%{name} · glide %{glideRatio}',
-    defaultGlider: 'Standard wing · glide %{glideRatio}',
+    defaultGlider: 'Default · glide %{glideRatio}',
     landingFields: { one: '%{count} in this area', other: '%{count} in this area' },
     noLandingFields: 'None in this area, so Best landing stays empty',
     batteryCharged: '%{percent}%',

@@ -1,7 +1,6 @@
 export default {
   label: 'Side view',
-  floor: '%{name} · %{limit}',
-  ceiling: '%{name} · up to %{limit}',
+  ceiling: 'up to %{limit}',
   outcomes: {
     reachable: 'The glide reaches the target',
     ends: 'The glide ends ahead',

@@ -9,6 +9,7 @@ export default {
   row: '%{climb} · %{gain}',
   rowDetails: '%{time} · up to %{altitude}',
   rowPosition: '%{distance} · %{bearing}',
+  goTo: 'Go to',
   goToLabel: 'Go to the thermal of %{time}',
   empty: 'Each climb of today appears here and on the map once you leave it.',
   map: 'My thermal map',

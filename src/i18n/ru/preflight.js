@@ -94,7 +94,7 @@ export default {
     notificationsOff: 'Уведомления выключены, вы его пропустите',
     qnhImplausible: 'QNH %{pressure}: расхождение с GPS %{error}',
     gliderChosen: '%{name} · качество %{glideRatio}',
-    defaultGlider: 'Стандартное · качество %{glideRatio}',
+    defaultGlider: 'По умолчанию · качество %{glideRatio}',
     landingFields: {
       one: '%{count} в этом районе',
       few: '%{count} в этом районе',
@@ -104,7 +104,7 @@ export default {
     noLandingFields: 'В этом районе их нет, подсказок о посадке не будет',
     batteryCharged: '%{percent}%',
     batteryCharging: '%{percent}% · заряжается',
-    batteryLow: 'Только %{percent}%. Подключите пауэрбанк.',
+    batteryLow: 'Только %{percent}%. Подключите внешний аккумулятор.',
     permissionUndetermined: 'Геопозиция ещё не разрешена',
     permissionDenied: 'Нет доступа к геопозиции',
     approximate: 'Точная геопозиция выключена',

@@ -1,7 +1,6 @@
 export default {
   label: 'Вид сбоку',
-  floor: '%{name} · %{limit}',
-  ceiling: '%{name} · до %{limit}',
+  ceiling: 'до %{limit}',
   outcomes: {
     reachable: 'Долёт до цели есть',
     ends: 'Впереди планирование заканчивается',

@@ -9,6 +9,7 @@ export default {
   row: '%{climb} · %{gain}',
   rowDetails: '%{time} · до %{altitude}',
   rowPosition: '%{distance} · %{bearing}',
+  goTo: 'Туда',
   goToLabel: 'Лететь к потоку %{time}',
   empty: 'Каждый сегодняшний поток появится здесь и на карте, когда вы из него выйдете.',
   map: 'Моя карта потоков',

@@ -31,6 +31,7 @@ test('the assistant shows no trail once the fix has expired', () => {
 
 test.each([
   [1258, '712 AGL'],
+  [1975, '0 AGL'],
   [null, '— AGL'],
 ])('the altimeter over ground at %s m has the caption %s', (groundElevationM, expected) => {
   expect(selectValues('flightAltitude', { groundElevationM }).caption).toBe(expected);

@@ -18,14 +18,15 @@ const PEAK = {
   getElevation: ({ x, y }) => (Math.hypot(x + 200, y - 2000) < 500 ? 1800 : 500),
 };
 
-function selectValues(type, scene) {
+function selectValues(type, scene, airspace = INITIAL_LIVE_STATE.airspace) {
   const start = createGlide(scene);
   const glide = { ...start, reach: runSteps(calculateReach(start)) };
   const arrival = calculateArrival(glide, TARGET);
   return METERS[type].selectValues(
     {
       ...INITIAL_LIVE_STATE,
-      flightState: { fix: createFix({ speedMs: 10 }), courseDeg: 0 },
+      flightState: { fix: createFix({ speedMs: 10 }), courseDeg: 0, altitudeM: scene.altitudeM },
+      airspace,
       phase: { isInFlight: true },
       navigation: { target: { ...TARGET, name: 'Eng', pointNumber: null } },
       glide: { ...glide, arrival },
@@ -54,6 +55,18 @@ test('the altitude to leave clears a ridge that the pilot is already high enough
 
   expect(Number(value)).toBeGreaterThan(1500 + 224);
 });
+
+test.each([
+  [900, 'danger'],
+  [1000, 'accent'],
+])(
+  'an altitude to leave of 950 m with a climb limit of %d m has the tone %s',
+  (altitudeM, tone) => {
+    const airspace = { status: 'active', climbLimit: { status: 'limited', altitudeM } };
+
+    expect(selectValues('leaveAltitude', { ...FLAT, altitudeM: 800 }, airspace).tone).toBe(tone);
+  },
+);
 
 test('the required glide leaves the margin', () => {
   // 4,000 m from 1,000 m above the target, less 48 m.
