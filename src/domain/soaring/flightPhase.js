@@ -14,7 +14,7 @@ const MOTION_WINDOW_MILLIS = 8000;
 const TAKEOFF_CONFIRMATION_MILLIS = 15_000;
 
 // Low speed alone would mistake ridge soaring into wind for a landing.
-const MAX_LANDED_SPEED_MS = 2;
+export const MAX_LANDED_SPEED_MS = 2;
 const MAX_LANDED_HEIGHT_RANGE_M = 5;
 const LANDING_WINDOW_MILLIS = 30_000;
 

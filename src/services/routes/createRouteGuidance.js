@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { isRouteLoaded } from '../../domain/route/routeProgress';
+import { MAX_LANDED_SPEED_MS } from '../../domain/soaring/flightPhase';
 import { createCourseInSteps } from '../../domain/task/course';
 import { runStepsInSlices } from '../../utils/runSteps';
 
@@ -56,7 +57,14 @@ export function createRouteGuidance({
 
   /** The next recording usually starts at takeoff, when progress may no longer be reset. */
   async function restartRouteAfterFlight(flightId) {
-    if ((await flightRepository.getFlight(flightId))?.state === 'finished') {
+    if ((await flightRepository.getFlight(flightId))?.state !== 'finished') {
+      return;
+    }
+    // A pilot can save the flight within the 30 s that the detection of the landing takes.
+    const speedMs = live.store.getState().flightState.fix?.speedMs ?? Infinity;
+    if (speedMs < MAX_LANDED_SPEED_MS) {
+      restartRoute();
+    } else {
       restartRouteOnGround();
     }
   }

@@ -5,7 +5,7 @@ import {
   launchHeadless,
   restartApp,
 } from '../../support/createTestServices';
-import { createFixAt } from '../../support/fixes';
+import { createFixAt, emitFixesInRealTime } from '../../support/fixes';
 import { emitFixesAt } from '../../support/recording';
 import { createPointAt } from '../../support/routes';
 
@@ -253,6 +253,31 @@ describe('progress', () => {
     await services.recorder.finishFlight(flightId);
 
     expect(await getPointNumber(services)).toBe(1);
+  });
+
+  test('resets when a recording is finished 10 s after the landing', async () => {
+    const services = await startGuidance();
+    const flightId = await services.recorder.startRecording();
+    await emitFixes(services, range(70, 120));
+    const { lat, lon } = createFixAt(120);
+    const standingFixes = range(120, 130).map((timeS) =>
+      createFixAt(timeS, { lat, lon, speedMs: 0 }),
+    );
+    await emitFixesInRealTime(services.platform, standingFixes);
+
+    await services.recorder.finishFlight(flightId);
+
+    expect(await getPointNumber(services)).toBe(1);
+  });
+
+  test('survives a recording that is finished in the air', async () => {
+    const services = await startGuidance();
+    const flightId = await services.recorder.startRecording();
+    await emitFixes(services, range(70, 120));
+
+    await services.recorder.finishFlight(flightId);
+
+    expect(await getPointNumber(services)).toBe(2);
   });
 
   test('advances inside a batch, so that its last fix measures the next point', async () => {
