@@ -14,7 +14,12 @@ import { projectToCells, unprojectFromCells } from '../../../src/domain/terrain/
 import { runSteps } from '../../../src/utils/runSteps';
 import { calculateTerrainElevation } from '../../../dev/scenery/terrain';
 import { LAUNCH_POSITION } from '../../support/fixes';
-import { createGlide, createTerrainFromFunction, locatePosition } from '../../support/glide';
+import {
+  createFlatTerrain,
+  createGlide,
+  createTerrainFromFunction,
+  locatePosition,
+} from '../../support/glide';
 
 // 560 m above flat ground give a range of 5 km with the margin.
 const FLAT = { altitudeM: 1060, getElevation: () => 500 };
@@ -78,8 +83,9 @@ test('reaches the valley from 30 m above a slope', () => {
 
 test('covers the range of a sailplane with a bounded grid', () => {
   const glider = { trimSpeedMs: 28, glideRatio: 32 };
+  const glide = { ...createGlide({ altitudeM: 1400, glider }), terrain: createFlatTerrain(500) };
 
-  const { reach } = addReach(createGlide({ ...FLAT, altitudeM: 1400, glider }));
+  const { reach } = addReach(glide);
 
   expect(reach.states.length).toBeLessThan(210 ** 2);
 });

@@ -11,7 +11,7 @@ import {
 import { buildReachOutline } from '../../../src/domain/glide/reachOutline';
 import { projectToCells, unprojectFromCells } from '../../../src/domain/terrain/terrainCells';
 import { runSteps } from '../../../src/utils/runSteps';
-import { createGlide, locatePosition } from '../../support/glide';
+import { createFlatTerrain, createGlide, locatePosition } from '../../support/glide';
 
 // 224 m above flat ground give a range of 2 km with the margin. A square is 208 m wide.
 const FLAT = { altitudeM: 724, getElevation: () => 500 };
@@ -110,8 +110,10 @@ describe('behind a peak 1 km to the north, with a range of 3 km', () => {
 
 test("a sailplane's reach of 25 km, on squares of two cells, is a full circle", () => {
   const glider = { trimSpeedMs: 28, glideRatio: 32 };
+  const glide = createGlide({ altitudeM: 500 + (1.12 * 25_000) / 32, glider });
+  const reach = runSteps(calculateReach({ ...glide, terrain: createFlatTerrain(500) }));
 
-  const { rings } = buildOutline({ ...FLAT, altitudeM: 500 + (1.12 * 25_000) / 32, glider });
+  const { rings } = runSteps(buildReachOutline(reach));
 
   expect(rings.map(measureRing)).toEqual([
     [-25_000, 25_000, -25_000, 25_000].map((distanceM) => expect.closeTo(distanceM, -2.9)),
