@@ -41,7 +41,10 @@ function advanceAttempt(course, attempt, move) {
   return crossingTimes === attempt.crossingTimes ? attempt : { startTime, crossingTimes };
 }
 
-/** Attempts at the same point have the same future, so only the one that started last remains. */
+/**
+ * Attempts at the same point have the same future, so only the one that started last remains. For
+ * the same reason none overtakes another, and the order stays.
+ */
 function mergeAttempts({ startIndex }, attempts) {
   const { crossingTimes } = attempts.at(-1);
   const hasStarted = startIndex !== null && crossingTimes.length > startIndex;
@@ -52,9 +55,7 @@ function mergeAttempts({ startIndex }, attempts) {
       attempt,
     ]),
   );
-  return [...attemptsByIndex.values()].sort(
-    (a, b) => b.crossingTimes.length - a.crossingTimes.length,
-  );
+  return [...attemptsByIndex.values()];
 }
 
 /**
