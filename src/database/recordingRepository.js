@@ -114,9 +114,9 @@ async function selectFlight(connection, flightId) {
   return flight;
 }
 
-async function updateFlight(connection, flight, changes) {
-  await updateRow(connection, 'flights', flight.id, changes);
-  return { ...flight, ...changes };
+function updateFlight(connection, flight, changes) {
+  const updatedFlight = { ...flight, ...changes };
+  return updateRow(connection, 'flights', flight.id, changes).then(() => updatedFlight);
 }
 
 /** Inserts the ordered candidates that pass the logging rule; returns the flight's changed columns. */
@@ -142,14 +142,17 @@ async function insertCandidates(connection, flight, candidates, trackSealer) {
   const hasMockLocation =
     flight.hasMockLocation || Number(candidates.some((point) => point.isMock));
   const sealPoints = (points) => trackSealer.sealPoints({ ...flight, hasMockLocation }, points);
+  const addedSeal = sealPoints(newPoints);
+  // A batch is usually one fix, which is then hashed only once.
+  const isSingleFix = newPoints.length === 1 && newPoints[0] === newest;
   return {
     ...summary,
     lastCountedPointJson: JSON.stringify(lastPoint),
     hasMockLocation,
-    seal: addSeals(flight.seal, sealPoints(newPoints)),
+    seal: addSeals(flight.seal, addedSeal),
     startedAt: isFirstBatch ? mergedPoints[0].t : Math.min(flight.startedAt, mergedPoints[0].t),
     lastPointJson: isLateBatch
       ? flight.lastPointJson
-      : JSON.stringify({ ...newest, seal: sealPoints([newest]) }),
+      : JSON.stringify({ ...newest, seal: isSingleFix ? addedSeal : sealPoints([newest]) }),
   };
 }

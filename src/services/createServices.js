@@ -245,7 +245,7 @@ export function createServices(platform) {
     messages,
     live,
     recorder,
-    startHeadlessServices,
+    startServices: () => startForTask(),
   });
   const sensorInput = createSensorInput({
     platform,
@@ -453,20 +453,17 @@ export function createServices(platform) {
     }
   }
 
-  const startHeadlessOnce = memoizeSuccess(() => startEachService(headlessServices));
+  const startHeadlessServices = memoizeSuccess(() => startEachService(headlessServices));
 
-  /** Never rejects: without stored settings, fixes are recorded with the default QNH. */
-  async function startHeadlessServices() {
-    await settings.loadSettings().catch(messages.showError);
-    await startHeadlessOnce();
-  }
+  /** Without stored settings it rejects, but the services start, with the default QNH. */
+  const startForTask = memoizeSuccess(() => settings.loadSettings().finally(startHeadlessServices));
 
   /** Rejects, and can be called again, if the settings or the database cannot be opened. */
   async function startServices() {
     await settings.loadSettings();
     await rescue.openDatabase();
     await recorder.recoverFlight();
-    await startHeadlessOnce();
+    await startHeadlessServices();
     await startEachService(uiServices);
   }
 

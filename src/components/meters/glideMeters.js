@@ -1,4 +1,4 @@
-import { selectLeaveAltitude } from '../../domain/live/glideSteps';
+import { getLeaveAltitude } from '../../domain/live/glideSteps';
 import { describeArrival } from './describeArrival';
 import { formatGlideRatio } from './soaringMeters';
 import ValueMeter, { VALUE_METER_MIN_SIZE } from './ValueMeter';
@@ -23,9 +23,9 @@ function exceedsClimbLimit(leaveAltitudeM, { airspace, flightState, glide }) {
   return neededClimbM > airspace.climbLimit.altitudeM - flightState.altitudeM;
 }
 
-function describeLeaveAltitude(readings, { formatter, t }) {
+function selectLeaveAltitude(readings, { formatter, t }) {
   const { arrival } = readings.glide;
-  const leaveAltitudeM = selectLeaveAltitude(readings);
+  const leaveAltitudeM = getLeaveAltitude(readings.glide);
   if (leaveAltitudeM === null) {
     const { value, unit, tone } = describeArrival(arrival, { formatter, t });
     return { value, unit, tone, sizingText: '0000' };
@@ -75,7 +75,7 @@ export const GLIDE_METERS = {
     ...GLIDE_METER,
     labelKey: 'glide.meters.leaveAltitude',
     nameKey: 'glide.meters.leaveAltitudeName',
-    selectValues: describeLeaveAltitude,
+    selectValues: selectLeaveAltitude,
   },
   windProfile: {
     ...GLIDE_METER,

@@ -1,6 +1,7 @@
 import { selectDayTop } from '../../domain/live/thermalStep';
 import { calculateClimbRate } from '../../domain/soaring/averageClimb';
 import { calculatePlaneBearing } from '../../domain/soaring/planeBearing';
+import { getThermalPlot } from '../../domain/soaring/soaringState';
 import { UNKNOWN_VALUE } from '../../i18n/numberFormat';
 import ThermalMeter from './ThermalMeter';
 import ValueMeter, { VALUE_METER_MIN_SIZE } from './ValueMeter';
@@ -11,7 +12,8 @@ function selectThermalValues({ flightState, soaring, mapHeadingDeg = 0 }, { form
   if (flightState.fix === null || !soaring.isCircling) {
     return { ...IDLE_VALUES, caption: flightState.fix === null ? '' : t('thermals.notCircling') };
   }
-  const { thermalGainM, thermalTrail, thermalCore: core, motion } = soaring;
+  const { thermalGainM, motion } = soaring;
+  const { trail, core } = getThermalPlot(soaring);
   const gain = formatter.formatAltitude(thermalGainM, { showPlusSign: true }).text;
   const averageMs = calculateClimbRate(motion.circling.startSample, motion.history.at(-1));
   const climb = t('thermals.climb', { gain, average: formatter.formatVario(averageMs).value });
@@ -26,7 +28,7 @@ function selectThermalValues({ flightState, soaring, mapHeadingDeg = 0 }, { form
             distance: formatter.formatDistance(Math.hypot(core.x, core.y)).text,
             direction: formatter.formatBearing(calculatePlaneBearing(core)),
           }),
-    trail: thermalTrail,
+    trail,
     core,
     mapHeadingDeg,
     courseDeg: flightState.courseDeg ?? 0,

@@ -1,5 +1,6 @@
 import { max, min } from 'd3-array';
 import { mapInSteps } from '../../utils/mapInSteps';
+import { memoizeByObject } from '../../utils/memoizeByObject';
 import { runSteps } from '../../utils/runSteps';
 import { isChoiceActive } from './airspaceChoices';
 import { canBeSuspended } from './airspaceClasses';
@@ -9,18 +10,9 @@ import { subtractSector } from './sectorGeometry';
 const NO_PARTS = [];
 
 // Clipping is slow, and the rules are rebuilt in flight whenever the index loads another area.
-const remainderCache = new WeakMap();
-
-function getRemainder(airspace, sector) {
-  if (!remainderCache.has(sector)) {
-    remainderCache.set(sector, new WeakMap());
-  }
-  const remainders = remainderCache.get(sector);
-  if (!remainders.has(airspace)) {
-    remainders.set(airspace, subtractSector(airspace, sector));
-  }
-  return remainders.get(airspace);
-}
+const getSubtraction = memoizeByObject((sector) =>
+  memoizeByObject((airspace) => subtractSector(airspace, sector)),
+);
 
 /** Returns a Map from each airspace with a choice to its `{ mode, suspendedAirspaces }`. */
 function resolveChoices(index, choices, time) {
@@ -46,7 +38,7 @@ function* subtractOpenSectors(resolvedChoices) {
   for (const [sector, { suspendedAirspaces }] of resolvedChoices) {
     for (const airspace of suspendedAirspaces) {
       const parts = partsByAirspace.get(airspace) ?? [airspace];
-      const remainders = yield* mapInSteps(parts, (part) => getRemainder(part, sector), 1);
+      const remainders = yield* mapInSteps(parts, (part) => getSubtraction(sector)(part), 1);
       partsByAirspace.set(airspace, remainders.flat());
     }
   }
@@ -64,8 +56,6 @@ function createAirspaceRules({ index, mutedCategories, choices }, time) {
   const changeTimes = choices.flatMap(({ startsAt, endsAt }) => [startsAt, endsAt ?? Infinity]);
   const startsAt = max(changeTimes.filter((changeTime) => changeTime <= time)) ?? -Infinity;
   const endsAt = min(changeTimes.filter((changeTime) => changeTime > time)) ?? Infinity;
-  // The index returns the same array for every position of a grid cell.
-  const partsByCandidates = new WeakMap();
 
   const canWarn = (airspace) => !airspace.isSector && !mutedCategories.includes(airspace.category);
 
@@ -75,6 +65,9 @@ function createAirspaceRules({ index, mutedCategories, choices }, time) {
     }
     return partsByAirspace.get(airspace) ?? [airspace];
   }
+
+  // The index returns the same array for every position of a grid cell.
+  const listCandidateParts = memoizeByObject((candidates) => candidates.flatMap(listActiveParts));
 
   return {
     index,
@@ -100,13 +93,7 @@ function createAirspaceRules({ index, mutedCategories, choices }, time) {
     listActiveParts,
 
     /** Returns the active parts of at least every airspace within 20 km of a position. */
-    listActivePartsNear(position) {
-      const candidates = index.listCandidates(position);
-      if (!partsByCandidates.has(candidates)) {
-        partsByCandidates.set(candidates, candidates.flatMap(listActiveParts));
-      }
-      return partsByCandidates.get(candidates);
-    },
+    listActivePartsNear: (position) => listCandidateParts(index.listCandidates(position)),
   };
 }
 

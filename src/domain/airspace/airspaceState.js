@@ -78,10 +78,10 @@ export function updateAirspaceState(state, flightState, options) {
     flightState.fix === null
       ? holdWarnings(state, options.rules)
       : measureAirspaces(state, flightState, options);
-  const alerts = listAlerts(nextState.warnings, {
+  nextState.alerts = listAlerts(nextState.warnings, {
     acknowledgements: nextState.acknowledgements,
     dayMutes: options.dayMutes,
     now: flightState.now,
   });
-  return { ...nextState, alerts };
+  return nextState;
 }

@@ -38,7 +38,7 @@ export function findNearestAirspace(airspaces, pilot, knownProximities) {
   knownProximities.forEach(compareProximity);
   const knownAirspaces = knownProximities.map((proximity) => proximity.airspace);
   for (const airspace of airspaces) {
-    if (canBeWithin(airspace, pilot, minSeparationM) && !knownAirspaces.includes(airspace)) {
+    if (!knownAirspaces.includes(airspace) && canBeWithin(airspace, pilot, minSeparationM)) {
       compareProximity(measureProximity(airspace, pilot));
     }
   }

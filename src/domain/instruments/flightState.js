@@ -10,6 +10,7 @@ import {
 import { calculateBarometricAltitude } from './atmosphere';
 import { completeGroundMotion, updateCourse } from './groundMotion';
 
+const PRESSURE_SOURCES = ['external', 'phone'];
 const MAX_DELIVERY_JITTER_MILLIS = 2000;
 
 /** Every instrument value, in SI units. An unknown or expired value is null. */
@@ -44,8 +45,7 @@ export function updateFlightState(flightState, sample, instrumentConfig) {
   if (sample.type === 'pressure') {
     channels[sample.source] = updatePressureChannel(channels[sample.source], sample);
   }
-  const pressureSource =
-    ['external', 'phone'].find((source) => channels[source]?.pressureHpa) ?? null;
+  const pressureSource = PRESSURE_SOURCES.find((source) => channels[source]?.pressureHpa) ?? null;
   const pressureHpa = channels[pressureSource]?.pressureHpa ?? null;
   if (sample.type === 'fix') {
     const pressureAltM = pressureHpa === null ? null : calculateBarometricAltitude(pressureHpa);

@@ -1,3 +1,4 @@
+import { memoizeByObject } from '../../utils/memoizeByObject';
 import { calculateArrival, calculateLeaveAltitude } from '../glide/arrival';
 import { calculateSinkFactor, INITIAL_DAY_GLIDE, updateDayGlide } from '../glide/dayGlide';
 import { buildGlideModel } from '../glide/glideModel';
@@ -122,12 +123,7 @@ export const GLIDE_STEP = {
   listEvents: () => [{ type: 'glideChange' }],
 };
 
-const leaveAltitudesByGlide = new WeakMap();
-
-/** It needs a second trace and only its meter reads it, so it is calculated on demand, once per glide. */
-export function selectLeaveAltitude({ glide }) {
-  if (!leaveAltitudesByGlide.has(glide)) {
-    leaveAltitudesByGlide.set(glide, calculateLeaveAltitude(glide, glide.arrival));
-  }
-  return leaveAltitudesByGlide.get(glide);
-}
+/** Takes the state's `glide`. It needs a second trace, so it runs only while a meter asks for it. */
+export const getLeaveAltitude = memoizeByObject((glide) =>
+  calculateLeaveAltitude(glide, glide.arrival),
+);

@@ -1,3 +1,4 @@
+import { memoizeByObject } from '../../utils/memoizeByObject';
 import { calculateAverageClimb } from './averageClimb';
 import { calculateGlideRatio } from './glideRatio';
 import { INITIAL_MOTION, updateMotion } from './motion';
@@ -13,10 +14,8 @@ export const INITIAL_SOARING_STATE = {
   isCircling: false,
   averageClimbMs: null,
   wind: null,
-  // While circling. Positions are in meters east and north of the glider.
+  // While circling.
   thermalGainM: null,
-  thermalTrail: null,
-  thermalCore: null,
   // While gliding.
   glideStartTime: null,
   glideRatio: null,
@@ -26,35 +25,32 @@ export const INITIAL_SOARING_STATE = {
 export function updateSoaringState(soaringState, flightState) {
   const motion = updateMotion(soaringState.motion, flightState);
   const { history, phase, circling, isCircling } = motion;
-  const wind = updateWind(soaringState.wind, history, circling.turn);
-  const nextState = {
-    ...INITIAL_SOARING_STATE,
+  const isGliding = phase.isAirborne && !isCircling;
+  const glideStartTime = isGliding ? findGlideStart(soaringState, phase) : null;
+  return {
     motion,
     isAirborne: phase.isAirborne,
     isCircling,
     averageClimbMs: calculateAverageClimb(history),
-    wind,
-  };
-  if (isCircling) {
-    return { ...nextState, ...calculateThermalValues(motion, wind) };
-  }
-  return phase.isAirborne
-    ? { ...nextState, ...calculateGlideValues(motion, soaringState) }
-    : nextState;
-}
-
-function calculateThermalValues({ history, circling: { startSample } }, wind) {
-  const thermalTrail = buildThermalTrail(history, wind, startSample.t);
-  return {
-    thermalGainM: calculateHeightChange(startSample, history.at(-1)),
-    thermalTrail,
-    thermalCore: estimateThermalCore(thermalTrail, wind?.airspeedMs),
+    wind: updateWind(soaringState.wind, history, circling.turn),
+    thermalGainM: isCircling ? calculateHeightChange(circling.startSample, history.at(-1)) : null,
+    glideStartTime,
+    glideRatio: isGliding ? calculateGlideRatio(history, glideStartTime) : null,
   };
 }
 
 /** A glide starts where the circling before it ended, or else at the takeoff. */
-function calculateGlideValues({ history, phase }, previousState) {
-  const glideStartTime =
-    previousState.glideStartTime ?? previousState.motion.circling.lastTurnTime ?? phase.changedAt;
-  return { glideStartTime, glideRatio: calculateGlideRatio(history, glideStartTime) };
+function findGlideStart(previousState, phase) {
+  return (
+    previousState.glideStartTime ?? previousState.motion.circling.lastTurnTime ?? phase.changedAt
+  );
 }
+
+/**
+ * Returns the `{ trail, core }` of a soaring state that is circling, in meters east and north of the
+ * glider. It runs only while the thermal assistant asks for it.
+ */
+export const getThermalPlot = memoizeByObject(({ motion: { history, circling }, wind }) => {
+  const trail = buildThermalTrail(history, wind, circling.startSample.t);
+  return { trail, core: estimateThermalCore(trail, wind?.airspeedMs) };
+});

@@ -13,7 +13,11 @@ export const POINT_FIELDS = [
   'varioMs',
 ];
 
+function hasTimeAndPosition({ t, lat, lon }) {
+  return Number.isFinite(t) && Number.isFinite(lat) && Number.isFinite(lon);
+}
+
 /** Returns the track point in a JSON column of a flight, or null if it is absent or damaged. */
 export function parseStoredPoint(text) {
-  return parseStoredJson(text, null, ({ t, lat, lon }) => [t, lat, lon].every(Number.isFinite));
+  return parseStoredJson(text, null, hasTimeAndPosition);
 }

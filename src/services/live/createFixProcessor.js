@@ -12,7 +12,7 @@ import { createPressureQueue } from './createPressureQueue';
  * Its store says whether the device clock has jumped during the current recording, and whether the
  * newest position is implausible.
  */
-export function createFixProcessor({ platform, messages, live, recorder, startHeadlessServices }) {
+export function createFixProcessor({ platform, messages, live, recorder, startServices }) {
   const { clock } = platform;
   const store = createStore(() => ({ hasClockJumped: false, isPositionImplausible: false }));
   const pressureQueue = createPressureQueue({ platform, live });
@@ -83,7 +83,7 @@ export function createFixProcessor({ platform, messages, live, recorder, startHe
 
     /** The location task's callback. It awaits the write, because Android stops timers afterwards. */
     async handleTaskFixes(fixes) {
-      await startHeadlessServices();
+      await startServices().catch(messages.showError);
       if (recorder.store.getState().flight === null) {
         // After a failure, appendPoints keeps the points and loads the flight again.
         await recorder.loadHeadlessFlight().catch(messages.showError);

@@ -5,7 +5,7 @@ import {
 } from '../../../src/domain/glide/dayGlide';
 import { calculateDestination } from '../../../src/domain/geo/sphere';
 import { calculatePressure } from '../../../src/domain/instruments/atmosphere';
-import { selectLeaveAltitude } from '../../../src/domain/live/glideSteps';
+import { getLeaveAltitude } from '../../../src/domain/live/glideSteps';
 import { LANDING_FIELD_STEP, sortByMargin } from '../../../src/domain/live/landingFieldStep';
 import { CIRCLE, GLIDE, simulateManeuvers } from '../../simulator/simulateManeuvers';
 import { createFix, createFixAt } from '../../support/fixes';
@@ -48,7 +48,7 @@ describe('the glide to a target 4 km away at 500 m', () => {
   });
 
   test('gives the leave altitude', () => {
-    expect(selectLeaveAltitude(getLastState([FIX]))).toBeCloseTo(500 + 448, 0);
+    expect(getLeaveAltitude(getLastState([FIX]).glide)).toBeCloseTo(500 + 448, 0);
   });
 
   test('is checked against the terrain', () => {

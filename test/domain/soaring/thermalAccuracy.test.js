@@ -1,5 +1,6 @@
 import { median, range, sum } from 'd3-array';
 import { projectToPlane } from '../../../src/domain/geo/localPlane';
+import { getThermalPlot } from '../../../src/domain/soaring/soaringState';
 import { simulateThermal } from '../../simulator/simulateThermal';
 import { LAUNCH_POSITION } from '../../support/fixes';
 import { listLiveStates } from '../../support/liveState';
@@ -23,7 +24,8 @@ function locateEstimatedCore(states) {
     soaring,
   } = states.at(-1);
   const { x, y } = projectToPlane(LAUNCH_POSITION, fix);
-  return soaring.thermalCore && { x: x + soaring.thermalCore.x, y: y + soaring.thermalCore.y };
+  const core = soaring.isCircling ? getThermalPlot(soaring).core : null;
+  return core && { x: x + core.x, y: y + core.y };
 }
 
 /** The centroid of the last 60 drifted fixes, weighted by climb × exp(−age^1.5 / 300). */
