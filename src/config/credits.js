@@ -10,7 +10,7 @@ export const LIBRARY_CREDITS = [
   { name: 'Async Storage, NetInfo, Safe Area Context', license: 'MIT' },
   { name: 'NativeWind, Tailwind CSS', license: 'MIT' },
   { name: 'react-native-ble-plx, crc-32', license: 'Apache 2.0' },
-  { name: 'TanStack Query, Zustand, Valibot, p-limit', license: 'MIT' },
+  { name: 'TanStack Query, Zustand, Valibot, p-limit, throat', license: 'MIT' },
   { name: 'Day.js, i18n-js', license: 'MIT' },
   { name: 'fast-xml-parser, igc-parser, JSZip, Papa Parse, UPNG.js', license: 'MIT' },
   { name: 'make-plural', license: 'Unicode' },

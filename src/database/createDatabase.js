@@ -1,4 +1,4 @@
-import pLimit from 'p-limit';
+import throat from 'throat';
 import { createStore } from 'zustand/vanilla';
 import { assertIntegrity, isCorruptionError, listTableNames } from './corruption';
 import { MIGRATIONS } from './migrations';
@@ -20,7 +20,8 @@ const CONNECTION_SETTINGS = `
  * worst operation that has met a damaged page since.
  */
 export function createDatabase(sqlite, { quarantineDatabase } = {}) {
-  const enqueueTask = pLimit(1);
+  // Every fix passes this queue and the recorder's, where p-limit took 8% of its time on Hermes.
+  const enqueueTask = throat(1);
   const store = createStore(() => ({ isNew: false, damage: null }));
   let connection = null;
   let isMigrated = false;

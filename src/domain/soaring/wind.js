@@ -52,9 +52,9 @@ function isCurrentAge(ageMillis) {
  * On that circle |v|² = 2 w·v + constant, so the slope of |v|² gives the wind.
  */
 function fitVelocityCircle(history, turnStartTime) {
-  const velocities = listGroundVelocities(history.filter(({ t }) => t > turnStartTime));
-  const observations = velocities.map(({ x, y }) => ({ x, y, value: x * x + y * y, weight: 1 }));
-  const plane = fitPlane(observations);
+  const startIndex = history.findLastIndex((sample) => sample.t <= turnStartTime) + 1;
+  const velocities = listGroundVelocities(history.slice(startIndex));
+  const plane = fitPlane(velocities);
   if (plane === null) {
     return null;
   }
@@ -70,11 +70,14 @@ function fitVelocityCircle(history, turnStartTime) {
   return isPlausible ? { center, airspeedMs } : null;
 }
 
+/** Each velocity is an observation for `fitPlane`, whose value is the squared speed. */
 function listGroundVelocities(samples) {
   return samples.map((sample, index) => {
     const speedMs = filterSpeed(samples[index - 1] ?? sample, sample, samples[index + 1] ?? sample);
     const courseRad = sample.courseDeg * RADIANS_PER_DEGREE;
-    return { x: speedMs * Math.sin(courseRad), y: speedMs * Math.cos(courseRad) };
+    const x = speedMs * Math.sin(courseRad);
+    const y = speedMs * Math.cos(courseRad);
+    return { x, y, value: x * x + y * y, weight: 1 };
   });
 }
 

@@ -1,4 +1,4 @@
-import pLimit from 'p-limit';
+import throat from 'throat';
 import { createStore } from 'zustand/vanilla';
 import { MILLIS_PER_HOUR } from '../../config/units';
 import { getEndTime } from '../../domain/logbook/flightTimes';
@@ -32,7 +32,7 @@ export function createRecorder(dependencies) {
   const pointBuffer = createPointBuffer();
 
   // Task callbacks overlap each other and the user's actions, so every operation is queued.
-  const enqueueTask = pLimit(1);
+  const enqueueTask = throat(1);
   let isRecovered = false;
 
   async function loadHeadlessFlight() {
