@@ -245,7 +245,7 @@ export function createServices(platform) {
     messages,
     live,
     recorder,
-    startServices: () => startForTask(),
+    startHeadlessServices,
   });
   const sensorInput = createSensorInput({
     platform,
@@ -453,17 +453,21 @@ export function createServices(platform) {
     }
   }
 
-  const startHeadlessServices = memoizeSuccess(() => startEachService(headlessServices));
+  const startHeadlessOnce = memoizeSuccess(() => startEachService(headlessServices));
 
-  /** Without stored settings it rejects, but the services start, with the default QNH. */
-  const startForTask = memoizeSuccess(() => settings.loadSettings().finally(startHeadlessServices));
+  /** Resolves with whether the settings have loaded. Without them, fixes get the default QNH. */
+  async function startHeadlessServices() {
+    const hasSettings = await settings.loadSettings().then(() => true, messages.showError);
+    await startHeadlessOnce();
+    return hasSettings === true;
+  }
 
   /** Rejects, and can be called again, if the settings or the database cannot be opened. */
   async function startServices() {
     await settings.loadSettings();
     await rescue.openDatabase();
     await recorder.recoverFlight();
-    await startHeadlessServices();
+    await startHeadlessOnce();
     await startEachService(uiServices);
   }
 

@@ -127,14 +127,14 @@ function selectPlausibleRuns(runs, rule, calculateScore) {
 
 /** The last of the returned runs is a copy, which `appendSample` can modify. */
 function listRecentRuns(runs, time) {
-  const intervalMillis = time - (runs.at(-1)?.endTime ?? time);
-  if (intervalMillis < 0 || isLongDropout(intervalMillis)) {
+  const lastRun = runs[runs.length - 1];
+  if (lastRun === undefined || time < lastRun.endTime || isLongDropout(time - lastRun.endTime)) {
     return [];
   }
-  const recentRuns = runs.filter((run) => time - run.endTime <= MAX_LIVE_RUN_AGE_MILLIS);
-  if (recentRuns.length > 0) {
-    recentRuns.push({ ...recentRuns.pop() });
-  }
+  const recentRuns = runs.filter(
+    (run) => run !== lastRun && time - run.endTime <= MAX_LIVE_RUN_AGE_MILLIS,
+  );
+  recentRuns.push({ ...lastRun });
   return recentRuns;
 }
 
@@ -142,7 +142,10 @@ function listRecentRuns(runs, time) {
 export function updateJumpFilter(filter, sample, rule) {
   const runs = listRecentRuns(filter.runs, sample.t);
   appendSample(runs, sample, rule);
-  const run = runs.at(-1);
+  const run = runs[runs.length - 1];
+  if (runs.length === 1) {
+    return { runs, isPlausible: true, hasJumped: false };
+  }
   const lastPlausibleRun = selectPlausibleRuns(runs, rule, calculateLiveScore).at(-1);
   if (runs.length > MAX_LIVE_RUN_COUNT) {
     // The run that later samples will return to must outlast any number of short ones.

@@ -12,12 +12,13 @@ import { createPressureQueue } from './createPressureQueue';
  * Its store says whether the device clock has jumped during the current recording, and whether the
  * newest position is implausible.
  */
-export function createFixProcessor({ platform, messages, live, recorder, startServices }) {
+export function createFixProcessor({ platform, messages, live, recorder, startHeadlessServices }) {
   const { clock } = platform;
   const store = createStore(() => ({ hasClockJumped: false, isPositionImplausible: false }));
   const pressureQueue = createPressureQueue({ platform, live });
   let filter = INITIAL_FIX_FILTER;
   let recordingStartedAt = null;
+  let hasStartedServices = false;
 
   /** Returns the point to record. Only a plausible fix moves the instruments, but each is recorded. */
   function applyResult({ fix, status }, deviceTimeOffsetMillis, stream) {
@@ -83,7 +84,9 @@ export function createFixProcessor({ platform, messages, live, recorder, startSe
 
     /** The location task's callback. It awaits the write, because Android stops timers afterwards. */
     async handleTaskFixes(fixes) {
-      await startServices().catch(messages.showError);
+      if (!hasStartedServices) {
+        hasStartedServices = await startHeadlessServices();
+      }
       if (recorder.store.getState().flight === null) {
         // After a failure, appendPoints keeps the points and loads the flight again.
         await recorder.loadHeadlessFlight().catch(messages.showError);

@@ -13,18 +13,6 @@ export function createFlightWriter({ platform, store, recordingRepository }) {
   let isOpeningPending = false;
   let fixFilter = null;
 
-  async function writePoints(flight) {
-    const points = pendingPoints.slice(0, MAX_POINTS_PER_WRITE);
-    const writtenFlight = await recordingRepository.appendPoints(
-      flight.id,
-      points,
-      clock.getTime(),
-      fixFilter,
-    );
-    pendingPoints.splice(0, points.length);
-    return writtenFlight;
-  }
-
   function reportFailure(flight, error) {
     if (store.getState().writeFailure === null) {
       logger.logError(error);
@@ -41,15 +29,22 @@ export function createFlightWriter({ platform, store, recordingRepository }) {
   async function writePending(initialFlight) {
     let flight = initialFlight;
     try {
+      // Without any point, a write still stores lastFixAt.
+      let isWriteDue = !isOpeningPending;
       if (isOpeningPending) {
         flight = await recordingRepository.openFlight(flight, clock.getTime());
         isOpeningPending = false;
-      } else {
-        // Without any point it still stores lastFixAt.
-        flight = await writePoints(flight);
       }
-      while (pendingPoints.length > 0) {
-        flight = await writePoints(flight);
+      while (isWriteDue || pendingPoints.length > 0) {
+        const points = pendingPoints.slice(0, MAX_POINTS_PER_WRITE);
+        flight = await recordingRepository.appendPoints(
+          flight.id,
+          points,
+          clock.getTime(),
+          fixFilter,
+        );
+        pendingPoints.splice(0, points.length);
+        isWriteDue = false;
       }
       store.setState({ flight, writeFailure: null });
       return null;
