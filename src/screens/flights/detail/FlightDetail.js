@@ -64,7 +64,7 @@ export default function FlightDetail({ flight }) {
   const Footer = FOOTERS[status];
   const legs = analysis?.legs ?? [];
   const legRows = <LegRows flight={flight} legs={legs} onOpen={openOverlay} />;
-  // A day of several legs is told by them, and a single flight by its graph.
+  // A day of several legs shows its legs first, and a single flight its graph.
   const hasSeveralLegs = legs.filter((leg) => leg.kind !== 'rest').length > 1;
 
   return (
