@@ -16,7 +16,7 @@ const VARIANTS = {
   label: { classes: 'font-bold text-[11px] uppercase tracking-[0.6px]', tone: 'mutedForeground' },
 };
 
-const MAX_FONT_SCALE = 1.5;
+export const MAX_FONT_SCALE = 1.5;
 
 // Large styles, and the labels of controls that share a line, grow less than body text.
 const MAX_VARIANT_FONT_SCALES = {

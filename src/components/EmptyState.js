@@ -7,30 +7,39 @@ import Icon from './Icon';
 import { LogoShape } from './Logo';
 import ScrollContent from './ScrollContent';
 
+/** Fills a screen that has nothing to show; see EmptyContent for the props. */
+export default function EmptyState(props) {
+  return (
+    <ScrollContent>
+      <View className="grow py-4">
+        <EmptyContent {...props} />
+      </View>
+    </ScrollContent>
+  );
+}
+
 /**
- * Fills a screen that has nothing to show. `children` are the buttons for the next step. With isNarrow
- * it shares a landscape screen with other content, and omits its illustration there.
+ * An EmptyState inside a list, which scrolls by itself. `children` are the buttons for the next step.
+ * With isNarrow it shares a landscape screen with other content, and omits its illustration there.
  */
-export default function EmptyState({ icon, title, message, isNarrow = false, children }) {
+export function EmptyContent({ icon, title, message, isNarrow = false, children }) {
   const isLandscape = useIsLandscape();
   const directionClass = isLandscape ? 'flex-row' : 'flex-col';
   return (
-    <ScrollContent>
-      <View className={`grow items-center justify-center gap-7 px-5 py-4 ${directionClass}`}>
-        {!(isLandscape && isNarrow) && <MountainIllustration icon={icon} />}
-        <View className="w-full max-w-[320px] shrink gap-2">
-          <AppText variant="heading" className="text-center">
-            {title}
+    <View className={`grow items-center justify-center gap-7 px-5 ${directionClass}`}>
+      {!(isLandscape && isNarrow) && <MountainIllustration icon={icon} />}
+      <View className="w-full max-w-[320px] shrink gap-2">
+        <AppText variant="heading" className="text-center">
+          {title}
+        </AppText>
+        {Boolean(message) && (
+          <AppText tone="mutedForeground" className="text-center">
+            {message}
           </AppText>
-          {Boolean(message) && (
-            <AppText tone="mutedForeground" className="text-center">
-              {message}
-            </AppText>
-          )}
-          <View className="gap-1 pt-3">{children}</View>
-        </View>
+        )}
+        <View className="gap-1 pt-3">{children}</View>
       </View>
-    </ScrollContent>
+    </View>
   );
 }
 

@@ -5,10 +5,11 @@ import { MESSAGE_DURATION_MILLIS, useMessage } from '../hooks/useMessage';
 import { useTranslator } from '../hooks/useSettings';
 import { useSinglePress } from '../hooks/useSinglePress';
 import { COLORS, RADII } from '../styles/tokens';
+import { MAX_FONT_SCALE } from './AppText';
 
-// Both offsets clear the tab bar. In portrait there is room to clear a screen's action buttons too.
+// Both offsets clear the tab bar, or a screen's action buttons.
 const PORTRAIT_OFFSET = 124;
-const LANDSCAPE_OFFSET = 44;
+const LANDSCAPE_OFFSET = 64;
 
 const SNACKBAR_STYLE = {
   borderColor: COLORS.outline,
@@ -39,6 +40,7 @@ export default function SnackbarHost() {
         action={action && { label: t(action.labelKey), onPress: runAction }}
         wrapperStyle={{ bottom, alignItems: 'center' }}
         style={SNACKBAR_STYLE}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         pointerEvents={action ? 'box-none' : 'none'}
       >
         {t(key, values)}

@@ -31,6 +31,16 @@ test('the route list while loading and after a failure', async ({ app, captureSc
   await captureScreen('routes-list-failed');
 });
 
+test('a screen that cannot be rendered', async ({ app, captureScreen }) => {
+  await app.openApp();
+  app.allowConsoleMessage(/TypeError/);
+  await app.evaluateInPreview(({ services }) => {
+    services.routeRepository.listRoutes = async () => [null];
+  });
+  await app.openTab('Routes');
+  await captureScreen('screen-failure');
+});
+
 test('a new route', async ({ app, page, t, captureScreen }) => {
   const routes = createRouteActions({ app, page, t });
   await app.openApp();
@@ -40,6 +50,10 @@ test('a new route', async ({ app, page, t, captureScreen }) => {
 
   await routes.openNewRoute();
   await captureScreen('routes-new');
+
+  await routes.getButton('tasks.editor.addBookmarks').tap();
+  await captureScreen('routes-new-no-bookmarks');
+  await routes.getDialogButton('common.close').tap();
 
   await routes.getButton('routes.editor.addByCoordinates').tap();
   await routes.getCoordinateField('lat').fill('95');

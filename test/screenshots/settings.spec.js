@@ -5,7 +5,7 @@ import { expect, test as screenshotTest } from './support/fixtures';
 
 const test = screenshotTest.extend(SETTINGS_FIXTURES);
 
-test('More and Settings', async ({ app, t, more, captureScreen }) => {
+test('More and Settings', async ({ app, page, t, more, captureScreen }) => {
   await app.openApp({ settings: { qnhHpa: 1028.6, qnhSetAt: TEST_START_TIME } });
   await more.pairAltimeter();
   await more.openScreen();
@@ -17,6 +17,11 @@ test('More and Settings', async ({ app, t, more, captureScreen }) => {
   await more.getRow(t('settings.transport')).tap();
   await captureScreen('settings-transport');
   await more.getButton('common.close').tap();
+
+  await page
+    .getByRole('switch', { name: t('settings.keepScreenOn') })
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await captureScreen('settings-fly');
 
   await more.getOption('settings.language.en').evaluate((element) => element.scrollIntoView());
   await captureScreen('settings-end');

@@ -3,6 +3,7 @@ import { createRouteActions } from '../e2e/support/routeActions';
 import { createTaskActions } from '../e2e/support/taskActions';
 import { SAMPLE_TASK, SHORT_RACE } from '../../dev/sampleData/sampleTasks';
 import { expect, test } from './support/fixtures';
+import { fastForward } from './support/flightActions';
 
 test('task editor', async ({ app, page, t, captureScreen }) => {
   const routes = createRouteActions({ app, page, t });
@@ -25,6 +26,17 @@ test('task editor', async ({ app, page, t, captureScreen }) => {
   await captureScreen('task-rules');
 
   await routes.getDialogButton('common.cancel').tap();
+  await routes.getButton('common.moreActions').tap();
+  await routes.getDialogButton('tasks.editor.allRadii').tap();
+  await captureScreen('task-all-radii');
+
+  await page.getByRole('radio', { name: t('tasks.editor.otherRadius') }).tap();
+  await page.getByLabel(t('tasks.editor.radiusField')).fill('0');
+  await routes.getDialogButton('common.save').tap();
+  await captureScreen('task-radius-error');
+
+  await routes.getDialogButton('common.cancel').tap();
+  await routes.getDialogButton('common.close').tap();
   await routes.getButton('tasks.code.title').tap();
   await captureScreen('task-code');
 });
@@ -65,16 +77,16 @@ test('race in flight and its result', async ({ app, page, t, captureScreen }) =>
   const tasks = createTaskActions({ app, page, t });
   await app.openApp({ settings: { thermalZoom: false } });
   await tasks.startRace();
-  await app.advanceSimulation(230);
+  await fastForward(app, 230);
   await captureScreen('race-before-start');
 
-  await app.advanceSimulation(252);
+  await fastForward(app, 252);
   await captureScreen('race-started');
 
-  await app.advanceSimulation(130);
+  await fastForward(app, 130);
   await captureScreen('race-final-glide');
 
-  await app.advanceSimulation(113);
+  await fastForward(app, 113);
   await captureScreen('race-goal');
 
   await tasks.stopRecording();
@@ -95,7 +107,7 @@ test('early start, with sunlight meters', async ({ app, page, t, captureScreen }
     gateTimesS: [42_000, 42_900],
     goalType: 'line',
   });
-  await app.advanceSimulation(484);
+  await fastForward(app, 484);
   await captureScreen('race-early');
 });
 
@@ -113,6 +125,6 @@ test('passed point of a plain route', async ({ app, page, t, captureScreen }) =>
     ({ services }, id) => services.routeGuidance.activateRoute(id),
     routeId,
   );
-  await app.advanceSimulation(480);
+  await fastForward(app, 480);
   await captureScreen('race-passed-point');
 });

@@ -10,6 +10,7 @@ export default {
   loading: 'Loading',
   moreActions: 'More actions',
   name: 'Name',
+  invalidForm: 'Correct the marked fields.',
   nameRequired: 'Enter a name.',
   ok: 'OK',
   openSettings: 'Open Settings',

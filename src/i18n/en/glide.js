@@ -54,7 +54,6 @@ export default {
     figuresHint: 'Use what you fly in still air, hands up. Brochure figures are usually too good.',
     outOfRange: 'Enter %{min} to %{max}.',
     duplicateName: 'You already have a glider with this name.',
-    invalidForm: 'Check the fields marked above.',
     saved: 'Glider saved',
     deleted: 'Glider deleted',
     delete: 'Delete glider',

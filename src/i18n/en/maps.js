@@ -163,7 +163,6 @@ export default {
     tileSize: 'Tile size',
     pixels: '%{size} px',
     termsNotice: 'Check that the provider allows saving its maps for offline use.',
-    invalidForm: 'Correct the marked fields above.',
     saved: 'Source saved',
     added: 'Source added',
     errors: {

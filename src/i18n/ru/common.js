@@ -10,6 +10,7 @@ export default {
   loading: 'Загрузка',
   moreActions: 'Другие действия',
   name: 'Название',
+  invalidForm: 'Исправьте отмеченные поля.',
   nameRequired: 'Введите название.',
   ok: 'ОК',
   openSettings: 'Открыть настройки',

@@ -22,7 +22,7 @@ export default {
     minAltitude: 'Мин. выс.',
     maxSpeed: 'Макс. скор.',
     averageSpeed: 'Сред. скор.',
-    bestClimb: 'Макс. варио',
+    bestClimb: 'Подъём',
     airtime: 'В воздухе',
   },
   detail: {

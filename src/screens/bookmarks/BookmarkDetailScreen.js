@@ -13,12 +13,12 @@ import ListRow from '../../components/ListRow';
 import BaseMap from '../../components/map/BaseMap';
 import ConfirmDialog from '../../components/overlays/ConfirmDialog';
 import QueryContent from '../../components/QueryContent';
+import ScreenFooter from '../../components/ScreenFooter';
 import ScrollContent from '../../components/ScrollContent';
 import { useServices } from '../../context/ServicesContext';
 import { useBookmark } from '../../hooks/useBookmarks';
 import { useFormatter, useTranslator } from '../../hooks/useSettings';
 import PinMarker from './PinMarker';
-import ScreenFooter from './ScreenFooter';
 
 const GALLERY_HEIGHT_FRACTION = 0.26;
 

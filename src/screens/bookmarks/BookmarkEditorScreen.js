@@ -2,23 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import Button from '../../components/Button';
 import Card from '../../components/Card';
 import { useCoordinateFields } from '../../components/coordinates/useCoordinateFields';
+import FormLayout from '../../components/FormLayout';
 import Header from '../../components/Header';
 import UnsavedChangesGuard from '../../components/overlays/UnsavedChangesGuard';
 import QueryContent from '../../components/QueryContent';
-import ScrollContent from '../../components/ScrollContent';
 import SegmentedControl from '../../components/SegmentedControl';
 import TextField from '../../components/TextField';
 import { BOOKMARK_KINDS } from '../../config/bookmarkKinds';
 import { useServices } from '../../context/ServicesContext';
 import { useBookmark } from '../../hooks/useBookmarks';
-import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useTranslator } from '../../hooks/useSettings';
 import PhotoSection from './PhotoSection';
 import PositionSection from './PositionSection';
-import ScreenFooter from './ScreenFooter';
 import SetSection from './SetSection';
 import { usePhotoDraft } from './usePhotoDraft';
 
@@ -27,31 +24,25 @@ const DESCRIPTION_STYLE = { minHeight: 96 };
 /** Edits the bookmark `bookmarkId`, or creates one in the set `setId`. */
 export default function BookmarkEditorScreen({ route }) {
   const { bookmarkId, setId } = route.params;
-  const t = useTranslator();
-  return (
-    <>
-      <Header
-        title={bookmarkId ? t('bookmarks.form.editTitle') : t('bookmarks.form.newTitle')}
-        hasBackButton
-      />
-      {bookmarkId ? (
-        <StoredBookmarkForm bookmarkId={bookmarkId} />
-      ) : (
-        <NewBookmarkForm setId={setId} />
-      )}
-    </>
+  return bookmarkId ? (
+    <StoredBookmarkForm bookmarkId={bookmarkId} />
+  ) : (
+    <NewBookmarkForm setId={setId} />
   );
 }
 
 function StoredBookmarkForm({ bookmarkId }) {
+  const t = useTranslator();
+  const query = useBookmark(bookmarkId);
+  const bookmark = query.data;
+  if (bookmark) {
+    return <BookmarkForm key={bookmark.id} bookmark={bookmark} initialPosition={bookmark} />;
+  }
   return (
-    <QueryContent query={useBookmark(bookmarkId)}>
-      {(bookmark) =>
-        bookmark && (
-          <BookmarkForm key={bookmark.id} bookmark={bookmark} initialPosition={bookmark} />
-        )
-      }
-    </QueryContent>
+    <>
+      <Header title={t('bookmarks.form.editTitle')} hasBackButton />
+      <QueryContent query={query}>{() => null}</QueryContent>
+    </>
   );
 }
 
@@ -65,7 +56,6 @@ function NewBookmarkForm({ setId }) {
 function BookmarkForm({ bookmark, initialPosition }) {
   const t = useTranslator();
   const navigation = useNavigation();
-  const isLandscape = useIsLandscape();
   const { bookmarks, messages } = useServices();
   const [name, setName] = useState(bookmark.name);
   const [kind, setKind] = useState(bookmark.kind);
@@ -101,18 +91,18 @@ function BookmarkForm({ bookmark, initialPosition }) {
     setId !== bookmark.setId ||
     photos.hasChanges ||
     coordinates.hasChanges;
-  const saveButton = (
-    <Button
-      label={t('common.save')}
-      disabled={!hasName || coordinates.position === null || photos.pendingSource !== null}
-      isBusy={saveMutation.isPending || saveMutation.isSuccess}
-      onPress={() => saveMutation.mutate()}
-    />
-  );
+  const saveButtonProps = {
+    disabled: !hasName || coordinates.position === null || photos.pendingSource !== null,
+    isBusy: saveMutation.isPending || saveMutation.isSuccess,
+    onPress: () => saveMutation.mutate(),
+  };
 
   return (
     <>
-      <ScrollContent>
+      <FormLayout
+        title={t(bookmark.id ? 'bookmarks.form.editTitle' : 'bookmarks.form.newTitle')}
+        saveButtonProps={saveButtonProps}
+      >
         <Card>
           <View className="gap-3 p-3.5">
             <TextField
@@ -143,10 +133,7 @@ function BookmarkForm({ bookmark, initialPosition }) {
         <PhotoSection photos={photos} />
         <PositionSection fields={coordinates} />
         <SetSection setId={setId} onChange={setSetId} />
-        {/* In landscape the keyboard leaves no room for a fixed footer. */}
-        {isLandscape && saveButton}
-      </ScrollContent>
-      {!isLandscape && <ScreenFooter>{saveButton}</ScreenFooter>}
+      </FormLayout>
       <UnsavedChangesGuard hasChanges={hasChanges && !saveMutation.isSuccess} />
     </>
   );

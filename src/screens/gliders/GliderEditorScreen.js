@@ -2,13 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
-import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Header from '../../components/Header';
+import FormLayout from '../../components/FormLayout';
 import IconButton from '../../components/IconButton';
 import ConfirmDialog from '../../components/overlays/ConfirmDialog';
 import UnsavedChangesGuard from '../../components/overlays/UnsavedChangesGuard';
-import ScrollContent from '../../components/ScrollContent';
 import SectionLabel from '../../components/SectionLabel';
 import TextField from '../../components/TextField';
 import { useServices } from '../../context/ServicesContext';
@@ -59,21 +57,23 @@ export default function GliderEditorScreen({ navigation, route }) {
     return changeMutation.mutateAsync({ applyChange, messageKey: 'glide.gliders.deleted' });
   }
 
-  const title = t(gliderId === null ? 'glide.gliders.newTitle' : 'glide.gliders.editTitle');
+  const deleteButton = (
+    <IconButton
+      variant="header"
+      icon="trash-outline"
+      tone="danger"
+      label={t('glide.gliders.delete')}
+      onPress={() => setIsConfirmingDelete(true)}
+    />
+  );
   return (
     <>
-      <Header title={title} hasBackButton>
-        {gliderId !== null && (
-          <IconButton
-            variant="header"
-            icon="trash-outline"
-            tone="danger"
-            label={t('glide.gliders.delete')}
-            onPress={() => setIsConfirmingDelete(true)}
-          />
-        )}
-      </Header>
-      <ScrollContent>
+      <FormLayout
+        title={t(gliderId === null ? 'glide.gliders.newTitle' : 'glide.gliders.editTitle')}
+        headerAction={gliderId !== null && deleteButton}
+        hasErrors={form.hasErrors}
+        saveButtonProps={{ isBusy: changeMutation.isPending || isDone, onPress: saveGlider }}
+      >
         <TextField
           label={t('common.name')}
           placeholder={t('glide.gliders.namePlaceholder')}
@@ -101,19 +101,7 @@ export default function GliderEditorScreen({ navigation, route }) {
           </Card>
         </View>
         {form.gliderClass === null && <FigureFields getFieldProps={form.getFieldProps} />}
-        {form.hasErrors && (
-          <AppText variant="secondary" tone="danger" className="px-1">
-            {t('glide.gliders.invalidForm')}
-          </AppText>
-        )}
-        <View className="pt-1">
-          <Button
-            label={t('common.save')}
-            isBusy={changeMutation.isPending || isDone}
-            onPress={saveGlider}
-          />
-        </View>
-      </ScrollContent>
+      </FormLayout>
       {isConfirmingDelete && (
         <ConfirmDialog
           title={t('glide.gliders.deleteTitle', { name: form.savedName })}

@@ -3,10 +3,8 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import * as v from 'valibot';
 import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import Header from '../../components/Header';
+import FormLayout from '../../components/FormLayout';
 import UnsavedChangesGuard from '../../components/overlays/UnsavedChangesGuard';
-import ScrollContent from '../../components/ScrollContent';
 import SegmentedControl from '../../components/SegmentedControl';
 import TextField from '../../components/TextField';
 import { useServices } from '../../context/ServicesContext';
@@ -89,8 +87,14 @@ export default function CustomSourceScreen({ navigation, route }) {
 
   return (
     <>
-      <Header title={t('maps.customSource.title')} hasBackButton />
-      <ScrollContent>
+      <FormLayout
+        title={t('maps.customSource.title')}
+        hasErrors={hasVisibleErrors}
+        saveButtonProps={{
+          isBusy: saveMutation.isPending || saveMutation.isSuccess,
+          onPress: saveSource,
+        }}
+      >
         <View className="gap-4">
           <TextField label={t('common.name')} {...getFieldProps('name')} />
           <TextField
@@ -132,18 +136,8 @@ export default function CustomSourceScreen({ navigation, route }) {
             hint={t('maps.customSource.termsNotice')}
             {...getFieldProps('attribution')}
           />
-          {hasVisibleErrors && (
-            <AppText variant="secondary" tone="danger">
-              {t('maps.customSource.invalidForm')}
-            </AppText>
-          )}
-          <Button
-            label={t('common.save')}
-            isBusy={saveMutation.isPending || saveMutation.isSuccess}
-            onPress={saveSource}
-          />
         </View>
-      </ScrollContent>
+      </FormLayout>
       <UnsavedChangesGuard hasChanges={input !== initialInput && !saveMutation.isSuccess} />
     </>
   );

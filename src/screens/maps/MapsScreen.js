@@ -3,7 +3,7 @@ import { sum } from 'd3-array';
 import { useState } from 'react';
 import { SectionList } from 'react-native';
 import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
+import { EmptyContent } from '../../components/EmptyState';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
 import ImportButton from '../../components/ImportButton';
@@ -77,7 +77,7 @@ export default function MapsScreen({ navigation }) {
               />
             )}
             ListEmptyComponent={
-              <EmptyState
+              <EmptyContent
                 icon="map-outline"
                 title={t('maps.emptyTitle')}
                 message={t('maps.emptyMessage')}
@@ -88,7 +88,7 @@ export default function MapsScreen({ navigation }) {
                   onPress={openSelection}
                 />
                 <Button variant="text" label={t('common.importFile')} onPress={importPackage} />
-              </EmptyState>
+              </EmptyContent>
             }
           />
         )}

@@ -16,8 +16,8 @@ const COMPACT_ROW_HEIGHT = 56;
 
 // `widthShares` has the types of a row's meters as keys.
 const AIR_ROWS = [
-  { height: 76, widthShares: { vario: 0.39, altitude: 0.32, speed: 0.29 } },
-  { height: 56, widthShares: { aboveGround: 0.39, wind: 0.32, glide: 0.29 } },
+  { height: 76, widthShares: { vario: 0.41, altitude: 0.3, speed: 0.29 } },
+  { height: 56, widthShares: { aboveGround: 0.41, wind: 0.3, glide: 0.29 } },
 ];
 const GROUND_ROWS = [{ height: 76, widthShares: { speed: 0.3, altitude: 0.36, distance: 0.34 } }];
 

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import ButtonRow from '../../components/ButtonRow';
+import ButtonRow from './ButtonRow';
 
 /** Buttons that stay below a screen's scrolling content. */
 export default function ScreenFooter({ children }) {
