@@ -40,6 +40,12 @@ describe('live positions', () => {
     expect(listRejectedTimes(createFixes(range(42), getDistance))).toEqual([41]);
   });
 
+  test('a first fix that is 300 m off does not allow a step of 200 m', () => {
+    const getDistance = (timeS) => 10 * timeS + ({ 0: -300, 3: 190 }[timeS] ?? 0);
+
+    expect(listRejectedTimes(createFixes(range(4), getDistance))).toEqual([3]);
+  });
+
   test('a sudden speed of 100 m/s is followed from its third fix', () => {
     const getDistance = (timeS) => 10 * timeS + 90 * Math.max(0, timeS - 39);
 

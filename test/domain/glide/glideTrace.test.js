@@ -162,7 +162,7 @@ test.each([
 });
 
 test('a launch that the tiles put underground does not raise the ground before the target', () => {
-  const getElevation = ({ y }) => (y < 10 ? 1550 : 1500 - 448 - 10);
+  const getElevation = ({ y }) => (y < 60 ? 1550 : 1500 - 448 - 10);
 
   const arrival = calculateArrival(createGlide({ altitudeM: 1500, getElevation }), TARGET);
 

@@ -94,6 +94,10 @@ describe('the alert', () => {
   const FAR_FIELD = createField(glide, { id: 'far', y: -9000, heightM: -100 });
   const CLOSING = [FAR_FIELD, createField(glide, { heightM: 50 })];
   const OPEN = [FAR_FIELD, createField(glide, { heightM: 300 })];
+  const BARELY_OPEN = [
+    { id: 'unknown', arrival: null },
+    createField(glide, { y: 3000, heightM: 50 }),
+  ];
 
   /** Each of `inputs` is `[timeS, fields, type]`; null fields mean that the fix is lost. */
   function runLastExitStep(inputs) {
@@ -155,6 +159,16 @@ describe('the alert', () => {
       'is repeated after 120 s in reach',
       [...ALERTED, [30, CLOSING], [150, OPEN], [160, CLOSING]],
       ['lastExit 3', 'lastExitEnd 30', 'lastExit 160'],
+    ],
+    [
+      'is not repeated after 120 s in reach with only 50 m to spare',
+      [...ALERTED, [30, CLOSING], [150, BARELY_OPEN], [160, CLOSING]],
+      ['lastExit 3', 'lastExitEnd 30'],
+    ],
+    [
+      'is not repeated while a field with 110 m to spare keeps closing',
+      [...ALERTED, [30, CLOSING], [300, [createField(glide, { heightM: 110 })]]],
+      ['lastExit 3', 'lastExitEnd 30'],
     ],
     [
       'is not repeated while the field keeps closing',
