@@ -30,6 +30,8 @@ const KINDS_BY_STYLE = {
 };
 
 const ANGLE_PATTERN = /^(\d{1,3})(\d\d(?:[.,]\d+)?) *([NSEW])$/i;
+const POSITION_TEXT_PATTERN = /\d{3}[.,]\d+ *[NSEW]\b/i;
+const MAX_QUOTED_NAME_LENGTH = 40;
 const ELEVATION_PATTERN = /^(.*?) *(m|ft?)?$/i;
 // What an unquoted comma leaves of 1,460m or 590,5m in the cell after the elevation.
 const ELEVATION_REST_PATTERN = /^\d+(?:\.\d+)? *(?:m|ft)$/i;
@@ -51,19 +53,20 @@ export function parseCup(text) {
 /** A generator whose result also has the `taskSection` that `parseCupTasks` reads. */
 export function* parseCupInSteps(text) {
   const delimiter = findDelimiter(text) ?? ',';
-  const document = { waypoints: [], skippedNames: [], columnIndexes: findColumnIndexes(null) };
+  const document = { waypoints: [], skippedRows: [], columnIndexes: findColumnIndexes(null) };
   let taskText = '';
   let startIndex = 0;
   while (startIndex < text.length && taskText === '') {
     const chunk = text.slice(startIndex, findChunkEnd(text, startIndex));
     const [waypointText] = chunk.split(TASK_SECTION_PATTERN);
     splitRows(waypointText, delimiter).forEach((row) => addRow(document, row));
-    assertBookmarkCount(document.waypoints.length + document.skippedNames.length);
+    assertBookmarkCount(document.waypoints.length + document.skippedRows.length);
     taskText = waypointText === chunk ? '' : text.slice(startIndex + waypointText.length);
     startIndex += chunk.length;
     yield startIndex / text.length;
   }
-  const { waypoints, skippedNames } = document;
+  const { waypoints, skippedRows } = document;
+  const skippedNames = skippedRows.map(({ name }) => name.slice(0, MAX_QUOTED_NAME_LENGTH));
   if (waypoints.length === 0) {
     throw new FormatError('invalidCup', 'The CUP text has no row with a readable position');
   }
@@ -75,17 +78,20 @@ function addRow(document, row) {
   if (isHeaderRow(row)) {
     document.columnIndexes = findColumnIndexes(row);
     // Rows without a position above the first waypoint are titles.
-    document.skippedNames = document.waypoints.length === 0 ? [] : document.skippedNames;
+    if (document.waypoints.length === 0) {
+      document.skippedRows = document.skippedRows.filter(({ hasPositionText }) => hasPositionText);
+    }
     return;
   }
-  // A row of one cell is a title or a version line.
-  if (row.filter(Boolean).length > 1) {
-    const waypoint = convertRow(row, document.columnIndexes);
-    if (waypoint.lat === null || waypoint.lon === null) {
-      document.skippedNames.push(waypoint.name ?? '');
-    } else {
-      document.waypoints.push(waypoint);
-    }
+  const waypoint = convertRow(row, document.columnIndexes);
+  if (waypoint.lat !== null && waypoint.lon !== null) {
+    document.waypoints.push(waypoint);
+    return;
+  }
+  // A row of one cell is a title or a version line, unless it is a waypoint with another delimiter.
+  const hasPositionText = row.some((cell) => POSITION_TEXT_PATTERN.test(cell));
+  if (hasPositionText || row.filter(Boolean).length > 1) {
+    document.skippedRows.push({ name: waypoint.name ?? '', hasPositionText });
   }
 }
 

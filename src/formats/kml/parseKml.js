@@ -21,6 +21,7 @@ const TRACK_CONVERTERS = new Map([
  * waypoint. A route `isPlanned` if most of its vertices have a Point without a time, and the later
  * tracks of a gx:MultiTrack have `isContinuation`. `ignoredContent` names what else the file has:
  * 'polygons', 'links' or null. hasTimeSpan says whether a placemark or a container has a TimeSpan.
+ * skippedNames names the Points without coordinates.
  */
 export function parseKml(text) {
   return runSteps(parseKmlInSteps(text));
@@ -32,6 +33,7 @@ export function* parseKmlInSteps(text) {
     lines: [],
     tracks: [],
     waypoints: [],
+    skippedNames: [],
     markers: new Map(),
     ignored: null,
     hasTimeSpan: false,
@@ -49,6 +51,7 @@ export function* parseKmlInSteps(text) {
     routes,
     tracks: content.tracks,
     waypoints: content.waypoints,
+    skippedNames: content.skippedNames,
     ignoredContent: content.ignored,
     hasTimeSpan: content.hasTimeSpan,
   };
@@ -73,7 +76,9 @@ function* readPlacemark(placemark, content) {
   const name = findText(placemark, 'name') || null;
   for (const geometry of collectGeometries(placemark, 'point')) {
     const [point] = yield* readCoordinates(geometry);
-    if (point !== undefined) {
+    if (point === undefined) {
+      content.skippedNames.push(name ?? '');
+    } else {
       const description = parseDescription(findText(placemark, 'description'));
       content.waypoints.push({ name, ...point, ...description });
       const isTimed = placemark.some((element) => 'timestamp' in element || 'timespan' in element);

@@ -29,7 +29,11 @@ const COMPE_UTM_ROW = createRowPattern('W ', UTM_POSITION + COMPE_TIME);
 
 const WGS84_PATTERN = /^WGS[ -]?(19)?84/i;
 const MAX_ROW_LENGTH = 1000;
+const FS_HEADER_PATTERN = /^\$Format[a-z]+[ ,;]*$/i;
+// A CompeGPS record has a type of one letter. Only W, a waypoint, has a position.
+const COMPE_OTHER_RECORD_PATTERN = /^[A-VX-Za-z]( |$)/;
 const OZI_HEADER_LINE_COUNT = 4;
+const OZI_POSITION_PATTERN = /\d ?[,;] ?[+-]?\d/;
 const OZI_UNKNOWN_ALTITUDE = -777;
 
 /** Returns NaN for a missing or empty field. */
@@ -84,6 +88,8 @@ const readCompeGeoRow = createRowReader(COMPE_GEO_ROW, ([lat, northSouth, lon, e
   lon: parseAngle(eastWest, lon),
 }));
 
+const readCompeRow = (row) => readCompeGeoRow(row) ?? readCompeUtmRow(row);
+
 /** OziExplorer does not quote fields. */
 function readOziRow(row) {
   const fields = row.split(',').map((field) => field.trim());
@@ -95,18 +101,21 @@ function readOziRow(row) {
 
 const FS_DIALECT = {
   // Files that were joined repeat the header.
-  listRows: (lines) => lines.filter((line) => !line.startsWith('$')),
+  listRows: (lines) => lines.filter((line) => !FS_HEADER_PATTERN.test(line)),
   getDatum: () => 'WGS 84',
   getCode: (row) => row.split(' ')[0],
 };
 
+// listRows drops only the lines that it recognizes as something else, so an unreadable row is reported.
 const DIALECTS = [
   { ...FS_DIALECT, pattern: /^\s*\$FormatGEO/i, readRow: readGeoRow },
   { ...FS_DIALECT, pattern: /^\s*\$FormatUTM/i, readRow: readUtmRow },
   {
     pattern: /^\s*OziExplorer\sWaypoint\sFile/i,
     listRows: (lines) =>
-      lines.filter((line, index) => index >= OZI_HEADER_LINE_COUNT || /^-?\d+ ?,/.test(line)),
+      lines.filter(
+        (line, index) => index >= OZI_HEADER_LINE_COUNT || OZI_POSITION_PATTERN.test(line),
+      ),
     getDatum: (lines) => lines[1] ?? '',
     getCode: (row) => row.split(',')[1] ?? row,
     readRow: readOziRow,
@@ -114,10 +123,13 @@ const DIALECTS = [
   {
     // CompeGPS can name its encoding in a B line before the datum.
     pattern: /^\s*(?:B[ \t].{0,40}[\r\n]+)?G[ \t]+\S.{0,40}[\r\n]+\s*[UW][ \t]/,
-    listRows: (lines) => lines.filter((line) => line.startsWith('W ')),
+    listRows: (lines) =>
+      lines.filter(
+        (line) => !COMPE_OTHER_RECORD_PATTERN.test(line) || readCompeRow(line) !== undefined,
+      ),
     getDatum: (lines) => lines.find((line) => line.startsWith('G ')).slice(2),
-    getCode: (row) => row.split(' ')[1],
-    readRow: (row) => readCompeGeoRow(row) ?? readCompeUtmRow(row),
+    getCode: (row) => row.split(' ')[1] ?? row,
+    readRow: readCompeRow,
   },
 ];
 
@@ -138,7 +150,7 @@ export function* parseWptInSteps(text) {
   if (!dialect) {
     throw new FormatError('tasks.errors.invalidWpt', 'The text has no waypoint file header');
   }
-  const rawLines = text.split(text.includes('\n') ? '\n' : '\r');
+  const rawLines = text.replaceAll('\r', '\n').split('\n');
   const trimLine = (line) => line.slice(0, MAX_ROW_LENGTH).replace(/\s+/g, ' ').trim();
   const lines = (yield* mapInSteps(rawLines, trimLine)).filter(Boolean);
   const datum = dialect.getDatum(lines);

@@ -47,7 +47,8 @@ async function parseKmlFile({ text, runSteps }) {
     allowsThinning: !route.isPlanned || route.points.length > MAX_ROUTE_POINT_COUNT,
   }));
   const tracks = joinTrackSegments(document.tracks);
-  return [createGeoPart({ ...document, routes, tracks })];
+  const notes = listSkippedWaypointNotes(document.skippedNames);
+  return [createGeoPart({ ...document, routes, tracks }, { notes })];
 }
 
 async function parseIgcFile({ text, bytes, fileName, runSteps }) {

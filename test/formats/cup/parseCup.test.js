@@ -77,6 +77,18 @@ test.each(['9130.000N', '4675.000N', '4630.750E', '46.5125N', ''])(
   },
 );
 
+test('names a row with another delimiter', () => {
+  const row = 'Typo;;;4630.750N;00807.500E';
+
+  expect(parseRows(FIESCH_ROW, row).skippedNames).toEqual([row]);
+});
+
+test('names an unreadable row above the header', () => {
+  const text = ['Typo,,,4630.750N,', HEADER, FIESCH_ROW].join('\n');
+
+  expect(parseCup(text).skippedNames).toEqual(['Typo']);
+});
+
 test('rejects a file without waypoints', () => {
   expect(() => parseCup(HEADER)).toThrow(expect.objectContaining({ code: 'invalidCup' }));
 });

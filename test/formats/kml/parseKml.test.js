@@ -11,6 +11,10 @@ function parseLine(coordinates, altitudeMode = '') {
   return parsePlacemark(`<LineString>${line}</LineString>`).routes[0].points;
 }
 
+test('names a point without coordinates', () => {
+  expect(parsePlacemark('<name>Launch</name><Point/>').skippedNames).toEqual(['Launch']);
+});
+
 test('reads tuples with spaces after their commas', () => {
   expect(parseKml(readCaseText('spaces-in-tuples.kml')).routes).toMatchObject([
     {

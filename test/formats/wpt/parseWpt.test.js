@@ -37,6 +37,31 @@ test('names a row whose position is unreadable', () => {
   expect(parseWpt(GEO_WPT.replace('N 47 20', 'N 97 20')).skippedNames).toEqual(['B12']);
 });
 
+describe.each([
+  ['GEO', GEO_WPT],
+  ['UTM', UTM_WPT],
+  ['OziExplorer', OZI_WPT],
+  ['OziExplorer without reserved lines', OZI_WPT.replace(/Reserved \d/g, '')],
+  ['CompeGPS', COMPE_WPT],
+])('%s reads or reports a row', (_, text) => {
+  test.each([
+    ['in terminal color codes', (row) => `\u001B[32m${row}\u001B[0m`],
+    ['after a dollar sign', (row) => `$${row}`],
+    ['in quotes', (row) => `"${row}"`],
+    ['in lowercase', (row) => row.toLowerCase()],
+  ])('%s', (_description, changeRow) => {
+    const { waypoints, skippedNames } = parseWpt(text.replace(/^.*B12.*$/m, changeRow));
+
+    expect(waypoints.length + skippedNames.length).toBe(parseWpt(text).waypoints.length);
+  });
+});
+
+test('reads a row after a lone carriage return', () => {
+  const row = 'D01 N 47 18 18.00 E 011 22 37.20 1905 Seegrube';
+
+  expect(parseWpt(`$FormatGEO\n${row}\r${row}`).waypoints).toHaveLength(2);
+});
+
 test('refuses another datum', () => {
   expect(() => parseWpt(OZI_WPT.replace('WGS 84', 'European 1950'))).toThrow(
     expect.objectContaining({ code: 'tasks.errors.unknownDatum' }),
