@@ -5,6 +5,7 @@ import Desktop from './panel/Desktop';
 import './panel/panel.css';
 import Phone from './Phone';
 import { suppressGhostClicks } from './suppressGhostClicks';
+import './touchActions.css';
 
 const MIN_DESKTOP_WIDTH = 900;
 

@@ -80,9 +80,8 @@ test('the route editor', async ({ app, page, t, captureScreen }) => {
   await routes.getDialogButton('common.cancel').tap();
   await captureScreen('routes-editor');
 
-  const handle = await routes.getRowHandle('Hochiss');
-  await app.touch.holdFingers([handle], { holdMillis: 0 });
-  await app.touch.moveFingers([{ ...handle, y: handle.y - 36 }]);
+  const handle = await routes.holdRowHandle('Hochiss');
+  await app.touch.moveFingers([{ ...handle, y: handle.y - 50 }]);
   await captureScreen('routes-editor-reorder');
   await app.touch.releaseFingers();
 

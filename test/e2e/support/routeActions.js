@@ -27,7 +27,21 @@ export function createRouteActions({ app, page, t }) {
   });
   const distanceMeter = page.getByRole('group', { name: `${t('routes.meters.distance')}:` });
 
+  const getRow = (pointName) =>
+    page.getByRole('button').filter({ has: page.getByText(pointName, { exact: true }) });
+
+  /** Puts a finger on a row's handle, and resolves with its position when the row is lifted. */
+  async function holdRowHandle(pointName) {
+    const { x, y, width, height } = await getRow(pointName).boundingBox();
+    const handle = { x: x + width - 30, y: y + height / 2 };
+    await app.touch.holdFingers([handle], { holdMillis: 0 });
+    await page.getByTestId('lifted-row').waitFor();
+    return handle;
+  }
+
   return {
+    getRow,
+    holdRowHandle,
     targetMeter,
     openControlSheet: () => app.touch.tapTarget(targetMeter.or(distanceMeter).first()),
     openNewRoute,
@@ -65,17 +79,17 @@ export function createRouteActions({ app, page, t }) {
       await expect(getMarker(pointCount)).toBeVisible();
     },
 
-    /** Resolves with the viewport point of a row's drag handle. */
-    async getRowHandle(pointName) {
-      const row = page
-        .getByRole('button')
-        .filter({ has: page.getByText(pointName, { exact: true }) });
-      const { x, y, width, height } = await row.boundingBox();
-      return { x: x + width - 30, y: y + height / 2 };
+    /** Resolves when the move has become the editor's first edit. */
+    async moveRowBelowNext(pointName, nextPointName) {
+      const { y, height } = await getRow(pointName).boundingBox();
+      const handle = await holdRowHandle(pointName);
+      await app.touch.moveFingers([{ ...handle, y: handle.y + 1.2 * height }]);
+      await expect
+        .poll(async () => (await getRow(nextPointName).boundingBox()).y)
+        .toBeCloseTo(y, 0);
+      await app.touch.releaseFingers();
+      await expect(getButton('routes.editor.undo')).toBeEnabled();
     },
-
-    waitUntilRowIsScrolledOut: (pointName) =>
-      expect(page.getByText(pointName, { exact: true }).first()).not.toBeInViewport(),
 
     async openRoute(name) {
       await app.openTab('Routes');

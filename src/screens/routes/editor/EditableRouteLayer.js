@@ -30,7 +30,7 @@ export default function EditableRouteLayer({
   );
 
   function handleTouchChange(isTouched) {
-    dragStore.setState({ drag: null });
+    dragStore.setState({ draggedPoint: null });
     onTouchChange(isTouched);
   }
 
@@ -55,7 +55,9 @@ export default function EditableRouteLayer({
         onPress={() => onOpenPoint(index)}
         onTouchChange={handleTouchChange}
         onDrag={(offset) =>
-          dragStore.setState({ drag: { index, indexes, position: getDragPosition(offset) } })
+          dragStore.setState({
+            draggedPoint: { index, indexes, position: getDragPosition(offset) },
+          })
         }
         onDrop={(offset) => draft.movePoint(index, getDragPosition(offset))}
       />
@@ -72,21 +74,25 @@ export default function EditableRouteLayer({
 }
 
 function DraftLines({ points, dragStore }) {
-  const { drag } = useStore(dragStore);
-  const draggedLegPoints = drag
-    ? [points[drag.indexes.at(-1) - 1], drag.position, points[drag.indexes[0] + 1]].filter(Boolean)
+  const { draggedPoint } = useStore(dragStore);
+  const draggedLegPoints = draggedPoint
+    ? [
+        points[draggedPoint.indexes.at(-1) - 1],
+        draggedPoint.position,
+        points[draggedPoint.indexes[0] + 1],
+      ].filter(Boolean)
     : NO_POINTS;
   return (
     <>
-      <RouteLineLayer id="draft" points={points} opacity={drag ? DIMMED_OPACITY : 1} />
+      <RouteLineLayer id="draft" points={points} opacity={draggedPoint ? DIMMED_OPACITY : 1} />
       <RouteLineLayer id="draft-drag" points={draggedLegPoints} />
     </>
   );
 }
 
 function DraggableMarker({ index, point, centerLon, dragStore, isSelected, ...markerProps }) {
-  const dragPosition = useStore(dragStore, ({ drag }) =>
-    drag?.indexes.includes(index) ? drag.position : null,
+  const dragPosition = useStore(dragStore, ({ draggedPoint }) =>
+    draggedPoint?.indexes.includes(index) ? draggedPoint.position : null,
   );
   const { lat, lon } = dragPosition ?? point;
   // Next to the antimeridian, the marker belongs on the copy of the world that is in view.

@@ -29,7 +29,7 @@ export default function EditorMap({
   onCameraGesture,
 }) {
   const { bookmarkRepository, messages, platform } = useServices();
-  const [dragStore] = useState(() => createStore(() => ({ drag: null })));
+  const [dragStore] = useState(() => createStore(() => ({ draggedPoint: null })));
   const { viewport, getZoom, handleCameraChange } = useMarkerViewport();
   const [isMarkerTouched, setIsMarkerTouched] = useState(false);
 

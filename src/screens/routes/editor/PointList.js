@@ -1,18 +1,16 @@
-import { useEffect, useMemo, useRef } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import AppPressable from '../../../components/AppPressable';
+import { useEffect, useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import ReorderableList from 'react-native-reorderable-list';
+import { scheduleOnRN } from 'react-native-worklets';
 import AppText from '../../../components/AppText';
-import Icon from '../../../components/Icon';
 import IconTile from '../../../components/IconTile';
 import { MIN_ROUTE_POINT_COUNT } from '../../../config/limits';
-import { reorderPoint } from '../../../domain/route/pointEdits';
-import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { useServices } from '../../../context/ServicesContext';
 import { useTranslator } from '../../../hooks/useSettings';
 import { clampNumber } from '../../../utils/clampNumber';
 import PointRow from './PointRow';
+import ReorderableRow from './ReorderableRow';
 import TaskPointRow from './TaskPointRow';
-import { useRowReorder } from './useRowReorder';
 
 const BASE_ROW_HEIGHT = 54;
 const MAX_ROW_SCALE = 1.3;
@@ -21,7 +19,11 @@ const MAX_ROW_SCALE = 1.3;
 const VISIBLE_ROW_COUNT = 4;
 const VISIBLE_TASK_ROW_COUNT = 6;
 
+// In heights of the list.
+const BASE_WINDOW_SIZE = 5;
+
 const CONTENT_STYLE = { flexGrow: 1 };
+const CELL_ANIMATIONS = { opacity: 1, transform: [] };
 
 export function usePointListSize(task) {
   const { fontScale } = useWindowDimensions();
@@ -29,25 +31,16 @@ export function usePointListSize(task) {
   return { rowHeight, listHeight: (task ? VISIBLE_TASK_ROW_COUNT : VISIBLE_ROW_COUNT) * rowHeight };
 }
 
-/** The draft's points in order. A tap opens one, and its handle drags it to another index. */
+/** The draft's points in order. Pressing a row opens it, and its handle moves it to another index. */
 export default function PointList({ draft, onOpenPoint }) {
-  const { course, selectedIndex } = draft;
-  const { task } = draft.route;
+  const { course, route, selectedIndex } = draft;
+  const { points, task } = route;
+  const { haptics } = useServices().platform;
   const listRef = useRef(null);
-  const [size, handleLayout] = useLayoutSize();
   const { rowHeight, listHeight } = usePointListSize(task);
-  const { drag, rowTop, handleScroll, responderProps } = useRowReorder({
-    listRef,
-    listHeight: size?.height,
-    rowCount: draft.route.points.length,
-    rowHeight,
-    onReorder: draft.reorderPoint,
-  });
-  const points = useMemo(
-    () =>
-      drag ? reorderPoint(draft.route.points, drag.fromIndex, drag.toIndex) : draft.route.points,
-    [draft.route.points, drag],
-  );
+  const [indexChangeCount, setIndexChangeCount] = useState(0);
+  // The window grows while a row is moved, so that the row stays mounted however far the list scrolls.
+  const windowSize = BASE_WINDOW_SIZE + indexChangeCount;
 
   useEffect(() => {
     if (selectedIndex !== null) {
@@ -55,27 +48,19 @@ export default function PointList({ draft, onOpenPoint }) {
     }
   }, [selectedIndex]);
 
-  function renderRow(index, isSelected) {
-    return (
-      <View className="flex-1 flex-row items-center gap-3 px-5">
-        {task ? (
-          <TaskPointRow
-            route={{ points, task }}
-            course={drag ? null : course}
-            index={index}
-            isSelected={isSelected}
-          />
-        ) : (
-          <PointRow
-            point={points[index]}
-            previousPoint={points[index - 1]}
-            pointNumber={index + 1}
-            isSelected={isSelected}
-          />
-        )}
-        <Icon name="reorder-two-outline" tone="mutedForeground" />
-      </View>
-    );
+  function countIndexChange() {
+    haptics.playFeedback('selection');
+    setIndexChangeCount((count) => count + 1);
+  }
+
+  function handleIndexChange() {
+    'worklet';
+    scheduleOnRN(countIndexChange);
+  }
+
+  function handleDragEnd() {
+    'worklet';
+    scheduleOnRN(setIndexChangeCount, 0);
   }
 
   function moveRow(index, step) {
@@ -84,72 +69,46 @@ export default function PointList({ draft, onOpenPoint }) {
     }
   }
 
+  function renderRow({ index }) {
+    const isSelected = index === selectedIndex;
+    return (
+      <ReorderableRow
+        height={rowHeight}
+        onPress={() => onOpenPoint(index)}
+        onMove={(step) => moveRow(index, step)}
+      >
+        {task ? (
+          <TaskPointRow route={route} course={course} index={index} isSelected={isSelected} />
+        ) : (
+          <PointRow
+            point={points[index]}
+            previousPoint={points[index - 1]}
+            pointNumber={index + 1}
+            isSelected={isSelected}
+          />
+        )}
+      </ReorderableRow>
+    );
+  }
+
   return (
-    <View
-      className="shrink grow overflow-hidden"
-      style={{ height: listHeight }}
-      onLayout={handleLayout}
-    >
-      <FlatList
+    <View className="shrink grow overflow-hidden" style={{ height: listHeight }}>
+      <ReorderableList
         ref={listRef}
         data={points}
-        renderItem={({ index }) => (
-          <RowButton
-            height={rowHeight}
-            onPress={() => onOpenPoint(index)}
-            onMove={(step) => moveRow(index, step)}
-          >
-            {index !== drag?.toIndex && renderRow(index, !drag && index === selectedIndex)}
-          </RowButton>
-        )}
+        keyExtractor={(_, index) => String(index)}
+        renderItem={renderRow}
         getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
-        windowSize={5}
+        windowSize={windowSize}
         contentContainerStyle={CONTENT_STYLE}
         ListEmptyComponent={<FirstPointPrompt namespace={task ? 'tasks' : 'routes'} />}
         ListFooterComponent={points.length > 0 && <EditHint pointCount={points.length} />}
-        scrollEventThrottle={16}
-        onScroll={handleScroll}
+        cellAnimations={CELL_ANIMATIONS}
+        shouldUpdateActiveItem
+        onIndexChange={handleIndexChange}
+        onDragEnd={handleDragEnd}
+        onReorder={({ from, to }) => draft.reorderPoint(from, to)}
       />
-      <View className="absolute bottom-0 right-0 top-0 w-[52px]" {...responderProps} />
-      {drag && (
-        <DraggedRow top={rowTop} height={rowHeight}>
-          {renderRow(drag.toIndex, true)}
-        </DraggedRow>
-      )}
-    </View>
-  );
-}
-
-/** onMove receives -1 or 1; it is a screen reader's substitute for the drag. */
-function RowButton({ height, onPress, onMove, children }) {
-  const t = useTranslator();
-  return (
-    <AppPressable
-      role="button"
-      className="active:bg-card"
-      style={{ height }}
-      accessibilityActions={[
-        { name: 'moveUp', label: t('routes.editor.moveUp') },
-        { name: 'moveDown', label: t('routes.editor.moveDown') },
-      ]}
-      onAccessibilityAction={({ nativeEvent }) =>
-        onMove(nativeEvent.actionName === 'moveUp' ? -1 : 1)
-      }
-      onPress={onPress}
-    >
-      {children}
-      <View className="absolute bottom-0 left-5 right-5 h-px bg-divider" />
-    </AppPressable>
-  );
-}
-
-function DraggedRow({ top, height, children }) {
-  const positionStyle = useAnimatedStyle(() => ({ transform: [{ translateY: top.get() }] }));
-  return (
-    <View pointerEvents="none" className="absolute left-0 right-0 top-0">
-      <Animated.View style={[{ height }, positionStyle]}>
-        <View className="flex-1 bg-control">{children}</View>
-      </Animated.View>
     </View>
   );
 }

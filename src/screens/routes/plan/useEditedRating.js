@@ -10,14 +10,16 @@ const MAX_POINT_COUNT = 30;
 
 /** Returns `rateRoute` of the draft with its dragged point, or null while no point is being placed. */
 export function useEditedRating({ route: { points, task }, selectedIndex }, dragStore) {
-  const { drag } = useStore(dragStore);
+  const { draggedPoint } = useStore(dragStore);
   const isScored = isAirTransport(useSetting('transport')) && !task;
-  const isPlacing = drag !== null || selectedIndex !== null;
+  const isPlacing = draggedPoint !== null || selectedIndex !== null;
   const isRated = isScored && isPlacing && points.length >= 2 && points.length <= MAX_POINT_COUNT;
   return useMemo(() => {
     if (!isRated) {
       return null;
     }
-    return rateRoute(drag ? movePoint(points, drag.index, drag.position) : points);
-  }, [isRated, points, drag]);
+    return rateRoute(
+      draggedPoint ? movePoint(points, draggedPoint.index, draggedPoint.position) : points,
+    );
+  }, [isRated, points, draggedPoint]);
 }
