@@ -1,5 +1,5 @@
-// With a last step of up to 6 ms, a slice fits in one frame.
-const SLICE_MILLIS = 10;
+/** Half a frame, which leaves the other half for a last step and a garbage collection. */
+export const SLICE_MILLIS = 8;
 
 /** Runs a generator to its end and returns its result. */
 export function runSteps(steps) {
@@ -10,7 +10,7 @@ export function runSteps(steps) {
   return step.value;
 }
 
-/** Like `runSteps`, but lets touches and rendering run after every 10 ms of work. */
+/** Like `runSteps`, but lets touches and rendering run after every 8 ms of work. */
 export async function runStepsInSlices(steps, clock) {
   let sliceStartTime = clock.getMonotonicTime();
   let step = steps.next();

@@ -3,7 +3,7 @@ import { createFakeClock } from '../fakes/createFakeClock';
 
 function* createSteps(clock, stepCount) {
   for (let index = 0; index < stepCount; index += 1) {
-    clock.advanceTime(10);
+    clock.advanceTime(4);
     yield;
   }
   return 'result';
@@ -15,12 +15,12 @@ test("resolves with the generator's result", async () => {
   expect(await runStepsInSlices(createSteps(clock, 10), clock)).toBe('result');
 });
 
-test('yields to the event loop after every 10 ms of work', async () => {
+test('yields to the event loop after every 8 ms of work', async () => {
   const clock = createFakeClock();
   const yieldTimes = [];
   clock.yieldToEventLoop = async () => yieldTimes.push(clock.getMonotonicTime());
 
-  await runStepsInSlices(createSteps(clock, 3), clock);
+  await runStepsInSlices(createSteps(clock, 6), clock);
 
-  expect(yieldTimes).toEqual([10, 20, 30]);
+  expect(yieldTimes).toEqual([8, 16, 24]);
 });

@@ -35,17 +35,16 @@ export function simplifyTrack(points) {
     return [];
   }
   const origin = points[Math.floor(points.length / 2)];
-  const projectPoint = createPlaneProjection(origin);
-  const vertices = points.map((point) => {
-    const vertex = projectPoint(point);
-    vertex.point = point;
-    return vertex;
-  });
+  const vertices = points.map(createPlaneProjection(origin));
   // A pass at a small tolerance is slow on a long track, so the search skips those that cannot fit.
   const sample = range(0, vertices.length, SAMPLE_INTERVAL).map((index) => vertices[index]);
   const firstStep = Math.max(0, simplifyUntilFit(sample, 0).step - ESTIMATE_MARGIN_STEP_COUNT);
   const result = simplifyUntilFit(vertices, firstStep);
   const hasSkippedTooMany = firstStep > 0 && result.step === firstStep;
   const fittedVertices = (hasSkippedTooMany ? simplifyUntilFit(vertices, 0) : result).vertices;
-  return fittedVertices.map((vertex) => vertex.point);
+  let pointIndex = 0;
+  return fittedVertices.map((vertex) => {
+    pointIndex = vertices.indexOf(vertex, pointIndex);
+    return points[pointIndex];
+  });
 }
