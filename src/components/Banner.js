@@ -21,8 +21,9 @@ const TONES = {
   danger: { surface: 'bg-danger', textTone: 'onAccent', iconTone: 'onAccent', button: 'bg-panel' },
 };
 
-// A narrower banner gives the icon's space to the text, and has a smaller title.
+// A narrower banner, or one whose only text is longer, has no icon and a smaller title.
 const MIN_FULL_WIDTH = 290;
+const MAX_FULL_TITLE_LENGTH = 34;
 const MAX_SHORT_LABEL_LENGTH = 3;
 
 // Larger system text would make a banner cover the map.
@@ -43,9 +44,11 @@ export default function Banner({
   const { surface, textTone, iconTone, button } = TONES[tone];
   const [size, handleLayout] = useLayoutSize();
   const isNarrow = size !== null && size.width < MIN_FULL_WIDTH;
+  const isSentence = !message && title.length > MAX_FULL_TITLE_LENGTH;
+  const isCompact = isNarrow || isSentence;
   const isInline = actions.length <= 1;
   const hasLargeLabels =
-    (!isNarrow && !isInline) ||
+    (!isCompact && !isInline) ||
     actions.every(({ label }) => label.length <= MAX_SHORT_LABEL_LENGTH);
   const textProps = { tone: textTone, maxFontSizeMultiplier: MAX_FONT_SCALE };
   const buttons = actions.map(({ label, icon: actionIcon, ...pressableProps }) => (
@@ -64,13 +67,13 @@ export default function Banner({
   return (
     <View role="alert" className={`gap-1 rounded-meter p-2 ${surface}`} onLayout={handleLayout}>
       <View className="flex-row items-center gap-2 pl-1">
-        {!isNarrow && <Icon name={icon} size={24} tone={iconTone} />}
+        {!isCompact && <Icon name={icon} size={24} tone={iconTone} />}
         <View className="flex-1">
-          <AppText variant={isNarrow ? 'chip' : 'button'} {...textProps}>
+          <AppText variant={isCompact ? 'chip' : 'button'} {...textProps}>
             {title}
           </AppText>
           {Boolean(message) && (
-            <AppText variant={isNarrow ? 'secondary' : 'tag'} {...textProps}>
+            <AppText variant={isCompact ? 'secondary' : 'tag'} {...textProps}>
               {message}
             </AppText>
           )}

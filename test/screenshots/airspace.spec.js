@@ -124,7 +124,9 @@ test('warnings and meters', async ({ app, page, t, airspace, captureScreen }) =>
     .getBanner('ALPINA')
     .getByRole('button', { name: t('common.ok') })
     .tap();
+  await app.advanceSimulation(1);
   await captureScreen('airspace-fly-acknowledged');
+  await app.evaluateInPreview(({ services }) => services.messages.dismissMessage());
 
   await airspace.storeText(
     buildBoxText({ cls: 'R', name: LONG_NAME, ceiling: '300m AGL' }) +

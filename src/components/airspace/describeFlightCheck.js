@@ -91,7 +91,7 @@ export function summarizeFlightCheck(result, { formatter, t }) {
   ]);
 }
 
-/** Returns the text above the encounters: what was checked, and what could not be. */
+/** Returns the paragraphs above the encounters: what was checked, and what could not be. */
 export function explainFlightCheck(result, t) {
   const { verdict, coveredFraction, isNearBorder, encounters, appliedChoices } = result;
   if (verdict === 'noData') {
@@ -108,5 +108,5 @@ export function explainFlightCheck(result, t) {
     t('airspace.check.message'),
   ]
     .filter(Boolean)
-    .join(' ');
+    .join('\n\n');
 }

@@ -21,7 +21,7 @@ export function describeArrival(arrival, { formatter, t }) {
   }
   if (arrival.status === 'blocked') {
     const climb = formatter.formatEstimatedAltitude(arrival.climbNeededM, Math.ceil);
-    return { ...climb, label: t('glide.arrival.blocked'), tone: 'danger' };
+    return { ...climb, text: `↑${climb.text}`, label: t('glide.arrival.blocked'), tone: 'danger' };
   }
   const reachableTone = arrival.isTerrainChecked ? 'success' : 'foreground';
   return {
