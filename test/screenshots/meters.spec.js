@@ -13,8 +13,8 @@ const METER_TYPES = [
 ];
 const SIZE = { width: 2200, height: 1440 };
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
-// The target meter may shorten a point's name, which follows its number.
-const ROUTE_POINT_PATTERN = /^\d+ · /;
+// A meter may shorten an airspace's name, or a point's name, which follows its number.
+const NAME_PATTERN = /^(TMA |\d+ · )/;
 const COLUMN_COUNT = 4;
 const CELL_SIZE = { width: 528, height: 132 };
 
@@ -33,7 +33,7 @@ function buildSheetLayout() {
 
 function listClippedTexts(page) {
   return page
-    .locator('[role=group] [dir=auto]', { hasNotText: ROUTE_POINT_PATTERN })
+    .locator('[role=group] [dir=auto]', { hasNotText: NAME_PATTERN })
     .evaluateAll((elements) =>
       elements
         .filter((element) => element.scrollWidth > element.clientWidth)

@@ -14,6 +14,7 @@ import MeterText from '../meters/MeterText';
 const LABEL_FONT_SIZE = 11;
 const LABEL_CLASSES = 'flex-row gap-[3px] rounded px-[3px]';
 const NAME_STYLE = { flexShrink: 1 };
+const LIMIT_STYLE = { flexShrink: 0 };
 
 // The rows of the airspace label and of the distances.
 const TOP_PADDING = 17;
@@ -140,7 +141,7 @@ function LimitLabel({ airspace, limit, isFloor, color, backgroundColor }) {
       <MeterText {...textProps} style={NAME_STYLE}>
         {getShortName(airspace, t)}
       </MeterText>
-      <MeterText {...textProps}>
+      <MeterText {...textProps} style={LIMIT_STYLE}>
         {`· ${isFloor ? limitText : t('sideView.ceiling', { limit: limitText })}`}
       </MeterText>
     </View>
