@@ -1,7 +1,7 @@
 import { deflateSync } from 'node:zlib';
 import fc from 'fast-check';
 import { parseAltitudeLimit } from '../../src/domain/airspace/altitudeLimits';
-import { measureRouteDistance } from '../../src/domain/route/routeDistance';
+import { measureRouteDistanceInSteps } from '../../src/domain/route/routeDistance';
 import { parsePressureSentence } from '../../src/formats/altimeter/parsePressureSentence';
 import { parseQnhEntry } from '../../src/formats/altimeter/qnhEntry';
 import { parseLatitude, parseLongitude } from '../../src/formats/coordinates/parseCoordinate';
@@ -111,7 +111,7 @@ const PARSERS = [
     name: 'parseXctsk',
     parseText(text) {
       const route = parseXctsk(text);
-      return { ...route, distanceM: measureRouteDistance(route) };
+      return { ...route, distanceM: runSteps(measureRouteDistanceInSteps(route)) };
     },
     readsFiles: true,
     seeds: [
