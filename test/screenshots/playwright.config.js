@@ -13,6 +13,8 @@ const deviceScaleFactor = Number(process.env.SCREENSHOT_SCALE ?? 1);
 
 export default defineConfig({
   ...createBaseConfig(),
+  // Without a GPU, one picture of a tablet's map can take 10 s.
+  timeout: 300_000,
   projects: [
     ...Object.entries(DEVICES).flatMap(([deviceName, device]) =>
       LANGUAGES.map((language) => ({
