@@ -1,13 +1,15 @@
+import { max, range } from 'd3-array';
 import {
   createOutline,
   containsPosition,
   findClosestPoint,
   listInsideIntervals,
 } from '../../../src/domain/airspace/outline';
-import { buildArc, buildCorridor } from '../../../src/domain/airspace/outlineShapes';
+import { buildArc, buildCircle, buildCorridor } from '../../../src/domain/airspace/outlineShapes';
 import { listRouteCrossings } from '../../../src/domain/airspace/routeCrossings';
 import { createOrigin } from '../../../src/domain/geo/bboxDistance';
 import { projectToPlane } from '../../../src/domain/geo/localPlane';
+import { calculateDestination } from '../../../src/domain/geo/sphere';
 import { buildBoxText, createIndex, createPosition } from '../../support/airspace';
 
 const CENTER = createPosition(0, 0);
@@ -52,6 +54,18 @@ describe('a triangle whose long edge runs from 4 km east to 3 km north', () => {
       { start: expect.closeTo(start), end: expect.closeTo(end) },
     ]);
   });
+});
+
+test('a position 8 km from the center of a circle of 9 km is 1 km from it in every direction', () => {
+  const outline = convertToOutline(buildCircle(CENTER, 9000));
+
+  const errorsM = range(0, 360, 5).map((bearingDeg) => {
+    const origin = createOrigin(calculateDestination(CENTER, bearingDeg, 8000));
+    return Math.abs(findClosestPoint(outline, origin).distanceM - 1000);
+  });
+
+  // The edges lie up to 5 m inside the circle.
+  expect(max(errorsM)).toBeLessThan(6);
 });
 
 test('route crossings follow the route, and add up the passes through one airspace', () => {

@@ -28,6 +28,10 @@ const createShift = (startS, offsetM) => (timeS) => 10 * timeS + (timeS >= start
 
 // A glider's limit is 20 m of noise plus 50 m/s, or three times its recent speed.
 describe('live positions', () => {
+  test('are not suspect before the first fix', () => {
+    expect(EMPTY_JUMP_FILTER).toMatchObject({ isPlausible: true, hasJumped: false });
+  });
+
   test('a fix that is delivered twice does not switch the filter off', () => {
     const fixes = createFixes([...range(21), ...range(20, 41)], createShift(40, 5000));
 

@@ -62,3 +62,9 @@ test('a tick does not calculate the glide again', () => {
     [],
   );
 });
+
+test("three minutes of straight flight measure the day's glide", () => {
+  const fixes = range(0, 180, 2).map((timeS) => createFixAt(timeS, { gpsAltM: 1900 - timeS }));
+
+  expect(runLiveSamples(fixes.flatMap(listPointSamples)).state.dayGlide.stretchCount).toBe(1);
+});

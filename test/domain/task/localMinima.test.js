@@ -6,6 +6,11 @@ import { createPositionAt, createTask } from '../../support/tasks';
 // Each has its length in meters, and the kilometers north, east and of radius of each cylinder in turn.
 // The lengths come from an exhaustive search on a plane, over 720 points per cylinder and then finer.
 const TASKS = [
+  [66_822, [-1, 3, 0.4, 1, -1, 35, -2, 0, 5, 0, -2, 3, -1, 1, 1, -5, -2, 5]],
+  [36_249, [-1, -1, 12, 2, 2, 20, 0, 2, 5, -1, 2, 3, 3, 2, 3, 3, -1, 5]],
+  [21_787, [4, -5, 3, 5, -4, 5, 3, -4, 20]],
+  [9244, [3, -4, 0.4, 3, -4, 5, 3, 4, 3]],
+  [6099, [-2, -2, 3, 4, 0, 1, 5, 1, 1, 5, 1, 3]],
   [16_003, [14, -13, 20, -4, 20, 35]],
   [15_143, [-4, 13, 1, -1, 3, 12]],
   [30_265, [2, -5, 35, -4, -4, 35]],

@@ -61,3 +61,45 @@ test('a return from the second turnpoint is measured from there, and not from th
 
   expect(getTargetIndex(race)).toBe(2);
 });
+
+test('a restart stays followed while the pilot flies toward its turnpoint', () => {
+  const race = flyLine(createLineTask(20_000), [...BACK_TO_START, 9050]);
+
+  expect(getTargetIndex(race)).toBe(2);
+});
+
+test('in an elapsed-time task, a return to the start needs no later gate', () => {
+  const task = { startType: 'elapsed', gateTimesS: [NOON_S] };
+
+  expect(getTargetIndex(flyLine(createLineTask(20_000, { task }), BACK_TO_START))).toBe(2);
+});
+
+/** Continues `race` an hour after noon, with a fix every minute at each `[northM, eastM]`. */
+function continueRace(race, positions) {
+  return positions.reduce(
+    (previous, offsets, index) =>
+      advanceRace(
+        previous,
+        { t: NOON + (60 + index) * 60_000, ...createPositionAt(...offsets) },
+        true,
+      ),
+    race,
+  );
+}
+
+test('a followed restart stays followed at the first fixes after a restart of the app', () => {
+  const route = createLineTask(20_000);
+  const { checkpoint } = flyLine(route, BACK_TO_START);
+
+  const race = continueRace(createRace({ ...route, targetIndex: 2 }, checkpoint), [[850], [900]]);
+
+  expect(getTargetIndex(race)).toBe(2);
+});
+
+test('a start that was crossed before the last turnpoint is not followed on the way back', () => {
+  const race = flyLine(createLineTask(-10_000), [850, 9650, -9650]);
+
+  const positions = [-5000, 0, 8000].map((northM) => [northM, -3000]);
+
+  expect(getTargetIndex(continueRace(race, positions))).toBe(4);
+});
