@@ -50,7 +50,7 @@ test(
     await routes.getDialogButton('common.share').tap();
     const download = await downloadEvent;
     await routes.chooseListAction('World tour', 'common.delete');
-    await page.getByRole('dialog', { name: 'Delete route?' }).getByLabel('Delete').tap();
+    await page.getByRole('dialog', { name: 'Delete this route?' }).getByLabel('Delete').tap();
     await expect(page.getByText('No routes yet')).toBeVisible();
     const chooserEvent = page.waitForEvent('filechooser');
     await routes.getButton('common.importFile').tap();

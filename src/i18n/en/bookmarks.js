@@ -12,7 +12,7 @@ export default {
   goToStarted: 'Your target is now “%{name}”',
   cancelGoTo: 'Cancel Go to',
   delete: 'Delete bookmark',
-  deleteTitle: 'Delete bookmark?',
+  deleteTitle: 'Delete this bookmark?',
   deleteMessage: '“%{name}” and its photos will be deleted from this device.',
   deleted: 'Bookmark deleted',
   sets: {
@@ -25,7 +25,7 @@ export default {
     rename: 'Rename set',
     hidden: 'not on the map',
     showOnMap: 'Show %{name} on the map',
-    deleteTitle: 'Delete set?',
+    deleteTitle: 'Delete this set?',
     deleteMessage: '“%{name}” will be deleted with all its bookmarks and photos.',
     deleted: 'Set deleted',
   },
@@ -74,7 +74,7 @@ export default {
   share: {
     title: 'Share set',
     zipTitle: 'With photos',
-    zipSubtitle: 'A zip file that friends open in Ridgewing',
+    zipSubtitle: 'A ZIP file that friends open in Ridgewing',
     gpxTitle: 'Waypoints only',
     gpxSubtitle: 'A GPX file for other apps and instruments',
   },

@@ -16,7 +16,7 @@ export default {
     actions: 'Actions for %{name}',
     emptyTitle: 'No routes yet',
     emptyMessage: 'Tap your turnpoints on the map, or bring a route from a GPX or KML file.',
-    deleteTitle: 'Delete route?',
+    deleteTitle: 'Delete this route?',
     deleteMessage: '“%{name}” will be deleted. This cannot be undone.',
   },
   editor: {
