@@ -20,6 +20,7 @@ const LIMIT_STYLE = { flexShrink: 0 };
 const TOP_PADDING = 17;
 const BOTTOM_PADDING = 18;
 const SIDE_PADDING = 12;
+const MIN_MIDDLE_LABEL_WIDTH = 200;
 
 // An outline this far outside the chart is not visible, which leaves an unlimited side open.
 const OVERSHOOT = 4;
@@ -58,6 +59,11 @@ export default function ProfileChart({
   const isSunlight = colors.background === COLORS.white;
   const colorName = isSunlight ? 'line' : 'tint';
   const labelled = findLabelledLimit(volumes, referenceAltitudeM, altitudeRangeM);
+  const labelledDistancesM = width >= MIN_MIDDLE_LABEL_WIDTH ? [lengthM / 2, lengthM] : [lengthM];
+  const distanceTexts = [
+    '0',
+    ...labelledDistancesM.map((distanceM) => formatter.formatDistance(distanceM).text),
+  ];
 
   /** The first and the last sample extend through the padding. */
   function getAreaX({ distanceM }) {
@@ -116,11 +122,7 @@ export default function ProfileChart({
         )}
       </View>
       <View className="absolute bottom-0.5 left-3 right-3 flex-row justify-between">
-        {[
-          '0',
-          formatter.formatDistance(lengthM / 2).text,
-          formatter.formatDistance(lengthM).text,
-        ].map((text, index) => (
+        {distanceTexts.map((text, index) => (
           <MeterText key={index} fontSize={LABEL_FONT_SIZE} color={colors.foreground}>
             {text}
           </MeterText>
