@@ -1,4 +1,5 @@
 import { getNextIndex } from '../../../src/domain/task/attempts';
+import { selectContactElevation } from '../../../src/domain/task/contactElevation';
 import { advanceRace, createRace, editRace, selectRacePoint } from '../../../src/domain/task/race';
 import { createPositionAt, createStraightTask, createTask } from '../../support/tasks';
 
@@ -43,4 +44,24 @@ test('an edit that removes the start and postpones the gate keeps the progress',
   );
 
   expect(getNextIndex(editRace(race, route, 2).attempts)).toBe(2);
+});
+
+test('one crossing reaches an ESS and a goal that are the same cylinder', () => {
+  const route = createTask([
+    [0, 0, 400],
+    [5000, 0, 1000, 'ess'],
+    [5000, 0, 1000],
+  ]);
+
+  const race = [3900, 4100].reduce(
+    (previous, northM) =>
+      advanceRace(previous, { t: NOON + northM, ...createPositionAt(northM) }, true),
+    createRace(route, null),
+  );
+
+  expect(getNextIndex(race.attempts)).toBe(3);
+});
+
+test('the edge of a cylinder of exactly 1 km has at least the elevation of its center', () => {
+  expect(selectContactElevation(createStraightTask(), 2, 600)).toBe(1000);
 });
