@@ -66,8 +66,8 @@ test('QNH', async ({ app, page, more, captureScreen }) => {
 
   await page.getByRole('textbox').fill('1052');
   await more.getButton('altimeter.qnh.set').tap();
-  await captureScreen('qnh-doubt');
-  await more.getButton('altimeter.qnh.doubt.correct').tap();
+  await captureScreen('qnh-discrepancy');
+  await more.getButton('altimeter.qnh.discrepancy.correct').tap();
 
   await more.getOption('altimeter.qnh.methods.elevation').tap();
   await page.getByRole('textbox').fill('1900');

@@ -106,7 +106,7 @@ export default {
     saved: 'QNH set to %{pressure}',
     clear: 'Clear QNH',
     clearHint: 'The altimeter goes back to GPS altitude',
-    doubt: {
+    discrepancy: {
       title: 'Is %{pressure} right?',
       offGps: 'With it, the altimeter is %{error} off the GPS altitude here. Check the number.',
       unusual: 'That is an unusual pressure for a flying day. Check the number.',

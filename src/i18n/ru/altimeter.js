@@ -106,7 +106,7 @@ export default {
     saved: 'Задано QNH %{pressure}',
     clear: 'Сбросить QNH',
     clearHint: 'Высотомер снова покажет высоту по GPS',
-    doubt: {
+    discrepancy: {
       title: '%{pressure} — это верно?',
       offGps: 'С таким давлением высотомер расходится с GPS на %{error}. Проверьте число.',
       unusual: 'Для лётного дня это необычное давление. Проверьте число.',

@@ -9,16 +9,16 @@ export default function QnhDiscrepancyDialog({ qnhHpa, errorM, onConfirm, onClos
     <AppDialog
       icon="speedometer-outline"
       tone="warning"
-      title={t('altimeter.qnh.doubt.title', { pressure: formatPressure(qnhHpa).text })}
+      title={t('altimeter.qnh.discrepancy.title', { pressure: formatPressure(qnhHpa).text })}
       message={
         errorM === null
-          ? t('altimeter.qnh.doubt.unusual')
-          : t('altimeter.qnh.doubt.offGps', { error: formatAltitude(errorM).text })
+          ? t('altimeter.qnh.discrepancy.unusual')
+          : t('altimeter.qnh.discrepancy.offGps', { error: formatAltitude(errorM).text })
       }
       onClose={onClose}
       actions={[
-        { label: t('altimeter.qnh.doubt.confirm'), variant: 'secondary', onPress: onConfirm },
-        { label: t('altimeter.qnh.doubt.correct'), onPress: onClose },
+        { label: t('altimeter.qnh.discrepancy.confirm'), variant: 'secondary', onPress: onConfirm },
+        { label: t('altimeter.qnh.discrepancy.correct'), onPress: onClose },
       ]}
     />
   );
