@@ -7,7 +7,7 @@ import { createSlowJob } from '../live/createSlowJob';
 /** The pages of the Fly screen whose map shows the reach. */
 export const REACH_PAGE_KINDS = ['glide', 'hike'];
 
-const VISIBLE_INTERVAL_MILLIS = 4000;
+const SHOWN_INTERVAL_MILLIS = 4000;
 const HIDDEN_INTERVAL_MILLIS = 10_000;
 
 // A pilot who has moved less than this, as at launch, keeps the same reach.
@@ -33,7 +33,7 @@ export function connectReach({ platform, live, flyDisplay }) {
     return {
       isShown,
       isNeeded: isNeeded && glide.origin !== null,
-      intervalMillis: isVisible ? VISIBLE_INTERVAL_MILLIS : HIDDEN_INTERVAL_MILLIS,
+      intervalMillis: isShown ? SHOWN_INTERVAL_MILLIS : HIDDEN_INTERVAL_MILLIS,
     };
   }
 
