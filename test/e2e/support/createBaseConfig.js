@@ -65,6 +65,8 @@ export function createBaseConfig() {
       baseURL: previewUrl || exportServer.url,
       viewport: DEVICES.phone.viewport,
       deviceScaleFactor: 1,
+      // Keeps the compiled bundle, which saves a quarter of a test's time. The storage is cleared.
+      reuseContext: true,
       hasTouch: true,
       isMobile: true,
       timezoneId: 'UTC',
