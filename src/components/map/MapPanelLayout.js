@@ -8,6 +8,9 @@ import SheetHandle from '../overlays/SheetHandle';
 const TOOLBAR_MARGIN = 12;
 const MAX_SIDE_PANEL_WIDTH = 380;
 
+// No phone is this tall. On a tablet, the map keeps at least half of the screen.
+const MIN_TABLET_HEIGHT = 1000;
+
 /**
  * A screen with a map under a sheet, which is a side panel in landscape. A swipe collapses the sheet
  * to its `header` and `footer`. renderMap receives the insets of the map's covered edges; `toolbar`
@@ -24,7 +27,7 @@ export default function MapPanelLayout({
 }) {
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
-  const windowWidth = useWindowDimensions().width;
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
   const [isCollapsed, setIsCollapsed] = useState(false);
 
   const mapInsets = {
@@ -40,7 +43,7 @@ export default function MapPanelLayout({
         paddingTop: insets.top + TOOLBAR_MARGIN,
         paddingRight: insets.right,
       }
-    : { maxHeight, marginTop: -RADII.sheet };
+    : { maxHeight: windowHeight < MIN_TABLET_HEIGHT ? maxHeight : '50%', marginTop: -RADII.sheet };
   const headerRow = <View className="px-5 pb-2">{header}</View>;
   const content = isScrollable ? (
     <ScrollView keyboardShouldPersistTaps="handled">

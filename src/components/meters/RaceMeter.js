@@ -22,7 +22,8 @@ const MAX_HEIGHT_PER_WIDTH = 0.5;
 const SIDE_FRACTION = 0.36;
 
 /** The start's countdown, and after the start the glide to ESS and goal; see `describeRace`. */
-export default function RaceMeter({ label, width, height, title, caption, footer, ...values }) {
+export default function RaceMeter({ label, width, height, hasTask, caption, footer, ...values }) {
+  const title = hasTask ? values.title : label;
   const { mainLabel, mainDetail, mainValue, mainUnit, mainTone } = values;
   const { sideLabel, sideDetail, sideValue, sideUnit, sideTone } = values;
   const texts = [

@@ -9,13 +9,14 @@ function selectRaceValues(readings, language) {
   const { t } = language;
   if (readings.navigation.task === null) {
     return {
-      title: t('tasks.meters.race'),
+      hasTask: false,
       mainValue: t('tasks.meters.noTask'),
       footer: t('tasks.meters.noTaskHint'),
     };
   }
   const { title, caption, main, side, footer } = describeRace(readings, language);
   return {
+    hasTask: true,
     title,
     caption,
     mainLabel: main.label,
