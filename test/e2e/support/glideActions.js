@@ -58,19 +58,3 @@ export async function goBehindTerrain(app, expectedKind) {
   }
   await app.advanceSimulation(1);
 }
-
-/** Saves one field south of the launch, and flies away from it until the last exit is announced. */
-export async function flyToLastExit(app) {
-  await app.evaluateInPreview(async ({ services }) => {
-    const field = { name: 'Club field', kind: 'landing', lat: 47.28, lon: 11.385 };
-    const bookmarks = [{ ...field, description: '', photoNames: [] }];
-    await services.bookmarkRepository.addToSet({ name: 'Fields', bookmarks });
-  });
-  await waitForReach(app);
-  await app.evaluateInPreview(async ({ services, simulation }) => {
-    const hasAlert = () => services.live.store.getState().lastExit.alert !== null;
-    while (!hasAlert() && simulation.getProgress().stepCount < 7000) {
-      await simulation.advanceTime(5);
-    }
-  });
-}
