@@ -12,6 +12,9 @@ const UNIT_GAP = 3;
 const UNIT_STYLE = { fontFamily: FONTS.semibold };
 const MIN_UNIT_FONT_SIZE = 9;
 
+// A renderer may round each glyph's advance to a whole pixel, and a value must never be truncated.
+const MAX_GLYPH_ROUNDING = 0.5;
+
 // Up to this size, digits grow into the empty space that their line has above them.
 const SMALL_FONT_SIZE = 28;
 
@@ -36,7 +39,8 @@ function calculateTypography({ value, unit, sizingText, width, height }) {
   const unitWidthEm = max(unitLines, estimateTextWidth);
   const unitFontSize = clampNumber(maxUnitWidth / unitWidthEm, MIN_UNIT_FONT_SIZE, maxUnitFontSize);
 
-  const valueWidth = width - UNIT_GAP - unitWidthEm * unitFontSize;
+  const roundingWidth = Math.max(value.length, sizingText.length) * MAX_GLYPH_ROUNDING;
+  const valueWidth = width - UNIT_GAP - unitWidthEm * unitFontSize - roundingWidth;
   const fontSize = Math.floor(clampNumber(valueWidth / valueWidthEm, 1, maxFontSize));
   return { fontSize, maxFontSize, unitFontSize, unitLines };
 }

@@ -4,7 +4,7 @@ import { sum } from 'd3-array';
 const WIDTH_CLASSES = [
   { pattern: /[.,:·\s'Iil]/, widthEm: 0.3 },
   { pattern: /[/°ftr]/, widthEm: 0.46 },
-  { pattern: /[—%mwMWжмшщюыфЖМШЩЮЫФ]/, widthEm: 1 },
+  { pattern: /[—%↑↓mwMWжмшщюыфЖМШЩЮЫФ]/, widthEm: 1 },
   { pattern: /[A-ZА-ЯЁ]/, widthEm: 0.73 },
 ];
 const DEFAULT_WIDTH_EM = 0.65;
