@@ -10,7 +10,7 @@ export default {
   meters: {
     leaveAltitude: 'Leave at',
     leaveAltitudeName: 'Altitude to leave',
-    leaveUnchecked: 'Unchecked',
+    leaveUnchecked: 'Leave at?',
     windProfileName: 'Wind by altitude',
     windRow: '%{altitude}, %{speed} from %{direction}',
     noWind: 'Fly a circle to measure',

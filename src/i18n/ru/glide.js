@@ -10,7 +10,7 @@ export default {
   meters: {
     leaveAltitude: 'Уход с',
     leaveAltitudeName: 'Высота ухода',
-    leaveUnchecked: 'Без рельефа',
+    leaveUnchecked: 'Уход с?',
     windProfileName: 'Ветер по высотам',
     windRow: '%{altitude}, %{speed} с направления %{direction}',
     noWind: 'Нужен полный круг',

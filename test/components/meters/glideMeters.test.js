@@ -50,6 +50,10 @@ test('the altitude to leave is rounded up', () => {
   expect(selectValues('leaveAltitude', FLAT).value).toBe('950');
 });
 
+test('the altitude to leave is marked as uncertain without terrain', () => {
+  expect(selectValues('leaveAltitude', { altitudeM: 1500 }).label).toBe('Leave at?');
+});
+
 test('the altitude to leave clears a ridge that the pilot is already high enough for', () => {
   const { value } = selectValues('leaveAltitude', { ...RIDGE, altitudeM: 2500 });
 
