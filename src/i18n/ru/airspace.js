@@ -113,7 +113,7 @@ export default {
     partialData: 'Ваши файлы охватывают не весь этот район.',
     after: 'через %{distance}',
     sections: {
-      here: 'Над вами',
+      here: 'Там, где вы сейчас',
       route: 'На маршруте',
       nearby: 'Поблизости',
       elsewhere: 'Другие ваши отметки',
