@@ -73,7 +73,7 @@ test('the gliders', async ({ app, page, t, captureScreen }) => {
   await page.getByRole('radio', { name: t('glide.gliders.custom') }).tap();
   await page.getByLabel(t('glide.gliders.glideRatio'), { exact: true }).fill('95');
   await getButton(page, t('common.save')).tap();
-  await getButton(page, t('common.save')).scrollIntoViewIfNeeded();
+  await page.getByText(t('glide.gliders.figuresHint')).scrollIntoViewIfNeeded();
   await captureScreen('gliders-errors');
 
   await page.getByLabel(t('glide.gliders.glideRatio'), { exact: true }).fill('9,4');
