@@ -12,10 +12,12 @@ test.each([
   [5000, START_FIX],
 ])('after 56 m, %i bookmarks are sorted from %j', (bookmarkCount, expected) => {
   const store = createStore(() => ({ flightState: { lastFix: START_FIX } }));
-  const wrapper = ({ children }) => (
+  const ServicesProvider = ({ children }) => (
     <ServicesContext value={{ live: { store } }}>{children}</ServicesContext>
   );
-  const { result } = renderHook(() => useSortPosition(bookmarkCount), { wrapper });
+  const { result } = renderHook(() => useSortPosition(bookmarkCount), {
+    wrapper: ServicesProvider,
+  });
 
   act(() => store.setState({ flightState: { lastFix: NEXT_FIX } }));
 
