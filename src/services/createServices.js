@@ -80,6 +80,7 @@ import { createSettings } from './settings/createSettings';
 import { connectTerrainLoader } from './terrain/connectTerrainLoader';
 import { createTerrain } from './terrain/createTerrain';
 import { createLiveScore } from './xc/createLiveScore';
+import { createMoveTarget } from './xc/createMoveTarget';
 import { createRoutePlanner } from './xc/createRoutePlanner';
 import { createSavedXc } from './xc/createSavedXc';
 
@@ -237,6 +238,7 @@ export function createServices(platform) {
   const thermals = createThermals({ platform, live, recorder, thermalRepository });
   const flightPhase = createFlightPhase({ platform, messages, settings, live, recorder });
   const liveScore = createLiveScore({ platform, live, terrain, flyDisplay, savedXc });
+  const moveTarget = createMoveTarget({ live, goTo });
   const positionSharing = createPositionSharing({ platform, messages, settings, live });
 
   // Sensors
@@ -517,6 +519,7 @@ export function createServices(platform) {
     logbookRepository,
     mapSources,
     messages,
+    moveTarget,
     photoStore,
     platform,
     positionSharing,

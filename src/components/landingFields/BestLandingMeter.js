@@ -8,8 +8,8 @@ import TargetRow, { TargetSymbol } from '../meters/TargetRow';
 import { useMeterColors } from '../meters/useMeterColors';
 import ValueMeter from '../meters/ValueMeter';
 
-// A narrower meter has no room for the distance.
-const MIN_ROW_WIDTH = 170;
+// A narrower meter has no room for both the name and the distance.
+const MIN_ROW_WIDTH = 240;
 
 const ARROW_SIZE = 16;
 const ARROW_GAP = 2;

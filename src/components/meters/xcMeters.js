@@ -89,13 +89,13 @@ function selectMoveValues(readings, options) {
 }
 
 /** The first tap takes the move, and the next opens the target's sheet, where it can be ended. */
-function handleMovePress({ services: { live, goTo }, onOpenSheet, ...options }) {
+function handleMovePress({ services: { live, moveTarget }, onOpenSheet, ...options }) {
   const readings = live.store.getState();
   const { move } = readings.xc;
   if (move === null || isMoveTarget(readings)) {
     onOpenSheet({ name: 'route' });
   } else {
-    goTo.setDestination({ name: formatMoveName(move, options), lat: move.lat, lon: move.lon });
+    moveTarget.goToMove(formatMoveName(move, options));
   }
 }
 

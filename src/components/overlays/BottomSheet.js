@@ -67,7 +67,7 @@ export default function BottomSheet({
             role="dialog"
             aria-modal
             aria-label={title}
-            className={`shrink border border-control bg-panel ${isLandscape ? 'grow rounded-l-sheet' : 'rounded-t-sheet'}`}
+            className={`shrink border border-outline bg-panel ${isLandscape ? 'grow rounded-l-sheet' : 'rounded-t-sheet'}`}
             style={{
               paddingTop: isLandscape ? insets.top + 12 : 0,
               paddingRight: insets.right,

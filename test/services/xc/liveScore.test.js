@@ -158,3 +158,26 @@ test('offers a move as soon as the XC page is shown', async () => {
 
   expect((await flyPoints(services, [])).move).toMatchObject({ kind: 'close', type: 'fai' });
 });
+
+describe('a move that is the target', () => {
+  async function flyAfterTakingMove(durationS) {
+    const services = await startTestRecording();
+    const points = simulateManeuvers([...OPEN_TRIANGLE, [GLIDE, durationS]]);
+    showXcPage(services);
+    await flyPoints(services, points.slice(0, -durationS));
+    await services.moveTarget.goToMove('Close');
+    for (const point of points.slice(-durationS)) {
+      await flyPoints(services, [point]);
+    }
+    return services.goTo.store.getState().destination;
+  }
+
+  // The last side is 2 km long, and 20% of the perimeter is 1.2 km. The glider flies 10 m/s.
+  test('stays until the triangle is closed', async () => {
+    expect(await flyAfterTakingMove(25)).toMatchObject({ name: 'Close' });
+  });
+
+  test('ends when the triangle is closed', async () => {
+    expect(await flyAfterTakingMove(90)).toBeNull();
+  });
+});
