@@ -29,7 +29,9 @@ test('the XC page', async ({ app, page, t, captureScreen }) => {
   await getButton(page, t('fly.zoomIn')).tap();
   await captureScreen('xc-target-sunlight');
 
-  await flyFixes(app, fixes.slice(-90));
+  await flyFixes(app, fixes.slice(-90, -1));
+  // The fix after the new score ends the target.
+  await flyFixes(app, fixes.slice(-1));
   await captureScreen('xc-closed-sunlight');
 });
 
