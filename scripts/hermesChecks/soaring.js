@@ -1,4 +1,5 @@
 import { analyzeFlightInSteps } from '../../src/domain/soaring/flightAnalysis';
+import { getThermalPlot } from '../../src/domain/soaring/soaringState';
 import { runSteps } from '../../src/utils/runSteps';
 import { simulateFlight } from '../../test/simulator/simulateFlight';
 import { replaySoaringStates } from '../../test/support/soaring';
@@ -7,13 +8,14 @@ import { replaySoaringStates } from '../../test/support/soaring';
 export function runCheck() {
   const { points } = simulateFlight({ durationS: 900 });
   const states = replaySoaringStates(points);
-  const { wind, thermalCore, thermalGainM, averageClimbMs } = states[200];
+  const { wind, thermalGainM, averageClimbMs } = states[200];
+  const { core } = getThermalPlot(states[200]);
   const { xcType, xcScore, airtimeMillis, thermals } = runSteps(analyzeFlightInSteps(points));
   const values = [
     wind.fromDeg,
     wind.speedMs,
-    thermalCore.x,
-    thermalCore.y,
+    core.x,
+    core.y,
     thermalGainM,
     averageClimbMs,
     states.at(-1).glideRatio,
