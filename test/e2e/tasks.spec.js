@@ -89,7 +89,10 @@ test('a race flown with the screen off and a kill ends with its result', async (
   await app.advanceSimulation(210);
   await app.setBackground(false);
   await app.advanceSimulation(15);
-  await page.getByRole('alert').filter({ hasText: 'Goal!' }).waitFor();
+  await page
+    .getByRole('alert')
+    .filter({ hasText: /Goal!.*0:04:1/ })
+    .waitFor();
   await tasks.stopRecording();
 
   await expect(page.getByText(/^In goal in 0:04:1\d · unofficial$/)).toBeVisible();
