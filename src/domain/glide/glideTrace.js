@@ -1,10 +1,5 @@
 import { projectToCells } from '../terrain/terrainCells';
-import {
-  containsCell,
-  findGroundElevation,
-  getSafeAltitude,
-  sampleGround,
-} from '../terrain/terrainTile';
+import { findGroundElevation, getSafeAltitude, sampleGround } from '../terrain/terrainTile';
 import { calculateGlideAltitude, listGlideSegments } from './glideModel';
 
 // A pilot soars close to a slope and lands on the ground, so the clearance fades in over this
@@ -95,27 +90,27 @@ function traceCells(trace, leg, visitCell) {
   let entryM = 0;
   let entryLossM = startLossM;
   while (entryM < flownM && (hasTarget || (entryM < trace.rangeM && trace.isTerrainChecked))) {
-    const exitM = Math.min(nextEdgeXM, nextEdgeYM, flownM);
+    // Comparisons are several times faster than Math.min on Hermes.
+    const isEdgeXNext = nextEdgeXM < nextEdgeYM;
+    const edgeM = isEdgeXNext ? nextEdgeXM : nextEdgeYM;
+    const exitM = edgeM < flownM ? edgeM : flownM;
     while (segments[segmentIndex].endDistanceM < exitM) {
       segmentIndex += 1;
     }
     const segment = segments[segmentIndex];
     const exitLossM =
       startLossM + segment.endLossM - (segment.endDistanceM - exitM) * segment.slope;
-    if (tile === null || !containsCell(tile, x, y)) {
-      tile = terrain.getTile(x, y);
-    }
-    const safeAltitudeM = tile === null ? NaN : getSafeAltitude(tile, x, y);
+    let safeAltitudeM = tile === null ? NaN : getSafeAltitude(tile, x, y);
     if (Number.isNaN(safeAltitudeM)) {
-      trace.isTerrainChecked = false;
-    } else if (
-      exitM > entryM &&
-      calculateGlideAltitude(startAltitudeM, exitLossM) < safeAltitudeM
-    ) {
+      tile = terrain.getTile(x, y);
+      safeAltitudeM = tile === null ? NaN : getSafeAltitude(tile, x, y);
+      trace.isTerrainChecked &&= !Number.isNaN(safeAltitudeM);
+    }
+    if (exitM > entryM && calculateGlideAltitude(startAltitudeM, exitLossM) < safeAltitudeM) {
       checkCell(trace, leg, { tile, safeAltitudeM, entryM, exitM, entryLossM, exitLossM });
     }
     visitCell?.(x, y, startDistanceM + (entryM + exitM) / 2, (entryLossM + exitLossM) / 2);
-    if (nextEdgeXM < nextEdgeYM) {
+    if (isEdgeXNext) {
       x += stepX;
       nextEdgeXM += stepX / cellsPerMeterX;
     } else {
@@ -145,8 +140,13 @@ function checkCell(trace, leg, { tile, safeAltitudeM, entryM, exitM, entryLossM,
     startDistanceM + entryM > CLEARANCE_FADE_M &&
     startDistanceM + exitM < trace.lengthM - CLEARANCE_FADE_M;
   // With the full clearance, the deficit does not depend on the ground inside the cell.
-  const sampleCount =
-    isPastRange && isClearanceFull ? 1 : Math.ceil((exitM - entryM) / GROUND_SAMPLE_STEP_M);
+  if (isPastRange && isClearanceFull) {
+    const lossM = (entryLossM + exitLossM) / 2;
+    const deficitM = safeAltitudeM - calculateGlideAltitude(startAltitudeM, lossM);
+    updateObstacle(trace, leg, (entryM + exitM) / 2, lossM, deficitM);
+    return;
+  }
+  const sampleCount = Math.ceil((exitM - entryM) / GROUND_SAMPLE_STEP_M);
   for (let index = 0; index < sampleCount; index += 1) {
     const fraction = (index + 0.5) / sampleCount;
     const legDistanceM = entryM + (exitM - entryM) * fraction;
@@ -167,9 +167,20 @@ function checkCell(trace, leg, { tile, safeAltitudeM, entryM, exitM, entryLossM,
       trace.clearDistanceM = Math.min(trace.clearDistanceM, distanceM);
       const fadeOut = (trace.lengthM - distanceM) / CLEARANCE_FADE_M;
       const deficitM = Math.min(fadeIn, fadeOut) * clearanceM - heightM;
-      if (deficitM > (trace.obstacle?.deficitM ?? 0)) {
-        trace.obstacle = { x, y, distanceM, lossM, deficitM };
-      }
+      updateObstacle(trace, leg, legDistanceM, lossM, deficitM);
     }
+  }
+}
+
+/** Makes the point at legDistanceM the obstacle, if its deficitM is the largest so far. */
+function updateObstacle(trace, leg, legDistanceM, lossM, deficitM) {
+  if (deficitM > (trace.obstacle?.deficitM ?? 0)) {
+    trace.obstacle = {
+      x: trace.point.x + leg.cellsPerMeterX * legDistanceM,
+      y: trace.point.y + leg.cellsPerMeterY * legDistanceM,
+      distanceM: trace.distanceM + legDistanceM,
+      lossM,
+      deficitM,
+    };
   }
 }

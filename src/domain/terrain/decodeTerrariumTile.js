@@ -79,30 +79,38 @@ function* inflateImageData(bytes, view, byteCount) {
 
 /** Restores one line in place from PNG's filter type 1 (Sub), 2 (Up), 3 (Average) or 4 (Paeth). */
 function reverseFilter(filterType, pixels, previousPixels, channelCount) {
-  for (let index = 0, length = filterType === 0 ? 0 : pixels.length; index < length; index += 1) {
-    const left = index < channelCount ? 0 : pixels[index - channelCount];
-    const up = previousPixels[index];
-    if (filterType === 1) {
-      pixels[index] += left;
-    } else if (filterType === 2) {
-      pixels[index] += up;
-    } else if (filterType === 3) {
-      pixels[index] += (left + up) >> 1;
-    } else {
-      const upLeft = index < channelCount ? 0 : previousPixels[index - channelCount];
-      pixels[index] += up === upLeft ? left : predictPaeth(left, up, upLeft);
+  const length = filterType === 0 ? 0 : pixels.length;
+  for (let channel = 0; channel < channelCount; channel += 1) {
+    let left = 0;
+    let upLeft = 0;
+    for (let index = channel; index < length; index += channelCount) {
+      const up = previousPixels[index];
+      let prediction = left;
+      if (filterType === 4) {
+        prediction = up === upLeft ? left : predictPaeth(left, up, upLeft);
+      } else if (filterType === 3) {
+        prediction = (left + up) >> 1;
+      } else if (filterType === 2) {
+        prediction = up;
+      }
+      left = (pixels[index] + prediction) & 0xff;
+      pixels[index] = left;
+      upLeft = up;
     }
   }
 }
 
+/** Compares squares, because each call of Math.abs costs as much as the whole function on Hermes. */
 function predictPaeth(left, up, upLeft) {
-  const leftDistance = Math.abs(up - upLeft);
-  const upDistance = Math.abs(left - upLeft);
-  const upLeftDistance = Math.abs(left + up - 2 * upLeft);
-  if (leftDistance <= upDistance && leftDistance <= upLeftDistance) {
+  const leftOffset = up - upLeft;
+  const upOffset = left - upLeft;
+  const leftSquare = leftOffset * leftOffset;
+  const upSquare = upOffset * upOffset;
+  const upLeftSquare = (leftOffset + upOffset) * (leftOffset + upOffset);
+  if (leftSquare <= upSquare && leftSquare <= upLeftSquare) {
     return left;
   }
-  return upDistance <= upLeftDistance ? up : upLeft;
+  return upSquare <= upLeftSquare ? up : upLeft;
 }
 
 function convertPixels(pixels, channelCount, elevationsM) {

@@ -79,12 +79,6 @@ export function isWithinBounds(bounds, x, y) {
   );
 }
 
-export function containsCell(tile, x, y) {
-  const { top, cellCount, bounds } = tile;
-  const isInTile = y >= top && y < top + cellCount && calculateOffsetX(tile, x) < cellCount;
-  return isInTile && (bounds === null || isWithinBounds(bounds, x, y));
-}
-
 /** Returns a tile of 4 KB for `sampleGround`, with a sample about every 200 m at zoom level 12. */
 export function buildOverviewTile(tile) {
   const { left, top, cellCount } = tile;
@@ -96,12 +90,20 @@ export function buildOverviewTile(tile) {
   return { left, top, cellCount, width: OVERVIEW_WIDTH, elevationsM };
 }
 
-/** Returns the lowest safe altitude over the cell with the integer coordinates x and y, or NaN. */
+/**
+ * Returns the lowest safe altitude over the cell with the integer coordinates x and y, or NaN if the
+ * tile has no data there.
+ */
 export function getSafeAltitude(tile, x, y) {
-  const { safeWidth } = tile;
-  const scale = safeWidth / tile.cellCount;
-  const column = (calculateOffsetX(tile, x) * scale) | 0;
-  return tile.safeAltitudesM[(((y - tile.top) * scale) | 0) * safeWidth + column];
+  const { cellCount, safeWidth, bounds } = tile;
+  const offsetX = calculateOffsetX(tile, x);
+  const offsetY = y - tile.top;
+  const isInTile = offsetY >= 0 && offsetY < cellCount && offsetX < cellCount;
+  if (!isInTile || (bounds !== null && !isWithinBounds(bounds, x, y))) {
+    return NaN;
+  }
+  const scale = safeWidth / cellCount;
+  return tile.safeAltitudesM[((offsetY * scale) | 0) * safeWidth + ((offsetX * scale) | 0)];
 }
 
 /**

@@ -27,7 +27,7 @@ function addWords(sums, bytes) {
 
 /** Returns the seal of `points` as hexadecimal text. */
 export function calculateSeal(key, points) {
-  const sums = new Uint32Array(hexToBytes(EMPTY_SEAL).buffer);
+  const sums = new Uint32Array(SEAL_BYTE_COUNT / Uint32Array.BYTES_PER_ELEMENT);
   const values = new Float64Array(SEALED_FIELDS.length);
   const valueBytes = new Uint8Array(values.buffer);
   for (const point of points) {

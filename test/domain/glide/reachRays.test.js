@@ -11,7 +11,7 @@ import {
   UNKNOWN_TERRAIN,
 } from '../../../src/domain/glide/reachGrid';
 import { projectToCells, unprojectFromCells } from '../../../src/domain/terrain/terrainCells';
-import { containsCell } from '../../../src/domain/terrain/terrainTile';
+import { isWithinBounds } from '../../../src/domain/terrain/terrainTile';
 import { runSteps } from '../../../src/utils/runSteps';
 import { createFlatTerrain, createGlide, locatePosition } from '../../support/glide';
 
@@ -107,7 +107,8 @@ test('the reach is unknown where the saved tiles end', () => {
   const glide = createGlide({ altitudeM: 724, getElevation: () => 500 });
   const { x: startX, y: startY } = projectToCells(glide.origin);
   const tile = glide.terrain.getTile(startX, startY);
-  const getTile = (x, y) => (containsCell(tile, x, y) ? tile : null);
+  const bounds = { left: tile.left, top: tile.top, width: tile.cellCount, height: tile.cellCount };
+  const getTile = (x, y) => (isWithinBounds(bounds, x, y) ? tile : null);
 
   const reach = runSteps(calculateReach({ ...glide, terrain: { getTile } }));
 

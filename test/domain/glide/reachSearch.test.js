@@ -1,7 +1,7 @@
 import { cross, range } from 'd3-array';
 import { IN_REACH, NO_PARENT } from '../../../src/domain/glide/reachGrid';
 import { searchAroundTerrain } from '../../../src/domain/glide/reachSearch';
-import { buildTerrainTile, containsCell } from '../../../src/domain/terrain/terrainTile';
+import { buildTerrainTile, isWithinBounds } from '../../../src/domain/terrain/terrainTile';
 import { runSteps } from '../../../src/utils/runSteps';
 import { createGlide } from '../../support/glide';
 
@@ -33,7 +33,8 @@ function createTerrain(squares, stride, pixels) {
     }
   }
   const tile = runSteps(buildTerrainTile(TILE, { width, elevationsM }));
-  return { getTile: (x, y) => (containsCell(tile, x, y) ? tile : null) };
+  const bounds = { left: tile.left, top: tile.top, width: tile.cellCount, height: tile.cellCount };
+  return { getTile: (x, y) => (isWithinBounds(bounds, x, y) ? tile : null) };
 }
 
 /** Returns `getLoss(column, row)` and reachMap, which has an 'o' for each square in reach. */

@@ -6,11 +6,11 @@ import {
 import { runSteps } from '../../../src/utils/runSteps';
 
 /** Returns a tile of 32 × 32 cells, whose north-west corner is the cell (32, 32). */
-function createTile(width, getElevation) {
+function createTile(width, getElevation, bounds = null) {
   const elevationsM = Float32Array.from({ length: width * width }, (_, index) =>
     getElevation(index % width, Math.floor(index / width)),
   );
-  return runSteps(buildTerrainTile({ z: 12, x: 1, y: 1 }, { width, elevationsM }));
+  return runSteps(buildTerrainTile({ z: 12, x: 1, y: 1 }, { width, elevationsM }, bounds));
 }
 
 describe('on a slope of 16 × 16 pixels that rises 10 m eastwards and 100 m southwards per pixel', () => {
@@ -32,4 +32,21 @@ test.each([
   ['unknown next to missing data', (x, y) => (x === 3 && y === 3 ? NaN : 500), NaN],
 ])('the safe altitude is %s', (_, getElevation, expectedM) => {
   expect(getSafeAltitude(createTile(256, getElevation), 32, 32)).toBe(expectedM);
+});
+
+test.each([
+  ['west', 31, 40],
+  ['east', 64, 40],
+  ['north', 40, 31],
+  ['south', 40, 64],
+])('a tile has no safe altitude for the next cell to the %s', (_, x, y) => {
+  const tile = createTile(32, () => 500);
+
+  expect(getSafeAltitude(tile, x, y)).toBeNaN();
+});
+
+test('a tile has no safe altitude outside the bounds of its region', () => {
+  const tile = createTile(32, () => 500, { left: 0, top: 0, width: 40, height: 100 });
+
+  expect([39, 40].map((x) => getSafeAltitude(tile, x, 40))).toEqual([530, NaN]);
 });
