@@ -1,6 +1,8 @@
 import * as MailComposer from 'expo-mail-composer';
 import * as Sharing from 'expo-sharing';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
+
+const { CANCELLED, SENT } = MailComposer.MailComposerStatus;
 
 export function createSharing() {
   return {
@@ -18,10 +20,16 @@ export function createSharing() {
     /** False on iOS without an account in the Mail app. */
     isMailAvailable: () => MailComposer.isAvailableAsync(),
 
-    /** Resolves with false if the user discards the mail, which only iOS reports. */
+    /**
+     * Resolves with 'delivered', 'cancelled' or 'unknown'. A draft is 'unknown', and so is every mail on
+     * Android, where the module reports SENT whatever the user did.
+     */
     async composeMail({ subject, attachmentUri }) {
       const { status } = await MailComposer.composeAsync({ subject, attachments: [attachmentUri] });
-      return status !== MailComposer.MailComposerStatus.CANCELLED;
+      if (status === CANCELLED) {
+        return 'cancelled';
+      }
+      return status === SENT && Platform.OS === 'ios' ? 'delivered' : 'unknown';
     },
   };
 }

@@ -106,7 +106,7 @@ function createFakeSharedStorage({ fileSystem, disk }) {
 function createFakeSharing({ fileSystem }) {
   const sentItems = [];
   let hasMailAccount = true;
-  let isMailDiscarded = false;
+  let mailOutcome = 'delivered';
 
   async function readFile(uri) {
     if (!uri.startsWith('file://')) {
@@ -131,15 +131,16 @@ function createFakeSharing({ fileSystem }) {
       if (file.bytes.length > MAX_ATTACHMENT_BYTES) {
         throw new Error(`An attachment of ${file.bytes.length} bytes does not fit in memory`);
       }
-      if (!isMailDiscarded) {
+      if (mailOutcome !== 'cancelled') {
         sentItems.push({ target: 'mail', subject, ...file });
       }
-      return !isMailDiscarded;
+      return mailOutcome;
     },
 
     listSentItems: () => [...sentItems],
-    setMailDiscarded(isDiscarded) {
-      isMailDiscarded = isDiscarded;
+    /** `outcome` is what composeMail resolves with. On Android it is always 'unknown'. */
+    setMailOutcome(outcome) {
+      mailOutcome = outcome;
     },
     setMailAvailable(isAvailable) {
       hasMailAccount = isAvailable;

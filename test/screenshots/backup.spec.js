@@ -1,5 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { openBackupScreen, pickBackup, restartWithDatabase } from '../e2e/support/backupActions';
+import {
+  openBackupScreen,
+  pickBackup,
+  restartWithDatabase,
+  shareBackup,
+} from '../e2e/support/backupActions';
 import { editBackup } from '../support/backup';
 import {
   buildTruncatedDatabase,
@@ -62,6 +67,13 @@ test('backup and restore', async ({ app, page, t, language, captureScreen }) => 
   await tapButton(page, t('files.export.save'));
   await captureScreen('backup-progress');
   await releaseWrites(page);
+  await page.getByText(t('backup.questions.inAppDirectory.title')).waitFor();
+  await captureScreen('backup-question-copied');
+  await tapButton(page, t('backup.questions.inAppDirectory.deny'));
+  await shareBackup(page, t);
+  await page.getByText(t('backup.questions.unknown.title')).waitFor();
+  await captureScreen('backup-question-saved');
+  await tapButton(page, t('backup.questions.unknown.confirm'));
   await captureScreen('backup-done');
   await tapButton(page, t('backup.flights.title'));
   await captureScreen('backup-flights-sheet');

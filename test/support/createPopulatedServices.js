@@ -133,6 +133,7 @@ export async function createPopulatedServices() {
   await changePreferences(services);
   await services.flightAnalyzer.analyzePendingFlights();
   await exportBackup(services);
+  await services.backup.confirmBackup();
   await services.backgroundTasks.waitUntilIdle();
   return services;
 }

@@ -7,6 +7,22 @@ export default {
   action: 'Back up everything',
   format: { title: 'Ridgewing backup', subtitle: 'Everything but maps, in one ZIP file' },
   incomplete: 'The backup lacks some damaged data that could not be read.',
+  questions: {
+    unknown: {
+      title: 'Was the backup saved?',
+      message:
+        'Ridgewing cannot see whether the file arrived. It counts as a backup only if you saved or sent it.',
+      deny: 'Not saved',
+      confirm: 'Saved',
+    },
+    inAppDirectory: {
+      title: 'Have you copied the backup?',
+      message:
+        'The file is in the shared folder, which is deleted together with Ridgewing. Copy it somewhere else with Files or a computer.',
+      deny: 'Not copied',
+      confirm: 'Copied',
+    },
+  },
   labels: {
     flights: 'Flights',
     points: 'Track points',

@@ -9,6 +9,7 @@ import ScrollContent from '../../components/ScrollContent';
 import { useServices } from '../../context/ServicesContext';
 import { useTranslator } from '../../hooks/useSettings';
 import NoticeCard from '../more/NoticeCard';
+import BackupQuestionDialog from './BackupQuestionDialog';
 import CountGrid from './CountGrid';
 import RescueCard from './RescueCard';
 import RestoreRow from './RestoreRow';
@@ -82,6 +83,7 @@ export default function BackupScreen({ navigation }) {
         </Card>
       </ScrollContent>
       {sheet && <ExportSheet {...sheet} onClose={() => setSheet(null)} />}
+      <BackupQuestionDialog />
     </>
   );
 }

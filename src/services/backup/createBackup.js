@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import * as v from 'valibot';
+import { createStore } from 'zustand/vanilla';
 import { BACKUP_TABLES } from '../../database/backupTables';
 import { MIGRATIONS } from '../../database/migrations';
 import {
@@ -26,7 +27,11 @@ const STORAGE = {
 // The share of the progress bar for the tables. The photos have the rest.
 const TABLE_SHARE = 0.85;
 
-/** Writes the backup archive. Its store has lastBackupAt. */
+/**
+ * Writes the backup archive. `store` has lastBackupAt, which only a backup that has left the app sets.
+ * If the platform does not report that, questionStore has an unconfirmedBackup `{ exportedAt, outcome }`
+ * until the user answers.
+ */
 export function createBackup({
   platform,
   messages,
@@ -37,6 +42,14 @@ export function createBackup({
 }) {
   const { clock, fileSystem } = platform;
   const { store, loadValues, updateValues } = createPersistedStore({ platform, messages }, STORAGE);
+  const questionStore = createStore(() => ({ unconfirmedBackup: null }));
+
+  const dismissQuestion = () => questionStore.setState({ unconfirmedBackup: null });
+
+  function recordBackup(exportedAt) {
+    dismissQuestion();
+    return updateValues({ lastBackupAt: exportedAt });
+  }
 
   /** Resolves with the number of rows by table, the names of the used photos and the damaged kinds. */
   async function addTables(addEntry, reportProgress) {
@@ -98,8 +111,17 @@ export function createBackup({
 
   return {
     store,
+    questionStore,
     startService: loadValues,
     countItems: backupRepository.countItems,
+    dismissQuestion,
+
+    async confirmBackup() {
+      const { unconfirmedBackup } = questionStore.getState();
+      if (unconfirmedBackup !== null) {
+        await recordBackup(unconfirmedBackup.exportedAt);
+      }
+    },
 
     /** Returns the `name` and the `format` of one export through `fileExport.exportFile`. */
     createExport() {
@@ -112,8 +134,13 @@ export function createBackup({
           async writeFile(fileUri, reportProgress) {
             isComplete = await writeArchive(fileUri, reportProgress);
           },
-          async onExported() {
-            await updateValues({ lastBackupAt: clock.getTime() });
+          async onExported(outcome) {
+            const exportedAt = clock.getTime();
+            if (outcome === 'delivered') {
+              await recordBackup(exportedAt);
+            } else {
+              questionStore.setState({ unconfirmedBackup: { exportedAt, outcome } });
+            }
             if (!isComplete) {
               messages.showMessage('backup.incomplete');
             }

@@ -49,14 +49,14 @@ export function createFileExport({ platform, messages, sharedDirectory }) {
     }
     // The share sheet also lists mail apps other than the system's.
     await sharing.shareFile({ uri, title, ...EXPORT_FILE_TYPES[extension] });
-    return true;
+    return 'unknown';
   }
 
   async function saveFile({ baseName, ...request }) {
     const directoryUri =
       (await sharedDirectory.findDirectoryUri()) ?? (await sharedDirectory.pickDirectory());
     if (directoryUri === null) {
-      return false;
+      return 'cancelled';
     }
     const { extension } = request.format;
     const fileName = await sharedDirectory.findUnusedFileName(directoryUri, baseName, extension);
@@ -66,7 +66,7 @@ export function createFileExport({ platform, messages, sharedDirectory }) {
     );
     await fileSystem.deleteEntry(request.workDirectoryUri);
     messages.showMessage('files.export.saved', { fileName });
-    return true;
+    return directoryUri === fileSystem.documentDirectoryUri ? 'inAppDirectory' : 'delivered';
   }
 
   return {
@@ -77,21 +77,24 @@ export function createFileExport({ platform, messages, sharedDirectory }) {
      * `target` is 'share', 'mail' or 'save', `name` is user text without an extension, and `format`
      * is `{ extension, writeFile(fileUri, reportProgress) }`. Resolves with false if the user
      * cancels the mail or the choice of a directory. Once `signal` is aborted, nothing is sent or
-     * saved. A format with `isStreamed` has no size limit and its reportProgress then rejects;
-     * `onExported()` is optional.
+     * saved. A format with `isStreamed` has no size limit and its reportProgress then rejects.
+     *
+     * The optional `format.onExported(outcome)` receives 'delivered' if the file has left the app,
+     * 'inAppDirectory' if it is saved where an uninstall deletes it, and otherwise 'unknown'.
      */
     async exportFile({ target, name, format, onProgress = () => {}, signal }) {
       const workDirectoryUri = joinUri(exportsDirectoryUri, `${platform.createUuid()}/`);
       const baseName = sanitizeBaseName(name) || DEFAULT_BASE_NAME;
       const request = { baseName, format, onProgress, signal, workDirectoryUri };
       try {
-        const isExported = await (target === 'save'
+        const outcome = await (target === 'save'
           ? saveFile(request)
           : sendFile({ ...request, target, name }));
-        if (isExported) {
-          await format.onExported?.();
+        if (outcome === 'cancelled') {
+          return false;
         }
-        return isExported;
+        await format.onExported?.(outcome);
+        return true;
       } catch (error) {
         await fileSystem.deleteEntry(workDirectoryUri);
         throw error;

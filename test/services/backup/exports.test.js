@@ -32,14 +32,6 @@ describe('a backup', () => {
     expect(Object.keys(zip.files)[0]).toBe('ridgewing-backup.json');
   });
 
-  test('stores its time', async () => {
-    const services = await createTestServices();
-
-    await exportBackup(services);
-
-    expect(services.backup.store.getState().lastBackupAt).toBe(services.platform.clock.getTime());
-  });
-
   test('succeeds with a missing photo', async () => {
     const services = await createPopulatedServices();
     const { photoStore, platform } = services;

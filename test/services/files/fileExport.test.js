@@ -39,7 +39,7 @@ test('mails a file with a subject of one line', async () => {
 });
 
 test('a discarded mail does not count as a backup', async () => {
-  platform.sharing.setMailDiscarded(true);
+  platform.sharing.setMailOutcome('cancelled');
 
   await services.fileExport.exportFile({ target: 'mail', ...services.backup.createExport() });
 
