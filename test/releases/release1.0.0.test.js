@@ -124,7 +124,7 @@ test.each([
   ],
   ['airspaceSettings', { maxFloorM: 4000 }],
   ['externalAltimeter', { deviceName: 'XC Tracer' }],
-  ['goTo', { destination: { lat: 47.262, lon: 11.363, altM: 580 } }],
+  ['goTo', { destination: { lat: 47.262, lon: 11.363, altM: 580, move: null } }],
   [
     'mapSources',
     { sources: expect.arrayContaining([expect.objectContaining({ name: 'Club map' })]) },

@@ -131,7 +131,7 @@ describe.each([
 test.each([
   ['settings', { qnhHpa: 1028.6, riskAccepted: true }],
   ['externalAltimeter', { deviceName: 'XC Tracer' }],
-  ['goTo', { destination: { lat: 47.262, lon: 11.363, altM: 580 } }],
+  ['goTo', { destination: { lat: 47.262, lon: 11.363, altM: 580, move: null } }],
   ['sharedDirectory', { pickedDirectory: { name: 'Flying' } }],
   ['backup', { lastBackupAt: expect.any(Number) }],
   ['regionCatalog', { regions: [{ name: 'Karwendel', state: 'done' }] }],

@@ -1,12 +1,16 @@
 import * as v from 'valibot';
 import { createPersistedStore } from '../settings/createPersistedStore';
 
+// The `type` and `score` that an XC move promised, and the time of the live score that it was made for.
+const MOVE_SCHEMA = v.object({ type: v.string(), score: v.number(), scoredTime: v.number() });
+
 const DESTINATION_SCHEMA = v.object({
   name: v.string(),
   lat: v.number(),
   lon: v.number(),
   altM: v.nullable(v.number()),
   bookmarkId: v.nullable(v.string()),
+  move: v.nullable(MOVE_SCHEMA),
 });
 
 const STORAGE = {
@@ -16,6 +20,7 @@ const STORAGE = {
     ({ destination }) => ({
       destination: destination ? { ...destination, bookmarkId: null } : null,
     }),
+    ({ destination }) => ({ destination: destination ? { ...destination, move: null } : null }),
   ],
 };
 
@@ -26,8 +31,8 @@ export function createGoTo({ platform, messages }) {
     store,
     startService: loadValues,
     /** With bookmarkId, the destination follows that bookmark's edits and deletion. */
-    setDestination: ({ name, lat, lon, altM = null, bookmarkId = null }) =>
-      updateValues({ destination: { name, lat, lon, altM, bookmarkId } }),
+    setDestination: ({ name, lat, lon, altM = null, bookmarkId = null, move = null }) =>
+      updateValues({ destination: { name, lat, lon, altM, bookmarkId, move } }),
     clearDestination: () => updateValues({ destination: null }),
   };
 }

@@ -12,20 +12,21 @@ function isMoveComplete(move, score) {
 
 /** Makes a move the Go to, which ends once the flight has the score that the move promised. */
 export function createMoveTarget({ live, goTo }) {
-  let target = null;
-
   live.addEventListener('fix', (_event, { xc: { score } }) => {
-    const isCurrent = target !== null && target.destination === goTo.store.getState().destination;
-    const hasNewScore = isCurrent && score !== null && score !== target.score;
-    return hasNewScore && isMoveComplete(target.move, score) ? goTo.clearDestination() : null;
+    const move = goTo.store.getState().destination?.move;
+    const hasNewScore = move && score !== null && score.t !== move.scoredTime;
+    return hasNewScore && isMoveComplete(move, score) ? goTo.clearDestination() : null;
   });
 
   return {
     goToMove(name) {
       const { move, score } = live.store.getState().xc;
-      const savePromise = goTo.setDestination({ name, lat: move.lat, lon: move.lon });
-      target = { move, score, destination: goTo.store.getState().destination };
-      return savePromise;
+      return goTo.setDestination({
+        name,
+        lat: move.lat,
+        lon: move.lon,
+        move: { type: move.type, score: move.score, scoredTime: score.t },
+      });
     },
   };
 }

@@ -160,12 +160,13 @@ test('offers a move as soon as the XC page is shown', async () => {
 });
 
 describe('a move that is the target', () => {
-  async function flyAfterTakingMove(durationS) {
-    const services = await startTestRecording();
+  async function flyAfterTakingMove(durationS, interruptFlight = async (services) => services) {
+    const firstServices = await startTestRecording();
     const points = simulateManeuvers([...OPEN_TRIANGLE, [GLIDE, durationS]]);
-    showXcPage(services);
-    await flyPoints(services, points.slice(0, -durationS));
-    await services.moveTarget.goToMove('Close');
+    showXcPage(firstServices);
+    await flyPoints(firstServices, points.slice(0, -durationS));
+    await firstServices.moveTarget.goToMove('Close');
+    const services = await interruptFlight(firstServices);
     for (const point of points.slice(-durationS)) {
       await flyPoints(services, [point]);
     }
@@ -179,5 +180,24 @@ describe('a move that is the target', () => {
 
   test('ends when the triangle is closed', async () => {
     expect(await flyAfterTakingMove(90)).toBeNull();
+  });
+
+  test('stays after a kill until the triangle is closed', async () => {
+    expect(await flyAfterTakingMove(25, restartWithTrack)).toMatchObject({ name: 'Close' });
+  });
+
+  test('ends after a kill when the triangle is closed', async () => {
+    expect(await flyAfterTakingMove(90, restartWithTrack)).toBeNull();
+  });
+
+  test('does not end a Go to that has replaced it', async () => {
+    async function replaceDestination(services) {
+      await services.goTo.setDestination({ name: 'Landing field', lat: 47, lon: 11 });
+      return services;
+    }
+
+    expect(await flyAfterTakingMove(90, replaceDestination)).toMatchObject({
+      name: 'Landing field',
+    });
   });
 });
