@@ -50,7 +50,7 @@ export async function loadMergeRules(connection, { regionIds }) {
     routes: (row) =>
       routesById.has(row.id) || routeKeys.has(describeRoute(row))
         ? null
-        : { ...row, isActive: 0, targetIndex: 0, raceJson: null },
+        : { ...row, isActive: 0, targetIndex: 0, raceJson: null, approachJson: null },
 
     airspaceFiles(row) {
       const isOtherEdition = ({ id, fileName }) =>

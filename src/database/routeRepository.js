@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { MIN_ROUTE_POINT_COUNT } from '../config/limits';
 import { measureRouteDistanceInSteps } from '../domain/route/routeDistance';
 import { buildThumbnailPath } from '../domain/track/thumbnail';
@@ -8,6 +9,12 @@ import { insertRows, updateRow } from './statements';
 const POINT_FIELDS = ['name', 'description', 'lat', 'lon', 'altM', 'radiusM', 'role'];
 const POINT_COLUMNS = ['id', 'routeId', 'order', ...POINT_FIELDS];
 const CLEAR_ACTIVE_SQL = 'UPDATE routes SET isActive = 0 WHERE isActive = 1';
+
+const APPROACH_SCHEMA = v.object({
+  closestM: v.nullable(v.number()),
+  hasPassed: v.boolean(),
+  isPassDismissed: v.boolean(),
+});
 
 /** Returns the columns of a route. They let the list show it without loading its points. */
 function* convertToRowInSteps({ name, points, task = null }) {
@@ -23,12 +30,13 @@ function* convertToRowInSteps({ name, points, task = null }) {
   };
 }
 
-function convertRow({ taskJson, raceJson, ...row }) {
+function convertRow({ taskJson, raceJson, approachJson, ...row }) {
   return {
     ...row,
     isActive: row.isActive === 1,
     task: parseStoredJson(taskJson),
     race: parseStoredJson(raceJson),
+    approach: parseStoredJson(approachJson, null, (value) => v.is(APPROACH_SCHEMA, value)),
   };
 }
 
@@ -118,17 +126,28 @@ export function createRouteRepository({ platform, database, dataChanges }) {
           isActive: 1,
           targetIndex: 0,
           raceJson: null,
+          approachJson: null,
         });
       }),
 
     clearActiveRoute: () =>
       changeRoutes((connection) => connection.runStatement(CLEAR_ACTIVE_SQL, [])),
 
-    /** Reports no change: only guidance reads the progress, and it already has this value. */
+    /**
+     * Clears the approach, which belongs to the previous target. Reports no change: only guidance reads
+     * the progress, and it already has this value.
+     */
     saveProgress: (routeId, targetIndex, race = null) =>
       updateRow(database, 'routes', routeId, {
         targetIndex,
         raceJson: race && JSON.stringify(race),
+        approachJson: null,
+      }),
+
+    /** `approach` is a result of `selectApproach`. Like saveProgress, this reports no change. */
+    saveApproach: (routeId, approach) =>
+      updateRow(database, 'routes', routeId, {
+        approachJson: approach && JSON.stringify(approach),
       }),
   };
 }

@@ -16,6 +16,7 @@ import addRegionPriorState from './015-addRegionPriorState';
 import addRecoveryTables from './016-addRecoveryTables';
 import addFlightSearchText from './017-addFlightSearchText';
 import addPartialAirspaceFiles from './018-addPartialAirspaceFiles';
+import addRouteApproach from './019-addRouteApproach';
 
 /** Migration N takes the schema to `user_version` N. A released migration is never edited. */
 export const MIGRATIONS = [
@@ -37,4 +38,5 @@ export const MIGRATIONS = [
   addRecoveryTables,
   addFlightSearchText,
   addPartialAirspaceFiles,
+  addRouteApproach,
 ];

@@ -6,6 +6,7 @@ import {
   loadRoute,
   NO_PROGRESS,
   restartRoute,
+  selectApproach,
   selectPoint,
 } from '../route/routeProgress';
 import { measureTarget, selectPointElevation } from '../route/target';
@@ -139,14 +140,25 @@ function selectMeasuredTakeoff({ navigation, phase }, { type }) {
   return type === 'fix' ? phase.takeoff : navigation.measuredTakeoff;
 }
 
+function isSameApproach(first, second) {
+  return (
+    first?.closestM === second?.closestM &&
+    first?.hasPassed === second?.hasPassed &&
+    first?.isPassDismissed === second?.isPassDismissed
+  );
+}
+
 function listNavigationEvents({ navigation }, { navigation: previous }, sample) {
   const { activeRoute, targetIndex, race } = navigation.progress;
   const { targetIndex: previousIndex, race: previousRace } = previous.progress;
   const checkpoint = race?.checkpoint ?? null;
+  const isSameRoute = activeRoute !== null && activeRoute.id === previous.progress.activeRoute?.id;
   const hasProgressChanged =
-    activeRoute !== null &&
-    activeRoute.id === previous.progress.activeRoute?.id &&
+    isSameRoute &&
     (targetIndex !== previousIndex || checkpoint !== (previousRace?.checkpoint ?? null));
+  const approach = selectApproach(navigation.progress);
+  const hasApproachChanged =
+    isSameRoute && !isSameApproach(approach, selectApproach(previous.progress));
   const hasReachedPoint = race === null && targetIndex !== previousIndex;
   const hasArrived =
     sample.type === 'fix' &&
@@ -154,6 +166,7 @@ function listNavigationEvents({ navigation }, { navigation: previous }, sample) 
   const notice = race?.notice;
   return [
     hasProgressChanged && { type: 'progress', routeId: activeRoute.id, targetIndex, checkpoint },
+    hasApproachChanged && { type: 'approach', routeId: activeRoute.id, approach },
     hasArrived && { type: 'arrival' },
     notice && notice !== previousRace?.notice && { type: 'raceNotice', notice, route: activeRoute },
     navigation.targetPoint !== previous.targetPoint && { type: 'targetChange' },

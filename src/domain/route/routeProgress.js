@@ -75,6 +75,23 @@ function applyEdit(progress, activeRoute, course) {
   return applyRace({ activeRoute }, editRace(race, activeRoute, targetIndex, course));
 }
 
+/**
+ * Returns what must be stored to offer a passed point after a restart, or null if the pilot has not
+ * been near the target: `{ closestM, hasPassed, isPassDismissed }`. closestM is null after a dismissal.
+ */
+export function selectApproach({ closestM, hasPassed, isPassDismissed }) {
+  if (isPassDismissed) {
+    return { closestM: null, hasPassed, isPassDismissed };
+  }
+  return closestM <= NEAR_POINT_M ? { closestM, hasPassed, isPassDismissed } : null;
+}
+
+function restorePlainRoute(activeRoute) {
+  const { targetIndex, approach } = activeRoute;
+  const progress = applyTargetIndex({ ...NO_PROGRESS, activeRoute }, targetIndex);
+  return { ...progress, ...approach, closestM: approach?.closestM ?? Infinity };
+}
+
 function serializeRoute({ name, points, task }) {
   return JSON.stringify([name, points, task]);
 }
@@ -99,7 +116,7 @@ export function loadRoute(progress, activeRoute, course) {
   }
   return activeRoute.task
     ? applyRace({ activeRoute }, createRace(activeRoute, activeRoute.race, course))
-    : applyTargetIndex({ ...NO_PROGRESS, activeRoute }, activeRoute.targetIndex);
+    : restorePlainRoute(activeRoute);
 }
 
 export function restartRoute({ activeRoute, race }) {

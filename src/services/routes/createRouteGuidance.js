@@ -74,6 +74,10 @@ export function createRouteGuidance({
   live.addEventListener('progress', ({ routeId, targetIndex, checkpoint }) =>
     routeRepository.saveProgress(routeId, targetIndex, checkpoint).catch(messages.showError),
   );
+  // This can be written on every fix near a point, so a failure is only logged.
+  live.addEventListener('approach', ({ routeId, approach }) =>
+    routeRepository.saveApproach(routeId, approach),
+  );
 
   recorder.store.subscribe(({ flight, interruptedFlight }, previous) => {
     const previousFlight = previous.flight ?? previous.interruptedFlight;

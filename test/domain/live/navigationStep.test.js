@@ -132,6 +132,16 @@ describe('a point that is passed 500 m to the side', () => {
   ])('%s has hasPassed %s', (_description, expected, samples, context) => {
     expect(getNavigation(samples, context).progress.hasPassed).toBe(expected);
   });
+
+  test.each([
+    ['more than 1 km before it', 0, [createFixSample(0, -600), createFixSample(1, -590)]],
+    ['nearer to it than before', 1, [createFixSample(0, 0), createFixSample(1, 10)]],
+    ['after it was offered', 0, [...PASS.slice(1), createFixSample(71, 1310)]],
+  ])('a fix %s stores the approach %d times', (_description, expectedCount, fixSamples) => {
+    const samples = [createRouteSample(ROUTE_ASIDE), ...fixSamples];
+
+    expect(listEvents(samples, ['approach'])).toHaveLength(expectedCount);
+  });
 });
 
 describe('a takeoff 600 m from the first point', () => {
