@@ -4,6 +4,7 @@ import { createContact } from './circle';
 const SMOOTHING_M2 = 0.25;
 
 const MIN_GAIN_M = 0.02;
+const MIN_GAIN_RATIO = 0.25;
 const INITIAL_DAMPING = 0.05;
 const CONVERGED_DAMPING = 0.02;
 const MAX_DAMPING = 1000;
@@ -93,6 +94,16 @@ function applyStep(path, rows) {
   return nextPath;
 }
 
+/** Returns the gain in meters that the equations predict, once `applyStep` has eliminated `rows`. */
+function predictGain(rows) {
+  let gainM = 0;
+  for (let index = 1; index < rows.length; index += 1) {
+    const { gradient, diagonal } = rows[index];
+    gainM += (gradient * gradient) / (2 * diagonal);
+  }
+  return gainM;
+}
+
 /**
  * Moves all contacts at once to the nearest minimum of the length, and returns `{ path, lengthM }`
  * with the summed chords. The first contact is fixed: its circle must have radius 0.
@@ -102,16 +113,20 @@ export function refinePath(initialPath, maxIterationCount) {
   let lengthM = measureLength(path);
   let damping = INITIAL_DAMPING;
   for (let count = 0; count < maxIterationCount && damping < MAX_DAMPING; count += 1) {
-    const nextPath = applyStep(path, buildEquations(path, damping));
+    const rows = buildEquations(path, damping);
+    const nextPath = applyStep(path, rows);
     const gainM = nextPath === null ? -Infinity : lengthM - measureLength(nextPath);
     if (gainM > 0) {
       path = nextPath;
       lengthM -= gainM;
     }
-    if (Math.abs(gainM) < MIN_GAIN_M && damping < CONVERGED_DAMPING) {
+    const predictedGainM = nextPath === null ? Infinity : predictGain(rows);
+    // A step that jumps across the minimum also gains little, but far less than predicted.
+    const isStepTooLong = gainM < MIN_GAIN_RATIO * predictedGainM - MIN_GAIN_M;
+    if (!isStepTooLong && gainM < MIN_GAIN_M && damping < CONVERGED_DAMPING) {
       break;
     }
-    damping = gainM > -MIN_GAIN_M ? damping / DAMPING_FACTOR : damping * DAMPING_FACTOR;
+    damping = isStepTooLong ? damping * DAMPING_FACTOR : damping / DAMPING_FACTOR;
   }
   return { path, lengthM };
 }
