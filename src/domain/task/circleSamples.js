@@ -10,31 +10,31 @@ const SAMPLE_SPACING_M = 1500;
 const NEIGHBOR_INDEX_OFFSETS = [-2, -1, 1, 2];
 const MAX_NEIGHBOR_GAP_IN_SPACINGS = 10;
 
-function countSamples({ radiusM }) {
+function countSamples({ radiusM }, density) {
   const sampleCount = Math.ceil((FULL_TURN_RAD * radiusM) / SAMPLE_SPACING_M);
-  return Math.min(Math.max(sampleCount, MIN_SAMPLE_COUNT), MAX_SAMPLE_COUNT);
+  return density * Math.min(Math.max(sampleCount, MIN_SAMPLE_COUNT), MAX_SAMPLE_COUNT);
 }
 
 /** Returns the largest distance in meters between two neighboring samples of a circle. */
-function measureSampleSpacing(circle) {
-  return (FULL_TURN_RAD * circle.radiusM) / countSamples(circle);
+function measureSampleSpacing(circle, density) {
+  return (FULL_TURN_RAD * circle.radiusM) / countSamples(circle, density);
 }
 
 function normalizeAngle(angleRad) {
   return angleRad - FULL_TURN_RAD * Math.floor(angleRad / FULL_TURN_RAD);
 }
 
-function listSampleAngles(circles, index, firstAngleRad) {
+function listSampleAngles(circles, index, firstAngleRad, density) {
   const circle = circles[index];
   if (circle.radiusM === 0) {
     return [0];
   }
-  const sampleCount = countSamples(circle);
+  const sampleCount = countSamples(circle, density);
   const offsetsRad = [];
   for (let step = 0; step < sampleCount; step += 1) {
     offsetsRad.push((FULL_TURN_RAD * step) / sampleCount);
   }
-  const maxGapM = MAX_NEIGHBOR_GAP_IN_SPACINGS * measureSampleSpacing(circle);
+  const maxGapM = MAX_NEIGHBOR_GAP_IN_SPACINGS * measureSampleSpacing(circle, density);
   NEIGHBOR_INDEX_OFFSETS.forEach((indexOffset) => {
     const neighbor = circles[index + indexOffset];
     (neighbor ? listNearestAngles(circle, neighbor, maxGapM) : []).forEach((angleRad) => {
@@ -87,16 +87,17 @@ export function listContacts(firstSample, maxCount) {
 /**
  * Returns a layer `{ samples, spacingM }` per circle. Its samples go once around the circle, and are
  * linked to their shortest paths to the last circle. With `contacts`, each is its layer's first sample.
+ * `density` is an integer that multiplies the number of samples.
  */
-export function* sampleCirclesInSteps(circles, contacts = []) {
+export function* sampleCirclesInSteps(circles, { contacts = [], density = 1 } = {}) {
   const layers = [];
   for (let index = circles.length - 1; index >= 0; index -= 1) {
-    const anglesRad = listSampleAngles(circles, index, contacts[index]?.angleRad ?? 0);
+    const anglesRad = listSampleAngles(circles, index, contacts[index]?.angleRad ?? 0, density);
     const nextLayer = layers[0] ?? { samples: [] };
     const samples = anglesRad.map((angleRad) =>
       createSample(createContact(circles[index], angleRad), nextLayer.samples, nextLayer.spacingM),
     );
-    layers.unshift({ samples, spacingM: measureSampleSpacing(circles[index]) });
+    layers.unshift({ samples, spacingM: measureSampleSpacing(circles[index], density) });
     yield;
   }
   return layers;

@@ -8,6 +8,10 @@ import { findRoleIndexes } from './taskModel';
 
 const MIN_LAST_LEG_M = 1;
 
+// A flight is optimized from thousands of positions, so it meets the rare ones at which two local
+// minima lie between the same samples.
+const PER_FIX_SAMPLE_DENSITY = 2;
+
 function createOrigin(earth, position) {
   return createContact(createCircle(earth, position, 0), 0);
 }
@@ -80,23 +84,38 @@ function createGoalLine(circle, radiusM, path) {
   return { circle, radiusM, forward: { x: -x / legM, y: -y / legM } };
 }
 
-/** Prepares a task for flying: `measureTask`'s values, and what progress and re-optimizing need. */
+function describeShape({ points, task }, { earth, circles, path }) {
+  return {
+    ...describePath(earth, path),
+    goalLine:
+      task.goalType === 'line' ? createGoalLine(circles.at(-1), points.at(-1).radiusM, path) : null,
+  };
+}
+
+/** Returns the part of a course that a map draws: `measureTask`'s values and goalLine. */
+export function createCourseShape(route) {
+  return describeShape(route, runSteps(optimizeTaskInSteps(route)));
+}
+
+/** Prepares a task for flying: `createCourseShape`'s values, and what progress and re-optimizing need. */
 export function createCourse(route) {
   return runSteps(createCourseInSteps(route));
 }
 
 export function* createCourseInSteps(route) {
   const { points, task } = route;
-  const { earth, circles, path } = yield* optimizeTaskInSteps(route);
-  const layers = yield* sampleCirclesInSteps(circles, path.slice(1));
+  const optimum = yield* optimizeTaskInSteps(route);
+  const { earth, circles, path } = optimum;
+  const layers = yield* sampleCirclesInSteps(circles, {
+    contacts: path.slice(1),
+    density: PER_FIX_SAMPLE_DENSITY,
+  });
   return {
-    ...describePath(earth, path),
+    ...describeShape(route, optimum),
     ...findRoleIndexes(points),
     earth,
     circles,
     layers,
-    goalLine:
-      task.goalType === 'line' ? createGoalLine(circles.at(-1), points.at(-1).radiusM, path) : null,
     schedule: createSchedule(task),
   };
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { Geodesic } from 'geographiclib-geodesic';
 import {
   createCourse,
+  createCourseShape,
   measureRemainingPath,
   measureSpeedSection,
   measureTask,
@@ -165,4 +166,34 @@ test('is never longer than an exhaustive search', () => {
     }),
     { seed: 1, numRuns: 25 },
   );
+});
+
+// From these positions, an undamped step jumps across the minimum to a path of the same length.
+test.each([
+  [400, -348, 257],
+  [3000, -3180, 202],
+  [35_000, -35_875, 947],
+])(
+  'near a goal with a radius of %d m, the rest is the distance to its edge',
+  (radiusM, northM, eastM) => {
+    const course = createCourse(
+      createTask([
+        [-50_000, 0, 400],
+        [0, 0, radiusM],
+      ]),
+    );
+
+    const { distanceM } = measureRemainingPath(course, createPositionAt(northM, eastM), 1);
+
+    expect(distanceM).toBeCloseTo(Math.hypot(northM, eastM) - radiusM, 0);
+  },
+);
+
+test('the shape of a course has its goal line across the last leg', () => {
+  const { goalLine } = createCourseShape(createStraightTask({ goalType: 'line' }));
+
+  expect(goalLine).toMatchObject({
+    radiusM: 400,
+    forward: { x: expect.closeTo(0), y: expect.closeTo(1) },
+  });
 });

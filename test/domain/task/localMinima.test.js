@@ -85,3 +85,19 @@ describe.each(TASKS)('an optimum of %d m', (expectedM, valuesKm) => {
     expect(distanceM).toBeCloseTo(expectedM, -1);
   });
 });
+
+// Two local minima of these lie close together. The pilot's kilometers north and east come first.
+describe.each([
+  [6264, [-1.95, 5.7], [1.8, 1, 1, 3.2, -2, 3]],
+  [14_373, [0, 1.35], [4.7, 9.3, 3, -0.8, 6.5, 12, 3.8, -3.6, 12, 10, 9.4, 5]],
+  [28_406, [-7.8, -10.5], [4.7, 9.3, 3, -0.8, 6.5, 12, 3.8, -3.6, 12, 10, 9.4, 5]],
+  [14_652, [-2.25, 7.05], [4.7, 9.3, 3, -0.8, 6.5, 12, 3.8, -3.6, 12, 10, 9.4, 5]],
+])('an optimum of %d m beside another minimum', (expectedM, [northKm, eastKm], valuesKm) => {
+  test('is the remaining distance', () => {
+    const course = createCourse(createTask([[-30_000, 40_000, 400], ...listCylinders(valuesKm)]));
+
+    const position = createPositionAt(northKm * 1000, eastKm * 1000);
+
+    expect(measureRemainingPath(course, position, 1).distanceM).toBeCloseTo(expectedM, -1);
+  });
+});

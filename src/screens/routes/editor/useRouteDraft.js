@@ -9,7 +9,7 @@ import {
   splitLeg,
   updatePoint,
 } from '../../../domain/route/pointEdits';
-import { createCourse } from '../../../domain/task/course';
+import { createCourseShape } from '../../../domain/task/course';
 import {
   assignRole,
   completeTaskPoints,
@@ -22,7 +22,7 @@ const MAX_UNDO_COUNT = 200;
 
 /**
  * The route being edited, its selected point, and the edits, each of which can be undone. isComplete
- * says that it can be saved, and a complete task has a `course`.
+ * says that it can be saved, and a complete task has the shape of its `course`.
  */
 export function useRouteDraft({ name, points: initialPoints, task: initialTask }) {
   const [history, setHistory] = useState([{ name, points: initialPoints, task: initialTask }]);
@@ -32,7 +32,7 @@ export function useRouteDraft({ name, points: initialPoints, task: initialTask }
   const problem = findTaskProblem(route);
   const isComplete = points.length >= MIN_ROUTE_POINT_COUNT && problem === null;
   const course = useMemo(
-    () => (task && isComplete ? createCourse({ points, task }) : null),
+    () => (task && isComplete ? createCourseShape({ points, task }) : null),
     [points, task, isComplete],
   );
 
