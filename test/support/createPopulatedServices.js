@@ -10,6 +10,8 @@ import { downloadTestRegion } from './regions';
 import { createStraightTask } from './tasks';
 
 const LANDING_FIELD = { name: 'Посадка «Höttinger Au»', lat: 47.262, lon: 11.363, altM: 580 };
+const CLOSING_MOVE = { type: 'fai', score: 42.5, scoredTime: 1_750_000_000_000 };
+const PASSED_APPROACH = { closestM: 620, hasPassed: true, isPassDismissed: false };
 
 /** A constant test key, so that later releases can verify the seal in a release fixture. */
 export const FIXTURE_CREDENTIALS = { privateKeyHex: '01'.repeat(32), manufacturerCode: 'XRW' };
@@ -105,7 +107,7 @@ async function changePreferences(services) {
     name: 'Rush 6',
   });
   await services.savedXc.updateValues({ paceMs: 7 });
-  await services.goTo.setDestination(LANDING_FIELD);
+  await services.goTo.setDestination({ ...LANDING_FIELD, move: CLOSING_MOVE });
   await mapSources.addCustomSource({
     name: 'Club map',
     urlTemplate: 'https://tiles.example/{z}/{x}/{y}.png',
@@ -125,7 +127,9 @@ export async function createPopulatedServices() {
   services.platform.igcSigning.setCredentials(FIXTURE_CREDENTIALS);
   await editFlight(services, await recordFlight(services));
   await importPickedFile(services, 'flight', IMPORTED_IGC, 'club.igc');
-  await routeGuidance.activateRoute(await routeRepository.createRoute(SAMPLE_ROUTES.activeRoute));
+  const routeId = await routeRepository.createRoute(SAMPLE_ROUTES.activeRoute);
+  await routeGuidance.activateRoute(routeId);
+  await routeRepository.saveApproach(routeId, PASSED_APPROACH);
   await services.airspaceImport.importOpenAir(SAMPLE_AIRSPACE_FILE);
   await chooseAirspace(services);
   await saveBookmarks(services);

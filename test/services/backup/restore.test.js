@@ -68,7 +68,7 @@ describe('on a new phone', () => {
 
   test('the routes equal the original, and none is active', () => {
     expect(actual.tables.routes).toEqual(
-      expected.tables.routes.map((route) => ({ ...route, isActive: 0 })),
+      expected.tables.routes.map((route) => ({ ...route, isActive: 0, approachJson: null })),
     );
   });
 

@@ -8,7 +8,7 @@ import { importPickedFile, listRouteNames } from '../support/files';
 import { listFlights } from '../support/logbook';
 import { openRelease, readReleaseFile } from '../support/releaseFixtures';
 
-const VERSION = '2.0.0';
+const VERSIONS = ['2.0.0', '2.0.1'];
 const EXPECTED_BOOKMARK = {
   name: 'Посадка «Höttinger Au»',
   kind: 'landing',
@@ -20,9 +20,9 @@ const EXPECTED_BOOKMARK = {
   photos: [createJpegBytes([1]), createJpegBytes([2])],
 };
 
-async function restoreRelease() {
+async function restoreRelease(version) {
   const services = await createTestServices();
-  await restoreBackup(services, readReleaseFile(VERSION, 'backup.zip'));
+  await restoreBackup(services, readReleaseFile(version, 'backup.zip'));
   return services;
 }
 
@@ -33,10 +33,12 @@ async function readOnlyBookmark({ platform, bookmarkRepository, photoStore }) {
   return { ...bookmark, photos: photoNames.map(readPhoto) };
 }
 
-describe.each([
-  ['the phone', () => openRelease(VERSION)],
-  ['the backup', restoreRelease],
-])('%s', (_, openServices) => {
+describe.each(
+  VERSIONS.flatMap((version) => [
+    [`the phone of ${version}`, () => openRelease(version)],
+    [`the backup of ${version}`, () => restoreRelease(version)],
+  ]),
+)('%s', (_, openServices) => {
   let services;
   let recorded;
   let imported;
@@ -128,23 +130,43 @@ describe.each([
   });
 });
 
-test.each([
-  ['settings', { qnhHpa: 1028.6, riskAccepted: true }],
-  ['externalAltimeter', { deviceName: 'XC Tracer' }],
-  ['goTo', { destination: { lat: 47.262, lon: 11.363, altM: 580, move: null } }],
-  ['sharedDirectory', { pickedDirectory: { name: 'Flying' } }],
-  ['backup', { lastBackupAt: expect.any(Number) }],
-  ['regionCatalog', { regions: [{ name: 'Karwendel', state: 'done' }] }],
-])('the phone has the values of %s that no backup holds', async (serviceName, expectedState) => {
-  const services = await openRelease(VERSION);
+describe.each(VERSIONS)('release %s', (version) => {
+  test.each([
+    ['settings', { qnhHpa: 1028.6, riskAccepted: true }],
+    ['externalAltimeter', { deviceName: 'XC Tracer' }],
+    ['goTo', { destination: { lat: 47.262, lon: 11.363, altM: 580 } }],
+    ['sharedDirectory', { pickedDirectory: { name: 'Flying' } }],
+    ['backup', { lastBackupAt: expect.any(Number) }],
+    ['regionCatalog', { regions: [{ name: 'Karwendel', state: 'done' }] }],
+  ])('the phone has the values of %s that no backup holds', async (serviceName, expectedState) => {
+    const services = await openRelease(version);
 
-  expect(services[serviceName].store.getState()).toMatchObject(expectedState);
+    expect(services[serviceName].store.getState()).toMatchObject(expectedState);
+  });
+
+  test('the bookmark archive imports on another phone', async () => {
+    const services = await createTestServices();
+
+    await importPickedFile(services, 'bookmarks', readReleaseFile(version, 'bookmarks.zip'));
+
+    expect(await readOnlyBookmark(services)).toMatchObject(EXPECTED_BOOKMARK);
+  });
 });
 
-test('the bookmark archive imports on another phone', async () => {
-  const services = await createTestServices();
+test.each([
+  ['2.0.0', null],
+  ['2.0.1', { type: 'fai', score: 42.5, scoredTime: 1_750_000_000_000 }],
+])('the Go to of %s has the move %j', async (version, expectedMove) => {
+  const { goTo } = await openRelease(version);
 
-  await importPickedFile(services, 'bookmarks', readReleaseFile(VERSION, 'bookmarks.zip'));
+  expect(goTo.store.getState().destination.move).toEqual(expectedMove);
+});
 
-  expect(await readOnlyBookmark(services)).toMatchObject(EXPECTED_BOOKMARK);
+test('the active route of 2.0.1 has its passed point', async () => {
+  const { live } = await openRelease('2.0.1');
+
+  expect(live.store.getState().navigation.progress).toMatchObject({
+    closestM: 620,
+    hasPassed: true,
+  });
 });
