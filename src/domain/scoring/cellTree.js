@@ -1,4 +1,4 @@
-import { measureDistance } from './scoringPlane';
+import { measureSquaredDistance } from './scoringPlane';
 
 // Rounding could leave one half of a smaller cell empty.
 const MAX_LEAF_RADIUS_M = 0.001;
@@ -88,25 +88,24 @@ export function partitionVertices(vertices, { axis, valueM }) {
 export function splitCell(cell) {
   if (cell.children === null) {
     const axis = cell.maxX - cell.minX > cell.maxY - cell.minY ? 'x' : 'y';
-    cell.children = partitionVertices(cell.listVertices(), { axis, valueM: cell[axis] }).map(
-      createCell,
-    );
+    const parts = partitionVertices(cell.listVertices(), { axis, valueM: cell[axis] });
+    cell.children = [createCell(parts[0]), createCell(parts[1])];
   }
   return cell.children;
 }
 
-/** Like `splitCell`, with the half whose center is nearer to `target` first. */
-export function splitNearestFirst(cell, target) {
-  const children = splitCell(cell);
-  const isOrdered = measureDistance(children[0], target) <= measureDistance(children[1], target);
-  return isOrdered ? children : [children[1], children[0]];
+/** Returns the index of the one of two `halves` whose center is nearer to `target`. */
+export function findNearerIndex(halves, target) {
+  return measureSquaredDistance(halves[0], target) <= measureSquaredDistance(halves[1], target)
+    ? 0
+    : 1;
 }
 
-/** Returns a distance that no two vertices of the cells are closer than. */
-export function measureCellGap(first, second) {
+/** Returns the square of a distance that no two vertices of the cells are closer than. */
+export function measureSquaredGap(first, second) {
   const gapX = first.x < second.x ? second.minX - first.maxX : first.minX - second.maxX;
   const gapY = first.y < second.y ? second.minY - first.maxY : first.minY - second.maxY;
-  return Math.sqrt((gapX > 0 ? gapX * gapX : 0) + (gapY > 0 ? gapY * gapY : 0));
+  return (gapX > 0 ? gapX * gapX : 0) + (gapY > 0 ? gapY * gapY : 0);
 }
 
 /** A tree is the cell of a whole track, and a lookup of its vertices by index. */

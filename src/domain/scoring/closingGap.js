@@ -1,16 +1,17 @@
-import { measureCellGap, splitNearestFirst } from './cellTree';
-import { measureDistance } from './scoringPlane';
+import { findNearerIndex, measureSquaredGap, splitCell } from './cellTree';
+import { measureDistance, measureSquaredDistance } from './scoringPlane';
 
 const MAX_RECENT_SEARCH_COUNT = 256;
 
 // Two parallel stretches of a track have thousands of pairs of cells that almost tie.
-const CELL_PAIRS_PER_STEP = 200;
+const SPLITS_PER_STEP = 100;
 
 /**
  * A closing is the closest pair of a vertex up to maxStartIndex and one from minFinishIndex on, as
- * `{ start, finish, gapM }`. A search stops at the first gap under negligibleGapM.
+ * `{ start, finish, gapM }`. finishRootCell holds every vertex that can be a finish. A search stops
+ * at the first gap under negligibleGapM.
  */
-export function createClosingFinder({ rootCell, getVertex }, negligibleGapM) {
+export function createClosingFinder({ rootCell, getVertex }, finishRootCell, negligibleGapM) {
   const recentSearches = [];
 
   /** Returns null if it takes a search. widerClosing is that of index ranges that include these. */
@@ -33,31 +34,16 @@ export function createClosingFinder({ rootCell, getVertex }, negligibleGapM) {
     return null;
   }
 
-  /** `search.stack` holds the pairs of a start cell and a finish cell that remain, nearest last. */
-  function advanceSearch(search) {
-    const { maxStartIndex, minFinishIndex, stack } = search;
-    for (let count = 0; count < CELL_PAIRS_PER_STEP && stack.length > 0; count += 1) {
-      const finishCell = stack.pop();
-      const startCell = stack.pop();
-      const { gapM } = search.closing;
-      const canImprove =
-        gapM > negligibleGapM &&
-        startCell.firstIndex <= maxStartIndex &&
-        finishCell.lastIndex >= minFinishIndex &&
-        measureCellGap(startCell, finishCell) < gapM;
-      if (canImprove) {
-        if (measureDistance(startCell.firstVertex, finishCell.lastVertex) < gapM) {
-          search.closing = createClosing(startCell.firstVertex, finishCell.lastVertex);
-        }
-        pushChildPairs(stack, startCell, finishCell);
-      }
-    }
-  }
-
   function* searchClosing(maxStartIndex, minFinishIndex) {
-    const closing = createClosing(getVertex(maxStartIndex), getVertex(minFinishIndex));
-    const search = { maxStartIndex, minFinishIndex, closing, stack: [rootCell, rootCell] };
-    while (search.stack.length > 0) {
+    const search = {
+      maxStartIndex,
+      minFinishIndex,
+      negligibleGapM,
+      closing: createClosing(getVertex(maxStartIndex), getVertex(minFinishIndex)),
+      remainingSplitCount: 0,
+      deferredPairs: [{ startCell: rootCell, finishCell: finishRootCell }],
+    };
+    while (search.deferredPairs.length > 0) {
       advanceSearch(search);
       yield;
     }
@@ -77,15 +63,46 @@ function isInRange({ start, finish }, maxStartIndex, minFinishIndex) {
   return start.index <= maxStartIndex && finish.index >= minFinishIndex;
 }
 
-function pushChildPairs(stack, startCell, finishCell) {
+function advanceSearch(search) {
+  const pairs = search.deferredPairs;
+  search.deferredPairs = [];
+  search.remainingSplitCount = SPLITS_PER_STEP;
+  for (let index = 0; index < pairs.length; index += 1) {
+    visitPair(search, pairs[index].startCell, pairs[index].finishCell);
+  }
+}
+
+/** Searches depth first, nearer half first. Pairs beyond the work of one step are deferred in order. */
+function visitPair(search, startCell, finishCell) {
+  const { gapM } = search.closing;
+  const canImprove =
+    startCell.firstIndex <= search.maxStartIndex &&
+    finishCell.lastIndex >= search.minFinishIndex &&
+    gapM > search.negligibleGapM &&
+    measureSquaredGap(startCell, finishCell) < gapM * gapM;
+  if (!canImprove) {
+    return;
+  }
+  if (search.remainingSplitCount === 0) {
+    search.deferredPairs.push({ startCell, finishCell });
+    return;
+  }
+  search.remainingSplitCount -= 1;
+  if (measureSquaredDistance(startCell.firstVertex, finishCell.lastVertex) < gapM * gapM) {
+    search.closing = createClosing(startCell.firstVertex, finishCell.lastVertex);
+  }
   if (startCell.isLeaf && finishCell.isLeaf) {
     return;
   }
   if (startCell.radiusM > finishCell.radiusM) {
-    const cells = splitNearestFirst(startCell, finishCell);
-    stack.push(cells[1], finishCell, cells[0], finishCell);
+    const halves = splitCell(startCell);
+    const nearerIndex = findNearerIndex(halves, finishCell);
+    visitPair(search, halves[nearerIndex], finishCell);
+    visitPair(search, halves[1 - nearerIndex], finishCell);
   } else {
-    const cells = splitNearestFirst(finishCell, startCell);
-    stack.push(startCell, cells[1], startCell, cells[0]);
+    const halves = splitCell(finishCell);
+    const nearerIndex = findNearerIndex(halves, startCell);
+    visitPair(search, startCell, halves[nearerIndex]);
+    visitPair(search, startCell, halves[1 - nearerIndex]);
   }
 }

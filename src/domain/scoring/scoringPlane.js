@@ -49,6 +49,13 @@ export function measureDistance(from, to) {
   return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
+/** Orders distances without the cost of a square root. */
+export function measureSquaredDistance(from, to) {
+  const deltaX = to.x - from.x;
+  const deltaY = to.y - from.y;
+  return deltaX * deltaX + deltaY * deltaY;
+}
+
 function locateOnMeridian(lat) {
   const sine = Math.sin(lat * RADIANS_PER_DEGREE);
   const cosine = Math.cos(lat * RADIANS_PER_DEGREE);

@@ -14,7 +14,7 @@ const BRANCHES_PER_STEP = 16;
 /**
  * Returns the best triangle of the track in `tree`, or knownCourse if that scores at least as much.
  * The options are:
- * - firstFinishIndex, the earliest finish;
+ * - finishCell, the cell of the vertices from the earliest finish to the end of the track;
  * - cornerCells, three cells that each hold one corner;
  * - tolerance, the factor by which a triangle can exceed the result;
  * - `canExceedScore(cells, minGapM, minScoreM)`, a further test that can drop a branch.
@@ -25,13 +25,14 @@ const BRANCHES_PER_STEP = 16;
  */
 export function* searchTriangle(tree, knownCourse, options = {}) {
   const {
-    firstFinishIndex = 0,
+    finishCell = tree.rootCell,
     cornerCells = [tree.rootCell, tree.rootCell, tree.rootCell],
     tolerance = SEARCH_TOLERANCE,
     canExceedScore = () => true,
   } = options;
+  const firstFinishIndex = finishCell.firstIndex;
   const negligibleGapM = knownCourse.scoreM * NEGLIGIBLE_GAP_RATIO;
-  const { getKnownClosing, searchClosing } = createClosingFinder(tree, negligibleGapM);
+  const { getKnownClosing, searchClosing } = createClosingFinder(tree, finishCell, negligibleGapM);
   let best = knownCourse;
 
   function canExceedBestScore(boundM) {

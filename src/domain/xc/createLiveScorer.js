@@ -47,14 +47,14 @@ export function createLiveScorer() {
     return vertex;
   }
 
-  function* updateTriangle(firstFinishIndex) {
+  function* updateTriangle(finishCell) {
     // The better the known course, the more the search can skip.
     if (course.type !== 'free') {
       const cornerCells = getCorners(course).map((corner) => createCell([corner]));
-      course = yield* searchTriangle(tree, course, { firstFinishIndex, cornerCells, tolerance: 1 });
+      course = yield* searchTriangle(tree, course, { finishCell, cornerCells, tolerance: 1 });
     }
     course = yield* searchTriangle(tree, course, {
-      firstFinishIndex,
+      finishCell,
       tolerance: SCORE_TOLERANCE,
       canExceedScore: (cells, minGapM, minScoreM) =>
         boundScoreByGap(openTriangle, minGapM) > minScoreM &&
@@ -63,7 +63,6 @@ export function createLiveScorer() {
   }
 
   function* addBatch(batch) {
-    const firstFinishIndex = points.length;
     const vertices = [];
     for (let index = 0; index < batch.length; index += POINTS_PER_STEP) {
       vertices.push(...batch.slice(index, index + POINTS_PER_STEP).map(addPoint));
@@ -75,12 +74,13 @@ export function createLiveScorer() {
       releaseSearchCells(tree.rootCell);
     }
     yield;
+    const newCell = createCell(vertices);
     openTriangle = yield* updateOpenTriangle(openTriangle, {
       tree,
-      newVertices: vertices,
+      newCell,
       isPrecise: course.type !== 'free',
     });
-    yield* updateTriangle(firstFinishIndex);
+    yield* updateTriangle(newCell);
   }
 
   return {

@@ -1,4 +1,10 @@
-import { createCell, joinCells, partitionVertices, splitNearestFirst } from '../scoring/cellTree';
+import {
+  createCell,
+  findNearerIndex,
+  joinCells,
+  partitionVertices,
+  splitCell,
+} from '../scoring/cellTree';
 import { measureDistance } from '../scoring/scoringPlane';
 
 const MAX_BUCKET_VERTEX_COUNT = 96;
@@ -84,12 +90,17 @@ export function releaseSearchCells(cell) {
   }
 }
 
-/** Returns the tree of a track that continues through `positions`, and leaves `tree` unchanged. */
+/**
+ * Returns the tree of a track that continues through `positions`, whose cell is its extensionCell.
+ * Leaves `tree` unchanged.
+ */
 export function extendTree({ rootCell, getVertex }, positions) {
   const firstIndex = rootCell.lastIndex + 1;
   const vertices = positions.map(({ x, y }, offset) => ({ x, y, index: firstIndex + offset }));
+  const extensionCell = createCell(vertices);
   return {
-    rootCell: joinCells(rootCell, createCell(vertices)),
+    rootCell: joinCells(rootCell, extensionCell),
+    extensionCell,
     getVertex: (index) => (index < firstIndex ? getVertex(index) : vertices[index - firstIndex]),
   };
 }
@@ -106,7 +117,10 @@ export function findNearestVertex({ rootCell }, position, maxIndex) {
       nearest = cell.firstVertex;
       minDistanceM = measureDistance(nearest, position);
     } else if (canImprove) {
-      splitNearestFirst(cell, position).forEach(visitCell);
+      const halves = splitCell(cell);
+      const nearerIndex = findNearerIndex(halves, position);
+      visitCell(halves[nearerIndex]);
+      visitCell(halves[1 - nearerIndex]);
     }
   }
 

@@ -50,8 +50,9 @@ function* scoreStraightFlight({ tree, position, course, freeCourseFinder }, { ta
     target,
     triangle.scoreM > course.scoreM ? triangle : course,
   );
-  return yield* searchTriangle(extendTree(tree, line), known, {
-    firstFinishIndex: position.index + 1,
+  const extendedTree = extendTree(tree, line);
+  return yield* searchTriangle(extendedTree, known, {
+    finishCell: extendedTree.extensionCell,
     tolerance: MOVE_TOLERANCE,
     canExceedScore,
   });

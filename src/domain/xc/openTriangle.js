@@ -1,4 +1,3 @@
-import { createCell } from '../scoring/cellTree';
 import { searchTriangle } from '../scoring/triangle';
 import { calculateScore } from '../scoring/triangleRating';
 import { canExceedScore } from './angleBound';
@@ -17,14 +16,15 @@ const CLOSED_FAI_MULTIPLIER = calculateScore(1, true, 0);
  */
 export const NO_OPEN_TRIANGLE = { course: { scoreM: 0 }, tolerance: COARSE_TOLERANCE };
 
-/** Returns the open triangle after `previous`, for a `tree` that has gained newVertices. */
-export function* updateOpenTriangle(previous, { tree, newVertices, isPrecise }) {
+/** Returns the open triangle after `previous`, for a `tree` that has gained the vertices of newCell. */
+export function* updateOpenTriangle(previous, { tree, newCell, isPrecise }) {
   const { rootCell } = tree;
   const tolerance = isPrecise ? PRECISE_TOLERANCE : COARSE_TOLERANCE;
   // At the previous tolerance, only a triangle with a new corner can be better.
-  const thirdCell = tolerance < previous.tolerance ? rootCell : createCell(newVertices);
-  const course = yield* searchTriangle(extendTree(tree, [rootCell.firstVertex]), previous.course, {
-    firstFinishIndex: rootCell.lastIndex + 1,
+  const thirdCell = tolerance < previous.tolerance ? rootCell : newCell;
+  const closedTree = extendTree(tree, [rootCell.firstVertex]);
+  const course = yield* searchTriangle(closedTree, previous.course, {
+    finishCell: closedTree.extensionCell,
     cornerCells: [rootCell, rootCell, thirdCell],
     tolerance,
     canExceedScore,
