@@ -79,7 +79,9 @@ export function partitionVertices(vertices, { axis, valueM }) {
   for (let index = 0; index < vertices.length; index += 1) {
     const vertex = vertices[index];
     const isLower = (isAxisX ? vertex.x : vertex.y) < valueM;
-    (isLower ? lowerVertices : upperVertices).push(vertex);
+    const part = isLower ? lowerVertices : upperVertices;
+    // On Hermes, this is almost twice as fast as `push`.
+    part[part.length] = vertex;
   }
   return [lowerVertices, upperVertices];
 }

@@ -1,19 +1,22 @@
-import { measureDistance } from '../scoring/scoringPlane';
 import { MIN_FAI_SIDE_RATIO } from '../scoring/scoringRules';
-import { boundFaiPerimeter, calculateScore } from '../scoring/triangleRating';
+import { calculateScore } from '../scoring/triangleRating';
 
 const MAX_FAI_SIDE_RATIO = 1 - 2 * MIN_FAI_SIDE_RATIO;
 
-// Weights of the three sides. Side i is opposite cell i.
-const PERIMETER_WEIGHTS = [1, 1, 1];
+/** Returns the weights of the three sides of a branch. */
+function createWeights(getWeight) {
+  return { weight0: getWeight(0), weight1: getWeight(1), weight2: getWeight(2) };
+}
+
+const PERIMETER_WEIGHTS = createWeights(() => 1);
 
 // For each side, the weights of a sum that is negative if that side is too short, or too long.
 const SIDE_INDEXES = [0, 1, 2];
 const SHORT_SIDE_WEIGHTS = SIDE_INDEXES.map((side) =>
-  SIDE_INDEXES.map((index) => Number(index === side) - MIN_FAI_SIDE_RATIO),
+  createWeights((index) => Number(index === side) - MIN_FAI_SIDE_RATIO),
 );
 const LONG_SIDE_WEIGHTS = SIDE_INDEXES.map((side) =>
-  SIDE_INDEXES.map((index) => MAX_FAI_SIDE_RATIO - Number(index === side)),
+  createWeights((index) => MAX_FAI_SIDE_RATIO - Number(index === side)),
 );
 
 /**
@@ -36,60 +39,60 @@ function boundQuadraticGain(first, second, scale) {
   return scale > 0 ? (scale * radiusSumM * radiusSumM) / 2 : 0;
 }
 
-/** Returns a limit for the sum of the sides times `weights`. sidesM are those between the centers. */
-function boundWeightedSum(cells, sidesM, weights) {
-  const scale0 = weights[0] / sidesM[0];
-  const scale1 = weights[1] / sidesM[1];
-  const scale2 = weights[2] / sidesM[2];
+/** Returns a limit for the weighted sum of the sides of any triangle of `branch`. */
+function boundWeightedSum(branch, { weight0, weight1, weight2 }) {
+  const { cell0, cell1, cell2, side0M, side1M, side2M } = branch;
+  const scale0 = weight0 / side0M;
+  const scale1 = weight1 / side1M;
+  const scale2 = weight2 / side2M;
   return (
-    weights[0] * sidesM[0] +
-    weights[1] * sidesM[1] +
-    weights[2] * sidesM[2] +
-    boundLinearGain(cells[0], cells[1], scale2, cells[2], scale1) +
-    boundLinearGain(cells[1], cells[2], scale0, cells[0], scale2) +
-    boundLinearGain(cells[2], cells[0], scale1, cells[1], scale0) +
-    boundQuadraticGain(cells[1], cells[2], scale0) +
-    boundQuadraticGain(cells[2], cells[0], scale1) +
-    boundQuadraticGain(cells[0], cells[1], scale2)
+    weight0 * side0M +
+    weight1 * side1M +
+    weight2 * side2M +
+    boundLinearGain(cell0, cell1, scale2, cell2, scale1) +
+    boundLinearGain(cell1, cell2, scale0, cell0, scale2) +
+    boundLinearGain(cell2, cell0, scale1, cell1, scale0) +
+    boundQuadraticGain(cell1, cell2, scale0) +
+    boundQuadraticGain(cell2, cell0, scale1) +
+    boundQuadraticGain(cell0, cell1, scale2)
   );
 }
 
-function canBeFai(cells, sidesM) {
-  const perimeterM = sidesM[0] + sidesM[1] + sidesM[2];
-  for (let side = 0; side < 3; side += 1) {
-    const ratio = sidesM[side] / perimeterM;
-    if (ratio < MIN_FAI_SIDE_RATIO || ratio > MAX_FAI_SIDE_RATIO) {
-      const weights = (ratio < MIN_FAI_SIDE_RATIO ? SHORT_SIDE_WEIGHTS : LONG_SIDE_WEIGHTS)[side];
-      if (boundWeightedSum(cells, sidesM, weights) < 0) {
-        return false;
-      }
-    }
+/** `ratio` is the share of the side with the index `side` in the perimeter between the centers. */
+function canBeFaiSide(branch, side, ratio) {
+  if (ratio < MIN_FAI_SIDE_RATIO) {
+    return boundWeightedSum(branch, SHORT_SIDE_WEIGHTS[side]) >= 0;
   }
-  return true;
+  return ratio <= MAX_FAI_SIDE_RATIO || boundWeightedSum(branch, LONG_SIDE_WEIGHTS[side]) >= 0;
+}
+
+function canBeFai(branch) {
+  const { side0M, side1M, side2M } = branch;
+  const perimeterM = side0M + side1M + side2M;
+  return (
+    canBeFaiSide(branch, 0, side0M / perimeterM) &&
+    canBeFaiSide(branch, 1, side1M / perimeterM) &&
+    canBeFaiSide(branch, 2, side2M / perimeterM)
+  );
 }
 
 /**
- * Returns false if no triangle with one corner in each of `cells` can score more than minScoreM.
+ * Returns false if no triangle of `branch` can score more than minScoreM.
  *
  * On an out-and-return, the third corner scores almost the same anywhere along the legs. Unlike
  * `calculateTriangleBound`, this accounts for the angle at each corner, and so drops long stretches
  * of such a leg at once.
  */
-export function canExceedScore(cells, minGapM, minScoreM) {
-  const side0M = measureDistance(cells[1], cells[2]);
-  const side1M = measureDistance(cells[2], cells[0]);
-  const side2M = measureDistance(cells[0], cells[1]);
-  if (side0M * side1M * side2M === 0) {
+export function canExceedScore(branch, minScoreM) {
+  if (branch.side0M * branch.side1M * branch.side2M === 0) {
     return true;
   }
-  const sidesM = [side0M, side1M, side2M];
-  const maxPerimeterM = boundWeightedSum(cells, sidesM, PERIMETER_WEIGHTS);
-  if (calculateScore(maxPerimeterM, false, minGapM) > minScoreM) {
+  const { faiLimitM } = branch;
+  const { gapM } = branch.closing;
+  const maxPerimeterM = boundWeightedSum(branch, PERIMETER_WEIGHTS);
+  if (calculateScore(maxPerimeterM, false, gapM) > minScoreM) {
     return true;
   }
-  const maxFaiPerimeterM = Math.min(
-    maxPerimeterM,
-    boundFaiPerimeter(cells, side0M, side1M, side2M),
-  );
-  return calculateScore(maxFaiPerimeterM, true, minGapM) > minScoreM && canBeFai(cells, sidesM);
+  const maxFaiPerimeterM = faiLimitM < maxPerimeterM ? faiLimitM : maxPerimeterM;
+  return calculateScore(maxFaiPerimeterM, true, gapM) > minScoreM && canBeFai(branch);
 }

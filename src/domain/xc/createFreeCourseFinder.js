@@ -6,31 +6,38 @@ import { measureDistance } from '../scoring/scoringPlane';
 const DIRECTION_COUNT = 64;
 
 const ANGLES_RAD = range(DIRECTION_COUNT).map((index) => (2 * Math.PI * index) / DIRECTION_COUNT);
-const DIRECTION_XS = Float64Array.from(ANGLES_RAD, Math.sin);
-const DIRECTION_YS = Float64Array.from(ANGLES_RAD, Math.cos);
 
+/** A frontier has for each direction `{ x, y }` the `path` with the greatest lead. */
 function createFrontier() {
-  return { paths: [], leadsM: new Float64Array(DIRECTION_COUNT).fill(-Infinity) };
+  return ANGLES_RAD.map((angleRad) => ({
+    x: Math.sin(angleRad),
+    y: Math.cos(angleRad),
+    leadM: -Infinity,
+    path: null,
+  }));
 }
 
 /** A path's lead is its length less the distance that its end has already covered in a direction. */
-function addPath({ paths, leadsM }, path) {
+function addPath(frontier, path) {
   const { lengthM, vertex } = path;
   const { x, y } = vertex;
   for (let index = 0; index < DIRECTION_COUNT; index += 1) {
-    const leadM = lengthM - x * DIRECTION_XS[index] - y * DIRECTION_YS[index];
-    if (leadM > leadsM[index]) {
-      leadsM[index] = leadM;
-      paths[index] = path;
+    const direction = frontier[index];
+    const leadM = lengthM - x * direction.x - y * direction.y;
+    if (leadM > direction.leadM) {
+      direction.leadM = leadM;
+      direction.path = path;
     }
   }
 }
 
-function extendBestPath({ paths }, vertex) {
+function extendBestPath(frontier, vertex) {
   const best = { lengthM: -1, vertex, previous: null };
+  let neighborPath = null;
   for (let index = 0; index < DIRECTION_COUNT; index += 1) {
-    const path = paths[index];
-    if (index === 0 || path !== paths[index - 1]) {
+    const { path } = frontier[index];
+    if (path !== neighborPath) {
+      neighborPath = path;
       const lengthM = path.lengthM + measureDistance(path.vertex, vertex);
       if (lengthM > best.lengthM) {
         best.lengthM = lengthM;

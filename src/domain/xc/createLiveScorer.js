@@ -56,9 +56,9 @@ export function createLiveScorer() {
     course = yield* searchTriangle(tree, course, {
       finishCell,
       tolerance: SCORE_TOLERANCE,
-      canExceedScore: (cells, minGapM, minScoreM) =>
-        boundScoreByGap(openTriangle, minGapM) > minScoreM &&
-        canExceedScore(cells, minGapM, minScoreM),
+      canExceedScore: (branch, minScoreM) =>
+        boundScoreByGap(openTriangle, branch.closing.gapM) > minScoreM &&
+        canExceedScore(branch, minScoreM),
     });
   }
 

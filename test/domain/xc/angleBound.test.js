@@ -1,6 +1,7 @@
 import { cross, max, range } from 'd3-array';
 import { createCell } from '../../../src/domain/scoring/cellTree';
-import { calculateTriangleBound, rateTriangle } from '../../../src/domain/scoring/triangleRating';
+import { calculateTriangleBound, createBranch } from '../../../src/domain/scoring/triangleBranch';
+import { rateTriangle } from '../../../src/domain/scoring/triangleRating';
 import { canExceedScore } from '../../../src/domain/xc/angleBound';
 
 /** Returns a cell of 3 by 3 vertices, spacingKm apart. */
@@ -23,7 +24,7 @@ function findBestScore(cells, gapM) {
 test.each([0.1, 1, 4])('never drops the best triangle of cells spaced %d km', (spacingKm) => {
   const droppedCorners = cross(range(-20, 60, 7), range(1, 60, 4)).filter((cornerKm) => {
     const cells = [[0, 0], [30, 7], cornerKm].map((center) => createGridCell(center, spacingKm));
-    return !canExceedScore(cells, 2000, findBestScore(cells, 2000) - 1);
+    return !canExceedScore(createBranch(...cells, { gapM: 2000 }), findBestScore(cells, 2000) - 1);
   });
 
   expect(droppedCorners).toEqual([]);
@@ -35,10 +36,11 @@ test('drops a stretch of an out-and-return that the plain bound keeps', () => {
     createGridCell([50, 0], 3),
     createGridCell([100, 0], 0),
   ];
+  const branch = createBranch(...cells, { gapM: 0 });
   const minScoreM = 1.005 * findBestScore(cells, 0);
 
   expect({
-    plain: calculateTriangleBound(cells, 0) > minScoreM,
-    angle: canExceedScore(cells, 0, minScoreM),
+    plain: calculateTriangleBound(branch) > minScoreM,
+    angle: canExceedScore(branch, minScoreM),
   }).toEqual({ plain: true, angle: false });
 });
