@@ -1,29 +1,60 @@
-import { range } from 'd3-array';
-import simplify from 'simplify-js';
+import { bisector } from 'd3-array';
 import { MAX_SIMPLIFIED_POINT_COUNT } from '../../config/limits';
 import { createPlaneProjection } from '../geo/localPlane';
 
 const MIN_TOLERANCE_M = 50;
 const TOLERANCE_GROWTH_FACTOR = 1.1;
+const MAX_SPLIT_COUNT = MAX_SIMPLIFIED_POINT_COUNT - 2;
 
-// The library's radial-distance pass is skipped, because it can cut a corner by a second tolerance.
-const IS_HIGHEST_QUALITY = true;
+const DEVIATION_BISECTOR = bisector((span) => span.deviationM);
 
-// The tolerance that a sample of the track needs, less this many steps, is nearly always too small.
-const SAMPLE_INTERVAL = 32;
-const ESTIMATE_MARGIN_STEP_COUNT = 3;
-
-/** Raises the tolerance from firstStep on. Returns the first `vertices` that fit, and their `step`. */
-function simplifyUntilFit(allVertices, firstStep) {
-  let vertices = allVertices;
-  // A larger tolerance keeps a subset of the vertices, so only the first pass reads all of them.
-  for (let step = firstStep; ; step += 1) {
-    const toleranceM = MIN_TOLERANCE_M * TOLERANCE_GROWTH_FACTOR ** step;
-    vertices = simplify(vertices, toleranceM, IS_HIGHEST_QUALITY);
-    if (vertices.length <= MAX_SIMPLIFIED_POINT_COUNT) {
-      return { vertices, step };
+/** A span has the vertex at splitIndex that is farthest from its chord, by deviationM. */
+function createSpan(vertices, firstIndex, lastIndex) {
+  const { x: firstX, y: firstY } = vertices[firstIndex];
+  const chordX = vertices[lastIndex].x - firstX;
+  const chordY = vertices[lastIndex].y - firstY;
+  const chordSquared = chordX * chordX + chordY * chordY;
+  let splitIndex = firstIndex;
+  let maxDeviationSquared = 0;
+  // Nearly all of the time is spent here, so the loop calls no function.
+  for (let index = firstIndex + 1; index < lastIndex; index += 1) {
+    const vertex = vertices[index];
+    let deviationX = vertex.x - firstX;
+    let deviationY = vertex.y - firstY;
+    const dotProduct = deviationX * chordX + deviationY * chordY;
+    if (dotProduct > 0) {
+      const fraction = dotProduct < chordSquared ? dotProduct / chordSquared : 1;
+      deviationX -= fraction * chordX;
+      deviationY -= fraction * chordY;
+    }
+    const deviationSquared = deviationX * deviationX + deviationY * deviationY;
+    if (deviationSquared > maxDeviationSquared) {
+      maxDeviationSquared = deviationSquared;
+      splitIndex = index;
     }
   }
+  return { firstIndex, lastIndex, splitIndex, deviationM: Math.sqrt(maxDeviationSquared) };
+}
+
+/**
+ * Douglas–Peucker with the largest deviation first, which needs one pass for all tolerances. Returns
+ * up to one split more than fits, as `{ index, limitM }`. Any tolerance below limitM keeps that vertex.
+ */
+function listSplits(vertices) {
+  // In ascending order of deviationM.
+  const spans = [createSpan(vertices, 0, vertices.length - 1)];
+  const insertSpan = (span) =>
+    spans.splice(DEVIATION_BISECTOR.left(spans, span.deviationM), 0, span);
+  const splits = [];
+  let limitM = Infinity;
+  while (splits.length <= MAX_SPLIT_COUNT && spans.at(-1).deviationM > MIN_TOLERANCE_M) {
+    const { firstIndex, lastIndex, splitIndex, deviationM } = spans.pop();
+    limitM = Math.min(limitM, deviationM);
+    splits.push({ index: splitIndex, limitM });
+    insertSpan(createSpan(vertices, firstIndex, splitIndex));
+    insertSpan(createSpan(vertices, splitIndex, lastIndex));
+  }
+  return splits;
 }
 
 /**
@@ -31,20 +62,18 @@ function simplifyUntilFit(allVertices, firstStep) {
  * with the tolerance raised until the result fits.
  */
 export function simplifyTrack(points) {
-  if (points.length === 0) {
-    return [];
+  if (points.length <= 2) {
+    return points.slice();
   }
   const origin = points[Math.floor(points.length / 2)];
-  const vertices = points.map(createPlaneProjection(origin));
-  // A pass at a small tolerance is slow on a long track, so the search skips those that cannot fit.
-  const sample = range(0, vertices.length, SAMPLE_INTERVAL).map((index) => vertices[index]);
-  const firstStep = Math.max(0, simplifyUntilFit(sample, 0).step - ESTIMATE_MARGIN_STEP_COUNT);
-  const result = simplifyUntilFit(vertices, firstStep);
-  const hasSkippedTooMany = firstStep > 0 && result.step === firstStep;
-  const fittedVertices = (hasSkippedTooMany ? simplifyUntilFit(vertices, 0) : result).vertices;
-  let pointIndex = 0;
-  return fittedVertices.map((vertex) => {
-    pointIndex = vertices.indexOf(vertex, pointIndex);
-    return points[pointIndex];
-  });
+  const splits = listSplits(points.map(createPlaneProjection(origin)));
+  let toleranceM = MIN_TOLERANCE_M;
+  while (splits.length > MAX_SPLIT_COUNT && toleranceM < splits[MAX_SPLIT_COUNT].limitM) {
+    toleranceM *= TOLERANCE_GROWTH_FACTOR;
+  }
+  const innerIndexes = splits
+    .filter(({ limitM }) => limitM > toleranceM)
+    .map(({ index }) => index)
+    .sort((first, second) => first - second);
+  return [0, ...innerIndexes, points.length - 1].map((index) => points[index]);
 }
