@@ -1,4 +1,3 @@
-import { range } from 'd3-array';
 import { projectToScreen } from './screenProjection';
 
 // Mapbox advises at most about 100 MarkerViews.
@@ -10,23 +9,32 @@ const MIN_SPACING = 24;
 const LONG_ROUTE_MIN_SPACING = 72;
 const SPACING_GROWTH_FACTOR = 1.5;
 
-/** Takes indexes in order while they keep `spacing`, and stops once there are too many. */
-function selectSpacedIndexes(screenPoints, indexes, spacing) {
-  const selectedIndexes = [];
-  for (const index of indexes) {
-    const { x, y } = screenPoints[index];
-    // The most recent marker is the likeliest to be near.
-    const nearIndex = selectedIndexes.findLast(
-      (other) => Math.hypot(screenPoints[other].x - x, screenPoints[other].y - y) < spacing,
-    );
-    if (nearIndex === undefined) {
-      selectedIndexes.push(index);
-    }
-    if (selectedIndexes.length > MAX_MARKER_COUNT) {
-      break;
+function hasNearMarker(markers, { x, y }, spacing) {
+  // The most recent marker is the likeliest to be near.
+  for (let index = markers.length - 1; index >= 0; index -= 1) {
+    const marker = markers[index];
+    const deltaX = marker.x - x;
+    const deltaY = marker.y - y;
+    if (deltaX * deltaX + deltaY * deltaY < spacing * spacing) {
+      return true;
     }
   }
-  return selectedIndexes;
+  return false;
+}
+
+/** Takes screenPoints in order while they keep `spacing`, and stops once there are too many. */
+function selectSpacedPoints(screenPoints, spacing) {
+  const markers = [];
+  for (
+    let index = 0;
+    index < screenPoints.length && markers.length <= MAX_MARKER_COUNT;
+    index += 1
+  ) {
+    if (!hasNearMarker(markers, screenPoints[index], spacing)) {
+      markers.push(screenPoints[index]);
+    }
+  }
+  return markers;
 }
 
 /**
@@ -35,17 +43,20 @@ function selectSpacedIndexes(screenPoints, indexes, spacing) {
  */
 export function selectMarkerIndexes(points, selectedIndex, viewport) {
   const screenPoints = projectToScreen(points, viewport);
-  const visibleIndexes = [selectedIndex, 0, points.length - 1, ...range(points.length)].filter(
-    (index) =>
-      index in screenPoints &&
-      Math.abs(screenPoints[index].x) <= viewport.width / 2 &&
-      Math.abs(screenPoints[index].y) <= viewport.height / 2,
-  );
+  const maxX = viewport.width / 2;
+  const maxY = viewport.height / 2;
+  const visiblePoints = [selectedIndex, 0, points.length - 1]
+    .filter((index) => index in screenPoints)
+    .map((index) => screenPoints[index])
+    .concat(screenPoints)
+    .filter(({ x, y }) => x >= -maxX && x <= maxX && y >= -maxY && y <= maxY);
   let spacing = points.length > MAX_MARKER_COUNT ? LONG_ROUTE_MIN_SPACING : MIN_SPACING;
-  let markerIndexes;
+  let markers;
   do {
-    markerIndexes = selectSpacedIndexes(screenPoints, visibleIndexes, spacing);
+    markers = selectSpacedPoints(visiblePoints, spacing);
     spacing *= SPACING_GROWTH_FACTOR;
-  } while (markerIndexes.length > MAX_MARKER_COUNT);
-  return markerIndexes.sort((first, second) => first - second);
+  } while (markers.length > MAX_MARKER_COUNT);
+  return markers
+    .map((marker) => screenPoints.indexOf(marker))
+    .sort((first, second) => first - second);
 }
