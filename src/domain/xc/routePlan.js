@@ -1,5 +1,6 @@
-import { median, pairs, sort } from 'd3-array';
+import { pairs, sort } from 'd3-array';
 import { MILLIS_PER_DAY, MILLIS_PER_SECOND, UNIT_SIZES } from '../../config/units';
+import { calculateMedian } from '../../utils/calculateMedian';
 import { isSamePosition } from '../geo/isSamePosition';
 import { findSunriseTime, findSunsetTime } from '../geo/solarTime';
 import { scoreFlight } from '../scoring/scoreFlight';
@@ -58,7 +59,7 @@ export function calculateOwnPace(flights) {
     PACE_FLIGHT_COUNT,
   );
   const measurePace = (flight) => (flight.xcDistanceM * MILLIS_PER_SECOND) / flight.airtimeMillis;
-  return median(recentFlights, measurePace) ?? null;
+  return calculateMedian(recentFlights.map(measurePace)) ?? null;
 }
 
 /**
