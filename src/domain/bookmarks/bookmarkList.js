@@ -2,11 +2,26 @@ import { sort } from 'd3-array';
 import { foldText } from '../../utils/foldText';
 import { calculateDistance } from '../geo/sphere';
 
+function sortByDistance(bookmarks, position) {
+  const bookmarksByDistance = new Map();
+  bookmarks.forEach((bookmark) => {
+    const distanceM = calculateDistance(position, bookmark);
+    if (bookmarksByDistance.has(distanceM)) {
+      bookmarksByDistance.get(distanceM).push(bookmark);
+    } else {
+      bookmarksByDistance.set(distanceM, [bookmark]);
+    }
+  });
+  // A typed array needs no comparator, whose calls are most of the cost of a sort on Hermes.
+  const distancesM = new Float64Array(Array.from(bookmarksByDistance.keys())).sort();
+  return Array.from(distancesM).flatMap((distanceM) => bookmarksByDistance.get(distanceM));
+}
+
 /** Returns a copy with the nearest to `position` first, or ordered by name if that is null. */
 export function sortBookmarks(bookmarks, position) {
-  return sort(bookmarks, (bookmark) =>
-    position === null ? foldText(bookmark.name) : calculateDistance(position, bookmark),
-  );
+  return position === null
+    ? sort(bookmarks, (bookmark) => foldText(bookmark.name))
+    : sortByDistance(bookmarks, position);
 }
 
 /** Returns `search(query)`: the bookmarks that have each of its words in their name, code or description. */

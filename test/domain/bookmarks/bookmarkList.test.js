@@ -29,3 +29,14 @@ test.each([
 ])('the search "%s" finds %j', (query, expected) => {
   expect(listNames(createBookmarkSearch(BOOKMARKS)(query))).toEqual(expected);
 });
+
+test('keeps the order of bookmarks at the same position', () => {
+  const bookmarks = [...BOOKMARKS, { ...BOOKMARKS[1], name: 'Top landing' }];
+
+  expect(listNames(sortBookmarks(bookmarks, { lat: 47, lon: 12 }))).toEqual([
+    'Kössen',
+    'Top landing',
+    'annecy',
+    'Юца',
+  ]);
+});
