@@ -4,12 +4,12 @@ const CHUNK_BYTE_COUNT = 8192;
 /** A generator for `runSteps` that returns UTF-8 bytes as text. */
 export function* decodeText(bytes) {
   const decoder = new TextDecoder();
-  const chunks = [];
+  // Joining all chunks at the end would be one long step.
+  let text = '';
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
     const chunk = bytes.subarray(offset, offset + CHUNK_BYTE_COUNT);
-    chunks.push(decoder.decode(chunk, { stream: true }));
+    text += decoder.decode(chunk, { stream: true });
     yield;
   }
-  chunks.push(decoder.decode());
-  return chunks.join('');
+  return text + decoder.decode();
 }

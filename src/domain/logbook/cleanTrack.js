@@ -9,13 +9,16 @@ import { createTrackPoint } from '../track/trackPoint';
 const MIN_INTERVAL_MILLIS = 850;
 
 function removeRepeatedTimes(sortedPoints) {
-  const points = [];
-  for (const point of sortedPoints) {
-    if (points.length === 0 || point.t - points[points.length - 1].t >= MIN_INTERVAL_MILLIS) {
-      points.push(point);
-    }
-  }
-  return points;
+  let lastPoint = null;
+  return filterInSteps(sortedPoints, (point) => {
+    const isKept = lastPoint === null || point.t - lastPoint.t >= MIN_INTERVAL_MILLIS;
+    lastPoint = isKept ? point : lastPoint;
+    return isKept;
+  });
+}
+
+function isBeforePrevious(point, index, points) {
+  return index > 0 && point.t < points[index - 1].t;
 }
 
 /** `points` is a subsequence of originalPoints, in which a corrected point is a copy. */
@@ -40,11 +43,10 @@ export function cleanTrack(filePoints) {
 export function* cleanTrackInSteps(filePoints) {
   const continuousPoints = yield* removeClockSteps(filePoints);
   // Sorting costs as much for ordered points, which nearly every file has.
-  const isOrdered = continuousPoints.every(({ t }, index) => !(t < continuousPoints[index - 1]?.t));
+  const isOrdered = (yield* filterInSteps(continuousPoints, isBeforePrevious)).length === 0;
   const sortedPoints = isOrdered ? continuousPoints : sortByTime(continuousPoints);
   yield;
-  const orderedPoints = removeRepeatedTimes(sortedPoints);
-  yield;
+  const orderedPoints = yield* removeRepeatedTimes(sortedPoints);
   const datedPoints = removeMisdatedPoints(orderedPoints);
   yield;
   const points = yield* selectPlausiblePointsInSteps(datedPoints);
