@@ -6,6 +6,7 @@ import {
   calculateFlatRange,
   createReachGrid,
   findSquareIndex,
+  getSquareCenter,
   IN_REACH,
   OUT_OF_REACH,
   UNKNOWN_TERRAIN,
@@ -44,23 +45,26 @@ function traceRay(glide, grid, direction) {
   const { start, left, top, stride, cellSizeM, states, lossesM } = grid;
   const lengthM = calculateFlatRange(glide, direction, grid.floorM);
   const { x: east, y: north } = direction;
+  const { x: startX, y: startY } = start;
+  const { x: firstCenterX, y: firstCenterY } = getSquareCenter(grid, 0);
   const trace = startTrace(glide, Infinity);
   let lastDistanceM = 0;
 
   /** The ray decides for the squares whose center it passes within half a side. */
   function markSquare(x, y, distanceM, lossM) {
     lastDistanceM = distanceM;
-    const centerX = x - ((x - left) % stride) + stride / 2 - start.x;
-    const centerY = y - ((y - top) % stride) + stride / 2 - start.y;
+    const centerX = firstCenterX + (((x - left) / stride) | 0) * stride - startX;
+    const centerY = firstCenterY + (((y - top) / stride) | 0) * stride - startY;
     const offset = 2 * (centerX * north + centerY * east);
     if (offset > stride || offset < -stride || !trace.isTerrainChecked) {
       return;
     }
     const centerDistanceM = (centerX * east - centerY * north) * cellSizeM;
-    const index = findSquareIndex(grid, x, y);
     // Over the lowest ground, the ray ends before the trace has found its range.
-    const rangeM = Math.min(lengthM, trace.rangeM);
-    if (index === -1 || centerDistanceM > rangeM || centerDistanceM < 0) {
+    const isInRange =
+      centerDistanceM >= 0 && centerDistanceM <= lengthM && centerDistanceM <= trace.rangeM;
+    const index = isInRange ? findSquareIndex(grid, x, y) : -1;
+    if (index === -1) {
       return;
     }
     states[index] = IN_REACH;
@@ -70,7 +74,7 @@ function traceRay(glide, grid, direction) {
   }
 
   const cellCount = lengthM / cellSizeM;
-  const end = { x: start.x + east * cellCount, y: start.y - north * cellCount };
+  const end = { x: startX + east * cellCount, y: startY - north * cellCount };
   traceLeg(trace, end, lengthM, markSquare);
   if (!trace.isTerrainChecked) {
     markUnknownSquares(grid, direction, lastDistanceM, Math.min(lengthM, trace.rangeM));

@@ -20,6 +20,7 @@ const STEPS = [
   [-1, 1],
   [-1, -1],
 ];
+const STEP_COUNT = STEPS.length;
 
 /** Yields while it adds to `grid` the squares that are reached only by turning around terrain. */
 export function* searchAroundTerrain(glide, grid) {
@@ -69,7 +70,7 @@ function* enqueueRayEnds(search) {
   }
 }
 
-/** Returns `{ columns, rows, lengthM, lossM }` of each step from a square that lossM reaches. */
+/** Returns `{ columns, rows, indexOffset, lengthM, lossM }` of each step from a square that lossM reaches. */
 function listSteps({ glide: { model, origin }, grid, stepsByLayer }, lossM) {
   const layerIndex = findWindLayerIndex(model, origin.altitudeM - lossM);
   stepsByLayer[layerIndex] ??= STEPS.map(([columns, rows]) => {
@@ -77,7 +78,13 @@ function listSteps({ glide: { model, origin }, grid, stepsByLayer }, lossM) {
     const direction = { x: columns / length, y: -rows / length };
     const lengthM = length * grid.stride * grid.cellSizeM;
     const slope = calculateGlideSlope(model, model.winds[layerIndex], direction);
-    return { columns, rows, lengthM, lossM: lengthM * slope };
+    return {
+      columns,
+      rows,
+      indexOffset: rows * grid.columnCount + columns,
+      lengthM,
+      lossM: lengthM * slope,
+    };
   });
   return stepsByLayer[layerIndex];
 }
@@ -101,15 +108,21 @@ function findSafeAltitude({ glide, grid, safeAltitudesM }, index) {
 
 function expandSquare(search, index) {
   const { states, lossesM, parents, columnCount } = search.grid;
-  const steps = listSteps(search, lossesM[index]);
-  for (let stepIndex = 0; stepIndex < steps.length; stepIndex += 1) {
-    const { columns, rows, lossM: stepLossM } = steps[stepIndex];
-    const nextIndex = index + rows * columnCount + columns;
-    const isNew = lossesM[nextIndex] === Infinity;
-    const lossM = Math.fround(lossesM[index] + stepLossM);
-    if (lossM >= lossesM[nextIndex] || (!isNew && parents[nextIndex] === NO_PARENT)) {
+  const startLossM = lossesM[index];
+  const steps = listSteps(search, startLossM);
+  for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
+    const step = steps[stepIndex];
+    const nextIndex = index + step.indexOffset;
+    const knownLossM = lossesM[nextIndex];
+    const isNew = knownLossM === Infinity;
+    if (knownLossM <= startLossM || (!isNew && parents[nextIndex] === NO_PARENT)) {
       continue;
     }
+    const lossM = Math.fround(startLossM + step.lossM);
+    if (lossM >= knownLossM) {
+      continue;
+    }
+    const { columns, rows } = step;
     const altitudeM = calculateGlideAltitude(search.glide.origin.altitudeM, lossM);
     // A diagonal step touches the squares on both of its sides.
     const isClear =
@@ -131,14 +144,14 @@ function expandSquare(search, index) {
 
 /** Continues the added paths below the clearance, as far as its fade-out allows a landing. */
 function* addApproaches(search) {
-  const { states, lossesM, parents, columnCount } = search.grid;
+  const { states, lossesM, parents } = search.grid;
   const queue = search.addedIndexes.map((index) => ({ index, approachM: Infinity }));
   for (let position = 0; position < queue.length; position += 1) {
     const { index, approachM } = queue[position];
     const steps = listSteps(search, lossesM[index]);
-    for (let stepIndex = 0; stepIndex < steps.length; stepIndex += 1) {
+    for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
       const step = steps[stepIndex];
-      const nextIndex = index + step.rows * columnCount + step.columns;
+      const nextIndex = index + step.indexOffset;
       if (states[nextIndex] === IN_REACH || approachM < step.lengthM) {
         continue;
       }
