@@ -1,6 +1,6 @@
 import { simplifyTrack } from './simplifyTrack';
 
-// About 30 ms of `simplifyTrack` on a phone.
+// About 20 ms of `simplifyTrack` on a phone.
 const SECTION_POINT_COUNT = 2000;
 
 /** `simplifyTrack` as a generator for `runSteps`. A long track is first simplified by sections. */
