@@ -52,6 +52,14 @@ const REACT_MODULES = {
   message: 'Only the UI layers import React.',
 };
 
+const HERMES_INCOMPATIBLE_IMPORTS = {
+  group: ['d3-array'],
+  importNames: ['median', 'medianIndex', 'quantile', 'quantileIndex'],
+  message: 'These return no result on Hermes. Use src/utils/quantiles.js.',
+};
+
+const SOURCE_PATTERNS = [DEVICE_MODULES, HERMES_INCOMPATIBLE_IMPORTS];
+
 module.exports = defineConfig([
   { ignores: ['**/dist/**', '**/.expo/**', 'android/**', 'ios/**', 'test-results/**'] },
   expoConfig,
@@ -71,12 +79,14 @@ module.exports = defineConfig([
     ignores: ['src/platform/**'],
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'no-restricted-imports': ['error', { patterns: [DEVICE_MODULES] }],
+      'no-restricted-imports': ['error', { patterns: SOURCE_PATTERNS }],
     },
   },
   {
     files: ['src/{services,database,i18n,formats,domain,config,utils}/**'],
-    rules: { 'no-restricted-imports': ['error', { patterns: [DEVICE_MODULES, REACT_MODULES] }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [...SOURCE_PATTERNS, REACT_MODULES] }],
+    },
   },
   {
     files: ['src/**'],

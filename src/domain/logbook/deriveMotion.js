@@ -1,4 +1,4 @@
-import { calculateMedian } from '../../utils/calculateMedian';
+import { calculateMedian } from '../../utils/quantiles';
 import { filterInSteps, mapInSteps } from '../../utils/mapInSteps';
 import { runSteps } from '../../utils/runSteps';
 import { isSamePosition } from '../geo/isSamePosition';

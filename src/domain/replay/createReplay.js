@@ -1,5 +1,5 @@
 import { cumsum, pairs } from 'd3-array';
-import { calculateMedian } from '../../utils/calculateMedian';
+import { calculateMedian } from '../../utils/quantiles';
 import { isDropout } from '../fixFilter/dropout';
 import { calculateAngleDifference, normalizeBearing } from '../geo/angles';
 import { calculateDistance } from '../geo/sphere';

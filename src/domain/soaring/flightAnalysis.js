@@ -7,7 +7,7 @@ import { scoreFlightInSteps } from '../scoring/scoreFlight';
 import { listGlides } from './glides';
 
 /** Raise it with any change to the results, and every stored flight is analyzed again. */
-export const ANALYSIS_VERSION = 1;
+export const ANALYSIS_VERSION = 2;
 
 // The detected takeoff and landing are a few seconds off, which must not shorten the course.
 export const COURSE_MARGIN_MILLIS = 30_000;

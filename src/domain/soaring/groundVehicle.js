@@ -1,5 +1,6 @@
-import { extent, median, pairs, quantile, sum } from 'd3-array';
+import { extent, pairs, sum } from 'd3-array';
 import { MILLIS_PER_SECOND } from '../../config/units';
+import { calculateMedian, calculateQuantile } from '../../utils/quantiles';
 import { calculateDistance, calculatePathLength } from '../geo/sphere';
 
 // These rules prove, from a complete track, that a whole period was on the ground. In flight `isFreeFlight`
@@ -64,7 +65,7 @@ function followsTerrain(samples) {
   const [minAltM, maxAltM] = extent(samples, (sample) => sample.altM);
   return (
     heightsM.length >= MIN_TERRAIN_COVERAGE * samples.length &&
-    quantile(heightsM, ROAD_HEIGHT_QUANTILE) <= MAX_ROAD_HEIGHT_M &&
+    calculateQuantile(heightsM, ROAD_HEIGHT_QUANTILE) <= MAX_ROAD_HEIGHT_M &&
     measureStraightness(samples) >= MIN_HAIRPIN_STRAIGHTNESS &&
     (measureDisplacement(samples) >= MIN_ROAD_DISPLACEMENT_M ||
       maxAltM - minAltM >= MIN_ROAD_ALTITUDE_RANGE_M)
@@ -72,7 +73,7 @@ function followsTerrain(samples) {
 }
 
 function calculateMedianSpeed(samples) {
-  return median(
+  return calculateMedian(
     pairs(
       samples,
       (from, to) => (calculateDistance(from, to) * MILLIS_PER_SECOND) / (to.t - from.t),

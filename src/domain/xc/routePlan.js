@@ -1,6 +1,6 @@
 import { pairs, sort } from 'd3-array';
 import { MILLIS_PER_DAY, MILLIS_PER_SECOND, UNIT_SIZES } from '../../config/units';
-import { calculateMedian } from '../../utils/calculateMedian';
+import { calculateMedian } from '../../utils/quantiles';
 import { isSamePosition } from '../geo/isSamePosition';
 import { findSunriseTime, findSunsetTime } from '../geo/solarTime';
 import { scoreFlight } from '../scoring/scoreFlight';

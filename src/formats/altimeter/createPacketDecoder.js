@@ -1,4 +1,4 @@
-import { calculateMedian } from '../../utils/calculateMedian';
+import { calculateMedian } from '../../utils/quantiles';
 import { createLineAssembler } from './createLineAssembler';
 import { parsePressureSentence } from './parsePressureSentence';
 import { createPressureReading } from './pressureReading';
