@@ -1,5 +1,6 @@
 import { min, sort } from 'd3-array';
-import { getBottom, insetRect } from './rects';
+import { BUTTON_SIZE, CHIP_HEIGHT } from './flyFrame';
+import { calculateOverlapArea, getBottom, insetRect } from './rects';
 
 // A meter this close to an edge, or to a meter at the edge, moves the controls inwards.
 const MAX_DOCKING_DISTANCE = 20;
@@ -9,6 +10,9 @@ const MIN_VIEWPORT_WIDTH = 292;
 
 // Less than a standard page leaves, because a layout that was edited in the air shrinks above the tabs.
 const MIN_VIEWPORT_HEIGHT = 120;
+
+// In landscape the viewport also holds the chips, and can hold the button bar.
+const MIN_LANDSCAPE_VIEWPORT_HEIGHT = MIN_VIEWPORT_HEIGHT + CHIP_HEIGHT + BUTTON_SIZE;
 
 /** Returns the part of `area` between the widgets that are docked at the two ends of `axis`. */
 function excludeDockedWidgets(area, widgets, { axis, length, minLength, gap }) {
@@ -53,7 +57,17 @@ export function calculateMapViewport({ meterArea, isLandscape, gap }, widgets) {
   );
   const direction = { axis: 'x', length: 'width', minLength: MIN_VIEWPORT_WIDTH, gap };
   const bottom = min(footers, ({ rect }) => rect.y - gap) ?? getBottom(meterArea);
-  return insetRect(excludeDockedWidgets(meterArea, columnWidgets, direction), {
+  const areaBetweenColumns = insetRect(excludeDockedWidgets(meterArea, columnWidgets, direction), {
     bottom: getBottom(meterArea) - bottom,
+  });
+  // A meter that is too wide for a column, or far from both sides, can still be at the top or bottom.
+  const rowWidgets = columnWidgets.filter(
+    ({ rect }) => calculateOverlapArea(rect, areaBetweenColumns) > 0,
+  );
+  return excludeDockedWidgets(areaBetweenColumns, rowWidgets, {
+    axis: 'y',
+    length: 'height',
+    minLength: MIN_LANDSCAPE_VIEWPORT_HEIGHT,
+    gap,
   });
 }

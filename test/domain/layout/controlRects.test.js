@@ -74,3 +74,29 @@ test('moves a meter that covers the map credits above them', () => {
 
   expect(widgets[0].rect.y).toBe(728 - 30 - 100);
 });
+
+describe('in landscape, where the meter area spans x = 12 to 788 and y = 12 to 388', () => {
+  const frame = calculateFlyFrame({
+    size: { width: 800, height: 400 },
+    insets: { top: 0, right: 0, bottom: 0, left: 0 },
+    isLandscape: true,
+  });
+
+  test.each([
+    ['spans the screen', { x: 12, width: 776 }],
+    ['is too wide for a column', { x: 12, width: 600 }],
+    ['is far from both sides', { x: 200, width: 300 }],
+  ])('puts the chips below a meter at the top that %s', (_description, span) => {
+    const widget = { type: 'target', rect: { ...span, y: 12, height: 60 } };
+
+    expect(calculateControlRects(frame, [widget]).chips.y).toBe(80);
+  });
+
+  test('puts the button bar above a meter that spans the bottom', () => {
+    const widget = { type: 'target', rect: { x: 12, y: 328, width: 776, height: 60 } };
+
+    const { buttonBar } = calculateControlRects(frame, [widget]);
+
+    expect(buttonBar.y + buttonBar.height).toBe(320);
+  });
+});
