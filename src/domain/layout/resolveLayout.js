@@ -1,11 +1,7 @@
-import { cross, least, sum } from 'd3-array';
 import { calculateControlRects } from './controlRects';
-import { calculateOverlapArea, clampRect, getBottom, getRight } from './rects';
+import { calculateOverlapArea, clampRect } from './rects';
 import { buildStandardWidgets } from './standardWidgets';
 import { deserializeWidget } from './widgetLayout';
-
-// Overlapping another meter is penalized less than overlapping a control.
-const CONTROL_OVERLAP_WEIGHT = 10;
 
 /**
  * Returns the widgets, in points, of storedWidgets or else of the standard layout of pageKind.
@@ -43,34 +39,4 @@ export function arrangeLayout(widgets, frame) {
       ),
     })),
   };
-}
-
-function calculateCoveredArea(rect, widgets, frame) {
-  const { sideViewButton, ...controlRects } = calculateControlRects(frame, [...widgets, { rect }]);
-  // The new widget can move the controls onto the others. The scale is small, and easily moved.
-  const meterRects = [
-    rect,
-    ...widgets.filter(({ type }) => type !== 'scale').map((widget) => widget.rect),
-  ];
-  const controlArea = sum(cross(meterRects, Object.values(controlRects), calculateOverlapArea));
-  const meterArea = sum(widgets, (widget) => calculateOverlapArea(rect, widget.rect));
-  return Math.round(CONTROL_OVERLAP_WEIGHT * controlArea + meterArea);
-}
-
-/**
- * Returns the topmost, leftmost rect of `size` beside `widgets` that the least covers, once the
- * banners and buttons have made room for it.
- */
-export function findFreeRect(size, widgets, frame) {
-  const { meterArea, gap } = frame;
-  const rects = widgets.map(({ rect }) => rect);
-  const listUnique = (values) => [...new Set(values)].sort((first, second) => first - second);
-  const xs = rects.flatMap((rect) => [getRight(rect) + gap, rect.x - gap - size.width]);
-  const ys = rects.flatMap((rect) => [rect.y, getBottom(rect) + gap, rect.y - gap - size.height]);
-  const candidates = cross(
-    listUnique([meterArea.y, ...ys, getBottom(meterArea)]),
-    listUnique([meterArea.x, ...xs, getRight(meterArea)]),
-    (y, x) => clampRect({ x, y, ...size }, meterArea),
-  );
-  return least(candidates, (rect) => calculateCoveredArea(rect, widgets, frame));
 }

@@ -11,8 +11,14 @@ export default {
   saved: 'Layout saved',
   closedWhenIdle: 'The editor closed. It keeps your unsaved changes.',
   circlingOnly: 'When circling',
+  full: {
+    title: 'This page is full',
+    replace: 'Choose the meter that “%{name}” replaces, or close this and make room for it.',
+    makeRoom: 'Remove or shrink some meters to make room for “%{name}”, or put it on another page.',
+  },
   pages: {
     title: 'Pages',
+    showAll: 'All pages',
     instructions: 'Tap a page to edit its meters.',
     names: {
       glide: 'Glide',

@@ -2,8 +2,9 @@ import { METERS } from '../../../src/components/meters/meterTable';
 import { STANDARD_PAGES } from '../../../src/config/standardPages';
 import { calculateFlyFrame } from '../../../src/domain/layout/flyFrame';
 import { calculateOverlapArea, getBottom, getRight } from '../../../src/domain/layout/rects';
-import { arrangeLayout, findFreeRect } from '../../../src/domain/layout/resolveLayout';
+import { arrangeLayout } from '../../../src/domain/layout/resolveLayout';
 import { buildStandardWidgets } from '../../../src/domain/layout/standardWidgets';
+import { findFreeRect } from '../../../src/domain/layout/widgetPlacement';
 import { listFlyFrames } from '../../support/flyFrames';
 
 const TOLERANCE = 0.01;
@@ -89,6 +90,23 @@ describe.each(
     expect(problems).toEqual([]);
   });
 
+  test('hides nothing with an added meter', () => {
+    const problems = collectProblems(({ frame, widgets }) => {
+      const rect = findFreeRect(METERS.clock.minSize, widgets, frame);
+      if (rect === null) {
+        return [];
+      }
+      const layout = arrangeLayout([...widgets, { type: 'added', rect }], frame);
+      const { sideViewButton, ...controls } = layout.controlRects;
+      const { scale, ...meters } = Object.fromEntries(
+        layout.widgets.map((widget) => [widget.type, widget.rect]),
+      );
+      return listOverlaps({ ...meters, ...controls });
+    });
+
+    expect(problems).toEqual([]);
+  });
+
   test('shows the altitude, for air transport with the height above ground', () => {
     const type = pageKind === 'surface' ? 'altitude' : 'flightAltitude';
 
@@ -129,7 +147,7 @@ describe('the Glide page of an airborne phone', () => {
     for (const type of ['clock', 'battery', 'sunset', 'distance']) {
       widgets.push({
         type,
-        rect: findFreeRect({ width: 112, height: 60 }, widgets, portraitFrame),
+        rect: findFreeRect(METERS[type].minSize, widgets, portraitFrame),
       });
     }
 
@@ -155,12 +173,8 @@ test('the Thermal page of a small phone has room for a banner with a row of butt
   expect(banners.height).toBeGreaterThanOrEqual(92);
 });
 
-test('keeps the banners off the assistant when a meter is added to a full Thermal page', () => {
-  const frame = SMALL_PHONE_FRAME;
-  const { widgets, meters } = layOutPage('thermal', frame);
-  const rect = findFreeRect({ width: 112, height: 60 }, widgets, frame);
+test('finds no room for a meter on the Thermal page of a small phone', () => {
+  const { widgets } = layOutPage('thermal', SMALL_PHONE_FRAME);
 
-  const { controlRects } = arrangeLayout([...widgets, { type: 'clock', rect }], frame);
-
-  expect(calculateOverlapArea(controlRects.banners, meters.thermal)).toBe(0);
+  expect(findFreeRect(METERS.clock.minSize, widgets, SMALL_PHONE_FRAME)).toBeNull();
 });

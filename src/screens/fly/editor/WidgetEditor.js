@@ -16,6 +16,7 @@ import EditorBackdrop from './EditorBackdrop';
 import EditorToolbar from './EditorToolbar';
 import MeterPicker from './MeterPicker';
 import PageListSheet from './PageListSheet';
+import ReplaceMeterSheet from './ReplaceMeterSheet';
 import { useLayoutDraft } from './useLayoutDraft';
 
 // An accidental touch can open the editor, which dims the map.
@@ -30,7 +31,7 @@ export default function WidgetEditor({ frame, flyPage, isInFlight, changes, onCh
   const draft = useLayoutDraft({ frame, category, initialPageId, changes, onChange });
   const { controlRects, page } = draft;
   const [selectedId, setSelectedId] = useState(null);
-  // `{ name: 'picker', point }`, or `{ name }` of 'pages', 'reset' or 'discard'.
+  // `{ name: 'picker', point }`, `{ name: 'replace', type }`, or `{ name }` of 'pages', 'reset' or 'discard'.
   const [overlay, setOverlay] = useState(null);
   const closeOverlay = () => setOverlay(null);
   const requestClose = () => (draft.hasChanges ? setOverlay({ name: 'discard' }) : onClose());
@@ -72,7 +73,14 @@ export default function WidgetEditor({ frame, flyPage, isInFlight, changes, onCh
   });
 
   function addMeter(type) {
-    setSelectedId(draft.addWidget(type, overlay.point));
+    const id = draft.addWidget(type, overlay.point);
+    setSelectedId(id);
+    setOverlay(id === null ? { name: 'replace', type } : null);
+  }
+
+  function replaceMeter(id) {
+    draft.setWidgetType(id, overlay.type);
+    setSelectedId(id);
     closeOverlay();
   }
 
@@ -124,6 +132,14 @@ export default function WidgetEditor({ frame, flyPage, isInFlight, changes, onCh
         onDone={() => saveMutation.mutate()}
       />
       {overlay?.name === 'picker' && <MeterPicker onSelect={addMeter} onClose={closeOverlay} />}
+      {overlay?.name === 'replace' && (
+        <ReplaceMeterSheet
+          type={overlay.type}
+          widgets={draft.widgets}
+          onSelect={replaceMeter}
+          onClose={closeOverlay}
+        />
+      )}
       {overlay?.name === 'pages' && <PageListSheet draft={draft} onClose={closeOverlay} />}
       {overlay?.name === 'discard' && (
         <DiscardDialog onConfirm={clearAndClose} onClose={closeOverlay} />

@@ -2,12 +2,9 @@ import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { METERS } from '../../../components/meters/meterTable';
 import { useServices } from '../../../context/ServicesContext';
-import { arrangeLayout, findFreeRect, resolveWidgets } from '../../../domain/layout/resolveLayout';
-import { centerRect } from '../../../domain/layout/widgetEditing';
+import { arrangeLayout, resolveWidgets } from '../../../domain/layout/resolveLayout';
 import { getLayoutKey, serializeWidget } from '../../../domain/layout/widgetLayout';
-
-// A new widget is this much wider and higher than its minimum.
-const NEW_WIDGET_EXTRA_SIZE = { width: 24, height: 8 };
+import { findFreeRect, findFreeRectNear } from '../../../domain/layout/widgetPlacement';
 
 function omitKey(record, key) {
   const { [key]: _omittedValue, ...otherValues } = record;
@@ -44,16 +41,6 @@ export function useLayoutDraft({ frame, category, initialPageId, changes, onChan
     addChanges({ [layoutKey]: { ...values[layoutKey], [page.id]: layout } });
   }
 
-  function placeWidget({ minSize }, point) {
-    const size = {
-      width: minSize.width + NEW_WIDGET_EXTRA_SIZE.width,
-      height: minSize.height + NEW_WIDGET_EXTRA_SIZE.height,
-    };
-    return point === null
-      ? findFreeRect(size, widgets, frame)
-      : centerRect(size, point, frame.meterArea);
-  }
-
   return {
     category,
     pages,
@@ -62,12 +49,27 @@ export function useLayoutDraft({ frame, category, initialPageId, changes, onChan
     controlRects,
     hasChanges: Object.keys(changes).length > 0,
 
-    /** Adds a meter at `point`, or at a free position if that is null. Returns the widget's id. */
+    /**
+     * Adds a meter in the free space nearest to `point`, or in any if that is null. Returns the
+     * widget's id, or null if the page has no room.
+     */
     addWidget(type, point) {
+      const { minSize } = METERS[type];
+      const rect =
+        point === null
+          ? findFreeRect(minSize, widgets, frame)
+          : findFreeRectNear(point, minSize, widgets, frame);
+      if (rect === null) {
+        return null;
+      }
       const id = platform.createUuid();
-      setWidgets([...widgets, { id, type, rect: placeWidget(METERS[type], point) }]);
+      setWidgets([...widgets, { id, type, rect }]);
       return id;
     },
+    setWidgetType: (id, type) =>
+      setWidgets(
+        widgets.map((widget) => (widget.id === id ? { id, type, rect: widget.rect } : widget)),
+      ),
     setWidgetRect: (id, rect) =>
       setWidgets(widgets.map((widget) => (widget.id === id ? { ...widget, rect } : widget))),
     removeWidget: (id) => setWidgets(widgets.filter((widget) => widget.id !== id)),
