@@ -16,6 +16,7 @@ import FlySheets from './FlySheets';
 import FlyMap from './map/FlyMap';
 import { useFlyPage } from './pages/useFlyPage';
 import { usePageAnnouncement } from './pages/usePageAnnouncement';
+import { usePageBar } from './pages/usePageBar';
 import { useRecordingStart } from './recording/useRecordingStart';
 import { useRecordingStop } from './recording/useRecordingStop';
 import Ruler from './ruler/Ruler';
@@ -38,6 +39,7 @@ export default function InstrumentPanel({ size, camera }) {
   const flyPage = useFlyPage();
   const frame = useFlyFrame(size, isTabBarHidden);
   const layout = useFlyLayout(frame, flyPage);
+  const pageBar = usePageBar(flyPage, layout);
   const ruler = useRulerGesture(() => enterMode('ruler'));
   const { requestRecording, batteryDialog } = useRecordingStart();
   const { requestStop, nameDialog } = useRecordingStop();
@@ -108,6 +110,7 @@ export default function InstrumentPanel({ size, camera }) {
             camera={camera}
             layout={layout}
             flyPage={flyPage}
+            pageBar={pageBar}
             isInFlight={isInFlight}
             isLocked={mode === 'locked'}
             onLock={() => enterMode('locked')}
@@ -139,6 +142,7 @@ export default function InstrumentPanel({ size, camera }) {
           <FlySheets
             sheet={sheet}
             flyPage={flyPage}
+            pageBar={pageBar}
             isInFlight={isInFlight}
             recording={recording}
             onEnterMode={enterMode}

@@ -15,6 +15,7 @@ export default function FlyControls({
   camera,
   layout,
   flyPage,
+  pageBar,
   isInFlight,
   isLocked,
   onLock,
@@ -64,19 +65,26 @@ export default function FlyControls({
         style={[getRectStyle(buttonBar), { gap }]}
       >
         {isInFlight ? (
-          <PageSwitch {...flyPage} />
+          <PageSwitch
+            {...flyPage}
+            pages={pageBar.pages}
+            hiddenCount={pageBar.hiddenCount}
+            onShowAll={onOpenMenu}
+          />
         ) : (
           <>
             <DisplayButtons isLandscape={isLandscape} />
             <RecordButton width={buttonBar.width - 4 * (BUTTON_SIZE + gap)} />
           </>
         )}
-        <IconButton
-          variant="map"
-          icon="lock-open-outline"
-          label={t('fly.menu.lockTouch')}
-          onPress={onLock}
-        />
+        {(!isInFlight || pageBar.hasLockButton) && (
+          <IconButton
+            variant="map"
+            icon="lock-open-outline"
+            label={t('fly.menu.lockTouch')}
+            onPress={onLock}
+          />
+        )}
         {isInFlight ? menuButton : followButton}
       </View>
       {compassButton}

@@ -12,11 +12,29 @@ import { useMenuActions } from './useMenuActions';
 const TILE_STYLE = { flexBasis: '40%', flexGrow: 1 };
 
 /** The actions without a button of their own, as large tiles. */
-export default function FlyMenu({ flyPage, isInFlight, recording, onClose, ...menuProps }) {
+export default function FlyMenu({
+  flyPage,
+  pageBar,
+  isInFlight,
+  recording,
+  onClose,
+  ...menuProps
+}) {
   const t = useTranslator();
   const menuActions = useMenuActions(menuProps);
   const displayActions = useDisplayActions();
-  const actions = isInFlight ? [...menuActions, ...displayActions] : menuActions;
+  const lockAction = {
+    labelKey: 'fly.menu.lockTouch',
+    icon: 'lock-open-outline',
+    onPress: () => menuProps.onEnterMode('locked'),
+  };
+  const airborneActions = [
+    ...(pageBar.hasLockButton ? [] : [lockAction]),
+    ...menuActions,
+    ...displayActions,
+  ];
+  const actions = isInFlight ? airborneActions : menuActions;
+  const hasPageSwitch = isInFlight ? pageBar.hiddenCount > 0 : flyPage.pages.length > 1;
 
   function choosePage(pageId) {
     onClose();
@@ -30,9 +48,7 @@ export default function FlyMenu({ flyPage, isInFlight, recording, onClose, ...me
       footer={isInFlight && <AirborneMenuFooter recording={recording} onClose={onClose} />}
       onClose={onClose}
     >
-      {!isInFlight && flyPage.pages.length > 1 && (
-        <PageSwitch {...flyPage} isOnSheet choosePage={choosePage} />
-      )}
+      {hasPageSwitch && <PageSwitch {...flyPage} isOnSheet choosePage={choosePage} />}
       <View className="flex-row flex-wrap gap-2">
         {actions.map(({ onPress, ...action }) => (
           <MenuTile

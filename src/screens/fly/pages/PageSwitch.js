@@ -1,63 +1,75 @@
-import { useEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import AppPressable from '../../../components/AppPressable';
 import AppText from '../../../components/AppText';
+import { estimateTextWidth } from '../../../components/meters/textWidth';
+import { BUTTON_SIZE } from '../../../domain/layout/flyFrame';
 import { useTranslator } from '../../../hooks/useSettings';
+import { clampNumber } from '../../../utils/clampNumber';
 import { getPageName } from './getPageName';
 
-const CONTENT_STYLE = { flexGrow: 1 };
+const FONT_SIZE = 15;
+const PADDING = 6;
 
-// The part of the previous page's button that stays visible beside the shown one.
-const SCROLL_MARGIN = 40;
+// A longer name is shortened where the switch is full.
+const MAX_RESERVED_WIDTH = 84;
 
-/** One button for each of `pages`. It scrolls if they do not fit, and keeps the shown one in view. */
-export default function PageSwitch({ pages, page: shownPage, choosePage, isOnSheet = false }) {
+const BUTTON_CLASSES = 'h-[52px] shrink grow items-center justify-center active:opacity-60';
+
+export function calculatePageButtonWidth(name) {
+  const width = Math.round(estimateTextWidth(name) * FONT_SIZE) + 2 * PADDING;
+  return clampNumber(width, BUTTON_SIZE, MAX_RESERVED_WIDTH);
+}
+
+/**
+ * One button for each of `pages`, and one that calls onShowAll for hiddenCount other pages. On a sheet
+ * the buttons wrap.
+ */
+export default function PageSwitch({
+  pages,
+  page: shownPage,
+  choosePage,
+  hiddenCount = 0,
+  onShowAll,
+  isOnSheet = false,
+}) {
   const t = useTranslator();
-  const scrollRef = useRef(null);
-  const [offsets, setOffsets] = useState({});
-  const shownOffset = offsets[shownPage.id] ?? 0;
-  useEffect(() => {
-    scrollRef.current.scrollTo({ x: Math.max(0, shownOffset - SCROLL_MARGIN) });
-  }, [shownOffset]);
-
   return (
     <View
       role="radiogroup"
       aria-label={t('widgets.pages.title')}
-      className={`h-[52px] shrink grow overflow-hidden rounded-full ${isOnSheet ? 'bg-card' : 'basis-0 bg-panel'}`}
+      className={`flex-row overflow-hidden rounded-[26px] ${isOnSheet ? 'flex-wrap bg-card' : 'flex-1 bg-panel'}`}
     >
-      <ScrollView
-        ref={scrollRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={CONTENT_STYLE}
-      >
-        {pages.map((page) => {
-          const isShown = page.id === shownPage.id;
-          return (
-            <AppPressable
-              key={page.id}
-              role="radio"
-              aria-checked={isShown}
-              className="min-w-[52px] max-w-[220px] grow items-center justify-center px-2 active:opacity-60"
-              onLayout={({ nativeEvent: { layout } }) =>
-                setOffsets((previous) => ({ ...previous, [page.id]: layout.x }))
-              }
-              onPress={() => choosePage(page.id)}
-            >
-              {isShown && <View className="absolute inset-1 rounded-full bg-control" />}
-              <AppText
-                variant="rowTitle"
-                tone={isShown ? 'accent' : 'mutedForeground'}
-                numberOfLines={1}
-                allowFontScaling={false}
-              >
-                {getPageName(page, t)}
-              </AppText>
-            </AppPressable>
-          );
-        })}
-      </ScrollView>
+      {pages.map((page) => {
+        const isShown = page.id === shownPage.id;
+        const name = getPageName(page, t);
+        return (
+          <AppPressable
+            key={page.id}
+            role="radio"
+            aria-checked={isShown}
+            className={BUTTON_CLASSES}
+            style={{ minWidth: calculatePageButtonWidth(name), paddingHorizontal: PADDING }}
+            onPress={() => choosePage(page.id)}
+          >
+            {isShown && <View className="absolute inset-x-0.5 inset-y-1 rounded-full bg-control" />}
+            <ButtonText tone={isShown ? 'accent' : 'mutedForeground'}>{name}</ButtonText>
+          </AppPressable>
+        );
+      })}
+      {hiddenCount > 0 && (
+        <AppPressable
+          role="button"
+          aria-label={t('widgets.pages.showAll')}
+          className={`min-w-[52px] ${BUTTON_CLASSES}`}
+          onPress={onShowAll}
+        >
+          <ButtonText tone="foreground">{`+${hiddenCount}`}</ButtonText>
+        </AppPressable>
+      )}
     </View>
   );
+}
+
+function ButtonText(textProps) {
+  return <AppText variant="rowTitle" numberOfLines={1} allowFontScaling={false} {...textProps} />;
 }
