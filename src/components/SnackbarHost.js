@@ -1,5 +1,9 @@
+import { useWindowDimensions } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../context/ServicesContext';
+import { calculateSnackbarFrame } from '../domain/layout/snackbarFrame';
+import { useFlyDisplay } from '../hooks/useFlyDisplay';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { MESSAGE_DURATION_MILLIS, useMessage } from '../hooks/useMessage';
 import { useTranslator } from '../hooks/useSettings';
@@ -7,23 +11,23 @@ import { useSinglePress } from '../hooks/useSinglePress';
 import { COLORS, RADII } from '../styles/tokens';
 import { MAX_FONT_SCALE } from './AppText';
 
-// Both offsets clear the tab bar, or a screen's action buttons.
-const PORTRAIT_OFFSET = 124;
-const LANDSCAPE_OFFSET = 64;
-
 const SNACKBAR_STYLE = {
   borderColor: COLORS.outline,
   borderRadius: RADII.mapButton,
   borderWidth: 1,
-  maxWidth: 480,
-  width: '92%',
+  margin: 0,
 };
 
 /** Shows the current message, except on Fly in the air, where it is a banner. */
 export default function SnackbarHost() {
   const t = useTranslator();
   const { messages } = useServices();
-  const bottom = useIsLandscape() ? LANDSCAPE_OFFSET : PORTRAIT_OFFSET;
+  const { left, bottom, width } = calculateSnackbarFrame({
+    windowSize: useWindowDimensions(),
+    insets: useSafeAreaInsets(),
+    isLandscape: useIsLandscape(),
+    isOnFly: useFlyDisplay((state) => state.isVisible),
+  });
   const message = useMessage('snackbar');
   const runAction = useSinglePress(message?.action?.onPress);
   if (message === null) {
@@ -38,7 +42,7 @@ export default function SnackbarHost() {
         duration={MESSAGE_DURATION_MILLIS}
         onDismiss={messages.dismissMessage}
         action={action && { label: t(action.labelKey), onPress: runAction }}
-        wrapperStyle={{ bottom, alignItems: 'center' }}
+        wrapperStyle={{ left, bottom, width, paddingBottom: 0, paddingHorizontal: 0 }}
         style={SNACKBAR_STYLE}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         pointerEvents={action ? 'box-none' : 'none'}
