@@ -1,6 +1,6 @@
 import { memo, useMemo } from 'react';
 import { buildLineCoordinates } from '../../domain/geo/lineCoordinates';
-import { useMapComponents } from '../../hooks/useMapComponents';
+import { LABEL_PRIORITIES } from '../../domain/map/labelPlacement';
 import { useReadings } from '../../hooks/useReadings';
 import { useRouteGuidance } from '../../hooks/useRoutes';
 import Icon from '../Icon';
@@ -8,10 +8,12 @@ import PointBadge from '../routes/PointBadge';
 import ActiveTaskLayer from './ActiveTaskLayer';
 import CylinderLayer from './CylinderLayer';
 import GlideLegLayer from './GlideLegLayer';
+import MapAnnotation from './MapAnnotation';
 import RouteLineLayer from './RouteLineLayer';
 
 const NO_POINTS = [];
 const ROUTE_WIDTH = 2.5;
+const BADGE_SIZE = 30;
 const PASSED_OPACITY = 0.35;
 
 /** The active route, faded where it has been flown. A fix sends only the active leg to the map. */
@@ -45,7 +47,6 @@ export default memo(function ActiveRouteLayer() {
 
 /** The line to the target: from the pilot, or before the first fix from the previous route point. */
 function ActiveLeg({ previousPoint, isPlainRoute }) {
-  const { MarkerView } = useMapComponents();
   const target = useReadings((readings) => readings.navigation.target);
   const position = useReadings(({ flightState }) => target && flightState.lastFix);
   if (target === null) {
@@ -58,15 +59,16 @@ function ActiveLeg({ previousPoint, isPlainRoute }) {
     <>
       <GlideLegLayer points={legPoints} />
       {(isGoTo || isPlainRoute) && (
-        <MarkerView
+        <MapAnnotation
           coordinate={buildLineCoordinates(legPoints).at(-1)}
-          allowOverlap
-          pointerEvents="none"
-        >
-          <PointBadge variant="map">
-            {isGoTo ? <Icon name="flag" size={14} tone="white" /> : target.pointNumber}
-          </PointBadge>
-        </MarkerView>
+          priority={LABEL_PRIORITIES.fixedMarker}
+          markerSize={BADGE_SIZE}
+          marker={
+            <PointBadge variant="map">
+              {isGoTo ? <Icon name="flag" size={14} tone="white" /> : target.pointNumber}
+            </PointBadge>
+          }
+        />
       )}
     </>
   );

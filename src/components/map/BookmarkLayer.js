@@ -5,19 +5,21 @@ import { selectLabeledBookmarks } from '../../domain/bookmarks/selectLabeledBook
 import { containsPosition, getBboxCenter } from '../../domain/geo/bbox';
 import { buildFeatureCollection, buildPointFeature } from '../../domain/geo/geoJson';
 import { calculateDistance } from '../../domain/geo/sphere';
+import { LABEL_PRIORITIES } from '../../domain/map/labelPlacement';
 import { useCoarsePosition } from '../../hooks/useBookmarks';
 import { useMapComponents } from '../../hooks/useMapComponents';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { COLORS } from '../../styles/tokens';
 import AppText from '../AppText';
+import { estimateLabelSize } from './estimateLabelSize';
 import { getHitbox } from './hitbox';
-import MapLabel from './MapLabel';
+import MapAnnotation from './MapAnnotation';
 import { LAYER_ANCHORS } from './mapStyle';
 import { useMapView } from './mapViewContext';
 import { useBookmarksInView } from './useViewData';
 
 const NO_IDS = [];
-const LABEL_ANCHOR = { x: 0.5, y: 0 };
+const LABEL_METRICS = { variant: 'tag', paddingX: 6, maxWidth: 140 };
 const createCircleStyle = (landingColor) => ({
   circleRadius: ['interpolate', ['linear'], ['zoom'], 6, 3, 11, 7],
   circleColor: [
@@ -96,12 +98,23 @@ const NearestLabels = memo(function NearestLabels({ bookmarks, unlabeledIds }) {
     return selectLabeledBookmarks(candidates, isPilotInView ? pilotPosition : getBboxCenter(bbox));
   }, [bookmarks, unlabeledIds, pilotPosition, bbox]);
   return nearestBookmarks.map(({ id, name, lat, lon }) => (
-    <MapLabel key={id} coordinate={[lon, lat]} anchor={LABEL_ANCHOR} className="pt-3">
-      <View className="max-w-[140px] rounded-lg bg-panel/80 px-1.5 py-0.5">
-        <AppText variant="tag" numberOfLines={1} allowFontScaling={false}>
-          {name}
-        </AppText>
-      </View>
-    </MapLabel>
+    <BookmarkLabel key={id} name={name} lat={lat} lon={lon} />
   ));
+});
+
+const BookmarkLabel = memo(function BookmarkLabel({ name, lat, lon }) {
+  const content = (
+    <View className="max-w-[140px] rounded-lg bg-panel/80 px-1.5 py-0.5">
+      <AppText variant="tag" numberOfLines={1} allowFontScaling={false}>
+        {name}
+      </AppText>
+    </View>
+  );
+  return (
+    <MapAnnotation
+      coordinate={[lon, lat]}
+      priority={LABEL_PRIORITIES.bookmark}
+      labels={[{ size: estimateLabelSize(name, LABEL_METRICS), content }]}
+    />
+  );
 });

@@ -1,15 +1,18 @@
+import { View } from 'react-native';
 import { buildFeatureCollection, buildLineFeature } from '../../domain/geo/geoJson';
 import { buildLineCoordinates } from '../../domain/geo/lineCoordinates';
+import { LABEL_PRIORITIES } from '../../domain/map/labelPlacement';
 import { useMapComponents } from '../../hooks/useMapComponents';
 import { useReadings } from '../../hooks/useReadings';
 import { useTranslator } from '../../hooks/useSettings';
 import { COLORS } from '../../styles/tokens';
 import Icon from '../Icon';
-import MapLabel from './MapLabel';
+import MapAnnotation from './MapAnnotation';
 import { LAYER_ANCHORS } from './mapStyle';
 import RouteLineLayer from './RouteLineLayer';
 
 const WIDTH = 5;
+const RIDGE_MARK_SIZE = 28;
 const NO_POINTS = [];
 const CASING_STYLE = { lineColor: COLORS.white, lineWidth: WIDTH + 2.5, lineCap: 'round' };
 const DASH_STYLE = { lineColor: COLORS.routeLine, lineWidth: WIDTH, lineDasharray: [1.6, 1.2] };
@@ -45,16 +48,21 @@ export default function GlideLegLayer({ points }) {
         />
       </ShapeSource>
       {obstacle && (
-        <MapLabel
+        <MapAnnotation
           coordinate={buildLineCoordinates([arrival.path[0], obstacle])[1]}
-          allowOverlap
-          accessible
-          role="img"
-          aria-label={t('glide.ridgeMark')}
-          className="h-7 w-7 items-center justify-center rounded-full border-2 border-white bg-danger"
-        >
-          <Icon name="close" size={18} tone="onAccent" />
-        </MapLabel>
+          priority={LABEL_PRIORITIES.fixedMarker}
+          markerSize={RIDGE_MARK_SIZE}
+          marker={
+            <View
+              accessible
+              role="img"
+              aria-label={t('glide.ridgeMark')}
+              className="h-7 w-7 items-center justify-center rounded-full border-2 border-white bg-danger"
+            >
+              <Icon name="close" size={18} tone="onAccent" />
+            </View>
+          }
+        />
       )}
     </>
   );

@@ -1,5 +1,6 @@
 import { range } from 'd3-array';
 import { memo } from 'react';
+import { View } from 'react-native';
 import {
   buildFeatureCollection,
   buildLineFeature,
@@ -7,6 +8,7 @@ import {
   buildPolygonFeature,
 } from '../../domain/geo/geoJson';
 import { buildLineCoordinates } from '../../domain/geo/lineCoordinates';
+import { LABEL_PRIORITIES } from '../../domain/map/labelPlacement';
 import { createInverseProjection } from '../../domain/scoring/scoringPlane';
 import { listTriangleSectors } from '../../domain/xc/faiSectors';
 import { useLiveState } from '../../hooks/useLiveState';
@@ -15,7 +17,8 @@ import { useReadings } from '../../hooks/useReadings';
 import { useFormatter } from '../../hooks/useSettings';
 import { COLORS } from '../../styles/tokens';
 import AppText from '../AppText';
-import MapLabel from '../map/MapLabel';
+import { estimateLabelSize } from '../map/estimateLabelSize';
+import MapAnnotation from '../map/MapAnnotation';
 import { LAYER_ANCHORS } from '../map/mapStyle';
 import FaiSectorLayer from './FaiSectorLayer';
 
@@ -23,6 +26,8 @@ const CIRCLE_POINT_COUNT = 72;
 
 // In points. A label would hide a smaller circle.
 const MIN_LABELED_RADIUS = 20;
+const LABEL_METRICS = { variant: 'tag', paddingX: 8 };
+const LABEL_SIDES = ['center'];
 
 const LEG_STYLE = { lineColor: COLORS.panel, lineWidth: 1.75, lineDasharray: [2, 2] };
 const CIRCLE_FILL_STYLE = { fillColor: COLORS.success, fillOpacity: ['get', 'opacity'] };
@@ -45,6 +50,17 @@ function buildCircleOutline(center, radiusM) {
     const angleRad = (2 * Math.PI * index) / CIRCLE_POINT_COUNT;
     return locateVertex({ x: radiusM * Math.sin(angleRad), y: -radiusM * Math.cos(angleRad) });
   });
+}
+
+function buildLabel(text) {
+  const content = (
+    <View className="rounded-full bg-panel px-2 py-0.5">
+      <AppText variant="tag" allowFontScaling={false}>
+        {text}
+      </AppText>
+    </View>
+  );
+  return { size: estimateLabelSize(text, LABEL_METRICS), content };
 }
 
 function ClosingCircles({ closingPoint, circles }) {
@@ -75,16 +91,13 @@ function ClosingCircles({ closingPoint, circles }) {
         const [{ lat, lon }] = outlines[index];
         return (
           radiusM >= MIN_LABELED_RADIUS * metersPerPoint && (
-            <MapLabel
+            <MapAnnotation
               key={index}
               coordinate={[lon, lat]}
-              allowOverlap
-              className="rounded-full bg-panel px-2 py-0.5"
-            >
-              <AppText variant="tag" allowFontScaling={false}>
-                {`×${formatNumber(multiplier, 1)}`}
-              </AppText>
-            </MapLabel>
+              priority={LABEL_PRIORITIES.triangle}
+              labels={[buildLabel(`×${formatNumber(multiplier, 1)}`)]}
+              sides={LABEL_SIDES}
+            />
           )
         );
       })}

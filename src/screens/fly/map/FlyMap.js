@@ -2,6 +2,7 @@ import { useEffect, useMemo, useRef } from 'react';
 import { useStore } from 'zustand';
 import { useAirspaceInspector } from '../../../components/airspace/useAirspaceInspector';
 import BaseMap from '../../../components/map/BaseMap';
+import LabelPlacement from '../../../components/map/LabelPlacement';
 import PartBoundary from '../../../components/PartBoundary';
 import { calculateInsets, getCenter, insetRect } from '../../../domain/layout/rects';
 import { useFlyDisplay } from '../../../hooks/useFlyDisplay';
@@ -34,6 +35,15 @@ function buildGestureSettings(isFrozen, isFollowing) {
   };
 }
 
+/** Returns the rects of the meters and of the permanent controls, relative to the followed position. */
+function listCoveredRects({ widgets, controlRects }) {
+  const { position, chips, buttonBar, compassButton, zoomButtons, credits } = controlRects;
+  const center = getCenter(position);
+  return [...widgets.map(({ rect }) => rect), chips, buttonBar, compassButton, zoomButtons, credits]
+    .filter(Boolean)
+    .map((rect) => ({ ...rect, x: rect.x - center.x, y: rect.y - center.y }));
+}
+
 /** The map and its layers. While isFrozen, neither gestures nor fixes move it. */
 export default function FlyMap({
   camera,
@@ -53,6 +63,11 @@ export default function FlyMap({
   const gestureSettings = useMemo(
     () => buildGestureSettings(isFrozen, isFollowing),
     [isFrozen, isFollowing],
+  );
+  // In Free the pilot can be anywhere on the screen.
+  const coveredRects = useMemo(
+    () => (isFollowing ? listCoveredRects(layout) : []),
+    [isFollowing, layout],
   );
 
   useEffect(() => {
@@ -80,13 +95,15 @@ export default function FlyMap({
         }
         onLongPress={onLongPress}
       >
-        {FLY_LAYERS.filter(({ pageKinds }) => pageKinds?.includes(pageKind) ?? true).map(
-          ({ name, Layer }) => (
-            <PartBoundary key={name}>
-              <Layer onOpenSheet={onOpenSheet} />
-            </PartBoundary>
-          ),
-        )}
+        <LabelPlacement coveredRects={coveredRects}>
+          {FLY_LAYERS.filter(({ pageKinds }) => pageKinds?.includes(pageKind) ?? true).map(
+            ({ name, Layer }) => (
+              <PartBoundary key={name}>
+                <Layer onOpenSheet={onOpenSheet} />
+              </PartBoundary>
+            ),
+          )}
+        </LabelPlacement>
       </BaseMap>
       {airspaceSheet}
     </>

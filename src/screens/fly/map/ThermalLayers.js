@@ -2,13 +2,14 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
+import { estimateLabelSize } from '../../../components/map/estimateLabelSize';
 import { getHitbox } from '../../../components/map/hitbox';
-import MapLabel from '../../../components/map/MapLabel';
+import MapAnnotation from '../../../components/map/MapAnnotation';
 import { LAYER_ANCHORS } from '../../../components/map/mapStyle';
 import ThermalMapLayer from '../../../components/map/ThermalMapLayer';
 import { MILLIS_PER_MINUTE } from '../../../config/units';
 import { buildFeatureCollection, buildPointFeature } from '../../../domain/geo/geoJson';
-import { calculateDistance } from '../../../domain/geo/sphere';
+import { LABEL_PRIORITIES } from '../../../domain/map/labelPlacement';
 import { useMapComponents } from '../../../hooks/useMapComponents';
 import { useReadings } from '../../../hooks/useReadings';
 import { useFormatter } from '../../../hooks/useSettings';
@@ -18,22 +19,16 @@ const THERMAL_MAP_INTERVAL_MILLIS = 30 * MILLIS_PER_MINUTE;
 
 // Each label is a native view, so only the latest thermals have one.
 const MAX_LABEL_COUNT = 15;
-const MIN_LABEL_DISTANCE = 44;
-const LABEL_ANCHOR = { x: 0.5, y: 1 };
+
+// paddingX includes half of the icon's width.
+const LABEL_METRICS = { variant: 'chip', paddingX: 13, paddingY: 1 };
+const LABEL_SIDES = ['above', 'below'];
 const CIRCLE_STYLE = {
   circleRadius: 5,
   circleColor: COLORS.warning,
   circleStrokeColor: COLORS.panel,
   circleStrokeWidth: 2,
 };
-
-/** A label is drawn above the map, so one beside the pilot would hide the position arrow. */
-function selectLabeledThermals({ thermals, flightState: { lastFix }, metersPerPoint }) {
-  const minDistanceM = MIN_LABEL_DISTANCE * (metersPerPoint ?? 0);
-  return thermals.list
-    .slice(-MAX_LABEL_COUNT)
-    .filter((thermal) => lastFix === null || calculateDistance(lastFix, thermal) >= minDistanceM);
-}
 
 export function CurrentThermalMapLayer() {
   const time = useReadings(
@@ -46,9 +41,7 @@ export function CurrentThermalMapLayer() {
 /** The day's thermals with their climb rates. A tap opens the one under the finger. */
 export const DayThermalLayer = memo(function DayThermalLayer({ onOpenSheet }) {
   const { CircleLayer, ShapeSource } = useMapComponents();
-  const { formatVario } = useFormatter();
   const thermals = useReadings((readings) => readings.thermals.list);
-  const labeledThermals = useReadings(selectLabeledThermals);
   if (thermals.length === 0) {
     return null;
   }
@@ -75,16 +68,29 @@ export const DayThermalLayer = memo(function DayThermalLayer({ onOpenSheet }) {
           style={CIRCLE_STYLE}
         />
       </ShapeSource>
-      {labeledThermals.map(({ startTime, lat, lon, averageClimbMs }) => (
-        <MapLabel key={startTime} coordinate={[lon, lat]} anchor={LABEL_ANCHOR} className="pb-1.5">
-          <View className="flex-row items-center gap-0.5 rounded-full bg-warning px-1.5 py-px">
-            <Icon name="sync" size={12} tone="onAccent" />
-            <AppText variant="chip" tone="onAccent" allowFontScaling={false}>
-              {formatVario(averageClimbMs).value}
-            </AppText>
-          </View>
-        </MapLabel>
+      {thermals.slice(-MAX_LABEL_COUNT).map((thermal, index, { length }) => (
+        <ThermalLabel key={thermal.startTime} thermal={thermal} newerCount={length - 1 - index} />
       ))}
     </>
   );
 });
+
+function ThermalLabel({ thermal: { lat, lon, averageClimbMs }, newerCount }) {
+  const { value } = useFormatter().formatVario(averageClimbMs);
+  const content = (
+    <View className="flex-row items-center gap-0.5 rounded-full bg-warning px-1.5 py-px">
+      <Icon name="sync" size={12} tone="onAccent" />
+      <AppText variant="chip" tone="onAccent" allowFontScaling={false}>
+        {value}
+      </AppText>
+    </View>
+  );
+  return (
+    <MapAnnotation
+      coordinate={[lon, lat]}
+      priority={LABEL_PRIORITIES.thermal + newerCount}
+      labels={[{ size: estimateLabelSize(value, LABEL_METRICS), content }]}
+      sides={LABEL_SIDES}
+    />
+  );
+}
