@@ -31,7 +31,21 @@ function enlargeText(fontScale) {
     }
     return Infinity;
   }
+  // Paper sets the size of its inputs, snackbars and buttons by a style instead of a class.
+  function enlargePaperText(text) {
+    const scale = Math.min(fontScale, getMaxFontScale(text));
+    const { fontSize, lineHeight } = getComputedStyle(text);
+    text.dataset.isEnlarged = 'true';
+    text.style.fontSize = `${Number.parseFloat(fontSize) * scale}px`;
+    if (lineHeight.endsWith('px')) {
+      text.style.lineHeight = `${Number.parseFloat(lineHeight) * scale}px`;
+    }
+  }
+
   new MutationObserver(() => {
+    const paperTexts =
+      ':is(input, textarea, [aria-live] [dir]):not([class*="text-["], [data-is-enlarged])';
+    document.querySelectorAll(paperTexts).forEach(enlargePaperText);
     for (const text of document.querySelectorAll('[class*="text-["]:not([style*="font-scale"])')) {
       text.style.setProperty('--font-scale', Math.min(fontScale, getMaxFontScale(text)));
     }
