@@ -9,14 +9,19 @@ import { MESSAGE_DURATION_MILLIS, useMessage } from '../hooks/useMessage';
 import { useTranslator } from '../hooks/useSettings';
 import { useSinglePress } from '../hooks/useSinglePress';
 import { COLORS, RADII } from '../styles/tokens';
-import { MAX_FONT_SCALE } from './AppText';
+import AppText, { MAX_FONT_SCALE } from './AppText';
 
 const SNACKBAR_STYLE = {
   borderColor: COLORS.outline,
   borderRadius: RADII.mapButton,
   borderWidth: 1,
+  flexWrap: 'wrap',
+  justifyContent: 'flex-end',
   margin: 0,
 };
+
+// An action that would leave the text less than this goes below it.
+const CONTENT_STYLE = { minWidth: '55%' };
 
 /** Shows the current message, except on Fly in the air, where it is a banner. */
 export default function SnackbarHost() {
@@ -41,13 +46,19 @@ export default function SnackbarHost() {
         visible
         duration={MESSAGE_DURATION_MILLIS}
         onDismiss={messages.dismissMessage}
-        action={action && { label: t(action.labelKey), onPress: runAction }}
+        action={
+          action && {
+            label: t(action.labelKey),
+            maxFontSizeMultiplier: MAX_FONT_SCALE,
+            onPress: runAction,
+          }
+        }
         wrapperStyle={{ left, bottom, width, paddingBottom: 0, paddingHorizontal: 0 }}
         style={SNACKBAR_STYLE}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        contentStyle={CONTENT_STYLE}
         pointerEvents={action ? 'box-none' : 'none'}
       >
-        {t(key, values)}
+        <AppText>{t(key, values)}</AppText>
       </Snackbar>
     </Portal>
   );

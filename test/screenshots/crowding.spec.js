@@ -108,4 +108,12 @@ test('a snackbar on each kind of screen', async ({ app, page, t, captureScreen }
   await getButton(page, t('common.back')).tap();
   await app.openTab('Maps');
   await captureWithSnackbar('maps');
+
+  await app.evaluateInPreview(({ services }) =>
+    services.messages.showMessage('preflight.backgroundRefused', undefined, {
+      labelKey: 'settings.title',
+      onPress: () => {},
+    }),
+  );
+  await captureScreen('snackbar-action');
 });
