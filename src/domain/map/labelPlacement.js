@@ -28,9 +28,11 @@ const SPACING = 3;
 const MIN_OFFSET = 10;
 const FAR_OFFSET = 30;
 
-// A label would rather displace a less important marker than lie under a meter or a button.
-const DISPLACING_COST = 1;
-const COVERED_COST = 2;
+// On the line to a distant label, outside the largest marker.
+const LEADER_PROBE_OFFSET = 22;
+
+// Under meters and buttons, in square points: a corner or an edge. A half-hidden number is misread.
+const MAX_COVERED_AREA = 160;
 
 const DIRECTIONS = {
   center: { x: 0, y: 0 },
@@ -79,36 +81,55 @@ function listSlots({ sides, markerSize }, previousSide) {
   return offsets.flatMap((offset) => orderedSides.map((side) => ({ side, offset })));
 }
 
-function calculateSlotCost(box, { coveredBoxes, markerBoxes }) {
-  if (overlapsAny(box, coveredBoxes)) {
-    return COVERED_COST;
+function calculateCoveredArea(box, coveredBoxes) {
+  let area = 0;
+  for (const { left, right, top, bottom } of coveredBoxes) {
+    if (box.left < right && box.right > left && box.top < bottom && box.bottom > top) {
+      const width = Math.min(box.right, right) - Math.max(box.left, left);
+      const height = Math.min(box.bottom, bottom) - Math.max(box.top, top);
+      area += width * height;
+    }
   }
-  return overlapsAny(box, markerBoxes) ? DISPLACING_COST : 0;
+  return area;
 }
 
-/** Returns the first `{ sizeIndex, side, offset, box }` of least cost that is clear of occupiedBoxes, or null. */
-function findLabelSlot({ point, labelSizes }, slots, obstacles) {
-  let bestSlot = null;
-  let minCost = Infinity;
+/** The line to a distant label must not cross another marker, whose label it would seem to be. */
+function crossesMarker(point, { side, offset }, markerBoxes) {
+  const { x, y } = DIRECTIONS[side];
+  const probeBox = createBox(
+    point.x + x * LEADER_PROBE_OFFSET,
+    point.y + y * LEADER_PROBE_OFFSET,
+    SPACING,
+    SPACING,
+  );
+  return offset === FAR_OFFSET && overlapsAny(probeBox, markerBoxes);
+}
+
+/**
+ * Returns the first `{ sizeIndex, side, offset, box }` that is neither occupied nor covered, or null.
+ * It displaces a less important marker only if every other slot does too.
+ */
+function findLabelSlot({ point, labelSizes }, slots, { occupiedBoxes, coveredBoxes, markerBoxes }) {
+  let displacingSlot = null;
   for (let sizeIndex = 0; sizeIndex < labelSizes.length; sizeIndex += 1) {
     const { width, height } = labelSizes[sizeIndex];
     for (const { side, offset } of slots) {
       const x = point.x + DIRECTIONS[side].x * (offset + width / 2);
       const y = point.y + DIRECTIONS[side].y * (offset + height / 2);
       const box = createBox(x, y, width + SPACING, height + SPACING);
-      const cost = overlapsAny(box, obstacles.occupiedBoxes)
-        ? Infinity
-        : calculateSlotCost(box, obstacles);
-      if (cost < minCost) {
-        bestSlot = { sizeIndex, side, offset, box };
-        minCost = cost;
+      if (
+        calculateCoveredArea(box, coveredBoxes) > MAX_COVERED_AREA ||
+        overlapsAny(box, occupiedBoxes)
+      ) {
+        continue;
       }
-      if (cost === 0) {
-        return bestSlot;
+      if (!overlapsAny(box, markerBoxes)) {
+        return { sizeIndex, side, offset, box };
       }
+      displacingSlot ??= { sizeIndex, side, offset, box };
     }
   }
-  return bestSlot;
+  return displacingSlot;
 }
 
 /** Returns the box of the pilot's arrow, and those of rects that are given relative to the pilot. */
@@ -126,8 +147,8 @@ function createPilotBoxes({ x, y }, coveredRects) {
 
 /**
  * Returns `{ isMarkerVisible, isOverPilot, sizeIndex, side, offset }` by id; `side` is null for a label
- * that is left out. No label overlaps another, a visible marker or the pilot's arrow. Where it can, a
- * label also avoids less important markers, and coveredRects, which are relative to pilotPosition.
+ * that is left out. No label overlaps another, a visible marker or the pilot's arrow, or lies under
+ * coveredRects, which are relative to pilotPosition.
  * A label goes with its marker, so that it is never read as that of the marker which displaced it.
  */
 export function placeLabels(annotations, view, previousPlacements = {}) {
@@ -157,7 +178,8 @@ export function placeLabels(annotations, view, previousPlacements = {}) {
     const isMarkerVisible =
       markerBox !== null && !isDisplaced && (isFixed || !overlapsAny(markerBox, fixedBoxes));
     const slots = isDisplaced ? [] : listSlots(annotation, previousPlacements[id]?.side);
-    const slot = findLabelSlot(item, slots, obstacles);
+    const clearSlots = slots.filter((other) => !crossesMarker(item.point, other, markerBoxes));
+    const slot = findLabelSlot(item, clearSlots, obstacles);
     const boxes = [isMarkerVisible && markerBox, slot?.box].filter(Boolean);
     obstacles.occupiedBoxes.push(...boxes);
     (isFixed ? fixedBoxes : movableBoxes).push(...boxes);

@@ -70,10 +70,26 @@ test('moves a label out from under a meter', () => {
   );
 });
 
+test('leaves out a label that a meter would half hide on every side', () => {
+  const coveredRects = [{ x: -200, y: 60, width: 400, height: 200 }];
+
+  expect(
+    placeLabels([createField('a', 0, 100)], { ...PILOT_VIEW, coveredRects }).a.side,
+  ).toBeNull();
+});
+
 test('takes the shorter form of a label where the full one has no room', () => {
   const field = createField('a', 0, 0, { labelSizes: [FULL_SIZE, HEIGHT_SIZE], sides: ['below'] });
 
   expect(placeLabels([field, createField('badge', 60, 32, AS_BADGE)], VIEW).a.sizeIndex).toBe(1);
+});
+
+test('draws no line to a label across another field', () => {
+  const field = createField('a', 0, 0, { ...AS_TARGET, sides: ['below'] });
+
+  const { a } = placeLabels([field, createField('b', 0, 17, { labelSizes: [] })], VIEW);
+
+  expect(a.offset).toBe(14);
 });
 
 test('leaves out a field, with its label, that a more important one covers', () => {

@@ -35,11 +35,20 @@ function buildGestureSettings(isFrozen, isFollowing) {
   };
 }
 
-/** Returns the rects of the meters and of the permanent controls, relative to the followed position. */
-function listCoveredRects({ widgets, controlRects }) {
+/** Returns the rects of the meters, the permanent controls and the screen's sides, relative to the followed position. */
+function listCoveredRects({ frame: { size }, widgets, controlRects }) {
   const { position, chips, buttonBar, compassButton, zoomButtons, credits } = controlRects;
   const center = getCenter(position);
-  return [...widgets.map(({ rect }) => rect), chips, buttonBar, compassButton, zoomButtons, credits]
+  const sideRects = [-size.width, size.width].map((x) => ({ x, y: 0, ...size }));
+  return [
+    ...widgets.map(({ rect }) => rect),
+    ...sideRects,
+    chips,
+    buttonBar,
+    compassButton,
+    zoomButtons,
+    credits,
+  ]
     .filter(Boolean)
     .map((rect) => ({ ...rect, x: rect.x - center.x, y: rect.y - center.y }));
 }
