@@ -175,6 +175,27 @@ test('the map follows at the zoom of the page after + before the first fix', asy
   expect((await getCamera(app)).zoom).toBe(10.5);
 });
 
+test('the menu has the lock when four pages fill the bar of a small phone', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.openApp();
+  await app.evaluateInPreview(({ services: { widgetLayouts } }) =>
+    widgetLayouts.saveLayouts({
+      airPages: [
+        { id: 'saved', kind: 'glide', name: null },
+        ...widgetLayouts.store.getState().airPages,
+      ],
+    }),
+  );
+  await app.advanceSimulation(60);
+
+  await app.tapFlyControl('fly.menu.lockTouch');
+
+  await expect(getButton(page, 'Hold to unlock')).toBeVisible();
+});
+
 test.describe('under the touch lock', () => {
   test('a snackbar has no button', async ({ app, page }) => {
     await openAtLaunch(app);
@@ -201,6 +222,16 @@ test.describe('the editor', () => {
 
     await getButton(page, 'Flight menu').tap();
     await expect(page.getByRole('radio')).toHaveText(['Thermal', 'Cruise', 'Ridge']);
+  });
+
+  test('replaces the chosen meter on a full page', async ({ app, page }) => {
+    await openEditor(app, page);
+
+    await tapButtons(page, 'Pages', 'Edit Thermal', 'Add a meter', 'Clock');
+    await getButton(page.getByRole('dialog'), 'Climb limit').tap();
+    await getButton(page, 'Done').tap();
+
+    await expect(getMeter(page, '(Clock|Climb limit)')).toHaveText(/Clock/i);
   });
 
   test('leaves no trace of deleted meters on Fly', async ({ app, page }) => {
