@@ -36,19 +36,20 @@ function buildGestureSettings(isFrozen, isFollowing) {
 }
 
 /** Returns the rects of the meters, the permanent controls and the screen's sides, relative to the followed position. */
-function listCoveredRects({ frame: { size }, widgets, controlRects }) {
+function listCoveredRects({ frame: { size }, widgets, controlRects, hasFoldedSideView }) {
   const { position, chips, buttonBar, compassButton, zoomButtons, credits } = controlRects;
   const center = getCenter(position);
-  const sideRects = [-size.width, size.width].map((x) => ({ x, y: 0, ...size }));
-  return [
+  const rects = [
     ...widgets.map(({ rect }) => rect),
-    ...sideRects,
+    ...[-size.width, size.width].map((x) => ({ x, y: 0, ...size })),
     chips,
     buttonBar,
     compassButton,
     zoomButtons,
     credits,
-  ]
+    hasFoldedSideView && controlRects.sideViewButton,
+  ];
+  return rects
     .filter(Boolean)
     .map((rect) => ({ ...rect, x: rect.x - center.x, y: rect.y - center.y }));
 }
