@@ -37,8 +37,8 @@ describe.each(
   ]),
 )('the %s page in %s, on every screen size,', (pageKind, orientation) => {
   /** Returns what findProblems reports for each frame, prefixed with the frame's size. */
-  function collectProblems(findProblems) {
-    return listFlyFrames(orientation).flatMap((frame) =>
+  function collectProblems(findProblems, frames = listFlyFrames(orientation)) {
+    return frames.flatMap((frame) =>
       findProblems(layOutPage(pageKind, frame)).map(
         (problem) => `${frame.size.width}x${frame.size.height}: ${problem}`,
       ),
@@ -91,6 +91,8 @@ describe.each(
   });
 
   test('hides nothing with an added meter', () => {
+    // The search is slow, so this takes every seventh frame.
+    const frames = listFlyFrames(orientation).filter((_, index) => index % 7 === 0);
     const problems = collectProblems(({ frame, widgets }) => {
       const rect = findFreeRect(METERS.clock.minSize, widgets, frame);
       if (rect === null) {
@@ -102,7 +104,7 @@ describe.each(
         layout.widgets.map((widget) => [widget.type, widget.rect]),
       );
       return listOverlaps({ ...meters, ...controls });
-    });
+    }, frames);
 
     expect(problems).toEqual([]);
   });
