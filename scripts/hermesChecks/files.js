@@ -14,6 +14,11 @@ import { runSteps } from '../../src/utils/runSteps';
 
 const NAME = 'Kössen <Юца> & 🪂 \u0001\uD800';
 const CUP_TEXT = 'name,lat,lon,elev\n"Kössen, Nord",4737.800N,01225.800E,4921ft';
+const DAMAGED_IGC_TEXT = [
+  'HFDTE230526',
+  'B1128004718300N01122620EA0100001130',
+  'B2961014718300N01122620EA0100001130',
+].join('\n');
 
 export async function runCheck(fixtures) {
   const readText = (fileName) => new TextDecoder().decode(fixtures[fileName]);
@@ -32,6 +37,7 @@ export async function runCheck(fixtures) {
     gpxFlight: parseGpx(await buildFlightGpx(flight, points)),
     kmlFlight: parseKml(await buildFlightKml(flight, points)),
     igcText: await buildFlightIgc(flight, points),
+    skippedPointCount: parseIgc(DAMAGED_IGC_TEXT).skippedPointCount,
     cupMatches: createBookmarkSearch(parseCup(CUP_TEXT).waypoints)('kossen'),
     baseName: sanitizeBaseName(NAME),
   };

@@ -15,7 +15,6 @@ const MAX_HEADER_LENGTH = 64 * 1024;
 
 const EXTENSION_RECORD_PATTERN = /^[ \t]*I\d.*$/im;
 const SIGNATURE_RECORD_PATTERN = /^G\w/m;
-const DATE_HEADER_PATTERN = /^[ \t]*H[FOP]DTE(?:DATE|[ :])*(\d{6})/im;
 const FIX_RECORD_PATTERN = /^[ \t]*B\d{13}[NS]\d{8}[EW]/im;
 const FIX_RECORD_START_PATTERN = /^[ \t]*B\d/gim;
 const SITE_HEADER_PATTERN = /^[ \t]*H[FOP]SIT[^:\r\n]*:(.*)$/im;
@@ -23,6 +22,11 @@ const WING_HEADER_PATTERN = /^[ \t]*H[FOP]GTY[^:\r\n]*:(.*)$/im;
 const ELLIPSOID_HEADER_PATTERN = /^[ \t]*H[FOP]ALG(?:[^:\r\n]*:)?[ \t]*ELL/im;
 const QNH_HEADER_PATTERN = /^[ \t]*H[FOP]ALP(?:[^:\r\n]*:)?[ \t]*MSL/im;
 const UNKNOWN_VALUE_PATTERN = /^(|\?+|-+|none|nil|nkn|unknown|not set)$/i;
+
+// These check the ranges, because igc-parser leaves that to Date.parse, which on Hermes accepts 29:61.
+const DATE_HEADER_PATTERN =
+  /^[ \t]*H[FOP]DTE(?:DATE|[ :])*((?:0[1-9]|[12]\d|3[01])(?:0[1-9]|1[0-2])\d\d)/im;
+const TIME_PATTERN = /^(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d|24:00:00)$/;
 
 export function isIgc(text) {
   return DATE_HEADER_PATTERN.test(text) || FIX_RECORD_PATTERN.test(text);
@@ -89,7 +93,7 @@ function findLineEnd(text, fromIndex) {
 function buildChunkHeader(text) {
   const date = DATE_HEADER_PATTERN.exec(text)?.[1];
   if (date === undefined) {
-    throw new FormatError('invalidIgc', 'The IGC text has no HFDTE record');
+    throw new FormatError('invalidIgc', 'The IGC text has no HFDTE record with a valid date');
   }
   return ['AXXX000', `HFDTE${date}`, EXTENSION_RECORD_PATTERN.exec(text)?.[0] ?? ''].join('\n');
 }
@@ -101,10 +105,10 @@ function readFixes(header, chunk) {
 }
 
 /** A recorder that has no fix yet writes zeros. */
-function hasPosition({ timestamp, latitude, longitude, valid }) {
+function hasPosition({ time, latitude, longitude, valid }) {
   const isPlaceholder = !valid && latitude === 0 && longitude === 0;
   const isInRange = Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180;
-  return Number.isFinite(timestamp) && isInRange && !isPlaceholder;
+  return TIME_PATTERN.test(time) && isInRange && !isPlaceholder;
 }
 
 /**

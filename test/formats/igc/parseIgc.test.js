@@ -83,6 +83,7 @@ test.each([
   ['another format', '<gpx></gpx>'],
   ['a file without a date', `AXXX000\n${FIX_LINE}`],
   ['a file without fixes', HEADER_LINES.join('\n')],
+  ['an impossible date', `AXXX000\nHFDTE000000\n${FIX_LINE}`],
 ])('rejects %s', (_, text) => {
   expect(() => parseIgc(text)).toThrow(expect.objectContaining({ code: 'invalidIgc' }));
 });
