@@ -19,6 +19,7 @@ import { useMapView } from './mapViewContext';
 import { useBookmarksInView } from './useViewData';
 
 const NO_IDS = [];
+const DOT_SIZE = 16;
 const LABEL_METRICS = { variant: 'tag', paddingX: 6, maxWidth: 140 };
 const createCircleStyle = (landingColor) => ({
   circleRadius: ['interpolate', ['linear'], ['zoom'], 6, 3, 11, 7],
@@ -114,6 +115,7 @@ const BookmarkLabel = memo(function BookmarkLabel({ name, lat, lon }) {
     <MapAnnotation
       coordinate={[lon, lat]}
       priority={LABEL_PRIORITIES.bookmark}
+      markerSize={DOT_SIZE}
       labels={[{ size: estimateLabelSize(name, LABEL_METRICS), content }]}
     />
   );

@@ -19,7 +19,8 @@ const OVER_PILOT_STYLE = { opacity: 0.4 };
 
 /**
  * A `marker` of markerSize at `coordinate`, a label beside it, or both. `labels` has `{ size, content }`
- * for each form of the label, the fullest first. Touches go through to the map.
+ * for each form of the label, the fullest first. With markerSize alone, a map layer draws the marker.
+ * Touches go through to the map.
  */
 export default function MapAnnotation({
   coordinate,
@@ -42,7 +43,7 @@ export default function MapAnnotation({
   const { anchor, flexDirection } = SIDES[side ?? 'center'];
   return (
     <>
-      {isMarkerVisible && (
+      {marker && isMarkerVisible && (
         <MarkerView coordinate={coordinate} allowOverlap pointerEvents="none">
           <View pointerEvents="none" collapsable={false} style={isOverPilot && OVER_PILOT_STYLE}>
             {marker}

@@ -27,7 +27,7 @@ const CIRCLE_POINT_COUNT = 72;
 // In points. A label would hide a smaller circle.
 const MIN_LABELED_RADIUS = 20;
 const LABEL_METRICS = { variant: 'tag', paddingX: 8 };
-const LABEL_SIDES = ['center'];
+const LABEL_SIDES = ['center', 'above'];
 
 const LEG_STYLE = { lineColor: COLORS.panel, lineWidth: 1.75, lineDasharray: [2, 2] };
 const CIRCLE_FILL_STYLE = { fillColor: COLORS.success, fillOpacity: ['get', 'opacity'] };

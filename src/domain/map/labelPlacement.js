@@ -73,11 +73,14 @@ export function calculateLabelOffset(markerSize) {
 }
 
 /** Returns `{ side, offset }` in the order of preference. A label keeps its side while it can. */
-function listSlots({ sides, markerSize }, previousSide) {
+function listSlots({ sides, markerSize, priority }, previousSide) {
   const orderedSides = sides.includes(previousSide)
     ? [previousSide, ...sides.filter((side) => side !== previousSide)]
     : sides;
-  const offsets = markerSize > 0 ? [calculateLabelOffset(markerSize), FAR_OFFSET] : [MIN_OFFSET];
+  // Without a marker and its line, only the target's label is recognized at a distance.
+  const canBeDistant = markerSize > 0 || priority === LABEL_PRIORITIES.target;
+  const nearOffset = calculateLabelOffset(markerSize);
+  const offsets = canBeDistant ? [nearOffset, FAR_OFFSET] : [nearOffset];
   return offsets.flatMap((offset) => orderedSides.map((side) => ({ side, offset })));
 }
 
@@ -132,9 +135,10 @@ function findLabelSlot({ point, labelSizes }, slots, { occupiedBoxes, coveredBox
   return displacingSlot;
 }
 
-/** Returns the box of the pilot's arrow, and those of rects that are given relative to the pilot. */
+/** Returns the boxes of the pilot's position and arrow, and those of rects that are given relative to the pilot. */
 function createPilotBoxes({ x, y }, coveredRects) {
   return {
+    positionBoxes: [createBox(x, y, 0, 0)],
     arrowBoxes: [createBox(x, y, ARROW_SIZE, ARROW_SIZE)],
     coveredBoxes: coveredRects.map((rect) => ({
       left: x + rect.x,
@@ -154,9 +158,9 @@ function createPilotBoxes({ x, y }, coveredRects) {
 export function placeLabels(annotations, view, previousPlacements = {}) {
   const { pilotPosition, coveredRects } = view;
   const projectToScreen = createScreenProjection(view);
-  const { arrowBoxes, coveredBoxes } = pilotPosition
+  const { positionBoxes, arrowBoxes, coveredBoxes } = pilotPosition
     ? createPilotBoxes(projectToScreen(pilotPosition), coveredRects)
-    : { arrowBoxes: [], coveredBoxes: [] };
+    : { positionBoxes: [], arrowBoxes: [], coveredBoxes: [] };
   const items = sort(annotations, ({ priority }) => priority).map((annotation) => {
     const { markerSize, labelSizes } = annotation;
     const point = projectToScreen(annotation);
@@ -185,7 +189,7 @@ export function placeLabels(annotations, view, previousPlacements = {}) {
     (isFixed ? fixedBoxes : movableBoxes).push(...boxes);
     placements[id] = {
       isMarkerVisible,
-      isOverPilot: isMarkerVisible && overlapsAny(markerBox, arrowBoxes),
+      isOverPilot: isMarkerVisible && overlapsAny(markerBox, positionBoxes),
       sizeIndex: slot?.sizeIndex ?? 0,
       side: slot?.side ?? null,
       offset: slot?.offset ?? 0,

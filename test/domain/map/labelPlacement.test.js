@@ -62,6 +62,16 @@ test('keeps the label of a field directly below the pilot, further out', () => {
   });
 });
 
+test("keeps the target's label when the pilot is at its position", () => {
+  const target = createField('a', 0, 0, { ...AS_TARGET, markerSize: 0 });
+
+  expect(placeLabels([target], PILOT_VIEW).a).toMatchObject({ side: 'below', offset: 30 });
+});
+
+test("does not fade a marker that only touches the pilot's arrow", () => {
+  expect(placeLabels([createField('a', 20, 0, AS_BADGE)], PILOT_VIEW).a.isOverPilot).toBe(false);
+});
+
 test('moves a label out from under a meter', () => {
   const coveredRects = [{ x: -200, y: 115, width: 400, height: 100 }];
 

@@ -6,6 +6,7 @@ import LabelPlacement from '../../../components/map/LabelPlacement';
 import PartBoundary from '../../../components/PartBoundary';
 import { calculateInsets, getCenter, insetRect } from '../../../domain/layout/rects';
 import { useFlyDisplay } from '../../../hooks/useFlyDisplay';
+import { useLiveState } from '../../../hooks/useLiveState';
 import { FLY_LAYERS } from './flyLayers';
 
 // BaseMap keeps the credits this far from their insets; here they align with the meters.
@@ -35,18 +36,24 @@ function buildGestureSettings(isFrozen, isFollowing) {
   };
 }
 
-/** Returns the rects of the meters, the permanent controls and the screen's sides, relative to the followed position. */
-function listCoveredRects({ frame: { size }, widgets, controlRects, hasFoldedSideView }) {
+/** Returns the rects of the meters, the controls and the screen's surroundings, relative to the followed position. */
+function listCoveredRects(
+  { frame: { size, safeArea }, widgets, controlRects, hasFoldedSideView },
+  isInFlight,
+) {
   const { position, chips, buttonBar, compassButton, zoomButtons, credits } = controlRects;
   const center = getCenter(position);
   const rects = [
     ...widgets.map(({ rect }) => rect),
     ...[-size.width, size.width].map((x) => ({ x, y: 0, ...size })),
+    // The first includes the status bar and the notch.
+    ...[safeArea.y - size.height, size.height].map((y) => ({ x: 0, y, ...size })),
     chips,
     buttonBar,
     compassButton,
     zoomButtons,
     credits,
+    !isInFlight && controlRects.extraButton,
     hasFoldedSideView && controlRects.sideViewButton,
   ];
   return rects
@@ -74,10 +81,11 @@ export default function FlyMap({
     () => buildGestureSettings(isFrozen, isFollowing),
     [isFrozen, isFollowing],
   );
+  const isInFlight = useLiveState(({ phase }) => phase.isInFlight);
   // In Free the pilot can be anywhere on the screen.
   const coveredRects = useMemo(
-    () => (isFollowing ? listCoveredRects(layout) : []),
-    [isFollowing, layout],
+    () => (isFollowing ? listCoveredRects(layout, isInFlight) : []),
+    [isFollowing, layout, isInFlight],
   );
 
   useEffect(() => {
