@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../context/ServicesContext';
 import { calculateSnackbarFrame } from '../domain/layout/snackbarFrame';
 import { useFlyDisplay } from '../hooks/useFlyDisplay';
+import { useHasTabBar } from '../hooks/useHasTabBar';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { MESSAGE_DURATION_MILLIS, useMessage } from '../hooks/useMessage';
 import { useTranslator } from '../hooks/useSettings';
@@ -31,6 +32,7 @@ export default function SnackbarHost() {
     windowSize: useWindowDimensions(),
     insets: useSafeAreaInsets(),
     isLandscape: useIsLandscape(),
+    hasTabBar: useHasTabBar(),
     isOnFly: useFlyDisplay((state) => state.isVisible),
   });
   const message = useMessage('snackbar');

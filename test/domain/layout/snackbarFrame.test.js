@@ -17,3 +17,15 @@ test("is above the tabs and Fly's button bar in landscape", () => {
 
   expect(bottom).toBeGreaterThan(21 + 45 + 12 + 52);
 });
+
+test('is above the tabs in landscape', () => {
+  const { bottom } = calculateSnackbarFrame({ ...LANDSCAPE_PHONE, hasTabBar: true });
+
+  expect(bottom).toBeGreaterThan(21 + 45);
+});
+
+test('is at the bottom edge of a landscape screen without tabs', () => {
+  const { bottom } = calculateSnackbarFrame({ ...LANDSCAPE_PHONE, hasTabBar: false });
+
+  expect(bottom).toBe(21 + 12);
+});
