@@ -17,6 +17,11 @@ const GAP = 8;
 const ROW_GAP = 4;
 const MIN_LABEL_FONT_SIZE = 8;
 const MAX_LABEL_FONT_SIZE = 11;
+const TRUNCATED_LABEL_FONT_SIZE = 10;
+
+// The width of a text is an estimate, so a label that misses by this much can still fit.
+const FIT_TOLERANCE = 1;
+
 const MIN_COLUMN_WIDTH = 72;
 const MIN_PAIRED_COLUMN_WIDTH = 44;
 const MAX_STATUS_HEIGHT = 19;
@@ -130,11 +135,18 @@ function TargetColumns({ columns, width, height }) {
   );
 }
 
+/** A label shrinks to fit `width`. One that is truncated anyway stays large enough to read. */
+function calculateLabelFontSize(text, width) {
+  const fittingFontSize = width / estimateTextWidth(text);
+  return fittingFontSize < MIN_LABEL_FONT_SIZE - FIT_TOLERANCE
+    ? TRUNCATED_LABEL_FONT_SIZE
+    : clampNumber(fittingFontSize, MIN_LABEL_FONT_SIZE, MAX_LABEL_FONT_SIZE);
+}
+
 function TargetColumn({ label, value, unit, tone, width, valueHeight }) {
   const colors = useMeterColors();
   const labelText = label.toUpperCase();
-  const fittingFontSize = width / estimateTextWidth(labelText);
-  const fontSize = clampNumber(fittingFontSize, MIN_LABEL_FONT_SIZE, MAX_LABEL_FONT_SIZE);
+  const fontSize = calculateLabelFontSize(labelText, width);
   return (
     <View style={{ width }}>
       <View className="justify-center" style={{ height: LABEL_HEIGHT }}>
