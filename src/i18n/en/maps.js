@@ -80,6 +80,7 @@ export default {
   selection: {
     download: 'Download',
     nameTitle: 'Name this region',
+    downloadSize: 'The download is about %{size}.',
     defaultName: 'Region %{date}',
     noMap:
       'An area can only be framed on a map. The preflight check can still save the terrain around you.',

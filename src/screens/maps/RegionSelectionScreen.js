@@ -122,7 +122,7 @@ export default function RegionSelectionScreen({ navigation, route }) {
 
 function DownloadNameDialog({ selection, onStart, onClose }) {
   const t = useTranslator();
-  const { formatDate } = useFormatter();
+  const { formatDate, formatFileSize } = useFormatter();
   const { platform, tileStore } = useServices();
   const regions = useRegions();
   const [initialName] = useState(() =>
@@ -131,6 +131,8 @@ function DownloadNameDialog({ selection, onStart, onClose }) {
       (candidate) => regions.some(({ name }) => name === candidate),
     ),
   );
+  // On a small screen, a warning can push the panel's estimate out of view.
+  const [size] = useState(() => formatFileSize(tileStore.estimateRegion(selection).bytes));
 
   async function startDownload(name) {
     if ((await tileStore.downloadRegion({ name, ...selection })) !== null) {
@@ -141,6 +143,7 @@ function DownloadNameDialog({ selection, onStart, onClose }) {
   return (
     <NameDialog
       title={t('maps.selection.nameTitle')}
+      message={t('maps.selection.downloadSize', { size: size.text })}
       initialName={initialName}
       onSave={startDownload}
       onClose={onClose}
