@@ -105,10 +105,11 @@ function readFixes(header, chunk) {
 }
 
 /** A recorder that has no fix yet writes zeros. */
-function hasPosition({ time, latitude, longitude, valid }) {
+function hasPosition({ time, timestamp, latitude, longitude, valid }) {
+  const hasTime = TIME_PATTERN.test(time) && Number.isFinite(timestamp);
   const isPlaceholder = !valid && latitude === 0 && longitude === 0;
   const isInRange = Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180;
-  return TIME_PATTERN.test(time) && isInRange && !isPlaceholder;
+  return hasTime && isInRange && !isPlaceholder;
 }
 
 /**

@@ -68,6 +68,7 @@ test.each([
   ['is truncated', 'B112801471830'],
   ['has a latitude above 90 degrees', 'B1128019718300N01122620EA0100001130'],
   ['has an impossible time', 'B2961014718300N01122620EA0100001130'],
+  ['follows a second, impossible date', `HFDTE235958\n${FIX_LINE}`],
 ])('skips a record that %s', (_, line) => {
   expect(parseRecords(FIX_LINE, line)).toHaveLength(1);
 });
